@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { id, text, timestamp } from '../fields';
+import type { RouteTable } from '../route';
+import { photo } from './photos';
+
+export const newPhoto = z.object({
+  id,
+  eventId: id,
+  cameraFileName: text('The file name', 1, 255),
+  byteSize: z.int().min(1, 'The file is empty.'),
+  sha256: z
+    .string()
+    .toLowerCase()
+    .regex(/^[0-9a-f]{64}$/, 'The hash must be 64 hexadecimal digits.'),
+  capturedAt: timestamp.optional(),
+});
+export type NewPhoto = z.infer<typeof newPhoto>;
+
+export const UPLOAD_OFFSET_HEADER = 'upload-offset';
+
+const uploadProgress = z.object({ received: z.int(), uploaded: z.boolean() });
+export type UploadProgress = z.infer<typeof uploadProgress>;
+
+export const uploadRoutes = {
+  'POST /photos': {
+    summary: "Announce a file. Safe to repeat; keep the reply's `photo.id`",
+    access: 'user',
+    body: newPhoto,
+    reply: z.object({
+      photo,
+      uploadUrl: z.string().nullable().describe('Null when the event already holds these bytes'),
+      received: z.int().describe('Bytes confirmed so far: where the next piece starts'),
+    }),
+  },
+  'PUT /uploads/:id': {
+    summary: 'Send the whole file to its `uploadUrl`. A 2xx means that it is stored durably and its hash matches',
+    access: 'signed',
+    body: 'bytes',
+    reply: uploadProgress,
+  },
+  'PATCH /uploads/:id': {
+    summary: 'Send the piece that starts at the `Upload-Offset` header. The file is safe once `uploaded` is true',
+    access: 'signed',
+    body: 'bytes',
+    reply: uploadProgress,
+  },
+} as const satisfies RouteTable;

@@ -1,0 +1,62 @@
+// The product's numbers and plan rules. Nothing here imports zod, so the guest page can use it.
+
+export const SENSITIVITIES = ['low', 'medium', 'high'] as const;
+export type Sensitivity = (typeof SENSITIVITIES)[number];
+
+export const CULL_REASONS = ['blink', 'blur', 'exposure', 'duplicate'] as const;
+export type CullReason = (typeof CULL_REASONS)[number];
+
+/** A score strictly above its threshold rejects the photo. */
+export const CULL_THRESHOLDS: Record<Sensitivity, number> = { low: 0.8, medium: 0.6, high: 0.4 };
+export const BURST_WINDOW_MS = 3000;
+
+/** On the calibrated scale, not the model's raw cosine. */
+export const MATCH_SIMILARITY = 0.75;
+
+export const PARALLEL_UPLOADS = 3;
+export const UPLOAD_RETRY_DELAYS_MS = [2000, 4000, 8000, 16_000, 32_000] as const;
+export const MAX_FILE_BYTES = 300 * 1024 * 1024;
+export const MAX_PIXELS = 200_000_000;
+/** The RAW and the JPEG of one shot are stamped at most this far apart. */
+export const PAIR_WINDOW_MS = 2000;
+/** An A4 page at about 200 dots an inch. */
+export const MIN_PRINT_EDGE = 2400;
+
+export const STREAM_POLL_MS = 5000;
+export const BATCH_CHUNK = 20;
+
+export const BRANDS = ['canon', 'sony', 'nikon', 'fujifilm'] as const;
+export type Brand = (typeof BRANDS)[number];
+export const TETHER_RETRY_MS = 5000;
+export const TETHER_GIVE_UP_MS = 60_000;
+
+export const FILE_KINDS = ['jpeg', 'png', 'webp', 'heif', 'raw'] as const;
+export type FileKind = (typeof FILE_KINDS)[number];
+
+export const FILE_EXTENSIONS: Record<FileKind, readonly string[]> = {
+  jpeg: ['jpg', 'jpeg', 'jpe', 'jfif'],
+  png: ['png'],
+  webp: ['webp'],
+  heif: ['heic', 'heif', 'hif'],
+  raw: ['cr2', 'cr3', 'nef', 'arw', 'raf', 'dng'],
+};
+
+export function splitFileName(name: string): { stem: string; extension: string } {
+  const trimmed = name.trim();
+  const dot = trimmed.lastIndexOf('.');
+  if (dot <= 0) return { stem: trimmed, extension: '' };
+  return { stem: trimmed.slice(0, dot), extension: trimmed.slice(dot + 1).toLowerCase() };
+}
+
+/** A first guess only: the server decides by the file's bytes. */
+export function kindOfName(name: string): FileKind | null {
+  const { extension } = splitFileName(name);
+  return FILE_KINDS.find((kind) => FILE_EXTENSIONS[kind].includes(extension)) ?? null;
+}
+
+export type Plan = 'free' | 'premium';
+
+/** Premium without an end date was granted by the operator and does not lapse. */
+export function hasPremium(user: { plan: Plan; premiumUntil: string | Date | null }, now = Date.now()): boolean {
+  return user.plan === 'premium' && (user.premiumUntil === null || new Date(user.premiumUntil).getTime() > now);
+}

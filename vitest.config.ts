@@ -1,0 +1,12 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['packages/*/test/**/*.test.ts', 'apps/{server,cli,guest}/test/**/*.test.ts'],
+    env: { ORT_DISABLE_TELEMETRY: '1' },
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+    // Each server under test runs its own vision threads.
+    maxWorkers: '50%',
+  },
+});
