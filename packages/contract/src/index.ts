@@ -1,4 +1,5 @@
 export * from './api/accounts';
+export * from './api/billing';
 export * from './api/books';
 export * from './api/branding';
 export * from './api/culling';
@@ -13,6 +14,7 @@ export * from './api/tether';
 export * from './api/uploads';
 export * from './client';
 export * from './fields';
+export * from './plans';
 export * from './route';
 export * from './routes';
 export * from './rules';

@@ -1,4 +1,5 @@
 import { accountRoutes } from './api/accounts';
+import { billingRoutes } from './api/billing';
 import { bookRoutes } from './api/books';
 import { brandingRoutes } from './api/branding';
 import { cullingRoutes } from './api/culling';
@@ -25,6 +26,7 @@ export const routes = {
   ...subjectRoutes,
   ...bookRoutes,
   ...editRoutes,
+  ...billingRoutes,
   ...brandingRoutes,
   ...guestRoutes,
 };

@@ -1,3 +1,157 @@
+import { z } from 'zod';
+import { done, id, text, timestamp } from '../fields';
+import { PREMIUM_EDIT_SETTINGS } from '../plans';
 import type { RouteTable } from '../route';
+import { jobStarted } from './jobs';
+import { photo } from './photos';
 
-export const editRoutes = {} as const satisfies RouteTable;
+export const EDIT_SLIDERS = {
+  smooth: { label: 'Skin smoothing', min: 0, max: 100, step: 1 },
+  wrinkle: { label: 'Wrinkle removal', min: 0, max: 100, step: 1 },
+  temp: { label: 'Temperature', min: -100, max: 100, step: 1 },
+  tint: { label: 'Tint', min: -100, max: 100, step: 1 },
+  exposure: { label: 'Exposure', min: -2, max: 2, step: 0.05 },
+  contrast: { label: 'Contrast', min: -100, max: 100, step: 1 },
+} as const;
+export type EditSlider = keyof typeof EDIT_SLIDERS;
+
+function slider(name: EditSlider): z.ZodDefault<z.ZodNumber> {
+  const { label, min, max } = EDIT_SLIDERS[name];
+  const message = `${label} must be a number from ${min} to ${max}.`;
+  return z.number(message).min(min, message).max(max, message).default(0);
+}
+
+/** Strict, so that a misspelt setting is an error and not an edit that does nothing. */
+export const editParams = z.strictObject({
+  smooth: slider('smooth'),
+  wrinkle: slider('wrinkle'),
+  temp: slider('temp').describe('Positive is warmer'),
+  tint: slider('tint').describe('Positive is more magenta, negative more green'),
+  exposure: slider('exposure').describe('In stops'),
+  contrast: slider('contrast'),
+  bgClean: z.boolean('Background cleanup must be true or false.').default(false),
+});
+export type EditParams = z.infer<typeof editParams>;
+
+export const NEUTRAL_EDIT: EditParams = {
+  smooth: 0,
+  wrinkle: 0,
+  temp: 0,
+  tint: 0,
+  exposure: 0,
+  contrast: 0,
+  bgClean: false,
+};
+
+export function sameEdit(a: EditParams, b: EditParams): boolean {
+  return (Object.keys(NEUTRAL_EDIT) as (keyof EditParams)[]).every((setting) => a[setting] === b[setting]);
+}
+
+const skipped = z.array(z.enum(PREMIUM_EDIT_SETTINGS)).describe('Asked for, but left out because Premium has ended');
+const notes = z.array(z.string()).describe('Says which steps did nothing, and why');
+
+export const edit = z.object({
+  id,
+  photoId: id,
+  params: editParams.describe('The settings that were applied'),
+  outputKey: z.string(),
+  state: z.enum(['pending', 'done', 'failed']),
+  error: z.string().nullable(),
+  skipped,
+  notes,
+  thumbUrl: z.string().nullable(),
+  createdAt: timestamp,
+});
+export type Edit = z.infer<typeof edit>;
+
+export const editPreview = z.object({ image: z.string().describe('A JPEG, as a data URL'), skipped, notes });
+export type EditPreview = z.infer<typeof editPreview>;
+
+export const MAX_PRESETS = 200;
+export const presetName = text('The name', 1, 60);
+
+export const preset = z.object({
+  id,
+  ownerId: z.string().nullable().describe('Null for a built-in preset, which cannot be changed'),
+  name: z.string(),
+  params: editParams,
+});
+export type Preset = z.infer<typeof preset>;
+
+export const batchScope = z.enum(['kept', 'all']);
+export type BatchScope = z.infer<typeof batchScope>;
+
+export const newBatch = z
+  .object({ params: editParams.optional(), presetId: id.optional(), scope: batchScope })
+  .refine(({ params, presetId }) => !params !== !presetId, 'Give either params or presetId.');
+export type NewBatch = z.infer<typeof newBatch>;
+
+export const batch = z.object({
+  jobId: id,
+  presetName: z.string().nullable(),
+  scope: batchScope,
+  skipped,
+  withoutFace: z.int().describe('Photos in which the portrait steps found nobody to work on'),
+  createdAt: timestamp,
+});
+export type Batch = z.infer<typeof batch>;
+
+export const editRoutes = {
+  'POST /edits': {
+    summary: 'Render a new version from the original. 402 where the plan forbids a setting',
+    access: 'user',
+    body: z.object({ photoId: id, params: editParams }),
+    reply: z.object({ edit, jobId: id }),
+  },
+  'GET /photos/:id/edits': {
+    summary: "A photo's versions, newest first",
+    access: 'photo',
+    reply: z.object({ edits: z.array(edit), currentEditId: id.nullable() }),
+  },
+  'POST /photos/:id/edit-preview': {
+    summary: 'Try settings on a smaller copy. Nothing is saved. 409 when a newer request has replaced this one',
+    access: 'photo',
+    body: z.object({ params: editParams }),
+    reply: editPreview,
+  },
+  'POST /photos/:id/revert': {
+    summary: 'Show an earlier version again, or the original with null',
+    access: 'photo',
+    body: z.object({ editId: id.nullable() }),
+    reply: photo,
+  },
+  'GET /presets': {
+    summary: "The built-in presets, then the account's own",
+    access: 'user',
+    reply: z.object({ presets: z.array(preset) }),
+  },
+  'POST /presets': {
+    summary: 'Save settings under a name',
+    access: 'user',
+    body: z.object({ name: presetName, params: editParams }),
+    reply: preset,
+  },
+  'PATCH /presets/:id': {
+    summary: 'Rename a preset',
+    access: 'user',
+    body: z.object({ name: presetName }),
+    reply: preset,
+  },
+  'DELETE /presets/:id': { summary: 'Delete a preset', access: 'user', reply: done },
+  'POST /events/:id/batch': {
+    summary: 'Give every photo in the scope a new version',
+    access: 'event',
+    body: newBatch,
+    reply: jobStarted.extend({ skipped }),
+  },
+  'GET /events/:id/batch': {
+    summary: "The event's latest batch",
+    access: 'event',
+    reply: z.object({ batch: batch.nullable() }),
+  },
+  'POST /jobs/:id/retry': {
+    summary: 'Try the failed photos of a batch or an edit again, as the same job',
+    access: 'user',
+    reply: jobStarted,
+  },
+} as const satisfies RouteTable;
