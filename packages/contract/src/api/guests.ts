@@ -1,3 +1,151 @@
+import { z } from 'zod';
+import { done, id, timestamp } from '../fields';
+import { GUEST_PAGE_SIZE, MAX_GUEST_PAGE_SIZE } from '../guest-rules';
 import type { RouteTable } from '../route';
+import { brandPicture } from './branding';
 
-export const guestRoutes = {} as const satisfies RouteTable;
+const BAD_CURSOR = 'The cursor is not one that this server gave.';
+
+export const guestPhoto = z.object({
+  id,
+  width: z.int(),
+  height: z.int(),
+  capturedAt: timestamp,
+  thumbUrl: z.string(),
+  previewUrl: z.string(),
+  downloadUrl: z.string(),
+});
+export type GuestPhoto = z.infer<typeof guestPhoto>;
+
+export const galleryEntry = z.object({ name: z.string(), date: z.string(), hasPassword: z.boolean() });
+export type GalleryEntry = z.infer<typeof galleryEntry>;
+
+export const guestGallery = z.object({
+  name: z.string(),
+  date: z.string(),
+  personal: z.boolean().describe("Opened by one subject's link, which shows that subject's photos and no others"),
+  findMe: z.boolean(),
+  banner: z.object({ text: z.string(), link: z.string().nullable(), image: brandPicture.nullable() }),
+  book: z.object({ text: z.string(), url: z.string() }).nullable(),
+});
+export type GuestGallery = z.infer<typeof guestGallery>;
+
+export const guestPage = z.object({
+  photos: z.array(guestPhoto),
+  next: z.string().nullable(),
+  count: z.int(),
+  since: z.string().describe('Where to start asking for updates'),
+});
+export type GuestPage = z.infer<typeof guestPage>;
+
+export const guestUpdates = z.object({
+  photos: z.array(guestPhoto).describe('New or changed'),
+  removed: z.array(id),
+  count: z.int(),
+  since: z.string(),
+  reset: z.boolean().describe('Too much has changed: load the list again'),
+});
+export type GuestUpdates = z.infer<typeof guestUpdates>;
+
+export const personalGallery = z.object({
+  photos: z.array(guestPhoto).nullable().describe('In time order. Null when `revision` is the one that was sent'),
+  revision: z.string(),
+  archiveUrl: z.string().describe('All of them as a ZIP file'),
+});
+export type PersonalGallery = z.infer<typeof personalGallery>;
+
+export const unlock = z.object({
+  password: z.string().trim().max(200).nullish(),
+  pass: z.string().max(1000).optional().describe('From an earlier reply; stands in for the password'),
+  device: z.string().max(64).optional().describe("Keeps one guest's wrong passwords from counting against the rest"),
+});
+export type Unlock = z.infer<typeof unlock>;
+
+/** What the page of a gallery without a password arrives with, which saves three round trips. */
+export interface GuestOpening {
+  token: string;
+  gallery: GuestGallery;
+  page: GuestPage | null;
+}
+
+export const subjectLink = z.object({ url: z.string().nullable().describe('Null when the subject has no link') });
+export type SubjectLink = z.infer<typeof subjectLink>;
+
+/** Every link to a file names the gallery's epoch, so that unpublishing or a new password ends it. */
+const fileQuery = z.object({ epoch: z.coerce.number().int() });
+
+export const guestRoutes = {
+  'GET /g/:slug': { summary: 'The guest page', access: 'public', reply: 'bytes' },
+  'GET /g/:slug/entry': { summary: 'What a guest sees before the password', access: 'public', reply: galleryEntry },
+  'POST /g/:slug/unlock': {
+    summary: 'Get a short-lived guest token; 403 on a wrong password',
+    access: 'public',
+    body: unlock.nullish(),
+    reply: z.object({ token: z.string(), pass: z.string() }),
+  },
+  'GET /g/:slug/gallery': { summary: "The gallery's name and branding", access: 'guest', reply: guestGallery },
+  'GET /g/:slug/photos': {
+    summary: 'The photos that guests may see, newest first',
+    access: 'guest',
+    query: z.object({
+      cursor: z
+        .string()
+        .regex(/^(-?\d{1,14}_[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12})?$/, BAD_CURSOR)
+        .optional(),
+      limit: z.coerce.number().int().min(1).max(MAX_GUEST_PAGE_SIZE).default(GUEST_PAGE_SIZE),
+    }),
+    reply: guestPage,
+  },
+  'GET /g/:slug/updates': {
+    summary: 'What the whole gallery has gained and lost',
+    access: 'guest',
+    query: z.object({ since: z.string().regex(/^\d{1,9}\.[\w-]{1,64}$/, BAD_CURSOR) }),
+    reply: guestUpdates,
+  },
+  'POST /g/:slug/findme': {
+    summary: 'Match the multipart `selfie`, given `consent=true`; 422 where no one face can be used',
+    access: 'guest',
+    body: 'multipart',
+    reply: z.object({ photos: z.array(guestPhoto), matchId: id.nullable() }),
+  },
+  'GET /g/:slug/personal': {
+    summary: "The photos of a remembered match, or of a subject's link; 410 once the match has ended",
+    access: 'guest',
+    query: z.object({ matchId: id.optional(), revision: z.string().max(64).optional() }),
+    reply: personalGallery,
+  },
+  'DELETE /g/:slug/personal': {
+    summary: 'Forget a match',
+    access: 'guest',
+    query: z.object({ matchId: id }),
+    reply: done,
+  },
+  'GET /g/:slug/photos/:photoId/:size': {
+    summary: "A photo's `thumb`, `preview` or `download`, with the current edit and watermark",
+    access: 'signed',
+    query: fileQuery,
+    reply: 'bytes',
+  },
+  'GET /g/:slug/banner': { summary: "The banner's picture", access: 'signed', query: fileQuery, reply: 'bytes' },
+  'GET /g/:slug/archive': {
+    summary: 'A personal gallery as a ZIP file',
+    access: 'signed',
+    query: fileQuery.extend({ matchId: id.optional() }),
+    reply: 'bytes',
+  },
+  'GET /events/:id/clusters/:subjectId/link': {
+    summary: "A subject's private link",
+    access: 'event',
+    reply: subjectLink,
+  },
+  'PUT /events/:id/clusters/:subjectId/link': {
+    summary: 'Give a subject a private link, unless it has one',
+    access: 'event',
+    reply: subjectLink,
+  },
+  'DELETE /events/:id/clusters/:subjectId/link': {
+    summary: "Revoke every link to a subject's photos",
+    access: 'event',
+    reply: subjectLink,
+  },
+} as const satisfies RouteTable;

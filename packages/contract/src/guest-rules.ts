@@ -1,0 +1,11 @@
+// Shared by the server and both guest viewers. No zod here.
+
+export const GUEST_PAGE_SIZE = 60;
+export const MAX_GUEST_PAGE_SIZE = 500;
+export const MAX_SELFIE_BYTES = 25 * 1024 * 1024;
+
+export const GUEST_IMAGE_SIZES = ['thumb', 'preview', 'download'] as const;
+export type GuestImageSize = (typeof GUEST_IMAGE_SIZES)[number];
+
+/** The id of the element in which the guest page carries its first screenful. */
+export const GUEST_OPENING_ID = 'opening';
