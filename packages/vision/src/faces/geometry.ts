@@ -1,0 +1,79 @@
+/** Pixels from the image's top left corner: the centre of the first pixel is (0.5, 0.5). */
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Box extends Point {
+  width: number;
+  height: number;
+}
+
+/** Maps (x, y) to (a·x + b·y + tx, c·x + d·y + ty). */
+export type Affine = readonly [a: number, b: number, tx: number, c: number, d: number, ty: number];
+
+/** A rectangle turned about its centre, in radians. */
+export interface Region {
+  centre: Point;
+  width: number;
+  height: number;
+  angle: number;
+}
+
+export const distance = (a: Point, b: Point): number => Math.hypot(a.x - b.x, a.y - b.y);
+export const angleBetween = (from: Point, to: Point): number => Math.atan2(to.y - from.y, to.x - from.x);
+export const boxCentre = (box: Box): Point => ({ x: box.x + box.width / 2, y: box.y + box.height / 2 });
+export const boxArea = (box: Box): number => box.width * box.height;
+
+export function centroid(points: Point[]): Point {
+  const mean = (axis: keyof Point): number => points.reduce((sum, point) => sum + point[axis], 0) / points.length;
+  return { x: mean('x'), y: mean('y') };
+}
+
+export function sharedArea(a: Box, b: Box): number {
+  const width = Math.min(a.x + a.width, b.x + b.width) - Math.max(a.x, b.x);
+  const height = Math.min(a.y + a.height, b.y + b.height) - Math.max(a.y, b.y);
+  return Math.max(width, 0) * Math.max(height, 0);
+}
+
+/** Intersection over union. */
+export function overlap(a: Box, b: Box): number {
+  const shared = sharedArea(a, b);
+  return shared / (boxArea(a) + boxArea(b) - shared);
+}
+
+export function transform([a, b, tx, c, d, ty]: Affine, x: number, y: number): Point {
+  return { x: a * x + b * y + tx, y: c * x + d * y + ty };
+}
+
+/** The smallest rectangle at that angle around the points. */
+export function boundingRegion(points: Point[], angle: number): Region {
+  const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
+  const along = points.map(({ x, y }) => cos * x + sin * y);
+  const across = points.map(({ x, y }) => cos * y - sin * x);
+  const [left, right, top, bottom] = [Math.min(...along), Math.max(...along), Math.min(...across), Math.max(...across)];
+  const centre = transform([cos, -sin, 0, sin, cos, 0], (left + right) / 2, (top + bottom) / 2);
+  return { centre, width: right - left, height: bottom - top, angle };
+}
+
+/** From a square crop of `size` pixels to the region that it shows. */
+export function cropToRegion({ centre, width, height, angle }: Region, size: number): Affine {
+  const [cos, sin] = [Math.cos(angle) / size, Math.sin(angle) / size];
+  const [a, b, c, d] = [cos * width, -sin * height, sin * width, cos * height];
+  return [a, b, centre.x - ((a + b) * size) / 2, c, d, centre.y - ((c + d) * size) / 2];
+}
+
+/** The rotation, scale and shift that carry `from` nearest to `to`, by least squares. */
+export function fitSimilarity(from: Point[], to: Point[]): Affine {
+  const [source, target] = [centroid(from), centroid(to)];
+  let [dot, cross, spread] = [0, 0, 0];
+  from.forEach((point, index) => {
+    const [x, y] = [point.x - source.x, point.y - source.y];
+    const [u, v] = [to[index]!.x - target.x, to[index]!.y - target.y];
+    dot += x * u + y * v;
+    cross += x * v - y * u;
+    spread += x * x + y * y;
+  });
+  const [cos, sin] = [dot / spread, cross / spread];
+  return [cos, -sin, target.x - cos * source.x + sin * source.y, sin, cos, target.y - sin * source.x - cos * source.y];
+}

@@ -1,0 +1,53 @@
+import type { RgbImage } from '../image/rgb-image';
+import { alignFace } from './align';
+import type { Point } from './geometry';
+import type { Landmarks } from './landmarks';
+import type { Detection } from './detect';
+import { warpToPlanes } from './warp';
+
+const CROP_SIZE = 64;
+/** The eyes, nose and mouth of an aligned crop: hair and background say nothing about the face's focus. */
+const INNER = { left: 14, right: 50, top: 20, bottom: 58 };
+const COARSE_STEP = 4;
+/** Keeps sensor noise on a flat patch from counting as detail. */
+const NOISE_FLOOR = 1;
+
+/** Each measure counts for nothing at its first value and in full from its second. */
+const SIZE_PIXELS = [20, 52] as const;
+const SHARPNESS = [0.08, 0.24] as const;
+const YAW_DEGREES = [70, 30] as const;
+const PITCH_DEGREES = [60, 25] as const;
+const DETECTOR_SCORE = [0.3, 0.7] as const;
+
+function ramp(value: number, [none, full]: readonly [number, number]): number {
+  return Math.min(Math.max((value - none) / (full - none), 0), 1);
+}
+
+/** Fine detail over coarse detail, in the direction that has less, so that neither contrast nor size counts. */
+export function faceSharpness(image: RgbImage, mesh: Point[]): number {
+  const planes = warpToPlanes(image, alignFace(mesh, CROP_SIZE), CROP_SIZE, { mean: 0, scale: 1 });
+  const green = planes.subarray(CROP_SIZE * CROP_SIZE);
+  const curvature = (step: number): number => {
+    let sum = 0;
+    for (let y = INNER.top; y < INNER.bottom; y++) {
+      for (let at = y * CROP_SIZE + INNER.left; at < y * CROP_SIZE + INNER.right; at++) {
+        sum += Math.abs(green[at - step]! - 2 * green[at]! + green[at + step]!);
+      }
+    }
+    return sum / ((INNER.bottom - INNER.top) * (INNER.right - INNER.left));
+  };
+  const detail = (step: number): number => curvature(step) / (curvature(step * COARSE_STEP) + NOISE_FLOOR);
+  return Math.min(detail(1), detail(CROP_SIZE), 1);
+}
+
+/** How far a face can be trusted to show who it is, from 0 to 1. Its weakest side decides. */
+export function faceQuality({ box, score }: Detection, { pose, presence }: Landmarks, sharpness: number): number {
+  return Math.min(
+    ramp(Math.max(box.width, box.height), SIZE_PIXELS),
+    ramp(sharpness, SHARPNESS),
+    ramp(Math.abs(pose.yaw), YAW_DEGREES),
+    ramp(Math.abs(pose.pitch), PITCH_DEGREES),
+    ramp(score, DETECTOR_SCORE),
+    presence,
+  );
+}
