@@ -1,0 +1,6 @@
+export type { FileDescription } from './describe';
+export * from './encode';
+export { inspectFile, type FileInspection } from './inspect';
+export * from './open';
+export type { RgbImage } from './rgb-image';
+export { asBuffer, type ImageSource } from './source';

@@ -1,0 +1,5 @@
+// The server's main thread imports this file: nothing reached from here may import onnxruntime at load.
+export * from './errors';
+export * from './image';
+export * from './pool/pool';
+export type { VisionSettings } from './pool/messages';

@@ -1,0 +1,123 @@
+import { availableParallelism } from 'node:os';
+import pLimit from 'p-limit';
+import { Piscina } from 'piscina';
+import { VisionError } from '../errors';
+import type * as tasks from '../tasks';
+import type { TaskReply, TaskRequest, VisionSettings } from './messages';
+
+export type TaskName = keyof typeof tasks;
+export type TaskInput<Name extends TaskName> = Parameters<(typeof tasks)[Name]>[0];
+export type TaskResult<Name extends TaskName> = Awaited<ReturnType<(typeof tasks)[Name]>>;
+
+/**
+ * Each lane has its own threads and queue, so none waits behind another's backlog. `interactive` is for work that a
+ * person is waiting on, such as a selfie or an editor preview; `bulk` is for batches and exports.
+ */
+export type Lane = 'thumbnail' | 'interactive' | 'analysis' | 'bulk';
+
+export interface VisionPoolOptions extends VisionSettings {
+  /** Threads for analysis; the other lanes get half as many. They start on first use. */
+  threads?: number;
+  /** Counted from a task's start, not from when it was queued. */
+  taskTimeoutMs?: number;
+  /** The URL of the worker's module. A bundle emits `pool/worker.ts` as `vision-worker.mjs` beside itself. */
+  workerUrl?: string;
+}
+
+export interface VisionPool {
+  /** How many tasks each lane runs at once. */
+  readonly threads: Readonly<Record<Lane, number>>;
+  /** A task whose `signal` aborts while it is queued never starts. */
+  run<Name extends TaskName>(
+    task: Name,
+    input: TaskInput<Name>,
+    lane: Lane,
+    signal?: AbortSignal,
+  ): Promise<TaskResult<Name>>;
+  /** Refuses queued tasks, lets running ones finish, and ends the threads. */
+  close(): Promise<void>;
+}
+
+const TASK_TIMEOUT_MS = 180_000;
+const BULK_NICENESS = 5;
+const WORKER_FILE = import.meta.url.endsWith('.ts') ? './source-worker.mjs' : './vision-worker.mjs';
+
+export function createVisionPool(options: VisionPoolOptions): VisionPool {
+  // onnxruntime reads the process's environment, which only the main thread can change.
+  process.env.ORT_DISABLE_TELEMETRY = '1';
+
+  const {
+    threads: analysis = Math.max(1, availableParallelism() - 1),
+    taskTimeoutMs = TASK_TIMEOUT_MS,
+    workerUrl = new URL(WORKER_FILE, import.meta.url).href,
+    ...settings
+  } = options;
+  const half = Math.ceil(analysis / 2);
+  const threads = { thumbnail: half, interactive: half, analysis, bulk: half };
+  const running = new Set<Promise<unknown>>();
+  let closed = false;
+
+  function openLane(lane: Lane): { workers: Piscina<TaskRequest, TaskReply>; turn: ReturnType<typeof pLimit> } {
+    const workers = new Piscina<TaskRequest, TaskReply>({
+      filename: workerUrl,
+      minThreads: 0,
+      maxThreads: threads[lane],
+      // A thread keeps its models loaded.
+      idleTimeout: Infinity,
+      // Waiting on atomics would stop an idle thread's event loop, and with it the freeing of image buffers.
+      atomics: 'disabled',
+      execArgv: [],
+      niceIncrement: lane === 'bulk' ? BULK_NICENESS : 0,
+    });
+    // A thread that dies while idle has failed no task, and the next task starts another.
+    workers.on('error', () => {});
+    return { workers, turn: pLimit(threads[lane]) };
+  }
+
+  const lanes = {
+    thumbnail: openLane('thumbnail'),
+    interactive: openLane('interactive'),
+    analysis: openLane('analysis'),
+    bulk: openLane('bulk'),
+  };
+
+  async function dispatch(lane: Lane, request: TaskRequest): Promise<TaskReply> {
+    const timeout = AbortSignal.timeout(taskTimeoutMs);
+    const reply = lanes[lane].workers.run(request, { signal: timeout });
+    running.add(reply);
+    try {
+      return await reply;
+    } catch (cause) {
+      throw new VisionError(timeout.aborted ? 'timeout' : 'crashed', { cause });
+    } finally {
+      running.delete(reply);
+    }
+  }
+
+  return {
+    threads,
+
+    async run<Name extends TaskName>(
+      task: Name,
+      input: TaskInput<Name>,
+      lane: Lane,
+      signal?: AbortSignal,
+    ): Promise<TaskResult<Name>> {
+      const reply = await lanes[lane].turn(() => {
+        if (closed) throw new VisionError('closed');
+        signal?.throwIfAborted();
+        return dispatch(lane, { task, input, settings });
+      });
+      if ('code' in reply) throw new VisionError(reply.code);
+      if ('error' in reply) throw reply.error;
+      return reply.result as TaskResult<Name>;
+    },
+
+    async close() {
+      closed = true;
+      // Ending a thread in the middle of a native call can take the process with it.
+      await Promise.allSettled(running);
+      await Promise.all(Object.values(lanes).map(({ workers }) => workers.destroy()));
+    },
+  };
+}
