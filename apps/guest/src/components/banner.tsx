@@ -1,0 +1,42 @@
+import type { GuestGallery } from '@gallery/contract';
+import { ArrowUpRight, BookOpen } from 'lucide-react';
+import type { ReactElement } from 'react';
+
+const OUTSIDE = { target: '_blank', rel: 'noopener noreferrer' };
+
+export function Banner({ banner: { text, link, image }, book }: Pick<GuestGallery, 'banner' | 'book'>): ReactElement {
+  const label = <span className="min-w-0">{text}</span>;
+  return (
+    <section aria-label="Photographer" className="overflow-hidden rounded-xl bg-card">
+      {image && (
+        <img
+          src={image.url}
+          width={image.width}
+          height={image.height}
+          alt=""
+          className="aspect-[4/1] w-full object-cover"
+        />
+      )}
+      <div className="flex flex-wrap items-center gap-x-4 gap-y-1 p-2 pl-4 text-[15px] font-medium">
+        {link ? (
+          <a
+            href={link}
+            {...OUTSIDE}
+            className="flex min-h-11 grow-[100] basis-40 items-center gap-1.5 active:opacity-70"
+          >
+            {label}
+            <ArrowUpRight className="size-4 shrink-0 text-muted" aria-hidden />
+          </a>
+        ) : (
+          <p className="flex min-h-11 grow-[100] basis-40 items-center">{label}</p>
+        )}
+        {book && (
+          <a href={book.url} {...OUTSIDE} className="button -ml-2 grow">
+            <BookOpen aria-hidden />
+            {book.text}
+          </a>
+        )}
+      </div>
+    </section>
+  );
+}
