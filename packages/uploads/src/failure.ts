@@ -1,0 +1,22 @@
+import { ApiError } from '@gallery/contract/client';
+
+/** Trying again cannot help. */
+export class RefusedError extends Error {}
+
+export type Failure = { kind: 'refused' | 'passing'; message: string } | { kind: 'signed-out' | 'server-busy' };
+
+const UNAUTHORISED = 401;
+const TOO_MANY_REQUESTS = 429;
+/** A bad request, a deleted event, a file that is too large, and one that is no photo. */
+const FINAL_STATUSES = [400, 404, 413, 415];
+
+export function classify(error: unknown): Failure {
+  const message = error instanceof Error ? error.message : String(error);
+  if (error instanceof RefusedError) return { kind: 'refused', message };
+  if (error instanceof ApiError) {
+    if (error.status === UNAUTHORISED) return { kind: 'signed-out' };
+    if (error.status === TOO_MANY_REQUESTS) return { kind: 'server-busy' };
+    if (FINAL_STATUSES.includes(error.status)) return { kind: 'refused', message };
+  }
+  return { kind: 'passing', message };
+}

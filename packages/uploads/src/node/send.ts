@@ -1,0 +1,31 @@
+import { createReadStream } from 'node:fs';
+import http from 'node:http';
+import https from 'node:https';
+import { join } from 'node:path';
+import { text } from 'node:stream/consumers';
+import { resolveUrl } from '@gallery/contract/client';
+import type { Send } from '../types';
+
+/** Not `fetch`, which loses a refusal that arrives while the body is still being sent. */
+export function sendFromFolder(folder: string, serverUrl: string): Send {
+  return ({ url, method, headers, fileId, start, end, signal, onProgress }) =>
+    new Promise((resolve, reject) => {
+      const target = new URL(resolveUrl(serverUrl, url));
+      const request = (target.protocol === 'https:' ? https : http).request(target, {
+        method,
+        headers: { ...headers, 'content-length': end - start },
+        signal,
+      });
+      const body = createReadStream(join(folder, fileId), { start, end: end - 1, highWaterMark: 256 * 1024 });
+      body.on('data', () => onProgress(body.bytesRead));
+      body.on('error', (error) => request.destroy(error));
+      request.on('error', reject);
+      request.on('close', () => body.destroy());
+      request.on('response', (response) => {
+        text(response)
+          .then((reply) => resolve({ status: response.statusCode!, body: reply }), reject)
+          .finally(() => request.writableEnded || request.destroy());
+      });
+      body.pipe(request);
+    });
+}

@@ -1,0 +1,197 @@
+import type { Api } from '@gallery/contract/client';
+import { systemClock } from './clock';
+import { Gate } from './gate';
+import { Ledger } from './ledger';
+import { Pace } from './pace';
+import { Scheduler } from './scheduler';
+import { isUnfinished } from './summary';
+import type { Clock, DraftFile, FileStore, Hold, Journal, QueueEvent } from './types';
+import type { Send, Shot, ShotWriter, UploadItem, UploadRecord } from './types';
+
+export interface QueueOptions {
+  api: Api;
+  /** `files` and `journal` belong to one account. */
+  files: FileStore;
+  journal: Journal;
+  send: Send;
+  /** Makes a UUID. */
+  newId: () => string;
+  clock?: Clock;
+  /** How long an uploaded item and its file stay, so that a screen can show it until the server has a thumbnail. */
+  lingerMs?: number;
+}
+
+const MAX_NAME_LENGTH = 255;
+const LAST_DATE_MS = Date.UTC(9999, 0);
+
+/** The server would refuse these names, and a shot must not fail for its name. The end holds the extension. */
+function storableName(name: string): string {
+  return (
+    name
+      .slice(-MAX_NAME_LENGTH)
+      .replace(/[\p{Cc}\p{Cs}]/gu, '')
+      .trim() || 'Untitled'
+  );
+}
+
+/** Saves shots and uploads them until the server confirms each one's hash. Call `start` before anything else. */
+export class UploadQueue {
+  private readonly clock: Clock;
+  private readonly ledger: Ledger;
+  private readonly pace: Pace;
+  private readonly gate: Gate;
+  private readonly scheduler: Scheduler;
+  private suspendable = false;
+  private unwatch: (() => void) | undefined;
+
+  constructor(private readonly options: QueueOptions) {
+    const { api, files, journal, send, clock = systemClock, lingerMs = 0 } = options;
+    const ledger = (this.ledger = new Ledger(journal));
+    const pace = (this.pace = new Pace(clock));
+    this.clock = clock;
+    this.gate = new Gate(api, clock, () => {
+      ledger.emit({ type: 'holds', holds: this.gate.holds() });
+      this.scheduler.pump();
+    });
+    const wholeFiles = (): boolean => this.suspendable;
+    this.scheduler = new Scheduler({ api, files, send, clock, ledger, pace, wholeFiles }, this.gate, lingerMs);
+  }
+
+  /** Takes up whatever an earlier run left unfinished. */
+  async start(): Promise<void> {
+    const { journal } = this.options;
+    this.unwatch = journal.watch?.((id, record) => this.mirror(id, record));
+    const records = (await journal.load()).sort((a, b) => a.queuedAt - b.queuedAt);
+    for (const record of records) if (!this.ledger.get(record.id)) this.scheduler.schedule(this.ledger.adopt(record));
+  }
+
+  /** Stops sending. Unfinished files stay on disk for the next start, and so do shots that are committed later. */
+  async stop(): Promise<void> {
+    this.unwatch?.();
+    this.gate.close();
+    await this.scheduler.stop();
+    await this.ledger.flushed();
+  }
+
+  /** Opens a new local file, to be written in pieces and then queued. */
+  async begin(shot: Shot): Promise<ShotWriter> {
+    const id = this.options.newId();
+    const file = await this.options.files.create(id);
+    return {
+      write: (bytes) => file.write(bytes),
+      commit: () => this.enqueue(id, shot, file),
+      abort: () => file.discard(),
+    };
+  }
+
+  /** Queues a file that the platform copies into the store by itself. */
+  async add(shot: Shot, copyIn: (id: string) => Promise<DraftFile>): Promise<UploadItem> {
+    const id = this.options.newId();
+    return this.enqueue(id, shot, await copyIn(id));
+  }
+
+  items(): UploadItem[] {
+    return this.ledger.all();
+  }
+
+  holds(): Hold[] {
+    return this.gate.holds();
+  }
+
+  bytesPerSecond(): number {
+    return this.pace.bytesPerSecond();
+  }
+
+  subscribe(listener: (event: QueueEvent) => void): () => void {
+    return this.ledger.subscribe(listener);
+  }
+
+  /** Resolves once every item is uploaded or has failed. */
+  async settled(): Promise<void> {
+    for (let open = this.items().filter(isUnfinished); open.length; open = this.items().filter(isUnfinished)) {
+      const waiting = new Set(open.map((item) => item.id));
+      await new Promise<void>((resolve) => {
+        const unsubscribe = this.subscribe((event) => {
+          if (event.type === 'removed') waiting.delete(event.id);
+          if (event.type === 'changed' && !isUnfinished(event.item)) waiting.delete(event.item.id);
+          if (waiting.size > 0) return;
+          unsubscribe();
+          resolve();
+        });
+      });
+    }
+  }
+
+  hold(reason: 'paused' | 'mobile-data' | 'other-tab', on: boolean): void {
+    this.gate.set(reason, on);
+    if (on) this.scheduler.interrupt();
+  }
+
+  /** Call when the network has changed, to learn at once whether the server answers. */
+  async recheck(): Promise<void> {
+    await this.gate.probe();
+  }
+
+  /** iOS carries on only with requests that began before it suspends the app, so each must then be a whole file. */
+  setSuspendable(suspendable: boolean): void {
+    const began = suspendable && !this.suspendable;
+    this.suspendable = suspendable;
+    if (began) this.scheduler.interrupt();
+  }
+
+  /** Tries a failed or waiting item again now, with a full set of attempts. */
+  retry(id: string): void {
+    const item = this.ledger.get(id);
+    if (!item || (item.state !== 'failed' && item.retryAt === null)) return;
+    this.scheduler.schedule(this.ledger.save(id, { state: 'queued', attempts: 0, error: null, retryAt: null })!);
+  }
+
+  retryAll(): void {
+    for (const { id } of this.items()) this.retry(id);
+  }
+
+  /** Deletes the local file whether or not it is safe. Only the user may decide this. */
+  discard(id: string): void {
+    this.scheduler.erase(id);
+  }
+
+  /** The record goes first, so that no kill can leave a finished file that nothing knows of. */
+  private async enqueue(id: string, shot: Shot, file: DraftFile): Promise<UploadItem> {
+    const { journal } = this.options;
+    const queuedAt = this.clock.now();
+    const { eventId, capturedAt = queuedAt } = shot;
+    const record: UploadRecord = {
+      id,
+      eventId,
+      name: storableName(shot.name),
+      capturedAt: capturedAt > 0 && capturedAt < LAST_DATE_MS ? capturedAt : queuedAt,
+      byteSize: file.byteSize(),
+      queuedAt,
+      sha256: null,
+      photoId: null,
+      state: 'queued',
+      attempts: 0,
+      error: null,
+    };
+    try {
+      if (record.byteSize === 0) throw new Error(`${record.name} is empty.`);
+      await journal.put(record);
+      await file.commit();
+    } catch (error) {
+      await Promise.allSettled([file.discard(), journal.remove(id)]);
+      throw error;
+    }
+    const item = this.ledger.adopt(record);
+    this.scheduler.schedule(item);
+    return item;
+  }
+
+  private mirror(id: string, record: UploadRecord | null): void {
+    if (!record) {
+      this.scheduler.cancel(id);
+      this.ledger.forget(id);
+    } else if (record.state === 'uploaded' || !this.scheduler.isRunning(id)) {
+      this.scheduler.schedule(this.ledger.adopt(record));
+    }
+  }
+}
