@@ -66,7 +66,35 @@ export function tfliteToOnnx(model: TfliteModel, cut: TfliteCut): Uint8Array {
     throw new Error(`Cannot convert the TFLite activation ${activation}.`);
   }
 
-  function convert({ name, inputs, options }: TfliteOperator, output: TfliteTensor): string {
+  /** Makes output channels `start` to `end`. */
+  function convolve({ name, inputs, options }: TfliteOperator, start: number, end: number): string {
+    const [input, filter, bias] = inputs as [TfliteTensor, TfliteTensor, TfliteTensor];
+    const isDepthwise = name === 'DEPTHWISE_CONV_2D';
+    const arranged = graph.transpose(valueOf(filter), isDepthwise ? [3, 0, 1, 2] : [0, 3, 1, 2]);
+    return graph.op(
+      'Conv',
+      [valueOf(input), graph.slice(arranged, start, end), graph.slice(valueOf(bias), start, end)],
+      {
+        ...slidingWindow(input, planeSize(filter), options!),
+        group: isDepthwise ? channelCount(input) : 1,
+      },
+    );
+  }
+
+  /** A shortcut padded with empty channels, plus a convolution. Padding would leave onnxruntime's fast memory layout. */
+  function addPadded(padded: TfliteTensor, convolved: TfliteTensor): string {
+    const shortcut = padded.producer!.inputs[0]!;
+    const shared = channelCount(shortcut);
+    const sum = graph.op('Add', [convolve(convolved.producer!, 0, shared), valueOf(shortcut)]);
+    return graph.op('Concat', [sum, convolve(convolved.producer!, shared, channelCount(convolved))], { axis: 1 });
+  }
+
+  function convert(operator: TfliteOperator, output: TfliteTensor): string {
+    const { name, inputs, options } = operator;
+    const [padded, convolved] = ['PAD', 'CONV_2D'].map((kind) =>
+      inputs.find(({ producer }) => producer?.name === kind),
+    );
+    if (name === 'ADD' && padded && convolved) return addPadded(padded, convolved);
     const [input, second, bias] = inputs as [TfliteTensor, TfliteTensor, TfliteTensor];
     if (SAME_MEANING[name]) return graph.op(SAME_MEANING[name], inputs.map(valueOf));
     const x = valueOf(input);
@@ -74,14 +102,8 @@ export function tfliteToOnnx(model: TfliteModel, cut: TfliteCut): Uint8Array {
       case 'DEQUANTIZE':
         return x;
       case 'CONV_2D':
-      case 'DEPTHWISE_CONV_2D': {
-        const isDepthwise = name === 'DEPTHWISE_CONV_2D';
-        const filter = graph.transpose(valueOf(second), isDepthwise ? [3, 0, 1, 2] : [0, 3, 1, 2]);
-        return graph.op('Conv', [x, filter, valueOf(bias)], {
-          ...slidingWindow(input, planeSize(second), options!),
-          group: isDepthwise ? channelCount(input) : 1,
-        });
-      }
+      case 'DEPTHWISE_CONV_2D':
+        return convolve(operator, 0, channelCount(output));
       case 'Convolution2DTransposeBias':
         return graph.op('ConvTranspose', [x, graph.transpose(valueOf(second), [3, 0, 1, 2]), valueOf(bias)], {
           kernel_shape: planeSize(second),
@@ -98,11 +120,6 @@ export function tfliteToOnnx(model: TfliteModel, cut: TfliteCut): Uint8Array {
       }
       case 'PRELU':
         return graph.prelu(x, valueOf(second), channelCount(input));
-      case 'PAD': {
-        if (String(planeSize(input)) !== String(planeSize(output))) throw new Error('Only channels can be padded.');
-        const added = channelCount(output) - channelCount(input);
-        return graph.op('Pad', [x, graph.integers([0, 0, 0, 0, 0, added, 0, 0])]);
-      }
       case 'RESIZE_BILINEAR': {
         const scales = planeSize(output).map((length, axis) => length / planeSize(input)[axis]!);
         return graph.op('Resize', [x, '', graph.floats([1, 1, ...scales])], {

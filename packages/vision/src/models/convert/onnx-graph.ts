@@ -87,9 +87,22 @@ export class OnnxGraph {
     return this.op('Transpose', [value], { perm });
   }
 
-  /** A leaky ReLU with one slope for each channel. */
+  /** Rows `start` to `end` of the first axis. */
+  slice(value: string, start: number, end: number): string {
+    return this.op('Slice', [value, this.integers([start]), this.integers([end])]);
+  }
+
+  /**
+   * A leaky ReLU with one slope for each channel, spelt x + (1 − slope) × relu(−x) in convolutions. onnxruntime's own
+   * PRelu is not vectorised and leaves its fast memory layout, which doubles the time of a whole model.
+   */
   prelu(value: string, slopes: string, channels: number): string {
-    return this.op('PRelu', [value, this.reshape(slopes, [1, channels, 1, 1])]);
+    const perChannel = [channels, 1, 1, 1];
+    const multiply = (x: string, factors: string): string =>
+      this.op('Conv', [x, factors], { kernel_shape: [1, 1], group: channels });
+    const below = this.op('Relu', [multiply(value, this.floats(Array<number>(channels).fill(-1), perChannel))]);
+    const factors = this.op('Sub', [this.floats([1]), this.reshape(slopes, perChannel)]);
+    return this.op('Add', [multiply(below, factors), value]);
   }
 
   encode(): Uint8Array {
