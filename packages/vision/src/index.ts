@@ -3,3 +3,4 @@ export * from './errors';
 export * from './image';
 export * from './pool/pool';
 export type { VisionSettings } from './pool/messages';
+export type { Watermark } from './watermark/burn';

@@ -1,3 +1,5 @@
 // What the pool can run: each export is a task, `(input, settings: VisionSettings) => result`.
 // Inputs and results cross threads, so they are plain data, and a Buffer arrives as a Uint8Array.
 export { describeFile as describe } from './image/describe';
+export { prepareBrandImage } from './watermark/brand-image';
+export { burnWatermark } from './watermark/burn';

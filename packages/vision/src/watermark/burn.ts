@@ -1,0 +1,63 @@
+import { watermarkBox, type GuestImageSize, type WatermarkPosition } from '@gallery/contract';
+import sharp, { type OverlayOptions } from 'sharp';
+import {
+  encodeDelivery,
+  encodePreview,
+  encodeThumbnail,
+  openImage,
+  toSharp,
+  type Credits,
+  type ImageSource,
+  type RgbImage,
+} from '../image';
+
+export interface Watermark {
+  /** Names these bytes, for the cache. */
+  key: string;
+  bytes: Uint8Array;
+  width: number;
+  height: number;
+  position: WatermarkPosition;
+  /** From 0 to 100. */
+  opacity: number;
+}
+
+export interface BurnInput {
+  /** Already at the wanted size. */
+  source: ImageSource;
+  size: GuestImageSize;
+  mark: Watermark;
+  credits: Credits | null;
+}
+
+const CHANNELS = 4;
+const KEPT_OVERLAYS = 8;
+// An event's photos come in a few sizes, and scaling a large logo costs more than marking a thumbnail.
+const overlays = new Map<string, OverlayOptions>();
+
+async function overlayFor(photo: RgbImage, mark: Watermark): Promise<OverlayOptions> {
+  const name = [mark.key, mark.position, mark.opacity, photo.width, photo.height].join();
+  const known = overlays.get(name);
+  if (known) return known;
+  const { width, height, left, top } = watermarkBox(photo, mark, mark.position);
+  const pixels = await sharp(mark.bytes)
+    .resize(width, height, { fit: 'fill' })
+    .toColourspace('srgb')
+    .ensureAlpha()
+    .raw()
+    .toBuffer();
+  for (let alpha = CHANNELS - 1; alpha < pixels.length; alpha += CHANNELS) {
+    pixels[alpha] = Math.round((pixels[alpha]! * mark.opacity) / 100);
+  }
+  const overlay: OverlayOptions = { input: pixels, raw: { width, height, channels: CHANNELS }, left, top };
+  if (overlays.size >= KEPT_OVERLAYS) overlays.delete(overlays.keys().next().value!);
+  overlays.set(name, overlay);
+  return overlay;
+}
+
+export async function burnWatermark({ source, size, mark, credits }: BurnInput): Promise<Uint8Array> {
+  const photo = await (await openImage(source)).decode();
+  const marked = toSharp(photo).composite([await overlayFor(photo, mark)]);
+  if (size === 'download') return encodeDelivery(marked, { credits });
+  return size === 'thumb' ? encodeThumbnail(marked) : encodePreview(marked);
+}
