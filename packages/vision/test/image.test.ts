@@ -1,0 +1,196 @@
+import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import fc from 'fast-check';
+import sharp from 'sharp';
+import { afterAll, describe, expect, test } from 'vitest';
+import { decodeImage, encodeDelivery, encodePreview, inspectFile, isFileFault, openImage } from '../src';
+import { describeFile } from '../src/image/describe';
+import { expectPatches, fakeNef, PATCHES, patches, storedAs } from './patches';
+
+const folder = await mkdtemp(join(tmpdir(), 'image-test-'));
+afterAll(() => rm(folder, { recursive: true }));
+
+const fixture = (name: string) => readFile(new URL(`fixtures/${name}`, import.meta.url));
+
+async function saved(bytes: Uint8Array, name: string = crypto.randomUUID()) {
+  await writeFile(join(folder, name), bytes);
+  return join(folder, name);
+}
+
+const described = async (bytes: Uint8Array, timeZone = 'UTC') => describeFile({ path: await saved(bytes), timeZone });
+
+describe.each([1, 2, 3, 4, 5, 6, 7, 8])('orientation %i', (orientation) => {
+  test('a JPEG gives an upright size and thumbnail', async () => {
+    const jpeg = await (await storedAs(orientation)).withMetadata({ orientation }).jpeg().toBuffer();
+    const { width, height, thumb } = await described(jpeg);
+    expect([width, height]).toEqual([800, 400]);
+    expect(await sharp(thumb!).metadata()).toMatchObject({ width: 480, height: 240 });
+    expect((await sharp(thumb!).metadata()).exif).toBeUndefined();
+    expectPatches(await decodeImage(thumb!));
+  });
+
+  test("a RAW shows its largest preview, turned by the RAW's own tag", async () => {
+    const large = await (await storedAs(orientation)).withMetadata({ orientation: 1 }).jpeg().toBuffer();
+    const small = await patches(PATCHES.toReversed(), 640, 320).jpeg().toBuffer();
+    const raw = fakeNef(orientation, small, large, small);
+    expect((await inspectFile(await saved(raw))).kind).toBe('raw');
+    expectPatches(await decodeImage(raw));
+  });
+});
+
+describe('colour', () => {
+  // Worked out with the conversion matrix of the Adobe RGB (1998) specification.
+  const inAdobeRgb = PATCHES.map((colour) => {
+    const [r, g, b] = colour.map((value) => ((value / 255 + 0.055) / 1.055) ** 2.4);
+    return [0.71513 * r + 0.28487 * g, g, 0.04116 * g + 0.95884 * b].map((x) => Math.round(255 * x ** (256 / 563)));
+  });
+
+  test.each([
+    ['sRGB', () => patches().withIccProfile('srgb').jpeg({ quality: 95 })],
+    ['Display P3', () => patches().withIccProfile('p3').jpeg({ quality: 95 })],
+    ['Display P3 WebP', () => patches().withIccProfile('p3').webp({ lossless: true })],
+    ['16-bit PNG', () => patches().toColourspace('rgb16').png()],
+    ['16-bit PNG with a profile', () => patches().toColourspace('rgb16').withIccProfile('p3').png()],
+    ['opaque alpha', () => patches().ensureAlpha().png()],
+    [
+      'camera Adobe RGB, which has no profile',
+      () =>
+        patches(inAdobeRgb)
+          .withExif({ IFD2: { ColorSpace: '65535' }, IFD4: { InteroperabilityIndex: 'R03' } })
+          .jpeg({ quality: 95 }),
+    ],
+  ])('%s gives the same sRGB colours', async (_name, make) => {
+    expectPatches(await decodeImage(await make().toBuffer(), { maxEdge: 400 }));
+  });
+
+  test('CMYK comes close, within what ink can print', async () => {
+    const printable = PATCHES.map((colour) => colour.map((value) => 80 + Math.round(value * 0.4)));
+    const cmyk = await patches(printable).withIccProfile('cmyk').toColourspace('cmyk').jpeg().toBuffer();
+    expect((await sharp(cmyk).metadata()).space).toBe('cmyk');
+    expectPatches(await decodeImage(cmyk), printable, 15);
+  });
+
+  test('grey becomes three channels, and transparency becomes white', async () => {
+    const greys = [40, 100, 160, 220].map((value) => [value, value, value]);
+    expectPatches(await decodeImage(await patches(greys).toColourspace('b-w').jpeg().toBuffer()), greys);
+    const clear = await patches().ensureAlpha(0).png().toBuffer();
+    expectPatches(await decodeImage(clear), Array(4).fill([255, 255, 255]));
+  });
+
+  test('a rotated Display P3 HEIC named selfie.jpg is read as HEIC', async () => {
+    const path = await saved(await fixture('patches-p3-rotated.heic'), 'selfie.jpg');
+    expect(await inspectFile(path)).toEqual({ kind: 'heif', otherType: null, pixels: 128 * 64 });
+    expectPatches(await decodeImage(path));
+  });
+
+  test('a HEIF that names its colour space by code', async () => {
+    expectPatches(await decodeImage(await fixture('patches-p3-coded.heic')));
+  });
+});
+
+describe('capture details', () => {
+  const shot = (IFD2: Record<string, string>) =>
+    patches()
+      .withExif({ IFD0: { Make: 'NIKON CORPORATION', Model: 'NIKON Z 6' }, IFD2 })
+      .jpeg()
+      .toBuffer();
+  const DateTimeOriginal = '2026:06:20 15:04:05';
+
+  test.each([
+    [{ DateTimeOriginal, SubSecTimeOriginal: '07', OffsetTimeOriginal: '-04:00' }, '2026-06-20T19:04:05.070Z'],
+    [{ DateTimeOriginal, SubSecTimeOriginal: '5' }, '2026-06-20T13:04:05.500Z'],
+    [{ DateTimeOriginal: '2026-01-20T15:04:05', OffsetTimeOriginal: '   :  ' }, '2026-01-20T14:04:05.000Z'],
+    [{ DateTimeOriginal: '0000:00:00 00:00:00' }, null],
+    [{}, null],
+  ])('%o is %s in Paris', async (tags, expected) => {
+    const { capturedAt } = await described(await shot(tags), 'Europe/Paris');
+    expect(capturedAt).toBe(expected && Date.parse(expected));
+  });
+
+  test('two bodies of one model are two cameras', async () => {
+    const first = await described(await shot({ BodySerialNumber: '1', FNumber: '28/10', ISOSpeedRatings: '800' }));
+    const second = await described(await shot({ BodySerialNumber: '2' }));
+    expect(first.details).toMatchObject({ camera: 'NIKON Z 6', aperture: 2.8, iso: 800, lens: null });
+    expect(first.cameraId).not.toBe(second.cameraId);
+  });
+
+  test('a cut-off file gives its metadata and the reason, without its path', async () => {
+    const whole = await shot({ DateTimeOriginal });
+    const result = await described(whole.subarray(0, whole.length - 1500));
+    expect(result).toMatchObject({ thumb: null, capturedAt: Date.parse('2026-06-20T15:04:05Z') });
+    expect(result.error).toBe('This photo is damaged or incomplete, and cannot be shown.');
+  });
+});
+
+describe('refusals', () => {
+  test('other files are named by type', async () => {
+    expect(await inspectFile(await patches().gif().toBuffer())).toMatchObject({ kind: null, otherType: 'image/gif' });
+    expect(await inspectFile(await patches().tiff().toBuffer())).toMatchObject({ kind: null, otherType: 'image/tiff' });
+    expect(await inspectFile(await saved(Buffer.alloc(0)))).toEqual({ kind: null, otherType: null, pixels: null });
+    await expect(openImage(Buffer.from('<svg xmlns="http://www.w3.org/2000/svg"/>'))).rejects.toMatchObject({
+      code: 'not-a-photo',
+    });
+  });
+
+  test('over 200 megapixels is refused from the header', async () => {
+    const jpeg = await patches().jpeg().toBuffer();
+    const size = jpeg.indexOf(Buffer.from([0xff, 0xc0])) + 5;
+    jpeg.writeUInt16BE(15_000, size);
+    jpeg.writeUInt16BE(15_000, size + 2);
+    expect((await inspectFile(jpeg)).pixels).toBe(225_000_000);
+    await expect(openImage(jpeg)).rejects.toMatchObject({ code: 'too-many-pixels' });
+  });
+
+  test('a RAW with only an index thumbnail has no preview', async () => {
+    const raw = fakeNef(1, await patches(PATCHES, 160, 80).jpeg().toBuffer());
+    await expect(openImage(raw)).rejects.toMatchObject({ code: 'no-preview' });
+  });
+
+  test('damaged files decode or fail with a reason, and never otherwise', async () => {
+    const jpeg = await patches()
+      .withExif({ IFD0: { Make: 'Canon' } })
+      .jpeg()
+      .toBuffer();
+    const files = [jpeg, fakeNef(6, jpeg), await patches().png().toBuffer(), await patches().webp().toBuffer()];
+    const damage = fc.array(fc.tuple(fc.nat(900), fc.nat(255)), { maxLength: 6 });
+    await fc.assert(
+      fc.asyncProperty(fc.constantFrom(...files), damage, fc.nat(12_000), async (file, changes, length) => {
+        const bytes = Buffer.from(file.subarray(0, length));
+        for (const [at, value] of changes) bytes[at] = value;
+        await inspectFile(bytes);
+        return decodeImage(bytes, { maxEdge: 64 }).then(
+          ({ data, width, height }) => data.length === width * height * 3,
+          isFileFault,
+        );
+      }),
+      { seed: 1, numRuns: 200 },
+    );
+  });
+});
+
+describe('encoders', () => {
+  test('a delivery JPEG keeps the credits and nothing else', async () => {
+    const credits = { copyright: '© 2026 José <Studio> & Co (UK)', artist: '山田' };
+    const original = await (
+      await storedAs(6)
+    )
+      .withMetadata({ orientation: 6 })
+      .withExifMerge({ IFD2: { BodySerialNumber: 'SERIAL123' }, IFD3: { GPSMapDatum: 'SECRETPLACE' } })
+      .jpeg()
+      .toBuffer();
+    expect(original.includes('SERIAL123') && original.includes('SECRETPLACE')).toBe(true);
+
+    const delivered = await encodeDelivery((await openImage(original)).pipeline(), { credits });
+    expect(delivered.includes('SERIAL123') || delivered.includes('SECRETPLACE')).toBe(false);
+    expect((await sharp(delivered).metadata()).icc).toBeDefined();
+    const reopened = await openImage(delivered);
+    expect(reopened.metadata).toMatchObject({ orientation: 1, details: credits });
+    expectPatches(await reopened.decode());
+  });
+
+  test('a preview is at most 2048 px and is never enlarged', async () => {
+    expect((await sharp(await encodePreview(patches(PATCHES, 3000, 1500))).metadata()).width).toBe(2048);
+    expect((await sharp(await encodePreview(patches())).metadata()).width).toBe(800);
+  });
+});
