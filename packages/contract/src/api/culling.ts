@@ -1,3 +1,69 @@
+import { z } from 'zod';
+import { id } from '../fields';
 import type { RouteTable } from '../route';
+import { CULL_REASONS } from '../rules';
+import { sensitivity } from './events';
+import { jobStarted } from './jobs';
+import { photo } from './photos';
 
-export const cullingRoutes = {} as const satisfies RouteTable;
+export const judgedFace = z.object({
+  box: z
+    .object({ x: z.number(), y: z.number(), width: z.number(), height: z.number() })
+    .describe('From 0 to 1 across the upright photo'),
+  eyes: z.enum(['open', 'closed', 'unclear']),
+  allowance: z
+    .enum(['laugh', 'kiss', 'glance', 'group'])
+    .nullable()
+    .describe('Why these closed eyes reject the photo on High alone'),
+});
+export type JudgedFace = z.infer<typeof judgedFace>;
+
+/** What the scores were measured on. */
+export const cullEvidence = z.object({
+  faces: z.array(judgedFace).describe('The main faces; without any, blur and exposure judge the scene'),
+  exposure: z.enum(['dark', 'bright']).describe('The side to which the exposure leans'),
+});
+export type CullEvidence = z.infer<typeof cullEvidence>;
+
+const tally = z.object({ kept: z.int(), rejected: z.int() });
+
+export const cullSummary = tally.extend({
+  reasons: z.record(z.enum(CULL_REASONS), z.int()).describe('Rejected by culling, not by an override'),
+  overrides: tally,
+  unculled: z.int().describe('Uploaded and waiting for a verdict, those being analysed included'),
+  analysing: z.int(),
+  levels: z.record(sensitivity, tally).describe('What a re-run would leave of the analysed photos'),
+  jobId: id.nullable().describe('The run that is under way'),
+});
+export type CullSummary = z.infer<typeof cullSummary>;
+
+export const cullRequest = z.object({ sensitivity, scope: z.enum(['all', 'unculled']).default('all') });
+export type CullRequest = z.infer<typeof cullRequest>;
+
+export const cullingRoutes = {
+  'POST /events/:id/cull': {
+    summary: "Set the event's sensitivity and decide its photos again, leaving overrides alone",
+    access: 'event',
+    body: cullRequest,
+    reply: jobStarted,
+  },
+  'GET /events/:id/culling': {
+    summary: 'Verdicts by reason, and what each sensitivity would keep',
+    access: 'event',
+    reply: cullSummary,
+  },
+  'GET /photos/:id/verdict': {
+    summary: "What a photo's verdict rests on, with the frames of its burst in capture order",
+    access: 'photo',
+    reply: z.object({
+      sensitivity: sensitivity.describe("The level that decided it, or the event's while it is unculled"),
+      evidence: cullEvidence.nullable(),
+      burst: z.array(photo.extend({ evidence: cullEvidence })),
+    }),
+  },
+  'POST /photos/:id/pick': {
+    summary: 'Keep this frame in place of the one that culling chose for its burst',
+    access: 'photo',
+    reply: z.object({ photos: z.array(photo) }),
+  },
+} as const satisfies RouteTable;

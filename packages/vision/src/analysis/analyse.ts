@@ -1,0 +1,41 @@
+import { describeFaces, type FaceRecord } from '../faces/describe';
+import { findFaces } from '../faces/find-faces';
+import { encodePreview, PREVIEW_EDGE } from '../image/encode';
+import { openImage } from '../image/open';
+import type { ImageSource } from '../image/source';
+import type { Embedder } from '../models/manifest';
+import { assess, type Assessment } from './assess';
+
+/** Raise it when scores or signatures change meaning. */
+export const PIPELINE_VERSION = 1;
+
+export interface AnalyseInput {
+  source: ImageSource;
+  /** Null when the event's face matching is off: no embedding is then computed. */
+  embedder: Embedder | null;
+}
+
+export interface Analysis extends Assessment {
+  version: number;
+  /** Upright and at full size. */
+  width: number;
+  height: number;
+  /** A JPEG. */
+  preview: Uint8Array;
+  faces: FaceRecord[];
+}
+
+/** One decode serves the preview, culling and face matching. */
+export async function analyse({ source, embedder }: AnalyseInput): Promise<Analysis> {
+  const { width, height, decode } = await openImage(source);
+  const image = await decode({ maxEdge: PREVIEW_EDGE });
+  const faces = await findFaces(image);
+  return {
+    version: PIPELINE_VERSION,
+    width,
+    height,
+    preview: await encodePreview(image),
+    ...(await assess(image, faces)),
+    faces: embedder ? await describeFaces(image, faces, embedder) : [],
+  };
+}

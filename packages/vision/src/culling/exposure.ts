@@ -1,0 +1,81 @@
+import type { Box } from '../faces/geometry';
+import type { RgbImage } from '../image/rgb-image';
+import { lumaOf, pixelRange } from './luma';
+import { badness, type Scale } from './scale';
+
+// All levels are 8-bit sRGB. White that is 3 stops too dark comes out at 99.
+const TOO_DARK: Scale = { high: 122, medium: 108, low: 72 };
+const PALE_SKIN: Scale = { high: 207, medium: 217, low: 238 };
+/** The share of a face on which a colour channel has run out. */
+const BURNT_SKIN: Scale = { high: 0.28, medium: 0.42, low: 0.7 };
+const PALE_SCENE: Scale = { high: 168, medium: 182, low: 205 };
+
+const CLIPPED_LEVEL = 250;
+/** A dim face in a well lit scene may be dark skin, so the scene's light counts for the rest. */
+const FACE_WEIGHT = 0.6;
+/** Without a face, a small lit subject on black counts for this much of its brightness. */
+const SPOTLIGHT_WEIGHT = 0.7;
+const SPOTLIGHT_QUANTILE = 0.995;
+
+export interface Exposure {
+  score: number;
+  direction: 'dark' | 'bright';
+}
+
+interface Tones {
+  quantile(share: number): number;
+  clippedShare: number;
+}
+
+function tonesOf(image: RgbImage, box: Box): Tones | null {
+  const { data, width } = image;
+  const { left, top, right, bottom } = pixelRange(box, image);
+  const counts = new Uint32Array(256);
+  let [pixels, clipped] = [0, 0];
+  for (let y = top; y < bottom; y++) {
+    for (let at = (y * width + left) * 3; at < (y * width + right) * 3; at += 3, pixels++) {
+      counts[Math.round(lumaOf(data[at]!, data[at + 1]!, data[at + 2]!))]!++;
+      if (Math.max(data[at]!, data[at + 1]!, data[at + 2]!) >= CLIPPED_LEVEL) clipped++;
+    }
+  }
+  if (pixels === 0) return null;
+  const quantile = (share: number): number => {
+    let below = 0;
+    return counts.findIndex((count) => (below += count) >= share * pixels);
+  };
+  return { quantile, clippedShare: clipped / pixels };
+}
+
+const meanLevel = (tones: Tones, shares: number[]): number =>
+  shares.reduce((sum, share) => sum + tones.quantile(share), 0) / shares.length;
+
+/** On a face these are the sheen, the teeth and the whites of the eyes, which depend little on the skin's colour. */
+const highlights = (tones: Tones): number => meanLevel(tones, [0.9, 0.98]);
+
+function worseOf(dark: number, bright: number): Exposure {
+  return dark >= bright ? { score: dark, direction: 'dark' } : { score: bright, direction: 'bright' };
+}
+
+/** The background can only excuse a face, never condemn it: low key and high key are not faults. */
+function faceExposure(skin: Tones, frame: Tones): Exposure {
+  const lit = highlights(skin);
+  const level = lit ** FACE_WEIGHT * Math.max(lit, highlights(frame)) ** (1 - FACE_WEIGHT);
+  const bright = Math.max(badness(meanLevel(skin, [0.5, 0.9]), PALE_SKIN), badness(skin.clippedShare, BURNT_SKIN));
+  return worseOf(badness(level, TOO_DARK), bright);
+}
+
+/** Too bright means that the shadows have gone pale too, which a white backdrop alone does not cause. */
+function sceneExposure(frame: Tones): Exposure {
+  const level = Math.max(highlights(frame), SPOTLIGHT_WEIGHT * frame.quantile(SPOTLIGHT_QUANTILE));
+  return worseOf(badness(level, TOO_DARK), badness(meanLevel(frame, [0.05, 0.5, 0.98]), PALE_SCENE));
+}
+
+/** With several faces the middle one decides, so one guest in shade or in a spotlight rejects nothing. */
+export function judgeExposure(image: RgbImage, skins: Box[]): Exposure {
+  const frame = tonesOf(image, { x: 0, y: 0, width: image.width, height: image.height })!;
+  const faces = skins
+    .map((box) => tonesOf(image, box))
+    .flatMap((skin) => (skin ? [faceExposure(skin, frame)] : []))
+    .sort((a, b) => a.score - b.score);
+  return faces[Math.floor((faces.length - 1) / 2)] ?? sceneExposure(frame);
+}

@@ -1,0 +1,65 @@
+import type { Scores } from '@gallery/contract';
+import { CULL_THRESHOLDS, type CullReason, SENSITIVITIES, type Sensitivity } from '@gallery/contract/rules';
+
+export interface Verdict {
+  cullState: 'kept' | 'rejected';
+  cullReason: CullReason | null;
+  cullScore: number;
+}
+
+/** A frame that is not deleted and has been through culling. */
+export interface Contender {
+  id: string;
+  scores: Scores;
+  sensitivity: Sensitivity;
+  override: Verdict['cullState'] | null;
+  /** The photographer chose this frame to stand for its burst. */
+  picked: boolean;
+}
+
+const FAULTS = ['blur', 'exposure', 'blink'] as const;
+/** Light barely changes within a burst, so a small difference in it should not outweigh focus or eyes. */
+const EXPOSURE_WEIGHT = 0.5;
+
+export function judgeScores(scores: Scores, sensitivity: Sensitivity): Verdict {
+  const worst = FAULTS.reduce((a, b) => (scores[b] > scores[a] ? b : a));
+  const cullScore = scores[worst];
+  return cullScore > CULL_THRESHOLDS[sensitivity]
+    ? { cullState: 'rejected', cullReason: worst, cullScore }
+    : { cullState: 'kept', cullReason: null, cullScore };
+}
+
+const passes = (scores: Scores, level: Sensitivity): boolean => judgeScores(scores, level).cullState === 'kept';
+const levelsFailed = ({ scores }: Contender): number => SENSITIVITIES.filter((level) => !passes(scores, level)).length;
+const flaws = ({ scores }: Contender): number => scores.blink + scores.blur + EXPOSURE_WEIGHT * scores.exposure;
+
+/**
+ * Frames that pass a stricter level come first. The same frame then wins at every level that it passes,
+ * so raising the sensitivity never brings back a frame that a lower one rejected.
+ */
+function byMerit(a: Contender, b: Contender): number {
+  return levelsFailed(a) - levelsFailed(b) || flaws(a) - flaws(b) || (a.id < b.id ? -1 : 1);
+}
+
+function winnerOf(frames: Contender[]): Contender | undefined {
+  return (
+    frames.find(({ picked, override }) => picked && override === 'kept') ??
+    frames.filter(({ scores, sensitivity, override }) => override !== 'rejected' && passes(scores, sensitivity)).sort(byMerit)[0]
+  );
+}
+
+/**
+ * The verdicts of one burst's frames, or of a lone photo, leaving out those with an override.
+ * Keeping an extra frame by override does not cost the best frame its place.
+ */
+export function decideBurst(frames: Contender[]): Map<string, Verdict> {
+  const winner = winnerOf(frames);
+  const verdicts = new Map<string, Verdict>();
+  for (const frame of frames) {
+    if (frame.override) continue;
+    const alone = judgeScores(frame.scores, frame.sensitivity);
+    const isDuplicate = alone.cullState === 'kept' && frame !== winner;
+    verdicts.set(frame.id, isDuplicate ? { ...alone, cullState: 'rejected', cullReason: 'duplicate' } : alone);
+  }
+  return verdicts;
+}
