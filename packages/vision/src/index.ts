@@ -4,3 +4,6 @@ export * from './image';
 export * from './pool/pool';
 export type { VisionSettings } from './pool/messages';
 export type { Watermark } from './watermark/burn';
+export type { Analysis } from './analysis/analyse';
+export * from './culling/bursts';
+export * from './culling/verdicts';

@@ -41,7 +41,12 @@ export async function assess(image: RgbImage, faces: Face[]): Promise<Assessment
       exposure: exposure.direction,
       faces: readings.map(({ eyes, allowance }, index) => {
         const { x, y, width, height } = cast.main[index]!.face.box;
-        const box = { x: x / image.width, y: y / image.height, width: width / image.width, height: height / image.height };
+        const box = {
+          x: x / image.width,
+          y: y / image.height,
+          width: width / image.width,
+          height: height / image.height,
+        };
         return { box, eyes, allowance };
       }),
     },

@@ -31,7 +31,10 @@ const squeeze = (image: RgbImage, side: number): Promise<RgbImage> =>
 /** Far too coarse to recognise anyone: it only tells that someone else has stepped before the same backdrop. */
 function facePatch(image: RgbImage, { mesh }: Face): Float32Array {
   const side = FACE_SIDE * FACE_SAMPLES;
-  const green = warpToPlanes(image, alignFace(mesh, side), side, { mean: 0, scale: 1 }).subarray(side ** 2, 2 * side ** 2);
+  const green = warpToPlanes(image, alignFace(mesh, side), side, { mean: 0, scale: 1 }).subarray(
+    side ** 2,
+    2 * side ** 2,
+  );
   const patch = new Float32Array(FACE_SIDE ** 2);
   green.forEach((value, at) => {
     const [column, row] = [Math.floor((at % side) / FACE_SAMPLES), Math.floor(at / side / FACE_SAMPLES)];

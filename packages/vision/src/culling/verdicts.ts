@@ -44,7 +44,9 @@ function byMerit(a: Contender, b: Contender): number {
 function winnerOf(frames: Contender[]): Contender | undefined {
   return (
     frames.find(({ picked, override }) => picked && override === 'kept') ??
-    frames.filter(({ scores, sensitivity, override }) => override !== 'rejected' && passes(scores, sensitivity)).sort(byMerit)[0]
+    frames
+      .filter(({ scores, sensitivity, override }) => override !== 'rejected' && passes(scores, sensitivity))
+      .sort(byMerit)[0]
   );
 }
 
