@@ -1,0 +1,108 @@
+import { Readable } from 'node:stream';
+import { finished } from 'node:stream/promises';
+import { VisionError } from '@gallery/vision';
+import { ZipFile } from 'yazl';
+
+export const MISSING_FILES_NOTE = '_MISSING FILES.txt';
+/** A whole photo in one piece would hold the event loop while its checksum is worked out. */
+const SLICE_BYTES = 256 * 1024;
+
+export interface ZipEntry {
+  /** One file may go into several folders. Bytes are then made once; a stream is opened for each name. */
+  names: string[];
+  modifiedAt: Date;
+  /** The signal aborts when the reader goes away. */
+  open(signal: AbortSignal): Promise<Readable | Uint8Array>;
+}
+
+export interface MissingFile {
+  name: string;
+  reason: string;
+}
+
+export interface ZipOptions {
+  /** How many entries are opened ahead of the one being written. */
+  lookAhead?: number;
+  /** After each entry; `error` is why it was left out. */
+  onEntry?(missing: MissingFile[], error?: unknown): void;
+}
+
+type Opened = { content: Readable | Uint8Array } | { error: unknown };
+
+function* slices(bytes: Uint8Array): Generator<Uint8Array> {
+  for (let at = 0; at < bytes.length; at += SLICE_BYTES) yield bytes.subarray(at, at + SLICE_BYTES);
+}
+
+function missingNote(missing: MissingFile[]): Buffer {
+  const lines = missing.map(({ name, reason }) => `${name}: ${reason}`);
+  return Buffer.from(['These files are not in this ZIP:', '', ...lines, ''].join('\r\n'));
+}
+
+/**
+ * A ZIP (ZIP64 past 4 GiB) that is made only as fast as it is read. It is never silently short: a file that cannot be
+ * opened is named in a note inside it, and one that breaks halfway fails the whole stream.
+ */
+export function streamZip(entries: ZipEntry[], { lookAhead = 1, onEntry }: ZipOptions = {}): Readable {
+  const zip = new ZipFile();
+  const output = zip.outputStream as Readable;
+  const reader = new AbortController();
+  const { signal } = reader;
+  const sources = new Set<Readable>();
+  zip.on('error', (error: Error) => output.destroy(error));
+  output.once('close', () => {
+    reader.abort();
+    for (const source of sources) source.destroy();
+  });
+
+  async function open(entry: ZipEntry): Promise<Opened> {
+    try {
+      const content = await entry.open(signal);
+      if (content instanceof Readable) {
+        // Until its turn nobody else listens; `finished` reports the error then.
+        sources.add(content.on('error', () => {}));
+        if (signal.aborted) content.destroy();
+      }
+      return { content };
+    } catch (error) {
+      return { error };
+    }
+  }
+
+  async function write(name: string, modifiedAt: Date, content: Readable | Uint8Array): Promise<void> {
+    const source = content instanceof Readable ? content : Readable.from(slices(content), { objectMode: false });
+    // Photos are compressed already.
+    zip.addReadStream(source, name, { mtime: modifiedAt, compress: false });
+    await finished(source, { signal });
+    sources.delete(source);
+  }
+
+  async function writeAll(): Promise<void> {
+    const missing: MissingFile[] = [];
+    const ahead = entries.slice(0, lookAhead).map(open);
+    for (const [index, entry] of entries.entries()) {
+      signal.throwIfAborted();
+      const upcoming = entries[index + lookAhead];
+      if (upcoming) ahead.push(open(upcoming));
+      const opened = await ahead.shift()!;
+      if ('error' in opened) {
+        const known = opened.error instanceof VisionError ? opened.error : new VisionError('unreadable');
+        if (known.code === 'closed' || signal.aborted) throw known;
+        const left = entry.names.map((name) => ({ name, reason: known.message }));
+        missing.push(...left);
+        onEntry?.(left, opened.error);
+        continue;
+      }
+      for (const [copy, name] of entry.names.entries()) {
+        const again = copy > 0 && opened.content instanceof Readable ? await open(entry) : opened;
+        if ('error' in again) throw again.error;
+        await write(name, entry.modifiedAt, again.content);
+      }
+      onEntry?.([]);
+    }
+    if (missing.length > 0) zip.addBuffer(missingNote(missing), MISSING_FILES_NOTE);
+    zip.end();
+  }
+
+  writeAll().catch((error: Error) => output.destroy(error));
+  return output;
+}
