@@ -189,6 +189,11 @@ describe('encoders', () => {
     expectPatches(await reopened.decode());
   });
 
+  test('one credit alone is kept', async () => {
+    const credits = { copyright: null, artist: 'Ana' };
+    expect((await openImage(await encodeDelivery(patches(), { credits }))).metadata.details).toMatchObject(credits);
+  });
+
   test('a preview is at most 2048 px and is never enlarged', async () => {
     expect((await sharp(await encodePreview(patches(PATCHES, 3000, 1500))).metadata()).width).toBe(2048);
     expect((await sharp(await encodePreview(patches())).metadata()).width).toBe(800);

@@ -69,7 +69,8 @@ export async function encodeDelivery(picture: Picture, options: DeliveryOptions)
   if (credits?.copyright || credits?.artist) {
     // Writing EXIF from a file's pipeline would bring back the camera's unedited thumbnail; bare pixels have none.
     if (!('data' in picture)) pipeline = toSharp(await decoding(toRgbImage(pipeline.removeAlpha())));
-    pipeline.withExif({ IFD0: { Copyright: credits.copyright ?? '', Artist: credits.artist ?? '' } });
+    const { copyright, artist } = credits;
+    pipeline.withExif({ IFD0: { ...(copyright && { Copyright: copyright }), ...(artist && { Artist: artist }) } });
     pipeline.withXmp(creditsXmp(credits));
   }
   // Optimised coding holds the whole image's coefficients in memory, to save a few percent.
