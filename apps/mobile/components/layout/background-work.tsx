@@ -1,0 +1,4 @@
+/** Work that runs on every screen for as long as one account is signed in: one hook a line. */
+export function BackgroundWork(): null {
+  return null;
+}

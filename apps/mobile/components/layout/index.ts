@@ -1,0 +1,2 @@
+export { goBack, Header } from './header';
+export { Screen } from './screen';

@@ -1,0 +1,65 @@
+import Aperture from 'lucide-react-native/icons/aperture';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { cn, Icon, Text } from '@/components/ui';
+
+interface NavigationProps {
+  items: { label: string; icon: LucideIcon; onPress: () => void }[];
+  active: number;
+}
+
+const SLIDE_MS = 200;
+
+export function BottomTabs({ items, active }: NavigationProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const share = 100 / items.length;
+  const slide = useAnimatedStyle(() => ({ left: withTiming(`${active * share}%` as const, { duration: SLIDE_MS }) }), [active, share]);
+  return (
+    <View className="border-t border-line bg-canvas" style={{ paddingBottom: insets.bottom }}>
+      <Animated.View style={[{ position: 'absolute', top: -1, width: `${share}%` }, slide]}>
+        <View className="mx-10 h-0.5 rounded-full bg-primary" />
+      </Animated.View>
+      <View role="tablist" className="flex-row">
+        {items.map(({ label, icon, onPress }, index) => {
+          const tone = index === active ? 'ink' : 'muted';
+          return (
+            <Pressable key={label} role="tab" aria-label={label} aria-selected={index === active} onPress={onPress} className="min-h-14 flex-1 items-center justify-center gap-1 py-2 active:opacity-60">
+              <Icon as={icon} color={tone} size={22} />
+              <Text variant="tiny" tone={tone}>
+                {label}
+              </Text>
+            </Pressable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+export function SideTabs({ items, active }: NavigationProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <View className="bg-card" style={{ paddingTop: insets.top, paddingLeft: insets.left }}>
+      <View className="h-16 flex-row items-center gap-3 px-6">
+        <Icon as={Aperture} size={22} />
+        <Text variant="strong">Tethered Gallery</Text>
+      </View>
+      <View role="tablist" className="w-60 gap-1 px-3">
+        {items.map(({ label, icon, onPress }, index) => {
+          const tone = index === active ? 'ink' : 'muted';
+          return (
+            <Pressable key={label} role="tab" aria-label={label} aria-selected={index === active} onPress={onPress} className={cn('min-h-11 flex-row items-center gap-3 rounded-xl px-3 active:opacity-60', index === active && 'bg-line')}>
+              <Icon as={icon} color={tone} />
+              <Text variant="label" tone={tone}>
+                {label}
+              </Text>
+            </Pressable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}

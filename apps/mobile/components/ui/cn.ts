@@ -1,0 +1,1 @@
+export { cn } from '@gluestack-ui/utils/nativewind-utils';

@@ -1,0 +1,62 @@
+import type { GalleryEvent } from '@gallery/contract';
+import { Image } from 'expo-image';
+import { router } from 'expo-router';
+import Camera from 'lucide-react-native/icons/camera';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useState, type ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { ActionMenu, confirm, Icon, StatusDot, Text, toast } from '@/components/ui';
+import { mediaUrl } from '@/services/api';
+import { formatDay, plural } from '@/utils/format';
+import { useDeleteEvent } from '../hooks/use-events';
+import { EventSheet } from './event-sheet';
+
+export function EventCard({ event }: { event: GalleryEvent }): ReactElement {
+  const [editing, setEditing] = useState(false);
+  const deletion = useDeleteEvent(event.id);
+  const isPublished = event.galleryState === 'published';
+
+  async function remove(): Promise<void> {
+    const sure = await confirm({
+      title: `Delete ${event.name}?`,
+      message: `This deletes its ${plural(event.photoCount, 'photo')}, edits and subjects for good, and ends its guest links.`,
+      confirmLabel: 'Delete event',
+      destructive: true,
+    });
+    if (sure) await deletion.mutateAsync().then(() => toast.success('Event deleted'), toast.error);
+  }
+
+  return (
+    <View className="flex-row items-center rounded-xl bg-card pr-1">
+      <Pressable role="link" onPress={() => router.push(`/event/${event.id}`)} className="flex-1 flex-row items-center gap-3.5 p-3 active:opacity-60">
+        <View className="h-[72px] w-[72px] items-center justify-center overflow-hidden rounded-lg bg-canvas">
+          <Icon as={Camera} color="faint" size={24} />
+          {event.coverUrl && <Image source={mediaUrl(event.coverUrl)} alt="" style={StyleSheet.absoluteFill} />}
+        </View>
+        <View className="flex-1 gap-0.5">
+          <Text variant="strong" numberOfLines={2}>
+            {event.name}
+          </Text>
+          <Text variant="caption">
+            {formatDay(event.date)} · {plural(event.photoCount, 'photo')}
+          </Text>
+          <View className="flex-row items-center gap-1.5">
+            <StatusDot tone={isPublished ? 'success' : 'muted'} />
+            <Text variant="caption">{isPublished ? 'Published' : 'Draft'}</Text>
+          </View>
+        </View>
+      </Pressable>
+      <ActionMenu
+        label={`Actions for ${event.name}`}
+        title={event.name}
+        color="muted"
+        actions={[
+          { label: 'Edit name and date', icon: Pencil, onPress: () => setEditing(true) },
+          { label: 'Delete', icon: Trash2, destructive: true, onPress: remove },
+        ]}
+      />
+      {editing && <EventSheet event={event} onClose={() => setEditing(false)} />}
+    </View>
+  );
+}

@@ -1,0 +1,46 @@
+import { newEvent, type GalleryEvent } from '@gallery/contract';
+import { format } from 'date-fns/format';
+import type { ReactElement } from 'react';
+import { Controller } from 'react-hook-form';
+import { Button, Field, FormError, FormField, SegmentedControl, Sheet, useZodForm } from '@/components/ui';
+import { SENSITIVITY_HINTS, SENSITIVITY_OPTIONS } from '@/constants/sensitivity';
+import { useCreateEvent, useUpdateEvent } from '../hooks/use-events';
+
+/** Creates an event, or with `event` changes its name and date. */
+export function EventSheet({ event, onClose }: { event?: GalleryEvent; onClose: () => void }): ReactElement {
+  const create = useCreateEvent();
+  const update = useUpdateEvent(event?.id ?? '');
+  const { error, isPending } = event ? update : create;
+  const { control, handleSubmit, formState } = useZodForm(newEvent, {
+    name: event?.name ?? '',
+    date: event?.date ?? format(new Date(), 'yyyy-MM-dd'),
+    sensitivity: 'medium',
+    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+  });
+
+  const submit = handleSubmit((values) => {
+    if (isPending) return;
+    if (event) update.mutate({ name: values.name, date: values.date }, { onSuccess: onClose });
+    else create.mutate(values, { onSuccess: onClose });
+  });
+
+  return (
+    <Sheet open title={event ? 'Edit event' : 'New event'} dirty={formState.isDirty} onClose={onClose}>
+      <FormField control={control} name="name" label="Name" autoCapitalize="words" autoFocus onSubmitEditing={() => submit()} />
+      <FormField control={control} name="date" label="Date" />
+      {!event && (
+        <Controller
+          control={control}
+          name="sensitivity"
+          render={({ field: { value = 'medium', onChange } }) => (
+            <Field label="Culling sensitivity" hint={SENSITIVITY_HINTS[value]}>
+              <SegmentedControl label="Culling sensitivity" options={SENSITIVITY_OPTIONS} value={value} onChange={onChange} />
+            </Field>
+          )}
+        />
+      )}
+      <FormError message={error?.message} />
+      <Button label={event ? 'Save' : 'Create event'} loading={isPending} onPress={() => submit()} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,3 @@
+const nothing = (): void => {};
+
+export const haptics = { tap: nothing, success: nothing, warning: nothing };

@@ -1,0 +1,20 @@
+import { NOTICE_TEXTS, type Notifier } from './notifier-types';
+
+// Browsers offer notifications to secure pages only.
+const isOffered = (): boolean => window.isSecureContext && 'Notification' in window;
+
+export const notifier: Notifier = {
+  async register() {
+    return isOffered() && (await Notification.requestPermission()) === 'granted';
+  },
+
+  async notify(kind, payload) {
+    if (!document.hidden || !isOffered() || Notification.permission !== 'granted') return;
+    const { title, body } = NOTICE_TEXTS[kind](payload);
+    try {
+      new Notification(title, { body, tag: `${kind}:${payload.eventId}` }).onclick = () => window.focus();
+    } catch {
+      // Chrome on Android allows them from a service worker only.
+    }
+  },
+};
