@@ -2,6 +2,9 @@ module.exports = (api) => {
   api.cache(true);
   return {
     // zustand reads import.meta, which a classic script cannot parse.
-    presets: [['babel-preset-expo', { jsxImportSource: 'nativewind', unstable_transformImportMeta: true }], 'nativewind/babel'],
+    presets: [
+      ['babel-preset-expo', { jsxImportSource: 'nativewind', unstable_transformImportMeta: true }],
+      'nativewind/babel',
+    ],
   };
 };

@@ -20,8 +20,14 @@ export const NOTICE_TEXTS: { [K in NoticeKind]: (payload: NoticePayloads[K]) => 
     title: 'Camera disconnected',
     body: `New shots from ${camera ?? 'the camera'} are not arriving. Check the cable or Wi-Fi.`,
   }),
-  'uploads-failed': ({ count }) => ({ title: `${plural(count, 'upload')} failed`, body: 'Open the event to try again.' }),
-  'culling-finished': ({ kept, rejected }) => ({ title: 'Culling finished', body: `${kept} kept, ${rejected} rejected.` }),
+  'uploads-failed': ({ count }) => ({
+    title: `${plural(count, 'upload')} failed`,
+    body: 'Open the event to try again.',
+  }),
+  'culling-finished': ({ kept, rejected }) => ({
+    title: 'Culling finished',
+    body: `${kept} kept, ${rejected} rejected.`,
+  }),
   'batch-finished': ({ done, failed }) => ({
     title: 'Batch retouch finished',
     body: `${plural(done, 'photo')} retouched${failed ? `, ${failed} failed` : ''}.`,

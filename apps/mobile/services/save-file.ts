@@ -17,7 +17,11 @@ export async function saveUrl(url: string, name: string): Promise<void> {
   await Sharing.shareAsync(file.uri);
 }
 
-export async function saveFile(content: string | Uint8Array<ArrayBuffer>, name: string, mimeType: string): Promise<void> {
+export async function saveFile(
+  content: string | Uint8Array<ArrayBuffer>,
+  name: string,
+  mimeType: string,
+): Promise<void> {
   const file = outgoingFile(name);
   file.write(content);
   await Sharing.shareAsync(file.uri, { mimeType });

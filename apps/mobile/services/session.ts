@@ -24,7 +24,12 @@ interface SessionState {
   endedBy: SessionEnd | null;
 }
 
-export const useSession = create<SessionState>(() => ({ status: 'restoring', userId: null, token: null, endedBy: null }));
+export const useSession = create<SessionState>(() => ({
+  status: 'restoring',
+  userId: null,
+  token: null,
+  endedBy: null,
+}));
 
 /** For routes that need no account. */
 export const publicApi = createApi({ baseUrl: serverUrl });

@@ -9,7 +9,14 @@ export function ConnectionBanner(): ReactElement | null {
   const [checking, setChecking] = useState(false);
   if (status === 'online') return null;
   if (status === 'offline') {
-    return <Notice className="mx-5 mb-3" tone="warning" icon={WifiOff} message="No network. Uploads carry on when it is back." />;
+    return (
+      <Notice
+        className="mx-5 mb-3"
+        tone="warning"
+        icon={WifiOff}
+        message="No network. Uploads carry on when it is back."
+      />
+    );
   }
 
   async function retry(): Promise<void> {

@@ -24,7 +24,9 @@ export function Header({ title, subtitle, back = true, actions, controls }: Head
   return (
     <View className="gap-1 px-5 pb-3 pt-2">
       <View className="min-h-12 flex-row items-center gap-1">
-        {back && <IconButton label="Back" icon={ChevronLeft} className="-ml-3.5" onPress={back === true ? goBack : back} />}
+        {back && (
+          <IconButton label="Back" icon={ChevronLeft} className="-ml-3.5" onPress={back === true ? goBack : back} />
+        )}
         <View className="flex-1">
           <Text variant="title" numberOfLines={1} className={back ? 'text-xl' : undefined}>
             {title}

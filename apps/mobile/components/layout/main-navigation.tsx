@@ -16,7 +16,10 @@ const SLIDE_MS = 200;
 export function BottomTabs({ items, active }: NavigationProps): ReactElement {
   const insets = useSafeAreaInsets();
   const share = 100 / items.length;
-  const slide = useAnimatedStyle(() => ({ left: withTiming(`${active * share}%` as const, { duration: SLIDE_MS }) }), [active, share]);
+  const slide = useAnimatedStyle(
+    () => ({ left: withTiming(`${active * share}%` as const, { duration: SLIDE_MS }) }),
+    [active, share],
+  );
   return (
     <View className="border-t border-line bg-canvas" style={{ paddingBottom: insets.bottom }}>
       <Animated.View style={[{ position: 'absolute', top: -1, width: `${share}%` }, slide]}>
@@ -26,7 +29,14 @@ export function BottomTabs({ items, active }: NavigationProps): ReactElement {
         {items.map(({ label, icon, onPress }, index) => {
           const tone = index === active ? 'ink' : 'muted';
           return (
-            <Pressable key={label} role="tab" aria-label={label} aria-selected={index === active} onPress={onPress} className="min-h-14 flex-1 items-center justify-center gap-1 py-2 active:opacity-60">
+            <Pressable
+              key={label}
+              role="tab"
+              aria-label={label}
+              aria-selected={index === active}
+              onPress={onPress}
+              className="min-h-14 flex-1 items-center justify-center gap-1 py-2 active:opacity-60"
+            >
               <Icon as={icon} color={tone} size={22} />
               <Text variant="tiny" tone={tone}>
                 {label}
@@ -51,7 +61,17 @@ export function SideTabs({ items, active }: NavigationProps): ReactElement {
         {items.map(({ label, icon, onPress }, index) => {
           const tone = index === active ? 'ink' : 'muted';
           return (
-            <Pressable key={label} role="tab" aria-label={label} aria-selected={index === active} onPress={onPress} className={cn('min-h-11 flex-row items-center gap-3 rounded-xl px-3 active:opacity-60', index === active && 'bg-line')}>
+            <Pressable
+              key={label}
+              role="tab"
+              aria-label={label}
+              aria-selected={index === active}
+              onPress={onPress}
+              className={cn(
+                'min-h-11 flex-row items-center gap-3 rounded-xl px-3 active:opacity-60',
+                index === active && 'bg-line',
+              )}
+            >
               <Icon as={icon} color={tone} />
               <Text variant="label" tone={tone}>
                 {label}

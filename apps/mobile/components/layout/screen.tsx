@@ -24,7 +24,10 @@ export function Screen({ scroll = true, wide, footer, children, ...header }: Scr
   const insets = useSafeAreaInsets();
   const column = cn('w-full self-center', !wide && 'max-w-3xl');
   return (
-    <View className="flex-1 bg-canvas" style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}>
+    <View
+      className="flex-1 bg-canvas"
+      style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
+    >
       <View className={column}>
         <Header {...header} />
         <ConnectionBanner />

@@ -16,7 +16,9 @@ export function TabLayout(): ReactElement {
 
   function renderBar({ state, navigation }: BottomTabBarProps): ReactElement {
     const Bar = isWide ? SideTabs : BottomTabs;
-    return <Bar active={state.index} items={TABS.map((tab) => ({ ...tab, onPress: () => navigation.navigate(tab.name) }))} />;
+    return (
+      <Bar active={state.index} items={TABS.map((tab) => ({ ...tab, onPress: () => navigation.navigate(tab.name) }))} />
+    );
   }
 
   return (

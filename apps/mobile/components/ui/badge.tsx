@@ -32,7 +32,13 @@ export function Badge({ label, tone = 'muted', icon, className }: BadgeProps): R
 }
 
 /** A state in a header. With `onPress` it is a button. */
-export function Pill({ label, tone = 'muted', icon, className, onPress }: BadgeProps & { onPress?: () => void }): ReactElement {
+export function Pill({
+  label,
+  tone = 'muted',
+  icon,
+  className,
+  onPress,
+}: BadgeProps & { onPress?: () => void }): ReactElement {
   const pill = (
     <View className={cn('min-h-8 flex-row items-center gap-2 rounded-full bg-control px-3', className)}>
       {icon ? <Icon as={icon} color={tone} size={15} /> : <StatusDot tone={tone} />}
@@ -43,7 +49,12 @@ export function Pill({ label, tone = 'muted', icon, className, onPress }: BadgeP
   );
   if (!onPress) return pill;
   return (
-    <Pressable role="button" aria-label={label} onPress={onPress} className="min-h-11 shrink justify-center active:opacity-60">
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={onPress}
+      className="min-h-11 shrink justify-center active:opacity-60"
+    >
       {pill}
     </Pressable>
   );

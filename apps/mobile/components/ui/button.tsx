@@ -26,14 +26,28 @@ export interface ButtonProps extends Omit<PressableProps, 'children' | 'disabled
   loading?: boolean;
 }
 
-export function Button({ label, icon, variant = 'primary', disabled, loading, className, ...props }: ButtonProps): ReactElement {
+export function Button({
+  label,
+  icon,
+  variant = 'primary',
+  disabled,
+  loading,
+  className,
+  ...props
+}: ButtonProps): ReactElement {
   const { fill, tone } = VARIANTS[variant];
   return (
     <Base
       aria-label={label}
       aria-busy={loading}
       isDisabled={disabled || loading}
-      className={cn('min-h-11 flex-row items-center justify-center gap-2 rounded-xl px-4 py-2', fill, PRESSED, disabled && 'opacity-40', className)}
+      className={cn(
+        'min-h-11 flex-row items-center justify-center gap-2 rounded-xl px-4 py-2',
+        fill,
+        PRESSED,
+        disabled && 'opacity-40',
+        className,
+      )}
       {...props}
     >
       {loading ? <Spinner color={tone} /> : icon && <Icon as={icon} color={tone} size={18} />}
@@ -50,13 +64,28 @@ interface IconButtonProps extends ButtonProps {
 }
 
 /** `label` is the accessible name. */
-export function IconButton({ label, icon, variant = 'ghost', color, disabled, loading, className, ...props }: IconButtonProps): ReactElement {
+export function IconButton({
+  label,
+  icon,
+  variant = 'ghost',
+  color,
+  disabled,
+  loading,
+  className,
+  ...props
+}: IconButtonProps): ReactElement {
   const { fill, tone } = VARIANTS[variant];
   return (
     <Base
       aria-label={label}
       isDisabled={disabled || loading}
-      className={cn('h-11 w-11 items-center justify-center rounded-xl', fill, PRESSED, disabled && 'opacity-40', className)}
+      className={cn(
+        'h-11 w-11 items-center justify-center rounded-xl',
+        fill,
+        PRESSED,
+        disabled && 'opacity-40',
+        className,
+      )}
       {...props}
     >
       {loading ? <Spinner color={tone} /> : <Icon as={icon} color={color ?? tone} size={22} />}

@@ -8,7 +8,15 @@ export function Card({ className, ...props }: ViewProps): ReactElement {
 }
 
 /** A titled group on a screen. */
-export function Section({ title, accessory, children }: { title: string; accessory?: ReactNode; children: ReactNode }): ReactElement {
+export function Section({
+  title,
+  accessory,
+  children,
+}: {
+  title: string;
+  accessory?: ReactNode;
+  children: ReactNode;
+}): ReactElement {
   return (
     <View className="gap-2">
       <View className="flex-row items-center justify-between gap-2">

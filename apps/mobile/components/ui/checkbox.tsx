@@ -22,7 +22,9 @@ export function Checkbox({ label, value, onChange, disabled }: CheckboxProps): R
       onPress={() => onChange(!value)}
       className={cn('min-h-11 flex-row items-center gap-3 active:opacity-60', disabled && 'opacity-40')}
     >
-      <View className={cn('h-6 w-6 items-center justify-center rounded-md', value ? 'bg-primary' : 'border-2 border-faint')}>
+      <View
+        className={cn('h-6 w-6 items-center justify-center rounded-md', value ? 'bg-primary' : 'border-2 border-faint')}
+      >
         {value && <Icon as={Check} color="on-primary" size={16} strokeWidth={3} />}
       </View>
       <Text className="flex-1">{label}</Text>

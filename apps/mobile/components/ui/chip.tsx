@@ -26,7 +26,12 @@ export function Chip({ label, count, icon, selected, disabled, onPress }: ChipPr
       onPress={onPress}
       className={cn('min-h-11 justify-center active:opacity-60', disabled && 'opacity-40')}
     >
-      <View className={cn('min-h-9 flex-row items-center gap-1.5 rounded-full px-3.5', selected ? 'bg-primary' : 'bg-control')}>
+      <View
+        className={cn(
+          'min-h-9 flex-row items-center gap-1.5 rounded-full px-3.5',
+          selected ? 'bg-primary' : 'bg-control',
+        )}
+      >
         {icon && <Icon as={icon} color={tone} size={16} />}
         <Text variant="label" tone={tone}>
           {label}

@@ -50,7 +50,12 @@ export function ConfirmHost(): ReactElement | null {
           <Text tone="muted">{question.message}</Text>
           <View className="mt-3 flex-row gap-3">
             <Button className="flex-1" variant="secondary" label={question.cancelLabel ?? 'Cancel'} onPress={cancel} />
-            <Button className="flex-1" variant={question.destructive ? 'danger' : 'primary'} label={question.confirmLabel} onPress={() => answer(true)} />
+            <Button
+              className="flex-1"
+              variant={question.destructive ? 'danger' : 'primary'}
+              label={question.confirmLabel}
+              onPress={() => answer(true)}
+            />
           </View>
         </View>
       </View>

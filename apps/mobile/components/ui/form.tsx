@@ -1,6 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useController, useForm, type Control, type DefaultValues, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import {
+  useController,
+  useForm,
+  type Control,
+  type DefaultValues,
+  type FieldPath,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
 import type { z } from 'zod';
 import { Input, type InputProps } from './input';
 
@@ -17,7 +25,19 @@ interface FormFieldProps<In extends FieldValues, Out> extends InputProps {
   name: FieldPath<In>;
 }
 
-export function FormField<In extends FieldValues, Out>({ control, name, ...props }: FormFieldProps<In, Out>): ReactElement {
+export function FormField<In extends FieldValues, Out>({
+  control,
+  name,
+  ...props
+}: FormFieldProps<In, Out>): ReactElement {
   const { field, fieldState } = useController({ control, name });
-  return <Input value={field.value ?? ''} onChangeText={field.onChange} onBlur={field.onBlur} error={fieldState.error?.message} {...props} />;
+  return (
+    <Input
+      value={field.value ?? ''}
+      onChangeText={field.onChange}
+      onBlur={field.onBlur}
+      error={fieldState.error?.message}
+      {...props}
+    />
+  );
 }

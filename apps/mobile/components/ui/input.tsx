@@ -18,7 +18,14 @@ export interface FieldProps {
 }
 
 /** A label above any control, and its hint or error beneath. */
-export function Field({ label, hideLabel, hint, error, className, children }: FieldProps & { className?: string; children: ReactNode }): ReactElement {
+export function Field({
+  label,
+  hideLabel,
+  hint,
+  error,
+  className,
+  children,
+}: FieldProps & { className?: string; children: ReactNode }): ReactElement {
   return (
     <View className={cn('gap-1.5', className)}>
       {!hideLabel && <Text variant="label">{label}</Text>}

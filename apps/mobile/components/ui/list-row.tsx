@@ -19,7 +19,17 @@ interface ListRowProps {
   className?: string;
 }
 
-export function ListRow({ label, hint, value, icon, destructive, disabled, trailing, onPress, className }: ListRowProps): ReactElement {
+export function ListRow({
+  label,
+  hint,
+  value,
+  icon,
+  destructive,
+  disabled,
+  trailing,
+  onPress,
+  className,
+}: ListRowProps): ReactElement {
   const tone = destructive ? 'danger' : 'ink';
   const row = cn('min-h-[52px] flex-row items-center gap-3 px-4 py-2', disabled && 'opacity-40', className);
   const content = (
@@ -39,7 +49,12 @@ export function ListRow({ label, hint, value, icon, destructive, disabled, trail
   );
   if (!onPress) return <View className={row}>{content}</View>;
   return (
-    <Pressable role="button" disabled={disabled} onPress={onPress} className={cn(row, 'rounded-xl active:bg-control web:hover:bg-control')}>
+    <Pressable
+      role="button"
+      disabled={disabled}
+      onPress={onPress}
+      className={cn(row, 'rounded-xl active:bg-control web:hover:bg-control')}
+    >
       {content}
     </Pressable>
   );

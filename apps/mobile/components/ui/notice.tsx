@@ -21,7 +21,10 @@ interface NoticeProps {
 export function Notice({ message, tone = 'muted', icon, action, className }: NoticeProps): ReactElement {
   const isProblem = tone === 'warning' || tone === 'danger';
   return (
-    <View role={isProblem ? 'alert' : undefined} className={cn('min-h-11 flex-row items-center gap-3 rounded-xl bg-card px-4', className)}>
+    <View
+      role={isProblem ? 'alert' : undefined}
+      className={cn('min-h-11 flex-row items-center gap-3 rounded-xl bg-card px-4', className)}
+    >
       <Icon as={icon ?? (isProblem ? TriangleAlert : Info)} color={tone} size={18} />
       <Text variant="caption" tone="ink" className="flex-1 py-3">
         {message}

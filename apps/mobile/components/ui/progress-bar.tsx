@@ -14,7 +14,12 @@ interface ProgressBarProps {
 
 export function ProgressBar({ label, value, className }: ProgressBarProps): ReactElement {
   return (
-    <Progress aria-label={label} tabIndex={-1} value={value * 100} className={cn('h-1.5 overflow-hidden rounded-full bg-line', className)}>
+    <Progress
+      aria-label={label}
+      tabIndex={-1}
+      value={value * 100}
+      className={cn('h-1.5 overflow-hidden rounded-full bg-line', className)}
+    >
       <Progress.FilledTrack className="h-full rounded-full bg-primary web:transition-[width]" />
     </Progress>
   );

@@ -13,9 +13,20 @@ interface SegmentedControlProps<T extends string> {
   className?: string;
 }
 
-export function SegmentedControl<T extends string>({ label, options, value, onChange, disabled, className }: SegmentedControlProps<T>): ReactElement {
+export function SegmentedControl<T extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  disabled,
+  className,
+}: SegmentedControlProps<T>): ReactElement {
   return (
-    <View role="radiogroup" aria-label={label} className={cn('flex-row rounded-xl bg-control px-0.5', disabled && 'opacity-40', className)}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={cn('flex-row rounded-xl bg-control px-0.5', disabled && 'opacity-40', className)}
+    >
       {options.map((option) => {
         const chosen = option.value === value;
         return (

@@ -36,7 +36,10 @@ export function SheetPanel({ onClose, canSwipeAway, children }: SheetPanelProps)
         backgroundStyle={{ backgroundColor: colors.sheet }}
         handleIndicatorStyle={{ backgroundColor: colors.faint }}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ paddingBottom: insets.bottom }}>
+        <BottomSheetScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ paddingBottom: insets.bottom }}
+        >
           <TextInputContext value={SheetInput}>{children}</TextInputContext>
         </BottomSheetScrollView>
       </BottomSheet>

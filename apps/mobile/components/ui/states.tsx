@@ -48,16 +48,28 @@ export function LoadingState({ label }: { label?: string }): ReactElement {
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry?: () => void }): ReactElement {
   const action = onRetry && { label: 'Try again', onPress: () => onRetry() };
-  return <EmptyState icon={CircleAlert} title="This could not be loaded" message={errorMessage(error)} action={action} />;
+  return (
+    <EmptyState icon={CircleAlert} title="This could not be loaded" message={errorMessage(error)} action={action} />
+  );
 }
 
-export function OfflineState({ message = 'This needs a connection to your server.' }: { message?: string }): ReactElement {
+export function OfflineState({
+  message = 'This needs a connection to your server.',
+}: {
+  message?: string;
+}): ReactElement {
   const action = { label: 'Try again', variant: 'secondary', onPress: () => void checkConnection() } as const;
   return <EmptyState icon={CloudOff} title="You're offline" message={message} action={action} />;
 }
 
 /** Shows data whenever there is any, even stale, and otherwise why there is none. */
-export function QueryState<T>({ query, children }: { query: UseQueryResult<T>; children: (data: T) => ReactNode }): ReactNode {
+export function QueryState<T>({
+  query,
+  children,
+}: {
+  query: UseQueryResult<T>;
+  children: (data: T) => ReactNode;
+}): ReactNode {
   if (query.data !== undefined) return children(query.data);
   if (query.isPaused) return <OfflineState />;
   if (query.isError) return <ErrorState error={query.error} onRetry={query.refetch} />;

@@ -36,12 +36,21 @@ export const toast = {
   error: (error: unknown): void => show('error', errorMessage(error)),
 };
 
-function renderToast({ type, text1, isVisible, hide, props }: ToastConfigParams<{ action?: ToastAction }>): ReactElement | null {
+function renderToast({
+  type,
+  text1,
+  isVisible,
+  hide,
+  props,
+}: ToastConfigParams<{ action?: ToastAction }>): ReactElement | null {
   if (!isVisible) return null;
   const { icon, color } = KINDS[type as keyof typeof KINDS];
   const { action } = props;
   return (
-    <View role="status" className="min-h-12 max-w-[90%] flex-row items-center gap-2.5 rounded-xl border border-line bg-control px-4">
+    <View
+      role="status"
+      className="min-h-12 max-w-[90%] flex-row items-center gap-2.5 rounded-xl border border-line bg-control px-4"
+    >
       <Icon as={icon} color={color} />
       <Text variant="label" className="shrink py-3">
         {text1}

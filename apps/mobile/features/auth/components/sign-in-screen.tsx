@@ -9,7 +9,8 @@ import { publicApi, startSession } from '@/services/session';
 export function SignInScreen(): ReactElement {
   const { control, handleSubmit } = useZodForm(emailSignIn, { email: '', password: '' });
   const signIn = useMutation({
-    mutationFn: async (body: z.output<typeof emailSignIn>) => startSession(await publicApi('POST /auth/email', { body })),
+    mutationFn: async (body: z.output<typeof emailSignIn>) =>
+      startSession(await publicApi('POST /auth/email', { body })),
   });
   const submit = handleSubmit((values) => signIn.mutate(values));
   return (

@@ -29,7 +29,11 @@ export function EventCard({ event }: { event: GalleryEvent }): ReactElement {
 
   return (
     <View className="flex-row items-center rounded-xl bg-card pr-1">
-      <Pressable role="link" onPress={() => router.push(`/event/${event.id}`)} className="flex-1 flex-row items-center gap-3.5 p-3 active:opacity-60">
+      <Pressable
+        role="link"
+        onPress={() => router.push(`/event/${event.id}`)}
+        className="flex-1 flex-row items-center gap-3.5 p-3 active:opacity-60"
+      >
         <View className="h-[72px] w-[72px] items-center justify-center overflow-hidden rounded-lg bg-canvas">
           <Icon as={Camera} color="faint" size={24} />
           {event.coverUrl && <Image source={mediaUrl(event.coverUrl)} alt="" style={StyleSheet.absoluteFill} />}

@@ -26,7 +26,14 @@ export function EventSheet({ event, onClose }: { event?: GalleryEvent; onClose: 
 
   return (
     <Sheet open title={event ? 'Edit event' : 'New event'} dirty={formState.isDirty} onClose={onClose}>
-      <FormField control={control} name="name" label="Name" autoCapitalize="words" autoFocus onSubmitEditing={() => submit()} />
+      <FormField
+        control={control}
+        name="name"
+        label="Name"
+        autoCapitalize="words"
+        autoFocus
+        onSubmitEditing={() => submit()}
+      />
       <FormField control={control} name="date" label="Date" />
       {!event && (
         <Controller
@@ -34,7 +41,12 @@ export function EventSheet({ event, onClose }: { event?: GalleryEvent; onClose: 
           name="sensitivity"
           render={({ field: { value = 'medium', onChange } }) => (
             <Field label="Culling sensitivity" hint={SENSITIVITY_HINTS[value]}>
-              <SegmentedControl label="Culling sensitivity" options={SENSITIVITY_OPTIONS} value={value} onChange={onChange} />
+              <SegmentedControl
+                label="Culling sensitivity"
+                options={SENSITIVITY_OPTIONS}
+                value={value}
+                onChange={onChange}
+              />
             </Field>
           )}
         />

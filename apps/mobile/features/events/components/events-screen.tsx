@@ -23,7 +23,12 @@ export function EventsScreen(): ReactElement {
   }
 
   return (
-    <Screen title="Events" back={false} scroll={false} controls={events.data?.length ? <Button variant="secondary" {...add} /> : null}>
+    <Screen
+      title="Events"
+      back={false}
+      scroll={false}
+      controls={events.data?.length ? <Button variant="secondary" {...add} /> : null}
+    >
       <QueryState query={events}>
         {(list) => (
           <FlatList
@@ -33,7 +38,12 @@ export function EventsScreen(): ReactElement {
             refreshing={pulled && !events.isPaused}
             onRefresh={refresh}
             ListEmptyComponent={
-              <EmptyState icon={Images} title="Create your first event" message="An event holds one shoot: its photos, its people and its guest gallery." action={add} />
+              <EmptyState
+                icon={Images}
+                title="Create your first event"
+                message="An event holds one shoot: its photos, its people and its guest gallery."
+                action={add}
+              />
             }
           />
         )}

@@ -20,7 +20,9 @@ function changeList(change: (events: GalleryEvent[]) => GalleryEvent[]): void {
 export function storeEvent(event: GalleryEvent): void {
   queryClient.setQueryData(eventKeys.one(event.id), event);
   changeList((events) =>
-    events.some(({ id }) => id === event.id) ? events.map((old) => (old.id === event.id ? event : old)) : [event, ...events],
+    events.some(({ id }) => id === event.id)
+      ? events.map((old) => (old.id === event.id ? event : old))
+      : [event, ...events],
   );
 }
 
@@ -30,7 +32,11 @@ export function useEventId(): string {
 }
 
 export function useEvents(): UseQueryResult<GalleryEvent[]> {
-  return useQuery({ queryKey: eventKeys.list, queryFn: async () => (await api('GET /events')).events, meta: PERSISTED });
+  return useQuery({
+    queryKey: eventKeys.list,
+    queryFn: async () => (await api('GET /events')).events,
+    meta: PERSISTED,
+  });
 }
 
 export function useEvent(id: string): UseQueryResult<GalleryEvent> {
@@ -49,7 +55,10 @@ export function useCreateEvent(): UseMutationResult<GalleryEvent, Error, NewEven
 }
 
 export function useUpdateEvent(id: string): UseMutationResult<GalleryEvent, Error, EventPatch> {
-  return useMutation({ mutationFn: (body) => api('PATCH /events/:id', { params: { id }, body }), onSuccess: storeEvent });
+  return useMutation({
+    mutationFn: (body) => api('PATCH /events/:id', { params: { id }, body }),
+    onSuccess: storeEvent,
+  });
 }
 
 export function useDeleteEvent(id: string): UseMutationResult<unknown, Error, void> {
