@@ -4,3 +4,4 @@ export { describeFile as describe } from './image/describe';
 export { prepareBrandImage } from './watermark/brand-image';
 export { burnWatermark } from './watermark/burn';
 export { analyse } from './analysis/analyse';
+export { previewEdit, renderEdit } from './retouch/tasks';

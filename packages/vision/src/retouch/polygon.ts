@@ -1,0 +1,23 @@
+import type { Point } from '../faces/geometry';
+import type { Plane } from './plane';
+
+/** Sets every pixel whose centre lies inside, and returns the same plane. */
+export function fillPolygon(plane: Plane, corners: readonly Point[], value: number): Plane {
+  const rows = corners.map(({ y }) => y);
+  const last = Math.min(plane.height - 1, Math.ceil(Math.max(...rows)));
+  const column = (x: number): number => Math.min(plane.width, Math.max(0, Math.round(x)));
+  for (let row = Math.max(0, Math.floor(Math.min(...rows))); row <= last; row++) {
+    const y = row + 0.5;
+    const crossings: number[] = [];
+    corners.forEach((from, index) => {
+      const to = corners[(index + 1) % corners.length]!;
+      if (from.y <= y !== to.y <= y)
+        crossings.push(column(from.x + ((y - from.y) * (to.x - from.x)) / (to.y - from.y)));
+    });
+    crossings.sort((a, b) => a - b);
+    for (let pair = 0; pair < crossings.length; pair += 2) {
+      plane.data.fill(value, row * plane.width + crossings[pair]!, row * plane.width + crossings[pair + 1]!);
+    }
+  }
+  return plane;
+}
