@@ -1,0 +1,125 @@
+import { isTooSmallForPrint, type Scores } from '@gallery/contract';
+
+export interface Candidate {
+  id: string;
+  time: number;
+  /** Above 0; the higher, the better for a book. */
+  merit: number;
+  /** People whom the book should not leave out. */
+  subjectIds: string[];
+}
+
+export interface MeritFacts {
+  scores: Scores | null;
+  /** How well the book's people show in the photo, from 0 to 1. Null when their faces were not measured. */
+  appeal: number | null;
+  /** Retouched, or kept by hand. */
+  favoured: boolean;
+  width: number;
+  height: number;
+}
+
+const UNKNOWN = 0.4;
+const FLAW_WEIGHT = 0.8;
+const APPEAL_WEIGHT = 0.5;
+const FAVOURED_BONUS = 1.2;
+const TOO_SMALL_PENALTY = 0.6;
+const NEW_PERSON_BONUS = 1.4;
+
+const MIN_GAP_MS = 1000;
+/** A longer pause, such as a night or a wrong clock, counts as this long. */
+const MAX_GAP_MS = 30 * 60_000;
+/** Points placed at random at least this share of an even step apart just fill a line (Rényi's parking constant). */
+const ROOM_SHARE = 0.75;
+/** Near-duplicates are shot close together, so a photo is compared with this many picks, the nearest in time. */
+const NEIGHBOURS_COMPARED = 24;
+
+export function meritOf({ scores, appeal, favoured, width, height }: MeritFacts): number {
+  const flaw = scores ? Math.max(scores.blink, scores.blur, scores.exposure) : UNKNOWN;
+  return (
+    (1 - FLAW_WEIGHT * flaw) *
+    (1 - APPEAL_WEIGHT * (1 - (appeal ?? UNKNOWN))) *
+    (favoured ? FAVOURED_BONUS : 1) *
+    (isTooSmallForPrint({ width, height }) ? TOO_SMALL_PENALTY : 1)
+  );
+}
+
+interface Placed extends Candidate {
+  position: number;
+  /** How far the nearest pick is. */
+  room: number;
+  /** How many of its people no pick shows yet. */
+  newPeople: number;
+}
+
+/** The root of each pause: by the clock alone a busy ceremony would be one point, and by count it would be the day. */
+function placeOnTimeline(candidates: Candidate[]): Placed[] {
+  let position = 0;
+  return candidates.map((candidate, index) => {
+    const gap = candidate.time - (candidates[index - 1] ?? candidate).time;
+    position += Math.sqrt(Math.min(Math.max(gap, MIN_GAP_MS), MAX_GAP_MS));
+    return { ...candidate, position, room: Infinity, newPeople: candidate.subjectIds.length };
+  });
+}
+
+export interface BestRequest {
+  /** In time order. */
+  candidates: Candidate[];
+  /** Picks so far. They stay, and new ones keep their distance from them. */
+  picked: string[];
+  excluded: ReadonlySet<string>;
+  count: number;
+  areNearDuplicates(a: string, b: string): Promise<boolean>;
+}
+
+/** Adds the best photo that stands clear of the others, again and again. Gives fewer than `count` if none is left. */
+export async function pickBest(request: BestRequest): Promise<string[]> {
+  const { excluded, count, areNearDuplicates } = request;
+  const all = placeOnTimeline(request.candidates);
+  const byId = new Map(all.map((photo) => [photo.id, photo]));
+  const open = new Set(all.filter(({ id }) => !excluded.has(id)));
+  const picks: Placed[] = [];
+  const wantedRoom = (ROOM_SHARE * (all.at(-1)?.position ?? 0)) / count;
+
+  const unseen = new Map<string, Placed[]>();
+  for (const photo of all) {
+    for (const subjectId of photo.subjectIds) {
+      if (!unseen.has(subjectId)) unseen.set(subjectId, []);
+      unseen.get(subjectId)!.push(photo);
+    }
+  }
+
+  function take(pick: Placed): void {
+    picks.push(pick);
+    open.delete(pick);
+    for (const photo of open) photo.room = Math.min(photo.room, Math.abs(photo.position - pick.position));
+    for (const subjectId of pick.subjectIds) {
+      for (const photo of unseen.get(subjectId) ?? []) photo.newPeople--;
+      unseen.delete(subjectId);
+    }
+  }
+
+  function bestOpen(): Placed | undefined {
+    let [best, bestWorth]: [Placed | undefined, number] = [undefined, -1];
+    for (const photo of open) {
+      const worth = photo.merit * Math.min(photo.room / wantedRoom, 1) * (photo.newPeople > 0 ? NEW_PERSON_BONUS : 1);
+      if (worth > bestWorth) [best, bestWorth] = [photo, worth];
+    }
+    return best;
+  }
+
+  async function repeatsAPick({ id, position }: Placed): Promise<boolean> {
+    const nearest = picks.toSorted((a, b) => Math.abs(a.position - position) - Math.abs(b.position - position));
+    for (const pick of nearest.slice(0, NEIGHBOURS_COMPARED)) if (await areNearDuplicates(id, pick.id)) return true;
+    return false;
+  }
+
+  for (const id of request.picked) take(byId.get(id)!);
+  while (picks.length < count) {
+    const next = bestOpen();
+    if (!next) break;
+    if (await repeatsAPick(next)) open.delete(next);
+    else take(next);
+  }
+  return picks.map(({ id }) => id);
+}

@@ -1,0 +1,38 @@
+import type { PicksChange } from '@gallery/contract';
+import { pickBest, type BestRequest } from './best';
+
+/** Picks are a saved list, so that a new photo or one small adjustment never reshuffles a book in progress. */
+export interface Picks {
+  /** In the order in which they were chosen, so the last suggestion is the weakest. */
+  picked: string[];
+  /** Added by hand. */
+  pinned: string[];
+  /** Removed by hand. */
+  dropped: string[];
+  exhausted: boolean;
+}
+
+export const NO_PICKS: Picks = { picked: [], pinned: [], dropped: [], exhausted: false };
+
+export async function adjustPicks(
+  saved: Picks,
+  { reset, add = [], remove = [], count }: PicksChange,
+  photos: Pick<BestRequest, 'candidates' | 'areNearDuplicates'> & { neverSuggested: string[] },
+): Promise<Picks> {
+  const before = reset ? NO_PICKS : saved;
+  const usable = new Set(photos.candidates.map(({ id }) => id));
+  const dropped = new Set([...before.dropped, ...remove.filter((id) => usable.has(id))]);
+  for (const id of add) dropped.delete(id);
+  const remaining = (ids: string[]): string[] => [...new Set(ids)].filter((id) => usable.has(id) && !dropped.has(id));
+  const pinned = remaining([...before.pinned, ...add]);
+  let picked = remaining([...before.picked, ...add]);
+
+  if (count !== undefined && count < picked.length) {
+    const byHand = new Set(pinned);
+    const weakest = new Set(picked.filter((id) => !byHand.has(id)).slice(count - picked.length));
+    picked = picked.filter((id) => !weakest.has(id));
+  } else if (count !== undefined) {
+    picked = await pickBest({ ...photos, picked, count, excluded: new Set([...dropped, ...photos.neverSuggested]) });
+  }
+  return { picked, pinned, dropped: [...dropped], exhausted: count !== undefined && picked.length < count };
+}
