@@ -31,6 +31,9 @@ const MIN_GAP_MS = 1000;
 const MAX_GAP_MS = 30 * 60_000;
 /** Points placed at random at least this share of an even step apart just fill a line (Rényi's parking constant). */
 const ROOM_SHARE = 0.75;
+/** Standing too close to a pick costs much; standing in a long empty stretch gains a little. */
+const CROWDING_POWER = 2;
+const EMPTY_STRETCH_POWER = 0.25;
 /** Near-duplicates are shot close together, so a photo is compared with this many picks, the nearest in time. */
 const NEIGHBOURS_COMPARED = 24;
 
@@ -79,7 +82,8 @@ export async function pickBest(request: BestRequest): Promise<string[]> {
   const byId = new Map(all.map((photo) => [photo.id, photo]));
   const open = new Set(all.filter(({ id }) => !excluded.has(id)));
   const picks: Placed[] = [];
-  const wantedRoom = (ROOM_SHARE * (all.at(-1)?.position ?? 0)) / count;
+  const span = all.at(-1)?.position ?? 0;
+  const wantedRoom = (ROOM_SHARE * span) / count;
 
   const unseen = new Map<string, Placed[]>();
   for (const photo of all) {
@@ -102,7 +106,9 @@ export async function pickBest(request: BestRequest): Promise<string[]> {
   function bestOpen(): Placed | undefined {
     let [best, bestWorth]: [Placed | undefined, number] = [undefined, -1];
     for (const photo of open) {
-      const worth = photo.merit * Math.min(photo.room / wantedRoom, 1) * (photo.newPeople > 0 ? NEW_PERSON_BONUS : 1);
+      const room = Math.min(photo.room, span) / wantedRoom;
+      const clearance = room ** (room < 1 ? CROWDING_POWER : EMPTY_STRETCH_POWER);
+      const worth = photo.merit * clearance * (photo.newPeople > 0 ? NEW_PERSON_BONUS : 1);
       if (worth > bestWorth) [best, bestWorth] = [photo, worth];
     }
     return best;
