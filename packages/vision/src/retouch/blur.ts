@@ -1,4 +1,5 @@
 import { emptyPlane, mapChannels, planeOf, type Channels, type Plane } from './plane';
+import { enlarge, shrink } from './resample';
 
 /** Three box filters in a row are close to a Gaussian, and cost the same at any width. */
 const PASSES = 3;
@@ -47,21 +48,40 @@ function blurAndTranspose({ data, width, height }: Plane, box: Box): Plane {
   return result;
 }
 
-export function blur(plane: Plane, sigma: number): Plane {
+function blurExactly(plane: Plane, sigma: number): Plane {
   const box = boxOfVariance(sigma ** 2 / PASSES);
   return blurAndTranspose(blurAndTranspose(plane, box), box);
 }
 
-/** Far from any weighted pixel, this lets a pixel keep its own value. */
-const OWN_WEIGHT = 1e-3;
+/** A wide blur is done on a copy shrunk until the blur is about this many of its pixels wide. */
+const SHRUNK_SIGMA = 1.1;
+/** What shrinking and enlarging blur by themselves, in squared pixels of the shrunk copy. */
+const RESAMPLING_VARIANCE = 0.25;
+
+function shrinkFactor(sigma: number): number {
+  return Math.max(1, Math.floor(sigma / SHRUNK_SIGMA));
+}
+
+function blurShrunk(plane: Plane, sigma: number, weight?: Plane): Plane {
+  const factor = shrinkFactor(sigma);
+  const variance = (sigma / factor) ** 2 - (factor > 1 ? RESAMPLING_VARIANCE : 0);
+  return blurExactly(shrink(plane, factor, weight), Math.sqrt(variance));
+}
+
+export function blur(plane: Plane, sigma: number): Plane {
+  return enlarge(blurShrunk(plane, sigma), shrinkFactor(sigma), plane);
+}
+
+/** Keeps the average defined far from any weighted pixel. */
+const LEAST_WEIGHT = 1e-4;
 
 /** Averages only the weighted pixels, so that no colour leaks in from the others: that leak is what makes a halo. */
 export function blurWithin(channels: Channels, weight: Plane, sigma: number): Channels {
-  const total = blur(weight, sigma).data;
+  const floored = planeOf(weight, (at) => weight.data[at]! + LEAST_WEIGHT);
+  const total = blurShrunk(floored, sigma).data;
   return mapChannels((channel) => {
-    const { data } = channels[channel];
-    const weighted = planeOf(weight, (index) => data[index]! * weight.data[index]!);
-    const sum = blur(weighted, sigma).data;
-    return planeOf(weight, (index) => (sum[index]! + OWN_WEIGHT * data[index]!) / (total[index]! + OWN_WEIGHT));
+    const sum = blurShrunk(channels[channel], sigma, floored);
+    for (let at = 0; at < total.length; at++) sum.data[at]! /= total[at]!;
+    return enlarge(sum, shrinkFactor(sigma), weight);
   });
 }

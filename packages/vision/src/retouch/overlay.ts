@@ -9,64 +9,94 @@ export interface Overlay {
   remove: Plane | null;
 }
 
+/** The blend is done in integers with this many bits of fraction. */
+const BITS = 16;
+const ONE = 1 << BITS;
 /** An ordered dither, so that an evened wall does not break into bands. All below 1: a pixel left alone stays as it is. */
-const DITHER = Float32Array.from([0, 8, 2, 10, 12, 4, 14, 6, 3, 11, 1, 9, 15, 7, 13, 5], (step) => (step + 0.5) / 16);
+const DITHER = Int32Array.from(
+  [0, 8, 2, 10, 12, 4, 14, 6, 3, 11, 1, 9, 15, 7, 13, 5],
+  (step) => ((step + 0.5) / 16) * ONE,
+);
 const DITHER_SIDE = 4;
 /** Red, green, blue and `remove`. */
 const STRIDE = 4;
 
-/** Blends two of the overlay's rows into `line`, with the first and last cells repeated at its ends. */
-function sampleRow({ add, remove }: Overlay, position: number, line: Float32Array): void {
-  const { width, height } = add[0];
+/** Blends two rows of a plane into one channel of `line`, whose first and last cells repeat their neighbours. */
+function sampleRow({ data, width, height }: Plane, position: number, line: Int32Array, channel: number): void {
   const clamped = Math.min(height - 1, Math.max(0, position));
   const upper = Math.floor(clamped) * width;
   const lower = Math.ceil(clamped) * width;
-  const part = clamped - Math.floor(clamped);
-  (remove ? [...add, remove] : add).forEach(({ data }, channel) => {
-    for (let x = 0; x < width; x++) {
-      line[(x + 1) * STRIDE + channel] = data[upper + x]! + (data[lower + x]! - data[upper + x]!) * part;
-    }
-  });
-  line.copyWithin(0, STRIDE, 2 * STRIDE).copyWithin((width + 1) * STRIDE, width * STRIDE, (width + 1) * STRIDE);
+  const below = (clamped - Math.floor(clamped)) * ONE;
+  const above = ONE - below;
+  for (let x = 0; x < width; x++)
+    line[(x + 1) * STRIDE + channel] = data[upper + x]! * above + data[lower + x]! * below;
+  line[channel] = line[STRIDE + channel]!;
+  line[(width + 1) * STRIDE + channel] = line[width * STRIDE + channel]!;
 }
 
-/** Walks the row one cell at a time: within a cell every value changes by a fixed step, and most cells change nothing. */
-function blendRow(row: Uint8ClampedArray, line: Float32Array, ditherRow: number): void {
-  const width = row.length / 3;
-  const cells = line.length / STRIDE - 2;
-  const step = cells / width;
-  for (let cell = 0, x = 0; cell <= cells; cell++) {
-    const end = Math.min(width, Math.ceil((cell + 0.5) / step - 0.5));
+/** Where each cell's pixels end, and how far into the cell its first pixel lies. */
+interface Columns {
+  ends: Int32Array;
+  firstParts: Float32Array;
+  /** The width of a pixel, in cells. */
+  step: number;
+}
+
+function columnsOf(cells: number, pixels: number): Columns {
+  const step = cells / pixels;
+  const ends = Int32Array.from({ length: cells + 1 }, (_, cell) =>
+    Math.min(pixels, Math.ceil((cell + 0.5) / step - 0.5)),
+  );
+  return {
+    ends,
+    step,
+    firstParts: Float32Array.from(ends, (_, cell) => ((ends[cell - 1] ?? 0) + 0.5) * step + 0.5 - cell),
+  };
+}
+
+/** Walks the row one cell at a time: within a cell every value changes by a fixed step, and many cells change nothing. */
+function blendRow(row: Uint8ClampedArray, line: Int32Array, columns: Columns, ditherRow: number): void {
+  const { ends, firstParts, step } = columns;
+  for (let cell = 0, x = 0; cell < ends.length; x = ends[cell++]!) {
     const at = cell * STRIDE;
-    const red = line[at]!;
-    const green = line[at + 1]!;
-    const blue = line[at + 2]!;
-    const remove = line[at + 3]!;
-    const redRise = line[at + 4]! - red;
-    const greenRise = line[at + 5]! - green;
-    const blueRise = line[at + 6]! - blue;
-    const removeRise = line[at + 7]! - remove;
-    if (!(red || green || blue || remove || redRise || greenRise || blueRise || removeRise)) x = end;
-    for (let part = (x + 0.5) * step + 0.5 - cell; x < end; x++, part += step) {
-      const keep = 1 - remove - removeRise * part;
+    const redRise = line[at + 4]! - line[at]!;
+    const greenRise = line[at + 5]! - line[at + 1]!;
+    const blueRise = line[at + 6]! - line[at + 2]!;
+    const removeRise = line[at + 7]! - line[at + 3]!;
+    if (!(line[at]! | line[at + 1]! | line[at + 2]! | line[at + 3]! | redRise | greenRise | blueRise | removeRise))
+      continue;
+    const part = firstParts[cell]!;
+    let red = (line[at]! + redRise * part) | 0;
+    let green = (line[at + 1]! + greenRise * part) | 0;
+    let blue = (line[at + 2]! + blueRise * part) | 0;
+    let keep = (ONE - line[at + 3]! - removeRise * part) | 0;
+    const redStep = (redRise * step) | 0;
+    const greenStep = (greenRise * step) | 0;
+    const blueStep = (blueRise * step) | 0;
+    const removeStep = (removeRise * step) | 0;
+    for (let pixel = x * 3, end = ends[cell]!; x < end; x++, pixel += 3) {
       const dither = DITHER[ditherRow + (x & (DITHER_SIDE - 1))]!;
-      const pixel = x * 3;
-      row[pixel] = (row[pixel]! * keep + red + redRise * part + dither) | 0;
-      row[pixel + 1] = (row[pixel + 1]! * keep + green + greenRise * part + dither) | 0;
-      row[pixel + 2] = (row[pixel + 2]! * keep + blue + blueRise * part + dither) | 0;
+      row[pixel] = (Math.imul(row[pixel]!, keep) + red + dither) >> BITS;
+      row[pixel + 1] = (Math.imul(row[pixel + 1]!, keep) + green + dither) >> BITS;
+      row[pixel + 2] = (Math.imul(row[pixel + 2]!, keep) + blue + dither) >> BITS;
+      red = (red + redStep) | 0;
+      green = (green + greenStep) | 0;
+      blue = (blue + blueStep) | 0;
+      keep = (keep - removeStep) | 0;
     }
   }
 }
 
 /** In place. The overlay is never larger than its `box`. */
-export function applyOverlay(image: RgbImage, overlay: Overlay): void {
-  const { box } = overlay;
-  const { width, height } = overlay.add[0];
+export function applyOverlay(image: RgbImage, { box, add, remove }: Overlay): void {
+  const { width, height } = add[0];
+  const planes = remove ? [...add, remove] : add;
   const pixels = new Uint8ClampedArray(image.data.buffer, image.data.byteOffset, image.data.length);
-  const line = new Float32Array((width + 2) * STRIDE);
+  const line = new Int32Array((width + 2) * STRIDE);
+  const columns = columnsOf(width, box.width);
   for (let y = 0; y < box.height; y++) {
     const start = ((box.y + y) * image.width + box.x) * 3;
-    sampleRow(overlay, ((y + 0.5) * height) / box.height - 0.5, line);
-    blendRow(pixels.subarray(start, start + box.width * 3), line, (y % DITHER_SIDE) * DITHER_SIDE);
+    planes.forEach((plane, channel) => sampleRow(plane, ((y + 0.5) * height) / box.height - 0.5, line, channel));
+    blendRow(pixels.subarray(start, start + box.width * 3), line, columns, (y % DITHER_SIDE) * DITHER_SIDE);
   }
 }

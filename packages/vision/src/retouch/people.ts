@@ -3,7 +3,8 @@ import type { RgbImage } from '../image/rgb-image';
 import { PERSON_MASK_SIZE, personMask } from '../models/person-mask';
 import { boundsIn, wholeBox } from './crop';
 import type { FaceRegions } from './face-regions';
-import { emptyPlane, ramp, valueAt, type Plane } from './plane';
+import { emptyPlane, ramp, type Plane } from './plane';
+import { valueAt } from './resample';
 
 /**
  * The model was trained on selfies, and fades people who are small in the frame. So it also looks at a square around

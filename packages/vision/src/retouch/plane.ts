@@ -50,16 +50,3 @@ export function medianIn(plane: Plane, region: Plane): number {
   }
   return Float32Array.from(values).sort()[values.length >> 1] ?? 0;
 }
-
-/** Bilinear, at a position in pixels from the top left corner. */
-export function valueAt({ data, width, height }: Plane, x: number, y: number): number {
-  const column = Math.min(width - 1, Math.max(0, x - 0.5));
-  const row = Math.min(height - 1, Math.max(0, y - 0.5));
-  const left = Math.floor(column);
-  const right = Math.ceil(column);
-  const upper = Math.floor(row) * width;
-  const lower = Math.ceil(row) * width;
-  const above = data[upper + left]! + (data[upper + right]! - data[upper + left]!) * (column - left);
-  const below = data[lower + left]! + (data[lower + right]! - data[lower + left]!) * (column - left);
-  return above + (below - above) * (row - Math.floor(row));
-}
