@@ -2,6 +2,6 @@
 // Inputs and results cross threads, so they are plain data, and a Buffer arrives as a Uint8Array.
 export { describeFile as describe } from './image/describe';
 export { prepareBrandImage } from './watermark/brand-image';
-export { burnWatermark } from './watermark/burn';
+export { renderForGuests } from './watermark/burn';
 export { analyse } from './analysis/analyse';
 export { previewEdit, renderEdit } from './retouch/tasks';

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { prepareBrandImage } from '../src/watermark/brand-image';
-import { burnWatermark } from '../src/watermark/burn';
+import { renderForGuests } from '../src/watermark/burn';
 
 const flat = (width, height, background) => sharp({ create: { width, height, channels: 4, background } });
 const pixel = async (image, left, top) => [
@@ -32,11 +32,10 @@ describe('watermarks', () => {
     ['center', 200, 150],
   ] as const)('puts a mark at %s and nowhere else', async (position, x, y) => {
     const logo = await prepareBrandImage({ kind: 'watermark', bytes: await flat(90, 50, 'white').png().toBuffer() });
-    const marked = await burnWatermark({
+    const marked = await renderForGuests({
       source: await flat(400, 300, 'black').jpeg().toBuffer(),
       size: 'thumb',
       mark: { ...logo, key: 'white', position, opacity: 25 },
-      credits: null,
     });
     expect(Math.abs((await pixel(marked, x, y))[0] - 64)).toBeLessThan(4);
     expect((await pixel(marked, 200, 20))[0]).toBeLessThan(4);
@@ -51,11 +50,10 @@ describe('watermarks', () => {
   ])('keeps the transparency of a %s logo', async (key, encode) => {
     const halfClear = await flat(50, 50, 'white').extend({ right: 50, background: '#0000' }).png().toBuffer();
     const logo = await prepareBrandImage({ kind: 'watermark', bytes: await encode(sharp(halfClear)).toBuffer() });
-    const marked = await burnWatermark({
+    const marked = await renderForGuests({
       source: await flat(400, 400, '#808080').jpeg().toBuffer(),
       size: 'download',
       mark: { ...logo, key, position: 'center', opacity: 100 },
-      credits: { copyright: 'Studio', artist: null },
     });
     expect((await pixel(marked, 130, 200))[0]).toBeGreaterThan(250);
     expect(Math.abs((await pixel(marked, 270, 200))[0] - 128)).toBeLessThan(4);

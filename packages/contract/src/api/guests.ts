@@ -80,7 +80,7 @@ export const guestRoutes = {
   'POST /g/:slug/unlock': {
     summary: 'Get a short-lived guest token; 403 on a wrong password',
     access: 'public',
-    body: unlock.nullish(),
+    body: unlock,
     reply: z.object({ token: z.string(), pass: z.string() }),
   },
   'GET /g/:slug/gallery': { summary: "The gallery's name and branding", access: 'guest', reply: guestGallery },

@@ -5,8 +5,9 @@ import {
   encodePreview,
   encodeThumbnail,
   openImage,
+  PREVIEW_EDGE,
+  THUMB_EDGE,
   toSharp,
-  type Credits,
   type ImageSource,
   type RgbImage,
 } from '../image';
@@ -22,12 +23,10 @@ export interface Watermark {
   opacity: number;
 }
 
-export interface BurnInput {
-  /** Already at the wanted size. */
+export interface GuestRender {
   source: ImageSource;
   size: GuestImageSize;
-  mark: Watermark;
-  credits: Credits | null;
+  mark: Watermark | null;
 }
 
 const CHANNELS = 4;
@@ -55,9 +54,13 @@ async function overlayFor(photo: RgbImage, mark: Watermark): Promise<OverlayOpti
   return overlay;
 }
 
-export async function burnWatermark({ source, size, mark, credits }: BurnInput): Promise<Uint8Array> {
-  const photo = await (await openImage(source)).decode();
-  const marked = toSharp(photo).composite([await overlayFor(photo, mark)]);
-  if (size === 'download') return encodeDelivery(marked, { credits });
-  return size === 'thumb' ? encodeThumbnail(marked) : encodePreview(marked);
+const MAX_EDGES = { thumb: THUMB_EDGE, preview: PREVIEW_EDGE, download: undefined };
+
+/** Always encoded anew, so that nothing of the source's metadata is left but its credits. */
+export async function renderForGuests({ source, size, mark }: GuestRender): Promise<Uint8Array> {
+  const opened = await openImage(source);
+  const photo = await opened.decode({ maxEdge: MAX_EDGES[size] });
+  const picture = mark ? toSharp(photo).composite([await overlayFor(photo, mark)]) : photo;
+  if (size === 'download') return encodeDelivery(picture, { credits: opened.metadata.details });
+  return size === 'thumb' ? encodeThumbnail(picture) : encodePreview(picture);
 }
