@@ -9,6 +9,10 @@ export const MAX_BRAND_IMAGE_BYTES = 25 * 1024 * 1024;
 
 export const DEFAULT_BOOK_TEXT = 'Order a photo book';
 
+export function standardBannerText(photographer: string): string {
+  return `Photos by ${photographer}`;
+}
+
 export const DOMAIN_CHECK_EVERY_MS = 3600_000;
 export const DOMAIN_CHECK_FOR_MS = 72 * DOMAIN_CHECK_EVERY_MS;
 

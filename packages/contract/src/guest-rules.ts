@@ -9,3 +9,10 @@ export type GuestImageSize = (typeof GUEST_IMAGE_SIZES)[number];
 
 /** The id of the element in which the guest page carries its first screenful. */
 export const GUEST_OPENING_ID = 'opening';
+
+const REMOVAL_TAG_LENGTH = 12;
+
+/** The end of a photo's id: enough for a page to drop a photo that it has, without naming one that it never had. */
+export function removalTag(photoId: string): string {
+  return photoId.slice(-REMOVAL_TAG_LENGTH);
+}

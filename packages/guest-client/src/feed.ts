@@ -1,5 +1,5 @@
 import type { GuestPage, GuestPhoto, GuestUpdates } from '@gallery/contract';
-import { GUEST_PAGE_SIZE, MAX_GUEST_PAGE_SIZE } from '@gallery/contract/guest-rules';
+import { GUEST_PAGE_SIZE, MAX_GUEST_PAGE_SIZE, removalTag } from '@gallery/contract/guest-rules';
 import type { GuestSession } from './session';
 
 /** The newest part of the gallery, as far down as the guest has scrolled. */
@@ -20,8 +20,8 @@ export function startFeed(page: GuestPage): Feed {
 
 function merge(known: GuestPhoto[], changed: GuestPhoto[], removed: string[] = []): GuestPhoto[] {
   if (changed.length + removed.length === 0) return known;
-  const outdated = new Set([...removed, ...changed.map((photo) => photo.id)]);
-  return [...known.filter((photo) => !outdated.has(photo.id)), ...changed].sort(newestFirst);
+  const outdated = new Set([...removed, ...changed.map((photo) => removalTag(photo.id))]);
+  return [...known.filter((photo) => !outdated.has(removalTag(photo.id))), ...changed].sort(newestFirst);
 }
 
 /** Keeps the older `since`: the photos above this page have not been brought up to date. */

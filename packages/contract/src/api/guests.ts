@@ -40,7 +40,7 @@ export type GuestPage = z.infer<typeof guestPage>;
 
 export const guestUpdates = z.object({
   photos: z.array(guestPhoto).describe('New or changed'),
-  removed: z.array(id),
+  removed: z.array(z.string()).describe('The last 12 characters of the ids of photos to drop'),
   count: z.int(),
   since: z.string(),
   reset: z.boolean().describe('Too much has changed: load the list again'),
