@@ -26,7 +26,8 @@ export async function assess(image: RgbImage, faces: Face[]): Promise<Assessment
   const frame = await judgedCopy(image);
   const edges = mapEdges(toLuma(frame));
   const cast = findCast(image, faces, edges);
-  const readings = readEyes(cast);
+  const blur = blurScore(edges, cast.main);
+  const readings = await readEyes(image, cast, blur);
   const exposure = judgeExposure(
     frame,
     cast.main.map(({ skin }) => skin),
@@ -34,7 +35,7 @@ export async function assess(image: RgbImage, faces: Face[]): Promise<Assessment
   return {
     scores: {
       blink: Math.max(0, ...readings.map(({ score }) => score)),
-      blur: blurScore(edges, cast.main),
+      blur,
       exposure: exposure.score,
     },
     evidence: {

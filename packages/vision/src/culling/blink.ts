@@ -1,15 +1,83 @@
 import type { JudgedFace } from '@gallery/contract';
-import type { Cast } from './main-faces';
-import { badness, type Scale } from './scale';
+import { CULL_THRESHOLDS } from '@gallery/contract/rules';
+import type { Face } from '../faces/find-faces';
+import { centroid, distance, type Point } from '../faces/geometry';
+import type { RgbImage } from '../image/rgb-image';
+import { eyeSpan, measureOpenness, wearsSunglasses } from './eyes';
+import type { Cast, MainFace } from './main-faces';
+import { badness, ONLY_HIGH, type Scale } from './scale';
 
-/** Height over width of the more open eye, so that a wink counts as open. */
-const OPENNESS: Scale = { high: 0.2, medium: 0.155, low: 0.1 };
+const OPENNESS: Scale = { high: 0.21, medium: 0.168, low: 0.09 };
+/** Each face is one more chance of a false alarm, so every doubling of the faces asks this much more of a blink. */
+const CROWD_MARGIN = 0.015;
+
+/** Below this many pixels from corner to corner, the lids are less than a pixel apart. */
+const MIN_EYE_SPAN = 20;
+/** The mesh model only guesses at the eyes of a face in profile. */
+const PROFILE_DEGREES = 45;
+const GLANCE_DEGREES = 30;
+/** One in ten, or fewer. */
+const GROUP_SHARE = 0.1;
+
+// In eye spans.
+const LAUGH = { gap: 0.16, width: 0.72 };
+const SHOUT_GAP = 0.28;
+/** Lips this near to another face touch it. */
+const KISS_REACH = 0.25;
+
+const LIPS = { upper: 13, lower: 14, left: 61, right: 291 };
 
 export type EyeReading = Pick<JudgedFace, 'eyes' | 'allowance'> & { score: number };
 
-export function readEyes({ main }: Cast): EyeReading[] {
-  return main.map(({ face }) => {
-    const openness = Math.max(...face.eyes.map((eye) => eye.openness));
-    return { score: badness(openness, OPENNESS), eyes: openness < OPENNESS.high ? 'closed' : 'open', allowance: null };
-  });
+function isLaughing({ mesh }: Face): boolean {
+  const gap = distance(mesh[LIPS.upper]!, mesh[LIPS.lower]!) / eyeSpan(mesh);
+  const width = distance(mesh[LIPS.left]!, mesh[LIPS.right]!) / eyeSpan(mesh);
+  return gap > SHOUT_GAP || (gap > LAUGH.gap && width > LAUGH.width);
+}
+
+function kisses({ mesh, box }: Face, other: Face): boolean {
+  const lips: Point = centroid([mesh[LIPS.upper]!, mesh[LIPS.lower]!]);
+  return other.mesh.some((point) => distance(point, lips) < KISS_REACH * box.width);
+}
+
+function allowanceFor(face: Face, others: Face[]): EyeReading['allowance'] {
+  if (others.some((other) => kisses(face, other) || kisses(other, face))) return 'kiss';
+  if (isLaughing(face)) return 'laugh';
+  return face.pose.pitch > GLANCE_DEGREES ? 'glance' : null;
+}
+
+/** Keeps the order of the scores that it lowers, so that a burst still prefers the more open eyes. */
+function excused(score: number): number {
+  const { high } = CULL_THRESHOLDS;
+  return score <= high ? score : high + ((score - high) * (ONLY_HIGH - high)) / (1 - high);
+}
+
+async function readFace(image: RgbImage, { face, blur }: MainFace, cast: Cast, photoBlur: number): Promise<EyeReading> {
+  if (eyeSpan(face.mesh) < MIN_EYE_SPAN || wearsSunglasses(image, face)) {
+    return { score: 0, eyes: 'unclear', allowance: null };
+  }
+  const openness = await measureOpenness(image, face);
+  const score = badness(openness + CROWD_MARGIN * Math.log2(cast.main.length), OPENNESS);
+  if (score <= CULL_THRESHOLDS.high) return { score, eyes: 'open', allowance: null };
+
+  const allowance = allowanceFor(
+    face,
+    cast.everyone.filter((other) => other !== face),
+  );
+  if (allowance) return { score: excused(score), eyes: 'closed', allowance };
+  if (Math.abs(face.pose.yaw) > PROFILE_DEGREES) return { score: excused(score), eyes: 'unclear', allowance };
+  // Blur smears open eyes shut, so it must not be outscored by the blink that it may have caused.
+  if (blur > CULL_THRESHOLDS.medium) return { score: Math.min(score, photoBlur), eyes: 'unclear', allowance };
+  return { score, eyes: 'closed', allowance };
+}
+
+/** One reading for each main face. The photo's blink score is the worst of them. */
+export async function readEyes(image: RgbImage, cast: Cast, photoBlur: number): Promise<EyeReading[]> {
+  const readings: EyeReading[] = [];
+  for (const member of cast.main) readings.push(await readFace(image, member, cast, photoBlur));
+  const isBlink = ({ score }: EyeReading): boolean => score > CULL_THRESHOLDS.medium;
+  if (readings.filter(isBlink).length > GROUP_SHARE * cast.groupSize) return readings;
+  return readings.map((reading) =>
+    isBlink(reading) ? { ...reading, score: excused(reading.score), allowance: 'group' } : reading,
+  );
 }

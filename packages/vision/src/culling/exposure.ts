@@ -1,7 +1,7 @@
 import type { Box } from '../faces/geometry';
 import type { RgbImage } from '../image/rgb-image';
-import { lumaOf, pixelRange } from './luma';
 import { badness, type Scale } from './scale';
+import { type Tones, tonesOf } from './tones';
 
 // All levels are 8-bit sRGB. White that is 3 stops too dark comes out at 99.
 const TOO_DARK: Scale = { high: 122, medium: 108, low: 72 };
@@ -10,7 +10,6 @@ const PALE_SKIN: Scale = { high: 207, medium: 217, low: 238 };
 const BURNT_SKIN: Scale = { high: 0.28, medium: 0.42, low: 0.7 };
 const PALE_SCENE: Scale = { high: 168, medium: 182, low: 205 };
 
-const CLIPPED_LEVEL = 250;
 /** A dim face in a well lit scene may be dark skin, so the scene's light counts for the rest. */
 const FACE_WEIGHT = 0.6;
 /** Without a face, a small lit subject on black counts for this much of its brightness. */
@@ -20,30 +19,6 @@ const SPOTLIGHT_QUANTILE = 0.995;
 export interface Exposure {
   score: number;
   direction: 'dark' | 'bright';
-}
-
-interface Tones {
-  quantile(share: number): number;
-  clippedShare: number;
-}
-
-function tonesOf(image: RgbImage, box: Box): Tones | null {
-  const { data, width } = image;
-  const { left, top, right, bottom } = pixelRange(box, image);
-  const counts = new Uint32Array(256);
-  let [pixels, clipped] = [0, 0];
-  for (let y = top; y < bottom; y++) {
-    for (let at = (y * width + left) * 3; at < (y * width + right) * 3; at += 3, pixels++) {
-      counts[Math.round(lumaOf(data[at]!, data[at + 1]!, data[at + 2]!))]!++;
-      if (Math.max(data[at]!, data[at + 1]!, data[at + 2]!) >= CLIPPED_LEVEL) clipped++;
-    }
-  }
-  if (pixels === 0) return null;
-  const quantile = (share: number): number => {
-    let below = 0;
-    return counts.findIndex((count) => (below += count) >= share * pixels);
-  };
-  return { quantile, clippedShare: clipped / pixels };
 }
 
 const meanLevel = (tones: Tones, shares: number[]): number =>

@@ -20,6 +20,8 @@ export interface Cast {
   main: MainFace[];
   /** Everyone who could be a subject, with those in the back rows. */
   groupSize: number;
+  /** With doubtful faces, such as the half-hidden one in a kiss. */
+  everyone: Face[];
 }
 
 /** A false face would be judged as the subject, so culling asks for more certainty than face matching does. */
@@ -65,5 +67,5 @@ export function findCast(image: RgbImage, faces: Face[], map: EdgeMap): Cast {
   const widest = OUT_OF_FOCUS_RATIO * Math.min(...group.map(({ eyeWidth }) => eyeWidth));
   const inFocus = group.filter(({ eyeWidth, blur }) => eyeWidth <= widest || blur <= CULL_THRESHOLDS.high);
   const subjectSize = MIN_SHARE_OF_SUBJECT * Math.max(...inFocus.map(({ size }) => size));
-  return { main: inFocus.filter(({ size }) => size >= subjectSize), groupSize: inFocus.length };
+  return { main: inFocus.filter(({ size }) => size >= subjectSize), groupSize: inFocus.length, everyone: faces };
 }
