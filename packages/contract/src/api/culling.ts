@@ -33,12 +33,19 @@ export const cullSummary = tally.extend({
   unculled: z.int().describe('Uploaded and waiting for a verdict, those being analysed included'),
   analysing: z.int(),
   levels: z.record(sensitivity, tally).describe('What a re-run would leave of the analysed photos'),
-  jobId: id.nullable().describe('The run that is under way'),
+  run: z.object({ jobId: id, done: z.int(), total: z.int() }).nullable().describe('The run that is under way'),
 });
 export type CullSummary = z.infer<typeof cullSummary>;
 
 export const cullRequest = z.object({ sensitivity, scope: z.enum(['all', 'unculled']).default('all') });
 export type CullRequest = z.infer<typeof cullRequest>;
+
+export const photoVerdict = z.object({
+  sensitivity: sensitivity.describe("The level that decided it, or the event's while it is unculled"),
+  evidence: cullEvidence.nullable(),
+  burst: z.array(photo.extend({ evidence: cullEvidence })),
+});
+export type PhotoVerdict = z.infer<typeof photoVerdict>;
 
 export const cullingRoutes = {
   'POST /events/:id/cull': {
@@ -55,15 +62,21 @@ export const cullingRoutes = {
   'GET /photos/:id/verdict': {
     summary: "What a photo's verdict rests on, with the frames of its burst in capture order",
     access: 'photo',
-    reply: z.object({
-      sensitivity: sensitivity.describe("The level that decided it, or the event's while it is unculled"),
-      evidence: cullEvidence.nullable(),
-      burst: z.array(photo.extend({ evidence: cullEvidence })),
-    }),
+    reply: photoVerdict,
   },
   'POST /photos/:id/pick': {
     summary: 'Keep this frame in place of the one that culling chose for its burst',
     access: 'photo',
-    reply: z.object({ photos: z.array(photo) }),
+    reply: photoVerdict,
   },
+  'GET /events/:id/culling/export': {
+    summary: 'The verdicts, for Lightroom or Capture One',
+    access: 'event',
+    reply: z.object({
+      names: z.array(z.string()).describe("The kept photos' file names, in capture order"),
+      repeated: z.array(z.string()).describe('Names, without extension, that several photos carry'),
+      sidecarsUrl: z.string(),
+    }),
+  },
+  'GET /sidecars/:eventId': { summary: 'A ZIP of XMP sidecars with ratings', access: 'signed', reply: 'bytes' },
 } as const satisfies RouteTable;

@@ -28,4 +28,3 @@ export function tonesOf(image: RgbImage, box: Box): Tones | null {
   };
   return { quantile, clippedShare: clipped / pixels };
 }
-

@@ -1,0 +1,52 @@
+import type { CullEvidence, CullReason, JudgedFace, Photo, Sensitivity } from '@gallery/contract';
+import type { LucideIcon } from 'lucide-react-native';
+import Copy from 'lucide-react-native/icons/copy';
+import EyeClosed from 'lucide-react-native/icons/eye-closed';
+import Focus from 'lucide-react-native/icons/focus';
+import SunMedium from 'lucide-react-native/icons/sun-medium';
+import { SENSITIVITY_OPTIONS } from '@/constants/sensitivity';
+
+export const REASONS: Record<CullReason, { label: string; icon: LucideIcon }> = {
+  blink: { label: 'Blink', icon: EyeClosed },
+  blur: { label: 'Blur', icon: Focus },
+  exposure: { label: 'Exposure', icon: SunMedium },
+  duplicate: { label: 'Duplicate', icon: Copy },
+};
+
+const ALLOWANCES: Record<NonNullable<JudgedFace['allowance']>, string> = {
+  laugh: 'Laughing',
+  kiss: 'A kiss',
+  glance: 'Looking down',
+  group: 'In a group',
+};
+
+export const levelName = (level: Sensitivity): string =>
+  SENSITIVITY_OPTIONS.find(({ value }) => value === level)!.label;
+
+export function eyesLabel({ eyes, allowance }: JudgedFace): string {
+  if (eyes === 'open') return 'Eyes open';
+  if (eyes === 'unclear') return 'Eyes unclear';
+  return allowance ? `Eyes closed: ${ALLOWANCES[allowance].toLowerCase()}` : 'Eyes closed';
+}
+
+function faultSentence(reason: CullReason, { faces, exposure }: CullEvidence): string {
+  const hasFaces = faces.length > 0;
+  switch (reason) {
+    case 'blink':
+      return faces.length > 1 ? 'Someone has their eyes closed.' : 'The eyes are closed.';
+    case 'blur':
+      return hasFaces ? 'The eyes are not sharp.' : 'No part of the photo is sharp.';
+    case 'exposure':
+      return `${hasFaces ? 'The subject' : 'The photo'} is too ${exposure}.`;
+    case 'duplicate':
+      return 'Another frame of this burst is kept.';
+  }
+}
+
+/** Why a photo carries its badge, in a sentence or two. */
+export function explainVerdict(photo: Photo, level: Sensitivity, evidence: CullEvidence): string {
+  if (photo.userOverride) return `You ${photo.cullState} this photo. Culling leaves it as it is.`;
+  if (photo.cullState === 'pending') return 'Not culled yet. Run culling to give it a verdict.';
+  if (photo.cullReason) return faultSentence(photo.cullReason, evidence);
+  return photo.burstId ? 'The best frame of its burst.' : `Passes every check on ${levelName(level)}.`;
+}
