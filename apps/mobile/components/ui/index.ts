@@ -6,6 +6,7 @@ export { Checkbox } from './checkbox';
 export { Chip } from './chip';
 export { cn } from './cn';
 export { confirm, confirmDiscard } from './confirm';
+export { DateInput } from './date-input';
 export { FormField, useZodForm } from './form';
 export { Icon } from './icon';
 export { Field, FormError, Input } from './input';

@@ -13,6 +13,8 @@ interface ListRowProps {
   icon?: LucideIcon;
   destructive?: boolean;
   disabled?: boolean;
+  /** For a row that opens text beneath it. */
+  expanded?: boolean;
   /** Takes the place of the chevron; null leaves it out. */
   trailing?: ReactNode;
   onPress?: () => void;
@@ -26,6 +28,7 @@ export function ListRow({
   icon,
   destructive,
   disabled,
+  expanded,
   trailing,
   onPress,
   className,
@@ -51,6 +54,7 @@ export function ListRow({
   return (
     <Pressable
       role="button"
+      aria-expanded={expanded}
       disabled={disabled}
       onPress={onPress}
       className={cn(row, 'rounded-xl active:bg-control web:hover:bg-control')}

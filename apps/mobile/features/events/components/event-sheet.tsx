@@ -2,7 +2,7 @@ import { newEvent, type GalleryEvent } from '@gallery/contract';
 import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
-import { Button, Field, FormError, FormField, SegmentedControl, Sheet, useZodForm } from '@/components/ui';
+import { Button, DateInput, Field, FormError, FormField, SegmentedControl, Sheet, useZodForm } from '@/components/ui';
 import { SENSITIVITY_HINTS, SENSITIVITY_OPTIONS } from '@/constants/sensitivity';
 import { useCreateEvent, useUpdateEvent } from '../hooks/use-events';
 
@@ -34,7 +34,13 @@ export function EventSheet({ event, onClose }: { event?: GalleryEvent; onClose: 
         autoFocus
         onSubmitEditing={() => submit()}
       />
-      <FormField control={control} name="date" label="Date" />
+      <Controller
+        control={control}
+        name="date"
+        render={({ field, fieldState }) => (
+          <DateInput label="Date" value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
+        )}
+      />
       {!event && (
         <Controller
           control={control}
