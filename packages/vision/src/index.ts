@@ -7,3 +7,7 @@ export type { Watermark } from './watermark/burn';
 export type { Analysis } from './analysis/analyse';
 export * from './culling/bursts';
 export * from './culling/verdicts';
+export * from './clustering';
+export type { FaceRecord } from './faces/describe';
+export { isSameFace } from './faces/geometry';
+export { BUNDLED_EMBEDDER, type Calibration, type Embedder, readEmbedder } from './models/manifest';

@@ -5,3 +5,5 @@ export { prepareBrandImage } from './watermark/brand-image';
 export { renderForGuests } from './watermark/burn';
 export { analyse } from './analysis/analyse';
 export { previewEdit, renderEdit } from './retouch/tasks';
+export { cropFace } from './faces/crop';
+export { readSelfie } from './faces/selfie';

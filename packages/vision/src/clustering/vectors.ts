@@ -9,3 +9,7 @@ export function normalised(vector: Float32Array): Float32Array {
   const length = Math.sqrt(dot(vector, vector)) || 1;
   return vector.map((value) => value / length);
 }
+
+export function added(a: Float32Array, b: Float32Array): Float32Array {
+  return a.map((value, at) => value + b[at]!);
+}

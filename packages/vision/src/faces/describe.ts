@@ -1,10 +1,10 @@
-import { normalised } from '../clustering/vectors';
+import { added, normalised } from '../clustering/vectors';
 import type { RgbImage } from '../image/rgb-image';
 import { embedderModel } from '../models/load';
 import type { Embedder } from '../models/manifest';
 import { alignFace } from './align';
 import type { Face } from './find-faces';
-import type { Box, Point } from './geometry';
+import { type Affine, type Box, mirrored, type Point } from './geometry';
 import { warpToPlanes } from './warp';
 
 /** What the server keeps of a face. */
@@ -20,16 +20,31 @@ export interface FaceRecord {
   model: string;
 }
 
+/** A photo of this many people can afford the mirrored look at each. */
+const FEW_FACES = 2;
 const FULL_COVER_PIXELS = 320;
 const FULL_OPENNESS = 0.25;
 const PROFILE_DEGREES = 90;
 
-export async function embedFace(image: RgbImage, mesh: Point[], embedder: Embedder): Promise<Float32Array> {
+/** With `alsoMirrored`, the face and its mirror image are averaged: a little surer, for twice the time. */
+export async function embedFace(
+  image: RgbImage,
+  mesh: Point[],
+  embedder: Embedder,
+  alsoMirrored: boolean,
+): Promise<Float32Array> {
   const { size } = embedder.input;
   const model = await embedderModel(embedder);
-  const data = warpToPlanes(image, alignFace(mesh, size), size, embedder.input);
-  const [embedding] = await model({ data, shape: [1, 3, size, size] });
-  return normalised(embedding!);
+  const embed = async (toImage: Affine): Promise<Float32Array> => {
+    const [embedding] = await model({
+      data: warpToPlanes(image, toImage, size, embedder.input),
+      shape: [1, 3, size, size],
+    });
+    return embedding!;
+  };
+  const aligned = alignFace(mesh, size);
+  const plain = await embed(aligned);
+  return normalised(alsoMirrored ? added(plain, await embed(mirrored(aligned, size))) : plain);
 }
 
 function appealOf({ quality, box, eyes, pose }: Face): number {
@@ -51,7 +66,7 @@ export async function describeFaces(image: RgbImage, faces: Face[], embedder: Em
       box: relativeBox(face.box, image),
       quality: face.quality,
       appeal: appealOf(face),
-      embedding: await embedFace(image, face.mesh, embedder),
+      embedding: await embedFace(image, face.mesh, embedder, faces.length <= FEW_FACES),
       model: embedder.version,
     });
   }

@@ -1,9 +1,19 @@
-import sharp from 'sharp';
+import { toRgbImage, toSharp } from '../image/open';
 import type { RgbImage } from '../image/rgb-image';
 import { detectorModel } from '../models/load';
 import { DETECTOR } from '../models/manifest';
 import type { Planes } from '../models/session';
-import { type Box, boxArea, overlap, type Point, sharedArea } from './geometry';
+import {
+  angleBetween,
+  type Box,
+  boxCentre,
+  cropToRegion,
+  isSameFace,
+  overlap,
+  type Point,
+  SAME_FACE_OVERLAP,
+} from './geometry';
+import { warpToPlanes } from './warp';
 
 export interface Detection {
   box: Box;
@@ -12,29 +22,38 @@ export interface Detection {
   eyes: [Point, Point];
 }
 
-/** The detector sees faces of about 12 to 120 pixels, so it looks at each photo at several sizes. */
-const LONG_EDGES = [1024, 384, 128];
+/** The detector sees faces of about 12 to 120 pixels, so it looks at each photo at these long edges. */
+const USUAL_SIZES = [640, 256, 96];
+/** Twice the cost of all the others together, so it is used only where small faces are likely. */
+const FINE_SIZE = 1024;
+/** A face narrower than this share of the long edge suggests smaller ones that only the fine size can see. */
+const SMALL_FACE = 1 / 40;
 /** Enlarging more than this finds only faces that are too small to use. */
 const MAX_ENLARGEMENT = 1.25;
-const MIN_SCORE = 0.4;
+/** Bounds the time that a photo of a stadium can take. The surest are kept. */
+const MAX_CANDIDATES = 300;
+
+const CANDIDATE_SCORE = 0.2;
+const SURE_SCORE = 0.6;
+/** A doubtful candidate is a face when its two looks average this. */
+const CONFIRMED_SCORE = 0.4;
+/** The second look sees the candidate upright, in the middle, and at the size that the detector knows best. */
+const SECOND_LOOK = { size: 64, facePixels: 28, reachInCells: 2 };
 
 const SIZE_MULTIPLE = 32;
 const CELL_PIXELS = 4;
 /** For each cell: the box's centre and size, then six points, the eyes first. */
 const VALUES_PER_CELL = 16;
-const SAME_FACE_OVERLAP = 0.3;
-const SAME_FACE_CONTAINMENT = 0.7;
 
 export const sigmoid = (logit: number): number => 1 / (1 + Math.exp(-logit));
+const longEdge = ({ width, height }: { width: number; height: number }): number => Math.max(width, height);
 
-async function resize(image: RgbImage, scale: number): Promise<RgbImage> {
-  const [width, height] = [image.width, image.height].map((length) => Math.max(Math.round(length * scale), 1));
-  if (width === image.width && height === image.height) return image;
-  const data = await sharp(image.data, { raw: { width: image.width, height: image.height, channels: 3 } })
-    .resize(width, height, { fit: 'fill', kernel: 'linear' })
-    .raw()
-    .toBuffer();
-  return { data, width: width!, height: height! };
+async function resizeToLongEdge(image: RgbImage, size: number): Promise<RgbImage> {
+  if (size === longEdge(image)) return image;
+  const scaled = (length: number): number => Math.max(Math.round((length * size) / longEdge(image)), 1);
+  return toRgbImage(
+    toSharp(image).resize(scaled(image.width), scaled(image.height), { fit: 'fill', kernel: 'linear' }),
+  );
 }
 
 /** Pads with black on the right and below, to the multiple that the model's strides need. */
@@ -54,12 +73,12 @@ function toPlanes({ data, width, height }: RgbImage): Planes {
   return { data: planes, shape: [1, 3, paddedHeight, paddedWidth] };
 }
 
-async function detectAtOneSize(level: RgbImage, toImage: number, minScore: number): Promise<Detection[]> {
+async function scan(level: RgbImage, toImage: number): Promise<Detection[]> {
   const planes = toPlanes(level);
   const model = await detectorModel();
   const [cells, logits] = (await model(planes)) as [Float32Array, Float32Array];
   const columns = planes.shape[3]! / CELL_PIXELS;
-  const minLogit = Math.log(minScore / (1 - minScore));
+  const minLogit = Math.log(CANDIDATE_SCORE / (1 - CANDIDATE_SCORE));
   const found: Detection[] = [];
   for (let cell = 0; cell < logits.length; cell++) {
     if (logits[cell]! < minLogit) continue;
@@ -69,37 +88,67 @@ async function detectAtOneSize(level: RgbImage, toImage: number, minScore: numbe
       y: (Math.floor(cell / columns) + 0.5) * CELL_PIXELS * toImage + value(index + 1),
     });
     const [centre, width, height] = [point(0), value(2), value(3)];
-    if (width <= 0 || height <= 0) continue;
+    const isInside = centre.x < level.width * toImage && centre.y < level.height * toImage;
+    if (!isInside || Math.min(centre.x, centre.y, width, height) <= 0) continue;
     const box = { x: centre.x - width / 2, y: centre.y - height / 2, width, height };
     found.push({ box, score: sigmoid(logits[cell]!), eyes: [point(4), point(6)] });
   }
   return found;
 }
 
-export function isSameFace(a: Box, b: Box): boolean {
-  return (
-    overlap(a, b) > SAME_FACE_OVERLAP || sharedArea(a, b) > SAME_FACE_CONTAINMENT * Math.min(boxArea(a), boxArea(b))
-  );
-}
-
-/** Keeps the surest of the detections that show one face. */
-function suppressRepeats(detections: Detection[]): Detection[] {
-  const kept: Detection[] = [];
-  for (const detection of detections.sort((a, b) => b.score - a.score)) {
-    if (!kept.some(({ box }) => isSameFace(box, detection.box))) kept.push(detection);
-  }
-  return kept;
-}
-
-/** Likely faces, surest first. `longEdges` are the sizes to look at, largest first. */
-export async function detectFaces(image: RgbImage, longEdges = LONG_EDGES, minScore = MIN_SCORE): Promise<Detection[]> {
-  const longEdge = Math.max(image.width, image.height);
-  const sizes = new Set(longEdges.map((size) => Math.min(size, Math.round(longEdge * MAX_ENLARGEMENT))));
-  const found: Detection[] = [];
+/** Every cell that may hold a face, at each of these long edges, which come largest first. */
+export async function scanAtSizes(image: RgbImage, sizes: number[]): Promise<Detection[]> {
+  const limit = Math.round(longEdge(image) * MAX_ENLARGEMENT);
+  const found: Detection[][] = [];
   let level = image;
-  for (const size of sizes) {
-    level = await resize(level, size / Math.max(level.width, level.height));
-    found.push(...(await detectAtOneSize(level, longEdge / size, minScore)));
+  for (const size of new Set(sizes.map((wanted) => Math.min(wanted, limit)))) {
+    level = await resizeToLongEdge(level, size);
+    found.push(await scan(level, longEdge(image) / size));
   }
-  return suppressRepeats(found);
+  return found.flat();
+}
+
+async function secondLook(image: RgbImage, { box, eyes }: Detection): Promise<number> {
+  const { size, facePixels, reachInCells } = SECOND_LOOK;
+  const side = (longEdge(box) * size) / facePixels;
+  const toImage = cropToRegion(
+    { centre: boxCentre(box), width: side, height: side, angle: angleBetween(...eyes) },
+    size,
+  );
+  const model = await detectorModel();
+  const [, logits] = await model({
+    data: warpToPlanes(image, toImage, size, DETECTOR.input),
+    shape: [1, 3, size, size],
+  });
+  const columns = size / CELL_PIXELS;
+  const isCentral = (position: number): boolean => Math.abs(position + 0.5 - columns / 2) < reachInCells;
+  const central = logits!.filter((_, cell) => isCentral(cell % columns) && isCentral(Math.floor(cell / columns)));
+  return sigmoid(Math.max(...central));
+}
+
+/** Keeps the surest candidate for each face, and looks again at the doubtful ones. */
+export async function confirmFaces(image: RgbImage, candidates: Detection[]): Promise<Detection[]> {
+  const faces: Detection[] = [];
+  const doubted: Box[] = [];
+  for (const candidate of candidates.toSorted((a, b) => b.score - a.score)) {
+    if (faces.length + doubted.length >= MAX_CANDIDATES) break;
+    if (faces.some(({ box }) => isSameFace(box, candidate.box))) continue;
+    if (doubted.some((box) => overlap(box, candidate.box) > SAME_FACE_OVERLAP)) continue;
+    const { score: first } = candidate;
+    const score = first >= SURE_SCORE ? first : (first + (await secondLook(image, candidate))) / 2;
+    if (score >= CONFIRMED_SCORE) faces.push({ ...candidate, score });
+    else doubted.push(candidate.box);
+  }
+  return faces;
+}
+
+/** The box of every face in the image. */
+export async function detectFaces(image: RgbImage): Promise<Detection[]> {
+  const candidates = await scanAtSizes(image, USUAL_SIZES);
+  const mayHideFaces =
+    candidates.every(({ score }) => score < SURE_SCORE) ||
+    candidates.some(({ box }) => box.width < SMALL_FACE * longEdge(image));
+  const hasFinerDetail = longEdge(image) > USUAL_SIZES[0]!;
+  const fine = mayHideFaces && hasFinerDetail ? await scanAtSizes(image, [FINE_SIZE]) : [];
+  return confirmFaces(image, [...candidates, ...fine]);
 }

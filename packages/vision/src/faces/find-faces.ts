@@ -15,17 +15,9 @@ export interface Face extends Landmarks {
   quality: number;
 }
 
-/** Bounds the time that a photo of a stadium can take. The surest faces are kept. */
-const MAX_FACES = 200;
-/** Below this score, the mesh model must agree that there is a face. */
-const SURE_SCORE = 0.6;
-const MIN_PRESENCE = 0.5;
-
-/** Fits landmarks to a detection. Null when the two models together doubt that it is a face. */
-export async function inspectFace(image: RgbImage, detection: Detection): Promise<Face | null> {
+export async function inspectFace(image: RgbImage, detection: Detection): Promise<Face> {
   const { box, score } = detection;
   const landmarks = await findLandmarks(image, detection);
-  if (score < SURE_SCORE && landmarks.presence < MIN_PRESENCE) return null;
   const sharpness = faceSharpness(image, landmarks.mesh);
   return { ...landmarks, box, score, sharpness, quality: faceQuality(detection, landmarks, sharpness) };
 }
@@ -33,9 +25,6 @@ export async function inspectFace(image: RgbImage, detection: Detection): Promis
 /** Every face in the image, largest first. */
 export async function findFaces(image: RgbImage): Promise<Face[]> {
   const faces: Face[] = [];
-  for (const detection of (await detectFaces(image)).slice(0, MAX_FACES)) {
-    const face = await inspectFace(image, detection);
-    if (face) faces.push(face);
-  }
+  for (const detection of await detectFaces(image)) faces.push(await inspectFace(image, detection));
   return faces.sort((a, b) => boxArea(b.box) - boxArea(a.box));
 }

@@ -42,6 +42,15 @@ export function overlap(a: Box, b: Box): number {
   return shared / (boxArea(a) + boxArea(b) - shared);
 }
 
+export const SAME_FACE_OVERLAP = 0.3;
+const SAME_FACE_CONTAINMENT = 0.7;
+
+export function isSameFace(a: Box, b: Box): boolean {
+  return (
+    overlap(a, b) > SAME_FACE_OVERLAP || sharedArea(a, b) > SAME_FACE_CONTAINMENT * Math.min(boxArea(a), boxArea(b))
+  );
+}
+
 export function transform([a, b, tx, c, d, ty]: Affine, x: number, y: number): Point {
   return { x: a * x + b * y + tx, y: c * x + d * y + ty };
 }
@@ -61,6 +70,11 @@ export function cropToRegion({ centre, width, height, angle }: Region, size: num
   const [cos, sin] = [Math.cos(angle) / size, Math.sin(angle) / size];
   const [a, b, c, d] = [cos * width, -sin * height, sin * width, cos * height];
   return [a, b, centre.x - ((a + b) * size) / 2, c, d, centre.y - ((c + d) * size) / 2];
+}
+
+/** The same square crop, flipped from left to right. */
+export function mirrored([a, b, tx, c, d, ty]: Affine, size: number): Affine {
+  return [-a, b, tx + a * size, -c, d, ty + c * size];
 }
 
 /** The rotation, scale and shift that carry `from` nearest to `to`, by least squares. */

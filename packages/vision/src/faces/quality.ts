@@ -8,35 +8,41 @@ import { warpToPlanes } from './warp';
 const CROP_SIZE = 64;
 /** The eyes, nose and mouth of an aligned crop: hair and background say nothing about the face's focus. */
 const INNER = { left: 14, right: 50, top: 20, bottom: 58 };
-const COARSE_STEP = 4;
-/** Keeps sensor noise on a flat patch from counting as detail. */
-const NOISE_FLOOR = 1;
+/** Distances at which to measure detail, in the crop's pixels. */
+const STEPS = { noise: 1, fine: 2, coarse: 5 };
 
 /** Each measure counts for nothing at its first value and in full from its second. */
 const SIZE_PIXELS = [20, 52] as const;
-const SHARPNESS = [0.08, 0.24] as const;
-const YAW_DEGREES = [70, 30] as const;
+const SHARPNESS = [0.27, 0.42] as const;
+const YAW_DEGREES = [52, 27] as const;
 const PITCH_DEGREES = [60, 25] as const;
-const DETECTOR_SCORE = [0.3, 0.7] as const;
+const DETECTOR_SCORE = [0.45, 0.8] as const;
 
 function ramp(value: number, [none, full]: readonly [number, number]): number {
   return Math.min(Math.max((value - none) / (full - none), 0), 1);
 }
 
-/** Fine detail over coarse detail, in the direction that has less, so that neither contrast nor size counts. */
+/**
+ * Fine detail over coarse detail, in the direction that has less, so that contrast does not count. Sensor noise adds
+ * the same energy at every step, so taking away the smallest step's energy cancels it.
+ */
 export function faceSharpness(image: RgbImage, mesh: Point[]): number {
   const planes = warpToPlanes(image, alignFace(mesh, CROP_SIZE), CROP_SIZE, { mean: 0, scale: 1 });
   const green = planes.subarray(CROP_SIZE * CROP_SIZE);
-  const curvature = (step: number): number => {
+  const energy = (step: number): number => {
     let sum = 0;
     for (let y = INNER.top; y < INNER.bottom; y++) {
       for (let at = y * CROP_SIZE + INNER.left; at < y * CROP_SIZE + INNER.right; at++) {
-        sum += Math.abs(green[at - step]! - 2 * green[at]! + green[at + step]!);
+        sum += (green[at - step]! - 2 * green[at]! + green[at + step]!) ** 2;
       }
     }
-    return sum / ((INNER.bottom - INNER.top) * (INNER.right - INNER.left));
+    return sum;
   };
-  const detail = (step: number): number => curvature(step) / (curvature(step * COARSE_STEP) + NOISE_FLOOR);
+  const detail = (stride: number): number => {
+    const noise = energy(STEPS.noise * stride);
+    const [fine, coarse] = [energy(STEPS.fine * stride) - noise, energy(STEPS.coarse * stride) - noise];
+    return fine > 0 && coarse > 0 ? Math.sqrt(fine / coarse) : 0;
+  };
   return Math.min(detail(1), detail(CROP_SIZE), 1);
 }
 

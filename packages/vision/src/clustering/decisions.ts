@@ -1,0 +1,82 @@
+import { MATCH_SIMILARITY } from '@gallery/contract/rules';
+import type { Calibration } from '../models/manifest';
+import { likeness, type Look, lookOf, selfieSimilarity } from './looks';
+import { CLEAR_LEAD, GOOD_QUALITY, POOR_FACE_JOINS, SAME_PERSON } from './similarity';
+
+/** What is known of one event's people, under one model. */
+export interface Roster {
+  subjects: ReadonlyMap<string, readonly Look[]>;
+  calibration: Calibration;
+}
+
+export interface Ranked {
+  subjectId: string;
+  similarity: number;
+}
+
+export interface FaceToPlace {
+  embedding: Float32Array;
+  quality: number;
+  /** Subjects that the photographer has said this face is not. */
+  excluded?: ReadonlySet<string>;
+}
+
+export type Placement = { kind: 'join'; subjectId: string } | { kind: 'start' } | { kind: 'wait' };
+
+export const isGoodFace = ({ quality }: { quality: number }): boolean => quality >= GOOD_QUALITY;
+
+function rank({ subjects }: Roster, floor: number, score: (looks: readonly Look[]) => number): Ranked[] {
+  const ranked: Ranked[] = [];
+  for (const [subjectId, looks] of subjects) {
+    const similarity = score(looks);
+    if (similarity >= floor) ranked.push({ subjectId, similarity });
+  }
+  return ranked.sort((a, b) => b.similarity - a.similarity);
+}
+
+/** The subjects that are at least `floor` like these looks, likest first. */
+export function similarSubjects(roster: Roster, looks: readonly Look[], floor: number): Ranked[] {
+  return rank(roster, floor, (other) => likeness(looks, other, roster.calibration));
+}
+
+function optionsFor(roster: Roster, face: FaceToPlace): Ranked[] {
+  const isGood = isGoodFace(face);
+  const ranked = similarSubjects(roster, [lookOf(face.embedding)], isGood ? SAME_PERSON : POOR_FACE_JOINS - CLEAR_LEAD);
+  const options = ranked.filter(({ subjectId }) => !face.excluded?.has(subjectId));
+  if (isGood) return options;
+  const [best, second] = options;
+  const isClear =
+    best && best.similarity >= POOR_FACE_JOINS && best.similarity - (second?.similarity ?? 0) >= CLEAR_LEAD;
+  return isClear ? [best] : [];
+}
+
+/**
+ * Places the faces of one photo. The surest pairing is settled first, and no subject is used twice, since nobody is in a
+ * photo twice. `present` are the subjects that other faces of the photo already have.
+ */
+export function placeFaces(roster: Roster, faces: FaceToPlace[], present: Iterable<string> = []): Placement[] {
+  const placements = faces.map((face): Placement => ({ kind: isGoodFace(face) ? 'start' : 'wait' }));
+  const taken = new Set(present);
+  const pairings = faces.flatMap((face, index) => optionsFor(roster, face).map((option) => ({ ...option, index })));
+  for (const { subjectId, index } of pairings.sort((a, b) => b.similarity - a.similarity)) {
+    if (taken.has(subjectId) || placements[index]!.kind === 'join') continue;
+    placements[index] = { kind: 'join', subjectId };
+    taken.add(subjectId);
+  }
+  return placements;
+}
+
+export interface SelfieMatch extends Ranked {
+  /** Subjects nearly as likely. The match stands only if each of them may be the same person. */
+  rivals: string[];
+}
+
+/** The likeliest subject, if it reaches the spec's similarity. */
+export function bestForSelfie(roster: Roster, embedding: Float32Array): SelfieMatch | null {
+  const [best, ...others] = rank(roster, MATCH_SIMILARITY - CLEAR_LEAD, (looks) =>
+    selfieSimilarity(embedding, looks, roster.calibration),
+  );
+  if (!best || best.similarity < MATCH_SIMILARITY) return null;
+  const rivals = others.filter(({ similarity }) => best.similarity - similarity < CLEAR_LEAD);
+  return { ...best, rivals: rivals.map(({ subjectId }) => subjectId) };
+}

@@ -1,0 +1,3 @@
+export * from './decisions';
+export * from './looks';
+export * from './similarity';

@@ -1,0 +1,58 @@
+import type { Calibration } from '../models/manifest';
+import { calibrate, SAME_PERSON } from './similarity';
+import { added, dot } from './vectors';
+
+/**
+ * A group of faces that the model takes for one person, as the sum of their embeddings. A subject usually has one look.
+ * One that the photographer has merged or added to keeps several, so that each is still recognised.
+ */
+export interface Look {
+  sum: Float32Array;
+  count: number;
+  /** The length of `sum`. */
+  length: number;
+}
+
+export function lookOf(sum: Float32Array, count = 1): Look {
+  return { sum, count, length: Math.sqrt(dot(sum, sum)) };
+}
+
+/**
+ * How alike two groups are: the geometric mean of their average pairwise cosine and the cosine of their centres. The
+ * first alone splits people whose photos vary, and the second alone joins look-alikes once both have many photos.
+ */
+function linkage(a: Look, b: Look): number {
+  return dot(a.sum, b.sum) / Math.sqrt(a.count * b.count * a.length * b.length);
+}
+
+/** The calibrated linkage of the nearest pair. Far below every threshold when either side has no look. */
+export function likeness(a: readonly Look[], b: readonly Look[], calibration: Calibration): number {
+  let best = -1;
+  for (const left of a) for (const right of b) best = Math.max(best, linkage(left, right));
+  return calibrate(best, calibration);
+}
+
+/** The calibrated cosine between a selfie and the centre of the nearest look. */
+export function selfieSimilarity(embedding: Float32Array, looks: readonly Look[], calibration: Calibration): number {
+  let best = -1;
+  for (const { sum, length } of looks) best = Math.max(best, dot(embedding, sum) / length);
+  return calibrate(best, calibration);
+}
+
+/** Adds looks to a subject's own. Each joins the nearest that is the same person, or else stands beside them. */
+export function withLooks(looks: readonly Look[], more: readonly Look[], calibration: Calibration): Look[] {
+  const all = [...looks];
+  for (let look of more) {
+    for (;;) {
+      const scores = all.map((other) => likeness([look], [other], calibration));
+      const best = Math.max(...scores);
+      if (best < SAME_PERSON) break;
+      const [nearest] = all.splice(scores.indexOf(best), 1) as [Look];
+      look = lookOf(added(nearest.sum, look.sum), nearest.count + look.count);
+    }
+    all.push(look);
+  }
+  return all;
+}
+
+export const countFaces = (looks: readonly Look[]): number => looks.reduce((total, { count }) => total + count, 0);

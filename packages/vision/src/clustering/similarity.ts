@@ -1,0 +1,23 @@
+import { MATCH_SIMILARITY } from '@gallery/contract/rules';
+import type { Calibration } from '../models/manifest';
+
+/**
+ * Puts a model's cosine on the product's scale, by two straight lines: strangers at 0, the operating point at 0.75 and
+ * identical faces at 1. Every threshold is on this scale, so a substitute model needs only its two numbers.
+ */
+export function calibrate(cosine: number, { unrelated, match }: Calibration): number {
+  if (cosine < match) return (MATCH_SIMILARITY * (cosine - unrelated)) / (match - unrelated);
+  return MATCH_SIMILARITY + ((1 - MATCH_SIMILARITY) * (cosine - match)) / (1 - match);
+}
+
+/** Faces below this quality are poor: they may join a subject, but neither start one nor shape it. */
+export const GOOD_QUALITY = 0.4;
+
+/** Two groups of good faces are one person from this linkage up. */
+export const SAME_PERSON = 0.69;
+/** A poor face needs this much, and a clear lead over every other subject. */
+export const POOR_FACE_JOINS = 0.72;
+/** Worth asking the photographer about. */
+export const MAYBE_SAME_PERSON = 0.52;
+/** A lead smaller than this is a near tie. */
+export const CLEAR_LEAD = 0.04;
