@@ -1,0 +1,68 @@
+// What to tell the photographer. The phone and the command line show the same words.
+import type { Brand } from '@gallery/contract/rules';
+import type { LinkKind } from './camera-link';
+import { TetherError } from './errors';
+
+export const BRAND_NAMES: Record<Brand, string> = {
+  canon: 'Canon',
+  sony: 'Sony',
+  nikon: 'Nikon',
+  fujifilm: 'Fujifilm',
+};
+
+export const SETUP_STEPS: Record<Brand, Record<LinkKind, readonly string[]>> = {
+  canon: {
+    usb: [
+      'Turn the camera’s Wi-Fi off. If it has “Choose USB connection app”, pick Photo Import/Remote Control.',
+      'Plug in a data cable and switch the camera on.',
+    ],
+    wifi: [
+      'In the camera’s Wi-Fi menu, choose Remote control (EOS Utility) and add a new device.',
+      'Join the camera’s network on this phone, or put both on the same one.',
+      'Connect while the camera waits for pairing, then press OK on the camera.',
+    ],
+  },
+  sony: {
+    usb: ['Set USB Connection Mode to PC Remote (Remote Shooting).', 'Plug in a data cable and switch the camera on.'],
+    wifi: [
+      'Turn PC Remote on, with Wi-Fi Direct or an access point as its connection method.',
+      'Turn Access Authentication off.',
+      'Join the camera’s network on this phone, and confirm the pairing on the camera.',
+    ],
+  },
+  nikon: {
+    usb: ['If the setup menu has a USB item, set it to MTP/PTP.', 'Plug in a data cable and switch the camera on.'],
+    wifi: [
+      'Choose Connect to smart device › Wi-Fi connection, or Connect to computer › Camera control.',
+      'Join the camera’s network on this phone, and confirm the pairing on the camera.',
+    ],
+  },
+  fujifilm: {
+    usb: ['Set Connection Mode to USB Tether Shooting Fixed.', 'Plug in a data cable and switch the camera on.'],
+    wifi: [
+      'Join the camera to the same router as this phone, or to this phone’s hotspot.',
+      'Set Connection Mode to Wireless Tether Shooting Fixed.',
+    ],
+  },
+};
+
+export const MODE_ADVICE: Record<Brand, string> = {
+  canon: 'Set the camera’s connection to Photo Import/Remote Control (USB) or EOS Utility (Wi-Fi).',
+  sony: 'Set the camera’s USB Connection Mode to PC Remote, not Mass Storage or MTP. Over Wi-Fi, turn PC Remote on.',
+  nikon: 'Switch the camera from Picture transfer to Camera control, or use Connect to smart device.',
+  fujifilm: 'Set the camera’s Connection Mode to USB Tether Shooting or Wireless Tether Shooting, not Card Reader.',
+};
+
+export const CARD_ADVICE: Record<Brand, string> = {
+  canon: 'Check that a card is in and unlocked, then switch the camera off and on.',
+  sony: 'In PC Remote settings, set Still Img. Save Dest. to PC+Camera.',
+  nikon: 'Check that a card is in and unlocked, then switch the camera off and on.',
+  fujifilm: 'Check that a card is in and unlocked. Until then the camera’s queue is left alone, and it will fill up.',
+};
+
+export const NOT_PAIRED_ADVICE =
+  'The camera has not accepted this device. In its network menu, add a new device or start Pairing, then connect again.';
+
+export function wrongMode(brand: Brand): TetherError {
+  return new TetherError('wrong-mode', MODE_ADVICE[brand]);
+}

@@ -1,0 +1,51 @@
+import type { Brand } from '@gallery/contract/rules';
+import { wrongMode } from '../advice';
+import type { Camera } from '../camera-link';
+import { TetherError, UNSUPPORTED_MESSAGE } from '../errors';
+import { isRefusal, PtpClient } from '../ptp/client';
+import { Op, Status } from '../ptp/codes';
+import { type DeviceInfo, parseDeviceInfo } from '../ptp/datasets';
+import type { Transport } from '../transport/transport';
+import { startCanon } from './canon';
+import { CanonOp } from './canon-events';
+import type { Dialect, DialectContext } from './dialect';
+import { startFujifilm } from './fujifilm';
+import { startNikon } from './nikon';
+import { startSony } from './sony';
+import { SonyOp } from './sony-properties';
+
+const DIALECTS: Record<Brand, { start: Dialect; needs: number[] }> = {
+  canon: { start: startCanon, needs: [CanonOp.SetRemoteMode, CanonOp.GetEvent, Op.GetPartialObject] },
+  nikon: { start: startNikon, needs: [Op.GetObjectHandles, Op.GetPartialObject] },
+  sony: { start: startSony, needs: [SonyOp.Connect, SonyOp.GetExtensions, SonyOp.GetAllProps] },
+  fujifilm: { start: startFujifilm, needs: [Op.GetObjectHandles, Op.GetObject] },
+};
+
+/** By manufacturer and operations. The vendor extension id misleads: Canon and Fujifilm both report 6. */
+export function recognise({ manufacturer, operations }: DeviceInfo): Brand {
+  const brand = (Object.keys(DIALECTS) as Brand[]).find((name) => manufacturer.toLowerCase().includes(name));
+  if (brand && DIALECTS[brand].needs.every((code) => operations.includes(code))) return brand;
+  // A Sony lists its remote operations only in PC Remote mode.
+  throw brand === 'sony' ? wrongMode(brand) : new TetherError('unsupported', UNSUPPORTED_MESSAGE);
+}
+
+/** The camera decides the dialect; `expected` only chooses the advice if it will not say what it is. */
+export async function startCamera(
+  transport: Transport,
+  expected: Brand,
+  context: Omit<DialectContext, 'client' | 'device'>,
+): Promise<Camera> {
+  const client = new PtpClient(context.scope, transport);
+  let brand = expected;
+  try {
+    await client.openSession();
+    const described = await client.call(Op.GetDeviceInfo);
+    if (described.length === 0) throw wrongMode(brand);
+    const device = parseDeviceInfo(described);
+    brand = recognise(device);
+    return await DIALECTS[brand].start({ ...context, client, device });
+  } catch (error) {
+    const isMode = isRefusal(error, Status.AccessDenied, Status.StoreUnavailable, Status.OperationNotSupported);
+    throw isMode ? wrongMode(brand) : error;
+  }
+}

@@ -1,0 +1,185 @@
+import { type Brand, TETHER_GIVE_UP_MS, TETHER_RETRY_MS } from '@gallery/contract/rules';
+import { BRAND_NAMES } from '../advice';
+import type { Camera, CameraFile, CameraLink, LinkKind, Notice, Progress } from '../camera-link';
+import { type Problem, problemOf } from '../errors';
+import type { Clock } from '../platform';
+import { Scope } from '../waiting';
+import { type BeginShot, saveFile } from './saving';
+import { Tally } from './tally';
+
+export type TetherState = 'idle' | 'connecting' | 'connected' | 'lost' | 'closed';
+
+export interface TetherSnapshot {
+  state: TetherState;
+  brand: Brand;
+  link: LinkKind;
+  model: string | null;
+  battery: number | null;
+  shotsReceived: number;
+  /** The file being downloaded. */
+  receiving: string | null;
+  /** What a slow connection is waiting for. */
+  progress: Progress | null;
+  /** Why the camera is not connected. Null after Disconnect. */
+  problem: Problem | null;
+  notices: Notice[];
+}
+
+export interface SessionOptions {
+  link: CameraLink;
+  clock: Clock;
+  beginShot: BeginShot;
+  onChange(snapshot: TetherSnapshot): void;
+}
+
+/** How long Disconnect lets a download finish. A Sony never offers the same file twice. */
+const LEAVE_LIMIT_MS = 15_000;
+
+interface Run {
+  scope: Scope;
+  isConnected: boolean;
+  stopping: boolean;
+}
+
+/**
+ * idle → connecting → connected; a drop makes it lost, which retries every 5 s for 60 s and then becomes closed.
+ * A first connection that fails goes back to idle.
+ */
+export class TetherSession {
+  private current: TetherSnapshot;
+  private run: Run | null = null;
+  private finished = Promise.resolve();
+  private readonly tally = new Tally();
+  private hadGap = false;
+  private storageNotice: Notice | null = null;
+
+  constructor(private readonly options: SessionOptions) {
+    const { brand, kind: link } = options.link;
+    const unknown = { model: null, battery: null, receiving: null, progress: null, problem: null };
+    this.current = { state: 'idle', brand, link, shotsReceived: 0, notices: [], ...unknown };
+  }
+
+  get snapshot(): TetherSnapshot {
+    return this.current;
+  }
+
+  /** Shots that a drop cost us, by name without extension. They are on the camera's card. */
+  get missed(): string[] {
+    return [...this.tally.missed];
+  }
+
+  /** Also reopens a closed session, which keeps its count. */
+  connect(): void {
+    if (this.run) return;
+    const run = (this.run = { scope: new Scope(this.options.clock), isConnected: false, stopping: false });
+    // A camera takes one client at a time, so the last connection must have left.
+    this.finished = this.finished.then(() => this.keepConnected(run)).finally(() => run.scope.close());
+    this.update({ state: 'connecting', problem: null });
+  }
+
+  /** The state is closed at once. Resolves when the camera has been handed back. */
+  disconnect(): Promise<void> {
+    const { run } = this;
+    if (run) {
+      run.stopping = true;
+      if (run.isConnected) run.scope.closeAfter(LEAVE_LIMIT_MS);
+      else run.scope.close();
+      this.end({ state: 'closed', problem: null });
+    }
+    return this.finished;
+  }
+
+  private end(change: Pick<TetherSnapshot, 'state' | 'problem'>): void {
+    this.run = null;
+    this.update({ ...change, progress: null, receiving: null, battery: null });
+  }
+
+  private update(change: Partial<TetherSnapshot>): void {
+    const next = { ...this.current, ...change };
+    if (JSON.stringify(next) === JSON.stringify(this.current)) return;
+    this.current = next;
+    this.options.onChange(next);
+  }
+
+  private async keepConnected(run: Run): Promise<void> {
+    const { clock } = this.options;
+    let lostAt: number | null = null;
+    while (!run.stopping) {
+      const startedAt = clock.now();
+      const giveUpAt = lostAt === null ? null : Math.max(lostAt + TETHER_GIVE_UP_MS, startedAt + TETHER_RETRY_MS);
+      const problem = await this.connectOnce(run, giveUpAt);
+      if (run.stopping) return;
+      const now = clock.now();
+      if (run.isConnected) lostAt = now;
+      run.isConnected = false;
+      if (lostAt === null) return this.end({ state: 'idle', problem });
+      if (now - lostAt >= TETHER_GIVE_UP_MS) return this.end({ state: 'closed', problem });
+      this.update({ state: 'lost', problem, progress: null, receiving: null });
+      const sinceLastTick = Math.max(0, now - lostAt) % TETHER_RETRY_MS;
+      await Promise.allSettled([run.scope.sleep(TETHER_RETRY_MS - sinceLastTick)]);
+    }
+  }
+
+  /** Opens the camera and receives from it until the link ends. Returns why it did. */
+  private async connectOnce(run: Run, giveUpAt: number | null): Promise<Problem | null> {
+    const scope = run.scope.child();
+    const keepWaiting = giveUpAt === null ? () => {} : scope.closeAfter(giveUpAt - scope.clock.now());
+    const report = (progress: Progress): void => {
+      // The camera is there, and what it is doing may take minutes.
+      keepWaiting();
+      if (!scope.closed) this.update({ progress });
+    };
+    try {
+      const camera = await scope.guard(this.options.link.open({ scope, report }));
+      keepWaiting();
+      if (run.stopping) return null;
+      run.isConnected = true;
+      await this.receive(run, camera);
+      return null;
+    } catch (error) {
+      const problem = problemOf(error);
+      if (problem.code === 'storage') this.storageNotice = { kind: 'storage', message: problem.message };
+      return problem;
+    } finally {
+      scope.close();
+    }
+  }
+
+  private async receive(run: Run, camera: Camera): Promise<void> {
+    const { brand, model } = camera;
+    const publish = (): void => {
+      const { battery, notices } = camera.status();
+      const shared = { shotsReceived: this.tally.shots, notices: [...this.ownNotices(brand), ...notices] };
+      this.update(run.stopping ? shared : { ...shared, battery, receiving: null });
+    };
+    const save = async (file: CameraFile): Promise<void> => {
+      if (!run.stopping) this.update({ receiving: file.name });
+      await saveFile(file, this.options.beginShot);
+      this.tally.add(file, run.scope.clock.now(), this.hadGap);
+      this.storageNotice = null;
+    };
+
+    this.update({ state: 'connected', brand, model, battery: camera.status().battery, problem: null, progress: null });
+    try {
+      publish();
+      while (!run.stopping) {
+        await camera.poll(save);
+        publish();
+      }
+    } catch (error) {
+      this.hadGap ||= !camera.catchesUp;
+      publish();
+      throw error;
+    }
+    await camera.leave();
+  }
+
+  private ownNotices(brand: Brand): Notice[] {
+    const notices = this.storageNotice ? [this.storageNotice] : [];
+    if (!this.hadGap) return notices;
+    const message =
+      `${BRAND_NAMES[brand]} cameras do not send shots taken while disconnected. Import them from the card.` +
+      this.tally.describeMissed();
+    return [...notices, { kind: 'gap', message }];
+  }
+}
