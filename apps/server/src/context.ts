@@ -1,0 +1,67 @@
+import { join } from 'node:path';
+import { createVisionPool, type VisionPool } from '@gallery/vision';
+import type { Logger } from 'pino';
+import { reachableUrl } from './address';
+import { openBus, type Bus } from './bus';
+import type { Config } from './config';
+import { openDatabase } from './db/database';
+import { migrate } from './db/migrate';
+import type { Db } from './db/tables';
+import { openJobQueue, type JobQueue } from './jobs/queue';
+import { createLogger } from './log';
+import { createMetrics, type Metrics } from './metrics';
+import { createRateLimits, type RateLimits } from './rate-limits';
+import { openSigner, type Signer } from './signer';
+import type { MediaStore } from './store/media-store';
+import { openStore } from './store/open-store';
+import { withoutOrphans } from './store/purge';
+import { openScratch, type Scratch } from './store/scratch';
+
+/** Functions take a `Pick` of what they use. */
+export interface Context {
+  config: Config;
+  log: Logger;
+  db: Db;
+  jobs: JobQueue;
+  bus: Bus;
+  store: MediaStore;
+  scratch: Scratch;
+  vision: VisionPool;
+  signer: Signer;
+  limits: RateLimits;
+  metrics: Metrics;
+  /** Where guests reach this server. Set again once it listens, since the port may be chosen then. */
+  site: { url: string };
+}
+
+/** Pushes onto `closers` how to close each part that it opens. */
+export async function openContext(config: Config, closers: (() => Promise<unknown>)[]): Promise<Context> {
+  const log = createLogger(config.LOG_LEVEL);
+  const { db, engine } = await openDatabase(config, log);
+  closers.push(() => engine.close());
+  await migrate(db);
+
+  const scratch = await openScratch(config.DATA_DIR);
+  closers.push(() => scratch.close());
+  const store = withoutOrphans(await openStore(config, scratch), db);
+  const cacheDir = config.MODEL_CACHE_DIR ?? join(config.DATA_DIR, 'models');
+  const vision = createVisionPool({ cacheDir, threads: config.VISION_THREADS });
+  closers.push(() => vision.close());
+  const jobs = await openJobQueue(db, engine, log);
+  closers.push(() => jobs.stop());
+
+  return {
+    config,
+    log,
+    db,
+    jobs,
+    store,
+    scratch,
+    vision,
+    bus: await openBus(engine),
+    signer: await openSigner(db),
+    limits: createRateLimits(db, config.RATE_LIMIT_SCALE),
+    metrics: createMetrics(jobs),
+    site: { url: config.PUBLIC_URL ?? reachableUrl(config.HOST, config.PORT) },
+  };
+}

@@ -1,0 +1,21 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import type { Logger } from 'pino';
+import type { Config } from '../config';
+import { openEmbeddedEngine, openMemoryEngine } from './embedded-engine';
+import type { Engine } from './engine';
+import { openPostgresEngine } from './postgres-engine';
+import type { Db, Tables } from './tables';
+
+function openEngine({ DATABASE_URL, DATA_DIR }: Config, log: Logger): Promise<Engine> {
+  if (!DATABASE_URL) return openEmbeddedEngine(DATA_DIR);
+  return DATABASE_URL === 'memory:' ? openMemoryEngine() : openPostgresEngine(DATABASE_URL, log);
+}
+
+export async function openDatabase(config: Config, log: Logger): Promise<{ db: Db; engine: Engine }> {
+  const engine = await openEngine(config, log);
+  const db = new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool: engine.pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+  return { db, engine };
+}

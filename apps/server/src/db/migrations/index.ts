@@ -1,0 +1,14 @@
+import { system } from './001-system';
+import { accounts } from './002-accounts';
+import { events } from './003-events';
+import { photos } from './004-photos';
+import { progress } from './005-progress';
+
+/** Applied in name order, one SQL statement at a time. A released migration is never changed. */
+export const migrations: Record<string, string[]> = {
+  '001-system': system,
+  '002-accounts': accounts,
+  '003-events': events,
+  '004-photos': photos,
+  '005-progress': progress,
+};

@@ -1,0 +1,59 @@
+import { sql, type Insertable, type Updateable } from 'kysely';
+import type { Db, Tx } from '../../db/tables';
+import { notFound } from '../../errors';
+import type { EventRow, EventsTable } from './tables';
+
+export function findEvent(db: Db, id: string): Promise<EventRow | undefined> {
+  return db.selectFrom('events').selectAll().where('id', '=', id).executeTakeFirst();
+}
+
+export function findOwnedEvent(db: Db, ownerId: string, id: string): Promise<EventRow | undefined> {
+  return db.selectFrom('events').selectAll().where('id', '=', id).where('ownerId', '=', ownerId).executeTakeFirst();
+}
+
+export function findEventBySlug(db: Db, slug: string): Promise<EventRow | undefined> {
+  return db.selectFrom('events').selectAll().where('shareSlug', '=', slug).executeTakeFirst();
+}
+
+/**
+ * Every write to an event's photos goes through here. It makes the event's writers take turns across all processes,
+ * and locking the event before any photo rules out deadlocks. Keep pixels and files out of it.
+ */
+export function inEvent<T>(db: Db, eventId: string, work: (tx: Tx, event: EventRow) => Promise<T>): Promise<T> {
+  return db.transaction().execute(async (tx) => {
+    const event = await tx.selectFrom('events').selectAll().where('id', '=', eventId).forNoKeyUpdate().executeTakeFirst();
+    if (!event) throw notFound('The event');
+    return work(tx, event);
+  });
+}
+
+export type EventSummary = EventRow & { photoCount: number; coverKey: string | null };
+
+export function summariseEvents(db: Db, column: 'id' | 'ownerId', value: string): Promise<EventSummary[]> {
+  return db
+    .selectFrom('events')
+    .selectAll()
+    .select([
+      sql<number>`(select count(*) from photos where event_id = events.id and not deleted)`.as('photoCount'),
+      sql<string | null>`(
+        select coalesce(edit_thumb_key, thumb_key) from photos
+        where event_id = events.id and not deleted and cull_state <> 'rejected' and thumb_key is not null
+        order by captured_at desc, id desc limit 1)`.as('coverKey'),
+    ])
+    .where(column, '=', value)
+    .orderBy('date', 'desc')
+    .orderBy('createdAt', 'desc')
+    .execute();
+}
+
+export function insertEvent(db: Db, event: Insertable<EventsTable>): Promise<EventRow> {
+  return db.insertInto('events').values(event).returningAll().executeTakeFirstOrThrow();
+}
+
+export function updateEvent(db: Db, id: string, changes: Updateable<EventsTable>): Promise<EventRow> {
+  return db.updateTable('events').set(changes).where('id', '=', id).returningAll().executeTakeFirstOrThrow();
+}
+
+export async function deleteEventRows(db: Db, id: string): Promise<void> {
+  await db.deleteFrom('events').where('id', '=', id).execute();
+}

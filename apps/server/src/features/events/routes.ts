@@ -1,0 +1,25 @@
+import type { Feature } from '../../feature';
+import { inEvent } from './repository';
+import { changeEvent, createEvent, deleteEvent, replaceLink } from './service';
+import { eventView, eventViews } from './view';
+
+export const events: Feature = {
+  routes(route, context) {
+    const { db } = context;
+    route('GET /events', async ({ user }) => ({ events: await eventViews(context, user.id) }));
+    route('POST /events', async ({ user, body }) => eventView(context, (await createEvent(db, user.id, body)).id));
+    route('GET /events/:id', ({ event }) => eventView(context, event.id));
+    route('PATCH /events/:id', async ({ event, body }) => {
+      await changeEvent(context, event.id, body);
+      return eventView(context, event.id);
+    });
+    route('POST /events/:id/new-link', async ({ event }) => {
+      await replaceLink(db, event.id);
+      return eventView(context, event.id);
+    });
+    route('DELETE /events/:id', async ({ event }) => {
+      await inEvent(db, event.id, (tx) => deleteEvent(context, tx, event.id));
+      return { ok: true };
+    });
+  },
+};

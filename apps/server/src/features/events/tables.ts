@@ -1,0 +1,27 @@
+import type { GalleryEvent, Sensitivity } from '@gallery/contract';
+import type { Generated, Selectable } from 'kysely';
+
+export interface EventsTable {
+  id: Generated<string>;
+  ownerId: string;
+  name: string;
+  date: string;
+  timeZone: string;
+  sensitivity: Sensitivity;
+  autoCull: Generated<boolean>;
+  faceMatching: Generated<boolean>;
+  galleryState: Generated<GalleryEvent['galleryState']>;
+  shareSlug: string;
+  passwordHash: string | null;
+  /** Guests' tokens and image links carry it; raising it ends them all. */
+  guestEpoch: Generated<number>;
+  createdAt: Generated<Date>;
+}
+
+declare module '../../db/tables' {
+  interface Tables {
+    events: EventsTable;
+  }
+}
+
+export type EventRow = Selectable<EventsTable>;

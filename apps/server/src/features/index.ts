@@ -1,0 +1,21 @@
+import type { Feature } from '../feature';
+import { accounts } from './accounts/routes';
+import { events } from './events/routes';
+import { ingest } from './ingest/jobs';
+import { photos } from './photos/routes';
+import { progress } from './progress/routes';
+import { stream } from './stream/routes';
+import { system } from './system/routes';
+import { uploads } from './uploads/routes';
+
+export const features: Feature[] = [
+  system,
+  accounts,
+  events,
+  uploads,
+  ingest,
+  photos,
+  stream,
+  progress,
+  // Keeps one feature to a line.
+];

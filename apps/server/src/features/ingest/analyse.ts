@@ -1,0 +1,40 @@
+import type { Context } from '../../context';
+import type { JobRun } from '../../jobs/definition';
+import { storeAssessment } from '../culling/service';
+import { findEvent, inEvent } from '../events/repository';
+import { findPhoto, updatePhoto } from '../photos/repository';
+import type { PhotoRow } from '../photos/tables';
+import { finalReason } from './failures';
+import { renditionKey } from './renditions';
+
+const awaitsAnalysis = (photo: PhotoRow | undefined): photo is PhotoRow =>
+  photo?.analysis === 'pending' && photo.thumbKey === renditionKey(photo.eventId, photo.storageKey, 'thumb');
+
+/** Scores, verdict, faces and subjects commit together, so `done` means all of them, exactly once. */
+export async function analysePhoto(context: Context, photoId: string, run: JobRun): Promise<void> {
+  const { db, store, vision, metrics } = context;
+  const photo = await findPhoto(db, photoId);
+  const event = photo && (await findEvent(db, photo.eventId));
+  if (!awaitsAnalysis(photo) || !event) return;
+
+  const stopTimer = metrics.analysisSeconds.startTimer();
+  const embedder = null;
+  const outcome = await store
+    .withLocalFile(photo.storageKey, (source) => vision.run('analyse', { source, embedder }, 'analysis', run.signal))
+    .catch((error: unknown) => ({ reason: finalReason(error, run.attempt) }));
+  stopTimer();
+  const previewKey = renditionKey(event.id, photo.storageKey, 'preview');
+  if ('preview' in outcome) await store.put(previewKey, outcome.preview);
+
+  await inEvent(db, event.id, async (tx, lockedEvent) => {
+    const current = await findPhoto(tx, photoId);
+    // The JPEG of this RAW may have arrived meanwhile, and brought its own job.
+    if (!awaitsAnalysis(current) || current.storageKey !== photo.storageKey) return;
+    if ('reason' in outcome) {
+      await updatePhoto(tx, photoId, { analysis: 'failed', analysisError: outcome.reason });
+      return;
+    }
+    await updatePhoto(tx, photoId, { analysis: 'done', analysisError: null, previewKey });
+    await storeAssessment(tx, lockedEvent, photoId, outcome);
+  });
+}

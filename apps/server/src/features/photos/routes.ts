@@ -1,0 +1,74 @@
+import { splitFileName, type Photo } from '@gallery/contract';
+import { notFound } from '../../errors';
+import type { Feature } from '../../feature';
+import { sendStored } from '../../http/send-file';
+import { inEvent } from '../events/repository';
+import { ownerDownloadUrl } from '../system/media-urls';
+import { originalKey } from '../uploads/keys';
+import { listCameras, storeClockOffset } from './clocks';
+import { currentLook } from './look';
+import { changedSince, countPhotos, latestVersion, newestPhotos } from './repository';
+import { changePhotos } from './service';
+import type { PhotoRow } from './tables';
+import { photoView } from './view';
+
+const storedFiles = (photo: PhotoRow): PhotoRow['files'] => photo.files.filter((file) => file.uploadState === 'uploaded');
+
+export const photos: Feature = {
+  routes(route, { db, signer, store }) {
+    const view = (row: PhotoRow): Photo => photoView(signer, row);
+
+    route('GET /events/:id/photos', async ({ event, query }) => {
+      const since = Number(query.since ?? 0);
+      const rows = await changedSince(db, event.id, since, query.limit + 1);
+      const page = rows.slice(0, query.limit);
+      return { photos: page.map(view), cursor: String(page.at(-1)?.version ?? since), hasMore: rows.length > page.length };
+    });
+
+    route('GET /events/:id/photos/newest', async ({ event, query }) => {
+      // Read first, so that following this cursor repeats a change rather than misses one.
+      const cursor = String(await latestVersion(db, event.id));
+      const rows = await newestPhotos(db, event.id, query.limit);
+      return { cursor, photos: rows.map(view), counts: await countPhotos(db, event.id) };
+    });
+
+    route('PATCH /events/:id/photos', async ({ event, body: { photoIds, ...patch } }) => ({
+      photos: (await changePhotos(db, event.id, photoIds, patch)).map(view),
+    }));
+
+    route('PATCH /photos/:id', async ({ photo, body }) =>
+      view((await changePhotos(db, photo.eventId, [photo.id], body))[0]!),
+    );
+
+    route('GET /photos/:id', async ({ photo }) => {
+      const downloads = storedFiles(photo).map(({ name, sha256 }) => ({ name, key: originalKey(photo.eventId, sha256) }));
+      if (photo.editOutputKey) {
+        downloads.unshift({ name: `${splitFileName(photo.cameraFileName).stem}-edited.jpg`, key: photo.editOutputKey });
+      }
+      return {
+        ...view(photo),
+        details: photo.details,
+        downloads: downloads.map(({ name, key }) => ({ name, url: ownerDownloadUrl(signer, key, name) })),
+      };
+    });
+
+    route('GET /photos/:id/thumb', async ({ photo, reply }) => {
+      const { thumbKey } = currentLook(photo);
+      if (!thumbKey) throw notFound('The thumbnail');
+      return sendStored(store, reply, thumbKey);
+    });
+
+    route('GET /photos/:id/original', async ({ photo, query, reply }) => {
+      const file = storedFiles(photo).find(({ kind }) => !query.kind || kind === query.kind);
+      if (!file) throw notFound('The file');
+      return sendStored(store, reply, originalKey(photo.eventId, file.sha256), { fileName: file.name, extension: file.kind });
+    });
+
+    route('GET /events/:id/cameras', async ({ event }) => ({ cameras: await listCameras(db, event.id) }));
+
+    route('PUT /events/:id/clock-offset', async ({ event, body }) => {
+      await inEvent(db, event.id, (tx) => storeClockOffset(tx, event.id, body.cameraId, body.offsetMs));
+      return { ok: true };
+    });
+  },
+};

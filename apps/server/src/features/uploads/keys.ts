@@ -1,0 +1,4 @@
+import { eventFolder } from '../../store/media-store';
+
+export const originalKey = (eventId: string, sha256: string): string => `${eventFolder(eventId)}originals/${sha256}`;
+export const piecesFolder = (eventId: string, fileId: string): string => `${eventFolder(eventId)}pieces/${fileId}/`;

@@ -1,0 +1,54 @@
+import { UPLOAD_OFFSET_HEADER } from '@gallery/contract';
+import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import { notFound } from '../../errors';
+import type { Feature } from '../../feature';
+import { ownedEvent } from '../../http/guards';
+import { photoView } from '../photos/view';
+import { announceFile } from './announce';
+import { receivedBytes, receivePiece, receiveWhole } from './receive';
+import { findFile } from './repository';
+import { tooManyBytes } from './spool';
+import type { FileRow } from './tables';
+
+/** Long, because iOS may hold a background upload for hours. */
+const UPLOAD_LINK_SECONDS = 12 * 3600;
+
+const pieceHeaders = z.object({
+  [UPLOAD_OFFSET_HEADER]: z.coerce.number().int().min(0),
+  'content-length': z.coerce.number().int().min(1),
+});
+
+/** The socket stays open after a refusal, so that the client gets the reason. */
+const bodyOf = (request: FastifyRequest): AsyncIterable<Buffer> => request.raw.iterator({ destroyOnReturn: false });
+
+export const uploads: Feature = {
+  routes(route, context) {
+    async function targetOf(id: string, request: FastifyRequest): Promise<FileRow> {
+      const file = await findFile(context.db, id);
+      if (!file) throw notFound('The upload');
+      if (Number(request.headers['content-length']) > file.byteSize) throw tooManyBytes();
+      return file;
+    }
+
+    route('POST /photos', async ({ user, body }) => {
+      await ownedEvent(context, user, body.eventId);
+      const { photo, file } = await announceFile(context.db, body);
+      const isHeld = file.uploadState === 'uploaded';
+      return {
+        photo: photoView(context.signer, photo),
+        uploadUrl: isHeld ? null : context.signer.signUrl(`/uploads/${file.id}`, {}, UPLOAD_LINK_SECONDS),
+        received: receivedBytes(file),
+      };
+    });
+
+    route('PUT /uploads/:id', async ({ params, request }) =>
+      receiveWhole(context, await targetOf(params.id, request), bodyOf(request)),
+    );
+
+    route('PATCH /uploads/:id', async ({ params, request }) => {
+      const { [UPLOAD_OFFSET_HEADER]: offset, 'content-length': length } = pieceHeaders.parse(request.headers);
+      return receivePiece(context, await targetOf(params.id, request), { offset, length, body: bodyOf(request) });
+    });
+  },
+};

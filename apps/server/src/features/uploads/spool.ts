@@ -1,0 +1,32 @@
+import { createHash } from 'node:crypto';
+import { createWriteStream } from 'node:fs';
+import { pipeline } from 'node:stream/promises';
+import { HttpError } from '../../errors';
+
+const WRITE_BUFFER_BYTES = 1024 * 1024;
+
+export interface Spooled {
+  size: number;
+  sha256: string;
+}
+
+export function tooManyBytes(): HttpError {
+  // Closing spares the server the rest of the body.
+  return new HttpError(413, 'too_large', 'More bytes were sent than were announced.', { connection: 'close' });
+}
+
+/** Streams to a file in flat memory, hashing on the way. */
+export async function spool(source: AsyncIterable<Buffer>, path: string, maxBytes: number): Promise<Spooled> {
+  const hash = createHash('sha256');
+  let size = 0;
+  async function* measured(): AsyncIterable<Buffer> {
+    for await (const chunk of source) {
+      size += chunk.length;
+      if (size > maxBytes) throw tooManyBytes();
+      hash.update(chunk);
+      yield chunk;
+    }
+  }
+  await pipeline(measured, createWriteStream(path, { highWaterMark: WRITE_BUFFER_BYTES }));
+  return { size, sha256: hash.digest('hex') };
+}

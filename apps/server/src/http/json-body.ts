@@ -1,0 +1,22 @@
+import type { FastifyInstance } from 'fastify';
+import { HttpError } from '../errors';
+
+export const MAX_JSON_BYTES = 1024 * 1024;
+const MAX_JSON_DEPTH = 16;
+
+function isTooDeep(value: unknown, depth: number): boolean {
+  if (typeof value !== 'object' || value === null) return false;
+  return depth >= MAX_JSON_DEPTH || Object.values(value).some((child) => isTooDeep(child, depth + 1));
+}
+
+export function acceptJson(app: FastifyInstance): void {
+  const parse = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, text: string, done) => {
+    // Many clients declare JSON on every request, with a body or without.
+    if (text === '') return done(null, undefined);
+    void parse(request, text, (error, body) => {
+      if (!isTooDeep(body, 0)) return done(error, body);
+      done(new HttpError(400, 'too_deep', `JSON can nest at most ${MAX_JSON_DEPTH} levels.`));
+    });
+  });
+}

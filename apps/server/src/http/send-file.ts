@@ -1,0 +1,33 @@
+import contentDisposition from 'content-disposition';
+import type { FastifyReply } from 'fastify';
+import type { MediaStore } from '../store/media-store';
+
+const IMAGE_TYPES: Record<string, string> = {
+  jpg: 'image/jpeg',
+  jpeg: 'image/jpeg',
+  png: 'image/png',
+  webp: 'image/webp',
+  heif: 'image/heif',
+};
+
+export interface SendOptions {
+  /** Makes it a download. */
+  fileName?: string;
+  /** Defaults to the key's extension. */
+  extension?: string;
+  cacheControl?: string;
+}
+
+export async function sendStored(
+  store: MediaStore,
+  reply: FastifyReply,
+  key: string,
+  { fileName, extension = key.split('.').at(-1)!, cacheControl = 'private, no-cache' }: SendOptions = {},
+): Promise<FastifyReply> {
+  const { stream, size } = await store.open(key);
+  if (fileName) reply.header('content-disposition', contentDisposition(fileName));
+  return reply
+    .type(IMAGE_TYPES[extension] ?? 'application/octet-stream')
+    .headers({ 'content-length': size, 'cache-control': cacheControl })
+    .send(stream);
+}

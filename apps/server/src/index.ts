@@ -1,0 +1,7 @@
+export { isLoopback } from './address';
+export { runAdmin } from './admin/run-admin';
+export { adminTasks } from './admin/tasks';
+export { readConfig, usesPostgres, type Config } from './config';
+export type { Context } from './context';
+export { HttpError, SetupError } from './errors';
+export { startServer, startWorker, type Running, type RunningServer } from './server';

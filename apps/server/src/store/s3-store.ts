@@ -1,0 +1,81 @@
+import { createReadStream, createWriteStream } from 'node:fs';
+import { stat } from 'node:fs/promises';
+import type { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+import { pipeline } from 'node:stream/promises';
+import { NoSuchKey, NotFound, paginateListObjectsV2, S3, S3Client } from '@aws-sdk/client-s3';
+import type { Config } from '../config';
+import { errorCode, SetupError } from '../errors';
+import { MissingFileError, type MediaStore } from './media-store';
+import type { Scratch } from './scratch';
+
+export async function openS3Store(config: Config, Bucket: string, scratch: Scratch): Promise<MediaStore> {
+  const { S3_ACCESS_KEY_ID: accessKeyId, S3_SECRET_ACCESS_KEY: secretAccessKey } = config;
+  if (!accessKeyId || !secretAccessKey) {
+    throw new SetupError('Bad setting S3_BUCKET: it needs S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY.');
+  }
+  const s3 = new S3({
+    endpoint: config.S3_ENDPOINT,
+    region: config.S3_REGION,
+    credentials: { accessKeyId, secretAccessKey },
+    forcePathStyle: Boolean(config.S3_ENDPOINT),
+    // Many compatible stores do not read the trailing checksums that the SDK sends by default.
+    requestChecksumCalculation: 'WHEN_REQUIRED',
+    responseChecksumValidation: 'WHEN_REQUIRED',
+    requestHandler: {
+      connectionTimeout: 10_000,
+      socketTimeout: 120_000,
+      httpAgent: { maxSockets: 512 },
+      httpsAgent: { maxSockets: 512 },
+    },
+  });
+  await s3.headBucket({ Bucket }).catch((error: Error) => {
+    throw new SetupError(`The bucket in S3_BUCKET cannot be opened (${errorCode(error) ?? error.name}).`);
+  });
+
+  const pages = (Prefix: string) => paginateListObjectsV2({ client: s3 as S3Client }, { Bucket, Prefix });
+
+  const open: MediaStore['open'] = async (Key) => {
+    const { Body, ContentLength = 0 } = await s3.getObject({ Bucket, Key }).catch((error: unknown) => {
+      throw error instanceof NoSuchKey ? new MissingFileError() : error;
+    });
+    return { stream: Body as Readable, size: ContentLength };
+  };
+
+  return {
+    open,
+    put: async (Key, Body) => void (await s3.putObject({ Bucket, Key, Body })),
+    async putFile(Key, path) {
+      const { size } = await stat(path);
+      const Body = createReadStream(path);
+      await s3.putObject({ Bucket, Key, Body, ContentLength: size }).finally(() => Body.destroy());
+    },
+    read: async (key) => buffer((await open(key)).stream),
+    withLocalFile: (key, use) =>
+      scratch.withPath(async (path) => {
+        await pipeline((await open(key)).stream, createWriteStream(path));
+        return use(path);
+      }),
+    async exists(Key) {
+      try {
+        return Boolean(await s3.headObject({ Bucket, Key }));
+      } catch (error) {
+        if (error instanceof NotFound) return false;
+        throw error;
+      }
+    },
+    remove: async (Key) => void (await s3.deleteObject({ Bucket, Key })),
+    async removeFolder(folder) {
+      for await (const { Contents } of pages(folder)) {
+        if (!Contents?.length) continue;
+        const { Errors } = await s3.deleteObjects({ Bucket, Delete: { Objects: Contents.map(({ Key }) => ({ Key })) } });
+        if (Errors?.length) throw new Error(`The store refused to delete ${Errors.length} files.`);
+      }
+    },
+    async *list(folder) {
+      for await (const { Contents = [] } of pages(folder)) {
+        for (const { Key, Size = 0 } of Contents) if (Key) yield { key: Key, size: Size };
+      }
+    },
+  };
+}

@@ -1,0 +1,3 @@
+export * from './account';
+export * from './samples';
+export * from './server';
