@@ -14,7 +14,8 @@ const BUCKETS = [0.1, 0.25, 0.5, 1, 2, 5, 10, 30, 120, 600];
 export function createMetrics(jobs: JobQueue): Metrics {
   const register = new Registry();
   const registers = [register];
-  const histogram = (name: string, help: string): Histogram => new Histogram({ name, help, buckets: BUCKETS, registers });
+  const histogram = (name: string, help: string): Histogram =>
+    new Histogram({ name, help, buckets: BUCKETS, registers });
   const depth = new Gauge({ name: 'gallery_queue_depth', help: 'Jobs due or running', labelNames: ['job'], registers });
   let collecting = false;
   return {

@@ -20,7 +20,8 @@ export interface RateLimits {
 }
 
 /** Hashed, because keys hold addresses. */
-const rowKey = (rule: RateRule, key: string): string => createHash('sha256').update(`${rule.name}:${key}`).digest('hex');
+const rowKey = (rule: RateRule, key: string): string =>
+  createHash('sha256').update(`${rule.name}:${key}`).digest('hex');
 
 export function createRateLimits(db: Db, scale: number): RateLimits {
   return {
@@ -28,7 +29,11 @@ export function createRateLimits(db: Db, scale: number): RateLimits {
       const lapsed = sql`rate_limits.resets_at <= now()`;
       const { hits, resetsAt } = await db
         .insertInto('rateLimits')
-        .values({ key: rowKey(rule, key), hits: 1, resetsAt: sql`now() + make_interval(secs => ${rule.windowSeconds})` })
+        .values({
+          key: rowKey(rule, key),
+          hits: 1,
+          resetsAt: sql`now() + make_interval(secs => ${rule.windowSeconds})`,
+        })
         .onConflict((conflict) =>
           conflict.column('key').doUpdateSet({
             hits: sql`case when ${lapsed} then 1 else rate_limits.hits + 1 end`,

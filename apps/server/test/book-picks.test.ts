@@ -39,7 +39,13 @@ test('each scene gives its best frame, and a person not yet shown wins a close c
 });
 
 test('flaws, a poor face and a small file lower merit, and retouching raises it', () => {
-  const base = { scores: { blink: 0.1, blur: 0.1, exposure: 0.1 }, appeal: 0.8, favoured: false, width: 6000, height: 4000 };
+  const base = {
+    scores: { blink: 0.1, blur: 0.1, exposure: 0.1 },
+    appeal: 0.8,
+    favoured: false,
+    width: 6000,
+    height: 4000,
+  };
   for (const worse of [{ scores: { ...base.scores, blur: 0.5 } }, { appeal: 0.2 }, { width: 1616, height: 1080 }]) {
     expect(meritOf({ ...base, ...worse })).toBeLessThan(meritOf(base));
   }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 export const id = z.guid().toLowerCase();
 export const timestamp = z.iso.datetime({ offset: true });
-export const done = z.object({ ok: z.literal(true) });
+export const done = z.object({ ok: z.boolean() });
 export const apiError = z.object({ code: z.string(), message: z.string() });
 
 /** Text that a person typed. PostgreSQL can store neither NUL nor half of a surrogate pair. */

@@ -3,6 +3,7 @@ import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { errorCode, SetupError } from '../errors';
 
+// Pinned: later releases crash Node 20.
 const { tryLock } = createRequire(import.meta.url)('fs-native-extensions') as { tryLock(fd: number): boolean };
 
 export class FolderLockedError extends SetupError {}

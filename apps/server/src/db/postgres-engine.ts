@@ -20,7 +20,9 @@ export async function openPostgresEngine(connectionString: string, log: Logger):
     await pool.query('select 1');
   } catch (error) {
     await pool.end();
-    throw new SetupError(`The database in DATABASE_URL cannot be opened: ${(error as Error).message || errorCode(error)}.`);
+    throw new SetupError(
+      `The database in DATABASE_URL cannot be opened: ${(error as Error).message || errorCode(error)}.`,
+    );
   }
 
   const listeners = new Set<pg.Client>();

@@ -53,7 +53,9 @@ export function createRouter(app: FastifyInstance, context: Context): { route: A
       preValidation: async (request) => void (isSchema(definition.body) && (request.body ??= {})),
       handler: (request, reply) => {
         const { params, query, body } = request;
-        return handler({ ...grants.get(request), params, query, body, request, reply } as Parameters<typeof handler>[0]);
+        return handler({ ...grants.get(request), params, query, body, request, reply } as Parameters<
+          typeof handler
+        >[0]);
       },
     };
     if (definition.body !== 'bytes') return void app.route(options);

@@ -82,7 +82,12 @@ export async function openJobQueue(db: Db, engine: Engine, log: Logger): Promise
   return {
     async send(tx, job, payload, { priority = 0, delaySeconds, key } = {}) {
       const timing = delaySeconds ? { startAfter: delaySeconds } : {};
-      await boss.send(job.name, payload, { priority, singletonKey: key, ...timing, db: fromKysely(tx.withoutPlugins()) });
+      await boss.send(job.name, payload, {
+        priority,
+        singletonKey: key,
+        ...timing,
+        db: fromKysely(tx.withoutPlugins()),
+      });
       if (!delaySeconds) await sql`select pg_notify(${WAKE_CHANNEL}, ${job.name})`.execute(tx);
     },
 

@@ -68,7 +68,10 @@ export async function openS3Store(config: Config, Bucket: string, scratch: Scrat
     async removeFolder(folder) {
       for await (const { Contents } of pages(folder)) {
         if (!Contents?.length) continue;
-        const { Errors } = await s3.deleteObjects({ Bucket, Delete: { Objects: Contents.map(({ Key }) => ({ Key })) } });
+        const { Errors } = await s3.deleteObjects({
+          Bucket,
+          Delete: { Objects: Contents.map(({ Key }) => ({ Key })) },
+        });
         if (Errors?.length) throw new Error(`The store refused to delete ${Errors.length} files.`);
       }
     },

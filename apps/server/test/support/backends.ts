@@ -15,7 +15,9 @@ export async function scaleBackends(): Promise<Record<string, string>> {
 
   const { S3 } = await import('@aws-sdk/client-s3');
   const credentials = { accessKeyId: 'test', secretAccessKey: 'test-secret' };
-  await new S3({ endpoint: TEST_S3_ENDPOINT, region: 'us-east-1', forcePathStyle: true, credentials }).createBucket({ Bucket: name });
+  await new S3({ endpoint: TEST_S3_ENDPOINT, region: 'us-east-1', forcePathStyle: true, credentials }).createBucket({
+    Bucket: name,
+  });
   return {
     DATABASE_URL: new URL(`/${name}`, TEST_DATABASE_URL).href,
     S3_ENDPOINT: TEST_S3_ENDPOINT,

@@ -1,3 +1,4 @@
 export * from './account';
 export * from './samples';
 export * from './server';
+export * from './process';

@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
-import sharp from 'sharp';
+import sharp, { type Exif } from 'sharp';
 
 const DEMO = join(dirname(createRequire(import.meta.url).resolve('@vladmandic/face-api/package.json')), 'demo');
 
@@ -14,7 +14,7 @@ export const sample = (n: number) => readFileSync(samplePath(n));
 export const unique = (jpeg: Uint8Array) => Buffer.concat([jpeg, randomBytes(16)]);
 
 /** A small JPEG of noise, different each time, for tests that do not care what a photo shows. */
-export function tinyJpeg(exif?: sharp.Exif) {
+export function tinyJpeg(exif?: Exif) {
   const image = sharp(randomBytes(96 * 64 * 3), { raw: { width: 96, height: 64, channels: 3 } });
   return (exif ? image.withExif(exif) : image).jpeg().toBuffer();
 }

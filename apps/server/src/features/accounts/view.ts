@@ -3,7 +3,10 @@ import type { Db } from '../../db/tables';
 import { storedBytes } from './repository';
 import type { UserRow } from './tables';
 
-export async function userView(db: Db, { id, email, displayName, plan, premiumUntil, createdAt }: UserRow): Promise<User> {
+export async function userView(
+  db: Db,
+  { id, email, displayName, plan, premiumUntil, createdAt }: UserRow,
+): Promise<User> {
   return {
     id,
     email,

@@ -21,7 +21,12 @@ export function findEventBySlug(db: Db, slug: string): Promise<EventRow | undefi
  */
 export function inEvent<T>(db: Db, eventId: string, work: (tx: Tx, event: EventRow) => Promise<T>): Promise<T> {
   return db.transaction().execute(async (tx) => {
-    const event = await tx.selectFrom('events').selectAll().where('id', '=', eventId).forNoKeyUpdate().executeTakeFirst();
+    const event = await tx
+      .selectFrom('events')
+      .selectAll()
+      .where('id', '=', eventId)
+      .forNoKeyUpdate()
+      .executeTakeFirst();
     if (!event) throw notFound('The event');
     return work(tx, event);
   });

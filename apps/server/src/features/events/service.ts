@@ -16,7 +16,11 @@ export function createEvent(db: Db, ownerId: string, event: NewEvent): Promise<E
   return insertEvent(db, { ...event, ownerId, shareSlug: newSlug() });
 }
 
-export async function changeEvent(context: Context, eventId: string, { password, ...patch }: EventPatch): Promise<void> {
+export async function changeEvent(
+  context: Context,
+  eventId: string,
+  { password, ...patch }: EventPatch,
+): Promise<void> {
   const passwordHash = password && (await hashPassword(password));
   await inEvent(context.db, eventId, async (tx, before) => {
     const endsGuests = Boolean(password) || (before.galleryState === 'published' && patch.galleryState === 'draft');

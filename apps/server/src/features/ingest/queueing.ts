@@ -5,7 +5,9 @@ import { countPendingAnalysis } from '../photos/repository';
 import type { FileRow } from '../uploads/tables';
 
 export const describeJob = defineJob<{ fileId: string }>('describe-file', { concurrency: 'threads' });
-export const analyseJob = defineJob<{ photoId: string; uploadedAt?: number }>('analyse-photo', { concurrency: 'threads' });
+export const analyseJob = defineJob<{ photoId: string; uploadedAt?: number }>('analyse-photo', {
+  concurrency: 'threads',
+});
 
 const LOWEST_PRIORITY_BACKLOG = 200;
 

@@ -15,7 +15,12 @@ export function findPhotos(db: Db, eventId: string, ids: string[]): Promise<Phot
 /** False when the id is taken. */
 export async function insertPhoto(tx: Tx, photo: Insertable<PhotosTable>): Promise<boolean> {
   const insert = tx.insertInto('photos').values(photo);
-  return Boolean(await insert.onConflict((conflict) => conflict.column('id').doNothing()).returning('id').executeTakeFirst());
+  return Boolean(
+    await insert
+      .onConflict((conflict) => conflict.column('id').doNothing())
+      .returning('id')
+      .executeTakeFirst(),
+  );
 }
 
 export function updatePhoto(tx: Tx, id: string, changes: Updateable<PhotosTable>): Promise<PhotoRow> {

@@ -12,7 +12,8 @@ import { changePhotos } from './service';
 import type { PhotoRow } from './tables';
 import { photoView } from './view';
 
-const storedFiles = (photo: PhotoRow): PhotoRow['files'] => photo.files.filter((file) => file.uploadState === 'uploaded');
+const storedFiles = (photo: PhotoRow): PhotoRow['files'] =>
+  photo.files.filter((file) => file.uploadState === 'uploaded');
 
 export const photos: Feature = {
   routes(route, { db, signer, store }) {
@@ -22,7 +23,11 @@ export const photos: Feature = {
       const since = Number(query.since ?? 0);
       const rows = await changedSince(db, event.id, since, query.limit + 1);
       const page = rows.slice(0, query.limit);
-      return { photos: page.map(view), cursor: String(page.at(-1)?.version ?? since), hasMore: rows.length > page.length };
+      return {
+        photos: page.map(view),
+        cursor: String(page.at(-1)?.version ?? since),
+        hasMore: rows.length > page.length,
+      };
     });
 
     route('GET /events/:id/photos/newest', async ({ event, query }) => {
@@ -41,7 +46,10 @@ export const photos: Feature = {
     );
 
     route('GET /photos/:id', async ({ photo }) => {
-      const downloads = storedFiles(photo).map(({ name, sha256 }) => ({ name, key: originalKey(photo.eventId, sha256) }));
+      const downloads = storedFiles(photo).map(({ name, sha256 }) => ({
+        name,
+        key: originalKey(photo.eventId, sha256),
+      }));
       if (photo.editOutputKey) {
         downloads.unshift({ name: `${splitFileName(photo.cameraFileName).stem}-edited.jpg`, key: photo.editOutputKey });
       }
@@ -61,7 +69,10 @@ export const photos: Feature = {
     route('GET /photos/:id/original', async ({ photo, query, reply }) => {
       const file = storedFiles(photo).find(({ kind }) => !query.kind || kind === query.kind);
       if (!file) throw notFound('The file');
-      return sendStored(store, reply, originalKey(photo.eventId, file.sha256), { fileName: file.name, extension: file.kind });
+      return sendStored(store, reply, originalKey(photo.eventId, file.sha256), {
+        fileName: file.name,
+        extension: file.kind,
+      });
     });
 
     route('GET /events/:id/cameras', async ({ event }) => ({ cameras: await listCameras(db, event.id) }));

@@ -21,7 +21,10 @@ export const system: Feature = {
 
     // A key's bytes never change, so a browser may keep them.
     route('GET /media', ({ query, reply }) =>
-      sendStored(store, reply, query.key, { fileName: query.name, cacheControl: 'private, max-age=2592000, immutable' }),
+      sendStored(store, reply, query.key, {
+        fileName: query.name,
+        cacheControl: 'private, max-age=2592000, immutable',
+      }),
     );
 
     app.get('/metrics', { schema: { hide: true } }, async (request) => {

@@ -34,7 +34,10 @@ export async function startPhoto(tx: Tx, file: NewFile, id: string = randomUUID(
   return inserted ? id : startPhoto(tx, file);
 }
 
-async function addFile(tx: Tx, { id, eventId, cameraFileName, byteSize, sha256, capturedAt }: NewPhoto): Promise<FileRow> {
+async function addFile(
+  tx: Tx,
+  { id, eventId, cameraFileName, byteSize, sha256, capturedAt }: NewPhoto,
+): Promise<FileRow> {
   const name = cameraFileName.split(/[\\/]/).at(-1) || 'photo';
   const file = {
     eventId,

@@ -15,9 +15,14 @@ const rawLast = (a: FileRow, b: FileRow): number => Number(a.kind === 'raw') - N
 export async function summariseFiles(tx: Tx, photoId: string): Promise<PhotoRow> {
   const files = (await filesOfPhoto(tx, photoId)).sort(rawLast);
   const source = files.find(({ uploadState }) => uploadState === 'uploaded') ?? files[0]!;
-  const views = files.map(
-    ({ kind, name, byteSize, sha256, uploadState, error }): PhotoFile => ({ kind, name, byteSize, sha256, uploadState, error }),
-  );
+  const views = files.map(({ kind, name, byteSize, sha256, uploadState, error }): PhotoFile => ({
+    kind,
+    name,
+    byteSize,
+    sha256,
+    uploadState,
+    error,
+  }));
   return updatePhoto(tx, photoId, {
     files: JSON.stringify(views),
     cameraFileName: files[0]!.name,

@@ -94,7 +94,9 @@ async function storePiece(deps: Deps, file: FileRow, body: Body): Promise<FileRo
     return spooled;
   });
   const changed = await changeUnfinished(deps.db, file, (current) =>
-    receivedBytes(current) === offset ? { pieces: JSON.stringify([...current.pieces, { key, size }]) } : { error: null },
+    receivedBytes(current) === offset
+      ? { pieces: JSON.stringify([...current.pieces, { key, size }]) }
+      : { error: null },
   );
   if (changed.pieces.at(-1)?.key === key) return changed;
   await deps.store.remove(key);
@@ -107,7 +109,11 @@ async function attempt(deps: Deps, file: FileRow, send: () => Promise<FileRow>):
   if (file.uploadState === 'uploaded') return progressOf(file);
   try {
     if (file.uploadState !== 'uploading' || file.pieces.length === 0) {
-      await changeUnfinished(deps.db, file, ({ attempts }) => ({ uploadState: 'uploading', attempts: attempts + 1, error: null }));
+      await changeUnfinished(deps.db, file, ({ attempts }) => ({
+        uploadState: 'uploading',
+        attempts: attempts + 1,
+        error: null,
+      }));
     }
     return progressOf(await send());
   } catch (error) {

@@ -1,0 +1,16 @@
+import { Command } from 'commander';
+import { addAdminCommand } from './commands/admin';
+import { addServeCommands } from './commands/serve';
+
+const program = new Command('tethered-gallery').description(
+  'Event photo delivery: tethered upload, culling, face matching and guest galleries.',
+);
+addServeCommands(program);
+addAdminCommand(program);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  console.error(process.env.LOG_LEVEL === 'debug' || !(error instanceof Error) ? error : error.message);
+  process.exit(1);
+}

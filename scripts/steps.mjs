@@ -1,0 +1,85 @@
+// Plain JavaScript with no imports from npm, because it runs before anything is installed.
+import { spawn } from 'node:child_process';
+import { createHash } from 'node:crypto';
+import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { delimiter, dirname, join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+export const ROOT = join(dirname(fileURLToPath(import.meta.url)), '..');
+
+const PNPM = 'pnpm@10.34.11';
+const NOT_SOURCE = new Set(['node_modules', 'dist', 'test', 'ios', 'android', 'expo-env.d.ts']);
+
+Object.assign(process.env, {
+  ORT_DISABLE_TELEMETRY: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_OFFLINE: '1',
+  PATH: join(ROOT, 'node_modules/.bin') + delimiter + process.env.PATH,
+});
+
+/**
+ * Ends this process when the command fails. Its output goes to stderr unless `stdio` says otherwise.
+ * @param {string} command
+ * @param {string[]} args
+ * @param {import('node:child_process').SpawnOptions} [options]
+ */
+export async function run(command, args, options = {}) {
+  const child = spawn(command, args, {
+    cwd: ROOT,
+    stdio: ['ignore', 2, 2],
+    shell: process.platform === 'win32',
+    ...options,
+  });
+  const code = await new Promise((resolve, reject) => child.once('exit', resolve).once('error', reject));
+  if (code !== 0) process.exit(code ?? 1);
+}
+
+/**
+ * @param {import('node:crypto').Hash} hash
+ * @param {string} path
+ */
+function addFolder(hash, path) {
+  for (const entry of readdirSync(join(ROOT, path), { withFileTypes: true })) {
+    if (NOT_SOURCE.has(entry.name) || /^\.|\.tsbuildinfo$/.test(entry.name)) continue;
+    const child = join(path, entry.name);
+    if (entry.isDirectory()) addFolder(hash, child);
+    else hash.update(child).update(readFileSync(join(ROOT, child)));
+  }
+}
+
+/**
+ * Runs `work` unless the lockfile and the folders are as they were when it last succeeded.
+ * @param {{ label: string, stamp: string, folders?: string[], output?: string }} step
+ * @param {() => Promise<void>} work
+ */
+async function ifStale({ label, stamp, folders = [], output = '.' }, work) {
+  const hash = createHash('sha256').update(readFileSync(join(ROOT, 'pnpm-lock.yaml')));
+  for (const folder of folders) addFolder(hash, folder);
+  const fingerprint = hash.digest('hex');
+  const file = join(ROOT, 'node_modules/.cache/steps', stamp);
+  if (existsSync(join(ROOT, output)) && existsSync(file) && readFileSync(file, 'utf8') === fingerprint) return;
+  console.error(`\n▸ ${label}`);
+  await work();
+  mkdirSync(dirname(file), { recursive: true });
+  writeFileSync(file, fingerprint);
+}
+
+export function install() {
+  const args = ['--yes', PNPM, 'install', '--frozen-lockfile', '--prod=false', '--config.confirmModulesPurge=false'];
+  return ifStale({ label: 'Installing packages', stamp: 'install' }, () => run('npx', args));
+}
+
+export async function build() {
+  const shared = readdirSync(join(ROOT, 'packages'))
+    .filter((name) => name !== 'vision')
+    .map((name) => `packages/${name}`);
+  for (const { app, label } of [
+    { app: 'guest', label: 'Building the guest page' },
+    { app: 'mobile', label: 'Building the web app (a few minutes the first time)' },
+  ]) {
+    const folder = `apps/${app}`;
+    await ifStale({ label, stamp: app, folders: [folder, ...shared], output: `${folder}/dist/index.html` }, () =>
+      run('npm', ['run', '--silent', 'build'], { cwd: join(ROOT, folder) }),
+    );
+  }
+}
