@@ -29,6 +29,8 @@ export const BRANDS = ['canon', 'sony', 'nikon', 'fujifilm'] as const;
 export type Brand = (typeof BRANDS)[number];
 export const TETHER_RETRY_MS = 5000;
 export const TETHER_GIVE_UP_MS = 60_000;
+/** A tethering device reports at least this often; after three missed reports its session counts as closed. */
+export const TETHER_REPORT_MS = 30_000;
 
 export const FILE_KINDS = ['jpeg', 'png', 'webp', 'heif', 'raw'] as const;
 export type FileKind = (typeof FILE_KINDS)[number];

@@ -1,7 +1,7 @@
 // What to tell the photographer. The phone and the command line show the same words.
 import type { Brand } from '@gallery/contract/rules';
 import type { LinkKind } from './camera-link';
-import { TetherError } from './errors';
+import { type Problem, type ProblemCode, TetherError, UNSUPPORTED_MESSAGE } from './errors';
 
 export const BRAND_NAMES: Record<Brand, string> = {
   canon: 'Canon',
@@ -65,4 +65,18 @@ export const NOT_PAIRED_ADVICE =
 
 export function wrongMode(brand: Brand): TetherError {
   return new TetherError('wrong-mode', MODE_ADVICE[brand]);
+}
+
+const PROBLEM_TITLES: Record<ProblemCode, string> = {
+  permission: 'Permission denied',
+  'not-found': 'Camera not found',
+  'wrong-mode': 'Wrong camera mode',
+  'not-paired': 'Camera not paired',
+  unsupported: 'Unsupported camera',
+  link: 'Connection failed',
+  storage: 'Cannot save shots',
+};
+
+export function describeProblem({ code, message }: Problem): string {
+  return message === UNSUPPORTED_MESSAGE ? message : `${PROBLEM_TITLES[code]}. ${message}`;
 }

@@ -1,12 +1,13 @@
 export { type CameraAddress, formatAddress, isLoopback, parseAddress } from './address';
-export { BRAND_NAMES, SETUP_STEPS } from './advice';
+export { BRAND_NAMES, describeProblem, SETUP_STEPS } from './advice';
 export type * from './camera-link';
 export { discoverCameras, type FoundCamera, LOCAL_NETWORK, USUAL_HOSTS } from './discovery';
-export { messageOf, type Problem, type ProblemCode, problemOf, TetherError } from './errors';
+export { linkClosed, messageOf, type Problem, type ProblemCode, problemOf, TetherError } from './errors';
 export { replayLink } from './links/replay';
 export { usbLink } from './links/usb';
 export { webSocketNetwork } from './links/websocket-network';
 export { wifiLink } from './links/wifi';
 export type * from './platform';
 export type { BeginShot, ShotWriter } from './session/saving';
-export { TetherSession, type TetherSnapshot, type TetherState } from './session/session';
+export { SessionReporter } from './session/reporter';
+export { isActive, TetherSession, type TetherSnapshot, type TetherState } from './session/session';

@@ -9,6 +9,10 @@ import { Tally } from './tally';
 
 export type TetherState = 'idle' | 'connecting' | 'connected' | 'lost' | 'closed';
 
+export function isActive(state: TetherState): boolean {
+  return state !== 'idle' && state !== 'closed';
+}
+
 export interface TetherSnapshot {
   state: TetherState;
   brand: Brand;
@@ -68,12 +72,14 @@ export class TetherSession {
     return [...this.tally.missed];
   }
 
-  /** Also reopens a closed session, which keeps its count. */
-  connect(): void {
+  /** Also reopens a closed session, which keeps its count. `after` is another session's leaving. */
+  connect(after?: Promise<void>): void {
     if (this.run) return;
     const run = (this.run = { scope: new Scope(this.options.clock), isConnected: false, stopping: false });
     // A camera takes one client at a time, so the last connection must have left.
-    this.finished = this.finished.then(() => this.keepConnected(run)).finally(() => run.scope.close());
+    this.finished = Promise.all([this.finished, after])
+      .then(() => this.keepConnected(run))
+      .finally(() => run.scope.close());
     this.update({ state: 'connecting', problem: null });
   }
 
