@@ -89,3 +89,7 @@ export function premiumRequiredMessage(features: readonly PremiumFeature[]): str
 export function skippedMessage(skipped: readonly PremiumEditSetting[]): string {
   return `${listFeatures(skipped)} ${skipped.length > 1 ? 'are' : 'is'} left out, because Premium has ended.`;
 }
+
+export function noFaceMessage(steps: readonly PremiumEditSetting[]): string {
+  return `${listFeatures(steps)} did nothing, because no clear face was found.`;
+}

@@ -1,8 +1,11 @@
 import type { Feature } from '../feature';
 import { accounts } from './accounts/routes';
+import { billing } from './billing/routes';
+import { edits } from './edits/routes';
 import { events } from './events/routes';
 import { ingest } from './ingest/jobs';
 import { photos } from './photos/routes';
+import { presets } from './presets/routes';
 import { progress } from './progress/routes';
 import { stream } from './stream/routes';
 import { system } from './system/routes';
@@ -17,5 +20,8 @@ export const features: Feature[] = [
   photos,
   stream,
   progress,
+  edits,
+  presets,
+  billing,
   // Keeps one feature to a line.
 ];

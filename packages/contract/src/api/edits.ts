@@ -57,6 +57,7 @@ export const edit = z.object({
   outputKey: z.string(),
   state: z.enum(['pending', 'done', 'failed']),
   error: z.string().nullable(),
+  becomesCurrent: z.boolean().describe('False once a later save or revert has taken its place'),
   skipped,
   notes,
   thumbUrl: z.string().nullable(),
@@ -64,11 +65,14 @@ export const edit = z.object({
 });
 export type Edit = z.infer<typeof edit>;
 
+/** The `code` of the 409 for a preview that a newer request has made needless. */
+export const PREVIEW_REPLACED = 'preview_replaced';
+
 export const editPreview = z.object({ image: z.string().describe('A JPEG, as a data URL'), skipped, notes });
 export type EditPreview = z.infer<typeof editPreview>;
 
 export const MAX_PRESETS = 200;
-export const presetName = text('The name', 1, 60);
+export const presetNaming = z.object({ name: text('The name', 1, 60) });
 
 export const preset = z.object({
   id,
@@ -106,7 +110,12 @@ export const editRoutes = {
   'GET /photos/:id/edits': {
     summary: "A photo's versions, newest first",
     access: 'photo',
-    reply: z.object({ edits: z.array(edit), currentEditId: id.nullable() }),
+    reply: z.object({
+      edits: z.array(edit),
+      currentEditId: id.nullable(),
+      cameraFileName: z.string(),
+      originalThumbUrl: z.string().nullable(),
+    }),
   },
   'POST /photos/:id/edit-preview': {
     summary: 'Try settings on a smaller copy. Nothing is saved. 409 when a newer request has replaced this one',
@@ -128,13 +137,13 @@ export const editRoutes = {
   'POST /presets': {
     summary: 'Save settings under a name',
     access: 'user',
-    body: z.object({ name: presetName, params: editParams }),
+    body: presetNaming.extend({ params: editParams }),
     reply: preset,
   },
   'PATCH /presets/:id': {
     summary: 'Rename a preset',
     access: 'user',
-    body: z.object({ name: presetName }),
+    body: presetNaming,
     reply: preset,
   },
   'DELETE /presets/:id': { summary: 'Delete a preset', access: 'user', reply: done },

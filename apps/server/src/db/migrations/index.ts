@@ -3,6 +3,7 @@ import { accounts } from './002-accounts';
 import { events } from './003-events';
 import { photos } from './004-photos';
 import { progress } from './005-progress';
+import { edits } from './008-edits';
 
 /** Applied in name order, one SQL statement at a time. A released migration is never changed. */
 export const migrations: Record<string, string[]> = {
@@ -11,4 +12,5 @@ export const migrations: Record<string, string[]> = {
   '003-events': events,
   '004-photos': photos,
   '005-progress': progress,
+  '008-edits': edits,
 };

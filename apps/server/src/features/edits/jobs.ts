@@ -1,0 +1,58 @@
+import { setTimeout } from 'node:timers/promises';
+import { BATCH_CHUNK } from '@gallery/contract';
+import type { Context } from '../../context';
+import type { Db, Tx } from '../../db/tables';
+import { defineJob, handle, type JobHandler } from '../../jobs/definition';
+import type { JobQueue } from '../../jobs/queue';
+import type { ProgressRow } from '../progress/tables';
+import { renderEdit, type RenderParts } from './render';
+import { editsOfJob, isAnyShotWaiting } from './repository';
+
+const saveJob = defineJob<{ jobId: string }>('render-edit');
+const chunkJob = defineJob<{ jobId: string }>('render-batch-chunk', { coalesce: true });
+
+/** Before each photo a batch waits up to this long for new shots to be analysed: it gives way, but never stalls. */
+const GIVE_WAY = { checks: 8, everyMs: 250 };
+
+export function queueRenders(jobs: JobQueue, tx: Tx, { id, kind }: ProgressRow): Promise<void> {
+  return jobs.send(tx, kind === 'batch' ? chunkJob : saveJob, { jobId: id }, { key: id });
+}
+
+async function giveWayToNewShots(db: Db, signal: AbortSignal): Promise<void> {
+  for (let check = 0; check < GIVE_WAY.checks && (await isAnyShotWaiting(db)); check++) {
+    await setTimeout(GIVE_WAY.everyMs, undefined, { signal });
+  }
+}
+
+/** The pending rows are the batch's only state, so after a restart it carries on where it was. */
+async function renderChunk(
+  parts: RenderParts & Pick<Context, 'jobs'>,
+  jobId: string,
+  signal: AbortSignal,
+): Promise<void> {
+  const { db, jobs, vision } = parts;
+  const waiting = await editsOfJob(db, jobId, 'pending', BATCH_CHUNK);
+  if (waiting.length === 0) return;
+  const queue = waiting.values();
+  const turns = await Promise.allSettled(
+    Array.from({ length: vision.threads.bulk }, async () => {
+      for (const edit of queue) {
+        await giveWayToNewShots(db, signal);
+        await renderEdit(parts, edit, 'bulk', signal);
+      }
+    }),
+  );
+  for (const turn of turns) if (turn.status === 'rejected') throw turn.reason;
+  // The next chunk goes to the back of the queue, so that batches take turns.
+  await jobs.send(db, chunkJob, { jobId }, { key: jobId });
+}
+
+export function editJobs(context: Context): JobHandler[] {
+  return [
+    handle(saveJob, async ({ jobId }, { signal }) => {
+      const [edit] = await editsOfJob(context.db, jobId, 'pending', 1);
+      if (edit) await renderEdit(context, edit, 'interactive', signal);
+    }),
+    handle(chunkJob, ({ jobId }, { signal }) => renderChunk(context, jobId, signal)),
+  ];
+}

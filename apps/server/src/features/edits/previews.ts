@@ -1,0 +1,45 @@
+import { PREVIEW_REPLACED, type EditParams, type EditPreview } from '@gallery/contract';
+import { asBuffer, isFileFault } from '@gallery/vision';
+import type { Context } from '../../context';
+import { HttpError } from '../../errors';
+import type { RateRule } from '../../rate-limits';
+import type { UserRow } from '../accounts/tables';
+import { gateEdit } from '../billing/gate';
+import type { PhotoRow } from '../photos/tables';
+import { requireSource } from './service';
+import { notesOn } from './view';
+
+const PREVIEWS: RateRule = {
+  name: 'previews',
+  max: 1800,
+  windowSeconds: 60,
+  message: 'Too many previews. Wait a moment.',
+};
+
+export type Previewer = (user: UserRow, photo: PhotoRow, params: EditParams) => Promise<EditPreview>;
+
+/** The newest request for a photo wins: one that is still waiting for a thread is dropped. */
+export function createPreviewer({ store, vision, limits }: Pick<Context, 'store' | 'vision' | 'limits'>): Previewer {
+  const newest = new Map<string, AbortController>();
+
+  return async (user, photo, asked) => {
+    const { params, skipped } = gateEdit(user, asked);
+    requireSource(photo);
+    await limits.take(PREVIEWS, user.id);
+    const turn = new AbortController();
+    newest.get(photo.id)?.abort(new HttpError(409, PREVIEW_REPLACED, 'A newer preview has replaced this one.'));
+    newest.set(photo.id, turn);
+
+    const key = photo.storageKey;
+    const render = (source?: string) => vision.run('previewEdit', { key, params, source }, 'interactive', turn.signal);
+    try {
+      // The original is fetched only when the thread does not hold its smaller copy.
+      const { preview, idle } = (await render()) ?? (await store.withLocalFile(key, render))!;
+      return { image: `data:image/jpeg;base64,${asBuffer(preview).toString('base64')}`, skipped, notes: notesOn(idle) };
+    } catch (error) {
+      throw isFileFault(error) ? new HttpError(422, error.code, error.message) : error;
+    } finally {
+      if (newest.get(photo.id) === turn) newest.delete(photo.id);
+    }
+  };
+}

@@ -1,0 +1,52 @@
+import type { Feature } from '../../feature';
+import { ownedPhoto } from '../../http/guards';
+import { photoView } from '../photos/view';
+import { ownerImageUrl } from '../system/media-urls';
+import { editJobs } from './jobs';
+import { createPreviewer } from './previews';
+import { editsOfPhoto, latestBatch } from './repository';
+import { retryFailures, revert, saveEdit, startBatch } from './service';
+import { editView } from './view';
+
+export const edits: Feature = {
+  jobs: editJobs,
+
+  routes(route, context) {
+    const { db, signer } = context;
+    const preview = createPreviewer(context);
+
+    route('POST /edits', async ({ user, body }) => {
+      const { photo } = await ownedPhoto(context, user, body.photoId);
+      const edit = await saveEdit(context, user, photo, body.params);
+      return { edit: editView(signer, edit), jobId: edit.jobId };
+    });
+
+    route('GET /photos/:id/edits', async ({ photo }) => {
+      const { rows, currentEditId } = await editsOfPhoto(db, photo.id);
+      return {
+        edits: rows.map((row) => editView(signer, row)),
+        currentEditId,
+        cameraFileName: photo.cameraFileName,
+        originalThumbUrl: ownerImageUrl(signer, photo.thumbKey),
+      };
+    });
+
+    route('POST /photos/:id/edit-preview', ({ user, photo, body }) => preview(user, photo, body.params));
+
+    route('POST /photos/:id/revert', async ({ photo, body }) =>
+      photoView(signer, await revert(db, photo, body.editId)),
+    );
+
+    route('POST /events/:id/batch', ({ user, event, body }) => startBatch(context, user, event.id, body));
+
+    route('GET /events/:id/batch', async ({ event }) => {
+      const batch = await latestBatch(db, event.id);
+      return { batch: batch ? { ...batch, createdAt: batch.createdAt.toISOString() } : null };
+    });
+
+    route('POST /jobs/:id/retry', async ({ user, params }) => {
+      await retryFailures(context, user, params.id);
+      return { jobId: params.id };
+    });
+  },
+};

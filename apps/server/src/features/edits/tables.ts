@@ -1,0 +1,40 @@
+import type { BatchScope, Edit, EditParams, PremiumEditSetting } from '@gallery/contract';
+import type { Generated, Selectable } from 'kysely';
+import type { Json, OptionalJson } from '../../db/tables';
+
+export interface EditsTable {
+  id: Generated<string>;
+  /** The order in which edits were asked for. */
+  position: Generated<number>;
+  eventId: string;
+  photoId: string;
+  jobId: string;
+  params: Json<EditParams>;
+  skipped: Json<PremiumEditSetting[]>;
+  /** The steps that found no face. */
+  idle: OptionalJson<PremiumEditSetting[]>;
+  state: Generated<Edit['state']>;
+  error: string | null;
+  /** Cleared by a later save or revert, so that a slow batch never undoes the photographer's newer choice. */
+  becomesCurrent: Generated<boolean>;
+  createdAt: Generated<Date>;
+}
+
+export interface BatchesTable {
+  jobId: string;
+  eventId: string;
+  presetName: string | null;
+  scope: BatchScope;
+  skipped: Json<PremiumEditSetting[]>;
+  createdAt: Generated<Date>;
+}
+
+declare module '../../db/tables' {
+  interface Tables {
+    edits: EditsTable;
+    batches: BatchesTable;
+  }
+}
+
+export type EditRow = Selectable<EditsTable>;
+export type BatchRow = Selectable<BatchesTable>;
