@@ -1,0 +1,62 @@
+import { skippedMessage, type Batch, type JobProgress } from '@gallery/contract';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button, Card, FormError, Icon, ProgressBar, Text } from '@/components/ui';
+import { plural } from '@/utils/format';
+import { useRetryBatch } from '../hooks/use-batch';
+
+const FAILURES_SHOWN = 20;
+
+interface BatchProgressProps {
+  eventId: string;
+  batch: Batch;
+  job: JobProgress;
+  nameOf: (photoId: string) => string | undefined;
+}
+
+export function BatchProgress({ eventId, batch, job, nameOf }: BatchProgressProps): ReactElement {
+  const retry = useRetryBatch(eventId);
+  const { state, total, done, failures } = job;
+  const isRunning = state === 'running';
+  return (
+    <Card>
+      <View aria-live="polite">
+        <Text variant="strong">
+          {done} of {plural(total, 'photo')} retouched{failures.length > 0 && `, ${failures.length} failed`}
+        </Text>
+        <Text variant="caption">
+          {batch.presetName ?? 'Custom'} · {isRunning ? 'Runs on the server, so you can leave this screen' : 'Finished'}
+        </Text>
+      </View>
+      {isRunning && <ProgressBar label="Batch progress" value={(done + failures.length) / total} />}
+      {batch.skipped.length > 0 && <Text variant="caption">{skippedMessage(batch.skipped)}</Text>}
+      {!isRunning && batch.withoutFace > 0 && (
+        <Text variant="caption">
+          No clear face was found in {plural(batch.withoutFace, 'photo')}, so portrait steps were left out there.
+        </Text>
+      )}
+      {failures.slice(0, FAILURES_SHOWN).map(({ photoId, message }) => (
+        <View key={photoId} className="flex-row items-center gap-3">
+          <Icon as={CircleAlert} color="danger" size={18} />
+          <View className="flex-1">
+            <Text variant="label">{nameOf(photoId) ?? 'A photo'}</Text>
+            <Text variant="caption">{message}</Text>
+          </View>
+        </View>
+      ))}
+      {failures.length > FAILURES_SHOWN && <Text variant="caption">And {failures.length - FAILURES_SHOWN} more.</Text>}
+      <FormError message={retry.error?.message} />
+      {!isRunning && failures.length > 0 && (
+        <Button
+          label="Retry"
+          icon={RotateCw}
+          variant="secondary"
+          loading={retry.isPending}
+          onPress={() => retry.mutate(batch.jobId)}
+        />
+      )}
+    </Card>
+  );
+}
