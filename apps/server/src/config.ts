@@ -2,6 +2,7 @@ import { availableParallelism } from 'node:os';
 import { resolve } from 'node:path';
 import { z } from 'zod';
 import { SetupError } from './errors';
+import { accountSettings, missingAccountSetting } from './features/accounts/settings';
 
 const choice = <const T extends readonly [string, ...string[]]>(...values: T) =>
   z
@@ -19,6 +20,7 @@ const origin = z
   .transform((url) => new URL(url).origin);
 
 const settings = z.object({
+  ...accountSettings,
   PORT: whole(0, 65_535).default(4780),
   HOST: z.string().default('127.0.0.1'),
   PUBLIC_URL: origin.optional(),
@@ -51,6 +53,8 @@ export function readConfig(env: Record<string, string | undefined>): Config {
   if (!data.S3_BUCKET && (data.S3_ENDPOINT || data.S3_ACCESS_KEY_ID)) {
     throw new SetupError('Bad setting S3_BUCKET: it is needed with the other S3 settings.');
   }
+  const missing = missingAccountSetting(data);
+  if (missing) throw new SetupError(`Bad setting ${missing}.`);
   return data;
 }
 

@@ -5,6 +5,7 @@ export * from './api/branding';
 export * from './api/culling';
 export * from './api/edits';
 export * from './api/events';
+export * from './api/feedback';
 export * from './api/guests';
 export * from './api/jobs';
 export * from './api/photos';

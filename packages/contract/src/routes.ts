@@ -5,6 +5,7 @@ import { brandingRoutes } from './api/branding';
 import { cullingRoutes } from './api/culling';
 import { editRoutes } from './api/edits';
 import { eventRoutes } from './api/events';
+import { feedbackRoutes } from './api/feedback';
 import { guestRoutes } from './api/guests';
 import { jobRoutes } from './api/jobs';
 import { photoRoutes } from './api/photos';
@@ -17,6 +18,7 @@ import { uploadRoutes } from './api/uploads';
 export const routes = {
   ...systemRoutes,
   ...accountRoutes,
+  ...feedbackRoutes,
   ...eventRoutes,
   ...uploadRoutes,
   ...photoRoutes,

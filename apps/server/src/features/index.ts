@@ -3,6 +3,7 @@ import { accounts } from './accounts/routes';
 import { billing } from './billing/routes';
 import { edits } from './edits/routes';
 import { events } from './events/routes';
+import { feedback } from './feedback/routes';
 import { ingest } from './ingest/jobs';
 import { photos } from './photos/routes';
 import { presets } from './presets/routes';
@@ -14,6 +15,7 @@ import { uploads } from './uploads/routes';
 export const features: Feature[] = [
   system,
   accounts,
+  feedback,
   events,
   uploads,
   ingest,

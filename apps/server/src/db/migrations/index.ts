@@ -4,6 +4,7 @@ import { events } from './003-events';
 import { photos } from './004-photos';
 import { progress } from './005-progress';
 import { edits } from './008-edits';
+import { feedback } from './012-feedback';
 
 /** Applied in name order, one SQL statement at a time. A released migration is never changed. */
 export const migrations: Record<string, string[]> = {
@@ -13,4 +14,5 @@ export const migrations: Record<string, string[]> = {
   '004-photos': photos,
   '005-progress': progress,
   '008-edits': edits,
+  '012-feedback': feedback,
 };

@@ -1,6 +1,13 @@
-import { sql } from 'kysely';
-import type { Db } from '../../db/tables';
-import type { UserRow } from './tables';
+import { createHash } from 'node:crypto';
+import { sql, type Insertable, type Updateable } from 'kysely';
+import type { Db, Tx } from '../../db/tables';
+import type { SessionRow, UserRow, UsersTable } from './tables';
+
+export type NewUser = Insertable<UsersTable>;
+export interface Identity {
+  issuer: string;
+  subject: string;
+}
 
 export function findUser(db: Db, id: string): Promise<UserRow | undefined> {
   return db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst();
@@ -10,17 +17,31 @@ export function findUserByEmail(db: Db, email: string): Promise<UserRow | undefi
   return db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
 }
 
+/** Nothing that refers to the account can be added until the transaction ends. */
+export function lockUser(tx: Tx, id: string): Promise<UserRow | undefined> {
+  return tx.selectFrom('users').selectAll().where('id', '=', id).forUpdate().executeTakeFirst();
+}
+
 /** Undefined when the address is taken. */
-export function insertUser(
-  db: Db,
-  user: Pick<UserRow, 'email' | 'passwordHash' | 'displayName'>,
-): Promise<UserRow | undefined> {
+export function insertUser(db: Db, user: NewUser): Promise<UserRow | undefined> {
   return db
     .insertInto('users')
     .values(user)
     .onConflict((conflict) => conflict.doNothing())
     .returningAll()
     .executeTakeFirst();
+}
+
+export function updateUser(db: Db, id: string, changes: Updateable<UsersTable>): Promise<UserRow> {
+  return db.updateTable('users').set(changes).where('id', '=', id).returningAll().executeTakeFirstOrThrow();
+}
+
+export async function deleteUserRows(db: Db, id: string): Promise<void> {
+  await db.deleteFrom('users').where('id', '=', id).execute();
+}
+
+export async function ownedEventIds(db: Db, ownerId: string): Promise<string[]> {
+  return (await db.selectFrom('events').select('id').where('ownerId', '=', ownerId).execute()).map(({ id }) => id);
 }
 
 export async function storedBytes(db: Db, userId: string): Promise<number> {
@@ -34,34 +55,102 @@ export async function storedBytes(db: Db, userId: string): Promise<number> {
   return bytes;
 }
 
-export function findSessionUser(db: Db, sessionId: string): Promise<UserRow | undefined> {
+export function findIdentityUser(db: Db, { issuer, subject }: Identity): Promise<UserRow | undefined> {
+  return db
+    .selectFrom('identities')
+    .innerJoin('users', 'users.id', 'identities.userId')
+    .selectAll('users')
+    .where('issuer', '=', issuer)
+    .where('subject', '=', subject)
+    .executeTakeFirst();
+}
+
+export async function insertIdentity(db: Db, { issuer, subject }: Identity, userId: string): Promise<void> {
+  await db
+    .insertInto('identities')
+    .values({ issuer, subject, userId })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+const hashOf = (email: string): string => createHash('sha256').update(email).digest('hex');
+
+export async function insertInvitation(db: Db, email: string, isFirst = false): Promise<void> {
+  await db
+    .insertInto('invitations')
+    .values({ emailHash: hashOf(email), isFirst })
+    .onConflict((conflict) =>
+      conflict.column('emailHash').doUpdateSet({ isFirst: sql`invitations.is_first or excluded.is_first` }),
+    )
+    .execute();
+}
+
+export async function isInvited(db: Db, email: string): Promise<boolean> {
+  return Boolean(
+    await db.selectFrom('invitations').selectAll().where('emailHash', '=', hashOf(email)).executeTakeFirst(),
+  );
+}
+
+/** Callers take turns until their transactions end, so that only one of them can be first. */
+export async function isUnclaimed(tx: Tx): Promise<boolean> {
+  await sql`lock table invitations in exclusive mode`.execute(tx);
+  const { rows } = await sql`select from users union all select from invitations where is_first limit 1`.execute(tx);
+  return rows.length === 0;
+}
+
+export function findSessionUser(
+  db: Db,
+  sessionId: string,
+): Promise<(UserRow & Pick<SessionRow, 'received'>) | undefined> {
   return db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .selectAll('users')
+    .select('received')
     .where('sessions.id', '=', sessionId)
     .executeTakeFirst();
 }
 
-export function insertSession(db: Db, userId: string, refreshHash: string, expiresAt: Date): Promise<{ id: string }> {
-  return db.insertInto('sessions').values({ userId, refreshHash, expiresAt }).returning('id').executeTakeFirstOrThrow();
+export function findSession(db: Db, id: string): Promise<SessionRow | undefined> {
+  return db.selectFrom('sessions').selectAll().where('id', '=', id).executeTakeFirst();
 }
 
-export function rotateSession(
-  db: Db,
-  oldHash: string,
-  refreshHash: string,
-  expiresAt: Date,
-): Promise<{ id: string } | undefined> {
+export function insertSession(db: Db, userId: string): Promise<SessionRow> {
+  return db.insertInto('sessions').values({ userId }).returningAll().executeTakeFirstOrThrow();
+}
+
+/** Undefined unless `generation` is the session's latest. */
+export function advanceSession(db: Db, id: string, generation: number): Promise<SessionRow | undefined> {
   return db
     .updateTable('sessions')
-    .set({ refreshHash, expiresAt })
-    .where('refreshHash', '=', oldHash)
-    .where('expiresAt', '>', new Date())
-    .returning('id')
+    .set({ generation: generation + 1, received: false, renewedAt: new Date() })
+    .where('id', '=', id)
+    .where('generation', '=', generation)
+    .returningAll()
     .executeTakeFirst();
 }
 
-export async function deleteSession(db: Db, refreshHash: string): Promise<void> {
-  await db.deleteFrom('sessions').where('refreshHash', '=', refreshHash).execute();
+export async function markReceived(db: Db, id: string, generation: number): Promise<void> {
+  await db
+    .updateTable('sessions')
+    .set({ received: true })
+    .where('id', '=', id)
+    .where('generation', '=', generation)
+    .execute();
+}
+
+export async function deleteSession(db: Db, id: string): Promise<void> {
+  await db.deleteFrom('sessions').where('id', '=', id).execute();
+}
+
+export async function deleteUserSessions(db: Db, userId: string, exceptId?: string): Promise<void> {
+  await db
+    .deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .$if(Boolean(exceptId), (query) => query.where('id', '<>', exceptId!))
+    .execute();
+}
+
+export async function deleteSessionsIdleSince(db: Db, time: Date): Promise<void> {
+  await db.deleteFrom('sessions').where('renewedAt', '<', time).execute();
 }

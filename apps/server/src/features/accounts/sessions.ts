@@ -1,47 +1,80 @@
-import { createHash, randomBytes } from 'node:crypto';
 import type { Session } from '@gallery/contract';
 import type { Context } from '../../context';
 import { HttpError } from '../../errors';
-import { deleteSession, findSessionUser, insertSession, rotateSession } from './repository';
-import type { UserRow } from './tables';
+import {
+  advanceSession,
+  deleteSession,
+  findSession,
+  findSessionUser,
+  findUser,
+  insertSession,
+  markReceived,
+} from './repository';
+import type { SessionRow, UserRow } from './tables';
 import { userView } from './view';
 
 type Deps = Pick<Context, 'db' | 'signer'>;
+interface Claims {
+  sid: string;
+  generation: number;
+}
 
 const TOKEN_SECONDS = 15 * 60;
 export const SESSION_SECONDS = 90 * 24 * 3600;
+/** Two tabs of one browser can send the same cookie at nearly the same time. */
+const RACE_MS = 30_000;
 
-const hashOf = (token: string): string => createHash('sha256').update(token).digest('hex');
-const newRefreshToken = (): string => randomBytes(32).toString('base64url');
-const nextExpiry = (): Date => new Date(Date.now() + SESSION_SECONDS * 1000);
 const signedOut = (): HttpError => new HttpError(401, 'unauthorized', 'Sign in again.');
 
 /** Looks the session up each time, so that signing out or deleting the account takes effect at once. */
 export async function authenticate({ db, signer }: Deps, token: string | undefined): Promise<UserRow> {
-  const claims = await signer.readToken<{ sid: string }>('user', token);
+  const claims = await signer.readToken<Claims>('user', token);
   const user = claims && (await findSessionUser(db, claims.sid));
   if (!user) throw signedOut();
+  if (!user.received) await markReceived(db, claims.sid, claims.generation);
   return user;
 }
 
-async function sessionView(deps: Deps, sid: string, refreshToken: string): Promise<Session> {
-  const token = await deps.signer.issueToken('user', { sid }, TOKEN_SECONDS);
-  return { token, refreshToken, user: await userView(deps.db, await authenticate(deps, token)) };
+export async function sessionIdOf({ signer }: Deps, token: string | undefined): Promise<string | undefined> {
+  return (await signer.readToken<Claims>('user', token))?.sid;
+}
+
+async function sessionView({ db, signer }: Deps, { id, userId, generation }: SessionRow): Promise<Session> {
+  const user = await findUser(db, userId);
+  if (!user) throw signedOut();
+  const claims: Claims = { sid: id, generation };
+  return {
+    token: await signer.issueToken('user', claims, TOKEN_SECONDS),
+    refreshToken: await signer.issueToken('refresh', claims, SESSION_SECONDS),
+    user: await userView(db, user),
+  };
 }
 
 export async function startSession(deps: Deps, user: UserRow): Promise<Session> {
-  const refreshToken = newRefreshToken();
-  const { id } = await insertSession(deps.db, user.id, hashOf(refreshToken), nextExpiry());
-  return sessionView(deps, id, refreshToken);
+  return sessionView(deps, await insertSession(deps.db, user.id));
 }
 
-export async function renewSession(deps: Deps, oldToken = ''): Promise<Session> {
-  const refreshToken = newRefreshToken();
-  const session = await rotateSession(deps.db, hashOf(oldToken), hashOf(refreshToken), nextExpiry());
-  if (!session) throw signedOut();
-  return sessionView(deps, session.id, refreshToken);
+/** The token before the latest is honest while its holder may never have got the reply that replaced it. */
+function mayRepeat(session: SessionRow, generation: number): boolean {
+  return (
+    generation === session.generation - 1 && (!session.received || Date.now() - session.renewedAt.getTime() < RACE_MS)
+  );
 }
 
-export function endSession({ db }: Deps, refreshToken = ''): Promise<void> {
-  return deleteSession(db, hashOf(refreshToken));
+export async function renewSession(deps: Deps, refreshToken: string | undefined): Promise<Session> {
+  const claims = await deps.signer.readToken<Claims>('refresh', refreshToken);
+  if (!claims) throw signedOut();
+  const advanced = await advanceSession(deps.db, claims.sid, claims.generation);
+  if (advanced) return sessionView(deps, advanced);
+
+  const session = await findSession(deps.db, claims.sid);
+  if (session && mayRepeat(session, claims.generation)) return sessionView(deps, session);
+  // Two parties hold this family's tokens, and nothing tells which of them is the owner.
+  await deleteSession(deps.db, claims.sid);
+  throw signedOut();
+}
+
+export async function endSession({ db, signer }: Deps, refreshToken: string | undefined): Promise<void> {
+  const claims = await signer.readToken<Claims>('refresh', refreshToken);
+  if (claims) await deleteSession(db, claims.sid);
 }

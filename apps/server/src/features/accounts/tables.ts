@@ -1,9 +1,11 @@
 import type { Plan } from '@gallery/contract';
 import type { Generated, Selectable } from 'kysely';
 
-interface UsersTable {
+export interface UsersTable {
   id: Generated<string>;
   email: string;
+  /** By a sign-in provider, or by a link sent to the address. */
+  emailVerified: Generated<boolean>;
   passwordHash: string | null;
   displayName: string;
   plan: Generated<Plan>;
@@ -11,18 +13,26 @@ interface UsersTable {
   createdAt: Generated<Date>;
 }
 
+/** One row for each family of refresh tokens. */
 interface SessionsTable {
   id: Generated<string>;
   userId: string;
-  refreshHash: string;
-  expiresAt: Date;
+  /** Counts renewals. Each token names the generation that it belongs to. */
+  generation: Generated<number>;
+  /** Whether this generation's access token has been used, which proves that its reply arrived. */
+  received: Generated<boolean>;
+  renewedAt: Generated<Date>;
 }
 
 declare module '../../db/tables' {
   interface Tables {
     users: UsersTable;
     sessions: SessionsTable;
+    identities: { issuer: string; subject: string; userId: string };
+    /** Hashed, because an invitation outlives its account. */
+    invitations: { emailHash: string; isFirst: boolean };
   }
 }
 
 export type UserRow = Selectable<UsersTable>;
+export type SessionRow = Selectable<SessionsTable>;

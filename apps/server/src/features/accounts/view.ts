@@ -3,17 +3,16 @@ import type { Db } from '../../db/tables';
 import { storedBytes } from './repository';
 import type { UserRow } from './tables';
 
-export async function userView(
-  db: Db,
-  { id, email, displayName, plan, premiumUntil, createdAt }: UserRow,
-): Promise<User> {
+export async function userView(db: Db, user: UserRow): Promise<User> {
+  const { id, email, displayName, plan } = user;
   return {
     id,
     email,
     displayName,
     plan,
-    premiumUntil: premiumUntil?.toISOString() ?? null,
+    premiumUntil: user.premiumUntil?.toISOString() ?? null,
     storageBytes: await storedBytes(db, id),
-    createdAt: createdAt.toISOString(),
+    hasPassword: user.passwordHash !== null,
+    createdAt: user.createdAt.toISOString(),
   };
 }

@@ -1,0 +1,40 @@
+import { randomBytes } from 'node:crypto';
+import { email } from '@gallery/contract';
+import { SetupError } from '../../errors';
+import type { AdminTask } from '../../feature';
+import { replacePassword } from './password-change';
+import { findUserByEmail, insertInvitation } from './repository';
+
+const PASSWORD_BYTES = 12;
+
+function addressIn([typed]: string[]): string {
+  const { data } = email.safeParse(typed);
+  if (!data) throw new SetupError(`${typed} is not an email address.`);
+  return data;
+}
+
+export const accountTasks: AdminTask[] = [
+  {
+    name: 'password',
+    args: ['<email>'],
+    summary: "Print a new password for an account, and sign out the account's devices",
+    async run({ db }, args) {
+      const address = addressIn(args);
+      const user = await findUserByEmail(db, address);
+      if (!user) throw new SetupError(`No account has the address ${address}.`);
+      const password = randomBytes(PASSWORD_BYTES).toString('base64url');
+      await replacePassword(db, user, password);
+      return `New password for ${address}: ${password}`;
+    },
+  },
+  {
+    name: 'invite',
+    args: ['<email>'],
+    summary: 'Let an address create an account',
+    async run({ db, site }, args) {
+      const address = addressIn(args);
+      await insertInvitation(db, address);
+      return `${address} can now create an account at ${site.url}/app/`;
+    },
+  },
+];
