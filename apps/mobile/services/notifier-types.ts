@@ -13,6 +13,8 @@ export interface Notifier {
   register(): Promise<boolean>;
   /** Shown only while the app is out of sight, since its screens say the same. Never throws. */
   notify<K extends NoticeKind>(kind: K, payload: NoticePayloads[K]): Promise<void>;
+  /** Calls back when the user taps a notification. */
+  onOpen(listener: (eventId: string) => void): () => void;
 }
 
 export const NOTICE_TEXTS: { [K in NoticeKind]: (payload: NoticePayloads[K]) => { title: string; body: string } } = {

@@ -25,4 +25,12 @@ export const notifier: Notifier = {
       trigger: { channelId: CHANNEL },
     }).catch(() => {});
   },
+
+  onOpen(listener) {
+    const subscription = Notifications.addNotificationResponseReceivedListener(({ notification }) => {
+      const eventId = notification.request.content.data?.eventId;
+      if (typeof eventId === 'string') listener(eventId);
+    });
+    return () => subscription.remove();
+  },
 };

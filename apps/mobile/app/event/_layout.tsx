@@ -1,6 +1,1 @@
-import { Stack } from 'expo-router';
-import type { ReactElement } from 'react';
-
-export default function EventLayout(): ReactElement {
-  return <Stack screenOptions={{ headerShown: false }} />;
-}
+export { ScreenStack as default } from '@/components/layout/screen-stack';

@@ -1,4 +1,7 @@
+import { useNotificationTaps } from '@/hooks/use-notification-taps';
+
 /** Work that runs on every screen for as long as one account is signed in: one hook a line. */
 export function BackgroundWork(): null {
+  useNotificationTaps();
   return null;
 }

@@ -12,14 +12,17 @@ import { ToastHost } from '@/components/ui/toast';
 import { useColors, useScheme, useThemeChoice } from '@/hooks/use-theme';
 import { applyTheme } from '@/services/appearance';
 import { watchConnection } from '@/services/connectivity';
+import { crashReports } from '@/services/crash-reports';
 import { persistOptions, queryClient } from '@/services/query-client';
 import { restoreSession, useSession } from '@/services/session';
 import { BackgroundWork } from './background-work';
+import { ScreenStack } from './screen-stack';
 
 function Routes(): ReactElement {
   const status = useSession((state) => state.status);
   const userId = useSession((state) => state.userId);
   useEffect(() => void restoreSession(), []);
+  useEffect(() => crashReports.identify(userId), [userId]);
   const isRestored = status !== 'restoring';
   useEffect(() => (isRestored ? watchConnection() : undefined), [isRestored]);
 
@@ -27,7 +30,7 @@ function Routes(): ReactElement {
   return (
     <>
       {userId && <BackgroundWork key={userId} />}
-      <Stack screenOptions={{ headerShown: false }}>
+      <ScreenStack>
         <Stack.Protected guard={status === 'signed-in'}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="event" />
@@ -37,7 +40,7 @@ function Routes(): ReactElement {
         <Stack.Protected guard={status === 'signed-out'}>
           <Stack.Screen name="sign-in" />
         </Stack.Protected>
-      </Stack>
+      </ScreenStack>
     </>
   );
 }
