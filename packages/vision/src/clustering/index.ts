@@ -1,3 +1,4 @@
 export * from './decisions';
 export * from './looks';
 export * from './similarity';
+export * from './regroup';

@@ -17,6 +17,8 @@ export function lookOf(sum: Float32Array, count = 1): Look {
   return { sum, count, length: Math.sqrt(dot(sum, sum)) };
 }
 
+export const joined = (a: Look, b: Look): Look => lookOf(added(a.sum, b.sum), a.count + b.count);
+
 /**
  * How alike two groups are: the geometric mean of their average pairwise cosine and the cosine of their centres. The
  * first alone splits people whose photos vary, and the second alone joins look-alikes once both have many photos.
@@ -48,7 +50,7 @@ export function withLooks(looks: readonly Look[], more: readonly Look[], calibra
       const best = Math.max(...scores);
       if (best < SAME_PERSON) break;
       const [nearest] = all.splice(scores.indexOf(best), 1) as [Look];
-      look = lookOf(added(nearest.sum, look.sum), nearest.count + look.count);
+      look = joined(nearest, look);
     }
     all.push(look);
   }

@@ -14,7 +14,9 @@ export function calibrate(cosine: number, { unrelated, match }: Calibration): nu
 export const GOOD_QUALITY = 0.4;
 
 /** Two groups of good faces are one person from this linkage up. */
-export const SAME_PERSON = 0.69;
+export const SAME_PERSON = 0.685;
+/** A subject comes apart only below that, so that a borderline face does not go back and forth. */
+export const DIFFERENT_PEOPLE = 0.66;
 /** A poor face needs this much, and a clear lead over every other subject. */
 export const POOR_FACE_JOINS = 0.72;
 /** Worth asking the photographer about. */

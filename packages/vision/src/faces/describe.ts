@@ -1,11 +1,9 @@
-import { added, normalised } from '../clustering/vectors';
+import { isGoodFace } from '../clustering/decisions';
 import type { RgbImage } from '../image/rgb-image';
-import { embedderModel } from '../models/load';
 import type { Embedder } from '../models/manifest';
-import { alignFace } from './align';
+import { embedFace, embedFaceCarefully } from './embed';
 import type { Face } from './find-faces';
-import { type Affine, type Box, mirrored, type Point } from './geometry';
-import { warpToPlanes } from './warp';
+import type { Box } from './geometry';
 
 /** What the server keeps of a face. */
 export interface FaceRecord {
@@ -14,38 +12,19 @@ export interface FaceRecord {
   quality: number;
   /** How well the face would serve as a subject's cover, from 0 to 1. */
   appeal: number;
-  /** Of length 1. */
-  embedding: Float32Array;
+  /** Of length 1. Null for a face too small to recognise. */
+  embedding: Float32Array | null;
   /** The embedder's version. */
   model: string;
 }
 
-/** A photo of this many people can afford the mirrored look at each. */
-const FEW_FACES = 2;
+/** Extra care goes to this many of a photo's largest faces, so that its cost does not grow with a crowd. */
+const CAREFUL_FACES = 2;
+/** A narrower face says nothing about who it is. */
+const MIN_EMBED_PIXELS = 16;
 const FULL_COVER_PIXELS = 320;
 const FULL_OPENNESS = 0.25;
 const PROFILE_DEGREES = 90;
-
-/** With `alsoMirrored`, the face and its mirror image are averaged: a little surer, for twice the time. */
-export async function embedFace(
-  image: RgbImage,
-  mesh: Point[],
-  embedder: Embedder,
-  alsoMirrored: boolean,
-): Promise<Float32Array> {
-  const { size } = embedder.input;
-  const model = await embedderModel(embedder);
-  const embed = async (toImage: Affine): Promise<Float32Array> => {
-    const [embedding] = await model({
-      data: warpToPlanes(image, toImage, size, embedder.input),
-      shape: [1, 3, size, size],
-    });
-    return embedding!;
-  };
-  const aligned = alignFace(mesh, size);
-  const plain = await embed(aligned);
-  return normalised(alsoMirrored ? added(plain, await embed(mirrored(aligned, size))) : plain);
-}
 
 function appealOf({ quality, box, eyes, pose }: Face): number {
   const size = Math.sqrt(Math.min(box.width / FULL_COVER_PIXELS, 1));
@@ -59,14 +38,16 @@ function relativeBox(box: Box, { width, height }: RgbImage): Box {
   return { x, y, width: right - x, height: bottom - y };
 }
 
+/** `faces` come largest first. */
 export async function describeFaces(image: RgbImage, faces: Face[], embedder: Embedder): Promise<FaceRecord[]> {
   const records: FaceRecord[] = [];
-  for (const face of faces) {
+  for (const [rank, face] of faces.entries()) {
+    const embed = rank < CAREFUL_FACES && isGoodFace(face) ? embedFaceCarefully : embedFace;
     records.push({
       box: relativeBox(face.box, image),
       quality: face.quality,
       appeal: appealOf(face),
-      embedding: await embedFace(image, face.mesh, embedder, faces.length <= FEW_FACES),
+      embedding: face.box.width < MIN_EMBED_PIXELS ? null : await embed(image, face, embedder),
       model: embedder.version,
     });
   }

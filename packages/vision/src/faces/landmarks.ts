@@ -2,7 +2,7 @@ import type { RgbImage } from '../image/rgb-image';
 import { FACE_MESH } from '../models/manifest';
 import { type CropMesh, fitMesh } from './attention-mesh';
 import { type Detection, sigmoid } from './detect';
-import { angleBetween, boxCentre, cropToRegion, distance, type Point, transform } from './geometry';
+import { angleBetween, boundingRegion, boxCentre, cropToRegion, distance, type Point, transform } from './geometry';
 import { warpToPlanes } from './warp';
 
 export interface Eye {
@@ -56,7 +56,10 @@ function lean({ points, depths }: CropMesh, near: number, far: number): number {
   return degrees(Math.atan2(depths[far]! - depths[near]!, distance(points[near]!, points[far]!)));
 }
 
-export async function findLandmarks(image: RgbImage, { box, eyes }: Detection): Promise<Landmarks> {
+export async function findLandmarks(
+  image: RgbImage,
+  { box, eyes }: Pick<Detection, 'box' | 'eyes'>,
+): Promise<Landmarks> {
   const side = CROP_SCALE * Math.max(box.width, box.height);
   const { size } = FACE_MESH.input;
   const toImage = cropToRegion(
@@ -75,4 +78,11 @@ export async function findLandmarks(image: RgbImage, { box, eyes }: Detection): 
     },
     presence: sigmoid(fitted.faceLogit),
   };
+}
+
+/** Fits the mesh again, to a crop that the first fit has centred and levelled. */
+export function refitLandmarks(image: RgbImage, { mesh }: Landmarks): Promise<Landmarks> {
+  const eyes: [Point, Point] = [mesh[MESH.leftEyeCorner]!, mesh[MESH.rightEyeCorner]!];
+  const { centre, width, height } = boundingRegion(mesh, angleBetween(...eyes));
+  return findLandmarks(image, { box: { x: centre.x - width / 2, y: centre.y - height / 2, width, height }, eyes });
 }

@@ -14,7 +14,7 @@ const STEPS = { noise: 1, fine: 2, coarse: 5 };
 /** Each measure counts for nothing at its first value and in full from its second. */
 const SIZE_PIXELS = [20, 52] as const;
 const SHARPNESS = [0.27, 0.42] as const;
-const YAW_DEGREES = [52, 27] as const;
+const YAW_DEGREES = [58, 30] as const;
 const PITCH_DEGREES = [60, 25] as const;
 const DETECTOR_SCORE = [0.45, 0.8] as const;
 

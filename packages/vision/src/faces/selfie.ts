@@ -1,10 +1,10 @@
 import { decodeImage, toRgbImage, toSharp } from '../image/open';
 import type { RgbImage } from '../image/rgb-image';
 import type { Embedder } from '../models/manifest';
-import { embedFace } from './describe';
 import { confirmFaces, type Detection, detectFaces, scanAtSizes } from './detect';
-import { type Face, inspectFace } from './find-faces';
-import { boundingRegion, type Box } from './geometry';
+import { embedFaceCarefully } from './embed';
+import { inspectFace } from './find-faces';
+import type { Box } from './geometry';
 import { findLandmarks } from './landmarks';
 
 export interface SelfieInput {
@@ -19,7 +19,8 @@ const WORKING_EDGE = 1024;
 const SELFIE_SIZES = [256, 96];
 /** Sideways faces score up to about 0.75. Above this, the selfie is upright and no other turn is tried. */
 const UPRIGHT_SCORE = 0.8;
-const OTHER_TURNS = [90, 270, 180];
+const TURNS = [0, 90, 270, 180];
+const MAX_UPRIGHT_ROLL = 50;
 /** Blurred and tiny faces look like each other, and could be given a stranger's photos. */
 const MIN_QUALITY = 0.15;
 /** A face at least this share of another's width is its equal. */
@@ -32,22 +33,26 @@ interface View {
   detections: Detection[];
 }
 
-const bestScore = ({ detections }: View): number => Math.max(0, ...detections.map(({ score }) => score));
+/** How surely the picture shows an upright face. The detector alone also scores sideways faces well. */
+async function uprightness({ image, detections: [surest] }: View): Promise<number> {
+  if (!surest || surest.score >= UPRIGHT_SCORE) return surest?.score ?? 0;
+  const { presence, pose } = await findLandmarks(image, surest);
+  return Math.abs(pose.roll) < MAX_UPRIGHT_ROLL ? surest.score * presence : 0;
+}
 
 /** Some apps drop the orientation tag and leave the pixels sideways. */
 async function turnUpright(image: RgbImage): Promise<View> {
-  const look = async (turned: RgbImage): Promise<View> => ({
-    image: turned,
-    detections: await confirmFaces(turned, await scanAtSizes(turned, SELFIE_SIZES)),
-  });
-  let best = await look(image);
-  for (const degrees of OTHER_TURNS) {
-    if (bestScore(best) >= UPRIGHT_SCORE) break;
-    const view = await look(await toRgbImage(toSharp(image).rotate(degrees)));
-    if (bestScore(view) > bestScore(best)) best = view;
+  let best: View | null = null;
+  let bestScore = 0;
+  for (const degrees of TURNS) {
+    const turned = degrees ? await toRgbImage(toSharp(image).rotate(degrees)) : image;
+    const view = { image: turned, detections: await confirmFaces(turned, await scanAtSizes(turned, SELFIE_SIZES)) };
+    const score = await uprightness(view);
+    if (score >= UPRIGHT_SCORE) return view;
+    if (score > bestScore) [best, bestScore] = [view, score];
   }
   // Not a close-up at all: perhaps a full-length photo.
-  return best.detections.length > 0 ? best : { image, detections: await detectFaces(image) };
+  return best ?? { image, detections: await detectFaces(image) };
 }
 
 function isCloseUp(box: Box, { width, height }: RgbImage): boolean {
@@ -64,13 +69,6 @@ function dominantFace({ image, detections }: View): Detection | null {
   return contenders.length === 1 ? contenders[0]! : null;
 }
 
-/** The mesh fitted again, to a crop that its first fit has centred and levelled. */
-async function refit(image: RgbImage, { mesh, eyes, pose, score }: Face): Promise<Face['mesh']> {
-  const { centre, width, height } = boundingRegion(mesh, (pose.roll * Math.PI) / 180);
-  const box = { x: centre.x - width / 2, y: centre.y - height / 2, width, height };
-  return (await findLandmarks(image, { box, score, eyes: [eyes[0].contour[0]!, eyes[1].contour[0]!] })).mesh;
-}
-
 /** Works in memory alone: neither the picture nor its embedding may be kept. */
 export async function readSelfie({ bytes, embedder }: SelfieInput): Promise<SelfieReading> {
   const view = await turnUpright(await decodeImage(bytes, { maxEdge: WORKING_EDGE }));
@@ -79,5 +77,5 @@ export async function readSelfie({ bytes, embedder }: SelfieInput): Promise<Self
   if (!detection) return { outcome: 'several-faces' };
   const face = await inspectFace(view.image, detection);
   if (face.quality < MIN_QUALITY) return { outcome: 'no-face' };
-  return { outcome: 'face', embedding: await embedFace(view.image, await refit(view.image, face), embedder, true) };
+  return { outcome: 'face', embedding: await embedFaceCarefully(view.image, face, embedder) };
 }

@@ -1,0 +1,38 @@
+import type { Calibration } from '../models/manifest';
+import { joined, likeness, type Look, lookOf } from './looks';
+import { DIFFERENT_PEOPLE } from './similarity';
+
+interface Group<Face> {
+  faces: Face[];
+  look: Look;
+}
+
+/** Joins the likest two groups until no two reach `floor`. Cubic, so only for a few dozen faces. */
+function agglomerate<Face>(start: Group<Face>[], floor: number, calibration: Calibration): Group<Face>[] {
+  let groups = start;
+  for (;;) {
+    let likest: [Group<Face>, Group<Face>] | null = null;
+    let best = floor;
+    for (const [index, a] of groups.entries()) {
+      for (const b of groups.slice(index + 1)) {
+        const similarity = likeness([a.look], [b.look], calibration);
+        if (similarity >= best) [likest, best] = [[a, b], similarity];
+      }
+    }
+    if (!likest) return groups;
+    const [a, b] = likest;
+    const union = { faces: [...a.faces, ...b.faces], look: joined(a.look, b.look) };
+    groups = groups.flatMap((group) => (group === a ? [union] : group === b ? [] : [group]));
+  }
+}
+
+/**
+ * Groups one subject's faces afresh, strongest ties first, whatever order they came in. Two strangers whose first photos
+ * happened to look alike come apart here once there are more photos of them. The largest group is first.
+ */
+export function regroup<Face extends { embedding: Float32Array }>(faces: Face[], calibration: Calibration): Face[][] {
+  const singles = faces.map((face) => ({ faces: [face], look: lookOf(face.embedding) }));
+  return agglomerate(singles, DIFFERENT_PEOPLE, calibration)
+    .map((group) => group.faces)
+    .sort((a, b) => b.length - a.length);
+}
