@@ -25,6 +25,11 @@ const settings = z.object({
   HOST: z.string().default('127.0.0.1'),
   PUBLIC_URL: origin.optional(),
   TRUST_PROXY: z.string().optional(),
+  DNS_SERVERS: z
+    .string()
+    .regex(/^[\da-f.:[\]]+([\s,]+[\da-f.:[\]]+)*$/i, 'expected IP addresses with commas between')
+    .transform((list) => list.split(/[\s,]+/))
+    .optional(),
   DATA_DIR: folder.prefault('data'),
   MODEL_CACHE_DIR: folder.optional(),
   DATABASE_URL: z

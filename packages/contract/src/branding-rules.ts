@@ -13,8 +13,7 @@ export function standardBannerText(photographer: string): string {
   return `Photos by ${photographer}`;
 }
 
-export const DOMAIN_CHECK_EVERY_MS = 3600_000;
-export const DOMAIN_CHECK_FOR_MS = 72 * DOMAIN_CHECK_EVERY_MS;
+export const DOMAIN_CHECK_FOR_MS = 72 * 3600_000;
 
 // Shares of the photo's shorter edge, so that the mark looks the same upright and sideways, at every size.
 const CORNER_MARK = { width: 0.36, height: 0.2 };

@@ -20,8 +20,8 @@ export function startFeed(page: GuestPage): Feed {
 
 function merge(known: GuestPhoto[], changed: GuestPhoto[], removed: string[] = []): GuestPhoto[] {
   if (changed.length + removed.length === 0) return known;
-  const outdated = new Set([...removed, ...changed.map((photo) => removalTag(photo.id))]);
-  return [...known.filter((photo) => !outdated.has(removalTag(photo.id))), ...changed].sort(newestFirst);
+  const outdated = new Set([...removed, ...changed.map((photo) => photo.id)]);
+  return [...known.filter(({ id }) => !outdated.has(id) && !outdated.has(removalTag(id))), ...changed].sort(newestFirst);
 }
 
 /** Keeps the older `since`: the photos above this page have not been brought up to date. */

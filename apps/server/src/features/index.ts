@@ -2,8 +2,11 @@ import type { Feature } from '../feature';
 import { accounts } from './accounts/routes';
 import { billing } from './billing/routes';
 import { edits } from './edits/routes';
+import { branding } from './branding/routes';
+import { domains } from './domains/routes';
 import { events } from './events/routes';
 import { feedback } from './feedback/routes';
+import { guests } from './guests/routes';
 import { ingest } from './ingest/jobs';
 import { photos } from './photos/routes';
 import { presets } from './presets/routes';
@@ -25,5 +28,8 @@ export const features: Feature[] = [
   edits,
   presets,
   billing,
+  guests,
+  branding,
+  domains,
   // Keeps one feature to a line.
 ];

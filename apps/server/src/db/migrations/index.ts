@@ -5,6 +5,7 @@ import { photos } from './004-photos';
 import { progress } from './005-progress';
 import { edits } from './008-edits';
 import { feedback } from './012-feedback';
+import { branding } from './010-branding';
 
 /** Applied in name order, one SQL statement at a time. A released migration is never changed. */
 export const migrations: Record<string, string[]> = {
@@ -15,4 +16,5 @@ export const migrations: Record<string, string[]> = {
   '005-progress': progress,
   '008-edits': edits,
   '012-feedback': feedback,
+  '010-branding': branding,
 };

@@ -11,10 +11,6 @@ export function findOwnedEvent(db: Db, ownerId: string, id: string): Promise<Eve
   return db.selectFrom('events').selectAll().where('id', '=', id).where('ownerId', '=', ownerId).executeTakeFirst();
 }
 
-export function findEventBySlug(db: Db, slug: string): Promise<EventRow | undefined> {
-  return db.selectFrom('events').selectAll().where('shareSlug', '=', slug).executeTakeFirst();
-}
-
 /**
  * Every write to an event's photos goes through here. It makes the event's writers take turns across all processes,
  * and locking the event before any photo rules out deadlocks. Keep pixels and files out of it.

@@ -1,15 +1,20 @@
 import type { GalleryEvent } from '@gallery/contract';
 import type { Context } from '../../context';
 import { notFound } from '../../errors';
+import { shareOrigins } from '../domains/share-origin';
 import { ownerImageUrl } from '../system/media-urls';
 import { summariseEvents, type EventSummary } from './repository';
 
 type Deps = Pick<Context, 'db' | 'signer' | 'site'>;
 
-function toView({ signer, site }: Deps, { passwordHash, coverKey, createdAt, ...event }: EventSummary): GalleryEvent {
+function toView(
+  { signer }: Deps,
+  { passwordHash, coverKey, createdAt, ...event }: EventSummary,
+  origin: string,
+): GalleryEvent {
   return {
     ...event,
-    shareUrl: `${site.url}/g/${event.shareSlug}`,
+    shareUrl: `${origin}/g/${event.shareSlug}`,
     hasPassword: passwordHash !== null,
     coverUrl: ownerImageUrl(signer, coverKey),
     createdAt: createdAt.toISOString(),
@@ -17,11 +22,13 @@ function toView({ signer, site }: Deps, { passwordHash, coverKey, createdAt, ...
 }
 
 export async function eventViews(deps: Deps, ownerId: string): Promise<GalleryEvent[]> {
-  return (await summariseEvents(deps.db, 'ownerId', ownerId)).map((event) => toView(deps, event));
+  const originOf = await shareOrigins(deps, { ownerId });
+  return (await summariseEvents(deps.db, 'ownerId', ownerId)).map((event) => toView(deps, event, originOf(event.id)));
 }
 
 export async function eventView(deps: Deps, eventId: string): Promise<GalleryEvent> {
   const [event] = await summariseEvents(deps.db, 'id', eventId);
   if (!event) throw notFound('The event');
-  return toView(deps, event);
+  const originOf = await shareOrigins(deps, { eventId });
+  return toView(deps, event, originOf(eventId));
 }

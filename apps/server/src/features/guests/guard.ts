@@ -1,21 +1,56 @@
+import { randomUUID } from 'node:crypto';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../../context';
-import { HttpError, notFound } from '../../errors';
-import { findEventBySlug } from '../events/repository';
-import type { EventRow } from '../events/tables';
+import { HttpError } from '../../errors';
+import { openGallery, type Gallery } from './gallery';
 
 export interface Guest {
-  event: EventRow;
+  gallery: Gallery;
+  /** Tells apart guests who share an address. */
+  visitor: string;
+}
+
+/** The token goes with every call. The pass stays on the device and fetches new tokens in place of the password. */
+const LIFETIME_SECONDS = { 'guest-token': 30 * 60, 'guest-pass': 30 * 24 * 3600 };
+type Ticket = keyof typeof LIFETIME_SECONDS;
+
+/** Bound to the slug, not the event: a subject's link must never open the rest. */
+interface Claims {
+  slug: string;
+  epoch: number;
+  visitor: string;
+}
+
+export function issueTicket({ signer }: Context, kind: Ticket, gallery: Gallery, visitor?: string): Promise<string> {
+  const claims: Claims = { slug: gallery.slug, epoch: gallery.event.guestEpoch, visitor: visitor ?? randomUUID() };
+  return signer.issueToken(kind, claims, LIFETIME_SECONDS[kind]);
+}
+
+/** The visitor whom a ticket names, if it is still good for this gallery. */
+export async function readTicket(
+  { signer }: Context,
+  kind: Ticket,
+  gallery: Gallery,
+  ticket: string | undefined,
+): Promise<string | undefined> {
+  const claims = await signer.readToken<Claims>(kind, ticket);
+  return claims?.slug === gallery.slug && claims.epoch === gallery.event.guestEpoch ? claims.visitor : undefined;
 }
 
 export async function authenticateGuest(
-  { db, signer }: Pick<Context, 'db' | 'signer'>,
+  context: Context,
   request: FastifyRequest,
   token: string | undefined,
 ): Promise<Guest> {
-  const event = await findEventBySlug(db, (request.params as { slug: string }).slug);
-  if (event?.galleryState !== 'published') throw notFound('The gallery');
-  const claims = await signer.readToken<{ epoch: number }>(`guest:${event.id}`, token);
-  if (claims?.epoch !== event.guestEpoch) throw new HttpError(401, 'unauthorized', 'Open the gallery again.');
-  return { event };
+  const gallery = await openGallery(context.db, (request.params as { slug: string }).slug);
+  const visitor = await readTicket(context, 'guest-token', gallery, token);
+  if (!visitor) throw new HttpError(401, 'locked', 'Open the gallery again.');
+  return { gallery, visitor };
+}
+
+/** For a file's link, whose signature has been checked already. */
+export async function openLinkedGallery({ db }: Context, slug: string, epoch: number): Promise<Gallery> {
+  const gallery = await openGallery(db, slug);
+  if (epoch !== gallery.event.guestEpoch) throw new HttpError(403, 'link_expired', 'This link has expired.');
+  return gallery;
 }

@@ -1,0 +1,36 @@
+import { BRAND_IMAGES, MAX_BRAND_IMAGE_BYTES, type BrandImage } from '@gallery/contract';
+import { HttpError, notFound } from '../../errors';
+import type { Feature } from '../../feature';
+import { readForm } from '../../http/read-form';
+import { describeBranding, patchBranding, removePicture, requirePlanFor, setPicture } from './service';
+
+function kindOf(name: string): BrandImage {
+  const kind = BRAND_IMAGES.find((each) => each === name);
+  if (!kind) throw notFound('That picture');
+  return kind;
+}
+
+export const branding: Feature = {
+  routes(route, context) {
+    route('GET /events/:id/branding', ({ event }) => describeBranding(context, event));
+
+    route('PATCH /events/:id/branding', async ({ user, event, body }) => {
+      await patchBranding(context, user, event.id, body);
+      return describeBranding(context, event);
+    });
+
+    route('POST /events/:id/branding/:image', async ({ user, event, params, request }) => {
+      const kind = kindOf(params.image);
+      requirePlanFor(user, { [`${kind}Key`]: true });
+      const { file } = await readForm(request, 'image', MAX_BRAND_IMAGE_BYTES);
+      if (!file) throw new HttpError(400, 'invalid', 'Choose a picture.');
+      await setPicture(context, event.id, kind, file);
+      return describeBranding(context, event);
+    });
+
+    route('DELETE /events/:id/branding/:image', async ({ event, params }) => {
+      await removePicture(context, event.id, kindOf(params.image));
+      return describeBranding(context, event);
+    });
+  },
+};

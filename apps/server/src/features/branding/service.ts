@@ -1,0 +1,97 @@
+import { randomUUID } from 'node:crypto';
+import {
+  forbiddenBranding,
+  PREMIUM_REQUIRED,
+  premiumRequiredMessage,
+  type BrandImage,
+  type Branding,
+  type BrandingPatch,
+  type PlanHolder,
+} from '@gallery/contract';
+import { isFileFault } from '@gallery/vision';
+import { publish } from '../../bus';
+import type { Context } from '../../context';
+import { HttpError } from '../../errors';
+import { eventFolder } from '../../store/media-store';
+import { purgeFolder } from '../../store/purge';
+import { describeDomain } from '../domains/service';
+import type { EventRow } from '../events/tables';
+import { ownerImageUrl } from '../system/media-urls';
+import { guestCopiesFolder, markOf } from './mark';
+import { findBranding, lockBranding, saveBranding } from './repository';
+import type { BrandSettings, StoredPicture } from './tables';
+
+const EXTENSIONS: Record<BrandImage, string> = { watermark: 'png', banner: 'webp' };
+
+export function requirePlanFor(owner: PlanHolder, changes: object): void {
+  const lacking = forbiddenBranding(owner, changes);
+  if (lacking.length > 0) throw new HttpError(402, PREMIUM_REQUIRED, premiumRequiredMessage(lacking));
+}
+
+export async function describeBranding(context: Context, event: EventRow): Promise<Branding> {
+  const { watermark, banner, ...fields } = await findBranding(context.db, event.id);
+  const linked = (picture: StoredPicture | null): Branding['banner'] =>
+    picture && { ...picture, url: ownerImageUrl(context.signer, picture.key)! };
+  return {
+    eventId: event.id,
+    ...fields,
+    watermarkKey: watermark?.key ?? null,
+    watermark: linked(watermark),
+    bannerKey: banner?.key ?? null,
+    banner: linked(banner),
+    ...(await describeDomain(context, event)),
+  };
+}
+
+const folderOf = (key: string): string => key.slice(0, key.lastIndexOf('/') + 1);
+
+/** Saves a change, and clears away the files that it leaves unused. */
+function change(
+  { db, jobs }: Context,
+  eventId: string,
+  decide: (current: BrandSettings) => Partial<BrandSettings>,
+): Promise<void> {
+  const foldersOf = (settings: BrandSettings): string[] => [
+    guestCopiesFolder(eventId, markOf(settings)),
+    ...[settings.watermark, settings.banner].flatMap((picture) => (picture ? [folderOf(picture.key)] : [])),
+  ];
+  return db.transaction().execute(async (tx) => {
+    const before = await lockBranding(tx, eventId);
+    const after = { ...before, ...decide(before) };
+    await saveBranding(tx, eventId, after);
+    const inUse = foldersOf(after);
+    for (const folder of foldersOf(before)) if (!inUse.includes(folder)) await purgeFolder(jobs, tx, folder);
+    await publish(tx, eventId, { type: 'changed', topic: 'branding' });
+  });
+}
+
+/** A free account may send the whole form back, as long as its Premium fields are as they were. */
+export function patchBranding(
+  context: Context,
+  owner: PlanHolder,
+  eventId: string,
+  patch: BrandingPatch,
+): Promise<void> {
+  return change(context, eventId, (current) => {
+    const changed = Object.entries(patch).filter(([field, value]) => current[field as keyof BrandingPatch] !== value);
+    requirePlanFor(owner, Object.fromEntries(changed));
+    return patch;
+  });
+}
+
+export async function setPicture(context: Context, eventId: string, kind: BrandImage, upload: Buffer): Promise<void> {
+  const { bytes, width, height } = await context.vision
+    .run('prepareBrandImage', { kind, bytes: upload }, 'interactive')
+    .catch((error: unknown) => {
+      if (!isFileFault(error)) throw error;
+      const isUnknown = error.code === 'not-a-photo';
+      throw new HttpError(422, 'bad_image', isUnknown ? 'Choose a PNG, JPEG, WebP or HEIC picture.' : error.message);
+    });
+  const key = `${eventFolder(eventId)}branding/${randomUUID()}/${kind}.${EXTENSIONS[kind]}`;
+  await context.store.put(key, bytes);
+  await change(context, eventId, () => ({ [kind]: { key, width, height } }));
+}
+
+export function removePicture(context: Context, eventId: string, kind: BrandImage): Promise<void> {
+  return change(context, eventId, () => ({ [kind]: null }));
+}

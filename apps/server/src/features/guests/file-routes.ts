@@ -1,0 +1,42 @@
+import { GUEST_IMAGE_SIZES, splitFileName } from '@gallery/contract';
+import { create as contentDisposition } from 'content-disposition';
+import type { Context } from '../../context';
+import { notFound } from '../../errors';
+import type { AddRoute } from '../../http/router';
+import { sendStored } from '../../http/send-file';
+import { safeName } from '../books/file-names';
+import { digest } from '../branding/mark';
+import { bannerPicture } from './browse';
+import { openLinkedGallery } from './guard';
+import { openImage, planImage } from './images';
+import { findVisible } from './visible-photos';
+
+export function addFileRoutes(route: AddRoute, context: Context): void {
+  route('GET /g/:slug/photos/:photoId/:size', async ({ params, query, request, reply }) => {
+    const gallery = await openLinkedGallery(context, params.slug, query.epoch);
+    const size = GUEST_IMAGE_SIZES.find((each) => each === params.size);
+    const [photo] = await findVisible(context.db, gallery, [params.photoId]);
+    if (!photo || !size) throw notFound('The photo');
+
+    // Browsers may keep a copy but must ask each time, so a rejection or a new watermark holds at once.
+    const image = planImage(gallery, photo, size);
+    const caching = { etag: `"${digest(image.key)}"`, 'cache-control': 'private, no-cache' };
+    if (request.headers['if-none-match'] === caching.etag) return reply.code(304).headers(caching).send();
+
+    const { content, size: length } = await openImage(context, image);
+    if (size === 'download') {
+      const name = safeName(splitFileName(photo.cameraFileName).stem, 'photo');
+      reply.header('content-disposition', contentDisposition(`${name}.jpg`));
+    }
+    return reply
+      .type('image/jpeg')
+      .headers({ ...caching, 'content-length': length })
+      .send(content);
+  });
+
+  route('GET /g/:slug/banner', async ({ params, query, reply }) => {
+    const picture = bannerPicture(await openLinkedGallery(context, params.slug, query.epoch));
+    if (!picture) throw notFound('The banner');
+    return sendStored(context.store, reply, picture.key);
+  });
+}

@@ -1,0 +1,24 @@
+// A venue's guests share one address. So each device has a small allowance, and the address one that 200 can share.
+// A device that has used up its own no longer counts against the address. Browsing and images are never limited.
+import type { RateRule } from '../../rate-limits';
+
+const WINDOW_SECONDS = 300;
+
+const passwords = {
+  windowSeconds: WINDOW_SECONDS,
+  message: 'Too many wrong passwords. Wait five minutes and try again.',
+};
+export const WRONG_PASSWORDS_PER_DEVICE: RateRule = { ...passwords, name: 'guest-password-device', max: 10 };
+/** Callers that name no device cannot be told apart, so they share a larger one. */
+export const WRONG_PASSWORDS_WITHOUT_DEVICE: RateRule = { ...passwords, name: 'guest-password-unnamed', max: 100 };
+export const WRONG_PASSWORDS_PER_ADDRESS: RateRule = { ...passwords, name: 'guest-password-address', max: 400 };
+
+const selfies = {
+  windowSeconds: WINDOW_SECONDS,
+  message: 'That is a lot of selfies. Wait five minutes and try again.',
+};
+export const SELFIES_PER_VISITOR: RateRule = { ...selfies, name: 'selfie-visitor', max: 30 };
+export const SELFIES_PER_ADDRESS: RateRule = { ...selfies, name: 'selfie-address', max: 1000 };
+
+/** Selfies may not wait on disk, so the memory that they take while they wait is capped, in each process. */
+export const MAX_WAITING_SELFIE_BYTES = 768 * 1024 * 1024;

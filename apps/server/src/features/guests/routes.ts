@@ -1,0 +1,36 @@
+import type { Feature } from '../../feature';
+import { describeGallery, listPage, listUpdates } from './browse';
+import { addFileRoutes } from './file-routes';
+import { findGallery, openGallery } from './gallery';
+import { sendClosedPage, sendGuestPage } from './page';
+import { unlockGallery } from './unlock';
+
+const PRIVATE_HEADERS = { 'x-robots-tag': 'noindex, nofollow, noimageindex', 'cache-control': 'no-store' };
+
+export const guests: Feature = {
+  routes(route, context, app) {
+    const { db } = context;
+    app.addHook('onRequest', async (request, reply) => {
+      if (request.routeOptions.url?.startsWith('/g/')) reply.headers(PRIVATE_HEADERS);
+    });
+
+    route('GET /g/:slug', async ({ params, reply }) => {
+      const gallery = await findGallery(db, params.slug);
+      return gallery ? sendGuestPage(context, gallery, reply) : sendClosedPage(reply);
+    });
+
+    route('GET /g/:slug/entry', async ({ params }) => {
+      const { name, date, passwordHash } = (await openGallery(db, params.slug)).event;
+      return { name, date, hasPassword: passwordHash !== null };
+    });
+
+    route('POST /g/:slug/unlock', async ({ params, body, request }) =>
+      unlockGallery(context, await openGallery(db, params.slug), body, request.ip),
+    );
+
+    route('GET /g/:slug/gallery', async ({ gallery }) => describeGallery(context, gallery));
+    route('GET /g/:slug/photos', ({ gallery, query }) => listPage(context, gallery, query.limit, query.cursor));
+    route('GET /g/:slug/updates', ({ gallery, query }) => listUpdates(context, gallery, query.since));
+    addFileRoutes(route, context);
+  },
+};
