@@ -1,5 +1,6 @@
 import { Command } from 'commander';
 import { addAdminCommand } from './commands/admin';
+import { addBackupCommands } from './commands/backup';
 import { addServeCommands } from './commands/serve';
 
 const program = new Command('tethered-gallery').description(
@@ -7,6 +8,7 @@ const program = new Command('tethered-gallery').description(
 );
 addServeCommands(program);
 addAdminCommand(program);
+addBackupCommands(program);
 
 try {
   await program.parseAsync();

@@ -1,6 +1,8 @@
 export { isLoopback } from './address';
 export { runAdmin } from './admin/run-admin';
 export { adminTasks } from './admin/tasks';
+export { backUp } from './backup/backup';
+export { restore } from './backup/restore';
 export { readConfig, usesPostgres, type Config } from './config';
 export type { Context } from './context';
 export { HttpError, SetupError } from './errors';

@@ -1,0 +1,137 @@
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { fakeNef } from '../../../packages/vision/test/patches';
+import { startTestServer, tinyJpeg, type Account, type TestServer } from './support';
+
+let server: TestServer;
+let owner: Account;
+
+beforeAll(async () => {
+  server = await startTestServer();
+  owner = await server.signUp();
+});
+afterAll(() => server.close());
+
+const shotAt = (time: string, more: Record<string, string> = {}, Model = 'Body A') =>
+  tinyJpeg({ IFD0: { Make: 'Maker', Model }, IFD2: { DateTimeOriginal: `2027:06:19 ${time}`, ...more } });
+const raw = async () => fakeNef(1, await tinyJpeg());
+
+async function settled(eventId: string) {
+  await server.idle();
+  return owner.photos(eventId);
+}
+
+describe('capture time', () => {
+  test.each([
+    ['EXIF with an offset', { OffsetTimeOriginal: '-05:00', SubSecTimeOriginal: '25' }, '2027-06-19T19:00:00.250Z'],
+    ["EXIF in the event's time zone", {}, '2027-06-19T05:00:00.000Z'],
+  ])('%s', async (_, tags, expected) => {
+    const { id } = await owner.createEvent({ timeZone: 'Asia/Tokyo' });
+    await owner.upload(id, await shotAt('14:00:00', tags), { capturedAt: '2020-01-01T00:00:00Z' });
+    expect(await settled(id)).toMatchObject([{ capturedAt: expected }]);
+  });
+
+  test("without EXIF, the client's time", async () => {
+    const { id } = await owner.createEvent();
+    await owner.upload(id, await tinyJpeg(), { capturedAt: '2027-06-19T14:00:00.5+02:00' });
+    expect(await settled(id)).toMatchObject([{ capturedAt: '2027-06-19T12:00:00.500Z' }]);
+  });
+
+  test("an offset corrects one camera's past and future photos", async () => {
+    const { id } = await owner.createEvent();
+    await owner.upload(id, await shotAt('14:00:00'));
+    await owner.upload(id, await shotAt('15:00:00', {}, 'Body B'));
+    await server.idle();
+    const { cameras } = await owner.api('GET /events/:id/cameras', { params: { id } });
+    const { cameraId } = cameras.find(({ name }) => name.includes('Body B'))!;
+    await owner.api('PUT /events/:id/clock-offset', { params: { id }, body: { cameraId, offsetMs: -3_540_000 } });
+    await owner.upload(id, await shotAt('15:10:00', {}, 'Body B'));
+    const times = (await settled(id)).map(({ capturedAt }) => capturedAt.slice(11, 16));
+    expect(times.sort()).toEqual(['14:00', '14:01', '14:11']);
+  });
+});
+
+describe('RAW and JPEG of one shot', () => {
+  const AT = '2027-06-19T14:00:00.000Z';
+  const LATER = '2027-06-19T14:00:01.500Z';
+
+  test.each(['RAW', 'JPEG'])('1.5 s apart, %s first, are one photo shown from its JPEG', async (first) => {
+    const { id } = await owner.createEvent();
+    const files = [
+      { name: 'dsc_1.NEF', bytes: await raw() },
+      { name: 'DSC_1.jpg', bytes: await tinyJpeg() },
+    ];
+    const [a, b] = first === 'RAW' ? files : files.toReversed();
+    const photoId = await owner.upload(id, a.bytes, { name: a.name, capturedAt: AT });
+    await server.idle();
+    const second = await owner.announce(id, b.bytes, { name: b.name, capturedAt: LATER });
+    expect(second.photo).toMatchObject({ id: photoId, uploadState: 'queued' });
+    await owner.upload(id, b.bytes, { name: b.name, capturedAt: LATER });
+
+    const photos = await settled(id);
+    expect(photos).toMatchObject([
+      { cameraFileName: 'DSC_1.jpg', uploadState: 'uploaded', analysis: 'done', files: [{ kind: 'jpeg' }, { kind: 'raw' }] },
+    ]);
+    expect(photos[0].cullReason).not.toBe('duplicate');
+    for (const [kind, { bytes }] of [['raw', files[0]], [undefined, files[1]]] as const) {
+      const reply = await owner.api('GET /photos/:id/original', { params: { id: photoId }, query: { kind } });
+      expect(Buffer.from(await reply.arrayBuffer()).equals(bytes)).toBe(true);
+    }
+  });
+
+  test('a reused name an hour later is another photo', async () => {
+    const { id } = await owner.createEvent();
+    await owner.upload(id, await raw(), { name: 'DSC_1.NEF', capturedAt: AT });
+    await owner.upload(id, await tinyJpeg(), { name: 'DSC_1.JPG', capturedAt: '2027-06-19T15:00:00Z' });
+    expect(await settled(id)).toHaveLength(2);
+  });
+
+  test('files whose own times were lost in copying are paired by their EXIF', async () => {
+    const { id } = await owner.createEvent();
+    const rawId = await owner.upload(id, await raw(), { name: 'DSC_1.NEF', capturedAt: AT });
+    await owner.api('PATCH /photos/:id', { params: { id: rawId }, body: { hidden: true } });
+    const jpegId = await owner.upload(id, await tinyJpeg({ IFD2: { DateTimeOriginal: '2027:06:19 14:00:01' } }), {
+      name: 'DSC_1.JPG',
+      capturedAt: '2027-07-01T09:00:00Z',
+    });
+    expect(await settled(id)).toMatchObject([{ id: jpegId, hidden: true, files: [{ kind: 'jpeg' }, { kind: 'raw' }] }]);
+    const changes = await owner.api('GET /events/:id/photos', { params: { id }, query: { since: '1' } });
+    expect(changes.photos.find((photo) => photo.id === rawId)).toMatchObject({ mergedInto: jpegId, deleted: true });
+  });
+
+  test("two cameras' files that share a name and a copy time are parted again", async () => {
+    const { id } = await owner.createEvent();
+    const first = await owner.upload(id, await raw(), { name: 'DSC_1.NEF', capturedAt: AT });
+    expect(await owner.upload(id, await shotAt('09:00:00'), { name: 'DSC_1.JPG', capturedAt: AT })).toBe(first);
+    const photos = await settled(id);
+    expect(photos.map(({ files, analysis }) => [files.length, analysis])).toEqual([[1, 'done'], [1, 'done']]);
+    expect(photos[0].thumbUrl).not.toBe(photos[1].thumbUrl);
+  });
+});
+
+test("a large import does not make another account's live shot wait", async () => {
+  const { id: importId } = await owner.createEvent();
+  const other = await server.signUp();
+  const { id: liveId } = await other.createEvent();
+  const finished: string[] = [];
+  const { vision } = server.context;
+  const run = vision.run;
+  let open!: () => void;
+  const gate = new Promise<void>((resolve) => (open = resolve));
+  vision.run = (async (task: any, input: any, ...rest: [any]) => {
+    if (task === 'analyse') await gate;
+    return run(task, input, ...rest);
+  }) as typeof run;
+
+  for (let n = 0; n < 20; n++) await owner.upload(importId, await tinyJpeg());
+  await other.upload(liveId, await tinyJpeg());
+  await expect.poll(async () => (await other.photos(liveId))[0].thumbUrl, { timeout: 60_000 }).toBeTruthy();
+  const waiting = () => server.context.db.selectFrom('photos').select('eventId').where('analysis', '=', 'pending').execute();
+  const unsubscribe = server.context.bus.subscribe(liveId, async () => {
+    if (finished.length === 0) finished.push(...(await waiting()).map(({ eventId }) => eventId));
+  });
+  open();
+  await server.idle();
+  unsubscribe();
+  vision.run = run;
+  expect(finished.filter((eventId) => eventId === importId).length).toBeGreaterThan(10);
+});

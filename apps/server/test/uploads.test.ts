@@ -1,0 +1,162 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import { readdir } from 'node:fs/promises';
+import { request } from 'node:http';
+import { MAX_FILE_BYTES } from '@gallery/contract';
+import sharp from 'sharp';
+import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
+import { sample, sha256, startTestServer, tinyJpeg, unique, until, type Account, type TestServer } from './support';
+
+let server: TestServer;
+let owner: Account;
+let eventId: string;
+
+beforeAll(async () => {
+  server = await startTestServer({ LOG_LEVEL: 'silent' });
+  owner = await server.signUp();
+});
+afterAll(() => server.close());
+beforeEach(async () => void (eventId = (await owner.createEvent()).id));
+
+const send = (url: string | null, body: Uint8Array, offset?: number) =>
+  fetch(server.url + url, {
+    method: offset === undefined ? 'PUT' : 'PATCH',
+    headers: offset === undefined ? {} : { 'upload-offset': String(offset) },
+    body: body as BodyInit,
+  });
+
+async function original(id: string) {
+  return Buffer.from(await (await owner.api('GET /photos/:id/original', { params: { id } })).arrayBuffer());
+}
+
+async function leftovers() {
+  await server.idle();
+  const stored = await server.storedKeys(`events/${eventId}/`);
+  const scratch = await readdir(`${server.dataDir}/scratch/0/files`);
+  return [...stored.filter((key) => !/\/(originals|thumbs|previews)\//.test(key)), ...scratch];
+}
+
+describe('a whole file', () => {
+  test('sixty files, three at a time, each come back with their own hash', async () => {
+    const files = await Promise.all(Array.from({ length: 60 }, () => tinyJpeg()));
+    const ids: string[] = [];
+    const lane = async (first: number) => {
+      for (let n = first; n < files.length; n += 3) ids[n] = await owner.upload(eventId, files[n], { name: `${n}.jpg` });
+    };
+    await Promise.all([0, 1, 2].map(lane));
+    for (const [n, id] of ids.entries()) expect(sha256(await original(id))).toBe(sha256(files[n]));
+  });
+
+  test('two different files with one name are two photos, and one file with two names is one', async () => {
+    const [a, b] = [await tinyJpeg(), await tinyJpeg()];
+    const first = await owner.upload(eventId, a);
+    expect(await owner.upload(eventId, b)).not.toBe(first);
+    expect(await owner.announce(eventId, a, { name: 'copy.jpg' })).toMatchObject({ photo: { id: first }, uploadUrl: null });
+    expect(await owner.photos(eventId)).toHaveLength(2);
+  });
+
+  test('importing a deleted photo again leaves it deleted', async () => {
+    const bytes = await tinyJpeg();
+    const id = await owner.upload(eventId, bytes);
+    await owner.api('PATCH /photos/:id', { params: { id }, body: { deleted: true } });
+    expect((await owner.announce(eventId, bytes)).photo).toMatchObject({ id, deleted: true });
+  });
+
+  test("an id that another account's photo has is not taken over", async () => {
+    const id = await owner.upload(eventId, await tinyJpeg());
+    const other = await server.signUp();
+    const body = { id, eventId: (await other.createEvent()).id, cameraFileName: 'a.jpg', byteSize: 5, sha256: '0'.repeat(64) };
+    expect((await other.api('POST /photos', { body })).photo.id).not.toBe(id);
+    await expect(other.api('POST /photos', { body: { ...body, eventId } })).rejects.toMatchObject({ status: 404 });
+  });
+
+  test('cut halfway twice, then sent twice at once, it is one photo with no leftovers', async () => {
+    const bytes = unique(sample(2));
+    const { photo, uploadUrl } = await owner.announce(eventId, bytes);
+    for (let cut = 0; cut < 2; cut++) {
+      const put = request(server.url + uploadUrl, { method: 'PUT', headers: { 'content-length': bytes.length } });
+      put.on('error', () => {}).write(bytes.subarray(0, bytes.length / 2));
+      await until(async () => (await owner.photos(eventId))[0].uploadState === 'uploading');
+      put.destroy();
+      await until(async () => (await owner.photos(eventId))[0].uploadState === 'queued');
+    }
+    const replies = await Promise.all([send(uploadUrl, bytes), send(uploadUrl, bytes)]);
+    expect(replies.map(({ status }) => status)).toEqual([200, 200]);
+    expect(await owner.analysed(eventId)).toMatchObject([{ uploadState: 'uploaded', files: [{ kind: 'jpeg' }] }]);
+    expect(sha256(await original(photo.id))).toBe(sha256(bytes));
+    expect(await leftovers()).toEqual([]);
+  });
+
+  test('a write that the store fails is not acknowledged, and the retry is not taken for a duplicate', async () => {
+    const bytes = await tinyJpeg();
+    vi.spyOn(server.context.store, 'putFile').mockRejectedValueOnce(new Error('/secret/path failed'));
+    const failure = await owner.upload(eventId, bytes).catch((error) => error);
+    expect(failure).toMatchObject({ status: 500, message: expect.not.stringContaining('secret') });
+    expect((await owner.photos(eventId))[0].uploadState).toBe('queued');
+    expect(await original(await owner.upload(eventId, bytes))).toEqual(bytes);
+  });
+
+  test('bytes that do not match their hash are refused, and the right ones then pass', async () => {
+    const bytes = await tinyJpeg();
+    const { uploadUrl } = await owner.announce(eventId, bytes);
+    expect((await send(uploadUrl, randomBytes(bytes.length))).status).toBe(422);
+    expect((await send(uploadUrl, bytes.subarray(1))).status).toBe(422);
+    expect((await send(uploadUrl, unique(bytes))).status).toBe(413);
+    expect((await send(uploadUrl!.replace(/exp=\d/, 'exp=9'), bytes)).status).toBe(403);
+    expect(await (await send(uploadUrl, bytes)).json()).toEqual({ received: bytes.length, uploaded: true });
+  });
+});
+
+describe('pieces', () => {
+  test('an upload resumes from its last confirmed piece', async () => {
+    const bytes = unique(sample(3));
+    const { photo, uploadUrl } = await owner.announce(eventId, bytes);
+    expect(await (await send(uploadUrl, bytes.subarray(0, 1000), 0)).json()).toEqual({ received: 1000, uploaded: false });
+    const racing = await Promise.all([0, 1].map(() => send(uploadUrl, bytes.subarray(1000, 5000), 1000)));
+    expect(racing.map(({ status }) => status).sort()).toEqual([200, 409]);
+
+    expect((await owner.announce(eventId, bytes)).received).toBe(5000);
+    expect(await (await send(uploadUrl, bytes.subarray(5000), 5000)).json()).toMatchObject({ uploaded: true });
+    expect(sha256(await original(photo.id))).toBe(sha256(bytes));
+    expect(await leftovers()).toEqual([]);
+  });
+
+  test('a corrupt piece starts the file over', async () => {
+    const bytes = await tinyJpeg();
+    const { uploadUrl } = await owner.announce(eventId, bytes);
+    await send(uploadUrl, randomBytes(100), 0);
+    expect((await send(uploadUrl, bytes.subarray(100), 100)).status).toBe(422);
+    expect((await owner.announce(eventId, bytes)).received).toBe(0);
+    expect(await leftovers()).toEqual([]);
+  });
+});
+
+describe('what a file is', () => {
+  test('its bytes decide, not its name', async () => {
+    const png = await sharp(await tinyJpeg()).png().toBuffer();
+    await owner.upload(eventId, png, { name: '../../DSC 1.NEF' });
+    expect(await owner.analysed(eventId)).toMatchObject([{ cameraFileName: 'DSC 1.NEF', analysis: 'done', files: [{ kind: 'png' }] }]);
+  });
+
+  test('a damaged photo is kept, marked with the reason, and blocks nothing', async () => {
+    const damaged = randomBytes(3000).fill(7, 0, 64);
+    const id = await owner.upload(eventId, damaged);
+    await owner.upload(eventId, await tinyJpeg());
+    const photos = await owner.analysed(eventId);
+    expect(photos.map(({ analysis }) => analysis).sort()).toEqual(['done', 'failed']);
+    expect(photos.find((photo) => photo.id === id)!.analysisError).toMatch(/photo/);
+    expect(await original(id)).toEqual(damaged);
+  });
+
+  test('a document, too many bytes and too many pixels are refused with the reason', async () => {
+    await expect(owner.upload(eventId, Buffer.from('%PDF-1.7\n'.repeat(9)))).rejects.toThrow(/application\/pdf/);
+    const body = { id: randomUUID(), eventId, cameraFileName: 'a.jpg', byteSize: MAX_FILE_BYTES + 1, sha256: '0'.repeat(64) };
+    await expect(owner.api('POST /photos', { body })).rejects.toThrow(/300 MB/);
+
+    const huge = await tinyJpeg();
+    const frame = huge.indexOf(Buffer.from([0xff, 0xc0]));
+    huge.writeUInt32BE(20_000 * 0x10001, frame + 5);
+    await expect(owner.upload(eventId, huge)).rejects.toThrow(/200 megapixels/);
+    expect((await owner.photos(eventId)).map(({ uploadState }) => uploadState)).toEqual(['failed', 'failed']);
+    expect(await server.storedKeys(`events/${eventId}/`)).toEqual([]);
+  });
+});
