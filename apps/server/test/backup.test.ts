@@ -17,7 +17,9 @@ let waitingId: string;
 
 async function rowsOf({ context: { db } }: TestServer) {
   const tables = await sql<{ name: string }>`
-    select tablename as name from pg_tables where schemaname = 'public' and tablename !~ 'rate_limits|kysely'`.execute(db);
+    select tablename as name from pg_tables where schemaname = 'public' and tablename !~ 'rate_limits|kysely'`.execute(
+    db,
+  );
   const all: Record<string, string[]> = {};
   for (const { name } of tables.rows) {
     const { rows } = await sql`select * from ${sql.id(name)}`.execute(db);
@@ -76,6 +78,9 @@ test('a second server is told in one line that the folder or the port is taken',
     spawnCli(['serve'], { ...source.env, PORT: '0' }).exited,
     spawnCli(['serve'], { ...source.env, DATABASE_URL: 'memory:' }).exited,
   ]);
-  expect(locked).toEqual({ code: 1, output: `The data folder ${source.dataDir} is in use by another running server.\n` });
+  expect(locked).toEqual({
+    code: 1,
+    output: `The data folder ${source.dataDir} is in use by another running server.\n`,
+  });
   expect(taken).toEqual({ code: 1, output: `Port ${source.env.PORT} is in use. Set PORT to another.\n` });
 });

@@ -29,7 +29,10 @@ test.each([
   [{ name: 'x'.repeat(81) }, /at most 80/],
   [{ timeZone: 'Mars/Olympus' }, /time zone/],
 ])('%j is refused with its cause', async (fields, message) => {
-  await expect(owner.createEvent(fields)).rejects.toMatchObject({ status: 400, message: expect.stringMatching(message) });
+  await expect(owner.createEvent(fields)).rejects.toMatchObject({
+    status: 400,
+    message: expect.stringMatching(message),
+  });
 });
 
 test("a gallery's password is stored hashed and never returned", async () => {

@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { fakeNef } from '../../../packages/vision/test/patches';
 import { startTestServer, tinyJpeg, type Account, type TestServer } from './support';
@@ -13,7 +14,14 @@ afterAll(() => server.close());
 
 const shotAt = (time: string, more: Record<string, string> = {}, Model = 'Body A') =>
   tinyJpeg({ IFD0: { Make: 'Maker', Model }, IFD2: { DateTimeOriginal: `2027:06:19 ${time}`, ...more } });
-const raw = async () => fakeNef(1, await tinyJpeg());
+const raw = async () =>
+  fakeNef(
+    1,
+    await sharp(await tinyJpeg())
+      .resize(1616)
+      .jpeg()
+      .toBuffer(),
+  );
 
 async function settled(eventId: string) {
   await server.idle();
@@ -69,10 +77,18 @@ describe('RAW and JPEG of one shot', () => {
 
     const photos = await settled(id);
     expect(photos).toMatchObject([
-      { cameraFileName: 'DSC_1.jpg', uploadState: 'uploaded', analysis: 'done', files: [{ kind: 'jpeg' }, { kind: 'raw' }] },
+      {
+        cameraFileName: 'DSC_1.jpg',
+        uploadState: 'uploaded',
+        analysis: 'done',
+        files: [{ kind: 'jpeg' }, { kind: 'raw' }],
+      },
     ]);
     expect(photos[0].cullReason).not.toBe('duplicate');
-    for (const [kind, { bytes }] of [['raw', files[0]], [undefined, files[1]]] as const) {
+    for (const [kind, { bytes }] of [
+      ['raw', files[0]],
+      [undefined, files[1]],
+    ] as const) {
       const reply = await owner.api('GET /photos/:id/original', { params: { id: photoId }, query: { kind } });
       expect(Buffer.from(await reply.arrayBuffer()).equals(bytes)).toBe(true);
     }
@@ -103,7 +119,10 @@ describe('RAW and JPEG of one shot', () => {
     const first = await owner.upload(id, await raw(), { name: 'DSC_1.NEF', capturedAt: AT });
     expect(await owner.upload(id, await shotAt('09:00:00'), { name: 'DSC_1.JPG', capturedAt: AT })).toBe(first);
     const photos = await settled(id);
-    expect(photos.map(({ files, analysis }) => [files.length, analysis])).toEqual([[1, 'done'], [1, 'done']]);
+    expect(photos.map(({ files, analysis }) => [files.length, analysis])).toEqual([
+      [1, 'done'],
+      [1, 'done'],
+    ]);
     expect(photos[0].thumbUrl).not.toBe(photos[1].thumbUrl);
   });
 });
@@ -125,7 +144,8 @@ test("a large import does not make another account's live shot wait", async () =
   for (let n = 0; n < 20; n++) await owner.upload(importId, await tinyJpeg());
   await other.upload(liveId, await tinyJpeg());
   await expect.poll(async () => (await other.photos(liveId))[0].thumbUrl, { timeout: 60_000 }).toBeTruthy();
-  const waiting = () => server.context.db.selectFrom('photos').select('eventId').where('analysis', '=', 'pending').execute();
+  const waiting = () =>
+    server.context.db.selectFrom('photos').select('eventId').where('analysis', '=', 'pending').execute();
   const unsubscribe = server.context.bus.subscribe(liveId, async () => {
     if (finished.length === 0) finished.push(...(await waiting()).map(({ eventId }) => eventId));
   });

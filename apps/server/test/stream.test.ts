@@ -40,7 +40,10 @@ test('a socket and a poller both end with every change, under concurrent writers
   await Promise.all(
     Array.from({ length: 15 }, async (_, n) => {
       const photoId = await owner.upload(id, await tinyJpeg());
-      await owner.api('PATCH /photos/:id', { params: { id: photoId }, body: n % 2 ? { deleted: true } : { hidden: true } });
+      await owner.api('PATCH /photos/:id', {
+        params: { id: photoId },
+        body: n % 2 ? { deleted: true } : { hidden: true },
+      });
     }),
   );
   await server.idle();

@@ -40,7 +40,8 @@ describe('a whole file', () => {
     const files = await Promise.all(Array.from({ length: 60 }, () => tinyJpeg()));
     const ids: string[] = [];
     const lane = async (first: number) => {
-      for (let n = first; n < files.length; n += 3) ids[n] = await owner.upload(eventId, files[n], { name: `${n}.jpg` });
+      for (let n = first; n < files.length; n += 3)
+        ids[n] = await owner.upload(eventId, files[n], { name: `${n}.jpg` });
     };
     await Promise.all([0, 1, 2].map(lane));
     for (const [n, id] of ids.entries()) expect(sha256(await original(id))).toBe(sha256(files[n]));
@@ -50,7 +51,10 @@ describe('a whole file', () => {
     const [a, b] = [await tinyJpeg(), await tinyJpeg()];
     const first = await owner.upload(eventId, a);
     expect(await owner.upload(eventId, b)).not.toBe(first);
-    expect(await owner.announce(eventId, a, { name: 'copy.jpg' })).toMatchObject({ photo: { id: first }, uploadUrl: null });
+    expect(await owner.announce(eventId, a, { name: 'copy.jpg' })).toMatchObject({
+      photo: { id: first },
+      uploadUrl: null,
+    });
     expect(await owner.photos(eventId)).toHaveLength(2);
   });
 
@@ -64,7 +68,13 @@ describe('a whole file', () => {
   test("an id that another account's photo has is not taken over", async () => {
     const id = await owner.upload(eventId, await tinyJpeg());
     const other = await server.signUp();
-    const body = { id, eventId: (await other.createEvent()).id, cameraFileName: 'a.jpg', byteSize: 5, sha256: '0'.repeat(64) };
+    const body = {
+      id,
+      eventId: (await other.createEvent()).id,
+      cameraFileName: 'a.jpg',
+      byteSize: 5,
+      sha256: '0'.repeat(64),
+    };
     expect((await other.api('POST /photos', { body })).photo.id).not.toBe(id);
     await expect(other.api('POST /photos', { body: { ...body, eventId } })).rejects.toMatchObject({ status: 404 });
   });
@@ -110,7 +120,10 @@ describe('pieces', () => {
   test('an upload resumes from its last confirmed piece', async () => {
     const bytes = unique(sample(3));
     const { photo, uploadUrl } = await owner.announce(eventId, bytes);
-    expect(await (await send(uploadUrl, bytes.subarray(0, 1000), 0)).json()).toEqual({ received: 1000, uploaded: false });
+    expect(await (await send(uploadUrl, bytes.subarray(0, 1000), 0)).json()).toEqual({
+      received: 1000,
+      uploaded: false,
+    });
     const racing = await Promise.all([0, 1].map(() => send(uploadUrl, bytes.subarray(1000, 5000), 1000)));
     expect(racing.map(({ status }) => status).sort()).toEqual([200, 409]);
 
@@ -132,9 +145,13 @@ describe('pieces', () => {
 
 describe('what a file is', () => {
   test('its bytes decide, not its name', async () => {
-    const png = await sharp(await tinyJpeg()).png().toBuffer();
+    const png = await sharp(await tinyJpeg())
+      .png()
+      .toBuffer();
     await owner.upload(eventId, png, { name: '../../DSC 1.NEF' });
-    expect(await owner.analysed(eventId)).toMatchObject([{ cameraFileName: 'DSC 1.NEF', analysis: 'done', files: [{ kind: 'png' }] }]);
+    expect(await owner.analysed(eventId)).toMatchObject([
+      { cameraFileName: 'DSC 1.NEF', analysis: 'done', files: [{ kind: 'png' }] },
+    ]);
   });
 
   test('a damaged photo is kept, marked with the reason, and blocks nothing', async () => {
@@ -149,7 +166,13 @@ describe('what a file is', () => {
 
   test('a document, too many bytes and too many pixels are refused with the reason', async () => {
     await expect(owner.upload(eventId, Buffer.from('%PDF-1.7\n'.repeat(9)))).rejects.toThrow(/application\/pdf/);
-    const body = { id: randomUUID(), eventId, cameraFileName: 'a.jpg', byteSize: MAX_FILE_BYTES + 1, sha256: '0'.repeat(64) };
+    const body = {
+      id: randomUUID(),
+      eventId,
+      cameraFileName: 'a.jpg',
+      byteSize: MAX_FILE_BYTES + 1,
+      sha256: '0'.repeat(64),
+    };
     await expect(owner.api('POST /photos', { body })).rejects.toThrow(/300 MB/);
 
     const huge = await tinyJpeg();

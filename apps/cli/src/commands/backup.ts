@@ -12,7 +12,9 @@ async function copy(direction: 'backUp' | 'restore', folder: string): Promise<vo
   const server = await import('@gallery/server');
   const { rows, files, bytes } = await server[direction](server.readConfig(process.env), resolve(folder), showProgress);
   const size = `${(bytes / 1e6).toFixed(1)} MB`;
-  console.log(`${direction === 'backUp' ? 'Backed up' : 'Restored'} ${rows.photos} photos in ${files} files (${size}).`);
+  console.log(
+    `${direction === 'backUp' ? 'Backed up' : 'Restored'} ${rows.photos} photos in ${files} files (${size}).`,
+  );
 }
 
 export function addBackupCommands(program: Command): void {

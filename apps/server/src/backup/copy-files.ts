@@ -27,7 +27,10 @@ export async function copyFiles(
       await scratch.withPath(async (path) => {
         const hash = createHash('sha256');
         const { stream } = await from.open(key);
-        await pipeline(stream.on('data', (chunk: Buffer) => hash.update(chunk)), createWriteStream(path));
+        await pipeline(
+          stream.on('data', (chunk: Buffer) => hash.update(chunk)),
+          createWriteStream(path),
+        );
         await to.putFile(key, path);
         if (![null, hash.digest('hex')].includes(hashInKey(key))) copied.damaged.push(key);
       });
@@ -44,5 +47,7 @@ export async function copyFiles(
 
 export function reportDamage({ damaged }: Copied): void {
   if (damaged.length === 0) return;
-  throw new SetupError(`Everything was copied, but these originals no longer match their hashes: ${damaged.join(', ')}`);
+  throw new SetupError(
+    `Everything was copied, but these originals no longer match their hashes: ${damaged.join(', ')}`,
+  );
 }

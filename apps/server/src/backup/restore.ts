@@ -46,7 +46,9 @@ export async function restore(config: Config, dir: string, onProgress: OnProgres
     const source = createFileStore(mediaPath(dir), scratch);
     const copied = await copyFiles(source, await openStore(config, scratch), scratch, onProgress);
     if (copied.files < backup.files || copied.bytes < backup.bytes) {
-      throw new SetupError(`The backup is incomplete: it has ${copied.files} of its ${backup.files} files, or one is cut short.`);
+      throw new SetupError(
+        `The backup is incomplete: it has ${copied.files} of its ${backup.files} files, or one is cut short.`,
+      );
     }
 
     const jobs = await openJobQueue(db, engine, log);
