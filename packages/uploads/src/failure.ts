@@ -3,7 +3,7 @@ import { ApiError } from '@gallery/contract/client';
 /** Trying again cannot help. */
 export class RefusedError extends Error {}
 
-export type Failure = { kind: 'refused' | 'passing'; message: string } | { kind: 'signed-out' | 'server-busy' };
+export type Failure = { kind: 'refused' | 'passing'; message: string } | { kind: 'session-expired' | 'server-busy' };
 
 const UNAUTHORISED = 401;
 const TOO_MANY_REQUESTS = 429;
@@ -14,7 +14,7 @@ export function classify(error: unknown): Failure {
   const message = error instanceof Error ? error.message : String(error);
   if (error instanceof RefusedError) return { kind: 'refused', message };
   if (error instanceof ApiError) {
-    if (error.status === UNAUTHORISED) return { kind: 'signed-out' };
+    if (error.status === UNAUTHORISED) return { kind: 'session-expired' };
     if (error.status === TOO_MANY_REQUESTS) return { kind: 'server-busy' };
     if (FINAL_STATUSES.includes(error.status)) return { kind: 'refused', message };
   }

@@ -122,7 +122,7 @@ export class UploadQueue {
     }
   }
 
-  hold(reason: 'paused' | 'mobile-data' | 'other-tab', on: boolean): void {
+  hold(reason: 'paused' | 'mobile-data' | 'other-tab' | 'signed-out', on: boolean): void {
     this.gate.set(reason, on);
     if (on) this.scheduler.interrupt();
   }

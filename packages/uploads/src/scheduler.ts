@@ -53,6 +53,7 @@ export class Scheduler {
 
   /** Running uploads go back in line without using an attempt. */
   interrupt(): void {
+    this.announcing.interrupt();
     this.sending.interrupt();
   }
 
@@ -111,7 +112,7 @@ export class Scheduler {
     const { ledger, clock } = this.parts;
     const failure = classify(error);
     this.tickets.delete(id);
-    if (failure.kind === 'signed-out' || failure.kind === 'server-busy') this.gate.rest(failure.kind);
+    if (failure.kind === 'session-expired' || failure.kind === 'server-busy') this.gate.rest(failure.kind);
     const counts =
       !signal.aborted && (failure.kind === 'refused' || (failure.kind === 'passing' && (await this.gate.probe())));
 

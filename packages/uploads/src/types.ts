@@ -28,7 +28,8 @@ export interface UploadItem extends UploadRecord {
 }
 
 /** A reason why nothing is being sent. No attempts are used meanwhile. */
-export type Hold = 'paused' | 'mobile-data' | 'other-tab' | 'offline' | 'signed-out' | 'server-busy';
+export type Hold =
+  'paused' | 'mobile-data' | 'other-tab' | 'signed-out' | 'offline' | 'session-expired' | 'server-busy';
 
 export type QueueEvent =
   | { type: 'changed'; item: UploadItem }

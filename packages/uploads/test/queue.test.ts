@@ -1,0 +1,139 @@
+import { describe, expect, test } from 'vitest';
+import { reasonToSkip, summarise } from '../src';
+import { MB, World } from './world';
+
+function started() {
+  const world = new World();
+  return { world, queue: world.boot({ lingerMs: 3_600_000 }), clock: world.clock };
+}
+
+describe('retries', () => {
+  test('one try, then five after 2, 4, 8, 16 and 32 s, then failed until retried by hand', async () => {
+    const { world, queue, clock } = started();
+    world.fileFaults.set('A.JPG', '500');
+    void world.shoot('A.JPG', 1);
+    await clock.advance(600_000);
+
+    const gaps = world.sends.slice(1).map((send, index) => Math.floor((send.at - world.sends[index].at) / 1000));
+    expect(gaps).toEqual([2, 4, 8, 16, 32]);
+    expect(queue.items()).toMatchObject([{ state: 'failed', attempts: 6, error: 'Refused with 500.' }]);
+
+    world.fileFaults.clear();
+    const restarted = world.boot();
+    await clock.advance(60_000);
+    expect(restarted.items()).toMatchObject([{ state: 'failed' }]);
+    restarted.retry(restarted.items()[0].id);
+    await clock.advance(1000);
+    expect(world.server.get('1')?.uploaded).toBe(true);
+  });
+
+  test('an hour offline uses no attempts', async () => {
+    const { world, queue, clock } = started();
+    world.online = false;
+    void world.shoot('A.JPG', 1);
+    await clock.advance(3_600_000);
+    expect(queue.holds()).toEqual(['offline']);
+    expect(queue.items()).toMatchObject([{ state: 'queued', attempts: 0 }]);
+
+    world.online = true;
+    await clock.advance(3000);
+    expect(queue.items()).toMatchObject([{ state: 'uploaded', attempts: 0 }]);
+  });
+
+  test.each(['401', '429'] as const)('a long run of %s replies uses no attempts', async (fault) => {
+    const { world, queue, clock } = started();
+    world.faults = Array(20).fill(fault);
+    void world.shoot('A.JPG', 1);
+    await clock.advance(200_000);
+    expect(queue.items()).toMatchObject([{ state: 'uploaded', attempts: 0 }]);
+  });
+
+  test('an expired upload URL is renewed without using an attempt', async () => {
+    const { world, queue, clock } = started();
+    world.faults = [null, '403'];
+    void world.shoot('A.JPG', 1);
+    await clock.advance(1000);
+    expect(queue.items()).toMatchObject([{ state: 'uploaded', attempts: 0 }]);
+  });
+
+  test("a Wi-Fi sign-in page's 200 is not taken for an upload", async () => {
+    const { world, queue, clock } = started();
+    world.fileFaults.set('A.JPG', 'portal');
+    void world.shoot('A.JPG', 1);
+    await clock.advance(600_000);
+    expect(queue.items()).toMatchObject([{ state: 'failed' }]);
+    expect(world.disk.size).toBe(1);
+  });
+});
+
+describe('order and pieces', () => {
+  test('JPEGs go before RAW files that were queued earlier', async () => {
+    const { world, queue, clock } = started();
+    queue.hold('paused', true);
+    for (const n of [1, 2, 3, 4]) void world.shoot(`${n}.CR3`, n);
+    for (const n of [5, 6, 7, 8]) void world.shoot(`${n}.jpg`, n);
+    await clock.advance(60_000);
+    expect(summarise(queue.items())).toEqual({ waiting: 8, failed: 0, bytesLeft: 8 * MB });
+
+    queue.hold('paused', false);
+    await clock.advance(60_000);
+    expect(world.sends.map((send) => send.name).join(' ')).toBe('5.jpg 6.jpg 7.jpg 8.jpg 1.CR3 2.CR3 3.CR3 4.CR3');
+  });
+
+  test('a killed app resumes from the last confirmed piece', async () => {
+    const { world, clock } = started();
+    world.bytesPerMs = 100;
+    void world.shoot('A.CR3', 1, 30 * MB);
+    await clock.advance(150_000);
+    const { received } = world.server.get('1')!;
+    expect(received).toBeGreaterThan(10 * MB);
+
+    world.sends = [];
+    world.boot();
+    await clock.advance(300_000);
+    expect(world.sends[0]).toMatchObject({ method: 'PATCH', start: received });
+    expect(world.server.get('1')?.uploaded).toBe(true);
+  });
+
+  test('pieces grow on a fast link until a file is one PUT', async () => {
+    const { world, clock } = started();
+    for (const n of [1, 2]) {
+      void world.shoot(`${n}.JPG`, n, 12 * MB);
+      await clock.advance(5000);
+    }
+    expect(world.sends.map((send) => send.method)).toEqual(['PATCH', 'PATCH', 'PUT']);
+  });
+
+  test('before the app is suspended, a running upload becomes one whole request', async () => {
+    const { world, queue, clock } = started();
+    void world.shoot('A.CR3', 1, 60 * MB);
+    await clock.advance(500);
+    queue.setSuspendable(true);
+    await clock.advance(10_000);
+    expect(world.sends.at(-1)).toMatchObject({ method: 'PUT', start: 0, end: 60 * MB });
+    expect(queue.items()).toMatchObject([{ state: 'uploaded', attempts: 0 }]);
+  });
+
+  test('two copies of the same bytes are sent once', async () => {
+    const { world, queue, clock } = started();
+    world.bytesPerMs = 100;
+    void world.shoot('A.JPG', 1);
+    void world.shoot('A copy.JPG', 1);
+    await clock.advance(60_000);
+    expect(world.sends).toHaveLength(1);
+    expect(queue.items().map((item) => item.photoId)).toEqual(['id-1', 'id-1']);
+  });
+});
+
+test.each([
+  ['IMG_1.JPG', 'anything', 10, null],
+  ['no extension', '\xff\xd8\xff\xe1', 10, null],
+  ['photo.txt', '\0\0\0\x18ftypheic', 10, null],
+  ['clip.MOV', '\0\0\0\x14ftypqt  ', 400 * MB, /Not a JPEG/],
+  ['._IMG_1.JPG', '\0\x05\x16\x07', 4096, /Not a JPEG/],
+  ['IMG_2.JPG', '', 0, /empty/],
+  ['huge.dng', 'II*\0', 301 * MB, /300 MB/],
+])('screening %s', async (name, start, byteSize, reason) => {
+  const found = await reasonToSkip({ name, byteSize, readStart: async () => Buffer.from(start, 'latin1') });
+  expect(found).toEqual(reason && expect.stringMatching(reason));
+});
