@@ -3,4 +3,3 @@ export { type QueueOptions, UploadQueue } from './queue';
 export * from './screening';
 export * from './summary';
 export type * from './types';
-export { watched } from './watchdog';

@@ -44,7 +44,10 @@ export class Ledger {
 
   save(id: string, change: Partial<UploadItem>): UploadItem | undefined {
     const item = this.show(id, change);
-    if (item) this.write(id, () => this.journal.put(toRecord(item)));
+    if (!item) return undefined;
+    const record = toRecord(item);
+    this.journal.share?.(record);
+    this.write(id, () => this.journal.put(record));
     return item;
   }
 

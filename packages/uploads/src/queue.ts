@@ -181,6 +181,7 @@ export class UploadQueue {
       await Promise.allSettled([file.discard(), journal.remove(id)]);
       throw error;
     }
+    journal.share?.(record);
     const item = this.ledger.adopt(record);
     this.scheduler.schedule(item);
     return item;

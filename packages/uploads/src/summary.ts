@@ -1,8 +1,5 @@
 import type { UploadItem } from './types';
 
-/** Some 200 JPEGs: early enough to find a network or to make room. */
-export const LOW_STORAGE_BYTES = 2 * 1024 ** 3;
-
 export function isUnfinished({ state }: UploadItem): boolean {
   return state === 'queued' || state === 'uploading';
 }

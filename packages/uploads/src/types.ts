@@ -66,7 +66,9 @@ export interface Journal {
   load(): Promise<UploadRecord[]>;
   put(record: UploadRecord): Promise<void>;
   remove(id: string): Promise<void>;
-  /** Reports writes made by another browser tab. Returns a function that stops watching. */
+  /** Tells other browser tabs of a record. Apart from `put`, since a new record is written before its file. */
+  share?(record: UploadRecord): void;
+  /** Reports what other tabs share or remove. Returns a function that stops watching. */
   watch?(listener: (id: string, record: UploadRecord | null) => void): () => void;
 }
 

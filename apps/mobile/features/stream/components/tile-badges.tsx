@@ -1,0 +1,114 @@
+import type { Photo } from '@gallery/contract';
+import { palette } from '@gallery/contract/palette';
+import type { LucideIcon } from 'lucide-react-native';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Check from 'lucide-react-native/icons/check';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import Clock from 'lucide-react-native/icons/clock';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import UserCheck from 'lucide-react-native/icons/user-check';
+import UserX from 'lucide-react-native/icons/user-x';
+import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { useUploads } from '@/features/uploads/stores/upload-store';
+import { hasRaw, REASON_LABELS } from '../describe';
+import { type Tile, uploadStateOf } from '../feed/tiles';
+
+// Marks lie on a photo, so they are light on dark in both themes. Plain styles keep a grid of them cheap to draw.
+const { success, warning, danger, ink } = palette.dark;
+const MAX_TEXT_SCALE = 1.3;
+
+interface MarkProps {
+  icon?: LucideIcon;
+  label?: string;
+  color?: string;
+  /** Shown on a solid ground, for what the photographer must act on. */
+  urgent?: boolean;
+}
+
+function Mark({ icon: Glyph, label, color = ink, urgent }: MarkProps): ReactElement {
+  return (
+    <View style={[styles.mark, label ? styles.labelled : null, urgent && styles.urgent]}>
+      {Glyph && <Glyph size={13} strokeWidth={2.4} color={color} />}
+      {label ? (
+        <Text numberOfLines={1} maxFontSizeMultiplier={MAX_TEXT_SCALE} style={styles.label}>
+          {label}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+function CullMark({ photo, brief }: { photo: Photo | null; brief: boolean }): ReactElement {
+  const mark = (icon: LucideIcon, color: string, label?: string): ReactElement => (
+    <Mark icon={icon} color={color} label={brief ? undefined : label} />
+  );
+  if (photo?.userOverride) {
+    return photo.cullState === 'kept' ? mark(UserCheck, success, 'Kept') : mark(UserX, danger, 'Rejected');
+  }
+  if (photo?.analysis === 'failed') return mark(TriangleAlert, warning, 'Unreadable');
+  if (photo?.cullState === 'kept') return mark(Check, success);
+  if (photo?.cullState !== 'rejected') return mark(CircleDashed, ink);
+  return mark(X, danger, photo.cullReason ? REASON_LABELS[photo.cullReason] : 'Rejected');
+}
+
+/** Follows the store by itself, so that progress redraws this mark and not the grid. */
+function ProgressMark({ uploads }: Pick<Tile, 'uploads'>): ReactElement {
+  const percent = useUploads(({ sent }) => {
+    const total = uploads.reduce((sum, item) => sum + item.byteSize, 0);
+    const done = uploads.reduce((sum, item) => sum + (item.state === 'uploaded' ? item.byteSize : (sent[item.id] ?? 0)), 0);
+    return total > 0 ? Math.floor((100 * done) / total) : null;
+  });
+  return <Mark icon={ArrowUp} color={warning} label={percent === null ? 'Uploading' : `${percent}%`} />;
+}
+
+function UploadMark({ tile }: { tile: Tile }): ReactElement {
+  const state = uploadStateOf(tile);
+  if (state === 'uploaded') return <Mark icon={CloudCheck} />;
+  if (state === 'uploading') return <ProgressMark uploads={tile.uploads} />;
+  if (state === 'queued') return <Mark icon={Clock} color={warning} label="Queued" />;
+  const canRetry = tile.uploads.some((item) => item.state === 'failed');
+  return <Mark urgent icon={canRetry ? RotateCw : TriangleAlert} label={canRetry ? 'Retry' : 'Failed'} />;
+}
+
+/** For the eye only: the tile's own label says the same. */
+export function TileBadges({ tile }: { tile: Tile }): ReactElement {
+  const { photo } = tile;
+  return (
+    <View aria-hidden style={styles.overlay}>
+      <View style={styles.row}>
+        {hasRaw(tile) && <Mark label="RAW" />}
+        {photo?.currentEditId ? <Mark icon={WandSparkles} /> : null}
+        {photo?.hidden && <Mark icon={EyeOff} />}
+      </View>
+      <View style={[styles.row, styles.apart]}>
+        <CullMark photo={photo} brief={uploadStateOf(tile) !== 'uploaded'} />
+        <UploadMark tile={tile} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { ...StyleSheet.absoluteFillObject, justifyContent: 'space-between', padding: 5, pointerEvents: 'none' },
+  row: { flexDirection: 'row', gap: 3 },
+  apart: { justifyContent: 'space-between' },
+  mark: {
+    minHeight: 22,
+    minWidth: 22,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 3,
+    borderRadius: 11,
+    backgroundColor: 'rgba(0, 0, 0, 0.7)',
+  },
+  labelled: { paddingHorizontal: 6, flexShrink: 1 },
+  urgent: { backgroundColor: palette.light.danger },
+  label: { flexShrink: 1, color: ink, fontSize: 11, fontWeight: '600', fontVariant: ['tabular-nums'] },
+});

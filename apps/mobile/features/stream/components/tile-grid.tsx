@@ -1,0 +1,93 @@
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { type ReactElement, type Ref, useCallback, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
+import { View } from 'react-native';
+import type { Tile } from '../feed/tiles';
+import { PhotoTile, type TilePress } from './photo-tile';
+
+const PHONE = { tileWidth: 115, gap: 3, margin: 3 };
+const DESK = { tileWidth: 190, gap: 6, margin: 20 };
+const DESK_FROM = 700;
+const MIN_COLUMNS = 3;
+/** Within this much of the top, the reader is taken to be watching for new shots. */
+const AT_TOP_PX = 24;
+
+export interface TileGridHandle {
+  columns: number;
+  reveal(index: number): void;
+  scrollToTop(): void;
+}
+
+export interface TileGridProps {
+  tiles: readonly Tile[];
+  /** Set in select mode. */
+  selected?: ReadonlySet<string>;
+  onPress: (tile: Tile, press: TilePress) => void;
+  onScrolledAway?: (away: boolean) => void;
+  header?: ReactElement | null;
+  footer?: ReactElement | null;
+  empty?: ReactElement | null;
+  ref?: Ref<TileGridHandle>;
+}
+
+const keyOf = (tile: Tile): string => tile.id;
+const NO_ANCHORING = { disabled: true };
+
+/** Fills its parent, and draws only the tiles in view. */
+export function TileGrid({ tiles, selected, onPress, onScrolledAway, header, footer, empty, ref }: TileGridProps): ReactElement {
+  const list = useRef<FlashListRef<Tile>>(null);
+  const [width, setWidth] = useState(0);
+  const { tileWidth, gap, margin } = width >= DESK_FROM ? DESK : PHONE;
+  const padding = margin - gap / 2;
+  const columns = Math.max(MIN_COLUMNS, Math.floor((width - 2 * padding) / tileWidth));
+  const height = Math.round((width - 2 * padding) / columns);
+
+  // One function for the grid's life, so that a caller's new callback does not redraw every tile.
+  const latestOnPress = useRef(onPress);
+  useLayoutEffect(() => void (latestOnPress.current = onPress));
+  const press = useCallback((tile: Tile, kind: TilePress) => latestOnPress.current(tile, kind), []);
+
+  const renderTile = useCallback<ListRenderItem<Tile>>(
+    ({ item }) => <PhotoTile tile={item} height={height} gap={gap} selected={selected?.has(item.id)} onPress={press} />,
+    [height, gap, selected, press],
+  );
+
+  useImperativeHandle(ref, () => ({
+    columns,
+    scrollToTop: () => list.current?.scrollToOffset({ offset: 0, animated: false }),
+    reveal(index) {
+      if (!list.current) return;
+      const top = Math.floor(index / columns) * height + list.current.getFirstItemOffset();
+      const lowest = top + height - list.current.getWindowSize().height;
+      const offset = Math.min(top, Math.max(lowest, list.current.getAbsoluteLastScrollOffset()));
+      list.current.scrollToOffset({ offset, animated: false });
+    },
+  }));
+
+  return (
+    // A screen beneath another is laid out at zero width, and must keep its list and its place.
+    <View className="flex-1" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}>
+      {tiles.length === 0 ? (
+        <>
+          {header}
+          {empty}
+        </>
+      ) : (
+        width > 0 && (
+          <FlashList
+            ref={list}
+            data={tiles}
+            numColumns={columns}
+            keyExtractor={keyOf}
+            renderItem={renderTile}
+            drawDistance={height}
+            maintainVisibleContentPosition={NO_ANCHORING}
+            onScroll={({ nativeEvent }) => onScrolledAway?.(nativeEvent.contentOffset.y > AT_TOP_PX)}
+            contentContainerStyle={{ paddingHorizontal: padding, paddingBottom: margin }}
+            ListHeaderComponent={header}
+            ListFooterComponent={footer}
+          />
+        )
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,110 @@
+import type { Photo, StreamMessage, StreamNotice } from '@gallery/contract';
+import { STREAM_HEARTBEAT_MS } from '@gallery/contract';
+import { STREAM_POLL_MS } from '@gallery/contract/rules';
+
+/** Two heartbeats may be late before the socket is taken for dead. */
+const SILENCE_MS = 2.5 * STREAM_HEARTBEAT_MS;
+
+export interface ChangePage {
+  photos: Photo[];
+  cursor: string;
+  hasMore: boolean;
+}
+
+export interface LinkPorts {
+  fetchChanges(since: string): Promise<ChangePage>;
+  openSocket(since: string): WebSocket;
+}
+
+export interface LinkListener {
+  onPhotos(photos: Photo[]): void;
+  onNotice(notice: StreamNotice): void;
+  /** Notices, unlike photos, are not replayed, so some may have been missed. */
+  onReconnect(): void;
+  onError(error: unknown): void;
+}
+
+/** Follows an event's changes from a cursor: by socket, and while that is down, by asking every five seconds. */
+export class LiveLink {
+  private socket: WebSocket | null = null;
+  private pollTimer: ReturnType<typeof setTimeout> | undefined;
+  private silenceTimer: ReturnType<typeof setTimeout> | undefined;
+  private polling = false;
+  private live = false;
+  private wasDown = false;
+  private closed = false;
+
+  constructor(
+    public cursor: string,
+    private readonly ports: LinkPorts,
+    private readonly listener: LinkListener,
+  ) {}
+
+  /** Catches up now, and connects if there is no socket. Asking first also renews the token that the socket needs. */
+  async poll(): Promise<void> {
+    if (this.polling || this.closed) return;
+    this.polling = true;
+    clearTimeout(this.pollTimer);
+    try {
+      for (let more = true; more && !this.closed; ) {
+        const page = await this.ports.fetchChanges(this.cursor);
+        this.receive(page.photos, page.cursor);
+        more = page.hasMore;
+      }
+      if (!this.socket && !this.closed) this.connect();
+    } catch (error) {
+      this.listener.onError(error);
+    }
+    this.polling = false;
+    if (!this.live) this.pollLater();
+  }
+
+  close(): void {
+    this.closed = true;
+    this.disconnect();
+  }
+
+  private receive(photos: Photo[], cursor: string): void {
+    if (Number(cursor) > Number(this.cursor)) this.cursor = cursor;
+    this.listener.onPhotos(photos);
+  }
+
+  private pollLater(): void {
+    clearTimeout(this.pollTimer);
+    if (!this.closed) this.pollTimer = setTimeout(() => void this.poll(), STREAM_POLL_MS);
+  }
+
+  private connect(): void {
+    const socket = (this.socket = this.ports.openSocket(this.cursor));
+    this.expectTraffic();
+    socket.onopen = () => {
+      clearTimeout(this.pollTimer);
+      this.live = true;
+      if (this.wasDown) this.listener.onReconnect();
+    };
+    socket.onclose = () => this.disconnect();
+    socket.onmessage = ({ data }) => {
+      this.expectTraffic();
+      const message = JSON.parse(data as string) as StreamMessage;
+      if ('photo' in message) this.receive([message.photo], message.cursor);
+      else if (message.type !== 'heartbeat') this.listener.onNotice(message);
+    };
+  }
+
+  private expectTraffic(): void {
+    clearTimeout(this.silenceTimer);
+    this.silenceTimer = setTimeout(() => this.disconnect(), SILENCE_MS);
+  }
+
+  private disconnect(): void {
+    clearTimeout(this.silenceTimer);
+    if (this.socket) {
+      this.socket.onopen = this.socket.onclose = this.socket.onmessage = null;
+      this.socket.close();
+      this.socket = null;
+    }
+    this.live = false;
+    this.wasDown = true;
+    this.pollLater();
+  }
+}

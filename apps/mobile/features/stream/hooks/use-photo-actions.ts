@@ -1,0 +1,87 @@
+import type { PhotoPatch } from '@gallery/contract';
+import { useMemo } from 'react';
+import { toast } from '@/components/ui';
+import { api } from '@/services/api';
+import { isOnline } from '@/services/connectivity';
+import { haptics } from '@/services/haptics';
+import { timeoutSignal } from '@/utils/timeout-signal';
+import type { EventFeed } from '../feed/event-feed';
+import { applyPatch, type Change, describePatch, inverseOf } from '../feed/patches';
+import { feedOf } from '../services/feeds';
+
+const REQUEST_TIMEOUT_MS = 60_000;
+
+export interface PhotoActions {
+  /** Shows the change at once, and offers to undo it. False when it was not made; the user has then been told why. */
+  change(photoIds: readonly string[], patch: PhotoPatch): Promise<boolean>;
+  undo(): void;
+}
+
+interface History {
+  undoable: Change[][];
+  /** Requests go one at a time, so that a quick Keep and then Reject cannot arrive the other way round. */
+  lastRequest: Promise<unknown>;
+}
+
+const histories = new WeakMap<EventFeed, History>();
+
+function createActions(eventId: string, feed: EventFeed): PhotoActions {
+  if (!histories.has(feed)) histories.set(feed, { undoable: [], lastRequest: Promise.resolve() });
+  const history = histories.get(feed)!;
+
+  function send({ photoIds, patch }: Change): Promise<void> {
+    if (!isOnline()) return Promise.reject(new Error("You're offline"));
+    const reply = history.lastRequest.then(async () => {
+      const input = { params: { id: eventId }, body: { ...patch, photoIds }, signal: timeoutSignal(REQUEST_TIMEOUT_MS) };
+      return (await api('PATCH /events/:id/photos', input)).photos;
+    });
+    history.lastRequest = reply.catch(() => {});
+    return feed.change(photoIds, (photo) => applyPatch(photo, patch), reply);
+  }
+
+  function forget(step: Change[]): void {
+    history.undoable = history.undoable.filter((other) => other !== step);
+  }
+
+  function revert(step: Change[]): void {
+    Promise.all(step.map(send)).then(
+      () => toast.info('Undone'),
+      (error: unknown) => {
+        history.undoable.push(step);
+        toast.error(error);
+      },
+    );
+    forget(step);
+  }
+
+  return {
+    async change(ids, patch) {
+      const photos = ids.flatMap((id) => feed.getState().byId.get(id) ?? []);
+      if (photos.length === 0) {
+        if (ids.length > 0) toast.info('The server does not have this yet. Try again once it is uploaded.');
+        return false;
+      }
+      const step = inverseOf(photos, patch);
+      history.undoable.push(step);
+      haptics.tap();
+      try {
+        await send({ photoIds: photos.map((photo) => photo.id), patch });
+      } catch (error) {
+        forget(step);
+        toast.error(error);
+        return false;
+      }
+      toast.success(describePatch(patch, photos.length), { label: 'Undo', onPress: () => revert(step) });
+      return true;
+    },
+    undo() {
+      const step = history.undoable.at(-1);
+      if (step) revert(step);
+    },
+  };
+}
+
+export function usePhotoActions(eventId: string): PhotoActions {
+  const feed = feedOf(eventId);
+  return useMemo(() => createActions(eventId, feed), [eventId, feed]);
+}

@@ -1,0 +1,104 @@
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { type ReactElement, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { Button, EmptyState, Notice, Sheet, Switch, Text } from '@/components/ui';
+import { useEvents } from '@/features/events/hooks/use-events';
+import { formatBytes, plural } from '@/utils/format';
+import { useQueueSummary } from '../hooks/use-queue-summary';
+import { HAS_MOBILE_DATA_SWITCH } from '../services/device';
+import { currentUploads } from '../services/queue';
+import { useUploads, useUploadSettings } from '../stores/upload-store';
+import { QueueRow } from './queue-row';
+
+const ROWS_AT_A_TIME = 30;
+const ROW_ORDER = ['failed', 'uploading', 'queued'] as const;
+
+function Overview(): ReactElement {
+  const { waiting, failed, bytesLeft, held, timeLeft, bytesPerSecond } = useQueueSummary();
+  const { paused, mobileData } = useUploadSettings();
+  const pace = held ?? (timeLeft ? `${formatBytes(bytesPerSecond)}/s · ${timeLeft}` : 'Uploading');
+  return (
+    <View className="gap-3">
+      {waiting > 0 && (
+        <View>
+          <Text variant="strong">{`${plural(waiting, 'file')} to go · ${formatBytes(bytesLeft)}`}</Text>
+          <Text variant="caption" tone={held ? 'warning' : 'muted'} className="tabular-nums">
+            {pace}
+          </Text>
+        </View>
+      )}
+      <View className="flex-row gap-3">
+        <Button
+          className="flex-1"
+          variant={paused ? 'primary' : 'secondary'}
+          icon={paused ? Play : Pause}
+          label={paused ? 'Resume' : 'Pause'}
+          onPress={() => useUploadSettings.setState({ paused: !paused })}
+        />
+        {failed > 0 && (
+          <Button className="flex-1" icon={RotateCw} label="Retry all" onPress={() => currentUploads()?.queue.retryAll()} />
+        )}
+      </View>
+      {HAS_MOBILE_DATA_SWITCH && (
+        <Switch
+          label="Upload over mobile data"
+          value={mobileData}
+          onChange={(value) => useUploadSettings.setState({ mobileData: value })}
+        />
+      )}
+    </View>
+  );
+}
+
+function Files({ eventId }: { eventId: string }): ReactElement {
+  const items = useUploads((state) => state.items);
+  const events = useEvents().data;
+  const [limit, setLimit] = useState(ROWS_AT_A_TIME);
+  const rows = useMemo(() => ROW_ORDER.flatMap((state) => items.filter((item) => item.state === state)), [items]);
+  const nameOf = (id: string): string | undefined =>
+    id === eventId ? undefined : (events?.find((event) => event.id === id)?.name ?? 'another event');
+
+  if (rows.length === 0) return <EmptyState icon={CloudCheck} title="Nothing waits on this device" />;
+  return (
+    <>
+      <View role="list" className="gap-1.5">
+        {rows.slice(0, limit).map((item) => (
+          <QueueRow key={item.id} item={item} otherEvent={nameOf(item.eventId)} />
+        ))}
+      </View>
+      {rows.length > limit && (
+        <Button
+          variant="ghost"
+          label={`Show more (${(rows.length - limit).toLocaleString('en')})`}
+          onPress={() => setLimit(limit * 2)}
+        />
+      )}
+    </>
+  );
+}
+
+interface QueueSheetProps {
+  eventId: string;
+  /** The event's shots that are not safe and whose files are not on this device. */
+  elsewhere: number;
+  open: boolean;
+  onClose: () => void;
+}
+
+export function QueueSheet({ eventId, elsewhere, open, onClose }: QueueSheetProps): ReactElement {
+  return (
+    <Sheet open={open} onClose={onClose} title="Upload queue">
+      <Overview />
+      {elsewhere > 0 && (
+        <Notice
+          tone="warning"
+          message={`${plural(elsewhere, 'shot')} of this event must still be sent by another device, or imported again here.`}
+        />
+      )}
+      <Files eventId={eventId} />
+    </Sheet>
+  );
+}

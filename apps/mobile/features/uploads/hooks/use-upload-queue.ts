@@ -1,0 +1,77 @@
+import type { UploadQueue } from '@gallery/uploads';
+import { useEffect } from 'react';
+import { toast } from '@/components/ui';
+import { useConnectivity } from '@/services/connectivity';
+import { haptics } from '@/services/haptics';
+import { notifier } from '@/services/notifier';
+import { useSession } from '@/services/session';
+import { type DeviceState, watchDevice } from '../services/device';
+import { uploadsOf } from '../services/queue';
+import { mirrorQueue } from '../services/queue-mirror';
+import { useUploads, useUploadSettings } from '../stores/upload-store';
+
+/** Failures come in runs, and a run gets one notification. */
+const GATHER_FAILURES_MS = 1000;
+
+function followDeviceAndSettings(queue: UploadQueue): () => void {
+  let device: Partial<DeviceState> = {};
+
+  function apply(): void {
+    const { paused, mobileData } = useUploadSettings.getState();
+    const isKnown = useUploadSettings.persist.hasHydrated() && device.onMobileData !== undefined;
+    queue.hold('paused', paused);
+    queue.hold('mobile-data', !mobileData && Boolean(device.onMobileData));
+    queue.hold('other-tab', Boolean(device.standingBy));
+    queue.setSuspendable(Boolean(device.suspendable));
+    if (isKnown) queue.hold('signed-out', false);
+  }
+
+  const stops = [
+    useUploadSettings.subscribe(apply),
+    useUploadSettings.persist.onFinishHydration(apply),
+    useConnectivity.subscribe(() => void queue.recheck()),
+    watchDevice((change) => {
+      // The tab that did the sending until now may have been paused.
+      if (device.standingBy && change.standingBy === false) void useUploadSettings.persist.rehydrate();
+      device = { ...device, ...change };
+      apply();
+    }),
+  ];
+  return () => stops.forEach((stop) => stop());
+}
+
+function reportFailures(queue: UploadQueue): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  return queue.subscribe((event) => {
+    if (event.type !== 'failed') return;
+    const { eventId } = event.item;
+    clearTimeout(timer);
+    timer = setTimeout(() => {
+      const count = queue.items().filter((item) => item.eventId === eventId && item.state === 'failed').length;
+      if (count === 0) return;
+      haptics.warning();
+      void notifier.notify('uploads-failed', { eventId, count });
+    }, GATHER_FAILURES_MS);
+  });
+}
+
+/** Runs the signed-in account's queue. */
+export function useUploadQueue(): void {
+  const userId = useSession((state) => state.userId);
+  useEffect(() => {
+    if (!userId) return;
+    const uploads = uploadsOf(userId);
+    uploads.started.catch(() => toast.error("This device's upload queue could not be read. Restart the app."));
+    const stops = [mirrorQueue(uploads), followDeviceAndSettings(uploads.queue), reportFailures(uploads.queue)];
+    return () => {
+      uploads.queue.hold('signed-out', true);
+      stops.forEach((stop) => stop());
+    };
+  }, [userId]);
+}
+
+/** Files on this device that the server has not confirmed: of one event, or of the whole account. */
+export function useUnsafeCount(eventId?: string): number {
+  const items = useUploads((state) => state.items);
+  return items.filter((item) => item.state !== 'uploaded' && (!eventId || item.eventId === eventId)).length;
+}

@@ -1,0 +1,2 @@
+export { useUnsafeCount, useUploadQueue } from './hooks/use-upload-queue';
+export { beginShot, discardUploads } from './services/queue';

@@ -1,0 +1,102 @@
+import type { DraftFile, FileStore, Journal, Send, UploadRecord } from '@gallery/uploads';
+import { createStore, del, get, promisifyRequest, type UseStore, values } from 'idb-keyval';
+import { sha256File } from '@/modules/camera-link';
+import { mediaUrl } from '@/services/api';
+import type { UploadStorage } from '../types';
+
+// IndexedDB and BroadcastChannel, unlike OPFS and Web Locks, also exist on a page served over plain HTTP.
+
+/** Browsers acknowledge a write before it reaches the disk unless they are asked not to. */
+function putDurably(store: UseStore, key: string, value: unknown): Promise<void> {
+  return store('readonly', ({ transaction, name }) => {
+    const write = transaction.db.transaction(name, 'readwrite', { durability: 'strict' });
+    write.objectStore(name).put(value, key);
+    return promisifyRequest(write);
+  });
+}
+
+function openJournal(name: string): Journal {
+  const store = createStore(name, 'records');
+  const otherTabs = new BroadcastChannel(name);
+  return {
+    load: () => values<UploadRecord>(store),
+    put: (record) => putDurably(store, record.id, record),
+    share: (record) => otherTabs.postMessage({ id: record.id, record }),
+    async remove(id) {
+      await del(id, store);
+      otherTabs.postMessage({ id, record: null });
+    },
+    watch(listener) {
+      otherTabs.onmessage = ({ data }: MessageEvent<{ id: string; record: UploadRecord | null }>) =>
+        listener(data.id, data.record);
+      return () => (otherTabs.onmessage = null);
+    },
+  };
+}
+
+export function openUploadStorage(ownerId: string): UploadStorage {
+  const store = createStore(`upload-files:${ownerId}`, 'files');
+  const uris = new Map<string, string>();
+  const read = (id: string): Promise<Blob | undefined> => get<Blob>(id, store);
+
+  function draftOf(id: string, parts: Blob[]): DraftFile {
+    return {
+      byteSize: () => parts.reduce((sum, part) => sum + part.size, 0),
+      commit: () => putDurably(store, id, new Blob(parts)),
+      discard: async () => void parts.splice(0),
+    };
+  }
+
+  async function uriOf(id: string): Promise<string | null> {
+    const blob = uris.has(id) ? undefined : await read(id);
+    if (blob && !uris.has(id)) uris.set(id, URL.createObjectURL(blob));
+    return uris.get(id) ?? null;
+  }
+
+  const files: FileStore = {
+    async create(id) {
+      const parts: Blob[] = [];
+      return { ...draftOf(id, parts), write: async (bytes) => void parts.push(new Blob([bytes as BlobPart])) };
+    },
+    size: async (id) => (await read(id))?.size ?? null,
+    async sha256(id) {
+      const uri = await uriOf(id);
+      if (!uri) throw new Error('The file cannot be read.');
+      return sha256File(uri);
+    },
+    async remove(id) {
+      await del(id, store);
+      URL.revokeObjectURL(uris.get(id) ?? '');
+      uris.delete(id);
+    },
+    async freeBytes() {
+      const { quota, usage = 0 } = (await navigator.storage?.estimate()) ?? {};
+      return quota === undefined ? null : quota - usage;
+    },
+  };
+
+  // Not `fetch`, which reports no upload progress.
+  const send: Send = async ({ url, method, headers, fileId, start, end, signal, onProgress }) => {
+    const blob = await read(fileId);
+    if (!blob || signal.aborted) throw new Error('The file was not sent.');
+    return new Promise((resolve, reject) => {
+      const request = new XMLHttpRequest();
+      request.open(method, mediaUrl(url));
+      for (const [name, value] of Object.entries(headers)) request.setRequestHeader(name, value);
+      request.upload.onprogress = ({ loaded }) => onProgress(loaded);
+      request.onload = () => resolve({ status: request.status, body: request.responseText });
+      request.onerror = request.onabort = () => reject(new Error('The connection was lost.'));
+      signal.addEventListener('abort', () => request.abort());
+      request.send(blob.slice(start, end));
+    });
+  };
+
+  return {
+    files,
+    journal: openJournal(`upload-records:${ownerId}`),
+    send,
+    uriOf,
+    readStart: async ({ source }, length) => new Uint8Array(await (source as Blob).slice(0, length).arrayBuffer()),
+    copyIn: async (id, { source }) => draftOf(id, [source as Blob]),
+  };
+}
