@@ -1,7 +1,9 @@
+import { useUploadQueue } from '@/features/uploads';
 import { useNotificationTaps } from '@/hooks/use-notification-taps';
 
 /** Work that runs on every screen for as long as one account is signed in: one hook a line. */
 export function BackgroundWork(): null {
   useNotificationTaps();
+  useUploadQueue();
   return null;
 }

@@ -1,15 +1,7 @@
 import type { Photo } from '@gallery/contract';
-import type { CullReason } from '@gallery/contract/rules';
 import { isRawName, type Tile, uploadStateOf } from './feed/tiles';
 
-export const REASON_LABELS: Record<CullReason, string> = {
-  blink: 'Blink',
-  blur: 'Blur',
-  exposure: 'Exposure',
-  duplicate: 'Duplicate',
-};
-
-export function describeVerdict(photo: Photo | null): string {
+function describeVerdict(photo: Photo | null): string {
   if (photo?.userOverride) return photo.cullState === 'kept' ? 'Kept by you' : 'Rejected by you';
   if (photo?.analysis === 'failed') return 'Cannot be read';
   if (!photo || photo.cullState === 'pending') return 'Not culled yet';
@@ -36,4 +28,21 @@ export function describeTile(tile: Tile): string {
   ]
     .filter(Boolean)
     .join(', ');
+}
+
+const NOT_SAFE = { queued: 'Queued for upload', uploading: 'Uploading', failed: 'Upload failed' };
+
+/** The line beneath a photo in the viewer. */
+export function describeStanding(tile: Tile): string {
+  const { photo } = tile;
+  const state = uploadStateOf(tile);
+  if (photo?.deleted) return 'Deleted';
+  return [
+    state !== 'uploaded' && NOT_SAFE[state],
+    describeVerdict(photo),
+    photo?.currentEditId && 'Edited',
+    photo?.hidden && 'Hidden from guests',
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }

@@ -21,13 +21,20 @@ interface PhotoTileProps {
 }
 
 function pressOf({ nativeEvent }: GestureResponderEvent): TilePress {
-  const { shiftKey, ctrlKey, metaKey } = (nativeEvent ?? {}) as Partial<MouseEvent>;
+  const { shiftKey, ctrlKey, metaKey } = (nativeEvent ?? {}) as Partial<
+    Pick<MouseEvent, 'shiftKey' | 'ctrlKey' | 'metaKey'>
+  >;
   return shiftKey ? 'range' : ctrlKey || metaKey ? 'toggle' : 'plain';
 }
 
 function SelectionMark({ selected }: { selected: boolean }): ReactElement {
   return (
-    <View className={cn('pointer-events-none absolute inset-0 items-end rounded-md p-1.5', selected && 'border-[3px] border-primary p-[3px]')}>
+    <View
+      className={cn(
+        'pointer-events-none absolute inset-0 items-end rounded-md p-1.5',
+        selected && 'border-[3px] border-primary p-[3px]',
+      )}
+    >
       <View
         className={cn(
           'h-6 w-6 items-center justify-center rounded-full border-2',

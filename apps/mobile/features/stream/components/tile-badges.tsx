@@ -15,8 +15,9 @@ import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
+import { REASONS } from '@/features/culling/wording';
 import { useUploads } from '@/features/uploads/stores/upload-store';
-import { hasRaw, REASON_LABELS } from '../describe';
+import { hasRaw } from '../describe';
 import { type Tile, uploadStateOf } from '../feed/tiles';
 
 // Marks lie on a photo, so they are light on dark in both themes. Plain styles keep a grid of them cheap to draw.
@@ -54,14 +55,17 @@ function CullMark({ photo, brief }: { photo: Photo | null; brief: boolean }): Re
   if (photo?.analysis === 'failed') return mark(TriangleAlert, warning, 'Unreadable');
   if (photo?.cullState === 'kept') return mark(Check, success);
   if (photo?.cullState !== 'rejected') return mark(CircleDashed, ink);
-  return mark(X, danger, photo.cullReason ? REASON_LABELS[photo.cullReason] : 'Rejected');
+  return mark(X, danger, photo.cullReason ? REASONS[photo.cullReason].label : 'Rejected');
 }
 
 /** Follows the store by itself, so that progress redraws this mark and not the grid. */
 function ProgressMark({ uploads }: Pick<Tile, 'uploads'>): ReactElement {
   const percent = useUploads(({ sent }) => {
     const total = uploads.reduce((sum, item) => sum + item.byteSize, 0);
-    const done = uploads.reduce((sum, item) => sum + (item.state === 'uploaded' ? item.byteSize : (sent[item.id] ?? 0)), 0);
+    const done = uploads.reduce(
+      (sum, item) => sum + (item.state === 'uploaded' ? item.byteSize : (sent[item.id] ?? 0)),
+      0,
+    );
     return total > 0 ? Math.floor((100 * done) / total) : null;
   });
   return <Mark icon={ArrowUp} color={warning} label={percent === null ? 'Uploading' : `${percent}%`} />;

@@ -1,5 +1,13 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { type ReactElement, type Ref, useCallback, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
+import {
+  type ReactElement,
+  type Ref,
+  useCallback,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import { View } from 'react-native';
 import type { Tile } from '../feed/tiles';
 import { PhotoTile, type TilePress } from './photo-tile';
@@ -33,7 +41,16 @@ const keyOf = (tile: Tile): string => tile.id;
 const NO_ANCHORING = { disabled: true };
 
 /** Fills its parent, and draws only the tiles in view. */
-export function TileGrid({ tiles, selected, onPress, onScrolledAway, header, footer, empty, ref }: TileGridProps): ReactElement {
+export function TileGrid({
+  tiles,
+  selected,
+  onPress,
+  onScrolledAway,
+  header,
+  footer,
+  empty,
+  ref,
+}: TileGridProps): ReactElement {
   const list = useRef<FlashListRef<Tile>>(null);
   const [width, setWidth] = useState(0);
   const { tileWidth, gap, margin } = width >= DESK_FROM ? DESK : PHONE;

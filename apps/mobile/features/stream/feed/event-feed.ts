@@ -183,7 +183,7 @@ export class EventFeed {
   }
 
   private async fetchAll(since: string, replace: boolean): Promise<void> {
-    for (let page: ChangePage = { photos: [], cursor: since, hasMore: true }; page.hasMore && !this.closed; ) {
+    for (let page: ChangePage = { photos: [], cursor: since, hasMore: true }; page.hasMore && !this.closed;) {
       page = await this.ports.fetchChanges(page.cursor);
       this.photos.merge(page.photos, replace);
       if (replace) this.changed();

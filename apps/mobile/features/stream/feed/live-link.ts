@@ -46,7 +46,7 @@ export class LiveLink {
     this.polling = true;
     clearTimeout(this.pollTimer);
     try {
-      for (let more = true; more && !this.closed; ) {
+      for (let more = true; more && !this.closed;) {
         const page = await this.ports.fetchChanges(this.cursor);
         this.receive(page.photos, page.cursor);
         more = page.hasMore;

@@ -87,17 +87,20 @@ export interface Tally {
   received: number;
   safe: number;
   failed: number;
+  /** Not safe, and with no file on this device. */
+  elsewhere: number;
 }
 
 /** The server's counts, corrected by what this device knows. */
 export function tallyShots(tiles: readonly Tile[], { counts }: PhotoView): Tally {
-  const tally = { received: counts.all, safe: counts.uploaded, failed: 0 };
+  const tally = { received: counts.all, safe: counts.uploaded, failed: 0, elsewhere: 0 };
   for (const tile of tiles) {
     if (tile.photo?.deleted) continue;
     const state = uploadStateOf(tile);
     if (!tile.photo) tally.received += 1;
     tally.safe += Number(state === 'uploaded') - Number(tile.photo?.uploadState === 'uploaded');
     tally.failed += Number(state === 'failed');
+    tally.elsewhere += Number(state !== 'uploaded' && tile.uploads.every((item) => item.state === 'uploaded'));
   }
   return tally;
 }

@@ -32,7 +32,11 @@ function createActions(eventId: string, feed: EventFeed): PhotoActions {
   function send({ photoIds, patch }: Change): Promise<void> {
     if (!isOnline()) return Promise.reject(new Error("You're offline"));
     const reply = history.lastRequest.then(async () => {
-      const input = { params: { id: eventId }, body: { ...patch, photoIds }, signal: timeoutSignal(REQUEST_TIMEOUT_MS) };
+      const input = {
+        params: { id: eventId },
+        body: { ...patch, photoIds },
+        signal: timeoutSignal(REQUEST_TIMEOUT_MS),
+      };
       return (await api('PATCH /events/:id/photos', input)).photos;
     });
     history.lastRequest = reply.catch(() => {});

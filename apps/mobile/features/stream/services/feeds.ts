@@ -35,7 +35,10 @@ function createFeed(id: string): EventFeed {
     fetchChanges: (since) =>
       api('GET /events/:id/photos', { ...request(), query: { since: since || undefined, limit: PAGE_PHOTOS } }),
     openSocket(since) {
-      const path = pathOf('/events/:id/stream', { params: { id }, query: { since, token: useSession.getState().token } });
+      const path = pathOf('/events/:id/stream', {
+        params: { id },
+        query: { since, token: useSession.getState().token },
+      });
       return new WebSocket(mediaUrl(path).replace(/^http/, 'ws'));
     },
   });

@@ -33,7 +33,10 @@ export const QueueRow = memo(function QueueRow({ item, otherEvent }: QueueRowPro
   const failed = state === 'failed';
   return (
     <View role="listitem" className="min-h-14 flex-row items-center gap-3 rounded-xl bg-card py-2.5 pl-4 pr-1">
-      <Icon as={failed ? CircleAlert : state === 'uploading' ? CloudUpload : Clock} color={failed ? 'danger' : 'muted'} />
+      <Icon
+        as={failed ? CircleAlert : state === 'uploading' ? CloudUpload : Clock}
+        color={failed ? 'danger' : 'muted'}
+      />
       <View className="flex-1 gap-0.5">
         <Text variant="label" numberOfLines={1}>
           {otherEvent ? `${name} · ${otherEvent}` : name}

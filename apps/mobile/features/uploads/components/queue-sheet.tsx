@@ -39,7 +39,12 @@ function Overview(): ReactElement {
           onPress={() => useUploadSettings.setState({ paused: !paused })}
         />
         {failed > 0 && (
-          <Button className="flex-1" icon={RotateCw} label="Retry all" onPress={() => currentUploads()?.queue.retryAll()} />
+          <Button
+            className="flex-1"
+            icon={RotateCw}
+            label="Retry all"
+            onPress={() => currentUploads()?.queue.retryAll()}
+          />
         )}
       </View>
       {HAS_MOBILE_DATA_SWITCH && (

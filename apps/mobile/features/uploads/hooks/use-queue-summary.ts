@@ -13,7 +13,10 @@ interface QueueStatus extends QueueSummary {
 /** Of all events, since they share the one link. */
 export function useQueueSummary(): QueueStatus {
   const { items, sent, holds, bytesPerSecond } = useUploads();
-  const summary = useMemo(() => summarise(items.map((item) => (item.state === 'uploading' ? { ...item, sentBytes: 0 } : item))), [items]);
+  const summary = useMemo(
+    () => summarise(items.map((item) => (item.state === 'uploading' ? { ...item, sentBytes: 0 } : item))),
+    [items],
+  );
   const bytesLeft = summary.bytesLeft - Object.values(sent).reduce((sum, bytes) => sum + bytes, 0);
   const timeLeft = describeTimeLeft(bytesLeft, bytesPerSecond);
   return { ...summary, bytesLeft, held: describeHolds(holds), timeLeft, bytesPerSecond };

@@ -1,0 +1,1 @@
+export { StreamScreen as default } from '@/features/stream/components/stream-screen';

@@ -1,0 +1,41 @@
+import type { PhotoPatch } from '@gallery/contract';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Check from 'lucide-react-native/icons/check';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import Animated, { SlideInDown } from 'react-native-reanimated';
+import type { Tile } from '../feed/tiles';
+import { ActionBar, type BarAction } from './action-bar';
+
+const SLIDE_MS = 180;
+
+export const areAllHidden = (tiles: readonly Tile[]): boolean =>
+  tiles.length > 0 && tiles.every(({ photo }) => photo?.hidden);
+
+interface SelectionActionsProps {
+  eventId: string;
+  tiles: readonly Tile[];
+  deleted: boolean;
+  onChange: (patch: PhotoPatch) => void;
+}
+
+export function SelectionActions({ eventId, tiles, deleted, onChange }: SelectionActionsProps): ReactElement {
+  const actions: BarAction[] = deleted
+    ? [{ label: 'Restore', icon: ArchiveRestore, onPress: () => onChange({ deleted: false }) }]
+    : [
+        { label: 'Keep', icon: Check, onPress: () => onChange({ cullState: 'kept' }) },
+        { label: 'Reject', icon: X, onPress: () => onChange({ cullState: 'rejected' }) },
+        areAllHidden(tiles)
+          ? { label: 'Show to guests', short: 'Show', icon: Eye, onPress: () => onChange({ hidden: false }) }
+          : { label: 'Hide from guests', short: 'Hide', icon: EyeOff, onPress: () => onChange({ hidden: true }) },
+        { label: 'Delete', icon: Trash2, destructive: true, onPress: () => onChange({ deleted: true }) },
+      ];
+  return (
+    <Animated.View entering={SlideInDown.duration(SLIDE_MS)}>
+      <ActionBar label="Selected photos" actions={actions} disabled={tiles.length === 0} />
+    </Animated.View>
+  );
+}

@@ -1,0 +1,191 @@
+import type { PhotoPatch } from '@gallery/contract';
+import { useFocusEffect } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Clock from 'lucide-react-native/icons/clock';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import Keyboard from 'lucide-react-native/icons/keyboard';
+import { type ReactElement, useCallback, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { Screen } from '@/components/layout';
+import { ActionMenu, Button, IconButton, LoadingState } from '@/components/ui';
+import { useEvent, useEventId } from '@/features/events/hooks/use-events';
+import { DropZone } from '@/features/uploads/components/drop-zone';
+import { ImportSheet } from '@/features/uploads/components/import-sheet';
+import { UploadNotices } from '@/features/uploads/components/upload-notices';
+import { TileViewer } from '@/features/viewer/components/tile-viewer';
+import { useIsWide } from '@/hooks/use-is-wide';
+import { HAS_KEYBOARD } from '@/hooks/use-shortcuts';
+import type { Filter, Tile } from '../feed/tiles';
+import { useHeldView } from '../hooks/use-held-view';
+import { usePhotoActions } from '../hooks/use-photo-actions';
+import { useSelection } from '../hooks/use-selection';
+import { useStreamFilter } from '../hooks/use-stream-filter';
+import { useStreamTiles } from '../hooks/use-stream-tiles';
+import { ClocksSheet } from './clocks-sheet';
+import { EventActions } from './event-actions';
+import { FilterChips } from './filter-chips';
+import { NewShotsPill } from './new-shots-pill';
+import type { TilePress } from './photo-tile';
+import { SafetyStatus } from './safety-status';
+import { SelectionActions } from './selection-actions';
+import { ShortcutsSheet } from './shortcuts-sheet';
+import { StreamEmpty } from './stream-empty';
+import { StreamShortcuts } from './stream-shortcuts';
+import { TileGrid, type TileGridHandle } from './tile-grid';
+
+/** The stream stays mounted beneath an event's other screens, and must leave them their keys. */
+function useIsInFront(): boolean {
+  const [inFront, setInFront] = useState(false);
+  useFocusEffect(
+    useCallback(() => {
+      setInFront(true);
+      return () => setInFront(false);
+    }, []),
+  );
+  return inFront;
+}
+
+export function StreamScreen(): ReactElement {
+  const eventId = useEventId();
+  const name = useEvent(eventId).data?.name ?? 'Event';
+  const { filter, reason, show } = useStreamFilter();
+  const { feed, tiles, tally } = useStreamTiles(eventId, filter, reason);
+  const { shown, newCount, setHeld } = useHeldView(tiles, `${filter} ${reason}`);
+  const selection = useSelection(shown);
+  const actions = usePhotoActions(eventId);
+  const grid = useRef<TileGridHandle>(null);
+  const [viewedId, setViewedId] = useState<string | null>(null);
+  const [sheet, setSheet] = useState<'import' | 'clocks' | 'shortcuts' | null>(null);
+  const isWide = useIsWide();
+  const isInFront = useIsInFront();
+  const selecting = selection.ids !== undefined;
+  const allSelected = shown.length > 0 && selection.tiles.length === shown.length;
+
+  const closeSheet = (): void => setSheet(null);
+  const changeSelected = (patch: PhotoPatch): Promise<boolean> =>
+    actions.change(
+      selection.tiles.map((tile) => tile.id),
+      patch,
+    );
+
+  function showFilter(next: Filter): void {
+    if (selecting) selection.set([]);
+    show(next);
+  }
+
+  function onPress(tile: Tile, press: TilePress): void {
+    if (press === 'range') selection.extendTo(tile);
+    else if (selecting || press === 'toggle') selection.toggle(tile);
+    else setViewedId(tile.id);
+  }
+
+  const headerActions = selecting ? (
+    <>
+      <Button
+        variant="ghost"
+        label={allSelected ? 'Select none' : 'Select all'}
+        disabled={!feed.complete}
+        onPress={() => selection.set(allSelected ? [] : shown)}
+      />
+      <Button variant="secondary" label="Done" onPress={selection.end} />
+    </>
+  ) : (
+    <View className="-mr-2.5 flex-row items-center">
+      <IconButton label="Import" icon={ImagePlus} onPress={() => setSheet('import')} />
+      <IconButton label="Select" icon={CircleCheck} disabled={shown.length === 0} onPress={() => selection.set([])} />
+      <ActionMenu
+        label="More"
+        title={name}
+        actions={[
+          {
+            label: 'Camera clocks',
+            hint: "Correct a second camera's time",
+            icon: Clock,
+            onPress: () => setSheet('clocks'),
+          },
+          ...(HAS_KEYBOARD
+            ? [{ label: 'Keyboard shortcuts', icon: Keyboard, onPress: () => setSheet('shortcuts') }]
+            : []),
+        ]}
+      />
+    </View>
+  );
+
+  return (
+    <Screen
+      wide
+      scroll={false}
+      title={selecting ? `${selection.tiles.length.toLocaleString('en')} selected` : name}
+      back={selecting ? selection.end : true}
+      actions={headerActions}
+      controls={
+        <View
+          className={
+            isWide ? '-mb-1 flex-row-reverse flex-wrap items-center justify-between gap-x-10' : '-mb-2 gap-1.5'
+          }
+        >
+          <View className={isWide ? 'w-[460px] flex-row items-center gap-2' : 'flex-row items-center gap-2'}>
+            <SafetyStatus eventId={eventId} tally={tally} known={feed.status === 'ready'} />
+          </View>
+          <FilterChips
+            filter={filter}
+            reason={reason}
+            show={showFilter}
+            counts={{ ...feed.counts, all: tally.received }}
+          />
+        </View>
+      }
+    >
+      <UploadNotices eventId={eventId} />
+      <View className="flex-1">
+        <TileGrid
+          key={`${filter} ${reason}`}
+          ref={grid}
+          tiles={shown}
+          selected={selection.ids}
+          onPress={onPress}
+          onScrolledAway={setHeld}
+          footer={feed.status === 'loading' || (feed.status === 'ready' && !feed.complete) ? <LoadingState /> : null}
+          empty={
+            <StreamEmpty
+              eventId={eventId}
+              feed={feed}
+              filter={filter}
+              onImport={() => setSheet('import')}
+              onShowAll={() => show('all')}
+            />
+          }
+        />
+        <NewShotsPill count={newCount} onPress={() => grid.current?.scrollToTop()} />
+        <DropZone eventId={eventId} />
+      </View>
+      {selecting ? (
+        <SelectionActions
+          eventId={eventId}
+          tiles={selection.tiles}
+          deleted={filter === 'deleted'}
+          onChange={(patch) => void changeSelected(patch).then((changed) => changed && selection.end())}
+        />
+      ) : (
+        <EventActions eventId={eventId} />
+      )}
+
+      {viewedId && <TileViewer eventId={eventId} tiles={tiles} firstId={viewedId} onClose={() => setViewedId(null)} />}
+      <ImportSheet eventId={eventId} open={sheet === 'import'} onClose={closeSheet} />
+      <ClocksSheet eventId={eventId} open={sheet === 'clocks'} onClose={closeSheet} />
+      <ShortcutsSheet open={sheet === 'shortcuts'} onClose={closeSheet} />
+      {isInFront && (
+        <StreamShortcuts
+          tiles={shown}
+          selection={selection}
+          grid={grid}
+          onChange={(patch) => void changeSelected(patch)}
+          onUndo={actions.undo}
+          onOpen={setViewedId}
+          onFilter={showFilter}
+          onHelp={() => setSheet('shortcuts')}
+        />
+      )}
+    </Screen>
+  );
+}

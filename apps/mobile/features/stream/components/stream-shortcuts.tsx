@@ -1,0 +1,59 @@
+import type { PhotoPatch } from '@gallery/contract';
+import type { RefObject } from 'react';
+import { useShortcuts } from '@/hooks/use-shortcuts';
+import { type Filter, FILTERS, type Tile } from '../feed/tiles';
+import type { Selection } from '../hooks/use-selection';
+import { areAllHidden } from './selection-actions';
+import type { TileGridHandle } from './tile-grid';
+
+interface StreamShortcutsProps {
+  tiles: readonly Tile[];
+  selection: Selection;
+  grid: RefObject<TileGridHandle | null>;
+  onChange: (patch: PhotoPatch) => void;
+  onUndo: () => void;
+  onOpen: (id: string) => void;
+  onFilter: (filter: Filter) => void;
+  onHelp: () => void;
+}
+
+/** The grid's keys, for as long as it is mounted. */
+export function StreamShortcuts({
+  tiles,
+  selection,
+  grid,
+  onChange,
+  onUndo,
+  onOpen,
+  onFilter,
+  onHelp,
+}: StreamShortcutsProps): null {
+  function move(across: number, down: number): void {
+    const { anchor } = selection;
+    const index = anchor < 0 ? 0 : anchor + across + down * (grid.current?.columns ?? 1);
+    const tile = tiles[index];
+    if (!tile) return;
+    selection.set([tile]);
+    grid.current?.reveal(index);
+  }
+
+  useShortcuts({
+    arrowleft: () => move(-1, 0),
+    arrowright: () => move(1, 0),
+    arrowup: () => move(0, -1),
+    arrowdown: () => move(0, 1),
+    o: () => selection.tiles[0] && onOpen(selection.tiles[0].id),
+    escape: selection.end,
+    'mod+a': () => selection.set(tiles),
+    'mod+z': onUndo,
+    k: () => onChange({ cullState: 'kept' }),
+    x: () => onChange({ cullState: 'rejected' }),
+    u: () => onChange({ cullState: 'pending' }),
+    h: () => onChange({ hidden: !areAllHidden(selection.tiles) }),
+    delete: () => onChange({ deleted: true }),
+    backspace: () => onChange({ deleted: true }),
+    '?': onHelp,
+    ...Object.fromEntries(FILTERS.map((filter, index) => [index + 1, () => onFilter(filter)])),
+  });
+  return null;
+}

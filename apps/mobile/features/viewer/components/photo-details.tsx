@@ -1,0 +1,80 @@
+import { isTooSmallForPrint, type Photo, type UploadState } from '@gallery/contract';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Card, Notice, Section, Text } from '@/components/ui';
+import { VerdictDetails } from '@/features/culling/components/verdict-details';
+import type { Tile } from '@/features/stream/feed/tiles';
+import { formatBytes } from '@/utils/format';
+import { describeExposure } from '../capture';
+import { usePhotoRecord } from '../hooks/use-photo-record';
+
+const STATES = {
+  queued: { label: 'Queued', tone: 'warning' },
+  uploading: { label: 'Uploading', tone: 'warning' },
+  uploaded: { label: 'Uploaded', tone: 'success' },
+  failed: { label: 'Failed', tone: 'danger' },
+} as const;
+
+interface FileLine {
+  name: string;
+  byteSize: number;
+  state: UploadState;
+  error: string | null;
+}
+
+function filesOf({ photo, uploads }: Tile): FileLine[] {
+  const elsewhere = photo?.files.filter((file) => !uploads.some((item) => item.sha256 === file.sha256)) ?? [];
+  return [...elsewhere.map((file) => ({ ...file, state: file.uploadState })), ...uploads];
+}
+
+function Capture({ photo }: { photo: Photo }): ReactElement | null {
+  const details = usePhotoRecord(photo).data?.details;
+  const facts = [
+    ['Camera', details?.camera],
+    ['Lens', details?.lens],
+    ['Exposure', details && describeExposure(details)],
+    ['Size', photo.width > 0 && `${photo.width} × ${photo.height}`],
+    ['Copyright', details?.copyright],
+  ].filter((fact): fact is [string, string] => Boolean(fact[1]));
+  if (facts.length === 0) return null;
+  return (
+    <Section title="Capture">
+      <Card className="gap-2">
+        {facts.map(([label, value]) => (
+          <View key={label} className="flex-row justify-between gap-4">
+            <Text variant="caption">{label}</Text>
+            <Text variant="label" selectable className="shrink text-right">
+              {value}
+            </Text>
+          </View>
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+export function PhotoDetails({ tile, onLeave }: { tile: Tile; onLeave: () => void }): ReactElement {
+  const { photo } = tile;
+  return (
+    <View className="gap-5">
+      {photo && <VerdictDetails photo={photo} />}
+      {photo && isTooSmallForPrint(photo) && <Notice tone="warning" message="Too small to print on a full page." />}
+      {photo && <Capture photo={photo} />}
+      <Section title="Files">
+        <Card className="gap-3">
+          {filesOf(tile).map(({ name, byteSize, state, error }, index) => (
+            <View key={index} className="gap-0.5">
+              <Text variant="label" selectable>
+                {name}
+              </Text>
+              <Text variant="caption" tone={STATES[state].tone}>
+                {`${STATES[state].label} · ${formatBytes(byteSize)}`}
+              </Text>
+              {error ? <Text variant="caption">{error}</Text> : null}
+            </View>
+          ))}
+        </Card>
+      </Section>
+    </View>
+  );
+}

@@ -1,0 +1,148 @@
+import type { PhotoPatch } from '@gallery/contract';
+import { colorVariables } from '@gallery/contract/palette';
+import { router } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Info from 'lucide-react-native/icons/info';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import X from 'lucide-react-native/icons/x';
+import { vars } from 'nativewind';
+import { type ReactElement, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ActionMenu, IconButton, Layer, type MenuAction, Sheet, Text } from '@/components/ui';
+import { useEvent } from '@/features/events/hooks/use-events';
+import { describeStanding } from '@/features/stream/describe';
+import type { Tile } from '@/features/stream/feed/tiles';
+import { useEventPhotos } from '@/features/stream/hooks/use-event-photos';
+import { usePhotoActions } from '@/features/stream/hooks/use-photo-actions';
+import { useIsWide } from '@/hooks/use-is-wide';
+import { useShortcuts } from '@/hooks/use-shortcuts';
+import { describeTime } from '../capture';
+import { useViewedTiles } from '../hooks/use-viewed-tiles';
+import { PhotoDetails } from './photo-details';
+import { PhotoPager } from './photo-pager';
+import { ViewerBar } from './viewer-bar';
+import { ViewerPicture } from './viewer-picture';
+
+const LABEL = 'Photo viewer';
+const DARK = vars(colorVariables('dark'));
+const BOTTOM_MARGIN = 16;
+
+interface TileViewerProps {
+  eventId: string;
+  tiles: readonly Tile[];
+  firstId: string;
+  onClose: () => void;
+}
+
+export function TileViewer({ eventId, tiles: listed, firstId, onClose }: TileViewerProps): ReactElement | null {
+  const { byId } = useEventPhotos(eventId);
+  const tiles = useViewedTiles(listed, byId);
+  const actions = usePhotoActions(eventId);
+  const timeZone = useEvent(eventId).data?.timeZone;
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
+  const [id, setId] = useState(firstId);
+  const [showDetails, setShowDetails] = useState(isWide);
+
+  // A RAW that joins its JPEG is shown as that photo; a local file that is removed leaves the newest on show.
+  const shownId = byId.get(id)?.mergedInto ?? id;
+  const index = Math.max(
+    0,
+    tiles.findIndex((tile) => tile.id === shownId),
+  );
+  const tile = tiles[index];
+  const photo = tile?.photo ?? null;
+
+  const change = (patch: PhotoPatch): void => void actions.change([tile?.id ?? id], patch);
+  const toggleDetails = (): void => setShowDetails(!showDetails);
+  function edit(): void {
+    if (!photo?.previewUrl || photo.deleted) return;
+    onClose();
+    router.push(`/event/${eventId}/edit/${photo.id}`);
+  }
+
+  useShortcuts(
+    {
+      k: () => change({ cullState: 'kept' }),
+      x: () => change({ cullState: 'rejected' }),
+      u: () => change({ cullState: 'pending' }),
+      h: () => change({ hidden: !photo?.hidden }),
+      delete: () => change({ deleted: true }),
+      backspace: () => change({ deleted: true }),
+      e: edit,
+      i: toggleDetails,
+      'mod+z': actions.undo,
+    },
+    LABEL,
+  );
+  if (!tile) return null;
+
+  const menu: (MenuAction | false)[] = [
+    photo?.hidden
+      ? { label: 'Show to guests', icon: Eye, onPress: () => change({ hidden: false }) }
+      : { label: 'Hide from guests', icon: EyeOff, onPress: () => change({ hidden: true }) },
+    Boolean(photo?.userOverride) && {
+      label: 'Let culling decide',
+      icon: Undo2,
+      onPress: () => change({ cullState: 'pending' }),
+    },
+    { label: 'Delete', icon: Trash2, destructive: true, onPress: () => change({ deleted: true }) },
+  ];
+  const details = <PhotoDetails tile={tile} onLeave={onClose} />;
+
+  return (
+    <Layer label={LABEL} onClose={onClose}>
+      <StatusBar style="light" />
+      <View className="flex-1 flex-row bg-black" style={{ paddingLeft: insets.left, paddingRight: insets.right }}>
+        <View
+          className="flex-1 gap-2"
+          style={[DARK, { paddingTop: insets.top, paddingBottom: Math.max(insets.bottom, BOTTOM_MARGIN) }]}
+        >
+          <View className="min-h-14 flex-row items-center gap-1 px-2">
+            <IconButton label="Close" icon={X} color="white" onPress={onClose} />
+            <View className="flex-1">
+              <Text variant="strong" numberOfLines={1}>
+                {tile.cameraFileName}
+              </Text>
+              <Text variant="caption" numberOfLines={1} className="tabular-nums">
+                {`${index + 1} of ${tiles.length} · ${describeTime(tile.capturedAt, timeZone)}`}
+              </Text>
+            </View>
+            <IconButton label="Details" icon={Info} color="white" onPress={toggleDetails} />
+            {photo && !photo.deleted && (
+              <ActionMenu
+                label="More actions"
+                title={tile.cameraFileName}
+                color="white"
+                actions={menu.filter((action) => action !== false)}
+              />
+            )}
+          </View>
+          <PhotoPager
+            dialog={LABEL}
+            items={tiles}
+            index={index}
+            onChange={(next) => setId(next.id)}
+            renderItem={(item, zoomed) => <ViewerPicture tile={item} zoomed={zoomed} />}
+          />
+          <Text variant="caption" aria-live="polite" className="px-5 text-center">
+            {describeStanding(tile)}
+          </Text>
+          <ViewerBar photo={photo} onChange={change} onEdit={edit} />
+        </View>
+        {isWide && showDetails && (
+          <View className="w-[340px] bg-sheet" style={{ paddingTop: insets.top }}>
+            <ScrollView contentContainerClassName="p-5">{details}</ScrollView>
+          </View>
+        )}
+      </View>
+      <Sheet open={!isWide && showDetails} onClose={toggleDetails} title={tile.cameraFileName}>
+        {details}
+      </Sheet>
+    </Layer>
+  );
+}

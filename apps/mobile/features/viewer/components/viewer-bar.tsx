@@ -1,0 +1,73 @@
+import type { Photo, PhotoPatch } from '@gallery/contract';
+import { palette } from '@gallery/contract/palette';
+import type { LucideIcon } from 'lucide-react-native';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Check from 'lucide-react-native/icons/check';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { cn, Text } from '@/components/ui';
+
+interface BarButtonProps {
+  label: string;
+  icon: LucideIcon;
+  /** Set on the buttons that show the verdict. */
+  chosen?: boolean;
+  disabled?: boolean;
+  onPress: () => void;
+}
+
+/** The kit's buttons take their icon colour from the theme, and the viewer is dark in both. */
+function BarButton({ label, icon: Glyph, chosen, disabled, onPress }: BarButtonProps): ReactElement {
+  const tone = chosen ? 'on-primary' : 'ink';
+  return (
+    <Pressable
+      role="button"
+      aria-pressed={chosen}
+      disabled={disabled}
+      onPress={onPress}
+      className={cn(
+        'min-h-12 flex-1 flex-row items-center justify-center gap-2 rounded-xl px-2 active:opacity-60',
+        chosen ? 'bg-primary' : 'bg-control',
+        disabled && 'opacity-40',
+      )}
+    >
+      <Glyph aria-hidden size={18} color={palette.dark[tone]} />
+      <Text variant="label" tone={tone} className="shrink font-semibold">
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+interface ViewerBarProps {
+  photo: Photo | null;
+  onChange: (patch: PhotoPatch) => void;
+  onEdit: () => void;
+}
+
+export function ViewerBar({ photo, onChange, onEdit }: ViewerBarProps): ReactElement {
+  const verdict = (label: string, icon: LucideIcon, cullState: 'kept' | 'rejected'): ReactElement => (
+    <BarButton
+      label={label}
+      icon={icon}
+      chosen={photo?.cullState === cullState}
+      disabled={!photo}
+      onPress={() => onChange({ cullState })}
+    />
+  );
+  return (
+    <View className="w-full max-w-md flex-row gap-2 self-center px-5">
+      {photo?.deleted ? (
+        <BarButton label="Restore" icon={ArchiveRestore} onPress={() => onChange({ deleted: false })} />
+      ) : (
+        <>
+          {verdict('Reject', X, 'rejected')}
+          {verdict('Keep', Check, 'kept')}
+          <BarButton label="Edit" icon={SlidersHorizontal} disabled={!photo?.previewUrl} onPress={onEdit} />
+        </>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,40 @@
+import type { Photo } from '@gallery/contract';
+import { kindOfName } from '@gallery/contract/rules';
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '@/components/ui';
+import { serverPicture } from '@/features/stream/components/tile-picture';
+import type { Tile } from '@/features/stream/feed/tiles';
+import { useLocalPicture } from '@/features/uploads/hooks/use-local-picture';
+import { mediaUrl } from '@/services/api';
+import { usePhotoRecord } from '../hooks/use-photo-record';
+
+const FILL = { style: StyleSheet.absoluteFill, contentFit: 'contain', draggable: false, alt: '' } as const;
+
+/** Focus cannot be judged on a preview, so zooming in fetches the JPEG itself. */
+function FullSize({ photo }: { photo: Photo }): ReactElement | null {
+  const jpeg = usePhotoRecord(photo).data?.downloads.find(({ name }) => kindOfName(name) === 'jpeg');
+  if (!jpeg) return null;
+  return <Image {...FILL} source={{ uri: mediaUrl(jpeg.url) }} allowDownscaling={false} cachePolicy="none" />;
+}
+
+/** Sharper layers lie over the thumbnail, which is cached and so also shows offline. */
+export function ViewerPicture({ tile, zoomed }: { tile: Tile; zoomed: boolean }): ReactElement {
+  const { photo } = tile;
+  const thumb = serverPicture(photo?.thumbUrl);
+  const preview = serverPicture(photo?.previewUrl);
+  const local = useLocalPicture(preview ? [] : tile.uploads);
+  return (
+    <View role="img" aria-label={tile.cameraFileName} className="flex-1 items-center justify-center">
+      {!thumb && (
+        <Text tone="muted" className="max-w-sm px-8 text-center">
+          {photo?.analysisError ?? 'The picture shows once this file has been uploaded.'}
+        </Text>
+      )}
+      {thumb && <Image {...FILL} source={thumb} />}
+      <Image {...FILL} source={preview ?? (local ? { uri: local } : null)} allowDownscaling={!preview} />
+      {zoomed && photo?.previewUrl && !photo.currentEditId ? <FullSize photo={photo} /> : null}
+    </View>
+  );
+}

@@ -1,0 +1,21 @@
+import { useEffect, useEffectEvent } from 'react';
+import type { Shortcuts } from './use-shortcuts';
+
+export const HAS_KEYBOARD: boolean = matchMedia('(pointer: fine)').matches;
+
+export function useShortcuts(shortcuts: Shortcuts, dialog?: string): void {
+  const onKey = useEffectEvent((event: KeyboardEvent) => {
+    const target = event.target as Element;
+    const topDialog = Array.from(document.querySelectorAll('[aria-modal="true"]')).at(-1)?.getAttribute('aria-label');
+    if (event.altKey || (topDialog ?? undefined) !== dialog || target.closest('input, textarea')) return;
+    const action = shortcuts[`${event.ctrlKey || event.metaKey ? 'mod+' : ''}${event.key.toLowerCase()}`];
+    if (!action) return;
+    event.preventDefault();
+    action();
+  });
+  useEffect(() => {
+    const listener = (event: KeyboardEvent): void => onKey(event);
+    window.addEventListener('keydown', listener);
+    return () => window.removeEventListener('keydown', listener);
+  }, []);
+}
