@@ -10,9 +10,10 @@ import { blur } from '../src/retouch/blur';
 import { gradeColour } from '../src/retouch/colour';
 import { regionsOf } from '../src/retouch/face-regions';
 import { applyOverlay } from '../src/retouch/overlay';
-import { channelsOf, emptyPlane, lumaOf, mapChannels, planeOf } from '../src/retouch/plane';
+import { channelsOf, emptyPlane, lumaOf, mapChannels } from '../src/retouch/plane';
 import { fillPolygon } from '../src/retouch/polygon';
-import { retouch, type Study } from '../src/retouch/retouch';
+import { retouch } from '../src/retouch/retouch';
+import type { Study } from '../src/retouch/study';
 import { previewEdit, renderEdit } from '../src/retouch/tasks';
 
 const SAMPLE = createRequire(import.meta.url).resolve('@vladmandic/face-api/demo/sample1.jpg');
@@ -95,7 +96,7 @@ describe('an overlay', () => {
     const exact = fc.property(side, side, side, side, (width, height, wider, taller) => {
       const image = { data: new Uint8Array(30 * 30 * 3).fill(100), width: 30, height: 30 };
       const box = { x: 3, y: 2, width: width + wider - 1, height: height + taller - 1 };
-      const flat = (value: number) => planeOf({ width, height }, () => value);
+      const flat = (value: number) => ({ width, height, data: new Float32Array(width * height).fill(value) });
       applyOverlay(image, { box, add: mapChannels(() => flat(20)), remove: flat(0.5) });
       return image.data.every((level, at) => {
         const [x, y] = [Math.floor(at / 3) % 30, Math.floor(at / 90)];
@@ -107,7 +108,7 @@ describe('an overlay', () => {
 });
 
 describe('a group photo', () => {
-  const study: Study = {};
+  let study: Study;
   let photo: RgbImage;
   let faces: Face[];
 
@@ -119,6 +120,7 @@ describe('a group photo', () => {
 
   beforeAll(async () => {
     photo = await decodeImage(SAMPLE);
+    study = { reduced: photo };
     faces = await findFaces(photo);
     expect(faces.length).toBeGreaterThanOrEqual(3);
   });
@@ -164,7 +166,7 @@ describe('a group photo', () => {
   });
 
   describe.each([1, 0.45])('with marks drawn on one enlarged face, at %f of its brightness', (brightness) => {
-    const portraitStudy: Study = {};
+    let portraitStudy: Study;
     let portrait: RgbImage;
     let size: number;
     let cheeks: number[];
@@ -176,6 +178,7 @@ describe('a group photo', () => {
       const crop = toSharp(photo).extract({ left, top, width: side, height: side });
       portrait = await toRgbImage(crop.resize(800).linear(brightness, 0));
       const [{ mesh }] = (await findFaces(portrait)) as [Face];
+      portraitStudy = { reduced: portrait };
       size = regionsOf(mesh).size;
       const [from, to] = [
         centroid([mesh[107]!, mesh[108]!, mesh[108]!]),

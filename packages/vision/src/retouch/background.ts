@@ -5,8 +5,8 @@ import { boundsIn } from './crop';
 import type { FaceRegions } from './face-regions';
 import type { Overlay } from './overlay';
 import { findPeople } from './people';
-import { channelsOf, emptyPlane, lumaOf, mapChannels, planeOf, ramp, type Channels, type Plane } from './plane';
-import { fillPolygon } from './polygon';
+import { brighter, channelsOf, lumaOf, multiply, ramp, rampPlane, type Channels, type Plane } from './plane';
+import { polygonMask } from './polygon';
 
 /** The blur's radius as a share of the largest face's width, within shares of the photo's long edge. */
 const SOFTNESS = { ofFace: 0.07, least: 0.004, most: 0.016 };
@@ -16,8 +16,15 @@ const EVENING = { radius: 5, pull: 0.3, greying: 0.12 };
 const OUTLINE_DOUBT = 0.005;
 /** The distance in RGB between a person and what is behind: too close to tell apart, and plain. */
 const CONTRAST_LIMITS = [20, 60] as const;
-const FACE_MARGIN_PX = 1.5;
-const OUTLINE_FEATHER_PX = 0.7;
+/** The model's belief, leaning towards keeping: a sharp patch of wall is a smaller fault than a blurred arm. */
+const BELIEF_LIMITS = [0.2, 0.6] as const;
+/** On the model's outline once it is blurred by that doubt. */
+const SPREAD = { surelyPerson: [0.6, 0.9], likelyPerson: [0.15, 0.6], surelyBackground: [0.2, 0.03] } as const;
+/** The person's share of a pixel's colour. */
+const MIX_LIMITS = [0.05, 0.6] as const;
+const PURE_LIMITS = [0.7, 1] as const;
+const OUTLINE_FEATHER = { radiusPx: 0.7, limits: [0.9, 0] } as const;
+const FACE_MARGIN = { radiusPx: 1.5, limits: [0.15, 0] } as const;
 /** Where a standing person's legs are, in face widths from the middle of the face. */
 const LEGS = { top: 4, bottom: 11.5, halfWidth: 1.4, feather: 0.6 };
 
@@ -26,14 +33,13 @@ const LEGS = { top: 4, bottom: 11.5, halfWidth: 1.4, feather: 0.6 };
  * and away from the background's, which keeps loose hair and leaves no sharp rim of background.
  */
 function refineOutline(channels: Channels, people: Plane, doubt: number): Plane {
-  const rough = planeOf(people, (at) => ramp(people.data[at]!, 0.2, 0.6));
-  const spread = blur(rough, doubt).data;
-  const inside = planeOf(people, (at) => ramp(spread[at]!, 0.6, 0.9));
-  const outside = planeOf(people, (at) => ramp(spread[at]!, 0.2, 0.03));
-  const [front, back] = [blurWithin(channels, inside, 2 * doubt), blurWithin(channels, outside, 2 * doubt)];
-  return planeOf(people, (at) => {
-    const [least, most] = [inside.data[at]!, 1 - outside.data[at]!];
-    if (least === most) return least;
+  const spread = blur(rampPlane(people, BELIEF_LIMITS), doubt);
+  const [person, outside] = [rampPlane(spread, SPREAD.surelyPerson), rampPlane(spread, SPREAD.surelyBackground)];
+  const [front, back] = [blurWithin(channels, person, 2 * doubt), blurWithin(channels, outside, 2 * doubt)];
+  for (let at = 0; at < person.data.length; at++) {
+    const least = person.data[at]!;
+    const most = 1 - outside.data[at]!;
+    if (least === most) continue;
     let along = 0;
     let gap = Number.EPSILON;
     for (let channel = 0; channel < channels.length; channel++) {
@@ -42,10 +48,12 @@ function refineOutline(channels: Channels, people: Plane, doubt: number): Plane 
       along += (channels[channel]!.data[at]! - behind) * difference;
       gap += difference * difference;
     }
-    const trust = ramp(Math.sqrt(gap), CONTRAST_LIMITS[0], CONTRAST_LIMITS[1]);
-    const person = trust * ramp(along / gap, 0.05, 0.6) + (1 - trust) * ramp(spread[at]!, 0.15, 0.6);
-    return Math.min(most, Math.max(least, person));
-  });
+    const trust = ramp(Math.sqrt(gap), ...CONTRAST_LIMITS);
+    const guess =
+      trust * ramp(along / gap, ...MIX_LIMITS) + (1 - trust) * ramp(spread.data[at]!, ...SPREAD.likelyPerson);
+    person.data[at] = Math.min(most, Math.max(least, guess));
+  }
+  return person;
 }
 
 /** The model often misses legs. Sparing the place where they would be looks like sharp ground under the person. */
@@ -67,15 +75,19 @@ function spareLegs(background: Plane, { oval, size }: FaceRegions): void {
 
 /** 1 on the background, and exactly 0 on every face, whatever the model thinks of it. */
 function backgroundMask(channels: Channels, people: Plane, faces: readonly FaceRegions[]): Plane {
-  const ovals = emptyPlane(people);
-  for (const { oval } of faces) fillPolygon(ovals, oval, 1);
-  const nearFace = blur(ovals, FACE_MARGIN_PX).data;
-  const withFaces = planeOf(people, (at) => Math.max(people.data[at]!, ovals.data[at]!));
-  const person = blur(
-    refineOutline(channels, withFaces, OUTLINE_DOUBT * Math.max(people.width, people.height)),
-    OUTLINE_FEATHER_PX,
+  const ovals = polygonMask(
+    people,
+    faces.map(({ oval }) => oval),
   );
-  const background = planeOf(people, (at) => ramp(person.data[at]!, 0.9, 0) * ramp(nearFace[at]!, 0.15, 0));
+  const person = refineOutline(
+    channels,
+    brighter(people, ovals),
+    OUTLINE_DOUBT * Math.max(people.width, people.height),
+  );
+  const background = multiply(
+    rampPlane(blur(person, OUTLINE_FEATHER.radiusPx), OUTLINE_FEATHER.limits),
+    rampPlane(blur(ovals, FACE_MARGIN.radiusPx), FACE_MARGIN.limits),
+  );
   for (const face of faces) spareLegs(background, face);
   return background;
 }
@@ -88,16 +100,18 @@ export async function studyBackground(image: RgbImage, faces: readonly FaceRegio
   const wanted = SOFTNESS.ofFace * Math.max(...faces.map(({ size }) => size));
   const radius = Math.min(SOFTNESS.most * longEdge, Math.max(SOFTNESS.least * longEdge, wanted));
 
-  const pure = planeOf(remove, (at) => remove.data[at]! ** 4);
-  const soft = blurWithin(channels, pure, radius);
+  // Pixels on the outline are partly the person's colour.
+  const pure = rampPlane(remove, PURE_LIMITS);
+  const add = blurWithin(channels, pure, radius);
   const wide = blurWithin(channels, pure, radius * EVENING.radius);
-  const grey = lumaOf(soft).data;
-  const add = mapChannels((channel) =>
-    planeOf(remove, (at) => {
-      const value = soft[channel].data[at]!;
-      const evened = value + EVENING.pull * (wide[channel].data[at]! - value) + EVENING.greying * (grey[at]! - value);
-      return evened * remove.data[at]!;
-    }),
-  );
+  const grey = lumaOf(add).data;
+  add.forEach(({ data }, channel) => {
+    const average = wide[channel]!.data;
+    for (let at = 0; at < data.length; at++) {
+      const soft = data[at]!;
+      data[at] =
+        (soft + EVENING.pull * (average[at]! - soft) + EVENING.greying * (grey[at]! - soft)) * remove.data[at]!;
+    }
+  });
   return { add, remove };
 }

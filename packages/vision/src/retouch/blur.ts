@@ -1,60 +1,45 @@
-import { emptyPlane, mapChannels, planeOf, type Channels, type Plane } from './plane';
+import { emptyPlane, mapChannels, type Channels, type Plane } from './plane';
 import { enlarge, shrink } from './resample';
 
-/** Three box filters in a row are close to a Gaussian, and cost the same at any width. */
-const PASSES = 3;
+const REACH = 3;
 
-interface Box {
-  radius: number;
-  /** The weight of the two pixels just outside the box, which lets it take any variance. */
-  rim: number;
+/** A Gaussian of seven taps, from the middle one outwards. */
+function kernelOf(sigma: number): Float64Array {
+  const taps = Float64Array.from({ length: REACH + 1 }, (_, away) => Math.exp(-(away ** 2) / (2 * sigma ** 2)));
+  const total = 2 * taps.reduce((sum, tap) => sum + tap) - taps[0]!;
+  return taps.map((tap) => tap / total);
 }
 
-function boxOfVariance(variance: number): Box {
-  const radius = Math.floor(Math.sqrt(12 * variance + 1) / 2 - 0.5);
-  const rim = ((2 * radius + 1) * (radius * (radius + 1) - 3 * variance)) / (6 * (variance - (radius + 1) ** 2));
-  return { radius, rim };
-}
-
-/** Both lines have `radius + 1` spare places at each end. */
-function boxLine(from: Float32Array, to: Float32Array, { radius, rim }: Box): void {
-  const start = radius + 1;
-  const end = from.length - start;
-  const scale = 1 / (2 * (radius + rim) + 1);
-  from.fill(from[start]!, 0, start).fill(from[end - 1]!, end);
-  let sum = 0;
-  for (let at = 1; at <= 2 * radius + 1; at++) sum += from[at]!;
-  for (let at = start; at < end; at++) {
-    const entering = from[at + start]!;
-    to[at] = (sum + rim * (from[at - start]! + entering)) * scale;
-    sum += entering - from[at - radius]!;
-  }
-}
-
-/** Blurs the rows and writes them as columns, so that doing it twice blurs both ways. */
-function blurAndTranspose({ data, width, height }: Plane, box: Box): Plane {
-  const result = emptyPlane({ width: height, height: width });
+function blurNarrowly(plane: Plane, sigma: number): Plane {
+  const { data, width, height } = plane;
+  const [k0 = 0, k1 = 0, k2 = 0, k3 = 0] = kernelOf(sigma);
+  const result = emptyPlane(plane);
   const out = result.data;
-  const margin = box.radius + 1;
-  const first = new Float32Array(width + 2 * margin);
-  const second = new Float32Array(width + 2 * margin);
+  const line = new Float32Array(width + 2 * REACH);
   for (let y = 0; y < height; y++) {
-    first.set(data.subarray(y * width, (y + 1) * width), margin);
-    boxLine(first, second, box);
-    boxLine(second, first, box);
-    boxLine(first, second, box);
-    for (let x = 0; x < width; x++) out[x * height + y] = second[x + margin]!;
+    const row = (away: number): number => Math.min(height - 1, Math.max(0, y + away)) * width;
+    const [up3, up2, up1, here, down1, down2, down3] = [row(-3), row(-2), row(-1), row(0), row(1), row(2), row(3)];
+    for (let x = 0; x < width; x++) {
+      line[x + REACH] =
+        k0 * data[here + x]! +
+        k1 * (data[up1 + x]! + data[down1 + x]!) +
+        k2 * (data[up2 + x]! + data[down2 + x]!) +
+        k3 * (data[up3 + x]! + data[down3 + x]!);
+    }
+    line.fill(line[REACH]!, 0, REACH).fill(line[width + REACH - 1]!, width + REACH);
+    for (let x = 0; x < width; x++) {
+      out[here + x] =
+        k0 * line[x + 3]! +
+        k1 * (line[x + 2]! + line[x + 4]!) +
+        k2 * (line[x + 1]! + line[x + 5]!) +
+        k3 * (line[x]! + line[x + 6]!);
+    }
   }
   return result;
 }
 
-function blurExactly(plane: Plane, sigma: number): Plane {
-  const box = boxOfVariance(sigma ** 2 / PASSES);
-  return blurAndTranspose(blurAndTranspose(plane, box), box);
-}
-
 /** A wide blur is done on a copy shrunk until the blur is about this many of its pixels wide. */
-const SHRUNK_SIGMA = 1.1;
+const SHRUNK_SIGMA = 1;
 /** What shrinking and enlarging blur by themselves, in squared pixels of the shrunk copy. */
 const RESAMPLING_VARIANCE = 0.25;
 
@@ -65,7 +50,7 @@ function shrinkFactor(sigma: number): number {
 function blurShrunk(plane: Plane, sigma: number, weight?: Plane): Plane {
   const factor = shrinkFactor(sigma);
   const variance = (sigma / factor) ** 2 - (factor > 1 ? RESAMPLING_VARIANCE : 0);
-  return blurExactly(shrink(plane, factor, weight), Math.sqrt(variance));
+  return blurNarrowly(shrink(plane, factor, weight), Math.sqrt(variance));
 }
 
 export function blur(plane: Plane, sigma: number): Plane {
@@ -77,7 +62,8 @@ const LEAST_WEIGHT = 1e-4;
 
 /** Averages only the weighted pixels, so that no colour leaks in from the others: that leak is what makes a halo. */
 export function blurWithin(channels: Channels, weight: Plane, sigma: number): Channels {
-  const floored = planeOf(weight, (at) => weight.data[at]! + LEAST_WEIGHT);
+  const floored = { ...weight, data: weight.data.slice() };
+  for (let at = 0; at < floored.data.length; at++) floored.data[at]! += LEAST_WEIGHT;
   const total = blurShrunk(floored, sigma).data;
   return mapChannels((channel) => {
     const sum = blurShrunk(channels[channel], sigma, floored);

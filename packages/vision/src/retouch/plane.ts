@@ -10,16 +10,39 @@ export interface Plane extends Size {
   data: Float32Array;
 }
 
+/** The values at which a soft test gives 0 and 1. The first may be the larger. */
+export type Limits = readonly [zeroAt: number, oneAt: number];
+
 export type Channels = [red: Plane, green: Plane, blue: Plane];
 
 export function emptyPlane({ width, height }: Size): Plane {
   return { data: new Float32Array(width * height), width, height };
 }
 
-export function planeOf(size: Size, valueOf: (index: number) => number): Plane {
-  const plane = emptyPlane(size);
-  for (let index = 0; index < plane.data.length; index++) plane.data[index] = valueOf(index);
-  return plane;
+// Each operation has its own loop: one loop with a callback a pixel costs several times as much.
+
+export function multiply(a: Plane, { data: b }: Plane): Plane {
+  const data = a.data.slice();
+  for (let at = 0; at < data.length; at++) data[at]! *= b[at]!;
+  return { ...a, data };
+}
+
+export function subtract(a: Plane, { data: b }: Plane): Plane {
+  const data = a.data.slice();
+  for (let at = 0; at < data.length; at++) data[at]! -= b[at]!;
+  return { ...a, data };
+}
+
+export function brighter(a: Plane, { data: b }: Plane): Plane {
+  const data = a.data.slice();
+  for (let at = 0; at < data.length; at++) if (b[at]! > data[at]!) data[at] = b[at]!;
+  return { ...a, data };
+}
+
+export function rampPlane(plane: Plane, [from, to]: Limits): Plane {
+  const data = plane.data.slice();
+  for (let at = 0; at < data.length; at++) data[at] = ramp(data[at]!, from, to);
+  return { ...plane, data };
 }
 
 export function mapChannels(make: (channel: 0 | 1 | 2) => Plane): Channels {
@@ -27,17 +50,24 @@ export function mapChannels(make: (channel: 0 | 1 | 2) => Plane): Channels {
 }
 
 export function channelsOf(image: RgbImage): Channels {
-  return mapChannels((channel) => planeOf(image, (index) => image.data[index * 3 + channel]!));
+  return mapChannels((channel) => {
+    const plane = emptyPlane(image);
+    const [from, to] = [image.data, plane.data];
+    for (let at = 0; at < to.length; at++) to[at] = from[at * 3 + channel]!;
+    return plane;
+  });
 }
 
-export function lumaOf([red, green, blue]: Channels): Plane {
-  return planeOf(red, (index) => 0.299 * red.data[index]! + 0.587 * green.data[index]! + 0.114 * blue.data[index]!);
+export function lumaOf([{ data: red }, green, { data: blue }]: Channels): Plane {
+  const data = green.data.slice();
+  for (let at = 0; at < data.length; at++) data[at] = 0.299 * red[at]! + 0.587 * data[at]! + 0.114 * blue[at]!;
+  return { ...green, data };
 }
 
 /** 0 at `from`, 1 at `to`, and smooth between. `from` may be the larger. */
 export function ramp(value: number, from: number, to: number): number {
-  const part = Math.min(1, Math.max(0, (value - from) / (to - from)));
-  return part * part * (3 - 2 * part);
+  const part = (value - from) / (to - from);
+  return part <= 0 ? 0 : part >= 1 ? 1 : part * part * (3 - 2 * part);
 }
 
 /** The middle value of the pixels where `region` is set, taken from an even sample of them. */

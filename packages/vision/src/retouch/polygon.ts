@@ -1,5 +1,5 @@
 import type { Point } from '../faces/geometry';
-import type { Plane } from './plane';
+import { emptyPlane, type Plane, type Size } from './plane';
 
 /** Sets every pixel whose centre lies inside, and returns the same plane. */
 export function fillPolygon(plane: Plane, corners: readonly Point[], value: number): Plane {
@@ -19,5 +19,17 @@ export function fillPolygon(plane: Plane, corners: readonly Point[], value: numb
       plane.data.fill(value, row * plane.width + crossings[pair]!, row * plane.width + crossings[pair + 1]!);
     }
   }
+  return plane;
+}
+
+/** 1 inside any of the polygons and 0 elsewhere, on a plane that is `step` times smaller than their coordinates. */
+export function polygonMask(size: Size, polygons: readonly (readonly Point[])[], step = 1): Plane {
+  const plane = emptyPlane(size);
+  for (const corners of polygons)
+    fillPolygon(
+      plane,
+      corners.map(({ x, y }) => ({ x: x / step, y: y / step })),
+      1,
+    );
   return plane;
 }

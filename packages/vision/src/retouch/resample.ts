@@ -1,51 +1,60 @@
-import { emptyPlane, type Plane, type Size } from './plane';
+import { emptyPlane, multiply, type Plane, type Size } from './plane';
+
+/** Masks change slowly, so they are worked out on a copy this many times smaller. */
+export const MASK_STEP = 2;
 
 /** Averages each block of `factor` × `factor` pixels, each first multiplied by its `weight`. */
 export function shrink(plane: Plane, factor: number, weight?: Plane): Plane {
-  if (factor === 1 && !weight) return plane;
+  if (factor === 1) return weight ? multiply(plane, weight) : plane;
   const { data, width, height } = plane;
   const small = emptyPlane({ width: Math.ceil(width / factor), height: Math.ceil(height / factor) });
-  const out = small.data;
-  const weights = weight?.data;
-  for (let y = 0; y < height; y++) {
-    const row = Math.floor(y / factor);
-    const rows = Math.min(factor, height - row * factor);
-    for (let at = y * width, end = at + width, cell = row * small.width; at < end; cell++) {
-      const columns = Math.min(factor, end - at);
+  const line = new Float32Array(width);
+  for (let top = 0, cell = 0; top < height; top += factor) {
+    const rows = Math.min(factor, height - top);
+    line.fill(0);
+    for (let y = top; y < top + rows; y++) addRow(line, data, y * width, weight?.data);
+    for (let x = 0; x < width; cell++) {
+      const columns = Math.min(factor, width - x);
       let sum = 0;
-      for (const stop = at + columns; at < stop; at++) sum += weights ? data[at]! * weights[at]! : data[at]!;
-      out[cell]! += sum / (rows * columns);
+      for (const stop = x + columns; x < stop; x++) sum += line[x]!;
+      small.data[cell] = sum / (rows * columns);
     }
   }
   return small;
 }
 
+function addRow(line: Float32Array, data: Float32Array, start: number, weights: Float32Array | undefined): void {
+  if (weights) for (let x = 0; x < line.length; x++) line[x]! += data[start + x]! * weights[start + x]!;
+  else for (let x = 0; x < line.length; x++) line[x]! += data[start + x]!;
+}
+
+/** For each pixel along one side: the cell before it, and how far it lies towards the next. */
+function positions(pixels: number, cells: number, factor: number): { cells: Int32Array; parts: Float32Array } {
+  const result = { cells: new Int32Array(pixels), parts: new Float32Array(pixels) };
+  for (let pixel = 0; pixel < pixels; pixel++) {
+    const position = Math.min(cells - 1, Math.max(0, (pixel + 0.5) / factor - 0.5));
+    result.cells[pixel] = position;
+    result.parts[pixel] = position - Math.floor(position);
+  }
+  return result;
+}
+
 /** Bilinear; the reverse of `shrink`. */
 export function enlarge(small: Plane, factor: number, size: Size): Plane {
   if (factor === 1) return small;
-  const { width, height } = size;
-  const positionOf = (pixel: number, cells: number): number =>
-    Math.min(cells - 1, Math.max(0, (pixel + 0.5) / factor - 0.5));
-  const wide = new Float32Array(width * small.height);
-  const from = small.data;
-  for (let x = 0; x < width; x++) {
-    const position = positionOf(x, small.width);
-    const left = Math.floor(position);
-    const next = Math.ceil(position) - left;
-    const part = position - left;
-    for (let at = left, to = x; to < wide.length; at += small.width, to += width) {
-      wide[to] = from[at]! + (from[at + next]! - from[at]!) * part;
-    }
-  }
   const large = emptyPlane(size);
-  const out = large.data;
-  for (let y = 0; y < height; y++) {
-    const position = positionOf(y, small.height);
-    const upper = Math.floor(position) * width;
-    const lower = Math.ceil(position) * width;
-    const part = position - Math.floor(position);
-    for (let x = 0, to = y * width; x < width; x++) {
-      out[to + x] = wide[upper + x]! + (wide[lower + x]! - wide[upper + x]!) * part;
+  const [from, to] = [small.data, large.data];
+  const { cells, parts } = positions(size.width, small.width, factor);
+  const rows = positions(size.height, small.height, factor);
+  const line = new Float32Array(small.width + 1);
+  for (let y = 0, at = 0; y < size.height; y++) {
+    const part = rows.parts[y]!;
+    const upper = rows.cells[y]! * small.width;
+    const lower = part > 0 ? upper + small.width : upper;
+    for (let x = 0; x < line.length - 1; x++) line[x] = from[upper + x]! + (from[lower + x]! - from[upper + x]!) * part;
+    for (let x = 0; x < cells.length; x++, at++) {
+      const left = line[cells[x]!]!;
+      to[at] = left + (line[cells[x]! + 1]! - left) * parts[x]!;
     }
   }
   return large;

@@ -5,12 +5,12 @@ import { blur, blurWithin } from './blur';
 import { boundsIn, cropImage } from './crop';
 import { regionsOf } from './face-regions';
 import type { Overlay } from './overlay';
-import { channelsOf, emptyPlane, lumaOf, mapChannels, planeOf, type Channels, type Plane } from './plane';
+import { channelsOf, emptyPlane, lumaOf, mapChannels, multiply, subtract, type Channels, type Plane } from './plane';
 import { skinMask } from './skin-mask';
 import { sortLines } from './wrinkles';
 
 /** A larger face is studied at this width. What is finer than that, such as pores, passes through untouched. */
-const WORKING_FACE_PX = 420;
+const WORKING_FACE_PX = 340;
 
 /**
  * Skin is split by the size of its detail. `radius` is where a band ends, as a share of the face's width; `smooth`
@@ -18,7 +18,7 @@ const WORKING_FACE_PX = 420;
  * brightness, is the face's own form (the side of the nose, a dimple, a mole), and smoothing leaves it.
  */
 const BANDS = [
-  { name: 'pores', radius: 0.004, smooth: 0, wrinkle: 0.3, shape: 0.1 },
+  { name: 'pores', radius: 0.004, smooth: 0, wrinkle: 0.3, shape: 0 },
   { name: 'lines', radius: 0.016, smooth: 0.6, wrinkle: 0.8, shape: 0.035 },
   { name: 'blotches', radius: 0.045, smooth: 0.55, wrinkle: 0.1, shape: 0.022 },
 ] as const;
@@ -39,17 +39,22 @@ export interface SkinLayer {
   bands: Band[];
 }
 
+function evennessOf(detail: Channels, level: Plane, mask: Plane, shape: number, size: number): Plane {
+  const power = lumaOf(detail);
+  for (let at = 0; at < power.data.length; at++)
+    power.data[at] = (power.data[at]! / (level.data[at]! + BLACK_LEVEL) / shape) ** 2;
+  const result = blur(power, size * SHAPE_RADIUS);
+  for (let at = 0; at < result.data.length; at++) result.data[at] = mask.data[at]! / (1 + result.data[at]! ** 2);
+  return result;
+}
+
 function splitBands(channels: Channels, mask: Plane, size: number): Band[] {
   let finer = channels;
-  return BANDS.map(({ radius, shape }) => {
-    const from = finer;
+  return BANDS.map(({ radius, smooth, shape }) => {
     const coarser = blurWithin(channels, mask, size * radius);
-    const detail = mapChannels((c) => planeOf(mask, (at) => from[c].data[at]! - coarser[c].data[at]!));
-    const [change, level] = [lumaOf(detail).data, lumaOf(coarser).data];
-    const power = planeOf(mask, (at) => (change[at]! / (level[at]! + BLACK_LEVEL) / shape) ** 2);
-    const nearby = blur(power, size * SHAPE_RADIUS).data;
+    const detail = mapChannels((channel) => subtract(finer[channel], coarser[channel]));
     finer = coarser;
-    return { detail, evenness: planeOf(mask, (at) => mask.data[at]! / (1 + nearby[at]! ** 2)) };
+    return { detail, evenness: smooth > 0 ? evennessOf(detail, lumaOf(coarser), mask, shape, size) : mask };
   });
 }
 
@@ -63,10 +68,9 @@ export async function studySkin(image: RgbImage, mesh: readonly Point[]): Promis
   const channels = channelsOf(crop);
   const luma = lumaOf(channels);
   const skin = skinMask(channels, luma, regions);
-  const { wrinkles, fringe } = sortLines(luma, skin, regions);
-  const mask = planeOf(skin, (at) => skin.data[at]! * (1 - fringe.data[at]!));
-  const lines = planeOf(skin, (at) => wrinkles.data[at]! * mask.data[at]!);
-  return { box, mask, lines, bands: splitBands(channels, mask, regions.size) };
+  const { wrinkles, hairless } = sortLines(luma, skin, regions);
+  const mask = multiply(skin, hairless);
+  return { box, mask, lines: multiply(wrinkles, mask), bands: splitBands(channels, mask, regions.size) };
 }
 
 /** Filling creases adds light. Taking it back evenly keeps the skin's tone exactly. */

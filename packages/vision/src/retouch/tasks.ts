@@ -1,13 +1,12 @@
-import type { EditParams } from '@gallery/contract';
+import type { EditParams, PremiumEditSetting } from '@gallery/contract';
 import { LRUCache } from 'lru-cache';
 import { encodeDelivery, encodePreview, encodeThumbnail, PREVIEW_EDGE } from '../image/encode';
 import { decodeImage, openImage } from '../image/open';
-import type { RgbImage } from '../image/rgb-image';
 import type { ImageSource } from '../image/source';
 import { reduceImage } from './crop';
-import { retouch, type PortraitStep, type Study } from './retouch';
+import { retouch } from './retouch';
+import { needsStudy, STUDY_EDGE, studyScene, type Study } from './study';
 
-const EDITOR_EDGE = 1440;
 const OPEN_PHOTOS = 3;
 const OPEN_FOR_MS = 10 * 60_000;
 
@@ -16,7 +15,7 @@ export interface RenderedEdit {
   preview: Uint8Array;
   thumb: Uint8Array;
   /** The steps that found no face to work on. */
-  idle: PortraitStep[];
+  idle: PremiumEditSetting[];
 }
 
 export async function renderEdit({
@@ -27,8 +26,11 @@ export async function renderEdit({
   params: EditParams;
 }): Promise<RenderedEdit> {
   const original = await openImage(source);
-  const image = await original.decode();
-  const idle = await retouch(image, params);
+  const study = async (): Promise<Study> =>
+    studyScene({ reduced: await original.decode({ maxEdge: STUDY_EDGE }) }, params);
+  // The full size decodes on another thread while the small copy is studied.
+  const [image, studied] = await Promise.all([original.decode(), needsStudy(params) ? study() : undefined]);
+  const idle = await retouch(image, params, studied);
   const reducing = reduceImage(image, PREVIEW_EDGE);
   const [full, preview, thumb] = await Promise.all([
     encodeDelivery(image, { credits: original.metadata.details }),
@@ -39,7 +41,7 @@ export async function renderEdit({
 }
 
 /** The photos that this thread has open in somebody's editor. */
-const openPhotos = new LRUCache<string, { image: RgbImage; study: Study }>({
+const openPhotos = new LRUCache<string, Study>({
   max: OPEN_PHOTOS,
   ttl: OPEN_FOR_MS,
   ttlAutopurge: true,
@@ -59,13 +61,13 @@ export async function previewEdit({
   params,
   source,
 }: PreviewRequest): Promise<Pick<RenderedEdit, 'preview' | 'idle'> | null> {
-  let open = openPhotos.get(key);
-  if (!open) {
+  let study = openPhotos.get(key);
+  if (!study) {
     if (source === undefined) return null;
-    open = { image: await decodeImage(source, { maxEdge: EDITOR_EDGE }), study: {} };
-    openPhotos.set(key, open);
+    study = { reduced: await decodeImage(source, { maxEdge: STUDY_EDGE }) };
+    openPhotos.set(key, study);
   }
-  const copy = { ...open.image, data: new Uint8Array(open.image.data) };
-  const idle = await retouch(copy, params, open.study);
+  const copy = { ...study.reduced, data: new Uint8Array(study.reduced.data) };
+  const idle = await retouch(copy, params, study);
   return { preview: await encodePreview(copy), idle };
 }

@@ -1,10 +1,12 @@
 import { blur } from './blur';
 import type { FaceRegions } from './face-regions';
-import { emptyPlane, planeOf, ramp, type Plane } from './plane';
-import { fillPolygon } from './polygon';
+import { brighter, emptyPlane, multiply, ramp, rampPlane, type Plane } from './plane';
+import { polygonMask } from './polygon';
+import { enlarge, MASK_STEP, shrink } from './resample';
 
 // Radii are shares of the face's width.
-const LINE_RADII = [0.004, 0.009] as const;
+const FINE_RADIUS = 0.004;
+const BROAD_RADIUS = 0.009;
 /** A line keeps its direction for this long. Pores and stubble do not. */
 const LINE_LENGTH = 0.014;
 const ZONE_FEATHER = 0.02;
@@ -14,13 +16,13 @@ const DEPTH_LIMITS = [0.002, 0.007] as const;
 const AGREEMENT_LIMITS = [0.3, 0.55] as const;
 /** From −1 for a line across the face to 1 for one down it. */
 const UPRIGHT_LIMITS = [-0.6, -0.2] as const;
-/** The share of an area that strands cover: a stray mark, a fringe. */
-const FRINGE_LIMITS = [0.1, 0.45] as const;
+/** The share of an area that strands cover: a fringe, a stray mark. */
+const FRINGE_LIMITS = [0.45, 0.1] as const;
 const LEAST_LINE_RADIUS_PX = 0.8;
 const BLACK_LEVEL = 16;
 
 interface Lines {
-  strength: Float32Array;
+  strength: Plane;
   /** With `diagonal`, the doubled direction across the line. */
   straight: Float32Array;
   diagonal: Float32Array;
@@ -29,8 +31,10 @@ interface Lines {
 /**
  * Finds lines of one width from the Hessian: brightness that curves across one direction and not along it. The
  * direction is doubled before averaging, so that a crease and the bright ridges beside it add up, and noise cancels.
+ * The result is `step` times smaller than the input, and `length` is in its pixels.
  */
-function findLines(logLuma: Plane, skin: Plane, sigma: number, length: number): Lines {
+function findLines(logLuma: Plane, skin: Plane, radius: number, step: number, length: number): Lines {
+  const sigma = Math.max(LEAST_LINE_RADIUS_PX, radius);
   const { data, width, height } = blur(logLuma, sigma);
   const [straight, diagonal, any] = [emptyPlane(skin), emptyPlane(skin), emptyPlane(skin)];
   for (let y = 1; y < height - 1; y++) {
@@ -39,47 +43,49 @@ function findLines(logLuma: Plane, skin: Plane, sigma: number, length: number): 
       const yy = data[at - width]! + data[at + width]! - 2 * data[at]!;
       const xy = (data[at - width - 1]! + data[at + width + 1]! - data[at - width + 1]! - data[at + width - 1]!) / 2;
       // The edge of a brow or of the hair is not a wrinkle.
-      const weight = (xx + yy > 0 ? 1 : -1) * (sigma * skin.data[at]!) ** 2;
-      straight.data[at] = (xx - yy) * weight;
-      diagonal.data[at] = xy * weight;
-      any.data[at] = Math.sqrt(straight.data[at]! ** 2 + diagonal.data[at]! ** 2);
+      const weight = (sigma * skin.data[at]!) ** 2;
+      const signed = xx + yy > 0 ? weight : -weight;
+      straight.data[at] = (xx - yy) * signed;
+      diagonal.data[at] = xy * signed;
+      any.data[at] = Math.sqrt((xx - yy) ** 2 + xy ** 2) * weight;
     }
   }
-  const [a, b, total] = [blur(straight, length).data, blur(diagonal, length).data, blur(any, length).data];
-  const strength = planeOf(skin, (at) => {
+  const along = (plane: Plane): Plane => blur(shrink(plane, step), length);
+  const [a, b, strength] = [along(straight).data, along(diagonal).data, along(any)];
+  for (let at = 0; at < a.length; at++) {
     const depth = Math.sqrt(a[at]! ** 2 + b[at]! ** 2);
-    const agreement = depth / (Math.abs(total[at]!) + Number.EPSILON);
-    return ramp(depth, DEPTH_LIMITS[0], DEPTH_LIMITS[1]) * ramp(agreement, AGREEMENT_LIMITS[0], AGREEMENT_LIMITS[1]);
-  });
-  return { strength: strength.data, straight: a, diagonal: b };
+    const agreement = depth / (strength.data[at]! + Number.EPSILON);
+    strength.data[at] =
+      ramp(depth, DEPTH_LIMITS[0], DEPTH_LIMITS[1]) * ramp(agreement, AGREEMENT_LIMITS[0], AGREEMENT_LIMITS[1]);
+  }
+  return { strength, straight: a, diagonal: b };
 }
 
-/**
- * `wrinkles` is 1 on the lines of the forehead and around the eyes and mouth. `fringe` is 1 on fair hair that passed
- * for skin by its colour: its strands run down the forehead, where wrinkles run across.
- */
-export function sortLines(luma: Plane, skin: Plane, regions: FaceRegions): { wrinkles: Plane; fringe: Plane } {
-  const { size, lineZones, upperForehead, roll } = regions;
-  // In logarithms a crease is as deep on dark skin as on light.
-  const logLuma = planeOf(luma, (at) => Math.log(luma.data[at]! + BLACK_LEVEL));
-  const linesAt = (radius: number): Lines =>
-    findLines(logLuma, skin, Math.max(LEAST_LINE_RADIUS_PX, size * radius), size * LINE_LENGTH);
-  const [fine, broad] = [linesAt(LINE_RADII[0]), linesAt(LINE_RADII[1])];
-
-  const zones = emptyPlane(luma);
-  for (const zone of lineZones) fillPolygon(zones, zone, 1);
-  const inZone = blur(zones, size * ZONE_FEATHER).data;
-  const wrinkles = planeOf(luma, (at) => Math.max(fine.strength[at]!, broad.strength[at]!) * inZone[at]!);
-
-  const forehead = fillPolygon(emptyPlane(luma), upperForehead, 1).data;
+/** Fair hair can pass for skin by its colour, but its strands run down the forehead, where wrinkles run across. */
+function findStrands({ strength, straight, diagonal }: Lines, { upperForehead, roll }: FaceRegions): Plane {
+  const strands = polygonMask(strength, [upperForehead], MASK_STEP);
   const [cos, sin] = [Math.cos(2 * roll), Math.sin(2 * roll)];
-  const strands = planeOf(luma, (at) => {
-    if (!forehead[at]) return 0;
-    const straight = fine.straight[at]!;
-    const diagonal = fine.diagonal[at]!;
-    const upright = (straight * cos + diagonal * sin) / (Math.sqrt(straight ** 2 + diagonal ** 2) + Number.EPSILON);
-    return fine.strength[at]! * ramp(upright, UPRIGHT_LIMITS[0], UPRIGHT_LIMITS[1]);
-  });
-  const density = blur(strands, size * LINE_LENGTH).data;
-  return { wrinkles, fringe: planeOf(luma, (at) => ramp(density[at]!, FRINGE_LIMITS[0], FRINGE_LIMITS[1])) };
+  for (let at = 0; at < straight.length; at++) {
+    if (!strands.data[at]) continue;
+    const depth = Math.sqrt(straight[at]! ** 2 + diagonal[at]! ** 2) + Number.EPSILON;
+    const upright = (straight[at]! * cos + diagonal[at]! * sin) / depth;
+    strands.data[at] = strength.data[at]! * ramp(upright, UPRIGHT_LIMITS[0], UPRIGHT_LIMITS[1]);
+  }
+  return strands;
+}
+
+/** `wrinkles` is 1 on the lines of the forehead and around the eyes and mouth. `hairless` is 0 under a fringe. */
+export function sortLines(luma: Plane, skin: Plane, regions: FaceRegions): { wrinkles: Plane; hairless: Plane } {
+  const size = regions.size / MASK_STEP;
+  const length = size * LINE_LENGTH;
+  // In logarithms a crease is as deep on dark skin as on light.
+  const logLuma = emptyPlane(luma);
+  for (let at = 0; at < luma.data.length; at++) logLuma.data[at] = Math.log(luma.data[at]! + BLACK_LEVEL);
+  const fine = findLines(logLuma, skin, regions.size * FINE_RADIUS, MASK_STEP, length);
+  const broad = findLines(shrink(logLuma, MASK_STEP), shrink(skin, MASK_STEP), size * BROAD_RADIUS, 1, length);
+
+  const zones = blur(polygonMask(fine.strength, regions.lineZones, MASK_STEP), size * ZONE_FEATHER);
+  const wrinkles = multiply(brighter(fine.strength, broad.strength), zones);
+  const hairless = rampPlane(blur(findStrands(fine, regions), length), FRINGE_LIMITS);
+  return { wrinkles: enlarge(wrinkles, MASK_STEP, luma), hairless: enlarge(hairless, MASK_STEP, luma) };
 }
