@@ -1,12 +1,16 @@
 import { Command } from 'commander';
 import { addAdminCommand } from './commands/admin';
 import { addBackupCommands } from './commands/backup';
+import { addCameraCommand } from './commands/camera';
 import { addServeCommands } from './commands/serve';
+import { addTetherCommand } from './commands/tether';
 
 const program = new Command('tethered-gallery').description(
   'Event photo delivery: tethered upload, culling, face matching and guest galleries.',
 );
 addServeCommands(program);
+addCameraCommand(program);
+addTetherCommand(program);
 addAdminCommand(program);
 addBackupCommands(program);
 

@@ -13,6 +13,7 @@ import { presets } from './presets/routes';
 import { progress } from './progress/routes';
 import { stream } from './stream/routes';
 import { system } from './system/routes';
+import { tether } from './tether/routes';
 import { uploads } from './uploads/routes';
 
 export const features: Feature[] = [
@@ -24,6 +25,7 @@ export const features: Feature[] = [
   ingest,
   photos,
   stream,
+  tether,
   progress,
   edits,
   presets,

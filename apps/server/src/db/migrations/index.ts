@@ -6,6 +6,7 @@ import { progress } from './005-progress';
 import { edits } from './008-edits';
 import { feedback } from './012-feedback';
 import { branding } from './010-branding';
+import { tether } from './011-tether';
 
 /** Applied in name order, one SQL statement at a time. A released migration is never changed. */
 export const migrations: Record<string, string[]> = {
@@ -17,4 +18,5 @@ export const migrations: Record<string, string[]> = {
   '008-edits': edits,
   '012-feedback': feedback,
   '010-branding': branding,
+  '011-tether': tether,
 };

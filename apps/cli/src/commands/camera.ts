@@ -1,0 +1,52 @@
+import { basename } from 'node:path';
+import type { Brand } from '@gallery/contract/rules';
+import { FUJIFILM_PORTS, listPhotos, PTPIP_PORT, startSimulator } from '@gallery/tether/node';
+import type { Command } from 'commander';
+import { brandOption, portOption, wholeNumber } from '../tether/options';
+import { untilStopped } from '../until-stopped';
+
+const DEFAULT_INTERVAL_MS = 2000;
+const MAX_INTERVAL_MS = 24 * 60 * 60 * 1000;
+
+interface CameraOptions {
+  brand: Brand;
+  photos: string;
+  port?: number;
+  interval: number;
+}
+
+async function runCamera({ brand, photos, port, interval }: CameraOptions): Promise<void> {
+  const paths = await listPhotos(photos).catch(({ code }: NodeJS.ErrnoException) => {
+    throw new Error(`Cannot read the folder ${photos} (${code}).`);
+  });
+  if (paths.length === 0) throw new Error(`${photos} holds no JPEG, PNG, WebP, HEIF or RAW photos.`);
+
+  const stopped = untilStopped();
+  // On its usual port a Fujifilm waits to be announced to, as a real one does.
+  const fujifilmPorts = brand === 'fujifilm' && port === undefined ? FUJIFILM_PORTS : undefined;
+  const camera = await startSimulator({ brand, port: port ?? PTPIP_PORT, fujifilmPorts }).catch(
+    (error: NodeJS.ErrnoException) => {
+      throw error.code === 'EADDRINUSE' ? new Error('That port is in use. Choose another with --port.') : error;
+    },
+  );
+  console.log(`Simulated ${camera.body.identity.model} is listening on ${camera.address}. Waiting for a client.`);
+  const shooting = camera.shootFolder(paths, {
+    intervalMs: interval,
+    onShot(files, done, total) {
+      console.log(`Shot ${done} of ${total}: ${files.map((path) => basename(path)).join(' + ')}`);
+      if (done === total) console.log('That was the last one. The camera stays on until Ctrl-C.');
+    },
+  });
+  await Promise.race([stopped, shooting.then(() => stopped)]).finally(() => camera.close());
+}
+
+export function addCameraCommand(program: Command): void {
+  program
+    .command('camera')
+    .description('run a simulated camera on loopback, which shoots a folder once a client has connected')
+    .addOption(brandOption())
+    .requiredOption('--photos <folder>', 'shot in name order; a RAW and a JPEG of one name are one shot')
+    .addOption(portOption(`takes TCP and WebSocket clients; 0 picks a free one (default: ${PTPIP_PORT})`, 0))
+    .option('--interval <ms>', 'time between shots', wholeNumber(0, MAX_INTERVAL_MS), DEFAULT_INTERVAL_MS)
+    .action(runCamera);
+}
