@@ -67,7 +67,7 @@ async function simulator(options: Parameters<typeof startSimulator>[0]) {
 /** A way to the server that the test can cut. */
 async function switchableLine() {
   const relay = createServer((socket) => {
-    if (!line.isUp) return socket.destroy();
+    if (!line.isUp) return socket.once('data', () => socket.destroy());
     pipeline(socket, connect(Number(new URL(server.url).port), '127.0.0.1'), socket, () => {});
   }).listen(0, '127.0.0.1');
   await once(relay, 'listening');

@@ -33,6 +33,8 @@ export async function openDestination(server: string, eventId: string, journal: 
   }
   const api = createApi({ baseUrl, token: () => token, renew: signIn });
   const reachedBefore = (await journal.read(`events-${key}`)).includes(eventId);
+  // A fetch whose socket closes at once can wait on nothing, and its time-out would not keep Node alive.
+  const keepAlive = setInterval(() => {}, REQUEST_LIMIT_MS);
   try {
     await signIn();
     const { name } = await api('GET /events/:id', { params: { id: eventId }, signal: signal() });
@@ -44,5 +46,7 @@ export async function openDestination(server: string, eventId: string, journal: 
     if (status > 0 && status < 500) throw new Error(`Cannot sign in to ${server}: ${(error as Error).message}`);
     if (!reachedBefore) throw new Error(`The server at ${server} cannot be reached.`);
     return { api, key, eventName: null };
+  } finally {
+    clearInterval(keepAlive);
   }
 }

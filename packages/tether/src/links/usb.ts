@@ -2,7 +2,7 @@ import type { Brand } from '@gallery/contract/rules';
 import { wrongMode } from '../advice';
 import type { Attempt, Camera, CameraLink } from '../camera-link';
 import { startCamera } from '../dialects/recognise';
-import { TetherError } from '../errors';
+import { problemOf, TetherError } from '../errors';
 import type { Journal, UsbDevice, UsbHost } from '../platform';
 import { usbTransport } from '../transport/containers';
 import { passThroughTransport } from '../transport/pass-through';
@@ -44,7 +44,10 @@ export function usbLink({ brand, eventId, usb, journal }: UsbLinkOptions): Camer
       device,
       close: () => (device.kind === 'pipes' ? device.bulk : device).close(),
     }));
-    const { device } = await attempt.scope.own(opening);
+    const { device } = await attempt.scope.own(opening).catch((error: unknown) => {
+      // iOS tells only now that the camera presents itself as a disk.
+      throw problemOf(error).code === 'wrong-mode' ? wrongMode(brand) : error;
+    });
     const transport =
       device.kind === 'pipes' ? usbTransport(attempt.scope, device) : await passThroughTransport(attempt, device);
     return startCamera(transport, brand, { ...attempt, link: 'usb', eventId, journal, calledBack: false });
