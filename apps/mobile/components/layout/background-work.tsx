@@ -1,3 +1,4 @@
+import { useBatchNotices } from '@/features/batch/hooks/use-batch-notices';
 import { useUploadQueue } from '@/features/uploads';
 import { useNotificationTaps } from '@/hooks/use-notification-taps';
 
@@ -5,5 +6,6 @@ import { useNotificationTaps } from '@/hooks/use-notification-taps';
 export function BackgroundWork(): null {
   useNotificationTaps();
   useUploadQueue();
+  useBatchNotices();
   return null;
 }

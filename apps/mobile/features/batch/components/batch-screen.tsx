@@ -1,0 +1,104 @@
+import { NEUTRAL_EDIT, sameEdit, type BatchScope } from '@gallery/contract';
+import { useQuery } from '@tanstack/react-query';
+import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Screen } from '@/components/layout';
+import { Button, Card, FormError, OfflineState, QueryState, Section, SegmentedControl, Text } from '@/components/ui';
+import { EditControls } from '@/features/editor/components/edit-controls';
+import { useEvent, useEventId } from '@/features/events/hooks/use-events';
+import { useEventPhotos } from '@/features/stream';
+import { jobQuery } from '@/hooks/job-query';
+import { useOnline } from '@/services/connectivity';
+import { plural } from '@/utils/format';
+import { useLatestBatch, useStartBatch } from '../hooks/use-batch';
+import { usePresets } from '../hooks/use-presets';
+import { BatchProgress } from './batch-progress';
+import { PresetList } from './preset-list';
+import { PresetNameSheet } from './preset-name-sheet';
+
+const SCOPES = [
+  { value: 'kept', label: 'Kept photos' },
+  { value: 'all', label: 'All photos' },
+] as const;
+
+export function BatchScreen(): ReactElement {
+  const eventId = useEventId();
+  const online = useOnline();
+  const { data: event } = useEvent(eventId);
+  const { byId, counts } = useEventPhotos(eventId);
+  const presets = usePresets();
+  const { data: batch, refetch: reloadBatch } = useLatestBatch(eventId);
+  const { data: job } = useQuery(jobQuery(batch?.jobId));
+  const start = useStartBatch(eventId);
+
+  const [chosenId, setChosenId] = useState<string | null>();
+  const [custom, setCustom] = useState(NEUTRAL_EDIT);
+  const [scope, setScope] = useState<BatchScope>('kept');
+  const [isNaming, setNaming] = useState(false);
+  const preset = chosenId === null ? undefined : (presets.data?.find(({ id }) => id === chosenId) ?? presets.data?.[0]);
+  const hasNoSettings = !preset && sameEdit(custom, NEUTRAL_EDIT);
+  const isRunning = job?.state === 'running';
+
+  // A batch's remarks are complete only at its end.
+  useEffect(() => void reloadBatch(), [isRunning, reloadBatch]);
+
+  const footer = (
+    <>
+      <FormError message={start.error?.message} />
+      <Button
+        label={
+          job && isRunning ? `Retouching: ${job.done} of ${job.total}` : `Retouch ${plural(counts[scope], 'photo')}`
+        }
+        loading={start.isPending || isRunning}
+        disabled={!isRunning && (counts[scope] === 0 || hasNoSettings)}
+        onPress={() => start.mutate({ scope, ...(preset ? { presetId: preset.id } : { params: custom }) })}
+      />
+    </>
+  );
+
+  if (!online) {
+    return (
+      <Screen title="Batch Retouch" subtitle={event?.name}>
+        <OfflineState message="Retouching needs your server. A batch that has started carries on there." />
+      </Screen>
+    );
+  }
+  return (
+    // A new batch starts the list afresh at its top, where the progress is.
+    <Screen key={batch?.jobId} title="Batch Retouch" subtitle={event?.name} footer={presets.data && footer}>
+      {batch && job && (
+        <BatchProgress eventId={eventId} batch={batch} job={job} nameOf={(id) => byId.get(id)?.cameraFileName} />
+      )}
+      <Section title="Apply to">
+        <SegmentedControl label="Apply to" options={SCOPES} value={scope} onChange={setScope} />
+        <Text variant="caption">
+          {counts[scope] === 0
+            ? 'There are no such photos yet. Add or keep some in the event, then come back.'
+            : 'Each gets a new version, made from its original. Earlier versions stay in the Editor.'}
+        </Text>
+      </Section>
+      <QueryState query={presets}>
+        {(list) => (
+          <Section title="Preset">
+            <PresetList presets={list} chosenId={preset?.id ?? null} onChoose={setChosenId} />
+          </Section>
+        )}
+      </QueryState>
+      {chosenId === null && (
+        <Card>
+          <EditControls params={custom} onChange={setCustom} />
+          <Button
+            label="Save as preset"
+            icon={BookmarkPlus}
+            variant="secondary"
+            disabled={hasNoSettings}
+            onPress={() => setNaming(true)}
+          />
+        </Card>
+      )}
+      {isNaming && (
+        <PresetNameSheet params={custom} onSaved={({ id }) => setChosenId(id)} onClose={() => setNaming(false)} />
+      )}
+    </Screen>
+  );
+}
