@@ -31,7 +31,6 @@ const settings = z.object({
     .transform((list) => list.split(/[\s,]+/))
     .optional(),
   DATA_DIR: folder.prefault('data'),
-  MODEL_CACHE_DIR: folder.optional(),
   DATABASE_URL: z
     .string()
     .regex(/^(postgres(ql)?:\/\/|memory:$)/, 'expected postgres://user:password@host/database')

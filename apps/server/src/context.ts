@@ -1,4 +1,3 @@
-import { join } from 'node:path';
 import { createVisionPool, type VisionPool } from '@gallery/vision';
 import type { Logger } from 'pino';
 import { reachableUrl } from './address';
@@ -44,8 +43,7 @@ export async function openContext(config: Config, closers: (() => Promise<unknow
   const scratch = await openScratch(config.DATA_DIR);
   closers.push(() => scratch.close());
   const store = withoutOrphans(await openStore(config, scratch), db);
-  const cacheDir = config.MODEL_CACHE_DIR ?? join(config.DATA_DIR, 'models');
-  const vision = createVisionPool({ cacheDir, threads: config.VISION_THREADS });
+  const vision = createVisionPool({ threads: config.VISION_THREADS });
   closers.push(() => vision.close());
   const jobs = await openJobQueue(db, engine, log);
   closers.push(() => jobs.stop());

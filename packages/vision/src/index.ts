@@ -2,7 +2,6 @@
 export * from './errors';
 export * from './image';
 export * from './pool/pool';
-export type { VisionSettings } from './pool/messages';
 export type { Watermark } from './watermark/burn';
 export type { Analysis } from './analysis/analyse';
 export * from './culling/bursts';

@@ -5,7 +5,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { createVisionPool, VisionError, type VisionPoolOptions } from '../src';
 
 function open(options: Partial<VisionPoolOptions> = {}) {
-  const pool = createVisionPool({ cacheDir: 'unused', threads: 1, ...options });
+  const pool = createVisionPool({ threads: 1, ...options });
   onTestFinished(() => pool.close());
   return pool;
 }

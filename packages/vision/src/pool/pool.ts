@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 import { VisionError } from '../errors';
 import type * as tasks from '../tasks';
-import type { TaskReply, TaskRequest, VisionSettings } from './messages';
+import type { TaskReply, TaskRequest } from './messages';
 
 export type TaskName = keyof typeof tasks;
 export type TaskInput<Name extends TaskName> = Parameters<(typeof tasks)[Name]>[0];
@@ -15,7 +15,7 @@ export type TaskResult<Name extends TaskName> = Awaited<ReturnType<(typeof tasks
  */
 export type Lane = 'thumbnail' | 'interactive' | 'analysis' | 'bulk';
 
-export interface VisionPoolOptions extends VisionSettings {
+export interface VisionPoolOptions {
   /** Threads for analysis; the other lanes get half as many. They start on first use. */
   threads?: number;
   /** Counted from a task's start, not from when it was queued. */
@@ -42,7 +42,7 @@ const TASK_TIMEOUT_MS = 180_000;
 const BULK_NICENESS = 5;
 const WORKER_FILE = import.meta.url.endsWith('.ts') ? './source-worker.mjs' : './vision-worker.mjs';
 
-export function createVisionPool(options: VisionPoolOptions): VisionPool {
+export function createVisionPool(options: VisionPoolOptions = {}): VisionPool {
   // onnxruntime reads the process's environment, which only the main thread can change.
   process.env.ORT_DISABLE_TELEMETRY = '1';
 
@@ -50,7 +50,6 @@ export function createVisionPool(options: VisionPoolOptions): VisionPool {
     threads: analysis = Math.max(1, availableParallelism() - 1),
     taskTimeoutMs = TASK_TIMEOUT_MS,
     workerUrl = new URL(WORKER_FILE, import.meta.url).href,
-    ...settings
   } = options;
   const half = Math.ceil(analysis / 2);
   const threads = { thumbnail: half, interactive: half, analysis, bulk: half };
@@ -106,7 +105,7 @@ export function createVisionPool(options: VisionPoolOptions): VisionPool {
       const reply = await lanes[lane].turn(() => {
         if (closed) throw new VisionError('closed');
         signal?.throwIfAborted();
-        return dispatch(lane, { task, input, settings });
+        return dispatch(lane, { task, input });
       });
       if ('code' in reply) throw new VisionError(reply.code);
       if ('error' in reply) throw reply.error;
