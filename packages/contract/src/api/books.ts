@@ -20,8 +20,7 @@ const together = z
   .describe('Photos with all of these subjects in them; every photo of the event if empty');
 
 export const bookPicks = z.object({
-  photoIds: z.array(id).describe('In time order. Empty until picks have been asked for.'),
-  exhausted: z.boolean().describe('Every other kept photo is a near-duplicate of a pick, or was taken out by hand'),
+  photoIds: z.array(id).describe('In time order. Fewer than asked for when the rest repeat a pick or were removed.'),
 });
 export type BookPicks = z.infer<typeof bookPicks>;
 

@@ -1,0 +1,1 @@
+export { BookScreen as default } from '@/features/books/components/book-screen';

@@ -1,0 +1,1 @@
+export { SubjectsScreen as default } from '@/features/subjects/components/subjects-screen';

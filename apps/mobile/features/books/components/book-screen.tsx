@@ -1,0 +1,222 @@
+import type { BookPhotos, Photo, Subject } from '@gallery/contract';
+import { router, useLocalSearchParams } from 'expo-router';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Download from 'lucide-react-native/icons/download';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Screen } from '@/components/layout';
+import { Button, Card, Chip, confirm, EmptyState, IconButton, LoadingState, QueryState, toast } from '@/components/ui';
+import { useEvent, useEventId } from '@/features/events/hooks/use-events';
+import { CardGrid } from '@/features/subjects/components/card-grid';
+import { ChipRow } from '@/features/subjects/components/chip-row';
+import { useEventClock } from '@/features/subjects/hooks/use-event-clock';
+import { useLiveSubjects } from '@/features/subjects/hooks/use-live-subjects';
+import { usePhotosOf } from '@/features/subjects/hooks/use-photos-of';
+import { useSubjectsById } from '@/features/subjects/hooks/use-subjects';
+import { joinLabels, sortSubjects } from '@/features/subjects/subject-list';
+import { PhotoViewer } from '@/features/viewer';
+import { useIsWide } from '@/hooks/use-is-wide';
+import { plural } from '@/utils/format';
+import { useBook, type Book } from '../hooks/use-book';
+import { useExport } from '../hooks/use-export';
+import { BookCard } from './book-card';
+import { BookPeople, MissingPeople } from './book-people';
+import { DayStrip } from './day-strip';
+import { PickCount } from './pick-count';
+
+const CARD_WIDTHS = { phone: 150, wide: 220 };
+
+/** Which photos the grid shows. A subject stands for that person's kept photos. */
+type Shelf = 'picks' | 'kept' | 'alone' | Subject;
+
+interface WorkbenchProps {
+  eventId: string;
+  book: Book;
+  data: BookPhotos;
+  isWholeEvent: boolean;
+  title: string;
+}
+
+function Workbench({ eventId, book, data, isWholeEvent, title }: WorkbenchProps): ReactElement {
+  const { pickedIds, adjust, isSuggesting } = book;
+  const { photos, isLoading } = usePhotosOf(eventId, data.photoIds);
+  const subjects = useSubjectsById(eventId);
+  const clock = useEventClock(eventId);
+  const isWide = useIsWide();
+  const { exportPhotos, exportSheet } = useExport(eventId);
+  const [shelf, setShelf] = useState<Shelf>(pickedIds.size > 0 ? 'picks' : 'kept');
+  const [viewing, setViewing] = useState<string | null>(null);
+
+  const kept = useMemo(() => photos.filter(({ cullState }) => cullState === 'kept'), [photos]);
+  const among = (ids: Iterable<string>): Photo[] => {
+    const wanted = new Set(ids);
+    return kept.filter(({ id }) => wanted.has(id));
+  };
+  const shelves = { picks: among(pickedIds), kept, alone: among(data.aloneIds) };
+  const shown = typeof shelf === 'string' ? shelves[shelf] : among(shelf.photoIds);
+  const pickCount = shelves.picks.length;
+  const isMissing = ({ hidden, keptCount, photoIds }: Subject): boolean =>
+    !hidden && keptCount > 0 && !photoIds.some((id) => pickedIds.has(id));
+  const missing = isWholeEvent && pickCount > 0 ? sortSubjects([...subjects.values()].filter(isMissing), 'most') : [];
+
+  function toggle({ id, cameraFileName }: Photo): void {
+    if (!pickedIds.has(id)) return adjust({ add: [id] });
+    adjust({ remove: [id] });
+    // Among the picks its card vanishes, and cannot be ticked again.
+    if (shelf === 'picks')
+      toast.info(`${cameraFileName} taken out`, { label: 'Undo', onPress: () => adjust({ add: [id] }) });
+  }
+
+  function suggest(count: number): void {
+    adjust({ count });
+    setShelf('picks');
+  }
+
+  if (kept.length === 0) {
+    if (isLoading) return <LoadingState />;
+    return photos.length === 0 ? (
+      <EmptyState icon={BookOpen} title={isWholeEvent ? 'No photos yet' : 'No photo shows all of these people'} />
+    ) : (
+      <EmptyState
+        icon={BookOpen}
+        title={`${plural(photos.length, 'photo')}, and none kept`}
+        message="A book is made of kept photos. Run culling, or keep some by hand."
+        action={{ label: 'Open Culling', onPress: () => router.push(`/event/${eventId}/culling`) }}
+      />
+    );
+  }
+
+  const chip = (name: keyof typeof shelves, label: string): ReactElement => (
+    <Chip label={label} count={shelves[name].length} selected={shelf === name} onPress={() => setShelf(name)} />
+  );
+  const header = (
+    <View className="gap-2 pb-1">
+      <Card className="md:flex-row md:items-end md:gap-8">
+        <View className="md:w-80">
+          <PickCount picked={pickCount} available={kept.length} busy={isSuggesting} onCount={suggest} />
+        </View>
+        <View className="md:flex-1">
+          <DayStrip photos={kept} pickedIds={pickedIds} span={clock.span(kept)} />
+        </View>
+      </Card>
+      <MissingPeople
+        missing={missing}
+        chosenId={typeof shelf === 'string' ? undefined : shelf.id}
+        onChoose={setShelf}
+      />
+      <ChipRow>
+        {chip('picks', 'Picks')}
+        {chip('kept', 'All kept')}
+        {!isWholeEvent && chip('alone', 'Nobody else')}
+        {typeof shelf !== 'string' && (
+          <Chip label={shelf.label} count={shown.length} selected onPress={() => setShelf('picks')} />
+        )}
+      </ChipRow>
+    </View>
+  );
+  const empty =
+    shelf === 'picks' ? (
+      isSuggesting ? (
+        <LoadingState label="Picking the best photos" />
+      ) : (
+        <EmptyState
+          icon={BookOpen}
+          title="Nothing picked yet"
+          message="Choose Pick best, or tick photos under All kept."
+        />
+      )
+    ) : (
+      <EmptyState icon={BookOpen} title="Every photo has someone else in it" />
+    );
+
+  const exported = pickCount > 0 ? shelves.picks : shown;
+  return (
+    <>
+      <CardGrid
+        items={shown}
+        minCardWidth={isWide ? CARD_WIDTHS.wide : CARD_WIDTHS.phone}
+        header={header}
+        empty={empty}
+        renderCard={(photo) => (
+          <BookCard
+            photo={photo}
+            caption={clock.time(photo)}
+            picked={pickedIds.has(photo.id)}
+            onOpen={() => setViewing(photo.id)}
+            onToggle={() => toggle(photo)}
+            onSwap={shelf === 'picks' ? () => adjust({ remove: [photo.id], count: pickCount }) : undefined}
+          />
+        )}
+      />
+      <View className="pb-safe-or-5 px-5 pt-3">
+        <Button
+          className="w-full max-w-xl self-center"
+          label={`Export ${plural(exported.length, pickCount > 0 ? 'pick' : 'photo')}`}
+          icon={Download}
+          variant={pickCount > 0 ? 'primary' : 'secondary'}
+          disabled={exported.length === 0}
+          onPress={() =>
+            exportPhotos(
+              exported.map(({ id }) => id),
+              title,
+            )
+          }
+        />
+      </View>
+      <PhotoViewer eventId={eventId} photos={shown} photoId={viewing} onClose={() => setViewing(null)} />
+      {exportSheet}
+    </>
+  );
+}
+
+export function BookScreen(): ReactElement {
+  const eventId = useEventId();
+  const { subjects = '' } = useLocalSearchParams<{ subjects?: string }>();
+  const subjectIds = subjects.split(',').filter(Boolean);
+  useLiveSubjects(eventId);
+  const event = useEvent(eventId).data;
+  const byId = useSubjectsById(eventId);
+  const people = subjectIds.flatMap((id) => byId.get(id) ?? []);
+  const book = useBook(eventId, subjectIds);
+
+  async function startOver(): Promise<void> {
+    const message = 'The picks are forgotten, with what you added and took out by hand.';
+    if (await confirm({ title: 'Start over?', message, confirmLabel: 'Start over', destructive: true })) {
+      book.adjust({ reset: true });
+    }
+  }
+
+  return (
+    <Screen
+      wide
+      scroll={false}
+      title="Book"
+      subtitle={people.length > 0 ? joinLabels(people) : event?.name}
+      actions={<IconButton label="Start over" icon={RotateCcw} onPress={startOver} />}
+      controls={
+        byId.size > 0 && (
+          <BookPeople
+            eventId={eventId}
+            people={people}
+            photoIds={book.query.data?.photoIds ?? []}
+            onChange={(ids) => router.setParams({ subjects: ids.join(',') })}
+          />
+        )
+      }
+    >
+      <QueryState query={book.query}>
+        {(data) => (
+          <Workbench
+            key={subjects}
+            eventId={eventId}
+            book={book}
+            data={data}
+            isWholeEvent={subjectIds.length === 0}
+            title={joinLabels(people) || 'Book'}
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import { Image } from 'expo-image';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { cn, Icon } from '@/components/ui';
+import { serverPicture } from '@/features/stream/components/tile-picture';
+
+const FADE_MS = 150;
+const PLACEHOLDER_SIZE = 40;
+
+interface FaceImageProps {
+  url: string | null;
+  /** Makes it a circle of this width. Without it, a square as wide as its parent. */
+  size?: number;
+  className?: string;
+}
+
+export function FaceImage({ url, size, className }: FaceImageProps): ReactElement {
+  const picture = serverPicture(url);
+  return (
+    <View
+      style={size ? { width: size, height: size } : undefined}
+      className={cn(
+        'items-center justify-center overflow-hidden bg-control',
+        size ? 'rounded-full' : 'aspect-square w-full',
+        className,
+      )}
+    >
+      <Icon as={UserRound} color="faint" size={size ? size / 2 : PLACEHOLDER_SIZE} />
+      {picture ? (
+        <Image
+          source={picture}
+          recyclingKey={picture.cacheKey}
+          alt=""
+          draggable={false}
+          transition={FADE_MS}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,84 @@
+import type { Subject } from '@gallery/contract';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import GitMerge from 'lucide-react-native/icons/git-merge';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Trash from 'lucide-react-native/icons/trash';
+import Users from 'lucide-react-native/icons/users';
+import { useMemo, useState, type ReactElement } from 'react';
+import { goBack } from '@/components/layout';
+import { ActionMenu } from '@/components/ui';
+import { useSubjectActions } from '../hooks/use-subject-actions';
+import { useMergeSuggestions } from '../hooks/use-subjects';
+import { openBook } from '../navigation';
+import { MissedFacesSheet } from './missed-faces-sheet';
+import { SubjectPicker } from './subject-picker';
+
+export function SubjectMenu({ subject, onRename }: { subject: Subject; onRename(): void }): ReactElement {
+  const { id, eventId, label, hidden, photoIds } = subject;
+  const { merge, setCover, setHidden, erase } = useSubjectActions(eventId);
+  const likelyIds = useMergeSuggestions(eventId, id).data?.flatMap(({ clusterIds }) => clusterIds);
+  const [sheet, setSheet] = useState<'merge' | 'together' | 'missed' | null>(null);
+  const close = (): void => setSheet(null);
+  const own = useMemo(() => new Set(photoIds), [photoIds]);
+  const sharesAPhoto = (other: Subject): boolean => other.photoIds.some((photoId) => own.has(photoId));
+  return (
+    <>
+      <ActionMenu
+        label={`More for ${label}`}
+        title={label}
+        actions={[
+          { label: 'Rename', icon: Pencil, onPress: onRename },
+          { label: 'Photos together with…', icon: Users, onPress: () => setSheet('together') },
+          { label: 'Add missed photos', icon: ImagePlus, onPress: () => setSheet('missed') },
+          {
+            label: 'Merge with…',
+            hint: 'When the same person is listed twice',
+            icon: GitMerge,
+            onPress: () => setSheet('merge'),
+          },
+          {
+            label: 'Use the best face as cover',
+            hint: 'To choose another, select a photo',
+            icon: Sparkles,
+            onPress: () => setCover(subject, null),
+          },
+          {
+            label: hidden ? 'Show again' : 'Hide',
+            icon: hidden ? Eye : EyeOff,
+            onPress: () => setHidden([subject], !hidden),
+          },
+          {
+            label: 'Erase face data',
+            icon: Trash,
+            destructive: true,
+            onPress: async () => (await erase(subject)) && goBack(),
+          },
+        ]}
+      />
+      {sheet === 'missed' && <MissedFacesSheet subject={subject} onClose={close} />}
+      {sheet === 'merge' && (
+        <SubjectPicker
+          eventId={eventId}
+          title={`Who is also ${label}?`}
+          // Two faces in one photo are never one person.
+          offers={(other) => other.id !== id && !sharesAPhoto(other)}
+          likelyIds={likelyIds}
+          onPick={(other) => merge([subject, other])}
+          onClose={close}
+        />
+      )}
+      {sheet === 'together' && (
+        <SubjectPicker
+          eventId={eventId}
+          title={`Photographed with ${label}`}
+          offers={(other) => other.id !== id && sharesAPhoto(other)}
+          onPick={(other) => openBook(eventId, [id, other.id])}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}

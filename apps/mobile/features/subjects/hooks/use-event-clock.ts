@@ -1,0 +1,33 @@
+import type { Photo } from '@gallery/contract';
+import { useMemo } from 'react';
+import { useEvent } from '@/features/events/hooks/use-events';
+
+type Timed = Pick<Photo, 'capturedAt'>;
+
+export interface EventClock {
+  time(photo: Timed): string;
+  /** From the first photo to the last, with their days if those differ. */
+  span(photos: Timed[]): string;
+}
+
+/** Times as the clocks at the event showed them, wherever the book is made. */
+export function useEventClock(eventId: string): EventClock {
+  const timeZone = useEvent(eventId).data?.timeZone;
+  return useMemo(() => {
+    const formatter = (options: Intl.DateTimeFormatOptions): ((photo: Timed) => string) => {
+      const format = new Intl.DateTimeFormat(undefined, { ...options, timeZone });
+      return ({ capturedAt }) => format.format(new Date(capturedAt));
+    };
+    const time = formatter({ hour: 'numeric', minute: '2-digit' });
+    const day = formatter({ day: 'numeric', month: 'short', year: 'numeric' });
+    return {
+      time,
+      span(photos) {
+        const [first, last] = [photos[0], photos.at(-1)];
+        if (!first || !last) return '';
+        if (day(first) !== day(last)) return `${day(first)} to ${day(last)}`;
+        return time(first) === time(last) ? `At ${time(first)}` : `${time(first)} to ${time(last)}`;
+      },
+    };
+  }, [timeZone]);
+}
