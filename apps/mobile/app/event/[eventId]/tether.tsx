@@ -1,0 +1,1 @@
+export { TetherScreen as default } from '@/features/tether/components/tether-screen';

@@ -1,0 +1,2 @@
+export { TetherPill } from './components/tether-pill';
+export { useTether } from './hooks/use-tether';
