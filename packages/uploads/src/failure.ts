@@ -10,13 +10,16 @@ const TOO_MANY_REQUESTS = 429;
 /** A bad request, a deleted event, a file that is too large, and one that is no photo. */
 const FINAL_STATUSES = [400, 404, 413, 415];
 
+/** A proxy or a Wi-Fi sign-in page answers with the same statuses, and says nothing about the file. */
+export const isFromServer = (error: ApiError): boolean => error.code !== 'http_error';
+
 export function classify(error: unknown): Failure {
   const message = error instanceof Error ? error.message : String(error);
   if (error instanceof RefusedError) return { kind: 'refused', message };
   if (error instanceof ApiError) {
     if (error.status === UNAUTHORISED) return { kind: 'session-expired' };
     if (error.status === TOO_MANY_REQUESTS) return { kind: 'server-busy' };
-    if (FINAL_STATUSES.includes(error.status)) return { kind: 'refused', message };
+    if (isFromServer(error) && FINAL_STATUSES.includes(error.status)) return { kind: 'refused', message };
   }
   return { kind: 'passing', message };
 }

@@ -13,6 +13,7 @@ const SAMPLE_MS = 500;
 /** Measures the link: pieces are small on one bar of signal, and a whole file on a fast network. */
 export class Pace {
   pieceBytes = FIRST_PIECE;
+  private ceiling = MAX_PIECE;
   private samples: { at: number; bytes: number }[] = [];
 
   constructor(private readonly clock: Clock) {}
@@ -26,6 +27,11 @@ export class Pace {
 
   dropped(): void {
     this.resize(this.pieceBytes / 2);
+  }
+
+  stayBelow(bytes: number): void {
+    this.ceiling = Math.min(this.ceiling, bytes / 2);
+    this.resize(this.pieceBytes);
   }
 
   moved(bytes: number): void {
@@ -49,6 +55,6 @@ export class Pace {
   }
 
   private resize(bytes: number): void {
-    this.pieceBytes = Math.round(Math.min(MAX_PIECE, Math.max(MIN_PIECE, bytes)));
+    this.pieceBytes = Math.round(Math.max(MIN_PIECE, Math.min(this.ceiling, bytes)));
   }
 }

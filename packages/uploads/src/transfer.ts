@@ -1,6 +1,6 @@
 import type { Photo, UploadProgress } from '@gallery/contract';
 import { type Api, ApiError, errorFromReply } from '@gallery/contract/client';
-import { RefusedError } from './failure';
+import { isFromServer, RefusedError } from './failure';
 import type { Ledger } from './ledger';
 import type { Pace } from './pace';
 import type { Clock, FileStore, Send, SendRequest, UploadItem } from './types';
@@ -11,6 +11,7 @@ export const STALL_MS = 30_000;
 const TICKET_FRESH_MS = 2000;
 /** An expired URL, and an offset that the server disagrees with. A new ticket mends both. */
 const STALE_TICKET_STATUSES = [403, 409];
+const TOO_LARGE = 413;
 const MAX_RENEWALS_IN_A_ROW = 2;
 
 export interface Ticket {
@@ -105,7 +106,12 @@ async function sendPiece(
     })
     .finally(() => (reported = Infinity));
 
-  if (status < 200 || status >= 300) throw errorFromReply(status, body);
+  if (status < 200 || status >= 300) {
+    const error = errorFromReply(status, body);
+    // A proxy in front of the server may allow only small requests.
+    if (status === TOO_LARGE && !isFromServer(error)) pace.stayBelow(end - start);
+    throw error;
+  }
   const progress = (body.startsWith('{') ? JSON.parse(body) : {}) as Partial<UploadProgress>;
   const { uploaded = false, received: confirmed = 0 } = progress;
   if (!uploaded && (confirmed <= start || confirmed >= byteSize)) {

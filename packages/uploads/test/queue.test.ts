@@ -104,6 +104,16 @@ describe('order and pieces', () => {
     expect(world.sends.map((send) => send.method)).toEqual(['PATCH', 'PATCH', 'PUT']);
   });
 
+  test("pieces shrink to fit a proxy's limit, while the server's own refusal is final", async () => {
+    const { world, queue, clock } = started();
+    world.proxyLimit = MB;
+    world.fileFaults.set('B.JPG', 415);
+    void world.shoot('A.JPG', 1, 12 * MB);
+    void world.shoot('B.JPG', 2, MB);
+    await clock.advance(60_000);
+    expect(queue.items()).toMatchObject([{ state: 'uploaded' }, { state: 'failed', attempts: 1 }]);
+  });
+
   test('before the app is suspended, a running upload becomes one whole request', async () => {
     const { world, queue, clock } = started();
     void world.shoot('A.CR3', 1, 60 * MB);

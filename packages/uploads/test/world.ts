@@ -43,6 +43,7 @@ export class World {
   /** Applies to every piece of the named file. */
   fileFaults = new Map<string, Fault | 415>();
   bytesPerMs = 10_000;
+  proxyLimit = Infinity;
   /** A file's content is a number, which also serves as its hash. */
   disk = new Map<string, { content: number; size: number }>();
   records = new Map<string, UploadRecord>();
@@ -138,6 +139,7 @@ export class World {
       if (fault === 'drop') throw new Error('Connection reset');
     }
     if (fault === 'portal') return { status: 200, body: '<html>Sign in to the Wi-Fi</html>' };
+    if (end - start > this.proxyLimit) return { status: 413, body: '<html>Request Entity Too Large</html>' };
     if (Number(fault)) return refuse(Number(fault));
     if (!file.uploaded) {
       if (method === 'PATCH' && Number(headers['upload-offset']) !== file.received) return refuse(409);

@@ -14,7 +14,6 @@ const REST_DELAY_MS = 800;
 /** A larger event costs more to save, and is saved less often. */
 const SAVE_DELAY = { leastMs: 1000, perPhotoMs: 10 };
 const LINK_CHECK_MS = 30 * 60_000;
-const NOT_FOUND = 404;
 const TOPICS: StreamTopic[] = ['event', 'subjects', 'branding', 'tether'];
 
 type Timer = 'load' | 'draw' | 'save' | 'links';
@@ -193,7 +192,7 @@ export class EventFeed {
 
   private fail(error: unknown): void {
     const message = error instanceof Error ? error.message : String(error);
-    if (error instanceof ApiError && error.status === NOT_FOUND) {
+    if (error instanceof ApiError && error.code === 'not_found') {
       this.publish({ ...LOADING, status: 'gone', error: message });
       this.close({ save: false });
     } else if (!this.link) {
