@@ -1,6 +1,8 @@
 packages:
   - apps/*
   - packages/*
+  - bench
+  - e2e
 
 # Metro and Expo's autolinking expect one flat node_modules.
 nodeLinker: hoisted

@@ -45,6 +45,14 @@ const scripts = {
     await run('npm', ['test', '--silent', '--prefix', 'apps/mobile'], shown);
     await run('playwright', ['test'], shown);
   },
+  async 'test:scale'() {
+    await build();
+    await run('tsx', ['scripts/test-scale.ts', ...args], shown);
+  },
+  async prepare() {
+    await build();
+    await (await import('./bundle.mjs')).bundle();
+  },
   async bench() {
     await build();
     await ensureBrowser();
@@ -52,6 +60,9 @@ const scripts = {
   },
   eval: () => run('tsx', ['bench/run.ts', 'eval', ...args], shown),
 };
+
+// npm prepares the package before it packs it. pnpm would do so at every install, which this script itself starts.
+if (script === 'prepare' && process.env.npm_config_user_agent?.startsWith('pnpm')) process.exit(0);
 
 await install();
 await scripts[script]?.();

@@ -1,20 +1,18 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { rm } from 'node:fs/promises';
 import { createApi } from '@gallery/contract';
 import { runTask } from '../../src/admin/tasks';
 import { readConfig } from '../../src/config';
 import { startServer } from '../../src/server';
 import { signUp, until } from './account';
 import { scaleBackends } from './backends';
+import { newDataFolder } from './data-folder';
 
-/** The real server in this process, on a free port. `DATABASE_URL: ''` puts its database on disk. */
+/** The real server in this process, on a free port. */
 export async function startTestServer(settings: Record<string, string> = {}) {
-  const dataDir = await mkdtemp(join(tmpdir(), 'gallery-test-'));
+  const dataDir = await newDataFolder();
   const env: Record<string, string> = {
     PORT: '0',
     DATA_DIR: dataDir,
-    DATABASE_URL: 'memory:',
     VISION_THREADS: '1',
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'error',
     ...(await scaleBackends()),
@@ -44,7 +42,6 @@ export async function startTestServer(settings: Record<string, string> = {}) {
       return keys.sort();
     },
 
-    /** Needs a database on disk. */
     async restart(changes: Record<string, string> = {}) {
       await running.close();
       running = await startServer(readConfig(Object.assign(env, changes)));
