@@ -28,10 +28,7 @@ export async function assess(image: RgbImage, faces: Face[]): Promise<Assessment
   const cast = findCast(image, faces, edges);
   const blur = blurScore(edges, cast.main);
   const readings = await readEyes(image, cast, blur);
-  const exposure = judgeExposure(
-    frame,
-    cast.main.map(({ skin }) => skin),
-  );
+  const exposure = judgeExposure(frame, cast.main);
   return {
     scores: {
       blink: Math.max(0, ...readings.map(({ score }) => score)),

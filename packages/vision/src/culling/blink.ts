@@ -1,18 +1,21 @@
 import type { JudgedFace } from '@gallery/contract';
 import { CULL_THRESHOLDS } from '@gallery/contract/rules';
 import type { Face } from '../faces/find-faces';
-import { centroid, distance, type Point } from '../faces/geometry';
+import { distance } from '../faces/geometry';
 import type { RgbImage } from '../image/rgb-image';
 import { eyeSpan, measureOpenness, wearsSunglasses } from './eyes';
 import type { Cast, MainFace } from './main-faces';
+import { mouthOf } from './mouth';
 import { badness, ONLY_HIGH, type Scale } from './scale';
 
-const OPENNESS: Scale = { high: 0.21, medium: 0.168, low: 0.09 };
+const OPENNESS: Scale = { high: 0.214, medium: 0.172, low: 0.09 };
 /** Each face is one more chance of a false alarm, so every doubling of the faces asks this much more of a blink. */
 const CROWD_MARGIN = 0.015;
 
 /** Below this many pixels from corner to corner, the lids are less than a pixel apart. */
 const MIN_EYE_SPAN = 20;
+/** Below this many, a distant squint cannot be told from a blink. */
+const SURE_EYE_SPAN = 36;
 /** The mesh model only guesses at the eyes of a face in profile. */
 const PROFILE_DEGREES = 45;
 const GLANCE_DEGREES = 30;
@@ -25,18 +28,15 @@ const SHOUT_GAP = 0.28;
 /** Lips this near to another face touch it. */
 const KISS_REACH = 0.25;
 
-const LIPS = { upper: 13, lower: 14, left: 61, right: 291 };
-
 export type EyeReading = Pick<JudgedFace, 'eyes' | 'allowance'> & { score: number };
 
 function isLaughing({ mesh }: Face): boolean {
-  const gap = distance(mesh[LIPS.upper]!, mesh[LIPS.lower]!) / eyeSpan(mesh);
-  const width = distance(mesh[LIPS.left]!, mesh[LIPS.right]!) / eyeSpan(mesh);
+  const { gap, width } = mouthOf(mesh);
   return gap > SHOUT_GAP || (gap > LAUGH.gap && width > LAUGH.width);
 }
 
 function kisses({ mesh, box }: Face, other: Face): boolean {
-  const lips: Point = centroid([mesh[LIPS.upper]!, mesh[LIPS.lower]!]);
+  const lips = mouthOf(mesh).centre;
   return other.mesh.some((point) => distance(point, lips) < KISS_REACH * box.width);
 }
 
@@ -52,7 +52,8 @@ function excused(score: number): number {
   return score <= high ? score : high + ((score - high) * (ONLY_HIGH - high)) / (1 - high);
 }
 
-async function readFace(image: RgbImage, { face, blur }: MainFace, cast: Cast, photoBlur: number): Promise<EyeReading> {
+async function readFace(image: RgbImage, member: MainFace, cast: Cast, photoBlur: number): Promise<EyeReading> {
+  const { face, blur, isDistant } = member;
   if (eyeSpan(face.mesh) < MIN_EYE_SPAN || wearsSunglasses(image, face)) {
     return { score: 0, eyes: 'unclear', allowance: null };
   }
@@ -65,7 +66,8 @@ async function readFace(image: RgbImage, { face, blur }: MainFace, cast: Cast, p
     cast.everyone.filter((other) => other !== face),
   );
   if (allowance) return { score: excused(score), eyes: 'closed', allowance };
-  if (Math.abs(face.pose.yaw) > PROFILE_DEGREES) return { score: excused(score), eyes: 'unclear', allowance };
+  const isDoubtful = Math.abs(face.pose.yaw) > PROFILE_DEGREES || (isDistant && eyeSpan(face.mesh) < SURE_EYE_SPAN);
+  if (isDoubtful) return { score: excused(score), eyes: 'unclear', allowance };
   // Blur smears open eyes shut, so it must not be outscored by the blink that it may have caused.
   if (blur > CULL_THRESHOLDS.medium) return { score: Math.min(score, photoBlur), eyes: 'unclear', allowance };
   return { score, eyes: 'closed', allowance };

@@ -1,11 +1,11 @@
 import type { Box } from '../faces/geometry';
 import type { RgbImage } from '../image/rgb-image';
-import { badness, type Scale } from './scale';
+import { badness, ONLY_HIGH, type Scale } from './scale';
 import { type Tones, tonesOf } from './tones';
 
 // All levels are 8-bit sRGB. White that is 3 stops too dark comes out at 99.
-const TOO_DARK: Scale = { high: 122, medium: 108, low: 72 };
-const PALE_SKIN: Scale = { high: 207, medium: 217, low: 238 };
+const TOO_DARK: Scale = { high: 126, medium: 112, low: 72 };
+const PALE_SKIN: Scale = { high: 205, medium: 215, low: 238 };
 /** The share of a face on which a colour channel has run out. */
 const BURNT_SKIN: Scale = { high: 0.28, medium: 0.42, low: 0.7 };
 const PALE_SCENE: Scale = { high: 168, medium: 182, low: 205 };
@@ -32,25 +32,31 @@ function worseOf(dark: number, bright: number): Exposure {
 }
 
 /** The background can only excuse a face, never condemn it: low key and high key are not faults. */
-function faceExposure(skin: Tones, frame: Tones): Exposure {
+function faceExposure(skin: Tones, frame: Tones, isDistant: boolean): Exposure {
   const lit = highlights(skin);
-  const level = lit ** FACE_WEIGHT * Math.max(lit, highlights(frame)) ** (1 - FACE_WEIGHT);
+  const dark = badness(lit ** FACE_WEIGHT * Math.max(lit, highlights(frame)) ** (1 - FACE_WEIGHT), TOO_DARK);
   const bright = Math.max(badness(meanLevel(skin, [0.5, 0.9]), PALE_SKIN), badness(skin.clippedShare, BURNT_SKIN));
-  return worseOf(badness(level, TOO_DARK), bright);
+  // Small dark figures in a well lit scene are often meant as silhouettes.
+  return worseOf(isDistant ? Math.min(dark, Math.max(sceneDarkness(frame), ONLY_HIGH)) : dark, bright);
+}
+
+function sceneDarkness(frame: Tones): number {
+  return badness(Math.max(highlights(frame), SPOTLIGHT_WEIGHT * frame.quantile(SPOTLIGHT_QUANTILE)), TOO_DARK);
 }
 
 /** Too bright means that the shadows have gone pale too, which a white backdrop alone does not cause. */
 function sceneExposure(frame: Tones): Exposure {
-  const level = Math.max(highlights(frame), SPOTLIGHT_WEIGHT * frame.quantile(SPOTLIGHT_QUANTILE));
-  return worseOf(badness(level, TOO_DARK), badness(meanLevel(frame, [0.05, 0.5, 0.98]), PALE_SCENE));
+  return worseOf(sceneDarkness(frame), badness(meanLevel(frame, [0.05, 0.5, 0.98]), PALE_SCENE));
 }
 
 /** With several faces the middle one decides, so one guest in shade or in a spotlight rejects nothing. */
-export function judgeExposure(image: RgbImage, skins: Box[]): Exposure {
+export function judgeExposure(image: RgbImage, mainFaces: { skin: Box; isDistant: boolean }[]): Exposure {
   const frame = tonesOf(image, { x: 0, y: 0, width: image.width, height: image.height })!;
-  const faces = skins
-    .map((box) => tonesOf(image, box))
-    .flatMap((skin) => (skin ? [faceExposure(skin, frame)] : []))
+  const faces = mainFaces
+    .flatMap(({ skin, isDistant }) => {
+      const tones = tonesOf(image, skin);
+      return tones ? [faceExposure(tones, frame, isDistant)] : [];
+    })
     .sort((a, b) => a.score - b.score);
   return faces[Math.floor((faces.length - 1) / 2)] ?? sceneExposure(frame);
 }

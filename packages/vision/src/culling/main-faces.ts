@@ -10,6 +10,7 @@ export interface MainFace {
   face: Face;
   /** As a share of the photo's long edge. */
   size: number;
+  isDistant: boolean;
   /** Brows to chin, without hair or background, in the pixels of the edge map. */
   skin: Box;
   eyeWidth: number;
@@ -24,9 +25,11 @@ export interface Cast {
   everyone: Face[];
 }
 
-/** A false face would be judged as the subject, so culling asks for more certainty than face matching does. */
-const MIN_SCORE = 0.55;
-const MIN_PRESENCE = 0.5;
+/** A false face would be judged as the subject. Most are small, so a small face must be a surer one. */
+const MIN_PRESENCE = 0.9;
+const MIN_DISTANT_SCORE = 0.6;
+/** A face under this share of the long edge may stand behind the real subject, such as the rings or the cake. */
+const DISTANT_SIZE = 0.08;
 /** Smaller faces are figures in a scene. */
 const MIN_SIZE = 0.025;
 /** Beside the largest face, those under this share stand in the background, however sharp they are. */
@@ -53,7 +56,9 @@ function boxAround(mesh: Point[], indices: number[], scale: number, minSide = 1)
 export function findCast(image: RgbImage, faces: Face[], map: EdgeMap): Cast {
   const scale = map.width / image.width;
   const sizeOf = ({ box }: Face): number => Math.max(box.width, box.height) / Math.max(image.width, image.height);
-  const sure = faces.filter((face) => face.score >= MIN_SCORE && face.presence >= MIN_PRESENCE);
+  const sure = faces.filter(
+    (face) => face.presence >= MIN_PRESENCE && (sizeOf(face) >= DISTANT_SIZE || face.score >= MIN_DISTANT_SCORE),
+  );
   const minSize = Math.max(MIN_SIZE, MIN_SHARE_OF_LARGEST * Math.max(...sure.map(sizeOf)));
 
   const group = sure
@@ -61,7 +66,8 @@ export function findCast(image: RgbImage, faces: Face[], map: EdgeMap): Cast {
     .map((face): MainFace => {
       const eyeWidth = edgeWidth(sumEdges(map, boxAround(face.mesh, BROWS_AND_CHEEKS, scale, MIN_EYE_BAND)), map);
       const skin = boxAround(face.mesh, SKIN_OUTLINE, scale);
-      return { face, size: sizeOf(face), skin, eyeWidth, blur: eyeBlur(eyeWidth) };
+      const size = sizeOf(face);
+      return { face, size, isDistant: size < DISTANT_SIZE, skin, eyeWidth, blur: eyeBlur(eyeWidth) };
     });
 
   const widest = OUT_OF_FOCUS_RATIO * Math.min(...group.map(({ eyeWidth }) => eyeWidth));
