@@ -1,0 +1,1 @@
+export { CullingScreen as default } from '@/features/culling/components/culling-screen';

@@ -1,0 +1,33 @@
+import type { GalleryEvent } from '@gallery/contract';
+import type { LucideIcon } from 'lucide-react-native';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import FileText from 'lucide-react-native/icons/file-text';
+import Star from 'lucide-react-native/icons/star';
+import type { ReactElement } from 'react';
+import { Card, ListRow, Section, Spinner } from '@/components/ui';
+import { useVerdictExport, type ExportKind } from '../hooks/use-verdict-export';
+
+const EXPORTS: { kind: ExportKind; label: string; hint: string; icon: LucideIcon }[] = [
+  { kind: 'copy', label: 'Copy kept file names', hint: 'To paste into a file name search', icon: ClipboardList },
+  { kind: 'list', label: 'Save kept file names', hint: 'A text file, one name a line', icon: FileText },
+  { kind: 'sidecars', label: 'Save XMP sidecars', hint: 'Ratings, to unzip beside your RAW files', icon: Star },
+];
+
+export function VerdictExport({ event, disabled }: { event: GalleryEvent; disabled: boolean }): ReactElement {
+  const { mutate, isPending, variables } = useVerdictExport(event);
+  return (
+    <Section title="Lightroom and Capture One">
+      <Card className="gap-0 p-0">
+        {EXPORTS.map(({ kind, ...row }) => (
+          <ListRow
+            key={kind}
+            {...row}
+            disabled={disabled}
+            trailing={isPending && variables === kind ? <Spinner /> : null}
+            onPress={() => mutate(kind)}
+          />
+        ))}
+      </Card>
+    </Section>
+  );
+}
