@@ -32,6 +32,7 @@ export const cullSummary = tally.extend({
   overrides: tally,
   unculled: z.int().describe('Uploaded and waiting for a verdict, those being analysed included'),
   analysing: z.int(),
+  unreadable: z.int().describe('Without a verdict because their analysis failed'),
   levels: z.record(sensitivity, tally).describe('What a re-run would leave of the analysed photos'),
   run: z.object({ jobId: id, done: z.int(), total: z.int() }).nullable().describe('The run that is under way'),
 });

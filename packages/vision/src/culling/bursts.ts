@@ -16,7 +16,7 @@ export interface Frame {
 }
 
 /** Whether the frame at `later` is close enough in time and order to join a burst that starts at `earlier`. */
-export function withinReach(frames: Frame[], earlier: number, later: number): boolean {
+function withinReach(frames: Frame[], earlier: number, later: number): boolean {
   return later - earlier < MAX_BURST_FRAMES && frames[later]!.time - frames[earlier]!.time <= BURST_WINDOW_MS;
 }
 

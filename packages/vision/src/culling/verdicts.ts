@@ -38,7 +38,7 @@ const flaws = ({ scores }: Contender): number => scores.blink + scores.blur + EX
  * so raising the sensitivity never brings back a frame that a lower one rejected.
  */
 function byMerit(a: Contender, b: Contender): number {
-  return levelsFailed(a) - levelsFailed(b) || flaws(a) - flaws(b) || (a.id < b.id ? -1 : 1);
+  return levelsFailed(a) - levelsFailed(b) || flaws(a) - flaws(b);
 }
 
 function winnerOf(frames: Contender[]): Contender | undefined {
@@ -51,7 +51,7 @@ function winnerOf(frames: Contender[]): Contender | undefined {
 }
 
 /**
- * The verdicts of one burst's frames, or of a lone photo, leaving out those with an override.
+ * The verdicts of one burst's frames in capture order, or of a lone photo, leaving out those with an override.
  * Keeping an extra frame by override does not cost the best frame its place.
  */
 export function decideBurst(frames: Contender[]): Map<string, Verdict> {

@@ -39,7 +39,7 @@ function EventCulling({ event }: { event: GalleryEvent }): ReactElement {
           <>
             <LevelPicker value={level} inUse={event.sensitivity} levels={summary.levels} onChange={setChosen} />
             <ArrivalSwitch event={event} disabled={!isOnline} />
-            {summary.kept + summary.rejected + summary.unculled === 0 ? (
+            {summary.kept + summary.rejected + summary.unculled + summary.unreadable === 0 ? (
               <Notice message="Nothing to cull yet. Tether a camera or import photos, and their verdicts appear here." />
             ) : (
               <>

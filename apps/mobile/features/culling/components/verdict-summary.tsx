@@ -2,6 +2,7 @@ import { CULL_REASONS, type CullReason, type CullSummary } from '@gallery/contra
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
+import FileX from 'lucide-react-native/icons/file-x';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { Card, ListRow, Section } from '@/components/ui';
@@ -10,7 +11,7 @@ import { REASONS } from '../wording';
 const byYou = (count: number): string | undefined => (count > 0 ? `${count} by you` : undefined);
 
 export function VerdictSummary({ eventId, summary }: { eventId: string; summary: CullSummary }): ReactElement {
-  const { kept, rejected, reasons, overrides, unculled, analysing } = summary;
+  const { kept, rejected, reasons, overrides, unculled, analysing, unreadable } = summary;
   const row = (count: number, filter: 'kept' | 'rejected', reason?: CullReason) => ({
     value: String(count),
     disabled: count === 0,
@@ -37,6 +38,9 @@ export function VerdictSummary({ eventId, summary }: { eventId: string; summary:
             hint={analysing > 0 ? `${analysing} being analysed` : 'Guests do not see these yet'}
             value={String(unculled)}
           />
+        )}
+        {unreadable > 0 && (
+          <ListRow label="Could not be read" icon={FileX} hint="Their files are stored" value={String(unreadable)} />
         )}
       </Card>
     </Section>

@@ -1,0 +1,79 @@
+import { randomUUID } from 'node:crypto';
+import { setImmediate, setTimeout } from 'node:timers/promises';
+import type { CullRequest } from '@gallery/contract';
+import { publish } from '../../bus';
+import type { Context } from '../../context';
+import type { Tx } from '../../db/tables';
+import { defineJob, handle, type JobHandler } from '../../jobs/definition';
+import { inEvent, updateEvent } from '../events/repository';
+import { startProgress, updateProgress } from '../progress/repository';
+import { leadsOf } from './frames';
+import { analysedInRun, enrolInRun, unfinishedInRun } from './repository';
+import { decideBursts } from './service';
+
+type Deps = Pick<Context, 'db' | 'jobs'>;
+
+interface Run {
+  jobId: string;
+  eventId: string;
+  total: number;
+}
+
+const decideJob = defineJob<Run>('cull');
+/** Apart from `cull`, so that waiting for one event's import holds up no other run. */
+const awaitJob = defineJob<Run>('cull-await-analysis', { concurrency: 2 });
+
+/** Small enough that uploads and overrides get their turn at the event's lock. */
+const PHOTOS_A_STEP = 500;
+const AWAIT_MS = 1000;
+
+export function startRun({ db, jobs }: Deps, eventId: string, request: CullRequest): Promise<string> {
+  return inEvent(db, eventId, async (tx) => {
+    const jobId = randomUUID();
+    await updateEvent(tx, eventId, { sensitivity: request.sensitivity });
+    const total = await enrolInRun(tx, eventId, jobId, request);
+    await startProgress(tx, { id: jobId, eventId, kind: 'cull', total });
+    await jobs.send(tx, decideJob, { jobId, eventId, total });
+    await publish(tx, eventId, { type: 'changed', topic: 'event' });
+    return jobId;
+  });
+}
+
+async function reportProgress(tx: Tx, { jobId, eventId, total }: Run, done: number): Promise<void> {
+  await updateProgress(tx, jobId, { done });
+  await publish(tx, eventId, { type: 'cull.progress', jobId, done, total });
+}
+
+/** Photos that were still being analysed get their verdicts as they finish. The run lasts until they have. */
+function finishOrWait({ db, jobs }: Deps, run: Run): Promise<void> {
+  return inEvent(db, run.eventId, async (tx) => {
+    const { waiting, failures } = await unfinishedInRun(tx, run.eventId, run.jobId);
+    await reportProgress(tx, run, Math.max(run.total - waiting, 0));
+    if (waiting > 0) await jobs.send(tx, awaitJob, run);
+    else await updateProgress(tx, run.jobId, { state: 'done', failures: JSON.stringify(failures) });
+  });
+}
+
+async function decideAll(deps: Deps, run: Run, signal: AbortSignal): Promise<void> {
+  const photoIds = await analysedInRun(deps.db, run.eventId, run.jobId);
+  for (let start = 0; start < photoIds.length; start += PHOTOS_A_STEP) {
+    const end = start + PHOTOS_A_STEP;
+    await inEvent(deps.db, run.eventId, async (tx) => {
+      await decideBursts(tx, run.eventId, await leadsOf(tx, photoIds.slice(start, end)));
+      if (end < photoIds.length) await reportProgress(tx, run, Math.min(end, run.total));
+    });
+    // The embedded database answers without ever returning to the event loop.
+    await setImmediate(undefined, { signal });
+  }
+  await finishOrWait(deps, run);
+}
+
+export function cullingJobs(deps: Deps): JobHandler[] {
+  return [
+    handle(decideJob, (run, { signal }) => decideAll(deps, run, signal)),
+    handle(awaitJob, async (run, { signal }) => {
+      await setTimeout(AWAIT_MS, undefined, { signal });
+      await finishOrWait(deps, run);
+    }),
+  ];
+}

@@ -1,0 +1,45 @@
+import { create as contentDisposition } from 'content-disposition';
+import { notFound } from '../../errors';
+import type { Feature } from '../../feature';
+import { safeName } from '../books/file-names';
+import { findEvent } from '../events/repository';
+import { cullingJobs, startRun } from './jobs';
+import { findForExport } from './repository';
+import { pickFrame } from './service';
+import { keptNames, repeatedStems, zipSidecars } from './sidecars';
+import { explain, summarise } from './summary';
+
+const SIDECARS_LINK_SECONDS = 600;
+
+export const culling: Feature = {
+  jobs: cullingJobs,
+
+  routes(route, context) {
+    const { db, signer } = context;
+
+    route('POST /events/:id/cull', async ({ event, body }) => ({ jobId: await startRun(context, event.id, body) }));
+    route('GET /events/:id/culling', ({ event }) => summarise(db, event.id));
+    route('GET /photos/:id/verdict', ({ event, photo }) => explain(context, event, photo.id));
+
+    route('POST /photos/:id/pick', async ({ event, photo }) => {
+      await pickFrame(db, photo);
+      return explain(context, event, photo.id);
+    });
+
+    route('GET /events/:id/culling/export', async ({ event }) => {
+      const rows = await findForExport(db, event.id);
+      const sidecarsUrl = signer.signUrl(`/sidecars/${event.id}`, {}, SIDECARS_LINK_SECONDS);
+      return { names: keptNames(rows), repeated: repeatedStems(rows), sidecarsUrl };
+    });
+
+    route('GET /sidecars/:eventId', async ({ params, reply }) => {
+      const event = await findEvent(db, params.eventId);
+      if (!event) throw notFound('The event');
+      const fileName = `${safeName(event.name, 'Event')} sidecars.zip`;
+      return reply
+        .type('application/zip')
+        .headers({ 'content-disposition': contentDisposition(fileName), 'cache-control': 'no-store' })
+        .send(zipSidecars(await findForExport(db, event.id)));
+    });
+  },
+};

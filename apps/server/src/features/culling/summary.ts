@@ -1,0 +1,62 @@
+import type { CullReason, CullState, CullSummary, PhotoVerdict, Sensitivity } from '@gallery/contract';
+import type { Context } from '../../context';
+import type { Db } from '../../db/tables';
+import type { EventRow } from '../events/tables';
+import type { PhotoRow } from '../photos/tables';
+import { photoView } from '../photos/view';
+import { intoBursts, settleBurst } from './decide';
+import { burstOf } from './frames';
+import { countVerdicts, findMembers, runUnderWay, sensitivityOf, type MemberRow, type VerdictCount } from './repository';
+
+/** The very rule of a run, with nothing stored. */
+function preview(bursts: MemberRow[][], level: Sensitivity): CullSummary['levels'][Sensitivity] {
+  const verdicts = bursts.flatMap((burst) => settleBurst(burst, level));
+  const kept = verdicts.filter(({ cullState }) => cullState === 'kept').length;
+  return { kept, rejected: verdicts.length - kept };
+}
+
+export async function summarise(db: Db, eventId: string): Promise<CullSummary> {
+  // First, so that counts read after a run has ended include all of its verdicts.
+  const run = await runUnderWay(db, eventId);
+  const counts = await countVerdicts(db, eventId);
+  const bursts = intoBursts((await findMembers(db, eventId)).filter(({ deleted }) => !deleted));
+
+  const total = (matches: (row: VerdictCount) => boolean): number =>
+    counts.filter(matches).reduce((sum, { count }) => sum + count, 0);
+  const byHand = (state: CullState): number => total((row) => row.userOverride && row.cullState === state);
+  const because = (reason: CullReason): number => total(({ cullReason }) => cullReason === reason);
+  const pending = (analysis: PhotoRow['analysis']): number =>
+    total((row) => row.cullState === 'pending' && row.analysis === analysis);
+
+  return {
+    kept: total(({ cullState }) => cullState === 'kept'),
+    rejected: total(({ cullState }) => cullState === 'rejected'),
+    reasons: {
+      blink: because('blink'),
+      blur: because('blur'),
+      exposure: because('exposure'),
+      duplicate: because('duplicate'),
+    },
+    overrides: { kept: byHand('kept'), rejected: byHand('rejected') },
+    unculled: pending('pending') + pending('done'),
+    analysing: pending('pending'),
+    unreadable: pending('failed'),
+    levels: { low: preview(bursts, 'low'), medium: preview(bursts, 'medium'), high: preview(bursts, 'high') },
+    run: run ? { jobId: run.id, done: run.done, total: run.total } : null,
+  };
+}
+
+export async function explain(
+  { db, signer }: Pick<Context, 'db' | 'signer'>,
+  event: EventRow,
+  photoId: string,
+): Promise<PhotoVerdict> {
+  const frames = await burstOf(db, photoId);
+  const own = frames.find(({ id }) => id === photoId);
+  const burst = own?.burstId ? frames.filter(({ deleted }) => !deleted) : [];
+  return {
+    sensitivity: (await sensitivityOf(db, photoId)) ?? event.sensitivity,
+    evidence: own?.evidence ?? null,
+    burst: burst.map((frame) => ({ ...photoView(signer, frame), evidence: frame.evidence })),
+  };
+}
