@@ -1,6 +1,7 @@
 import type { Feature } from '../feature';
 import { accounts } from './accounts/routes';
 import { billing } from './billing/routes';
+import { culling } from './culling/routes';
 import { edits } from './edits/routes';
 import { branding } from './branding/routes';
 import { domains } from './domains/routes';
@@ -27,6 +28,7 @@ export const features: Feature[] = [
   stream,
   tether,
   progress,
+  culling,
   edits,
   presets,
   billing,

@@ -8,7 +8,7 @@ import type { Cast, MainFace } from './main-faces';
 import { mouthOf } from './mouth';
 import { badness, ONLY_HIGH, type Scale } from './scale';
 
-const OPENNESS: Scale = { high: 0.214, medium: 0.172, low: 0.09 };
+const OPENNESS: Scale = { high: 0.214, medium: 0.168, low: 0.09 };
 /** Each face is one more chance of a false alarm, so every doubling of the faces asks this much more of a blink. */
 const CROWD_MARGIN = 0.015;
 
@@ -18,13 +18,15 @@ const MIN_EYE_SPAN = 20;
 const SURE_EYE_SPAN = 36;
 /** The mesh model only guesses at the eyes of a face in profile. */
 const PROFILE_DEGREES = 45;
-const GLANCE_DEGREES = 30;
+const BOWED_DEGREES = 29;
+/** A head that is both lowered and turned by this much looks at something. In company, less is proof enough. */
+const ASIDE_DEGREES = { alone: 20, inCompany: 14 };
 /** One in ten, or fewer. */
 const GROUP_SHARE = 0.1;
 
-// In eye spans.
-const LAUGH = { gap: 0.16, width: 0.72 };
-const SHOUT_GAP = 0.28;
+// In eye spans. A posed smile parts the lips less, and a blink in one is a blink.
+const LAUGH = { gap: 0.2, width: 0.68 };
+const SHOUT_GAP = 0.3;
 /** Lips this near to another face touch it. */
 const KISS_REACH = 0.25;
 
@@ -43,7 +45,9 @@ function kisses({ mesh, box }: Face, other: Face): boolean {
 function allowanceFor(face: Face, others: Face[]): EyeReading['allowance'] {
   if (others.some((other) => kisses(face, other) || kisses(other, face))) return 'kiss';
   if (isLaughing(face)) return 'laugh';
-  return face.pose.pitch > GLANCE_DEGREES ? 'glance' : null;
+  const { pitch, yaw } = face.pose;
+  const aside = others.length > 0 ? ASIDE_DEGREES.inCompany : ASIDE_DEGREES.alone;
+  return pitch > BOWED_DEGREES || Math.min(pitch, Math.abs(yaw)) > aside ? 'glance' : null;
 }
 
 /** Keeps the order of the scores that it lowers, so that a burst still prefers the more open eyes. */

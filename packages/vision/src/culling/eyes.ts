@@ -42,7 +42,6 @@ async function mirroredOpenness(image: RgbImage, { mesh }: Face): Promise<number
   const { eyes } = await findLandmarks(await toRgbImage(crop.flop()), {
     box: { ...mirror({ x: centre.x + width / 2, y: centre.y - height / 2 }), width, height },
     eyes: [mirror(mesh[OUTER_CORNERS[1]]!), mirror(mesh[OUTER_CORNERS[0]]!)],
-    score: 1,
   });
   return eyes.map(({ openness }) => openness).reverse();
 }

@@ -3,6 +3,7 @@ import { accounts } from './002-accounts';
 import { events } from './003-events';
 import { photos } from './004-photos';
 import { progress } from './005-progress';
+import { culling } from './006-culling';
 import { edits } from './008-edits';
 import { feedback } from './012-feedback';
 import { branding } from './010-branding';
@@ -15,6 +16,7 @@ export const migrations: Record<string, string[]> = {
   '003-events': events,
   '004-photos': photos,
   '005-progress': progress,
+  '006-culling': culling,
   '008-edits': edits,
   '012-feedback': feedback,
   '010-branding': branding,

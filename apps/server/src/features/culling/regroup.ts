@@ -16,7 +16,7 @@ const leads = ({ id, leadId }: Frame): boolean => id === leadId;
  */
 export async function regroupFrom(tx: Tx, start: Place): Promise<string[]> {
   const touched = new Set<string>();
-  for (let place: Place | undefined = start; place; ) {
+  for (let place: Place | undefined = start; place;) {
     const { before, after } = await framesAround(tx, place);
     const stored = after.map(toFrame);
     const grouped = groupBursts([...before.map(toFrame), ...stored], before.length).slice(before.length);

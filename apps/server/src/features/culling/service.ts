@@ -22,7 +22,12 @@ export async function decideBursts(tx: Tx, eventId: string, leadIds: string[]): 
 }
 
 /** Decides these photos' bursts after a deletion, a restore or a change of override. */
-export async function decideAgain(tx: Tx, event: EventRow, photoIds: string[], alsoLeads: string[] = []): Promise<void> {
+export async function decideAgain(
+  tx: Tx,
+  event: EventRow,
+  photoIds: string[],
+  alsoLeads: string[] = [],
+): Promise<void> {
   if (event.autoCull) await enrol(tx, event, photoIds);
   await decideBursts(tx, event.id, [...(await leadsOf(tx, photoIds)), ...alsoLeads]);
 }
