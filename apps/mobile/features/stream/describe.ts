@@ -1,4 +1,4 @@
-import type { Photo } from '@gallery/contract';
+import { isTooSmallForPrint, type Photo } from '@gallery/contract';
 import { isRawName, type Tile, uploadStateOf } from './feed/tiles';
 
 function describeVerdict(photo: Photo | null): string {
@@ -13,6 +13,11 @@ export function hasRaw({ photo, uploads }: Tile): boolean {
   return Boolean(photo?.files.some((file) => file.kind === 'raw')) || uploads.some((item) => isRawName(item.name));
 }
 
+/** A RAW is shown and printed through its embedded preview, which some cameras keep small. */
+export function isSmallRaw(photo: Photo): boolean {
+  return photo.files.every((file) => file.kind === 'raw') && isTooSmallForPrint(photo);
+}
+
 /** Everything that a tile's badges say, for a screen reader. */
 export function describeTile(tile: Tile): string {
   const { cameraFileName, photo } = tile;
@@ -22,6 +27,7 @@ export function describeTile(tile: Tile): string {
     state === 'failed' ? 'upload failed' : state,
     describeVerdict(photo).toLowerCase(),
     hasRaw(tile) && 'RAW',
+    photo && isSmallRaw(photo) && 'too small for print',
     photo?.currentEditId && 'edited',
     photo?.hidden && 'hidden from guests',
     photo?.deleted && 'deleted',

@@ -11,6 +11,7 @@ export interface BarAction {
   short?: string;
   icon: LucideIcon;
   destructive?: boolean;
+  disabled?: boolean;
   onPress: () => void;
 }
 
@@ -36,17 +37,17 @@ export function ActionBar({
       style={{ paddingBottom: bottom }}
     >
       <View className={cn('flex-row justify-center p-1', isWide && 'gap-1 py-2')}>
-        {actions.map(({ label: name, short = name, icon, destructive, onPress }) => (
+        {actions.map(({ label: name, short = name, icon, destructive, disabled: isOff = disabled, onPress }) => (
           <Pressable
             key={name}
             role="button"
             aria-label={name}
-            disabled={disabled}
+            disabled={isOff}
             onPress={onPress}
             className={cn(
               'items-center justify-center rounded-xl active:bg-control web:hover:bg-control',
               isWide ? 'min-h-11 flex-row gap-2 px-4' : 'min-h-14 flex-1 gap-1',
-              disabled && 'opacity-40',
+              isOff && 'opacity-40',
             )}
           >
             <Icon as={icon} color={destructive ? 'danger' : 'ink'} size={isWide ? 18 : 22} />

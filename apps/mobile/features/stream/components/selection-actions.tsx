@@ -1,12 +1,14 @@
 import type { PhotoPatch } from '@gallery/contract';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Check from 'lucide-react-native/icons/check';
+import Download from 'lucide-react-native/icons/download';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import Animated, { SlideInDown } from 'react-native-reanimated';
+import { useExport } from '@/features/books/hooks/use-export';
 import type { Tile } from '../feed/tiles';
 import { ActionBar, type BarAction } from './action-bar';
 
@@ -23,6 +25,7 @@ interface SelectionActionsProps {
 }
 
 export function SelectionActions({ eventId, tiles, deleted, onChange }: SelectionActionsProps): ReactElement {
+  const { exportPhotos, exportSheet } = useExport(eventId);
   const actions: BarAction[] = deleted
     ? [{ label: 'Restore', icon: ArchiveRestore, onPress: () => onChange({ deleted: false }) }]
     : [
@@ -31,11 +34,17 @@ export function SelectionActions({ eventId, tiles, deleted, onChange }: Selectio
         areAllHidden(tiles)
           ? { label: 'Show to guests', short: 'Show', icon: Eye, onPress: () => onChange({ hidden: false }) }
           : { label: 'Hide from guests', short: 'Hide', icon: EyeOff, onPress: () => onChange({ hidden: true }) },
+        {
+          label: 'Download',
+          icon: Download,
+          onPress: () => exportPhotos(tiles.flatMap(({ photo }) => photo?.id ?? [])),
+        },
         { label: 'Delete', icon: Trash2, destructive: true, onPress: () => onChange({ deleted: true }) },
       ];
   return (
     <Animated.View entering={SlideInDown.duration(SLIDE_MS)}>
       <ActionBar label="Selected photos" actions={actions} disabled={tiles.length === 0} />
+      {exportSheet}
     </Animated.View>
   );
 }

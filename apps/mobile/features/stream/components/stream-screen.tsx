@@ -9,6 +9,7 @@ import { View } from 'react-native';
 import { Screen } from '@/components/layout';
 import { ActionMenu, Button, IconButton, LoadingState } from '@/components/ui';
 import { useEvent, useEventId } from '@/features/events/hooks/use-events';
+import { TetherPill } from '@/features/tether';
 import { DropZone } from '@/features/uploads/components/drop-zone';
 import { ImportSheet } from '@/features/uploads/components/import-sheet';
 import { UploadNotices } from '@/features/uploads/components/upload-notices';
@@ -59,12 +60,12 @@ export function StreamScreen(): ReactElement {
   const isWide = useIsWide();
   const isInFront = useIsInFront();
   const selecting = selection.ids !== undefined;
-  const allSelected = shown.length > 0 && selection.tiles.length === shown.length;
+  const allSelected = shown.length > 0 && selection.items.length === shown.length;
 
   const closeSheet = (): void => setSheet(null);
   const changeSelected = (patch: PhotoPatch): Promise<boolean> =>
     actions.change(
-      selection.tiles.map((tile) => tile.id),
+      selection.items.map((tile) => tile.id),
       patch,
     );
 
@@ -115,7 +116,7 @@ export function StreamScreen(): ReactElement {
     <Screen
       wide
       scroll={false}
-      title={selecting ? `${selection.tiles.length.toLocaleString('en')} selected` : name}
+      title={selecting ? `${selection.items.length.toLocaleString('en')} selected` : name}
       back={selecting ? selection.end : true}
       actions={headerActions}
       controls={
@@ -125,6 +126,7 @@ export function StreamScreen(): ReactElement {
           }
         >
           <View className={isWide ? 'w-[460px] flex-row items-center gap-2' : 'flex-row items-center gap-2'}>
+            <TetherPill eventId={eventId} />
             <SafetyStatus eventId={eventId} tally={tally} known={feed.status === 'ready'} />
           </View>
           <FilterChips
@@ -162,7 +164,7 @@ export function StreamScreen(): ReactElement {
       {selecting ? (
         <SelectionActions
           eventId={eventId}
-          tiles={selection.tiles}
+          tiles={selection.items}
           deleted={filter === 'deleted'}
           onChange={(patch) => void changeSelected(patch).then((changed) => changed && selection.end())}
         />

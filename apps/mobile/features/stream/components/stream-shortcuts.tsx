@@ -8,7 +8,7 @@ import type { TileGridHandle } from './tile-grid';
 
 interface StreamShortcutsProps {
   tiles: readonly Tile[];
-  selection: Selection;
+  selection: Selection<Tile>;
   grid: RefObject<TileGridHandle | null>;
   onChange: (patch: PhotoPatch) => void;
   onUndo: () => void;
@@ -42,14 +42,14 @@ export function StreamShortcuts({
     arrowright: () => move(1, 0),
     arrowup: () => move(0, -1),
     arrowdown: () => move(0, 1),
-    o: () => selection.tiles[0] && onOpen(selection.tiles[0].id),
+    o: () => selection.items[0] && onOpen(selection.items[0].id),
     escape: selection.end,
     'mod+a': () => selection.set(tiles),
     'mod+z': onUndo,
     k: () => onChange({ cullState: 'kept' }),
     x: () => onChange({ cullState: 'rejected' }),
     u: () => onChange({ cullState: 'pending' }),
-    h: () => onChange({ hidden: !areAllHidden(selection.tiles) }),
+    h: () => onChange({ hidden: !areAllHidden(selection.items) }),
     delete: () => onChange({ deleted: true }),
     backspace: () => onChange({ deleted: true }),
     '?': onHelp,

@@ -17,7 +17,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { REASONS } from '@/features/culling/wording';
 import { useUploads } from '@/features/uploads/stores/upload-store';
-import { hasRaw } from '../describe';
+import { hasRaw, isSmallRaw } from '../describe';
 import { type Tile, uploadStateOf } from '../feed/tiles';
 
 // Marks lie on a photo, so they are light on dark in both themes. Plain styles keep a grid of them cheap to draw.
@@ -87,6 +87,7 @@ export function TileBadges({ tile }: { tile: Tile }): ReactElement {
     <View aria-hidden style={styles.overlay}>
       <View style={styles.row}>
         {hasRaw(tile) && <Mark label="RAW" />}
+        {photo && isSmallRaw(photo) && <Mark label="Small" />}
         {photo?.currentEditId ? <Mark icon={WandSparkles} /> : null}
         {photo?.hidden && <Mark icon={EyeOff} />}
       </View>

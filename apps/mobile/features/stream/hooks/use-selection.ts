@@ -1,37 +1,36 @@
 import { useMemo, useState } from 'react';
-import type { Tile } from '../feed/tiles';
 
-export interface Selection {
+export interface Selection<Item> {
   /** Undefined outside select mode. */
   ids: ReadonlySet<string> | undefined;
   /** Those selected that are still in the list, in its order. */
-  tiles: readonly Tile[];
+  items: readonly Item[];
   /** Where the last pick is in the list, or -1. */
   anchor: number;
-  set(tiles: readonly Tile[]): void;
-  toggle(tile: Tile): void;
-  extendTo(tile: Tile): void;
+  set(items: readonly Item[]): void;
+  toggle(item: Item): void;
+  extendTo(item: Item): void;
   end(): void;
 }
 
-export function useSelection(list: readonly Tile[]): Selection {
+export function useSelection<Item extends { id: string }>(list: readonly Item[]): Selection<Item> {
   const [state, setState] = useState<{ ids: ReadonlySet<string>; anchorId?: string } | null>(null);
-  const tiles = useMemo(() => (state ? list.filter((tile) => state.ids.has(tile.id)) : []), [list, state]);
-  const anchor = state?.anchorId ? list.findIndex((tile) => tile.id === state.anchorId) : -1;
+  const items = useMemo(() => (state ? list.filter((item) => state.ids.has(item.id)) : []), [list, state]);
+  const anchor = state?.anchorId ? list.findIndex((item) => item.id === state.anchorId) : -1;
   return {
     ids: state?.ids,
-    tiles,
+    items,
     anchor,
-    set: (chosen) => setState({ ids: new Set(chosen.map((tile) => tile.id)), anchorId: chosen[0]?.id }),
+    set: (chosen) => setState({ ids: new Set(chosen.map((item) => item.id)), anchorId: chosen[0]?.id }),
     toggle({ id }) {
       const ids = new Set(state?.ids);
       if (!ids.delete(id)) ids.add(id);
       setState({ ids, anchorId: id });
     },
     extendTo({ id }) {
-      const to = list.findIndex((tile) => tile.id === id);
+      const to = list.findIndex((item) => item.id === id);
       const from = anchor < 0 ? to : anchor;
-      const range = list.slice(Math.min(from, to), Math.max(from, to) + 1).map((tile) => tile.id);
+      const range = list.slice(Math.min(from, to), Math.max(from, to) + 1).map((item) => item.id);
       setState({ ids: new Set([...(state?.ids ?? []), ...range]), anchorId: id });
     },
     end: () => setState(null),

@@ -1,6 +1,7 @@
-import type { UploadQueue } from '@gallery/uploads';
+import { isUnfinished, type UploadQueue } from '@gallery/uploads';
 import { useEffect } from 'react';
 import { toast } from '@/components/ui';
+import { keepRunning } from '@/modules/camera-link';
 import { useConnectivity } from '@/services/connectivity';
 import { haptics } from '@/services/haptics';
 import { notifier } from '@/services/notifier';
@@ -55,6 +56,23 @@ function reportFailures(queue: UploadQueue): () => void {
   });
 }
 
+/** Android stops a background app within seconds, and uploads outlast the camera's connection. */
+function stayAliveWhileWaiting(): () => void {
+  let release: (() => void) | null = null;
+  const unsubscribe = useUploads.subscribe(({ items, holds }) => {
+    const wanted = !holds.includes('paused') && items.some(isUnfinished);
+    if (wanted) release ??= keepRunning();
+    else {
+      release?.();
+      release = null;
+    }
+  });
+  return () => {
+    unsubscribe();
+    release?.();
+  };
+}
+
 /** Runs the signed-in account's queue. */
 export function useUploadQueue(): void {
   const userId = useSession((state) => state.userId);
@@ -62,7 +80,12 @@ export function useUploadQueue(): void {
     if (!userId) return;
     const uploads = uploadsOf(userId);
     uploads.started.catch(() => toast.error("This device's upload queue could not be read. Restart the app."));
-    const stops = [mirrorQueue(uploads), followDeviceAndSettings(uploads.queue), reportFailures(uploads.queue)];
+    const stops = [
+      stayAliveWhileWaiting(),
+      mirrorQueue(uploads),
+      followDeviceAndSettings(uploads.queue),
+      reportFailures(uploads.queue),
+    ];
     return () => {
       uploads.queue.hold('signed-out', true);
       stops.forEach((stop) => stop());

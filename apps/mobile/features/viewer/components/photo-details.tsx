@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Card, Notice, Section, Text } from '@/components/ui';
 import { VerdictDetails } from '@/features/culling/components/verdict-details';
 import type { Tile } from '@/features/stream/feed/tiles';
+import { PeopleInPhoto } from '@/features/subjects/components/people-in-photo';
 import { formatBytes } from '@/utils/format';
 import { describeExposure } from '../capture';
 import { usePhotoRecord } from '../hooks/use-photo-record';
@@ -59,6 +60,7 @@ export function PhotoDetails({ tile, onLeave }: { tile: Tile; onLeave: () => voi
     <View className="gap-5">
       {photo && <VerdictDetails photo={photo} />}
       {photo && isTooSmallForPrint(photo) && <Notice tone="warning" message="Too small to print on a full page." />}
+      {photo && <PeopleInPhoto photo={photo} onLeave={onLeave} />}
       {photo && <Capture photo={photo} />}
       <Section title="Files">
         <Card className="gap-3">

@@ -2,6 +2,7 @@ import type { PhotoPatch } from '@gallery/contract';
 import { colorVariables } from '@gallery/contract/palette';
 import { router } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
+import Download from 'lucide-react-native/icons/download';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Info from 'lucide-react-native/icons/info';
@@ -13,6 +14,7 @@ import { type ReactElement, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActionMenu, IconButton, Layer, type MenuAction, Sheet, Text } from '@/components/ui';
+import { useExport } from '@/features/books/hooks/use-export';
 import { useEvent } from '@/features/events/hooks/use-events';
 import { describeStanding } from '@/features/stream/describe';
 import type { Tile } from '@/features/stream/feed/tiles';
@@ -42,6 +44,7 @@ export function TileViewer({ eventId, tiles: listed, firstId, onClose }: TileVie
   const { byId } = useEventPhotos(eventId);
   const tiles = useViewedTiles(listed, byId);
   const actions = usePhotoActions(eventId);
+  const { exportPhotos, exportSheet } = useExport(eventId);
   const timeZone = useEvent(eventId).data?.timeZone;
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
@@ -90,6 +93,7 @@ export function TileViewer({ eventId, tiles: listed, firstId, onClose }: TileVie
       icon: Undo2,
       onPress: () => change({ cullState: 'pending' }),
     },
+    { label: 'Download', icon: Download, onPress: () => exportPhotos([tile.id]) },
     { label: 'Delete', icon: Trash2, destructive: true, onPress: () => change({ deleted: true }) },
   ];
   const details = <PhotoDetails tile={tile} onLeave={onClose} />;
@@ -143,6 +147,7 @@ export function TileViewer({ eventId, tiles: listed, firstId, onClose }: TileVie
       <Sheet open={!isWide && showDetails} onClose={toggleDetails} title={tile.cameraFileName}>
         {details}
       </Sheet>
+      {exportSheet}
     </Layer>
   );
 }
