@@ -8,5 +8,5 @@ export * from './culling/bursts';
 export * from './culling/verdicts';
 export * from './clustering';
 export type { FaceRecord } from './faces/describe';
-export { isSameFace } from './faces/geometry';
+export { sameFaceOverlap } from './faces/geometry';
 export { BUNDLED_EMBEDDER, type Calibration, type Embedder, readEmbedder } from './models/manifest';

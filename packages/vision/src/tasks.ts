@@ -8,3 +8,4 @@ export { previewEdit, renderEdit } from './retouch/tasks';
 export { cropFace } from './faces/crop';
 export { readSelfie } from './faces/selfie';
 export { renderForPrint } from './image/print';
+export { readFaces } from './faces/describe';

@@ -1,7 +1,7 @@
 import { MATCH_SIMILARITY } from '@gallery/contract/rules';
 import type { Calibration } from '../models/manifest';
-import { likeness, type Look, lookOf, selfieSimilarity } from './looks';
-import { CLEAR_LEAD, GOOD_QUALITY, POOR_FACE_JOINS, SAME_PERSON } from './similarity';
+import { countFaces, likeness, type Look, lookOf, selfieSimilarity } from './looks';
+import { CLEAR_LEAD, GOOD_QUALITY, MAYBE_SAME_PERSON, POOR_FACE_JOINS, SAME_PERSON } from './similarity';
 
 /** What is known of one event's people, under one model. */
 export interface Roster {
@@ -67,7 +67,7 @@ export function placeFaces(roster: Roster, faces: FaceToPlace[], present: Iterab
 }
 
 export interface SelfieMatch extends Ranked {
-  /** Subjects nearly as likely. The match stands only if each of them may be the same person. */
+  /** Subjects nearly as likely. The match stands only if each of them is a stray of the same person. */
   rivals: string[];
 }
 
@@ -79,4 +79,10 @@ export function bestForSelfie(roster: Roster, embedding: Float32Array): SelfieMa
   if (!best || best.similarity < MATCH_SIMILARITY) return null;
   const rivals = others.filter(({ similarity }) => best.similarity - similarity < CLEAR_LEAD);
   return { ...best, rivals: rivals.map(({ subjectId }) => subjectId) };
+}
+
+/** One of the two is a single face that resembles the other: more likely an odd photo of that person than a look-alike. */
+export function mayBeStrayOf({ subjects, calibration }: Roster, aId: string, bId: string): boolean {
+  const [a, b] = [subjects.get(aId) ?? [], subjects.get(bId) ?? []];
+  return Math.min(countFaces(a), countFaces(b)) === 1 && likeness(a, b, calibration) >= MAYBE_SAME_PERSON;
 }

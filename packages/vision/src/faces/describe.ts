@@ -1,8 +1,11 @@
 import { isGoodFace } from '../clustering/decisions';
+import { PREVIEW_EDGE } from '../image/encode';
+import { decodeImage } from '../image/open';
 import type { RgbImage } from '../image/rgb-image';
+import type { ImageSource } from '../image/source';
 import type { Embedder } from '../models/manifest';
 import { embedFace, embedFaceCarefully } from './embed';
-import type { Face } from './find-faces';
+import { type Face, findFaces } from './find-faces';
 import type { Box } from './geometry';
 
 /** What the server keeps of a face. */
@@ -52,4 +55,10 @@ export async function describeFaces(image: RgbImage, faces: Face[], embedder: Em
     });
   }
   return records;
+}
+
+/** The faces that analysis finds in this photo, without the rest of the analysis. */
+export async function readFaces({ source, embedder }: { source: ImageSource; embedder: Embedder }): Promise<FaceRecord[]> {
+  const image = await decodeImage(source, { maxEdge: PREVIEW_EDGE });
+  return describeFaces(image, await findFaces(image), embedder);
 }

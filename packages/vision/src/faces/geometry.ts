@@ -51,6 +51,9 @@ export function isSameFace(a: Box, b: Box): boolean {
   );
 }
 
+/** The overlap of two boxes around one face, and 0 for two faces. */
+export const sameFaceOverlap = (a: Box, b: Box): number => (isSameFace(a, b) ? overlap(a, b) : 0);
+
 export function transform([a, b, tx, c, d, ty]: Affine, x: number, y: number): Point {
   return { x: a * x + b * y + tx, y: c * x + d * y + ty };
 }

@@ -1,0 +1,22 @@
+import type { Db } from '../../db/tables';
+import { findCurrentSubject, findSubject } from './repository/subjects';
+
+/** What a subject link or a remembered match holds. */
+export interface SubjectGrant {
+  subjectId: string;
+  accessEpoch: number;
+}
+
+/** Null for a subject that is hidden or unknown. */
+export async function grantAccess(db: Db, eventId: string, subjectId: string): Promise<SubjectGrant | null> {
+  const subject = await findCurrentSubject(db, eventId, subjectId);
+  return subject && !subject.hidden ? { subjectId: subject.id, accessEpoch: subject.accessEpoch } : null;
+}
+
+/** The subject that a grant now leads to. It follows merges, and ends for good with a split, hiding or erasing. */
+export async function resolveAccess(db: Db, eventId: string, grant: SubjectGrant): Promise<string | null> {
+  const subject = await findSubject(db, eventId, grant.subjectId);
+  if (subject?.accessEpoch !== grant.accessEpoch) return null;
+  if (!subject.mergedInto) return subject.hidden ? null : subject.id;
+  return resolveAccess(db, eventId, { subjectId: subject.mergedInto, accessEpoch: subject.mergedAtEpoch! });
+}

@@ -1,0 +1,128 @@
+import {
+  countFaces,
+  isGoodFace,
+  likeness,
+  type Look,
+  POOR_FACE_JOINS,
+  regroup,
+  SAME_PERSON,
+  similarSubjects,
+  withLooks,
+} from '@gallery/vision';
+import { type Draft, embedded, relearnSubject, saveLooks, startSubject } from './draft';
+import { placePhoto } from './placement';
+import { findFaces, moveAllFaces, updateFaces } from './repository/faces';
+import { endAccess, findSubject, pairsNotKeptApart, type SubjectPair, updateSubject } from './repository/subjects';
+import type { SubjectRow } from './tables';
+
+/** A young subject changes with every face. After that it is looked over only each time that it doubles. */
+const YOUNG_FACES = 8;
+const REGROUPED_FACES = { min: 3, max: 32 };
+
+const isDueForReview = (faceCount: number): boolean =>
+  faceCount <= YOUNG_FACES || Number.isInteger(Math.log2(faceCount));
+
+/** The first keeps its id and number. Whatever the photographer said about either holds for both. */
+export async function mergeSubjects(draft: Draft, into: SubjectRow, from: SubjectRow): Promise<void> {
+  const { tx, subjects, revision, calibration } = draft;
+  await moveAllFaces(tx, from.id, into.id, revision);
+  await updateSubject(tx, from.id, { mergedInto: into.id, mergedAtEpoch: into.accessEpoch, name: null });
+  await updateSubject(tx, into.id, {
+    name: into.name ?? from.name,
+    coverPhotoId: into.coverPhotoId ?? from.coverPhotoId,
+    hidden: into.hidden || from.hidden,
+    curated: into.curated || from.curated,
+  });
+  await saveLooks(draft, into.id, withLooks(subjects.get(into.id) ?? [], subjects.get(from.id) ?? [], calibration));
+  await saveLooks(draft, from.id, []);
+}
+
+/** A named subject outlasts a nameless one, and otherwise the older outlasts the younger. */
+const bySeniority = (a: SubjectRow, b: SubjectRow): number => Number(!a.name) - Number(!b.name) || a.number - b.number;
+
+/** Joins the subject with the likest other that is the same person. */
+async function healSplit(draft: Draft, subjectId: string, looks: readonly Look[]): Promise<string | null> {
+  const { tx, eventId } = draft;
+  const pairs = similarSubjects(draft, looks, SAME_PERSON)
+    .filter((other) => other.subjectId !== subjectId)
+    .map((other): SubjectPair => [subjectId, other.subjectId]);
+  for (const [a, b] of await pairsNotKeptApart(tx, pairs)) {
+    const both = [(await findSubject(tx, eventId, a))!, (await findSubject(tx, eventId, b))!];
+    const [into, from] = both.sort(bySeniority) as [SubjectRow, SubjectRow];
+    if (from.name && from.name !== into.name) continue;
+    await mergeSubjects(draft, into, from);
+    return into.id;
+  }
+  return null;
+}
+
+/** Takes apart strangers who were joined on their first photos, unless the photographer has vouched for the subject. */
+async function undoWrongJoin(draft: Draft, subjectId: string): Promise<boolean> {
+  const { tx, eventId, revision, calibration } = draft;
+  const faces = embedded(draft, await findFaces(tx, 'subjectId', [subjectId]));
+  const [, ...strangers] = regroup(faces.filter(isGoodFace), calibration);
+  if (strangers.length === 0) return false;
+  const { name, curated, hidden } = (await findSubject(tx, eventId, subjectId))!;
+  if (name || curated) return false;
+
+  for (const group of strangers) {
+    const newId = await startSubject(draft, { hidden });
+    await updateFaces(
+      tx,
+      group.map(({ id }) => id),
+      { subjectId: newId, revision },
+    );
+    await relearnSubject(draft, newId);
+  }
+  await relearnSubject(draft, subjectId);
+  // Nobody knows which of the two a link was given to, or which of them a poor face shows.
+  await endAccess(tx, 'id', subjectId);
+  const poor = faces.filter((face) => !isGoodFace(face));
+  await updateFaces(
+    tx,
+    poor.map(({ id }) => id),
+    { subjectId: null, revision },
+  );
+  for (const { photoId } of poor) await placePhoto(draft, photoId);
+  return true;
+}
+
+/** Poor faces that came before their subject existed, or before it was known well enough. */
+async function adoptLooseFaces(draft: Draft, looks: readonly Look[]): Promise<void> {
+  const likely: string[] = [];
+  for (const [faceId, face] of draft.loose) {
+    if (likeness([face], looks, draft.calibration) >= POOR_FACE_JOINS) likely.push(faceId);
+  }
+  if (likely.length === 0) return;
+  const faces = await findFaces(draft.tx, 'id', likely);
+  for (const { photoId, subjectId } of faces) if (!subjectId) await placePhoto(draft, photoId);
+}
+
+/**
+ * Runs in the transaction that changed the subjects, so they are already consolidated when a photo counts as analysed.
+ * Only a touched subject can have come nearer to another, so this equals a pass over the whole event.
+ */
+export async function consolidate(draft: Draft): Promise<void> {
+  const { touched, subjects } = draft;
+  const regrouped = new Set<string>();
+  const merged = new Set<string | null>();
+  // A set's iterator also visits what is added meanwhile.
+  for (const subjectId of touched) {
+    touched.delete(subjectId);
+    const looks = subjects.get(subjectId);
+    if (!looks) continue;
+
+    const survivor = await healSplit(draft, subjectId, looks);
+    merged.add(survivor);
+    const faceCount = countFaces(looks);
+    if (survivor || !(merged.has(subjectId) || isDueForReview(faceCount))) continue;
+
+    // Once each, and never straight after a merge, so that the two steps cannot undo each other for ever.
+    const isRegrouped = faceCount >= REGROUPED_FACES.min && faceCount <= REGROUPED_FACES.max;
+    if (isRegrouped && !regrouped.has(subjectId) && !merged.has(subjectId)) {
+      regrouped.add(subjectId);
+      if (await undoWrongJoin(draft, subjectId)) continue;
+    }
+    await adoptLooseFaces(draft, looks);
+  }
+}

@@ -1,0 +1,161 @@
+import type { SubjectPatch } from '@gallery/contract';
+import { likeness, SAME_PERSON } from '@gallery/vision';
+import { HttpError, notFound } from '../../errors';
+import { inEvent } from '../events/repository';
+import { findPhoto } from '../photos/repository';
+import { consolidate, mergeSubjects } from './consolidation';
+import { type Draft, embedded, learnFaces, openDraft, relearnSubject, startSubject } from './draft';
+import type { FaceContext } from './face-index';
+import { subjectLabel } from './label';
+import { placePhoto } from './placement';
+import { deleteFaces, findFaces, forgetOwnRejections, insertFaces, rejectFaces, updateFaces } from './repository/faces';
+import { nextGeneration } from './repository/index-state';
+import { deleteSubject, endAccess, findCurrentSubject, findSharedPhotoName, updateSubject } from './repository/subjects';
+import type { FaceRow, SubjectRow } from './tables';
+
+const idsOf = (faces: FaceRow[]): string[] => faces.map(({ id }) => id);
+
+/** Runs one of the photographer's corrections under the event's lock. */
+export function correct<T>(context: FaceContext, eventId: string, work: (draft: Draft) => Promise<T>): Promise<T> {
+  return inEvent(context.db, eventId, async (tx) => {
+    const draft = await openDraft(context, tx, eventId);
+    const result = await work(draft);
+    await consolidate(draft);
+    return result;
+  });
+}
+
+export async function subjectIn({ tx, eventId }: Draft, subjectId: string): Promise<SubjectRow> {
+  const subject = await findCurrentSubject(tx, eventId, subjectId);
+  if (!subject) throw notFound('The subject');
+  return subject;
+}
+
+async function faceIn({ tx, eventId }: Draft, faceId: string): Promise<FaceRow> {
+  const [face] = await findFaces(tx, 'id', [faceId]);
+  if (face?.eventId !== eventId || face.erased) throw notFound('The face');
+  return face;
+}
+
+/** The subject's faces in those photos, and its others. */
+async function divideFaces({ tx }: Draft, subject: SubjectRow, photoIds: string[]): Promise<[FaceRow[], FaceRow[]]> {
+  const chosen = new Set(photoIds);
+  const faces = await findFaces(tx, 'subjectId', [subject.id]);
+  return [faces.filter(({ photoId }) => chosen.has(photoId)), faces.filter(({ photoId }) => !chosen.has(photoId))];
+}
+
+export async function changeSubject(draft: Draft, subject: SubjectRow, patch: SubjectPatch): Promise<void> {
+  const { label, hidden = subject.hidden, coverPhotoId } = patch;
+  if (coverPhotoId && (await divideFaces(draft, subject, [coverPhotoId]))[0].length === 0) {
+    throw new HttpError(400, 'not_in_subject', 'The cover must be one of the photos of this person.');
+  }
+  // A form that sends "Subject 3" back unchanged has not named anybody.
+  const isNameless = label === '' || label === subjectLabel({ ...subject, name: null });
+  await updateSubject(draft.tx, subject.id, { name: isNameless ? null : label, hidden, coverPhotoId });
+  if (hidden !== subject.hidden) await endAccess(draft.tx, 'id', subject.id);
+}
+
+export async function mergeInto(draft: Draft, subject: SubjectRow, otherIds: string[]): Promise<void> {
+  const others = new Map<string, SubjectRow>();
+  for (const otherId of otherIds) {
+    const other = await subjectIn(draft, otherId);
+    if (other.id !== subject.id) others.set(other.id, other);
+  }
+  const shared = await findSharedPhotoName(draft.tx, [subject.id, ...others.keys()]);
+  if (shared) {
+    const message = `They are both in ${shared}, so they are different people. If that is wrong, take that photo out of one of them with "Not this person".`;
+    throw new HttpError(409, 'seen_together', message);
+  }
+  for (const other of others.values()) {
+    await mergeSubjects(draft, await subjectIn(draft, subject.id), { ...other, curated: true });
+  }
+}
+
+/** Returns the new subject's id. */
+export async function splitOff(draft: Draft, subject: SubjectRow, photoIds: string[]): Promise<string> {
+  const { tx, revision } = draft;
+  const [leaving, staying] = await divideFaces(draft, subject, photoIds);
+  if (leaving.length === 0 || staying.length === 0) {
+    throw new HttpError(400, 'nothing_to_split', 'Choose some of the photos of this person, but not all of them.');
+  }
+  const newId = await startSubject(draft, { hidden: subject.hidden, curated: true });
+  await updateFaces(tx, idsOf(leaving), { subjectId: newId, confirmed: true, revision });
+  await rejectFaces(tx, idsOf(leaving), subject.id);
+  await rejectFaces(tx, idsOf(staying), newId);
+  await endAccess(tx, 'id', subject.id);
+  for (const id of [subject.id, newId]) await relearnSubject(draft, id);
+  return newId;
+}
+
+/** A good face goes on to another subject or starts its own, which then draws that person's later photos. */
+export async function removePhotos(draft: Draft, subject: SubjectRow, photoIds: string[]): Promise<void> {
+  const { tx, revision } = draft;
+  const [leaving] = await divideFaces(draft, subject, photoIds);
+  await rejectFaces(tx, idsOf(leaving), subject.id);
+  await deleteFaces(tx, idsOf(leaving.filter(({ box }) => !box)));
+  await updateFaces(tx, idsOf(leaving), { subjectId: null, confirmed: false, revision });
+  await relearnSubject(draft, subject.id);
+  for (const { photoId } of leaving) await placePhoto(draft, photoId);
+}
+
+async function giveFace(draft: Draft, subjectId: string, face: FaceRow): Promise<void> {
+  const { tx, revision } = draft;
+  await updateFaces(tx, [face.id], { subjectId, confirmed: true, revision });
+  if (face.subjectId === subjectId) return;
+  await forgetOwnRejections(tx, subjectId);
+  await learnFaces(draft, subjectId, embedded(draft, [face]));
+  if (!face.subjectId) return;
+  await rejectFaces(tx, [face.id], face.subjectId);
+  await relearnSubject(draft, face.subjectId);
+}
+
+export async function addToSubject(
+  draft: Draft,
+  subject: SubjectRow,
+  { photoId, faceId }: { photoId: string; faceId?: string },
+): Promise<void> {
+  const { tx, eventId, revision } = draft;
+  const face = faceId ? await faceIn(draft, faceId) : undefined;
+  if ((await findPhoto(tx, photoId))?.eventId !== eventId) throw notFound('The photo');
+  if (face && face.photoId !== photoId) throw notFound('The face');
+  await updateSubject(tx, subject.id, { curated: true });
+
+  const present = (await findFaces(tx, 'photoId', [photoId])).find(({ subjectId }) => subjectId === subject.id);
+  if (!face) {
+    if (!present) await insertFaces(tx, [{ eventId, photoId, subjectId: subject.id, confirmed: true, revision }]);
+    return;
+  }
+  if (present && present.id !== face.id) {
+    const message = `Another face in this photo is already ${subjectLabel(subject)}. Mark it "Not this person" first.`;
+    if (present.box) throw new HttpError(409, 'already_in_photo', message);
+    await deleteFaces(tx, [present.id]);
+  }
+  await giveFace(draft, subject.id, face);
+}
+
+/** Returns the new subject's id. */
+export async function startFromFace(draft: Draft, faceId: string): Promise<string> {
+  const face = await faceIn(draft, faceId);
+  const subjectId = await startSubject(draft, { curated: true });
+  await giveFace(draft, subjectId, face);
+  return subjectId;
+}
+
+export async function tellApart(draft: Draft, a: SubjectRow, b: SubjectRow): Promise<void> {
+  if (a.id === b.id) throw new HttpError(409, 'same_subject', 'These two have already been merged. Split them instead.');
+  await rejectFaces(draft.tx, idsOf(await findFaces(draft.tx, 'subjectId', [a.id])), b.id);
+  await rejectFaces(draft.tx, idsOf(await findFaces(draft.tx, 'subjectId', [b.id])), a.id);
+}
+
+/** Also erases the faces without a subject that are probably this person's. */
+export async function eraseSubject(draft: Draft, subject: SubjectRow): Promise<void> {
+  const { tx, eventId, revision, subjects, loose, calibration } = draft;
+  const looks = subjects.get(subject.id) ?? [];
+  const probable = [...loose].filter(([, face]) => likeness([face], looks, calibration) >= SAME_PERSON);
+  const faces = await findFaces(tx, 'subjectId', [subject.id]);
+  await deleteFaces(tx, idsOf(faces.filter(({ box }) => !box)));
+  const blank = { subjectId: null, embedding: null, model: null, quality: 0, appeal: 0, confirmed: false };
+  await updateFaces(tx, [...idsOf(faces), ...probable.map(([id]) => id)], { ...blank, erased: true, revision });
+  await deleteSubject(tx, subject.id);
+  await nextGeneration(tx, eventId);
+}

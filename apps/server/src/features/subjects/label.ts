@@ -1,0 +1,3 @@
+export function subjectLabel({ name, number }: { name: string | null; number: number }): string {
+  return name ?? `Subject ${number}`;
+}

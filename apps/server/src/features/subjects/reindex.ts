@@ -1,0 +1,51 @@
+import pLimit from 'p-limit';
+import { publish } from '../../bus';
+import type { Context } from '../../context';
+import type { AdminTask } from '../../feature';
+import type { JobRun } from '../../jobs/definition';
+import { inEvent } from '../events/repository';
+import { finalReason } from '../ingest/failures';
+import { findPhoto } from '../photos/repository';
+import { indexPhoto } from './indexing';
+import { queueReindex } from './queueing';
+import { countUnscanned, findUnscanned, type PhotoToScan, recordScan } from './repository/scans';
+
+/** One job does this many and queues the next, so that events take turns. */
+const PHOTOS_PER_JOB = 20;
+
+async function reindexPhoto(context: Context, eventId: string, photo: PhotoToScan, run: JobRun): Promise<void> {
+  const { db, store, vision, embedder, log } = context;
+  const records = await store
+    .withLocalFile(photo.storageKey, (source) => vision.run('readFaces', { source, embedder }, 'bulk', run.signal))
+    .catch((error: unknown) => log.warn({ photoId: photo.id, reason: finalReason(error, run.attempt) }, 'not indexed'));
+
+  await inEvent(db, eventId, async (tx, event) => {
+    // A newer file brings its own analysis.
+    if (!event.faceMatching || (await findPhoto(tx, photo.id))?.storageKey !== photo.storageKey) return;
+    // An unreadable photo keeps the subjects that it has, and must not hold up the rest.
+    await (records ? indexPhoto(context, tx, event, photo.id, records) : recordScan(tx, eventId, photo.id, embedder.version));
+  });
+}
+
+/** Indexes the photos that the current model has not seen. Verdicts and renditions are left alone. */
+export async function reindexEvent(context: Context, eventId: string, run: JobRun): Promise<void> {
+  const { db, jobs, embedder } = context;
+  const photos = await findUnscanned(db, eventId, embedder.version, PHOTOS_PER_JOB);
+  if (photos.length === 0) return;
+  await pLimit(context.vision.threads.bulk).map(photos, (photo) => reindexPhoto(context, eventId, photo, run));
+  await publish(db, eventId, { type: 'changed', topic: 'subjects' });
+  await queueReindex(jobs, db, eventId);
+}
+
+export const reindexTask: AdminTask = {
+  name: 'reindex',
+  args: [],
+  summary: 'Index faces again after a change of FACE_MODEL. Names and corrections are kept',
+  async run({ db, jobs, embedder }) {
+    const events = await countUnscanned(db, embedder.version);
+    for (const { eventId } of events) await queueReindex(jobs, db, eventId);
+    const photos = events.reduce((total, { count }) => total + count, 0);
+    if (photos === 0) return `Every photo is indexed with ${embedder.version}.`;
+    return `Photos left to index with ${embedder.version}: ${photos}. The server works through them; run this again to see how far it is.`;
+  },
+};

@@ -1,0 +1,105 @@
+import type { FaceBox } from '@gallery/contract';
+import { type Insertable, sql, type Updateable } from 'kysely';
+import { anyOf } from '../../../db/any-of';
+import type { Db, Tx } from '../../../db/tables';
+import type { FaceRow, FacesTable } from '../tables';
+
+type FaceKey = 'id' | 'photoId' | 'subjectId';
+
+/** Oldest first. */
+export function findFaces(db: Db, column: FaceKey, values: string[]): Promise<FaceRow[]> {
+  return db.selectFrom('faces').selectAll().where(column, '=', anyOf(values)).orderBy('revision').execute();
+}
+
+export async function insertFaces(tx: Tx, faces: Insertable<FacesTable>[]): Promise<FaceRow[]> {
+  return faces.length === 0 ? [] : tx.insertInto('faces').values(faces).returningAll().execute();
+}
+
+export async function updateFaces(tx: Tx, ids: string[], changes: Updateable<FacesTable>): Promise<FaceRow[]> {
+  if (ids.length === 0) return [];
+  return tx.updateTable('faces').set(changes).where('id', '=', anyOf(ids)).returningAll().execute();
+}
+
+export async function deleteFaces(tx: Tx, ids: string[]): Promise<void> {
+  if (ids.length > 0) await tx.deleteFrom('faces').where('id', '=', anyOf(ids)).execute();
+}
+
+export async function assignFaces(tx: Tx, subjectOfFace: Map<string, string>, revision: number): Promise<void> {
+  if (subjectOfFace.size === 0) return;
+  await sql`
+    update faces set subject_id = placed.subject_id, revision = ${revision}
+    from unnest(${[...subjectOfFace.keys()]}::uuid[], ${[...subjectOfFace.values()]}::uuid[]) placed (id, subject_id)
+    where faces.id = placed.id`.execute(tx);
+}
+
+/** Where both are in one photo, the better face stays and the other is let go. Rejections follow the merge. */
+export async function moveAllFaces(tx: Tx, fromId: string, intoId: string, revision: number): Promise<void> {
+  const both = [fromId, intoId];
+  const isOutranked = sql<boolean>`exists (
+    select from faces other where other.photo_id = faces.photo_id and other.subject_id = ${anyOf(both)}
+    and (other.box is not null, other.quality, other.id) > (faces.box is not null, faces.quality, faces.id))`;
+  await tx.deleteFrom('faces').where('subjectId', '=', anyOf(both)).where('box', 'is', null).where(isOutranked).execute();
+  await tx
+    .updateTable('faces')
+    .set({ subjectId: null, confirmed: false, revision })
+    .where('subjectId', '=', anyOf(both))
+    .where(isOutranked)
+    .execute();
+  await tx.updateTable('faces').set({ subjectId: intoId }).where('subjectId', '=', fromId).execute();
+  await sql`
+    insert into face_rejections select face_id, ${intoId}::uuid from face_rejections where subject_id = ${fromId}
+    on conflict do nothing`.execute(tx);
+  await forgetOwnRejections(tx, intoId);
+}
+
+export async function rejectFaces(tx: Tx, faceIds: string[], subjectId: string): Promise<void> {
+  await sql`insert into face_rejections select unnest(${faceIds}::uuid[]), ${subjectId}::uuid on conflict do nothing`.execute(
+    tx,
+  );
+}
+
+/** The photographer's latest word holds: a face that they put in a subject is no longer barred from it. */
+export async function forgetOwnRejections(tx: Tx, subjectId: string): Promise<void> {
+  await sql`
+    delete from face_rejections r using faces f
+    where f.id = r.face_id and r.subject_id = ${subjectId} and f.subject_id = ${subjectId}`.execute(tx);
+}
+
+export function findRejections(db: Db, faceIds: string[]): Promise<{ faceId: string; subjectId: string }[]> {
+  return db.selectFrom('faceRejections').selectAll().where('faceId', '=', anyOf(faceIds)).execute();
+}
+
+export type ShownFace = Pick<FaceRow, 'id' | 'photoId' | 'subjectId' | 'box' | 'confirmed'> & {
+  name: string | null;
+  number: number | null;
+  hidden: boolean | null;
+  deleted: boolean;
+};
+
+/** In the photos' time order, then from left to right. */
+export function showFaces(db: Db, column: FaceKey, values: string[]): Promise<ShownFace[]> {
+  return db
+    .selectFrom('faces')
+    .innerJoin('photos', 'photos.id', 'faces.photoId')
+    .leftJoin('subjects', 'subjects.id', 'faces.subjectId')
+    .select(['faces.id', 'photoId', 'subjectId', 'box', 'confirmed', 'name', 'number', 'subjects.hidden', 'deleted'])
+    .where(`faces.${column}`, '=', anyOf(values))
+    .where('erased', '=', false)
+    .orderBy('capturedAt')
+    .orderBy('photoId')
+    .orderBy(sql`box -> 'x'`)
+    .execute();
+}
+
+export function findFaceToCrop(
+  db: Db,
+  id: string,
+): Promise<{ box: FaceBox | null; previewKey: string | null } | undefined> {
+  return db
+    .selectFrom('faces')
+    .innerJoin('photos', 'photos.id', 'faces.photoId')
+    .select(['box', 'previewKey'])
+    .where('faces.id', '=', id)
+    .where('erased', '=', false)
+    .executeTakeFirst();
+}

@@ -1,0 +1,62 @@
+import { sql } from 'kysely';
+import type { Db, Tx } from '../../../db/tables';
+import type { FaceRow, IndexState, SubjectRow } from '../tables';
+
+export function findIndexState(db: Db, eventId: string): Promise<IndexState | undefined> {
+  return db.selectFrom('faceIndexes').selectAll().where('eventId', '=', eventId).executeTakeFirst();
+}
+
+export function nextRevision(tx: Tx, eventId: string): Promise<IndexState> {
+  return tx
+    .insertInto('faceIndexes')
+    .values({ eventId })
+    .onConflict((conflict) => conflict.column('eventId').doUpdateSet({ revision: sql`face_indexes.revision + 1` }))
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export async function nextGeneration(tx: Tx, eventId: string): Promise<void> {
+  await tx
+    .updateTable('faceIndexes')
+    .set({ generation: sql`generation + 1` })
+    .where('eventId', '=', eventId)
+    .execute();
+}
+
+export async function nextSubjectNumber(tx: Tx, eventId: string): Promise<number> {
+  const { lastNumber } = await tx
+    .updateTable('faceIndexes')
+    .set({ lastNumber: sql`last_number + 1` })
+    .where('eventId', '=', eventId)
+    .returning('lastNumber')
+    .executeTakeFirstOrThrow();
+  return lastNumber;
+}
+
+export function subjectsChangedSince(
+  db: Db,
+  eventId: string,
+  revision: number,
+): Promise<Pick<SubjectRow, 'id' | 'looks' | 'model'>[]> {
+  return db
+    .selectFrom('subjects')
+    .select(['id', 'looks', 'model'])
+    .where('eventId', '=', eventId)
+    .where('revision', '>', revision)
+    .execute();
+}
+
+/** `embedding` is given only for faces without a subject. From revision 0, the others are left out. */
+export function looseFacesChangedSince(
+  db: Db,
+  eventId: string,
+  revision: number,
+): Promise<Pick<FaceRow, 'id' | 'embedding' | 'model'>[]> {
+  return db
+    .selectFrom('faces')
+    .select(['id', 'model', sql<Uint8Array | null>`case when subject_id is null then embedding end`.as('embedding')])
+    .where('eventId', '=', eventId)
+    .where('revision', '>', revision)
+    .$if(revision === 0, (query) => query.where('subjectId', 'is', null))
+    .execute();
+}

@@ -1,0 +1,107 @@
+import { type Insertable, sql, type Updateable } from 'kysely';
+import { anyOf } from '../../../db/any-of';
+import type { Db, Tx } from '../../../db/tables';
+import type { SubjectRow, SubjectsTable } from '../tables';
+
+export type SubjectPair = [string, string];
+
+export function findSubject(db: Db, eventId: string, id: string): Promise<SubjectRow | undefined> {
+  return db.selectFrom('subjects').selectAll().where('id', '=', id).where('eventId', '=', eventId).executeTakeFirst();
+}
+
+/** The subject itself, or the one that it has been merged into. */
+export async function findCurrentSubject(db: Db, eventId: string, id: string): Promise<SubjectRow | undefined> {
+  const subject = await findSubject(db, eventId, id);
+  return subject?.mergedInto ? findCurrentSubject(db, eventId, subject.mergedInto) : subject;
+}
+
+export function insertSubject(tx: Tx, subject: Insertable<SubjectsTable>): Promise<SubjectRow> {
+  return tx.insertInto('subjects').values(subject).returningAll().executeTakeFirstOrThrow();
+}
+
+export async function updateSubject(tx: Tx, id: string, changes: Updateable<SubjectsTable>): Promise<void> {
+  await tx.updateTable('subjects').set(changes).where('id', '=', id).execute();
+}
+
+export async function deleteSubject(tx: Tx, id: string): Promise<void> {
+  await tx.deleteFrom('subjects').where('id', '=', id).execute();
+}
+
+/** Ends the links and remembered matches of one subject, or of all in an event. */
+export async function endAccess(tx: Tx, column: 'id' | 'eventId', value: string): Promise<void> {
+  await tx
+    .updateTable('subjects')
+    .set({ accessEpoch: sql`access_epoch + 1` })
+    .where(column, '=', value)
+    .execute();
+}
+
+/** The pairs that may be one person: never in a photo together, and never told apart by the photographer. */
+export async function pairsNotKeptApart<Pair extends SubjectPair>(db: Db, pairs: Pair[]): Promise<Pair[]> {
+  if (pairs.length === 0) return [];
+  const { rows } = await sql<{ position: number }>`
+    select position::integer
+    from unnest(${pairs.map(([a]) => a)}::uuid[], ${pairs.map(([, b]) => b)}::uuid[]) with ordinality pair (a, b, position)
+    where not exists (
+        select from faces one join faces other on other.photo_id = one.photo_id
+        where one.subject_id = a and other.subject_id = b)
+      and not exists (select from face_rejections r join faces f on f.id = r.face_id where r.subject_id = a and f.subject_id = b)
+      and not exists (select from face_rejections r join faces f on f.id = r.face_id where r.subject_id = b and f.subject_id = a)
+    order by position`.execute(db);
+  return rows.map(({ position }) => pairs[position - 1]!);
+}
+
+/** The name of a photo that shows the faces of two of these subjects. */
+export async function findSharedPhotoName(db: Db, subjectIds: string[]): Promise<string | undefined> {
+  const shared = await db
+    .selectFrom('faces')
+    .innerJoin('photos', 'photos.id', 'faces.photoId')
+    .select('photos.cameraFileName')
+    .where('subjectId', '=', anyOf(subjectIds))
+    .where('box', 'is not', null)
+    .where('photos.deleted', '=', false)
+    .groupBy('photos.id')
+    .having(sql`count(*)`, '>', 1)
+    .limit(1)
+    .executeTakeFirst();
+  return shared?.cameraFileName;
+}
+
+export type SubjectSummary = Pick<SubjectRow, 'id' | 'eventId' | 'number' | 'name' | 'hidden' | 'model'> & {
+  photoIds: string[];
+  keptCount: number;
+  /** A face's id and its photo's. */
+  cover: [string, string] | null;
+};
+
+/** Every subject that has a photo, or else the one asked for. */
+export async function summariseSubjects(db: Db, eventId: string, subjectId?: string): Promise<SubjectSummary[]> {
+  const { rows } = await sql<SubjectSummary>`
+    select s.id, s.event_id, s.number, s.name, s.hidden, s.model,
+      coalesce(array_agg(p.id order by p.captured_at, p.id) filter (where p.id is not null), '{}') as photo_ids,
+      count(*) filter (where p.cull_state = 'kept') as kept_count,
+      string_to_array((array_agg(f.id || ' ' || p.id order by
+        p.id is not distinct from s.cover_photo_id desc, f.box is null, p.cull_state = 'kept' desc, f.appeal desc, f.id
+      ) filter (where p.id is not null))[1], ' ') as cover
+    from subjects s
+    left join faces f on f.subject_id = s.id
+    left join photos p on p.id = f.photo_id and not p.deleted
+    where s.event_id = ${eventId} ${subjectId ? sql`and s.id = ${subjectId}` : sql``}
+    group by s.id ${subjectId ? sql`` : sql`having count(p.id) > 0`}
+    order by s.number`.execute(db);
+  return rows;
+}
+
+/** Those that have a photo that is not deleted. */
+export async function subjectsWithPhotos(db: Db, subjectIds: string[]): Promise<Set<string>> {
+  const subjects = await db
+    .selectFrom('subjects')
+    .select('id')
+    .where('id', '=', anyOf(subjectIds))
+    .where(
+      sql<boolean>`exists (
+        select from faces join photos on photos.id = photo_id where subject_id = subjects.id and not deleted)`,
+    )
+    .execute();
+  return new Set(subjects.map(({ id }) => id));
+}

@@ -1,0 +1,125 @@
+import type { SubjectDetails } from '@gallery/contract';
+import { asBuffer } from '@gallery/vision';
+import type { Context } from '../../context';
+import { notFound } from '../../errors';
+import type { Feature } from '../../feature';
+import type { AddRoute } from '../../http/router';
+import { handle } from '../../jobs/definition';
+import {
+  addToSubject,
+  changeSubject,
+  correct,
+  eraseSubject,
+  mergeInto,
+  removePhotos,
+  splitOff,
+  startFromFace,
+  subjectIn,
+  tellApart,
+} from './corrections';
+import type { Draft } from './draft';
+import { expiryJob, reindexJob } from './queueing';
+import { reindexEvent, reindexTask } from './reindex';
+import { findFaceToCrop, showFaces } from './repository/faces';
+import { countUnscanned } from './repository/scans';
+import { findCurrentSubject, summariseSubjects } from './repository/subjects';
+import { expireFaceData } from './retention';
+import { suggestFaces, suggestMerges } from './suggestions';
+import type { SubjectRow } from './tables';
+import { CROP_LINK_SECONDS, faceView, showSubject, subjectView } from './view';
+
+const WHOLE_PHOTO = { x: 0, y: 0, width: 1, height: 1 };
+
+function readingRoutes(route: AddRoute, context: Context): void {
+  const { db, signer, embedder, store, vision } = context;
+
+  async function currentId(eventId: string, subjectId: string): Promise<string> {
+    const subject = await findCurrentSubject(db, eventId, subjectId);
+    if (!subject) throw notFound('The subject');
+    return subject.id;
+  }
+
+  route('GET /events/:id/clusters', async ({ event }) => {
+    const [unscanned] = await countUnscanned(db, embedder.version, event.id);
+    const summaries = await summariseSubjects(db, event.id);
+    return { clusters: summaries.map((summary) => subjectView(signer, summary)), photosToIndex: unscanned?.count ?? 0 };
+  });
+
+  route('GET /events/:id/clusters/:clusterId', ({ event, params }) => showSubject(context, event.id, params.clusterId));
+
+  route('GET /events/:id/clusters/:clusterId/candidates', async ({ event, params }) => {
+    const faces = await suggestFaces(context, event.id, await currentId(event.id, params.clusterId));
+    return { faces: faces.map((face) => faceView(signer, face)) };
+  });
+
+  route('GET /events/:id/merge-suggestions', async ({ event, query: { clusterId } }) => ({
+    suggestions: await suggestMerges(context, event.id, clusterId && (await currentId(event.id, clusterId))),
+  }));
+
+  route('GET /photos/:id/faces', async ({ photo }) => ({
+    faces: (await showFaces(db, 'photoId', [photo.id])).map((face) => faceView(signer, face)),
+  }));
+
+  // Cut afresh each time, so that erasing a person leaves no picture of their face behind.
+  route('GET /faces/:faceId/crop', async ({ params, reply }) => {
+    const face = await findFaceToCrop(db, params.faceId);
+    if (!face?.previewKey) throw notFound('The face');
+    const input = { source: await store.read(face.previewKey), box: face.box ?? WHOLE_PHOTO };
+    const jpeg = asBuffer(await vision.run('cropFace', input, 'thumbnail'));
+    return reply.type('image/jpeg').header('cache-control', `private, max-age=${CROP_LINK_SECONDS}`).send(jpeg);
+  });
+}
+
+function correctionRoutes(route: AddRoute, context: Context): void {
+  /** Replies with the subject whose id the correction returns, or else with the one that it corrected. */
+  async function correctSubject(
+    { id: eventId, clusterId }: { id: string; clusterId: string },
+    work: (draft: Draft, subject: SubjectRow) => Promise<string | void>,
+  ): Promise<SubjectDetails> {
+    const newId = await correct(context, eventId, async (draft) => work(draft, await subjectIn(draft, clusterId)));
+    return showSubject(context, eventId, newId ?? clusterId);
+  }
+
+  route('POST /events/:id/clusters', async ({ event, body }) =>
+    showSubject(context, event.id, await correct(context, event.id, (draft) => startFromFace(draft, body.faceId))),
+  );
+  route('PATCH /events/:id/clusters/:clusterId', ({ params, body }) =>
+    correctSubject(params, (draft, subject) => changeSubject(draft, subject, body)),
+  );
+  route('POST /events/:id/clusters/:clusterId/merge', ({ params, body }) =>
+    correctSubject(params, (draft, subject) => mergeInto(draft, subject, body.clusterIds)),
+  );
+  route('POST /events/:id/clusters/:clusterId/split', ({ params, body }) =>
+    correctSubject(params, (draft, subject) => splitOff(draft, subject, body.photoIds)),
+  );
+  route('POST /events/:id/clusters/:clusterId/remove', ({ params, body }) =>
+    correctSubject(params, (draft, subject) => removePhotos(draft, subject, body.photoIds)),
+  );
+  route('POST /events/:id/clusters/:clusterId/add', ({ params, body }) =>
+    correctSubject(params, (draft, subject) => addToSubject(draft, subject, body)),
+  );
+
+  route('DELETE /events/:id/clusters/:clusterId', async ({ event, params }) => {
+    await correct(context, event.id, async (draft) => eraseSubject(draft, await subjectIn(draft, params.clusterId)));
+    return { ok: true };
+  });
+
+  route('POST /events/:id/merge-suggestions/dismiss', async ({ event, body: { clusterIds } }) => {
+    await correct(context, event.id, async (draft) =>
+      tellApart(draft, await subjectIn(draft, clusterIds[0]), await subjectIn(draft, clusterIds[1])),
+    );
+    return { ok: true };
+  });
+}
+
+export const subjects: Feature = {
+  routes(route, context) {
+    readingRoutes(route, context);
+    correctionRoutes(route, context);
+  },
+  jobs: (context) => [
+    handle(reindexJob, ({ eventId }, run) => reindexEvent(context, eventId, run)),
+    handle(expiryJob, () => expireFaceData(context)),
+  ],
+  admin: [reindexTask],
+};

@@ -1,0 +1,46 @@
+import type { PhotoFace, Subject, SubjectDetails } from '@gallery/contract';
+import type { Context } from '../../context';
+import { notFound } from '../../errors';
+import type { Signer } from '../../signer';
+import { subjectLabel } from './label';
+import { type ShownFace, showFaces } from './repository/faces';
+import { findCurrentSubject, type SubjectSummary, summariseSubjects } from './repository/subjects';
+
+export const CROP_LINK_SECONDS = 24 * 3600;
+
+const cropUrl = (signer: Signer, faceId: string): string =>
+  signer.signUrl(`/faces/${faceId}/crop`, {}, CROP_LINK_SECONDS);
+
+export function subjectView(signer: Signer, { cover, model, ...subject }: SubjectSummary): Subject {
+  return {
+    ...subject,
+    label: subjectLabel(subject),
+    coverPhotoId: cover && cover[1],
+    coverUrl: cover && cropUrl(signer, cover[0]),
+    embeddingRef: model ?? '',
+  };
+}
+
+export function faceView(signer: Signer, face: ShownFace): PhotoFace {
+  const { id, photoId, box, confirmed, subjectId, name, number, hidden } = face;
+  return {
+    id,
+    photoId,
+    box,
+    confirmed,
+    cropUrl: box && cropUrl(signer, id),
+    subject: subjectId ? { id: subjectId, label: subjectLabel({ name, number: number! }), hidden: hidden! } : null,
+  };
+}
+
+export async function showSubject(
+  { db, signer }: Pick<Context, 'db' | 'signer'>,
+  eventId: string,
+  subjectId: string,
+): Promise<SubjectDetails> {
+  const subject = await findCurrentSubject(db, eventId, subjectId);
+  const [summary] = subject ? await summariseSubjects(db, eventId, subject.id) : [];
+  if (!summary) throw notFound('The subject');
+  const faces = (await showFaces(db, 'subjectId', [summary.id])).filter(({ deleted }) => !deleted);
+  return { ...subjectView(signer, summary), faces: faces.map((face) => faceView(signer, face)) };
+}
