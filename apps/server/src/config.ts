@@ -31,6 +31,8 @@ const settings = z.object({
     .transform((list) => list.split(/[\s,]+/))
     .optional(),
   DATA_DIR: folder.prefault('data'),
+  FACE_MODEL: z.string().optional(),
+  FACE_RETENTION_DAYS: whole(1, 36_500).default(365),
   DATABASE_URL: z
     .string()
     .regex(/^(postgres(ql)?:\/\/|memory:$)/, 'expected postgres://user:password@host/database')

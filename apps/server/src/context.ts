@@ -1,4 +1,4 @@
-import { createVisionPool, type VisionPool } from '@gallery/vision';
+import { createVisionPool, type Embedder, readEmbedder, type VisionPool } from '@gallery/vision';
 import type { Logger } from 'pino';
 import { reachableUrl } from './address';
 import { openBus, type Bus } from './bus';
@@ -6,6 +6,7 @@ import type { Config } from './config';
 import { openDatabase } from './db/database';
 import { migrate } from './db/migrate';
 import type { Db } from './db/tables';
+import { SetupError } from './errors';
 import { openJobQueue, type JobQueue } from './jobs/queue';
 import { createLogger } from './log';
 import { createMetrics, type Metrics } from './metrics';
@@ -26,6 +27,8 @@ export interface Context {
   store: MediaStore;
   scratch: Scratch;
   vision: VisionPool;
+  /** The model that tells faces apart. */
+  embedder: Embedder;
   signer: Signer;
   limits: RateLimits;
   metrics: Metrics;
@@ -36,6 +39,9 @@ export interface Context {
 /** Pushes onto `closers` how to close each part that it opens. */
 export async function openContext(config: Config, closers: (() => Promise<unknown>)[]): Promise<Context> {
   const log = createLogger(config.LOG_LEVEL);
+  const embedder = await readEmbedder(config.FACE_MODEL).catch((error: Error) => {
+    throw new SetupError(error.message);
+  });
   const { db, engine } = await openDatabase(config, log);
   closers.push(() => engine.close());
   await migrate(db);
@@ -56,6 +62,7 @@ export async function openContext(config: Config, closers: (() => Promise<unknow
     store,
     scratch,
     vision,
+    embedder,
     bus: await openBus(engine),
     signer: await openSigner(db),
     limits: createRateLimits(db, config.RATE_LIMIT_SCALE),

@@ -9,3 +9,4 @@ export { cropFace } from './faces/crop';
 export { readSelfie } from './faces/selfie';
 export { renderForPrint } from './image/print';
 export { readFaces } from './faces/describe';
+export { loadModels } from './models/load';

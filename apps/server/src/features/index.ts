@@ -13,6 +13,7 @@ import { photos } from './photos/routes';
 import { presets } from './presets/routes';
 import { progress } from './progress/routes';
 import { stream } from './stream/routes';
+import { subjects } from './subjects/routes';
 import { system } from './system/routes';
 import { tether } from './tether/routes';
 import { uploads } from './uploads/routes';
@@ -25,6 +26,7 @@ export const features: Feature[] = [
   uploads,
   ingest,
   photos,
+  subjects,
   stream,
   tether,
   progress,

@@ -112,7 +112,9 @@ export function embedderModel({ file, version }: Embedder): Promise<Model> {
   );
 }
 
-/** Opens the models that analysis needs, so that this thread's first photo does not wait for them. */
-export async function loadModels(embedder: Embedder = BUNDLED_EMBEDDER): Promise<void> {
-  await Promise.all([detectorModel(), meshModel(), embedderModel(embedder)]);
+/** Opens the models that analysis needs, so that this thread's first photo does not wait and a bad model shows at once. */
+export async function loadModels(embedder: Embedder): Promise<void> {
+  const [embed] = await Promise.all([embedderModel(embedder), detectorModel(), meshModel()]);
+  const { size } = embedder.input;
+  await embed({ data: new Float32Array(3 * size * size), shape: [1, 3, size, size] });
 }

@@ -4,6 +4,7 @@ import { events } from './003-events';
 import { photos } from './004-photos';
 import { progress } from './005-progress';
 import { culling } from './006-culling';
+import { subjects } from './007-subjects';
 import { edits } from './008-edits';
 import { feedback } from './012-feedback';
 import { branding } from './010-branding';
@@ -17,6 +18,7 @@ export const migrations: Record<string, string[]> = {
   '004-photos': photos,
   '005-progress': progress,
   '006-culling': culling,
+  '007-subjects': subjects,
   '008-edits': edits,
   '012-feedback': feedback,
   '010-branding': branding,

@@ -6,6 +6,7 @@ import type { Db, Tx } from '../../db/tables';
 import { hashPassword } from '../../passwords';
 import { eventFolder } from '../../store/media-store';
 import { purgeFolder } from '../../store/purge';
+import { switchFaceMatching } from '../subjects/retention';
 import { deleteEventRows, inEvent, insertEvent, updateEvent } from './repository';
 import type { EventRow } from './tables';
 
@@ -25,6 +26,8 @@ export async function changeEvent(
   await inEvent(context.db, eventId, async (tx, before) => {
     const endsGuests = Boolean(password) || (before.galleryState === 'published' && patch.galleryState === 'draft');
     await updateEvent(tx, eventId, { ...patch, passwordHash, guestEpoch: before.guestEpoch + Number(endsGuests) });
+    const { faceMatching = before.faceMatching } = patch;
+    if (faceMatching !== before.faceMatching) await switchFaceMatching(context, tx, eventId, faceMatching);
     await publish(tx, eventId, { type: 'changed', topic: 'event' });
   });
 }

@@ -4,6 +4,7 @@ import { storeAssessment } from '../culling/service';
 import { findEvent, inEvent } from '../events/repository';
 import { findPhoto, updatePhoto } from '../photos/repository';
 import type { PhotoRow } from '../photos/tables';
+import { indexPhoto } from '../subjects/indexing';
 import { finalReason } from './failures';
 import { renditionKey } from './renditions';
 
@@ -18,7 +19,7 @@ export async function analysePhoto(context: Context, photoId: string, run: JobRu
   if (!awaitsAnalysis(photo) || !event) return;
 
   const stopTimer = metrics.analysisSeconds.startTimer();
-  const embedder = null;
+  const embedder = event.faceMatching ? context.embedder : null;
   const outcome = await store
     .withLocalFile(photo.storageKey, (source) => vision.run('analyse', { source, embedder }, 'analysis', run.signal))
     .catch((error: unknown) => ({ reason: finalReason(error, run.attempt) }));
@@ -36,5 +37,6 @@ export async function analysePhoto(context: Context, photoId: string, run: JobRu
     }
     await updatePhoto(tx, photoId, { analysis: 'done', analysisError: null, previewKey });
     await storeAssessment(tx, lockedEvent, photoId, outcome);
+    await indexPhoto(context, tx, lockedEvent, photoId, embedder && outcome.faces);
   });
 }
