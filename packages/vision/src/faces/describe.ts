@@ -58,7 +58,13 @@ export async function describeFaces(image: RgbImage, faces: Face[], embedder: Em
 }
 
 /** The faces that analysis finds in this photo, without the rest of the analysis. */
-export async function readFaces({ source, embedder }: { source: ImageSource; embedder: Embedder }): Promise<FaceRecord[]> {
+export async function readFaces({
+  source,
+  embedder,
+}: {
+  source: ImageSource;
+  embedder: Embedder;
+}): Promise<FaceRecord[]> {
   const image = await decodeImage(source, { maxEdge: PREVIEW_EDGE });
   return describeFaces(image, await findFaces(image), embedder);
 }

@@ -6,7 +6,11 @@ import { SetupError } from '../../errors';
 const EDGE = 64;
 
 /** Runs a blank picture through both steps, so that a broken install fails at start and the first shot is quick. */
-export async function warmUp({ scratch, vision, embedder }: Pick<Context, 'scratch' | 'vision' | 'embedder'>): Promise<void> {
+export async function warmUp({
+  scratch,
+  vision,
+  embedder,
+}: Pick<Context, 'scratch' | 'vision' | 'embedder'>): Promise<void> {
   const source = await encodeThumbnail({ data: new Uint8Array(EDGE * EDGE * 3), width: EDGE, height: EDGE });
   await scratch.withPath(async (path) => {
     await writeFile(path, source);

@@ -10,7 +10,13 @@ import { subjectLabel } from './label';
 import { placePhoto } from './placement';
 import { deleteFaces, findFaces, forgetOwnRejections, insertFaces, rejectFaces, updateFaces } from './repository/faces';
 import { nextGeneration } from './repository/index-state';
-import { deleteSubject, endAccess, findCurrentSubject, findSharedPhotoName, updateSubject } from './repository/subjects';
+import {
+  deleteSubject,
+  endAccess,
+  findCurrentSubject,
+  findSharedPhotoName,
+  updateSubject,
+} from './repository/subjects';
 import type { FaceRow, SubjectRow } from './tables';
 
 const idsOf = (faces: FaceRow[]): string[] => faces.map(({ id }) => id);
@@ -142,7 +148,8 @@ export async function startFromFace(draft: Draft, faceId: string): Promise<strin
 }
 
 export async function tellApart(draft: Draft, a: SubjectRow, b: SubjectRow): Promise<void> {
-  if (a.id === b.id) throw new HttpError(409, 'same_subject', 'These two have already been merged. Split them instead.');
+  if (a.id === b.id)
+    throw new HttpError(409, 'same_subject', 'These two have already been merged. Split them instead.');
   await rejectFaces(draft.tx, idsOf(await findFaces(draft.tx, 'subjectId', [a.id])), b.id);
   await rejectFaces(draft.tx, idsOf(await findFaces(draft.tx, 'subjectId', [b.id])), a.id);
 }

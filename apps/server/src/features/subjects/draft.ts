@@ -43,7 +43,12 @@ export async function startSubject(
   { tx, eventId, revision }: Draft,
   traits: Partial<Pick<SubjectRow, 'hidden' | 'curated'>> = {},
 ): Promise<string> {
-  const subject = await insertSubject(tx, { ...traits, eventId, revision, number: await nextSubjectNumber(tx, eventId) });
+  const subject = await insertSubject(tx, {
+    ...traits,
+    eventId,
+    revision,
+    number: await nextSubjectNumber(tx, eventId),
+  });
   return subject.id;
 }
 

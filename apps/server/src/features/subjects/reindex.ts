@@ -23,7 +23,9 @@ async function reindexPhoto(context: Context, eventId: string, photo: PhotoToSca
     // A newer file brings its own analysis.
     if (!event.faceMatching || (await findPhoto(tx, photo.id))?.storageKey !== photo.storageKey) return;
     // An unreadable photo keeps the subjects that it has, and must not hold up the rest.
-    await (records ? indexPhoto(context, tx, event, photo.id, records) : recordScan(tx, eventId, photo.id, embedder.version));
+    await (records
+      ? indexPhoto(context, tx, event, photo.id, records)
+      : recordScan(tx, eventId, photo.id, embedder.version));
   });
 }
 
@@ -32,7 +34,8 @@ export async function reindexEvent(context: Context, eventId: string, run: JobRu
   const { db, jobs, embedder } = context;
   const photos = await findUnscanned(db, eventId, embedder.version, PHOTOS_PER_JOB);
   if (photos.length === 0) return;
-  await pLimit(context.vision.threads.bulk).map(photos, (photo) => reindexPhoto(context, eventId, photo, run));
+  const inTurn = pLimit(context.vision.threads.bulk);
+  await Promise.all(photos.map((photo) => inTurn(() => reindexPhoto(context, eventId, photo, run))));
   await publish(db, eventId, { type: 'changed', topic: 'subjects' });
   await queueReindex(jobs, db, eventId);
 }

@@ -23,7 +23,8 @@ export async function matchEmbedding(
 
   const grant = await grantAccess(context.db, eventId, best.subjectId);
   // Had the subject been split since the index was read, this grant would outlive the split.
-  const isUnchanged = (await readIndex(context, eventId)).subjects.get(best.subjectId) === index.subjects.get(best.subjectId);
+  const isUnchanged =
+    (await readIndex(context, eventId)).subjects.get(best.subjectId) === index.subjects.get(best.subjectId);
   return isUnchanged ? grant : matchEmbedding(context, eventId, embedding);
 }
 

@@ -40,7 +40,11 @@ async function likelyPairs(index: FaceIndex, onlyWith: string | undefined): Prom
   return [...pairs.values()].sort((a, b) => b.similarity - a.similarity);
 }
 
-export async function suggestMerges(context: FaceContext, eventId: string, onlyWith?: string): Promise<MergeSuggestion[]> {
+export async function suggestMerges(
+  context: FaceContext,
+  eventId: string,
+  onlyWith?: string,
+): Promise<MergeSuggestion[]> {
   const likely = (await likelyPairs(await readIndex(context, eventId), onlyWith)).slice(0, MAX_CHECKED);
   const pairs = likely.map(({ clusterIds }) => clusterIds);
   const possible = new Set(await pairsNotKeptApart(context.db, pairs));

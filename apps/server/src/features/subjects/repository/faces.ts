@@ -38,7 +38,12 @@ export async function moveAllFaces(tx: Tx, fromId: string, intoId: string, revis
   const isOutranked = sql<boolean>`exists (
     select from faces other where other.photo_id = faces.photo_id and other.subject_id = ${anyOf(both)}
     and (other.box is not null, other.quality, other.id) > (faces.box is not null, faces.quality, faces.id))`;
-  await tx.deleteFrom('faces').where('subjectId', '=', anyOf(both)).where('box', 'is', null).where(isOutranked).execute();
+  await tx
+    .deleteFrom('faces')
+    .where('subjectId', '=', anyOf(both))
+    .where('box', 'is', null)
+    .where(isOutranked)
+    .execute();
   await tx
     .updateTable('faces')
     .set({ subjectId: null, confirmed: false, revision })
