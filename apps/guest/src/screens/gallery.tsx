@@ -79,7 +79,7 @@ export function Gallery({ gallery }: { gallery: GuestGallery }): ReactElement {
   useEffect(() => void (document.title = gallery.name), [gallery.name]);
   return (
     <div className="flex grow flex-col pb-24">
-      <header className="flex flex-col gap-4 px-5 pt-6">
+      <header className="grid gap-4 px-5 pt-6 lg:grid-cols-[1fr_560px] lg:items-end">
         <div>
           <h1 className="text-2xl font-bold sm:text-3xl">{gallery.name}</h1>
           <p className="text-muted">

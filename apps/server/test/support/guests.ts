@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createApi, resolveUrl } from '@gallery/contract';
 import sharp from 'sharp';
+import type { Db } from '../../src/db/tables';
 import type { Account } from './account';
 import { sample } from './samples';
 
@@ -100,4 +101,18 @@ export function portrait(person: keyof typeof FACES, take = 0) {
     .flop(take === 0)
     .jpeg()
     .toBuffer();
+}
+
+/** Makes a gallery large without analysing anything: older rows that share one photo's files. */
+export async function clonePhoto(db: Db, id: string, copies: number) {
+  const photo = await db.selectFrom('photos').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
+  const { eventId, cameraFileName, cameraTime, storageKey, thumbKey, previewKey, width, height } = photo;
+  const shared = { eventId, cameraFileName, cameraTime, storageKey, thumbKey, previewKey, width, height };
+  const rows = Array.from({ length: copies }, (_, at) => ({
+    ...shared,
+    ...({ uploadState: 'uploaded', analysis: 'done', cullState: 'kept', userOverride: true } as const),
+    id: randomUUID(),
+    capturedAt: new Date(photo.capturedAt.getTime() - 5000 * (at + 1)),
+  }));
+  while (rows.length > 0) await db.insertInto('photos').values(rows.splice(0, 1000)).execute();
 }

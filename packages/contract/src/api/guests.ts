@@ -133,17 +133,17 @@ export const guestRoutes = {
     query: fileQuery.extend({ matchId: id.optional() }),
     reply: 'bytes',
   },
-  'GET /events/:id/clusters/:subjectId/link': {
+  'GET /events/:id/clusters/:clusterId/link': {
     summary: "A subject's private link",
     access: 'event',
     reply: subjectLink,
   },
-  'PUT /events/:id/clusters/:subjectId/link': {
+  'PUT /events/:id/clusters/:clusterId/link': {
     summary: 'Give a subject a private link, unless it has one',
     access: 'event',
     reply: subjectLink,
   },
-  'DELETE /events/:id/clusters/:subjectId/link': {
+  'DELETE /events/:id/clusters/:clusterId/link': {
     summary: "Revoke every link to a subject's photos",
     access: 'event',
     reply: subjectLink,

@@ -7,15 +7,17 @@ import { sendStored } from '../../http/send-file';
 import { safeName } from '../books/file-names';
 import { digest } from '../branding/mark';
 import { bannerPicture } from './browse';
-import { openLinkedGallery } from './guard';
+import { openLinkedGallery, requireEpoch } from './guard';
 import { openImage, planImage } from './images';
-import { findVisible } from './visible-photos';
+import { createPhotoLookup } from './photo-lookup';
 
 export function addFileRoutes(route: AddRoute, context: Context): void {
+  const lookUp = createPhotoLookup(context.db);
+
   route('GET /g/:slug/photos/:photoId/:size', async ({ params, query, request, reply }) => {
-    const gallery = await openLinkedGallery(context, params.slug, query.epoch);
+    const { gallery, photo } = await lookUp(params.slug, params.photoId);
+    requireEpoch(gallery, query.epoch);
     const size = GUEST_IMAGE_SIZES.find((each) => each === params.size);
-    const [photo] = await findVisible(context.db, gallery, [params.photoId]);
     if (!photo || !size) throw notFound('The photo');
 
     // Browsers may keep a copy but must ask each time, so a rejection or a new watermark holds at once.

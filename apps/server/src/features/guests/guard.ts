@@ -49,8 +49,12 @@ export async function authenticateGuest(
 }
 
 /** For a file's link, whose signature has been checked already. */
+export function requireEpoch({ event }: Gallery, epoch: number): void {
+  if (epoch !== event.guestEpoch) throw new HttpError(403, 'link_expired', 'This link has expired.');
+}
+
 export async function openLinkedGallery({ db }: Context, slug: string, epoch: number): Promise<Gallery> {
   const gallery = await openGallery(db, slug);
-  if (epoch !== gallery.event.guestEpoch) throw new HttpError(403, 'link_expired', 'This link has expired.');
+  requireEpoch(gallery, epoch);
   return gallery;
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Unlock } from '@gallery/contract';
+import pLimit from 'p-limit';
 import type { Context } from '../../context';
 import { HttpError } from '../../errors';
 import { isPassword } from '../../passwords';
@@ -9,21 +10,30 @@ import type { Gallery } from './gallery';
 import { issueTicket, readTicket } from './guard';
 import { WRONG_PASSWORDS_PER_ADDRESS, WRONG_PASSWORDS_PER_DEVICE, WRONG_PASSWORDS_WITHOUT_DEVICE } from './limits';
 
-async function checkPassword({ limits }: Context, { event }: Gallery, attempt: Unlock, address: string): Promise<void> {
-  if (event.passwordHash === null) return;
-  if (!attempt.password) throw new HttpError(403, 'password_required', 'This gallery needs its password.');
+// An attempt counts as wrong until it has been checked. Taking turns keeps a crowd's right ones from filling the limits.
+const inTurn = pLimit(4);
+
+async function checkPassword(
+  { limits }: Context,
+  { event }: Gallery,
+  { password, device }: Unlock,
+  address: string,
+): Promise<void> {
+  const { passwordHash } = event;
+  if (passwordHash === null) return;
+  if (!password) throw new HttpError(403, 'password_required', 'This gallery needs its password.');
   const place = `${event.id} ${address}`;
   const allowances: [RateRule, string][] = [
-    attempt.device
-      ? [WRONG_PASSWORDS_PER_DEVICE, `${place} ${attempt.device}`]
-      : [WRONG_PASSWORDS_WITHOUT_DEVICE, place],
+    device ? [WRONG_PASSWORDS_PER_DEVICE, `${place} ${device}`] : [WRONG_PASSWORDS_WITHOUT_DEVICE, place],
     [WRONG_PASSWORDS_PER_ADDRESS, place],
   ];
-  for (const [rule, key] of allowances) await limits.take(rule, key);
-  if (!(await isPassword(event.passwordHash, attempt.password))) {
-    throw new HttpError(403, 'wrong_password', 'That password is not right. Check it and try again.');
-  }
-  for (const [rule, key] of allowances) await limits.giveBack(rule, key);
+  await inTurn(async () => {
+    for (const [rule, key] of allowances) await limits.take(rule, key);
+    if (!(await isPassword(passwordHash, password))) {
+      throw new HttpError(403, 'wrong_password', 'That password is not right. Check it and try again.');
+    }
+    for (const [rule, key] of allowances) await limits.giveBack(rule, key);
+  });
 }
 
 export async function unlockGallery(
