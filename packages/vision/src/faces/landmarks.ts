@@ -56,7 +56,10 @@ function lean({ points, depths }: CropMesh, near: number, far: number): number {
   return degrees(Math.atan2(depths[far]! - depths[near]!, distance(points[near]!, points[far]!)));
 }
 
-export async function findLandmarks(image: RgbImage, { box, eyes }: Detection): Promise<Landmarks> {
+export async function findLandmarks(
+  image: RgbImage,
+  { box, eyes }: Pick<Detection, 'box' | 'eyes'> & Partial<Detection>,
+): Promise<Landmarks> {
   const side = CROP_SCALE * Math.max(box.width, box.height);
   const { size } = FACE_MESH.input;
   const toImage = cropToRegion(
@@ -78,9 +81,9 @@ export async function findLandmarks(image: RgbImage, { box, eyes }: Detection): 
 }
 
 /** Fits the mesh again, to a crop that the first fit has centred and levelled. */
-export function refitLandmarks(image: RgbImage, { mesh, presence }: Landmarks): Promise<Landmarks> {
+export function refitLandmarks(image: RgbImage, { mesh }: Landmarks): Promise<Landmarks> {
   const eyes: [Point, Point] = [mesh[MESH.leftEyeCorner]!, mesh[MESH.rightEyeCorner]!];
   const { centre, width, height } = boundingRegion(mesh, angleBetween(...eyes));
   const box = { x: centre.x - width / 2, y: centre.y - height / 2, width, height };
-  return findLandmarks(image, { box, eyes, score: presence });
+  return findLandmarks(image, { box, eyes });
 }
