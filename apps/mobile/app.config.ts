@@ -3,7 +3,8 @@ import { FIREBASE_FILES, hasFirebase } from './config/firebase';
 
 const APP_ID = process.env.APP_ID ?? 'app.tetheredgallery';
 const DARK = '#121212';
-const CAMERA_USE = 'The camera takes the selfie that finds your photos in a gallery.';
+const CAMERA_USE =
+  'Receives shots from a camera that you connect by cable, and takes the selfie that finds your photos in a gallery.';
 const PHOTOS_USE = 'Photos that you choose are added to an event.';
 
 const firebasePlugins: ExpoConfig['plugins'] = [
@@ -66,6 +67,7 @@ const config: ExpoConfig = {
       },
     ],
     ...(hasFirebase ? firebasePlugins : []),
+    './modules/camera-link/plugin',
   ],
   extra: { crashReports: hasFirebase },
   experiments: { typedRoutes: true, baseUrl: '/app' },

@@ -7,6 +7,8 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { ActionMenu, confirm, Icon, StatusDot, Text, toast } from '@/components/ui';
+import { clearCachedPhotos } from '@/features/stream';
+import { discardUploads, useUnsafeCount } from '@/features/uploads';
 import { mediaUrl } from '@/services/api';
 import { formatDay, plural } from '@/utils/format';
 import { useDeleteEvent } from '../hooks/use-events';
@@ -15,16 +17,23 @@ import { EventSheet } from './event-sheet';
 export function EventCard({ event }: { event: GalleryEvent }): ReactElement {
   const [editing, setEditing] = useState(false);
   const deletion = useDeleteEvent(event.id);
+  const unsent = useUnsafeCount(event.id);
   const isPublished = event.galleryState === 'published';
 
   async function remove(): Promise<void> {
+    const contents = event.photoCount ? `Its ${plural(event.photoCount, 'photo')}, edits and subjects go` : 'It goes';
+    const lost = unsent ? ` ${plural(unsent, 'file')} on this device, not uploaded yet, will be lost too.` : '';
     const sure = await confirm({
       title: `Delete ${event.name}?`,
-      message: `This deletes its ${plural(event.photoCount, 'photo')}, edits and subjects for good, and ends its guest links.`,
+      message: `${contents} for good, and its guest links stop working.${lost}`,
       confirmLabel: 'Delete event',
       destructive: true,
     });
-    if (sure) await deletion.mutateAsync().then(() => toast.success('Event deleted'), toast.error);
+    if (!sure) return;
+    await deletion.mutateAsync();
+    discardUploads(event.id);
+    toast.success('Event deleted');
+    await clearCachedPhotos(event.id);
   }
 
   return (
@@ -48,6 +57,11 @@ export function EventCard({ event }: { event: GalleryEvent }): ReactElement {
           <View className="flex-row items-center gap-1.5">
             <StatusDot tone={isPublished ? 'success' : 'muted'} />
             <Text variant="caption">{isPublished ? 'Published' : 'Draft'}</Text>
+            {unsent > 0 && (
+              <Text variant="caption" tone="warning" className="shrink">
+                · {unsent} to upload
+              </Text>
+            )}
           </View>
         </View>
       </Pressable>
@@ -57,7 +71,7 @@ export function EventCard({ event }: { event: GalleryEvent }): ReactElement {
         color="muted"
         actions={[
           { label: 'Edit name and date', icon: Pencil, onPress: () => setEditing(true) },
-          { label: 'Delete', icon: Trash2, destructive: true, onPress: remove },
+          { label: 'Delete', icon: Trash2, destructive: true, onPress: () => remove().catch(toast.error) },
         ]}
       />
       {editing && <EventSheet event={event} onClose={() => setEditing(false)} />}
