@@ -27,8 +27,8 @@ export function describeSafety(
     // Without the server's counts, only this device's shots can be spoken for.
     const title = known ? `${number(safe)} of ${number(received)} safe` : `${plural(unsafe, 'shot')} not safe yet`;
     if (failed > 0) return { kind: 'failed', title, detail: `${plural(failed, 'upload')} failed` };
-    if (elsewhere >= unsafe) return { kind: 'moving', title, detail: `${number(unsafe)} to come from another device` };
-    if (queue.held) return { kind: 'held', title, detail: `${queue.held} · ${number(unsafe)} saved on this device` };
+    if (elsewhere >= unsafe) return { kind: 'moving', title, detail: `${number(unsafe)} on another device` };
+    if (queue.held) return { kind: 'held', title, detail: queue.held };
     return { kind: 'moving', title, detail: ['Uploading', queue.timeLeft].filter(Boolean).join(' · ') };
   }
 
@@ -38,9 +38,8 @@ export function describeSafety(
     : others > 0
       ? `${plural(others, 'other file')} in the queue`
       : null;
-  if (!known) return { kind: 'empty', title: 'Checking', detail: aside ?? 'Nothing waits on this device' };
-  if (received === 0)
-    return { kind: 'empty', title: 'No shots yet', detail: aside ?? 'Each one uploads as it arrives' };
+  if (!known) return { kind: 'empty', title: 'Checking', detail: aside ?? 'Nothing waits here' };
+  if (received === 0) return { kind: 'empty', title: 'No shots yet', detail: aside ?? 'Ready to upload' };
   const title = received === 1 ? '1 shot safe' : `All ${number(received)} safe`;
   return { kind: 'safe', title, detail: aside ?? 'Verified on your server' };
 }

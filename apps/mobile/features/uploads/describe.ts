@@ -6,7 +6,7 @@ import { formatBytes } from '@/utils/format';
 /** The first that applies is shown: what the user can change comes before what they cannot. */
 const HOLD_TEXTS: Record<Hold, string> = {
   paused: 'Paused',
-  offline: 'Offline',
+  offline: 'Offline · saved on this device',
   'mobile-data': 'Waiting for Wi-Fi',
   'other-tab': 'Uploading in another tab',
   'session-expired': 'Signing in again',

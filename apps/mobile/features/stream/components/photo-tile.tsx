@@ -11,6 +11,8 @@ import { TilePicture } from './tile-picture';
 /** `toggle` is a long press, or a click with Ctrl or Cmd; `range` is a click with Shift. */
 export type TilePress = 'plain' | 'toggle' | 'range';
 
+const SELECTED_INSET = 5;
+
 interface PhotoTileProps {
   tile: Tile;
   height: number;
@@ -49,9 +51,10 @@ function SelectionMark({ selected }: { selected: boolean }): ReactElement {
 
 function TileView({ tile, height, gap, selected, onPress }: PhotoTileProps): ReactElement {
   const { photo, uploads, cameraFileName } = tile;
+  const dimmed = photo?.cullState === 'rejected' && photo.thumbUrl !== null && !photo.deleted;
   const failed = uploads.filter((item) => item.state === 'failed');
   return (
-    <View style={{ height, padding: gap / 2 }}>
+    <View style={{ height, padding: gap / 2 + (selected ? SELECTED_INSET : 0) }}>
       <Pressable
         testID="photo-tile"
         role={selected === undefined ? 'button' : 'checkbox'}
@@ -59,14 +62,17 @@ function TileView({ tile, height, gap, selected, onPress }: PhotoTileProps): Rea
         aria-label={describeTile(tile)}
         onPress={(event) => onPress(tile, pressOf(event))}
         onLongPress={() => onPress(tile, 'toggle')}
-        className="flex-1 justify-center overflow-hidden rounded-md bg-control active:opacity-70"
+        className={cn(
+          'flex-1 justify-center overflow-hidden rounded-md active:opacity-70',
+          dimmed ? 'bg-black' : 'bg-control',
+        )}
       >
         {!photo?.thumbUrl && (
           <Text variant="tiny" tone="muted" numberOfLines={2} className="px-2 text-center">
             {cameraFileName}
           </Text>
         )}
-        <TilePicture tile={tile} dimmed={photo?.cullState === 'rejected' && !photo.deleted} />
+        <TilePicture tile={tile} dimmed={dimmed} />
         <TileBadges tile={tile} />
         {selected !== undefined && <SelectionMark selected={selected} />}
       </Pressable>

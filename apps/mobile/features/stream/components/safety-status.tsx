@@ -8,18 +8,22 @@ import { Pressable, View } from 'react-native';
 import { cn, Icon, Text } from '@/components/ui';
 import { QueueSheet } from '@/features/uploads/components/queue-sheet';
 import { useQueueSummary } from '@/features/uploads/hooks/use-queue-summary';
+import { NO_IMPORT, useImports } from '@/features/uploads/stores/import-store';
 import { useUploadSettings } from '@/features/uploads/stores/upload-store';
 import type { Tally } from '../feed/tiles';
 import { describeSafety } from '../safety';
+import { GLANCE_FILLS } from './glance-card';
 
 const LOOKS = {
-  empty: { icon: Cloud, tone: 'muted', fill: 'bg-card' },
-  safe: { icon: CloudCheck, tone: 'success', fill: 'bg-success/10' },
-  moving: { icon: CloudUpload, tone: 'warning', fill: 'bg-warning/10' },
-  held: { icon: CloudOff, tone: 'warning', fill: 'bg-warning/10' },
-  failed: { icon: CloudAlert, tone: 'danger', fill: 'bg-danger/10' },
+  empty: { icon: Cloud, tone: 'muted' },
+  safe: { icon: CloudCheck, tone: 'success' },
+  moving: { icon: CloudUpload, tone: 'warning' },
+  held: { icon: CloudOff, tone: 'warning' },
+  failed: { icon: CloudAlert, tone: 'danger' },
 } as const;
 const MAX_COUNTER = 999;
+/** "4,998 of 5,000 safe" needs smaller type to fit a phone. */
+const LARGE_TITLE_LENGTH = 15;
 
 interface SafetyStatusProps {
   eventId: string;
@@ -33,8 +37,11 @@ export function SafetyStatus({ eventId, tally, known }: SafetyStatusProps): Reac
   const [open, setOpen] = useState(false);
   const queue = useQueueSummary();
   const paused = useUploadSettings((settings) => settings.paused);
-  const { kind, title, detail } = describeSafety(tally, { ...queue, paused }, known);
-  const { icon, tone, fill } = LOOKS[kind];
+  const { total, done } = useImports((imports) => imports[eventId] ?? NO_IMPORT);
+  // Picked files that are not in the queue yet are not safe either.
+  const received = tally.received + total - done;
+  const { kind, title, detail } = describeSafety({ ...tally, received }, { ...queue, paused }, known);
+  const { icon, tone } = LOOKS[kind];
   const count = queue.waiting + queue.failed;
   return (
     <>
@@ -43,29 +50,41 @@ export function SafetyStatus({ eventId, tally, known }: SafetyStatusProps): Reac
         role="button"
         aria-label={`${title}. ${detail}. Upload queue`}
         onPress={() => setOpen(true)}
-        className={cn('min-h-14 flex-1 flex-row items-center gap-3 rounded-xl px-3.5 py-1.5 active:opacity-60', fill)}
+        className={cn(
+          'min-h-14 flex-1 flex-row items-center gap-2.5 rounded-xl px-3 py-1.5 active:opacity-60',
+          GLANCE_FILLS[tone],
+        )}
       >
-        <Icon as={icon} color={tone} size={26} />
-        <View className="flex-1">
-          <Text variant="strong" tone={tone} numberOfLines={1} className="text-lg font-bold tabular-nums leading-6">
-            {title}
-          </Text>
-          <Text variant="tiny" tone="muted" numberOfLines={1} className="tabular-nums">
-            {detail}
-          </Text>
-        </View>
-        {count > 0 && (
+        {count > 0 && kind !== 'safe' && kind !== 'empty' ? (
           <View
             className={cn(
-              'min-h-8 min-w-8 items-center justify-center rounded-full px-2',
-              queue.failed > 0 ? 'bg-danger' : 'bg-warning',
+              'min-h-8 min-w-8 items-center justify-center rounded-full px-1.5',
+              kind === 'failed' ? 'bg-danger' : 'bg-warning',
             )}
           >
             <Text variant="label" tone="on-primary" className="font-bold tabular-nums">
               {count > MAX_COUNTER ? `${MAX_COUNTER}+` : count}
             </Text>
           </View>
+        ) : (
+          <View className="w-8 items-center">
+            <Icon as={icon} color={tone} size={26} />
+          </View>
         )}
+        <View className="flex-1">
+          <Text
+            tone={tone}
+            className={cn(
+              'font-bold tabular-nums leading-5',
+              title.length <= LARGE_TITLE_LENGTH && 'text-lg leading-6',
+            )}
+          >
+            {title}
+          </Text>
+          <Text variant="tiny" tone="ink" numberOfLines={1} className="tabular-nums">
+            {detail}
+          </Text>
+        </View>
       </Pressable>
       <QueueSheet eventId={eventId} elsewhere={tally.elsewhere} open={open} onClose={() => setOpen(false)} />
     </>

@@ -1,13 +1,9 @@
 import type { PhotoPatch } from '@gallery/contract';
 import { useFocusEffect } from 'expo-router';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Clock from 'lucide-react-native/icons/clock';
-import ImagePlus from 'lucide-react-native/icons/image-plus';
-import Keyboard from 'lucide-react-native/icons/keyboard';
 import { type ReactElement, useCallback, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { Screen } from '@/components/layout';
-import { ActionMenu, Button, IconButton, LoadingState } from '@/components/ui';
+import { LoadingState } from '@/components/ui';
 import { useEvent, useEventId } from '@/features/events/hooks/use-events';
 import { TetherPill } from '@/features/tether';
 import { DropZone } from '@/features/uploads/components/drop-zone';
@@ -15,7 +11,6 @@ import { ImportSheet } from '@/features/uploads/components/import-sheet';
 import { UploadNotices } from '@/features/uploads/components/upload-notices';
 import { TileViewer } from '@/features/viewer/components/tile-viewer';
 import { useIsWide } from '@/hooks/use-is-wide';
-import { HAS_KEYBOARD } from '@/hooks/use-shortcuts';
 import type { Filter, Tile } from '../feed/tiles';
 import { useHeldView } from '../hooks/use-held-view';
 import { usePhotoActions } from '../hooks/use-photo-actions';
@@ -25,6 +20,7 @@ import { useStreamTiles } from '../hooks/use-stream-tiles';
 import { ClocksSheet } from './clocks-sheet';
 import { EventActions } from './event-actions';
 import { FilterChips } from './filter-chips';
+import { BrowsingActions, SelectingActions, type StreamSheet } from './header-actions';
 import { NewShotsPill } from './new-shots-pill';
 import type { TilePress } from './photo-tile';
 import { SafetyStatus } from './safety-status';
@@ -56,12 +52,12 @@ export function StreamScreen(): ReactElement {
   const actions = usePhotoActions(eventId);
   const grid = useRef<TileGridHandle>(null);
   const [viewedId, setViewedId] = useState<string | null>(null);
-  const [sheet, setSheet] = useState<'import' | 'clocks' | 'shortcuts' | null>(null);
+  const [sheet, setSheet] = useState<StreamSheet | null>(null);
   const isWide = useIsWide();
   const isInFront = useIsInFront();
   const selecting = selection.ids !== undefined;
-  const allSelected = shown.length > 0 && selection.items.length === shown.length;
 
+  const startSelecting = (): void => selection.set([]);
   const closeSheet = (): void => setSheet(null);
   const changeSelected = (patch: PhotoPatch): Promise<boolean> =>
     actions.change(
@@ -80,52 +76,26 @@ export function StreamScreen(): ReactElement {
     else setViewedId(tile.id);
   }
 
-  const headerActions = selecting ? (
-    <>
-      <Button
-        variant="ghost"
-        label={allSelected ? 'Select none' : 'Select all'}
-        disabled={!feed.complete}
-        onPress={() => selection.set(allSelected ? [] : shown)}
-      />
-      <Button variant="secondary" label="Done" onPress={selection.end} />
-    </>
-  ) : (
-    <View className="-mr-2.5 flex-row items-center">
-      <IconButton label="Import" icon={ImagePlus} onPress={() => setSheet('import')} />
-      <IconButton label="Select" icon={CircleCheck} disabled={shown.length === 0} onPress={() => selection.set([])} />
-      <ActionMenu
-        label="More"
-        title={name}
-        actions={[
-          {
-            label: 'Camera clocks',
-            hint: "Correct a second camera's time",
-            icon: Clock,
-            onPress: () => setSheet('clocks'),
-          },
-          ...(HAS_KEYBOARD
-            ? [{ label: 'Keyboard shortcuts', icon: Keyboard, onPress: () => setSheet('shortcuts') }]
-            : []),
-        ]}
-      />
-    </View>
-  );
-
   return (
     <Screen
       wide
       scroll={false}
       title={selecting ? `${selection.items.length.toLocaleString('en')} selected` : name}
       back={selecting ? selection.end : true}
-      actions={headerActions}
+      actions={
+        selecting ? (
+          <SelectingActions selection={selection} tiles={shown} complete={feed.complete} />
+        ) : (
+          <BrowsingActions title={name} canSelect={shown.length > 0} onSelect={startSelecting} onOpen={setSheet} />
+        )
+      }
       controls={
         <View
           className={
             isWide ? '-mb-1 flex-row-reverse flex-wrap items-center justify-between gap-x-10' : '-mb-2 gap-1.5'
           }
         >
-          <View className={isWide ? 'w-[460px] flex-row items-center gap-2' : 'flex-row items-center gap-2'}>
+          <View className={isWide ? 'w-[400px] flex-row items-center gap-2' : 'flex-row items-center gap-2'}>
             <TetherPill eventId={eventId} />
             <SafetyStatus eventId={eventId} tally={tally} known={feed.status === 'ready'} />
           </View>
@@ -178,6 +148,7 @@ export function StreamScreen(): ReactElement {
       <ShortcutsSheet open={sheet === 'shortcuts'} onClose={closeSheet} />
       {isInFront && (
         <StreamShortcuts
+          complete={feed.complete}
           tiles={shown}
           selection={selection}
           grid={grid}

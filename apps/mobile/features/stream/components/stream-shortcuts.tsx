@@ -8,6 +8,7 @@ import type { TileGridHandle } from './tile-grid';
 
 interface StreamShortcutsProps {
   tiles: readonly Tile[];
+  complete: boolean;
   selection: Selection<Tile>;
   grid: RefObject<TileGridHandle | null>;
   onChange: (patch: PhotoPatch) => void;
@@ -20,6 +21,7 @@ interface StreamShortcutsProps {
 /** The grid's keys, for as long as it is mounted. */
 export function StreamShortcuts({
   tiles,
+  complete,
   selection,
   grid,
   onChange,
@@ -44,7 +46,7 @@ export function StreamShortcuts({
     arrowdown: () => move(0, 1),
     o: () => selection.items[0] && onOpen(selection.items[0].id),
     escape: selection.end,
-    'mod+a': () => selection.set(tiles),
+    'mod+a': () => complete && selection.set(tiles),
     'mod+z': onUndo,
     k: () => onChange({ cullState: 'kept' }),
     x: () => onChange({ cullState: 'rejected' }),

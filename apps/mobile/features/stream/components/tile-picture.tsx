@@ -26,4 +26,4 @@ export function TilePicture({ tile, dimmed }: { tile: Tile; dimmed: boolean }): 
   );
 }
 
-const styles = StyleSheet.create({ dimmed: { opacity: 0.45 } });
+const styles = StyleSheet.create({ dimmed: { opacity: 0.55 } });

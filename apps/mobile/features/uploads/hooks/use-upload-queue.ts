@@ -2,7 +2,7 @@ import { isUnfinished, type UploadQueue } from '@gallery/uploads';
 import { useEffect } from 'react';
 import { toast } from '@/components/ui';
 import { keepRunning } from '@/modules/camera-link';
-import { useConnectivity } from '@/services/connectivity';
+import { checkConnection, isOnline, useConnectivity } from '@/services/connectivity';
 import { haptics } from '@/services/haptics';
 import { notifier } from '@/services/notifier';
 import { useSession } from '@/services/session';
@@ -30,7 +30,11 @@ function followDeviceAndSettings(queue: UploadQueue): () => void {
   const stops = [
     useUploadSettings.subscribe(apply),
     useUploadSettings.persist.onFinishHydration(apply),
+    // The queue and the banner each ask the server by themselves. Whichever learns first tells the other.
     useConnectivity.subscribe(() => void queue.recheck()),
+    queue.subscribe((event) => {
+      if (event.type === 'holds' && event.holds.includes('offline') === isOnline()) void checkConnection();
+    }),
     watchDevice((change) => {
       // The tab that did the sending until now may have been paused.
       if (device.standingBy && change.standingBy === false) void useUploadSettings.persist.rehydrate();

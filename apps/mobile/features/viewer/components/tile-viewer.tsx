@@ -106,7 +106,7 @@ export function TileViewer({ eventId, tiles: listed, firstId, onClose }: TileVie
           className="flex-1 gap-2"
           style={[DARK, { paddingTop: insets.top, paddingBottom: Math.max(insets.bottom, BOTTOM_MARGIN) }]}
         >
-          <View className="min-h-14 flex-row items-center gap-1 px-2">
+          <View className="min-h-14 flex-row items-center gap-2 px-2 pt-1">
             <IconButton label="Close" icon={X} color="white" onPress={onClose} />
             <View className="flex-1">
               <Text variant="strong" numberOfLines={1}>
@@ -144,7 +144,7 @@ export function TileViewer({ eventId, tiles: listed, firstId, onClose }: TileVie
           </View>
         )}
       </View>
-      <Sheet open={!isWide && showDetails} onClose={toggleDetails} title={tile.cameraFileName}>
+      <Sheet open={!isWide && showDetails} onClose={toggleDetails} title="Details">
         {details}
       </Sheet>
       {exportSheet}
