@@ -63,7 +63,10 @@ test('acceptance check 7: a batch of 25 has one failure, and Retry completes it'
   }
 });
 
-test('the Editor previews, compares, saves and reverts, and keeps its sliders while offline', async ({ app, account }) => {
+test('the Editor previews, compares, saves and reverts, and keeps its sliders while offline', async ({
+  app,
+  account,
+}) => {
   const photoId = await openEditor(app, account);
   const neutral = await picture(app).getAttribute('src');
   await slider(app, 'Exposure').fill('1');
@@ -116,7 +119,9 @@ test('a preset is saved, renamed and deleted, and a finished batch is announced'
   await expect(app.getByRole('radio', { name: 'Golden hour' })).toBeChecked();
 
   await button(app, 'Retouch 2 photos').click();
-  await expect.poll(() => app.evaluate(() => (window as any).shown)).toEqual(['Batch retouch finished: 2 photos retouched.']);
+  await expect
+    .poll(() => app.evaluate(() => (window as any).shown))
+    .toEqual(['Batch retouch finished: 2 photos retouched.']);
 
   await button(app, 'Options for Golden hour').click();
   await button(app, 'Rename').click();
@@ -124,7 +129,10 @@ test('a preset is saved, renamed and deleted, and a finished batch is announced'
   await button(app, 'Rename').click();
   await button(app, 'Options for Sunset').click();
   await button(app, 'Delete').click();
-  await app.getByRole('dialog', { name: /Delete/ }).getByRole('button', { name: 'Delete' }).click();
+  await app
+    .getByRole('dialog', { name: /Delete/ })
+    .getByRole('button', { name: 'Delete' })
+    .click();
   await expect(app.getByRole('radio', { name: 'Sunset' })).toBeHidden();
 });
 

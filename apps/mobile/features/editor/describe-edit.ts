@@ -11,7 +11,7 @@ export function formatSetting(name: EditSlider, value: number): string {
 /** "Exposure +0.30 · Contrast +10". */
 export function describeEdit(params: EditParams): string {
   const parts = SLIDER_NAMES.filter((name) => params[name] !== 0).map(
-    (name) => `${EDIT_SLIDERS[name].label} ${formatSetting(name, params[name])}`,
+    (name) => `${EDIT_SLIDERS[name].label}\u00a0${formatSetting(name, params[name])}`,
   );
   if (params.bgClean) parts.push(PREMIUM_FEATURE_NAMES.bgClean);
   return parts.join(' · ') || 'No changes';

@@ -6,7 +6,7 @@ import { cn } from '@/components/ui';
 import { useIsWide } from '@/hooks/use-is-wide';
 
 /** Shares of the window's height. */
-const HEIGHT = { least: 0.25, usual: 0.45, most: 0.7 };
+const HEIGHT = { least: 0.25, usual: 0.48, most: 0.7 };
 const DRAG_SLOP = 6;
 const MARGIN = 20;
 

@@ -59,7 +59,7 @@ export function EditPicture({ photoId, preview }: EditPictureProps): ReactElemen
         role="button"
         aria-pressed={pinned}
         onPress={() => setPinned(!pinned)}
-        className="absolute bottom-0 min-h-11 justify-center self-center active:opacity-60"
+        className="-mb-2 min-h-11 justify-center self-center active:opacity-60"
       >
         <Badge icon={Eye} label={showsOriginal ? 'Original' : 'Hold the photo to compare'} />
       </Pressable>

@@ -2,7 +2,7 @@ import { NEUTRAL_EDIT, sameEdit, skippedMessage } from '@gallery/contract';
 import { useLocalSearchParams } from 'expo-router';
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import History from 'lucide-react-native/icons/history';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Undo from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Screen } from '@/components/layout';
@@ -55,12 +55,7 @@ export function EditorScreen(): ReactElement {
 
   const actions = online && versions.data && (
     <>
-      <IconButton
-        label="Reset sliders"
-        icon={RotateCcw}
-        disabled={isNeutral}
-        onPress={() => draft.change(NEUTRAL_EDIT)}
-      />
+      <IconButton label="Reset sliders" icon={Undo} disabled={isNeutral} onPress={() => draft.change(NEUTRAL_EDIT)} />
       <IconButton label="Save as preset" icon={BookmarkPlus} disabled={isNeutral} onPress={() => setSheet('preset')} />
       <IconButton label="Versions" icon={History} className="-mr-2.5" onPress={() => setSheet('versions')} />
     </>

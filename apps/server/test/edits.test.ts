@@ -1,0 +1,188 @@
+import { resolveUrl } from '@gallery/contract';
+import sharp from 'sharp';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { finished, greyJpeg, keptPhotos, loseOriginal, saveEdit, versionsOf } from './edit-helpers';
+import { sample, startTestServer, until, type Account, type TestServer } from './support';
+
+let server: TestServer;
+let owner: Account;
+
+beforeAll(async () => {
+  server = await startTestServer({ DATABASE_URL: '' });
+  owner = await server.signUp();
+  await server.admin('plan', owner.email, 'premium');
+});
+afterAll(() => server.close());
+
+const levelOf = async (jpeg: ArrayBuffer | Buffer) => Math.round((await sharp(jpeg).stats()).channels[1]!.mean);
+const fetchBytes = async (url: string) => (await fetch(resolveUrl(server.url, url))).arrayBuffer();
+const thumbLevel = async (id: string) =>
+  levelOf(await (await owner.api('GET /photos/:id/thumb', { params: { id } })).arrayBuffer());
+const revert = (id: string, editId: string | null) =>
+  owner.api('POST /photos/:id/revert', { params: { id }, body: { editId } });
+const preview = (id: string, params: object) =>
+  owner.api('POST /photos/:id/edit-preview', { params: { id }, body: { params } });
+const batch = (id: string, scope: 'kept' | 'all' = 'kept') =>
+  owner.api('POST /events/:id/batch', { params: { id }, body: { params: { exposure: 1 }, scope } });
+const retry = (id: string) => owner.api('POST /jobs/:id/retry', { params: { id } });
+const versionCounts = (ids: string[]) => Promise.all(ids.map(async (id) => (await versionsOf(owner, id)).edits.length));
+
+// Grey 100 in sRGB, and the same one stop up and down.
+const [GREY, BRIGHTER, DARKER] = [100, 138, 71];
+
+describe('an edit', () => {
+  it('is a new version made from the original, and can be reverted', async () => {
+    const [id] = (await keptPhotos(owner, 1)).photoIds as [string];
+    const first = await saveEdit(owner, id, { exposure: 1 });
+    expect(await thumbLevel(id)).toBe(BRIGHTER);
+    await saveEdit(owner, id, { exposure: -1 });
+    expect(await thumbLevel(id)).toBe(DARKER);
+
+    const reverted = await revert(id, first.id);
+    expect(reverted.currentEditId).toBe(first.id);
+    expect(await levelOf(await fetchBytes(reverted.previewUrl!))).toBe(BRIGHTER);
+    expect((await revert(id, null)).currentEditId).toBeNull();
+    expect(await thumbLevel(id)).toBe(GREY);
+    expect(await versionCounts([id])).toEqual([2]);
+  });
+
+  it('is what guests see and download', async () => {
+    const { eventId, photoIds } = await keptPhotos(owner, 1);
+    const { shareSlug: slug } = await owner.api('PATCH /events/:id', {
+      params: { id: eventId },
+      body: { galleryState: 'published' },
+    });
+    const unlocked = await fetch(`${server.url}/g/${slug}/unlock`, { method: 'POST' });
+    const headers = { authorization: `Bearer ${((await unlocked.json()) as any).token}` };
+    const seen = async () => {
+      const [photo] = ((await (await fetch(`${server.url}/g/${slug}/photos`, { headers })).json()) as any).photos;
+      return Promise.all(
+        [photo.thumbUrl, photo.previewUrl, photo.downloadUrl].map(async (url) => levelOf(await fetchBytes(url))),
+      );
+    };
+    expect(await seen()).toEqual([GREY, GREY, GREY]);
+    await saveEdit(owner, photoIds[0]!, { exposure: 1 });
+    expect(await seen()).toEqual([BRIGHTER, BRIGHTER, BRIGHTER]);
+  });
+
+  it('is upright and at full size, and says when it found no face', async () => {
+    const { id: eventId } = await owner.createEvent();
+    const sideways = await sharp(sample(1)).resize(2400, 1600).withMetadata({ orientation: 6 }).jpeg().toBuffer();
+    const turned = await saveEdit(owner, await owner.upload(eventId, sideways), { contrast: 10 });
+    expect(await sharp(await server.context.store.read(turned.outputKey)).metadata()).toMatchObject({
+      width: 1600,
+      height: 2400,
+    });
+
+    expect((await saveEdit(owner, await owner.upload(eventId, sample(1)), { smooth: 50 })).notes).toEqual([]);
+    const faceless = await saveEdit(owner, await owner.upload(eventId, await greyJpeg()), {
+      smooth: 50,
+      bgClean: true,
+    });
+    expect(faceless.notes).toEqual([
+      'Skin smoothing and background cleanup did nothing, because no clear face was found.',
+    ]);
+  });
+
+  it("refuses bad settings, a file that has not arrived, and other people's records", async () => {
+    const { eventId, photoIds } = await keptPhotos(owner, 2);
+    const [id, other] = photoIds as [string, string];
+    await expect(saveEdit(owner, id, { exposure: 3 })).rejects.toMatchObject({
+      status: 400,
+      message: expect.stringContaining('Exposure'),
+    });
+    const { photo: announced } = await owner.announce(eventId, await greyJpeg());
+    await expect(saveEdit(owner, announced.id, {})).rejects.toMatchObject({ status: 409 });
+    await expect(revert(other, (await saveEdit(owner, id, {})).id)).rejects.toMatchObject({ status: 404 });
+
+    const stranger = await server.signUp();
+    const { jobId } = await batch(eventId);
+    await expect(saveEdit(stranger, id, {})).rejects.toMatchObject({ status: 404 });
+    await expect(stranger.api('POST /jobs/:id/retry', { params: { id: jobId } })).rejects.toMatchObject({
+      status: 404,
+    });
+  });
+});
+
+describe('a preview', () => {
+  it('shows the settings, saves nothing, and lets the newest of many requests through', async () => {
+    const [id] = (await keptPhotos(owner, 1)).photoIds as [string];
+    const { image } = await preview(id, { exposure: 1 });
+    expect(await levelOf(Buffer.from(image.split(',')[1]!, 'base64'))).toBe(BRIGHTER);
+    expect(await versionCounts([id])).toEqual([0]);
+
+    // Keeps the only interactive thread busy, so that the previews queue.
+    const busy = Promise.all(
+      [1, 2].map(() =>
+        server.context.vision.run(
+          'renderEdit',
+          {
+            source: sample(1),
+            params: { smooth: 50, wrinkle: 0, temp: 0, tint: 0, exposure: 0, contrast: 0, bgClean: true },
+          },
+          'interactive',
+        ),
+      ),
+    );
+    const replies = await Promise.allSettled([1, 2, 3, 4].map((temp) => preview(id, { temp })));
+    await busy;
+    const outcomes = replies.map((reply) => (reply.status === 'fulfilled' ? 'shown' : reply.reason.code));
+    expect(new Set(outcomes)).toEqual(new Set(['shown', 'preview_replaced']));
+  });
+});
+
+describe('a batch', () => {
+  it('takes kept photos or all, and never deleted ones', async () => {
+    const { eventId, photoIds } = await keptPhotos(owner, 3);
+    await owner.api('PATCH /photos/:id', { params: { id: photoIds[1]! }, body: { cullState: 'rejected' } });
+    await owner.api('PATCH /photos/:id', { params: { id: photoIds[2]! }, body: { deleted: true } });
+    await finished(owner, (await batch(eventId, 'kept')).jobId);
+    await finished(owner, (await batch(eventId, 'all')).jobId);
+    expect(await versionCounts(photoIds)).toEqual([2, 1, 0]);
+    const { id: empty } = await owner.createEvent();
+    expect(await finished(owner, (await batch(empty)).jobId)).toMatchObject({ total: 0, done: 0 });
+  });
+
+  it('carries on past a failure and a restart, and a retry does no photo twice', async () => {
+    const { eventId, photoIds } = await keptPhotos(owner, 45);
+    const putBack = await loseOriginal(server, owner, photoIds[2]!);
+    const { jobId } = await batch(eventId);
+    const progress = () => owner.api('GET /jobs/:id', { params: { id: jobId } });
+    await until(async () => (await progress()).done > 0, undefined, 1);
+    await server.restart();
+    expect((await progress()).state).toBe('running');
+    const failures = [{ photoId: photoIds[2], message: 'The stored file is missing.' }];
+    expect(await finished(owner, jobId)).toEqual({ state: 'done', total: 45, done: 44, failures });
+
+    const before = await owner.photos(eventId);
+    await putBack();
+    await Promise.all([retry(jobId), retry(jobId)]);
+    expect(await finished(owner, jobId)).toEqual({ state: 'done', total: 45, done: 45, failures: [] });
+    expect(await versionCounts(photoIds)).toEqual(photoIds.map(() => 1));
+    const changed = (await owner.photos(eventId)).filter(
+      (photo) => !before.some(({ version }) => version === photo.version),
+    );
+    expect(changed.map(({ id }) => id)).toEqual([photoIds[2]]);
+  });
+
+  it("does not undo the photographer's later choice", async () => {
+    const { eventId, photoIds } = await keptPhotos(owner, 1);
+    const [id] = photoIds as [string];
+    const putBack = await loseOriginal(server, owner, id);
+    const { jobId } = await batch(eventId);
+    await finished(owner, jobId);
+    await putBack();
+    await saveEdit(owner, id, { exposure: -1 });
+    await retry(jobId);
+    expect(await finished(owner, jobId)).toMatchObject({ done: 1 });
+    expect(await thumbLevel(id)).toBe(DARKER);
+  });
+
+  it('leaves nothing behind when its event is deleted midway', async () => {
+    const { eventId } = await keptPhotos(owner, 8);
+    await batch(eventId);
+    await owner.api('DELETE /events/:id', { params: { id: eventId } });
+    await server.idle();
+    expect(await server.storedKeys(`events/${eventId}/`)).toEqual([]);
+  });
+});
