@@ -75,6 +75,7 @@ export async function readEmbedder(manifestPath: string | undefined): Promise<Em
   if (!manifestPath) return BUNDLED_EMBEDDER;
   try {
     const manifest = embedder.parse(JSON.parse(await readFile(manifestPath, 'utf8')));
+    if (manifest.version === BUNDLED_EMBEDDER.version) throw new Error('The model needs a version of its own.');
     return { ...manifest, file: resolve(dirname(manifestPath), manifest.file) };
   } catch (error) {
     const cause = error instanceof z.ZodError ? z.prettifyError(error) : (error as Error).message;
