@@ -7,6 +7,7 @@ import { culling } from './006-culling';
 import { subjects } from './007-subjects';
 import { edits } from './008-edits';
 import { feedback } from './012-feedback';
+import { guests } from './009-guests';
 import { branding } from './010-branding';
 import { tether } from './011-tether';
 
@@ -21,6 +22,7 @@ export const migrations: Record<string, string[]> = {
   '007-subjects': subjects,
   '008-edits': edits,
   '012-feedback': feedback,
+  '009-guests': guests,
   '010-branding': branding,
   '011-tether': tether,
 };

@@ -6,9 +6,10 @@ import type { AddRoute } from '../../http/router';
 import { sendStored } from '../../http/send-file';
 import { safeName } from '../books/file-names';
 import { digest } from '../branding/mark';
+import { streamArchive } from './archive';
 import { bannerPicture } from './browse';
 import { openLinkedGallery, requireEpoch } from './guard';
-import { openImage, planImage } from './images';
+import { openImage, planImage, readThumbnail } from './images';
 import { createPhotoLookup } from './photo-lookup';
 
 export function addFileRoutes(route: AddRoute, context: Context): void {
@@ -25,7 +26,7 @@ export function addFileRoutes(route: AddRoute, context: Context): void {
     const caching = { etag: `"${digest(image.key)}"`, 'cache-control': 'private, no-cache' };
     if (request.headers['if-none-match'] === caching.etag) return reply.code(304).headers(caching).send();
 
-    const { content, size: length } = await openImage(context, image);
+    const { content, size: length } = await (size === 'thumb' ? readThumbnail : openImage)(context, image);
     if (size === 'download') {
       const name = safeName(splitFileName(photo.cameraFileName).stem, 'photo');
       reply.header('content-disposition', contentDisposition(`${name}.jpg`));
@@ -40,5 +41,14 @@ export function addFileRoutes(route: AddRoute, context: Context): void {
     const picture = bannerPicture(await openLinkedGallery(context, params.slug, query.epoch));
     if (!picture) throw notFound('The banner');
     return sendStored(context.store, reply, picture.key);
+  });
+
+  route('GET /g/:slug/archive', async ({ params, query, reply }) => {
+    const gallery = await openLinkedGallery(context, params.slug, query.epoch);
+    const archive = await streamArchive(context, gallery, query.matchId);
+    return reply
+      .type('application/zip')
+      .header('content-disposition', contentDisposition(`${safeName(gallery.event.name, 'photos')}.zip`))
+      .send(archive);
   });
 }

@@ -4,6 +4,7 @@ import { notFound } from '../../errors';
 import { DEFAULT_BRANDING } from '../branding/repository';
 import type { BrandSettings } from '../branding/tables';
 import type { EventRow } from '../events/tables';
+import { resolveAccess } from '../subjects/access';
 
 /** What a slug opens: a published event, or one subject's part of it. Never cached, so every change holds at once. */
 export interface Gallery {
@@ -40,7 +41,12 @@ export async function findGallery(db: Db, slug: string): Promise<Gallery | null>
   if (!SLUG.test(slug)) return null;
   const whole = await findPublished(db, 'events.shareSlug', slug);
   if (whole) return { ...whole, slug, subjectId: null };
-  return null;
+
+  const link = await db.selectFrom('subjectLinks').selectAll().where('slug', '=', slug).executeTakeFirst();
+  if (!link) return null;
+  const subjectId = await resolveAccess(db, link.eventId, link);
+  const part = subjectId && (await findPublished(db, 'events.id', link.eventId));
+  return part ? { ...part, slug, subjectId } : null;
 }
 
 /** A draft, an ended link and a wrong one all look the same. */

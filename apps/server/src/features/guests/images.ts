@@ -1,6 +1,8 @@
-import type { Readable } from 'node:stream';
+import { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
 import type { GuestImageSize } from '@gallery/contract';
 import type { Lane } from '@gallery/vision';
+import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context';
 import { MissingFileError } from '../../store/media-store';
 import { digest, guestCopiesFolder, markOf, type Mark } from '../branding/mark';
@@ -56,4 +58,22 @@ export async function openImage(
   rendering.set(key, work);
   const content = await work;
   return { content, size: content.length };
+}
+
+const THUMBNAIL_CACHE_BYTES = 16 * 1024 * 1024;
+
+// Every guest starts with the same newest photos. A key's bytes never change, and the caller has checked the right to them.
+const thumbnails = new LRUCache<string, Uint8Array>({
+  maxSize: THUMBNAIL_CACHE_BYTES,
+  sizeCalculation: (bytes) => bytes.length,
+});
+
+export async function readThumbnail(context: Context, image: GuestImage): ReturnType<typeof openImage> {
+  let bytes = thumbnails.get(image.key);
+  if (!bytes) {
+    const { content } = await openImage(context, image);
+    bytes = content instanceof Readable ? await buffer(content) : content;
+    thumbnails.set(image.key, bytes);
+  }
+  return { content: bytes, size: bytes.length };
 }

@@ -1,7 +1,9 @@
-import { setImmediate } from 'node:timers/promises';
+import { setTimeout } from 'node:timers/promises';
 import type { Db } from '../../db/tables';
 import { openGallery, type Gallery } from './gallery';
 import { findVisible, type VisiblePhoto } from './visible-photos';
+
+const GATHER_MS = 4;
 
 type PhotoLookup = (slug: string, photoId: string) => Promise<{ gallery: Gallery; photo: VisiblePhoto | undefined }>;
 
@@ -18,7 +20,7 @@ export function createPhotoLookup(db: Db): PhotoLookup {
   const open = new Map<string, Batch>();
 
   async function run(slug: string, ids: string[]): Batch['found'] {
-    await setImmediate();
+    await setTimeout(GATHER_MS);
     open.delete(slug);
     const gallery = await openGallery(db, slug);
     const photos = await findVisible(db, gallery, ids);

@@ -1,8 +1,11 @@
 import type { Feature } from '../../feature';
 import { describeGallery, listPage, listUpdates } from './browse';
 import { addFileRoutes } from './file-routes';
+import { addFindMeRoute } from './find-me-route';
 import { findGallery, openGallery } from './gallery';
 import { sendClosedPage, sendGuestPage } from './page';
+import { forgetMatch, listPersonal } from './personal';
+import { describeSubjectLink, ensureSubjectLink, revokeSubjectLinks } from './subject-links';
 import { unlockGallery } from './unlock';
 
 const PRIVATE_HEADERS = { 'x-robots-tag': 'noindex, nofollow, noimageindex', 'cache-control': 'no-store' };
@@ -31,6 +34,22 @@ export const guests: Feature = {
     route('GET /g/:slug/gallery', async ({ gallery }) => describeGallery(context, gallery));
     route('GET /g/:slug/photos', ({ gallery, query }) => listPage(context, gallery, query.limit, query.cursor));
     route('GET /g/:slug/updates', ({ gallery, query }) => listUpdates(context, gallery, query.since));
+    route('GET /g/:slug/personal', ({ gallery, query }) => listPersonal(context, gallery, query));
+    route('DELETE /g/:slug/personal', async ({ gallery, query }) => {
+      await forgetMatch(context, gallery, query.matchId);
+      return { ok: true };
+    });
+    addFindMeRoute(route, context);
     addFileRoutes(route, context);
+
+    route('GET /events/:id/clusters/:clusterId/link', ({ event, params }) =>
+      describeSubjectLink(context, event.id, params.clusterId),
+    );
+    route('PUT /events/:id/clusters/:clusterId/link', ({ event, params }) =>
+      ensureSubjectLink(context, event.id, params.clusterId),
+    );
+    route('DELETE /events/:id/clusters/:clusterId/link', ({ event, params }) =>
+      revokeSubjectLinks(context, event.id, params.clusterId),
+    );
   },
 };

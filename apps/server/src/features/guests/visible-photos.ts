@@ -23,7 +23,7 @@ const COLUMNS = [
 ] as const;
 export type VisiblePhoto = Pick<PhotoRow, (typeof COLUMNS)[number]>;
 
-function visible(db: Db, { event }: Scope): SelectQueryBuilder<Tables, 'photos', object> {
+function visible(db: Db, { event, subjectId }: Scope): SelectQueryBuilder<Tables, 'photos', object> {
   const photos = db
     .selectFrom('photos')
     .where('eventId', '=', event.id)
@@ -32,7 +32,8 @@ function visible(db: Db, { event }: Scope): SelectQueryBuilder<Tables, 'photos',
     .where('hidden', '=', false)
     // Uploaded and readable. Not `uploadState`, or a photo would vanish while its RAW follows it.
     .where('thumbKey', 'is not', null);
-  return photos;
+  if (subjectId === null) return photos;
+  return photos.where('id', 'in', db.selectFrom('faces').select('photoId').where('subjectId', '=', subjectId));
 }
 
 export function findVisible(db: Db, scope: Scope, ids: string[]): Promise<VisiblePhoto[]> {
