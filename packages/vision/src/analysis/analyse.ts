@@ -1,10 +1,11 @@
 import { describeFaces, type FaceRecord } from '../faces/describe';
 import { findFaces } from '../faces/find-faces';
-import { encodePreview, PREVIEW_EDGE } from '../image/encode';
+import { encodePreview } from '../image/encode';
 import { openImage } from '../image/open';
 import type { ImageSource } from '../image/source';
 import type { Embedder } from '../models/manifest';
 import { assess, type Assessment } from './assess';
+import { workingCopy } from './working-copy';
 
 /** Raise it when scores or signatures change meaning. */
 export const PIPELINE_VERSION = 1;
@@ -27,13 +28,13 @@ export interface Analysis extends Assessment {
 
 /** One decode serves the preview, culling and face matching. */
 export async function analyse({ source, embedder }: AnalyseInput): Promise<Analysis> {
-  const { width, height, decode } = await openImage(source);
-  const image = await decode({ maxEdge: PREVIEW_EDGE });
+  const opened = await openImage(source);
+  const image = await workingCopy(opened);
   const faces = await findFaces(image);
   return {
     version: PIPELINE_VERSION,
-    width,
-    height,
+    width: opened.width,
+    height: opened.height,
     preview: await encodePreview(image),
     ...(await assess(image, faces)),
     faces: embedder ? await describeFaces(image, faces, embedder) : [],

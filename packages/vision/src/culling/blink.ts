@@ -61,8 +61,8 @@ async function readFace(image: RgbImage, member: MainFace, cast: Cast, photoBlur
   if (eyeSpan(face.mesh) < MIN_EYE_SPAN || wearsSunglasses(image, face)) {
     return { score: 0, eyes: 'unclear', allowance: null };
   }
-  const openness = await measureOpenness(image, face);
-  const score = badness(openness + CROWD_MARGIN * Math.log2(cast.main.length), OPENNESS);
+  const openness = await measureOpenness(image, face, CROWD_MARGIN * Math.log2(cast.main.length));
+  const score = badness(openness, OPENNESS);
   if (score <= CULL_THRESHOLDS.high) return { score, eyes: 'open', allowance: null };
 
   const allowance = allowanceFor(

@@ -47,14 +47,14 @@ async function mirroredOpenness(image: RgbImage, { mesh }: Face): Promise<number
 }
 
 /**
- * Height over width of the more open eye, so that a wink counts as open.
+ * Height over width of the more open eye, so that a wink counts as open, plus a `margin` of doubt.
  * A blink drops the lid away from the brow, while narrow or smiling eyes leave it there: that tells them apart.
  */
-export async function measureOpenness(image: RgbImage, face: Face): Promise<number> {
-  const first = face.eyes.map(({ openness }) => openness);
+export async function measureOpenness(image: RgbImage, face: Face, margin: number): Promise<number> {
+  const first = face.eyes.map(({ openness }) => openness + margin);
   if (Math.max(...first) >= PLAINLY_OPEN) return Math.max(...first);
   const second = await mirroredOpenness(image, face);
-  const openness = Math.max(...first.map((value, eye) => (value + second[eye]!) / 2));
+  const openness = Math.max(...first.map((value, eye) => (value + second[eye]! + margin) / 2));
   const [left, right] = LID_TO_BROW.map(([lid, brow]) => distance(face.mesh[lid]!, face.mesh[brow]!));
   const lidDrop = Math.min((left! + right!) / 2 / eyeSpan(face.mesh), MAX_LID_DROP);
   return Math.min(openness - LID_DROP_WEIGHT * (lidDrop - USUAL_LID_DROP), PLAINLY_OPEN);
