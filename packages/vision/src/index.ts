@@ -10,3 +10,4 @@ export * from './clustering';
 export type { FaceRecord } from './faces/describe';
 export { sameFaceOverlap } from './faces/geometry';
 export { BUNDLED_EMBEDDER, type Calibration, type Embedder, readEmbedder } from './models/manifest';
+export { isNearIdentical } from './culling/signature';

@@ -46,12 +46,12 @@ export function describeCounts({ keptCount, photoIds }: Pick<Subject, 'keptCount
 }
 
 /** "Ana", "Ana and Ben", "Ana, Ben and Cy". */
-export function joinLabels(subjects: Pick<Subject, 'label'>[]): string {
+export function joinLabels(subjects: readonly Pick<Subject, 'label'>[]): string {
   const labels = subjects.map(({ label }) => label);
   return labels.length < 2 ? labels.join('') : `${labels.slice(0, -1).join(', ')} and ${labels.at(-1)}`;
 }
 
 /** The subject that the others join keeps its name and number: a named one, and then the largest. */
-export function mergeOrder(subjects: Subject[]): Subject[] {
+export function mergeOrder(subjects: readonly Subject[]): Subject[] {
   return [...subjects].sort((a, b) => Number(!a.name) - Number(!b.name) || b.photoIds.length - a.photoIds.length);
 }

@@ -1,6 +1,7 @@
 import type { Feature } from '../feature';
 import { accounts } from './accounts/routes';
 import { billing } from './billing/routes';
+import { books } from './books/routes';
 import { culling } from './culling/routes';
 import { edits } from './edits/routes';
 import { branding } from './branding/routes';
@@ -37,5 +38,6 @@ export const features: Feature[] = [
   guests,
   branding,
   domains,
+  books,
   // Keeps one feature to a line.
 ];

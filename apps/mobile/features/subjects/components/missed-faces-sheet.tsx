@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button, EmptyState, QueryState, Sheet, Text } from '@/components/ui';
 import { plural } from '@/utils/format';
-import { useSelection } from '../hooks/use-selection';
+import { useSelection } from '@/features/stream/hooks/use-selection';
 import { useSubjectActions } from '../hooks/use-subject-actions';
 import { useMissedFaces } from '../hooks/use-subjects';
 import { FaceCard } from './face-card';
@@ -40,7 +40,7 @@ function Candidates({ subject, onClose }: MissedFacesProps): ReactElement {
                   <FaceCard
                     label={`Face ${index + 1}`}
                     url={face.cropUrl}
-                    checked={ids.has(face.id)}
+                    checked={ids?.has(face.id) ?? false}
                     onPress={() => toggle(face)}
                   />
                 </View>

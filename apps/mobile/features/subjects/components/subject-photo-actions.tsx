@@ -6,9 +6,9 @@ import SquareUserRound from 'lucide-react-native/icons/square-user-round';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactElement } from 'react';
 import { usePhotoActions } from '@/features/stream/hooks/use-photo-actions';
-import type { Selection } from '../hooks/use-selection';
+import type { Selection } from '@/features/stream/hooks/use-selection';
 import { useSubjectActions } from '../hooks/use-subject-actions';
-import { ActionBar } from './action-bar';
+import { ActionBar } from '@/features/stream/components/action-bar';
 
 interface SubjectPhotoActionsProps {
   subject: SubjectDetails;
@@ -20,14 +20,15 @@ export function SubjectPhotoActions({ subject, selection, onExport }: SubjectPho
   const { remove, split, setCover, busy } = useSubjectActions(subject.eventId);
   const { change } = usePhotoActions(subject.eventId);
   const ids = selection.items.map(({ id }) => id);
-  const faces = subject.faces.filter(({ photoId }) => selection.ids.has(photoId));
+  const faces = subject.faces.filter(({ photoId }) => selection.ids?.has(photoId));
   const unkept = selection.items.filter(({ cullState }) => cullState !== 'kept').map(({ id }) => id);
   const none = busy || faces.length === 0;
-  const thenEnd = (act: () => Promise<unknown> | void) => async (): Promise<void> => {
-    if ((await act()) !== false) selection.end();
+  const thenEnd = (act: () => Promise<boolean>) => async (): Promise<void> => {
+    if (await act()) selection.end();
   };
   return (
     <ActionBar
+      label="Selected photos"
       actions={[
         { label: 'Not this person', icon: UserRoundX, disabled: none, onPress: thenEnd(() => remove(subject, faces)) },
         {
@@ -38,6 +39,7 @@ export function SubjectPhotoActions({ subject, selection, onExport }: SubjectPho
         },
         {
           label: 'Use as cover',
+          short: 'Cover',
           icon: SquareUserRound,
           disabled: none || faces.length > 1 || !faces[0]?.box,
           onPress: thenEnd(() => setCover(subject, ids[0]!)),

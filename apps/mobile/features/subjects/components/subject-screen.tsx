@@ -1,12 +1,12 @@
 import { ApiError, type Photo, type SubjectDetails } from '@gallery/contract';
 import { useLocalSearchParams } from 'expo-router';
 import Images from 'lucide-react-native/icons/images';
-import SquareCheck from 'lucide-react-native/icons/square-check';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { goBack, Screen } from '@/components/layout';
-import { Button, Chip, EmptyState, IconButton, LoadingState, QueryState, Text } from '@/components/ui';
+import { Chip, EmptyState, IconButton, LoadingState, QueryState, Text } from '@/components/ui';
 import { useExport } from '@/features/books/hooks/use-export';
 import { useEventId } from '@/features/events/hooks/use-events';
 import { PhotoGrid } from '@/features/stream/components/photo-grid';
@@ -14,13 +14,14 @@ import { PhotoViewer } from '@/features/viewer';
 import { useEventClock } from '../hooks/use-event-clock';
 import { useLiveSubjects } from '../hooks/use-live-subjects';
 import { usePhotosOf } from '../hooks/use-photos-of';
-import { useSelection } from '../hooks/use-selection';
+import { useSelection } from '@/features/stream/hooks/use-selection';
 import { useSubject } from '../hooks/use-subjects';
 import { describeCounts } from '../subject-list';
 import { CardGrid } from './card-grid';
 import { ChipRow } from './chip-row';
 import { FaceCard } from './face-card';
 import { RenameSheet } from './rename-sheet';
+import { selectModeHeader } from './select-mode';
 import { SubjectMenu } from './subject-menu';
 import { SubjectPhotoActions } from './subject-photo-actions';
 import { SubjectProfile } from './subject-profile';
@@ -72,14 +73,9 @@ function Gallery({ subject }: { subject: SubjectDetails }): ReactElement {
   );
   const empty = isLoading ? <LoadingState /> : <EmptyState icon={Images} title={TABS[tab].empty} />;
 
-  const actions = selection.active ? (
+  const actions = (
     <>
-      <Button variant="ghost" label="Select all" onPress={() => selection.set(shown)} />
-      <Button variant="secondary" label="Done" onPress={selection.end} />
-    </>
-  ) : (
-    <>
-      <IconButton label="Select" icon={SquareCheck} disabled={shown.length === 0} onPress={selection.start} />
+      <IconButton label="Select" icon={CircleCheck} disabled={shown.length === 0} onPress={() => selection.set([])} />
       <SubjectMenu subject={subject} onRename={rename} />
     </>
   );
@@ -88,19 +84,10 @@ function Gallery({ subject }: { subject: SubjectDetails }): ReactElement {
     <Screen
       wide
       scroll={false}
-      title={selection.active ? `${selection.items.length} selected` : subject.label}
-      subtitle={selection.active ? undefined : describeCounts(subject)}
-      back={selection.active ? selection.end : true}
+      title={subject.label}
+      subtitle={describeCounts(subject)}
       actions={actions}
-      footer={
-        selection.active && (
-          <SubjectPhotoActions
-            subject={subject}
-            selection={selection}
-            onExport={(ids) => exportPhotos(ids, subject.label)}
-          />
-        )
-      }
+      {...selectModeHeader(selection, shown)}
     >
       {tab === 'faces' ? (
         <CardGrid
@@ -112,7 +99,7 @@ function Gallery({ subject }: { subject: SubjectDetails }): ReactElement {
             <FaceCard
               label={`Face in ${photo.cameraFileName}`}
               url={crops.get(photo.id) ?? null}
-              checked={selection.ids.has(photo.id)}
+              checked={selection.ids?.has(photo.id) ?? false}
               onPress={() => selection.toggle(photo)}
               onLongPress={() => setViewing(photo.id)}
             />
@@ -123,9 +110,16 @@ function Gallery({ subject }: { subject: SubjectDetails }): ReactElement {
           photos={shown}
           header={header}
           empty={empty}
-          selected={selection.active ? selection.ids : undefined}
+          selected={selection.ids}
           onOpen={({ id }) => setViewing(id)}
           onToggle={selection.toggle}
+        />
+      )}
+      {selection.ids && (
+        <SubjectPhotoActions
+          subject={subject}
+          selection={selection}
+          onExport={(ids) => exportPhotos(ids, subject.label)}
         />
       )}
       <PhotoViewer eventId={eventId} photos={shown} photoId={viewing} onClose={() => setViewing(null)} />

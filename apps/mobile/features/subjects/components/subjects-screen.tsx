@@ -7,26 +7,27 @@ import GitMerge from 'lucide-react-native/icons/git-merge';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import SearchX from 'lucide-react-native/icons/search-x';
-import SquareCheck from 'lucide-react-native/icons/square-check';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Users from 'lucide-react-native/icons/users';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Screen } from '@/components/layout';
-import { ActionMenu, Button, EmptyState, IconButton, Notice, QueryState, Sheet } from '@/components/ui';
+import { ActionMenu, EmptyState, IconButton, Notice, QueryState, Sheet } from '@/components/ui';
 import { useExport } from '@/features/books/hooks/use-export';
 import { useEvent, useEventId } from '@/features/events/hooks/use-events';
 import { plural } from '@/utils/format';
 import { useLiveSubjects } from '../hooks/use-live-subjects';
-import { useSelection, type Selection } from '../hooks/use-selection';
+import { useSelection, type Selection } from '@/features/stream/hooks/use-selection';
 import { useSubjectActions } from '../hooks/use-subject-actions';
 import { useSubjects } from '../hooks/use-subjects';
 import { openBook, openSubject } from '../navigation';
 import { searchSubjects, sortSubjects, SUBJECT_FILTERS, type SubjectFilter } from '../subject-list';
-import { ActionBar } from './action-bar';
+import { ActionBar } from '@/features/stream/components/action-bar';
 import { CardGrid } from './card-grid';
 import { FaceMatchingSwitch } from './face-matching-switch';
 import { NameEachSheet } from './rename-sheet';
 import { SamePerson } from './same-person';
+import { selectModeHeader } from './select-mode';
 import { SubjectCard } from './subject-card';
 import { SubjectFinder, type SubjectView } from './subject-finder';
 
@@ -52,6 +53,7 @@ function SelectionActions({ eventId, selection: { items, end }, onExport }: Sele
   const fewerThan = (count: number): boolean => busy || ids.length < count;
   return (
     <ActionBar
+      label="Selected subjects"
       actions={[
         {
           label: 'Together',
@@ -115,15 +117,15 @@ export function SubjectsScreen(): ReactElement {
     </View>
   );
 
-  const actions = selection.active ? (
-    <>
-      <Button variant="ghost" label="Select all" onPress={() => selection.set(shown)} />
-      <Button variant="secondary" label="Done" onPress={selection.end} />
-    </>
-  ) : (
+  const actions = (
     <>
       <IconButton label="Book of the whole event" icon={BookOpen} onPress={() => openBook(eventId)} />
-      <IconButton label="Select" icon={SquareCheck} disabled={subjects.length === 0} onPress={selection.start} />
+      <IconButton
+        label="Select"
+        icon={CircleCheck}
+        disabled={subjects.length === 0}
+        onPress={() => selection.set([])}
+      />
       <ActionMenu
         label="More for subjects"
         title="Subjects"
@@ -162,14 +164,11 @@ export function SubjectsScreen(): ReactElement {
     <Screen
       wide
       scroll={false}
-      title={selection.active ? `${selection.items.length} selected` : 'Subjects'}
-      subtitle={selection.active ? undefined : event?.name}
-      back={selection.active ? selection.end : true}
+      title="Subjects"
+      subtitle={event?.name}
       actions={actions}
+      {...selectModeHeader(selection, shown)}
       controls={subjects.length > 0 && <SubjectFinder subjects={subjects} view={view} onChange={setView} />}
-      footer={
-        selection.active && <SelectionActions eventId={eventId} selection={selection} onExport={exportSubjects} />
-      }
     >
       <QueryState query={list}>
         {() =>
@@ -199,8 +198,8 @@ export function SubjectsScreen(): ReactElement {
               renderCard={(subject) => (
                 <SubjectCard
                   subject={subject}
-                  checked={selection.active ? selection.ids.has(subject.id) : undefined}
-                  onPress={() => (selection.active ? selection.toggle(subject) : openSubject(eventId, subject.id))}
+                  checked={selection.ids?.has(subject.id)}
+                  onPress={() => (selection.ids ? selection.toggle(subject) : openSubject(eventId, subject.id))}
                   onLongPress={() => selection.toggle(subject)}
                 />
               )}
@@ -208,6 +207,7 @@ export function SubjectsScreen(): ReactElement {
           )
         }
       </QueryState>
+      {selection.ids && <SelectionActions eventId={eventId} selection={selection} onExport={exportSubjects} />}
       {sheet === 'naming' && <NameEachSheet subjects={sortSubjects(unnamed, 'most')} onClose={() => setSheet(null)} />}
       <Sheet open={sheet === 'matching'} title="Find people by face" onClose={() => setSheet(null)}>
         <FaceMatchingSwitch eventId={eventId} />

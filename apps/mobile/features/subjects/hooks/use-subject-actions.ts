@@ -14,19 +14,19 @@ type Placed = Pick<PhotoFace, 'photoId'> & Partial<Pick<PhotoFace, 'id' | 'box'>
 /** Each asks first where it should, reports its own failure, and resolves to whether it was done. */
 export interface SubjectActions {
   busy: boolean;
-  merge(subjects: Subject[], options?: { ask: boolean }): Promise<boolean>;
+  merge(subjects: readonly Subject[], options?: { ask: boolean }): Promise<boolean>;
   markDifferent(pair: [string, string]): Promise<boolean>;
   split(subject: Named, photoIds: string[]): Promise<boolean>;
-  remove(subject: Named, faces: Placed[]): Promise<boolean>;
-  add(subject: Named, faces: Placed[]): Promise<boolean>;
+  remove(subject: Named, faces: readonly Placed[]): Promise<boolean>;
+  add(subject: Named, faces: readonly Placed[]): Promise<boolean>;
   startFrom(face: PhotoFace): Promise<boolean>;
   setCover(subject: Named, coverPhotoId: string | null): Promise<boolean>;
-  setHidden(subjects: Named[], hidden: boolean): Promise<boolean>;
+  setHidden(subjects: readonly Named[], hidden: boolean): Promise<boolean>;
   erase(subject: Named): Promise<boolean>;
 }
 
 const MAX_NAMED = 3;
-const naming = (subjects: Named[]): string =>
+const naming = (subjects: readonly Named[]): string =>
   subjects.length > MAX_NAMED ? plural(subjects.length, 'subject') : joinLabels(subjects);
 
 export function useRenameSubject(id: string, clusterId: string): UseMutationResult<SubjectDetails, Error, string> {

@@ -10,6 +10,7 @@ import { feedback } from './012-feedback';
 import { guests } from './009-guests';
 import { branding } from './010-branding';
 import { tether } from './011-tether';
+import { books } from './013-books';
 
 /** Applied in name order, one SQL statement at a time. A released migration is never changed. */
 export const migrations: Record<string, string[]> = {
@@ -25,4 +26,5 @@ export const migrations: Record<string, string[]> = {
   '009-guests': guests,
   '010-branding': branding,
   '011-tether': tether,
+  '013-books': books,
 };

@@ -65,7 +65,7 @@ function placeOnTimeline(candidates: Candidate[]): Placed[] {
   });
 }
 
-export interface BestRequest {
+interface BestRequest {
   /** In time order. */
   candidates: Candidate[];
   /** Picks so far. They stay, and new ones keep their distance from them. */

@@ -1,5 +1,4 @@
 import type { PicksChange } from '@gallery/contract';
-import { pickBest, type BestRequest } from './best';
 
 /** Picks are a saved list, so that a new photo or one small adjustment never reshuffles a book in progress. */
 export interface Picks {
@@ -9,18 +8,20 @@ export interface Picks {
   pinned: string[];
   /** Removed by hand. */
   dropped: string[];
-  exhausted: boolean;
 }
 
-export const NO_PICKS: Picks = { picked: [], pinned: [], dropped: [], exhausted: false };
+export const NO_PICKS: Picks = { picked: [], pinned: [], dropped: [] };
+
+/** Gives the picks with the next best added, up to `count`. */
+export type Suggest = (picks: Pick<Picks, 'picked' | 'dropped'>, count: number) => Promise<string[]>;
 
 export async function adjustPicks(
   saved: Picks,
   { reset, add = [], remove = [], count }: PicksChange,
-  photos: Pick<BestRequest, 'candidates' | 'areNearDuplicates'> & { neverSuggested: string[] },
+  usable: ReadonlySet<string>,
+  suggest: Suggest,
 ): Promise<Picks> {
   const before = reset ? NO_PICKS : saved;
-  const usable = new Set(photos.candidates.map(({ id }) => id));
   const dropped = new Set([...before.dropped, ...remove.filter((id) => usable.has(id))]);
   for (const id of add) dropped.delete(id);
   const remaining = (ids: string[]): string[] => [...new Set(ids)].filter((id) => usable.has(id) && !dropped.has(id));
@@ -32,7 +33,7 @@ export async function adjustPicks(
     const weakest = new Set(picked.filter((id) => !byHand.has(id)).slice(count - picked.length));
     picked = picked.filter((id) => !weakest.has(id));
   } else if (count !== undefined) {
-    picked = await pickBest({ ...photos, picked, count, excluded: new Set([...dropped, ...photos.neverSuggested]) });
+    picked = await suggest({ picked, dropped: [...dropped] }, count);
   }
-  return { picked, pinned, dropped: [...dropped], exhausted: count !== undefined && picked.length < count };
+  return { picked, pinned, dropped: [...dropped] };
 }

@@ -23,8 +23,10 @@ export interface MissingFile {
 export interface ZipOptions {
   /** How many entries are opened ahead of the one being written. */
   lookAhead?: number;
-  /** After each entry; `error` is why it was left out. */
-  onEntry?(missing: MissingFile[], error?: unknown): void;
+  /** Files known beforehand to be missing, for the note. */
+  leftOut?: MissingFile[];
+  /** After each entry. `failure` says why it was left out. */
+  onEntry?(entry: ZipEntry, failure?: { missing: MissingFile[]; error: unknown }): void;
 }
 
 type Opened = { content: Readable | Uint8Array } | { error: unknown };
@@ -42,7 +44,7 @@ function missingNote(missing: MissingFile[]): Buffer {
  * A ZIP (ZIP64 past 4 GiB) that is made only as fast as it is read. It is never silently short: a file that cannot be
  * opened is named in a note inside it, and one that breaks halfway fails the whole stream.
  */
-export function streamZip(entries: ZipEntry[], { lookAhead = 1, onEntry }: ZipOptions = {}): Readable {
+export function streamZip(entries: ZipEntry[], { lookAhead = 1, leftOut = [], onEntry }: ZipOptions = {}): Readable {
   const zip = new ZipFile();
   const output = zip.outputStream as Readable;
   const reader = new AbortController();
@@ -77,7 +79,7 @@ export function streamZip(entries: ZipEntry[], { lookAhead = 1, onEntry }: ZipOp
   }
 
   async function writeAll(): Promise<void> {
-    const missing: MissingFile[] = [];
+    const missing = [...leftOut];
     const ahead = entries.slice(0, lookAhead).map(open);
     for (const [index, entry] of entries.entries()) {
       signal.throwIfAborted();
@@ -89,7 +91,7 @@ export function streamZip(entries: ZipEntry[], { lookAhead = 1, onEntry }: ZipOp
         if (known.code === 'closed' || signal.aborted) throw known;
         const left = entry.names.map((name) => ({ name, reason: known.message }));
         missing.push(...left);
-        onEntry?.(left, opened.error);
+        onEntry?.(entry, { missing: left, error: opened.error });
         continue;
       }
       for (const [copy, name] of entry.names.entries()) {
@@ -97,7 +99,7 @@ export function streamZip(entries: ZipEntry[], { lookAhead = 1, onEntry }: ZipOp
         if ('error' in again) throw again.error;
         await write(name, entry.modifiedAt, again.content);
       }
-      onEntry?.([]);
+      onEntry?.(entry);
     }
     if (missing.length > 0) zip.addBuffer(missingNote(missing), MISSING_FILES_NOTE);
     zip.end();

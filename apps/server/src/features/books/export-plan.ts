@@ -1,0 +1,123 @@
+import {
+  FILE_EXTENSIONS,
+  isTooSmallForPrint,
+  splitFileName,
+  type ExportFormat,
+  type PhotoFile,
+} from '@gallery/contract';
+import type { PhotoRow } from '../photos/tables';
+import { originalKey } from '../uploads/keys';
+import { numberedStem, safeName, uniqueNames } from './file-names';
+import type { MissingFile } from './zip';
+
+export type ExportedPhoto = Pick<
+  PhotoRow,
+  | 'id'
+  | 'eventId'
+  | 'cameraFileName'
+  | 'capturedAt'
+  | 'width'
+  | 'height'
+  | 'files'
+  | 'storageKey'
+  | 'editOutputKey'
+  | 'analysisError'
+>;
+
+export interface Folder {
+  /** Null for the top of the ZIP. */
+  label: string | null;
+  /** In time order. */
+  photos: ExportedPhoto[];
+}
+
+export interface PlannedFile {
+  /** One for each folder that holds it. */
+  names: string[];
+  key: string;
+  /** An original that has to be made into a print file first. */
+  needsRendering: boolean;
+  capturedAt: Date;
+  estimatedBytes: number;
+}
+
+export interface FilePlan {
+  files: PlannedFile[];
+  leftOut: MissingFile[];
+  photoCount: number;
+  tooSmallCount: number;
+}
+
+const TOO_SMALL_MARK = ' (small for print)';
+const PRINT_BYTES_PER_PIXEL = 0.3;
+const NOT_UPLOADED = 'It has not finished uploading.';
+
+const isStored = ({ uploadState }: PhotoFile): boolean => uploadState === 'uploaded';
+
+/** The file's own extension, unless its bytes say otherwise. Only its name tells one maker's RAW from another's. */
+function extensionOf({ name, kind }: PhotoFile): string {
+  const { extension } = splitFileName(name);
+  if (FILE_EXTENSIONS[kind].includes(extension)) return name.trim().slice(-extension.length);
+  return kind === 'raw' ? kind : FILE_EXTENSIONS[kind][0]!;
+}
+
+type Source = Omit<PlannedFile, 'names' | 'capturedAt'> & { ending: string };
+
+function sourcesOf(photo: ExportedPhoto, format: ExportFormat): (Source | MissingFile)[] {
+  if (format === 'originals') {
+    return photo.files.map((file) =>
+      isStored(file)
+        ? {
+            key: originalKey(photo.eventId, file.sha256),
+            ending: `.${extensionOf(file)}`,
+            needsRendering: false,
+            estimatedBytes: file.byteSize,
+          }
+        : { name: file.name, reason: NOT_UPLOADED },
+    );
+  }
+  const name = photo.cameraFileName;
+  if (!photo.files.some(isStored)) return [{ name, reason: NOT_UPLOADED }];
+  if (photo.analysisError && photo.width === 0) return [{ name, reason: photo.analysisError }];
+  return [
+    {
+      // An edit is stored as a print file already.
+      key: photo.editOutputKey ?? photo.storageKey,
+      needsRendering: photo.editOutputKey === null,
+      ending: `${isTooSmallForPrint(photo) ? TOO_SMALL_MARK : ''}.jpg`,
+      estimatedBytes: Math.round(photo.width * photo.height * PRINT_BYTES_PER_PIXEL),
+    },
+  ];
+}
+
+/** Names every file of a ZIP. A photo that is in several folders is one planned file, so that it is rendered once. */
+export function planFiles(folders: Folder[], format: ExportFormat): FilePlan {
+  const files = new Map<string, PlannedFile>();
+  const leftOut = new Map<string, MissingFile>();
+  const included = new Set<ExportedPhoto>();
+  const uniqueFolder = uniqueNames();
+
+  for (const { label, photos } of folders) {
+    const prefix = label === null ? '' : `${uniqueFolder(safeName(label, 'Subject'))}/`;
+    photos.forEach((photo, index) => {
+      const stem = prefix + numberedStem(index, photos.length, photo.cameraFileName);
+      for (const source of sourcesOf(photo, format)) {
+        if ('reason' in source) {
+          leftOut.set(photo.id + source.name, source);
+          continue;
+        }
+        const { ending, ...file } = source;
+        if (!files.has(file.key)) files.set(file.key, { ...file, names: [], capturedAt: photo.capturedAt });
+        files.get(file.key)!.names.push(stem + ending);
+        included.add(photo);
+      }
+    });
+  }
+
+  return {
+    files: [...files.values()],
+    leftOut: [...leftOut.values()],
+    photoCount: included.size,
+    tooSmallCount: format === 'print' ? [...included].filter(isTooSmallForPrint).length : 0,
+  };
+}

@@ -1,0 +1,97 @@
+import { sql } from 'kysely';
+import { anyOf } from '../../db/any-of';
+import type { Db } from '../../db/tables';
+import type { PhotoRow } from '../photos/tables';
+import type { Picks } from './picks';
+
+const BOOK_COLUMNS = [
+  'id',
+  'cullState',
+  'capturedAt',
+  'scores',
+  'width',
+  'height',
+  'burstId',
+  'currentEditId',
+  'userOverride',
+  'hidden',
+] as const;
+
+export type BookPhoto = Pick<PhotoRow, (typeof BOOK_COLUMNS)[number]>;
+export type ListedPhoto = Pick<PhotoRow, 'id' | 'cullState'>;
+
+export interface BookFace {
+  photoId: string;
+  subjectId: string | null;
+  isHidden: boolean | null;
+  /** As a share of the photo's width. Null for a person who was added without a face. */
+  width: number | null;
+  appeal: number;
+}
+
+/** The photos that show every one of these subjects, in time order. */
+export function photosShowing(db: Db, eventId: string, subjectIds: string[]): Promise<ListedPhoto[]> {
+  const showingAll = db
+    .selectFrom('faces')
+    .select('photoId')
+    .where('subjectId', '=', anyOf(subjectIds))
+    .groupBy('photoId')
+    .having(sql`count(*)`, '=', subjectIds.length);
+  return db
+    .selectFrom('photos')
+    .select(['id', 'cullState'])
+    .where('eventId', '=', eventId)
+    .where('deleted', '=', false)
+    .$if(subjectIds.length > 0, (query) => query.where('id', 'in', showingAll))
+    .orderBy('capturedAt')
+    .orderBy('id')
+    .execute();
+}
+
+/** In time order. */
+export function findBookPhotos(db: Db, ids: string[]): Promise<BookPhoto[]> {
+  return db
+    .selectFrom('photos')
+    .select(BOOK_COLUMNS)
+    .where('id', '=', anyOf(ids))
+    .orderBy('capturedAt')
+    .orderBy('id')
+    .execute();
+}
+
+export async function facesByPhoto(db: Db, photoIds: string[]): Promise<Map<string, BookFace[]>> {
+  const faces = await db
+    .selectFrom('faces')
+    .leftJoin('subjects', 'subjects.id', 'faces.subjectId')
+    .select([
+      'photoId',
+      'subjectId',
+      'appeal',
+      'subjects.hidden as isHidden',
+      sql<number | null>`(box->>'width')::float`.as('width'),
+    ])
+    .where('photoId', '=', anyOf(photoIds))
+    .execute();
+  const byPhoto = new Map(photoIds.map((id): [string, BookFace[]] => [id, []]));
+  for (const face of faces) byPhoto.get(face.photoId)!.push(face);
+  return byPhoto;
+}
+
+export async function findSignature(db: Db, photoId: string): Promise<Uint8Array | undefined> {
+  return (await db.selectFrom('cullFrames').select('signature').where('photoId', '=', photoId).executeTakeFirst())
+    ?.signature;
+}
+
+export async function findPicks(db: Db, eventId: string, subjects: string): Promise<Picks | undefined> {
+  const query = db.selectFrom('bookPicks').select('picks').where('eventId', '=', eventId);
+  return (await query.where('subjects', '=', subjects).executeTakeFirst())?.picks;
+}
+
+export async function storePicks(db: Db, eventId: string, subjects: string, chosen: Picks): Promise<void> {
+  const picks = JSON.stringify(chosen);
+  await db
+    .insertInto('bookPicks')
+    .values({ eventId, subjects, picks })
+    .onConflict((conflict) => conflict.columns(['eventId', 'subjects']).doUpdateSet({ picks }))
+    .execute();
+}

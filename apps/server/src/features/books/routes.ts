@@ -1,0 +1,48 @@
+import { create as contentDisposition } from 'content-disposition';
+import type { Feature } from '../../feature';
+import { defineJob, handle } from '../../jobs/definition';
+import type { RateRule } from '../../rate-limits';
+import { forgetExportsBefore } from './export-repository';
+import { openExport, PLAN_LIFETIME_MS, planExport, readProgress } from './exports';
+import { changePicks, readBook } from './service';
+
+const EXPORT_PLANS: RateRule = {
+  name: 'export-plans',
+  max: 120,
+  windowSeconds: 600,
+  message: 'Too many exports were started. Try again in a few minutes.',
+};
+
+const forgetExportsJob = defineJob('forget-exports', { schedule: '23 * * * *' });
+
+export const books: Feature = {
+  routes(route, context) {
+    const { db, limits } = context;
+
+    route('GET /events/:id/book', ({ event, query }) =>
+      readBook(db, event.id, query.subjects.toLowerCase().split(',').filter(Boolean)),
+    );
+
+    route('PATCH /events/:id/book/picks', ({ event, body: { subjectIds, ...change } }) =>
+      changePicks(db, event.id, subjectIds, change),
+    );
+
+    route('POST /events/:id/exports', async ({ user, event, body }) => {
+      await limits.take(EXPORT_PLANS, user.id);
+      return planExport(context, event, body);
+    });
+
+    route('GET /events/:id/exports/:exportId', ({ event, params }) => readProgress(db, event.id, params.exportId));
+
+    route('GET /exports/:exportId/zip', async ({ params, request, reply }) => {
+      const { fileName, stream } = await openExport(context, params.exportId);
+      reply
+        .type('application/zip')
+        .headers({ 'content-disposition': contentDisposition(fileName), 'cache-control': 'no-store' });
+      // A download manager's HEAD would otherwise make the whole ZIP, only to drop it.
+      return reply.send(request.method === 'HEAD' ? undefined : stream());
+    });
+  },
+
+  jobs: ({ db }) => [handle(forgetExportsJob, () => forgetExportsBefore(db, new Date(Date.now() - PLAN_LIFETIME_MS)))],
+};
