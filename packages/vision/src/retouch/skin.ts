@@ -1,4 +1,4 @@
-import type { EditParams } from '@gallery/contract';
+import { MIN_PRINT_EDGE, type EditParams } from '@gallery/contract';
 import type { Box, Point } from '../faces/geometry';
 import type { RgbImage } from '../image/rgb-image';
 import { blur, blurWithin } from './blur';
@@ -9,8 +9,11 @@ import { channelsOf, emptyPlane, lumaOf, mapChannels, multiply, subtract, type C
 import { skinMask } from './skin-mask';
 import { sortLines } from './wrinkles';
 
-/** A larger face is studied at this width. What is finer than that, such as pores, passes through untouched. */
-const WORKING_FACE_PX = 340;
+/**
+ * A face is studied at the width that it has in a print, within these limits. What is finer than that, such as pores,
+ * passes through untouched.
+ */
+const WORKING_FACE_PX = { least: 256, most: 340 };
 
 /**
  * Skin is split by the size of its detail. `radius` is where a band ends, as a share of the face's width; `smooth`
@@ -62,7 +65,9 @@ function splitBands(channels: Channels, mask: Plane, size: number): Band[] {
 export async function studySkin(image: RgbImage, mesh: readonly Point[]): Promise<SkinLayer> {
   const whole = regionsOf(mesh);
   const box = boundsIn(image, whole.reach);
-  const crop = await cropImage(image, box, WORKING_FACE_PX / whole.size);
+  const printed = (whole.size * MIN_PRINT_EDGE) / Math.max(image.width, image.height);
+  const working = Math.min(WORKING_FACE_PX.most, Math.max(WORKING_FACE_PX.least, printed));
+  const crop = await cropImage(image, box, working / whole.size);
   const [scaleX, scaleY] = [crop.width / box.width, crop.height / box.height];
   const regions = regionsOf(mesh.map(({ x, y }) => ({ x: (x - box.x) * scaleX, y: (y - box.y) * scaleY })));
   const channels = channelsOf(crop);
