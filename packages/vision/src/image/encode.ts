@@ -32,9 +32,9 @@ export function encodeThumbnail(picture: Picture): Promise<Buffer> {
   return decoding(sized(picture, THUMB_EDGE).jpeg({ quality: THUMB_QUALITY }).toBuffer());
 }
 
-/** No metadata. */
+/** No metadata. Optimised coding would triple the time, to save a few percent. */
 export function encodePreview(picture: Picture): Promise<Buffer> {
-  return decoding(sized(picture, PREVIEW_EDGE).jpeg({ quality: PREVIEW_QUALITY }).toBuffer());
+  return decoding(sized(picture, PREVIEW_EDGE).jpeg({ quality: PREVIEW_QUALITY, optimiseCoding: false }).toBuffer());
 }
 
 let srgbProfile: Promise<Buffer | undefined> | undefined;

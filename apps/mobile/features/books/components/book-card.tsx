@@ -32,7 +32,7 @@ export function BookCard({ photo, caption, picked, onOpen, onToggle, onSwap }: B
         <Image
           source={serverPicture(photo.thumbUrl)}
           recyclingKey={photo.id}
-          alt=""
+          accessibilityLabel=""
           draggable={false}
           contentFit="contain"
           style={{ flex: 1 }}

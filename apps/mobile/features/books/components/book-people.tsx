@@ -10,7 +10,7 @@ import { FaceImage } from '@/features/subjects/components/face-image';
 import { SubjectPicker } from '@/features/subjects/components/subject-picker';
 import { plural } from '@/utils/format';
 
-const MAX_MISSING_SHOWN = 30;
+const MAX_MISSING_SHOWN = 16;
 
 interface PersonChipProps {
   subject: Subject;

@@ -5,6 +5,7 @@ import Download from 'lucide-react-native/icons/download';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '@/components/layout';
 import { Button, Card, Chip, confirm, EmptyState, IconButton, LoadingState, QueryState, toast } from '@/components/ui';
 import { useEvent, useEventId } from '@/features/events/hooks/use-events';
@@ -26,6 +27,7 @@ import { DayStrip } from './day-strip';
 import { PickCount } from './pick-count';
 
 const CARD_WIDTHS = { phone: 150, wide: 220 };
+const MIN_BOTTOM = 12;
 
 /** Which photos the grid shows. A subject stands for that person's kept photos. */
 type Shelf = 'picks' | 'kept' | 'alone' | Subject;
@@ -44,6 +46,7 @@ function Workbench({ eventId, book, data, isWholeEvent, title }: WorkbenchProps)
   const subjects = useSubjectsById(eventId);
   const clock = useEventClock(eventId);
   const isWide = useIsWide();
+  const { bottom } = useSafeAreaInsets();
   const { exportPhotos, exportSheet } = useExport(eventId);
   const [shelf, setShelf] = useState<Shelf>(pickedIds.size > 0 ? 'picks' : 'kept');
   const [viewing, setViewing] = useState<string | null>(null);
@@ -145,11 +148,11 @@ function Workbench({ eventId, book, data, isWholeEvent, title }: WorkbenchProps)
             picked={pickedIds.has(photo.id)}
             onOpen={() => setViewing(photo.id)}
             onToggle={() => toggle(photo)}
-            onSwap={shelf === 'picks' ? () => adjust({ remove: [photo.id], count: pickCount }) : undefined}
+            onSwap={shelf === 'picks' ? () => book.swap(photo.id) : undefined}
           />
         )}
       />
-      <View className="pb-safe-or-5 px-5 pt-3">
+      <View className="px-5 pt-3" style={{ paddingBottom: Math.max(bottom, MIN_BOTTOM) }}>
         <Button
           className="w-full max-w-xl self-center"
           label={`Export ${plural(exported.length, pickCount > 0 ? 'pick' : 'photo')}`}

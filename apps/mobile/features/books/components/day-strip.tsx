@@ -2,6 +2,7 @@ import type { Photo } from '@gallery/contract';
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { cn, Text } from '@/components/ui';
+import { plural } from '@/utils/format';
 
 const BARS = 36;
 const HEIGHT = 28;
@@ -47,7 +48,7 @@ export function DayStrip({ photos, pickedIds, span }: DayStripProps): ReactEleme
           {span}
         </Text>
         <Text variant="tiny" tone="muted">
-          Picks from {covered} of {moments} {moments === 1 ? 'moment' : 'moments'}
+          {covered > 0 ? `Picks from ${covered} of ${plural(moments, 'moment')}` : 'When they were shot'}
         </Text>
       </View>
     </View>

@@ -115,7 +115,7 @@ function ExportForm({ eventId, scope, onClose }: ExportSheetProps): ReactElement
             {plan.tooSmallCount > 0 && (
               <Notice
                 tone="warning"
-                message={`${plural(plan.tooSmallCount, 'photo is', 'photos are')} under ${MIN_PRINT_EDGE} px, too small for a full page. Their file names say so.`}
+                message={`${plural(plan.tooSmallCount, 'photo is', 'photos are')} under ${MIN_PRINT_EDGE} px, too small for a full page. The file names say which.`}
               />
             )}
             <LeftOut files={plan.leftOut} verb="will be left out" />

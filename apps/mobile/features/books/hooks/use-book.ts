@@ -12,6 +12,7 @@ export interface Book {
   pickedIds: ReadonlySet<string>;
   isSuggesting: boolean;
   adjust(change: PicksChange): void;
+  swap(photoId: string): void;
 }
 
 export function useBook(id: string, subjectIds: string[]): Book {
@@ -50,5 +51,16 @@ export function useBook(id: string, subjectIds: string[]): Book {
     return ids;
   }, [saved, pending]);
 
-  return { query, pickedIds, isSuggesting: pending.some(({ count }) => count !== undefined), adjust: mutate };
+  // Until an earlier swap is answered, the book is one photo short of its size.
+  const askedCount = pending
+    .map(({ count }) => count)
+    .filter((count) => count !== undefined)
+    .at(-1);
+  return {
+    query,
+    pickedIds,
+    isSuggesting: askedCount !== undefined,
+    adjust: mutate,
+    swap: (photoId) => mutate({ remove: [photoId], count: askedCount ?? pickedIds.size }),
+  };
 }

@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
+import { useIsWide } from '@/hooks/use-is-wide';
 
-/** Scrolls sideways to the screen's edges when its chips do not fit. */
+/** Scrolls sideways to the screen's edges when its chips do not fit. A mouse cannot, so wide windows wrap. */
 export function ChipRow({ children }: { children: ReactNode }): ReactElement {
+  if (useIsWide()) return <View className="flex-row flex-wrap items-center gap-x-2">{children}</View>;
   return (
     <ScrollView
       horizontal

@@ -31,7 +31,7 @@ export function FaceImage({ url, size, className }: FaceImageProps): ReactElemen
         <Image
           source={picture}
           recyclingKey={picture.cacheKey}
-          alt=""
+          accessibilityLabel=""
           draggable={false}
           transition={FADE_MS}
           style={StyleSheet.absoluteFill}

@@ -1,7 +1,7 @@
 import type { Subject } from '@gallery/contract';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import GitMerge from 'lucide-react-native/icons/git-merge';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button, EmptyState, Notice, Sheet, Text } from '@/components/ui';
 import { plural } from '@/utils/format';
@@ -11,6 +11,8 @@ import { describeCounts } from '../subject-list';
 import { FaceImage } from './face-image';
 
 const MORE_FACES = 3;
+/** A double tap must not answer the next pair unseen. */
+const LOOK_MS = 500;
 
 type Pair = [Subject, Subject];
 const keyOf = (pair: Pair): string =>
@@ -27,7 +29,7 @@ function Portrait({ subject }: { subject: Subject }): ReactElement {
       <FaceImage url={subject.coverUrl} className="rounded-xl" />
       <View className="flex-row gap-1.5">
         {Array.from({ length: MORE_FACES }, (_, index) => (
-          <View key={index} className="aspect-square flex-1">
+          <View key={index} className="aspect-square flex-1 rounded-lg bg-control">
             {others[index] && <FaceImage url={others[index].cropUrl} className="rounded-lg" />}
           </View>
         ))}
@@ -46,6 +48,11 @@ function Review({ eventId, pairs, onClose }: { eventId: string; pairs: Pair[]; o
   const { merge, markDifferent, busy } = useSubjectActions(eventId);
   const [skipped, setSkipped] = useState<string[]>([]);
   const [shownKey, setShownKey] = useState<string>();
+  const [seenKey, setSeenKey] = useState<string>();
+  useEffect(() => {
+    const timer = setTimeout(() => setSeenKey(shownKey), LOOK_MS);
+    return () => clearTimeout(timer);
+  }, [shownKey]);
   const left = pairs.filter((pair) => !skipped.includes(keyOf(pair)));
   // A likelier pair that arrives live must not take this one's place under the user's finger.
   const pair = left.find((each) => keyOf(each) === shownKey) ?? left[0];
@@ -55,6 +62,7 @@ function Review({ eventId, pairs, onClose }: { eventId: string; pairs: Pair[]; o
   if (keyOf(pair) !== shownKey) setShownKey(keyOf(pair));
 
   const [first, second] = pair;
+  const isWaiting = busy || seenKey !== keyOf(pair);
   return (
     <>
       <View className="flex-row gap-3">
@@ -67,10 +75,15 @@ function Review({ eventId, pairs, onClose }: { eventId: string; pairs: Pair[]; o
           className="flex-1"
           variant="secondary"
           label="Different people"
-          disabled={busy}
+          disabled={isWaiting}
           onPress={() => markDifferent([first.id, second.id])}
         />
-        <Button className="flex-1" label="Same person" disabled={busy} onPress={() => merge(pair, { ask: false })} />
+        <Button
+          className="flex-1"
+          label="Same person"
+          disabled={isWaiting}
+          onPress={() => merge(pair, { ask: false })}
+        />
       </View>
       <View className="-my-2 flex-row items-center justify-between">
         <Text variant="caption">{plural(left.length, 'pair')} left</Text>
@@ -78,7 +91,7 @@ function Review({ eventId, pairs, onClose }: { eventId: string; pairs: Pair[]; o
           className="-mr-4"
           variant="ghost"
           label="Not sure"
-          disabled={busy}
+          disabled={isWaiting}
           onPress={() => setSkipped([...skipped, keyOf(pair)])}
         />
       </View>

@@ -89,7 +89,7 @@ function Gallery({ subject }: { subject: SubjectDetails }): ReactElement {
       actions={actions}
       {...selectModeHeader(selection, shown)}
     >
-      {tab === 'faces' ? (
+      {tab === 'faces' || shown.length === 0 ? (
         <CardGrid
           items={shown}
           minCardWidth={FACE_WIDTH}
@@ -106,14 +106,15 @@ function Gallery({ subject }: { subject: SubjectDetails }): ReactElement {
           )}
         />
       ) : (
-        <PhotoGrid
-          photos={shown}
-          header={header}
-          empty={empty}
-          selected={selection.ids}
-          onOpen={({ id }) => setViewing(id)}
-          onToggle={selection.toggle}
-        />
+        <View className="flex-1 px-[18px] md:px-0">
+          <PhotoGrid
+            photos={shown}
+            header={header}
+            selected={selection.ids}
+            onOpen={({ id }) => setViewing(id)}
+            onToggle={selection.toggle}
+          />
+        </View>
       )}
       {selection.ids && (
         <SubjectPhotoActions

@@ -62,7 +62,12 @@ function SelectionActions({ eventId, selection: { items, end }, onExport }: Sele
           onPress: () => openBook(eventId, ids),
         },
         { label: 'Merge', icon: GitMerge, disabled: fewerThan(2), onPress: async () => (await merge(items)) && end() },
-        { label: 'Export', icon: Download, disabled: fewerThan(1), onPress: () => onExport(ids) },
+        {
+          label: 'Export',
+          icon: Download,
+          disabled: !items.some(({ keptCount }) => keptCount > 0),
+          onPress: () => onExport(ids),
+        },
         {
           label: areHidden ? 'Show' : 'Hide',
           icon: areHidden ? Eye : EyeOff,

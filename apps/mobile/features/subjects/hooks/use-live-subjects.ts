@@ -4,6 +4,9 @@ import { refreshSubjects } from './use-subjects';
 
 /** During an import faces arrive several times a second; the screens follow at this pace. */
 const REFRESH_MS = 1000;
+/** A large event's refresh is slow, and should leave the server and the link free most of the time. */
+const REST_PER_WORK = 4;
+const MAX_REST_MS = 15_000;
 
 /** By event: whether another change has come since its refresh began. */
 const refreshing = new Map<string, boolean>();
@@ -12,8 +15,10 @@ async function refreshSoon(eventId: string): Promise<void> {
   if (refreshing.has(eventId)) return void refreshing.set(eventId, true);
   do {
     refreshing.set(eventId, false);
+    const start = Date.now();
     await refreshSubjects(eventId);
-    await new Promise((resolve) => setTimeout(resolve, REFRESH_MS));
+    const rest = Math.min(Math.max(REFRESH_MS, REST_PER_WORK * (Date.now() - start)), MAX_REST_MS);
+    await new Promise((resolve) => setTimeout(resolve, rest));
   } while (refreshing.get(eventId));
   refreshing.delete(eventId);
 }
