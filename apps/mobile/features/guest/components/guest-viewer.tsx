@@ -1,0 +1,64 @@
+import type { GuestPhoto } from '@gallery/contract';
+import { Image } from 'expo-image';
+import Download from 'lucide-react-native/icons/download';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton, Layer } from '@/components/ui';
+import { PhotoPager } from '@/features/viewer/components/photo-pager';
+import { useDownload } from '../hooks/use-download';
+
+const LABEL = 'Photo viewer';
+const LOAD_AHEAD = 10;
+
+interface GuestViewerProps {
+  photos: GuestPhoto[];
+  /** The viewer shows nothing once this photo has left the list. */
+  photoId: string;
+  resolve(url: string): string;
+  loadMore?(): void;
+  /** Null closes it. */
+  onChange(photoId: string | null): void;
+}
+
+export function GuestViewer({ photos, photoId, resolve, loadMore, onChange }: GuestViewerProps): ReactElement | null {
+  const { top, bottom } = useSafeAreaInsets();
+  const { download, downloading } = useDownload();
+  const index = photos.findIndex(({ id }) => id === photoId);
+  const photo = photos[index];
+  if (!photo) return null;
+
+  const close = (): void => onChange(null);
+  const save = (): void => download(resolve(photo.downloadUrl), `photo-${photo.id.slice(0, 8)}.jpg`);
+
+  function turnTo({ id }: GuestPhoto): void {
+    onChange(id);
+    if (index >= photos.length - LOAD_AHEAD) loadMore?.();
+  }
+
+  const renderItem = ({ previewUrl, thumbUrl }: GuestPhoto): ReactElement => (
+    <Image
+      source={resolve(previewUrl)}
+      placeholder={{ uri: resolve(thumbUrl) }}
+      placeholderContentFit="contain"
+      contentFit="contain"
+      allowDownscaling={false}
+      accessibilityLabel="Photo"
+      style={{ flex: 1 }}
+    />
+  );
+
+  return (
+    <Layer label={LABEL} onClose={close}>
+      <GestureHandlerRootView style={{ flex: 1, backgroundColor: 'black', paddingTop: top, paddingBottom: bottom }}>
+        <View className="flex-row justify-between p-2">
+          <IconButton label="Close" icon={X} color="white" onPress={close} />
+          <IconButton label="Download" icon={Download} color="white" loading={downloading} onPress={save} />
+        </View>
+        <PhotoPager items={photos} index={index} onChange={turnTo} renderItem={renderItem} dialog={LABEL} />
+      </GestureHandlerRootView>
+    </Layer>
+  );
+}
