@@ -154,3 +154,15 @@ export async function onWifi<B extends Brand>(brand: B, faults: Faults = {}) {
 }
 
 export const until = (check: () => unknown) => vi.waitUntil(check, { timeout: 60_000, interval: 2 });
+
+/** Gives these pieces and then ends. What is written to it is kept. */
+export function streamOf(pieces: Uint8Array[]) {
+  const left = [...pieces];
+  const written: Uint8Array[] = [];
+  return {
+    written,
+    read: async () => left.shift() ?? null,
+    write: async (bytes: Uint8Array) => void written.push(bytes),
+    close() {},
+  };
+}

@@ -16,6 +16,9 @@ const COMPARE_EVERY_MS = 30_000;
 const SHARED_COMPARE_EVERY_MS = 2000;
 /** Files identified between two polls while catching up, so that a full card does not hold new shots back. */
 const SCAN_BATCH = 25;
+/** A file or two that appear this soon after the last look were shot, not brought in on another card. */
+const TOO_SOON_FOR_A_SWAP_MS = 3000;
+const FILES_PER_SHOT = 2;
 const MODE_PROBES = 5;
 const SLOT_IN_USE = 0xffff;
 
@@ -30,6 +33,7 @@ function firstDue<T>(files: Map<number, T>, retries: Retries): [number, T] | und
 
 export class CardWatch {
   private listed = new Set<number>();
+  private listedAt = -Infinity;
   /** Handles still to identify. `live` ones were shot while we were connected. */
   private readonly unidentified = { live: new Map<number, true>(), found: new Map<number, true>() };
   /** JPEGs go first, so that the stream shows a burst before its RAW files arrive. */
@@ -69,6 +73,7 @@ export class CardWatch {
     if (ledger.hasJoined) watch.scan(handles);
     else await ledger.join(await watch.readBaseline(handles), listedAt);
     watch.listed = new Set(handles);
+    watch.listedAt = listedAt;
     return watch;
   }
 
@@ -132,12 +137,14 @@ export class CardWatch {
     const handles = await optional(this.list());
     if (!handles) return;
     const added = handles.filter((handle) => !this.listed.has(handle));
-    // New files on an otherwise unchanged card were just shot. Anything else may be another card.
+    // If anything has gone, this may be another card, whose handles mean other files.
     const sameCard = this.listed.size > 0 && handles.length - added.length === this.listed.size;
-    const clockless = !this.ledger.knowsClock && added.length <= SCAN_BATCH;
+    const now = this.context.scope.clock.now();
+    const justShot = now - this.listedAt <= TOO_SOON_FOR_A_SWAP_MS && added.length <= FILES_PER_SHOT;
     if (this.mustRescan || !sameCard) this.scan(handles);
-    else for (const handle of added) this.unidentified[clockless ? 'live' : 'found'].set(handle, true);
+    else for (const handle of added) this.unidentified[justShot ? 'live' : 'found'].set(handle, true);
     this.listed = new Set(handles);
+    this.listedAt = now;
     this.mustRescan = false;
   }
 
@@ -211,7 +218,7 @@ export class CardWatch {
     if (this.older.size === 0) return notices;
     const message =
       `Left out ${counted(this.older.size, 'file')} dated before this camera joined the event. ` +
-      'If they belong here, import them from the card.';
+      'If they belong here, import them from the card and check the camera’s date.';
     return [...notices, { kind: 'older', message }];
   }
 }

@@ -46,8 +46,8 @@ export async function startFujifilm(context: DialectContext): Promise<Camera> {
   const write = (code: number, value: number): Promise<unknown> =>
     optional(client.call(Op.SetPropValue, [code], new Writer().u16(value).done()));
 
-  async function isTethered(): Promise<boolean> {
-    return calledBack || (await read(FujiProp.UsbMode)) === FUJI_TETHER_MODE;
+  async function expectTetherMode(): Promise<void> {
+    if (!calledBack && (await read(FujiProp.UsbMode)) !== FUJI_TETHER_MODE) throw wrongMode('fujifilm');
   }
 
   async function readCardSaving(): Promise<boolean> {
@@ -62,7 +62,8 @@ export async function startFujifilm(context: DialectContext): Promise<Camera> {
    * it would erase the original. So both settings are read again each time.
    */
   async function freeSlot(handle: number): Promise<void> {
-    if ((await readCardSaving()) && (await isTethered())) await client.call(Op.DeleteObject, [handle]);
+    await expectTetherMode();
+    if (await readCardSaving()) await client.call(Op.DeleteObject, [handle]);
     else kept.add(handle);
   }
 
@@ -94,7 +95,7 @@ export async function startFujifilm(context: DialectContext): Promise<Camera> {
   }
 
   client.transport.onEvent = () => alarm.ring();
-  if (!(await isTethered())) throw wrongMode('fujifilm');
+  await expectTetherMode();
   if (statusIsDue()) await refreshStatus();
 
   return {

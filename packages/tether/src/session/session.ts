@@ -119,7 +119,9 @@ export class TetherSession {
       if (run.isConnected) lostAt = now;
       run.isConnected = false;
       if (lostAt === null) return this.end({ state: 'idle', problem });
-      if (now - lostAt >= TETHER_GIVE_UP_MS) return this.end({ state: 'closed', problem });
+      // Trying again after a refusal would only show the same prompt again.
+      const isRefused = problem?.code === 'permission';
+      if (isRefused || now - lostAt >= TETHER_GIVE_UP_MS) return this.end({ state: 'closed', problem });
       this.update({ state: 'lost', problem, progress: null, receiving: null });
       const sinceLastTick = Math.max(0, now - lostAt) % TETHER_RETRY_MS;
       await Promise.allSettled([run.scope.sleep(TETHER_RETRY_MS - sinceLastTick)]);

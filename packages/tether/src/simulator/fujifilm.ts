@@ -6,15 +6,15 @@ import type { StoredObject } from './objects';
 
 const HOST_PRIORITY = 2;
 const SAVE_NOTHING = 4;
-/** Other clients look for this list of changes before they poll the queue. */
-const CHANGED_PROPERTIES = 0xd212;
+/** What clients of Fujifilm's phone-app mode ask for before they poll the same queue. */
+const PhoneApp = { Changes: 0xd212, Function: 0xdf01, Version: 0xdf24, StartCapture: 0x101c };
 
 const u16 = (value: number): Uint8Array => new Writer().u16(value).done();
 
 /** With `wrongMode` it is a card reader: handles are the card's, and DeleteObject erases from it. */
 export class FujifilmBody extends Body {
   readonly brand = 'fujifilm';
-  readonly identity = { manufacturer: 'FUJIFILM', model: 'X-T4', extensionId: 6 };
+  readonly identity = { manufacturer: 'FUJIFILM', model: 'X-T4', extensionId: 6, extensionName: 'fujifilm.co.jp: 1.0; ' };
   readonly queue = new Map<number, StoredObject>();
 
   constructor(faults: Faults, now?: () => number) {
@@ -24,7 +24,9 @@ export class FujifilmBody extends Body {
     this.properties.set(FujiProp.CardSaving, u16(faults.hostOnly ? SAVE_NOTHING : FUJI_SAVE_RAW_AND_JPEG));
     this.properties.set(FujiProp.KeepAlive, u16(0));
     this.properties.set(FujiProp.Battery, new Writer().string('93,0,0').done());
-    this.properties.set(CHANGED_PROPERTIES, u16(0));
+    this.properties.set(PhoneApp.Changes, u16(0));
+    this.properties.set(PhoneApp.Function, u16(0));
+    this.properties.set(PhoneApp.Version, new Writer().u32(1).done());
   }
 
   setting(code: number): number {
@@ -57,6 +59,7 @@ export class FujifilmBody extends Body {
   protected vendorOperations(): Operations {
     if (this.faults.wrongMode) return {};
     return {
+      [PhoneApp.StartCapture]: () => ({}),
       [Op.GetObjectHandles]: () => {
         this.clientIsWatching();
         return bytesAnswer(new Writer().array(4, [...this.queue.keys()]));

@@ -12,6 +12,8 @@ export class NikonBody extends Body {
   readonly identity = { manufacturer: 'Nikon Corporation', model: 'Z 9', extensionId: 0x0a };
   /** Older bodies lack the extended poll, and the oldest only push events. */
   pollOperations: number[] = [NikonOp.GetEvents, NikonOp.GetEventsEx];
+  /** Pushes each event as well as keeping it for the poll. */
+  repeatsEvents = false;
   /** Newer bodies ask to be paired over Wi-Fi. */
   pairing: 'not-offered' | 'waiting' | 'done' = 'not-offered';
   private readonly memory: StoredObject[] = [];
@@ -30,7 +32,7 @@ export class NikonBody extends Body {
     const event = { code, params: [handle] };
     const canPoll = this.pollOperations.length > 0;
     if (canPoll) this.events.push(event);
-    if (!canPoll || this.properties.get(NikonProp.ApplicationMode)![0] === 0) this.pushEvent(event);
+    if (!canPoll || this.repeatsEvents) this.pushEvent(event);
   }
 
   protected record(object: StoredObject): void {

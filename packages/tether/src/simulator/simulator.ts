@@ -1,6 +1,6 @@
 import type { Brand } from '@gallery/contract/rules';
 import type { ByteStream } from '../platform';
-import { type Reader, Writer } from '../ptp/bytes';
+import { Reader, Writer } from '../ptp/bytes';
 import { FUJIFILM_GREETING_BYTES, FUJIFILM_GUID } from '../transport/fujifilm-wireless';
 import {
   InitFailure,
@@ -92,15 +92,25 @@ export class Simulator<B extends Brand = Brand> {
   private async serveCommands(stream: ByteStream, reader: StreamReader, greeting: Reader): Promise<void> {
     const isFujifilm = this.body.brand === 'fujifilm';
     const fits = greeting.remaining === FUJIFILM_GREETING_BYTES - PACKET_HEADER_BYTES;
-    const guid = greeting.bytes(GUID_BYTES).join();
-    this.guids.add(guid);
-    if (this.body.faults.unpaired || (isFujifilm && !(fits && guid === FUJIFILM_GUID.join()))) {
+    const guid = greeting.bytes(GUID_BYTES);
+    this.guids.add(guid.join());
+    const hasMagic = new Reader(guid).u32() === new Reader(FUJIFILM_GUID).u32();
+    if (this.body.faults.unpaired || (isFujifilm && !(fits && hasMagic))) {
       return stream.write(packet(Packet.InitFail, new Writer().u32(InitFailure.Rejected)));
     }
-    const ack = new Writer().u32(1).bytes(new Uint8Array(GUID_BYTES)).utf16(this.body.identity.model);
-    const whole = isFujifilm ? ack.padTo(FUJIFILM_ACK_BYTES - PACKET_HEADER_BYTES) : ack.u32(PTPIP_VERSION);
-    const serving = this.serve(stream, reader, isFujifilm ? answerContainer : answerPtpIp);
-    await stream.write(packet(Packet.InitCommandAck, whole));
+    const named = new Writer().u32(1).bytes(new Uint8Array(GUID_BYTES)).utf16(this.body.identity.model);
+    const whole = isFujifilm ? named.padTo(FUJIFILM_ACK_BYTES - PACKET_HEADER_BYTES) : named.u32(PTPIP_VERSION);
+    const ack = packet(Packet.InitCommandAck, whole);
+
+    // Some Fujifilm clients greet twice, and no request is as long as a greeting.
+    const answerFujifilm: typeof answerContainer = async (body, _, send) => {
+      if (new Reader(await reader.peek(4)).u32() !== FUJIFILM_GREETING_BYTES)
+        return answerContainer(body, reader, send);
+      await readPacket(reader);
+      await send(ack);
+    };
+    const serving = this.serve(stream, reader, isFujifilm ? answerFujifilm : answerPtpIp);
+    await stream.write(ack);
     await serving;
   }
 

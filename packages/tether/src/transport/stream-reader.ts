@@ -24,6 +24,12 @@ export class StreamReader {
     }
   }
 
+  async peek(length: number): Promise<Uint8Array> {
+    const bytes = await this.take(length);
+    this.pending = concat([bytes, this.pending]);
+    return bytes;
+  }
+
   async take(length: number): Promise<Uint8Array> {
     const pieces: Uint8Array[] = [];
     await this.pipe(length, (piece) => void pieces.push(piece));
