@@ -2,11 +2,19 @@ import { Directory, File, Paths } from 'expo-file-system';
 import * as Sharing from 'expo-sharing';
 import { Share } from 'react-native';
 import { mediaUrl } from './api';
+import { onSessionEnd } from './session';
 
-/** Emptied before each use: the app that receives a file may still be reading it when the share sheet closes. */
-function outgoingFile(name: string): File {
+function removeOutgoing(): Directory {
   const folder = new Directory(Paths.cache, 'outgoing');
   if (folder.exists) folder.delete();
+  return folder;
+}
+
+onSessionEnd(() => void removeOutgoing());
+
+/** The last file goes only now: the app that received it may still have been reading when the share sheet closed. */
+function outgoingFile(name: string): File {
+  const folder = removeOutgoing();
   folder.create();
   return new File(folder, name.replace(/[^\p{L}\p{N} ._-]/gu, '_'));
 }

@@ -1,0 +1,47 @@
+import { startMailServer } from '../apps/server/test/support/mail';
+import { startProvider } from '../apps/server/test/support/provider';
+import { expect, startTestServer, test, type TestServer } from './support/fixtures';
+
+let server: TestServer;
+let provider: Awaited<ReturnType<typeof startProvider>>;
+let mail: Awaited<ReturnType<typeof startMailServer>>;
+
+test.beforeAll(async () => {
+  [provider, mail] = await Promise.all([startProvider(), startMailServer()]);
+  server = await startTestServer({ ...provider.settings, SMTP_URL: mail.url });
+});
+test.afterAll(() => Promise.all([server.close(), provider.close(), mail.close()]));
+// The shared server is not needed.
+test.use({ baseURL: undefined });
+
+test("a provider's refusal is explained, and its consent signs in", async ({ page }) => {
+  await page.goto(server.url);
+  const social = page.getByRole('button', { name: /^Continue with/ });
+  await expect(social).toHaveText(['Continue with Studio ID']);
+
+  provider.person = { sub: 'ana', email: 'ana@example.com', email_verified: false, name: 'Ana Lens' };
+  await social.click();
+  await expect(page.getByRole('alert')).toContainText('no verified email address');
+
+  provider.person.email_verified = true;
+  await social.click();
+  await page.getByRole('tab', { name: 'Me' }).click();
+  await expect(page.getByRole('button', { name: /Ana Lens.*ana@example.com/ })).toBeVisible();
+});
+
+test('a forgotten password is reset by an emailed link', async ({ page }) => {
+  const { email } = await server.signUp();
+  await page.goto(server.url);
+  await page.getByLabel('Email').fill(email);
+  await page.getByLabel('Password', { exact: true }).fill('forgotten');
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('alert')).toHaveText('The address or the password is wrong.');
+
+  await page.getByRole('button', { name: 'Forgot password?' }).click();
+  await page.getByRole('button', { name: 'Email me a link' }).click();
+  await expect(page.getByText('a link is on its way')).toBeVisible();
+  await page.goto(await mail.linkFor(email));
+  await page.getByLabel('New password').fill('chosen by link');
+  await page.getByRole('button', { name: 'Save password' }).click();
+  await expect(page.getByText('Create your first event')).toBeVisible();
+});
