@@ -35,7 +35,7 @@ const ROOM_SHARE = 0.75;
 const CROWDING_POWER = 2;
 const EMPTY_STRETCH_POWER = 0.25;
 /** Near-duplicates are shot close together, so a photo is compared with this many picks, the nearest in time. */
-const NEIGHBOURS_COMPARED = 24;
+const NEIGHBOURS_COMPARED = 12;
 
 export function meritOf({ scores, appeal, favoured, width, height }: MeritFacts): number {
   const flaw = scores ? Math.max(scores.blink, scores.blur, scores.exposure) : UNKNOWN;
