@@ -65,6 +65,12 @@ export function StreamScreen(): ReactElement {
       patch,
     );
 
+  /** Does not wait for a slow link. A selection is given back if the change is not made. */
+  async function changeAndEnd(patch: PhotoPatch): Promise<void> {
+    selection.end();
+    if (!(await changeSelected(patch))) selection.set(selection.items);
+  }
+
   function showFilter(next: Filter): void {
     if (selecting) selection.set([]);
     show(next);
@@ -136,7 +142,7 @@ export function StreamScreen(): ReactElement {
           eventId={eventId}
           tiles={selection.items}
           deleted={filter === 'deleted'}
-          onChange={(patch) => void changeSelected(patch).then((changed) => changed && selection.end())}
+          onChange={(patch) => void changeAndEnd(patch)}
         />
       ) : (
         <EventActions eventId={eventId} />

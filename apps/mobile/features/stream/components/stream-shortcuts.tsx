@@ -1,5 +1,6 @@
 import type { PhotoPatch } from '@gallery/contract';
 import type { RefObject } from 'react';
+import { toast } from '@/components/ui';
 import { useShortcuts } from '@/hooks/use-shortcuts';
 import { type Filter, FILTERS, type Tile } from '../feed/tiles';
 import type { Selection } from '../hooks/use-selection';
@@ -46,7 +47,7 @@ export function StreamShortcuts({
     arrowdown: () => move(0, 1),
     o: () => selection.items[0] && onOpen(selection.items[0].id),
     escape: selection.end,
-    'mod+a': () => complete && selection.set(tiles),
+    'mod+a': () => (complete ? selection.set(tiles) : toast.info('Older photos are still loading.')),
     'mod+z': onUndo,
     k: () => onChange({ cullState: 'kept' }),
     x: () => onChange({ cullState: 'rejected' }),

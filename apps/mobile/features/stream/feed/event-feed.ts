@@ -121,7 +121,7 @@ export class EventFeed {
   }
 
   private async load(): Promise<void> {
-    if (this.loading || this.closed || this.state.complete) return;
+    if (this.loading || this.closed || this.photos.isComplete) return;
     this.loading = true;
     try {
       if (this.link) await this.loadRest();
@@ -152,7 +152,8 @@ export class EventFeed {
     void this.link.poll();
     clearTimeout(this.timers.get('load'));
     this.timers.delete('load');
-    this.after('load', newest.counts.all > newest.photos.length ? REST_DELAY_MS : 0, () => void this.load());
+    if (this.photos.isComplete) this.renewLinksInTime();
+    else this.after('load', newest.counts.all > newest.photos.length ? REST_DELAY_MS : 0, () => void this.load());
   }
 
   private async loadRest(): Promise<void> {
@@ -218,7 +219,7 @@ export class EventFeed {
   }
 
   private save(): void {
-    if (!this.link || !this.state.complete) return;
+    if (!this.link || !this.photos.isComplete) return;
     // A guess has the version of the copy that it stands in for, so a saved one would never be corrected.
     if (this.guesses > 0) return this.saveLater();
     const { photos, counts } = this.photos.view();

@@ -17,14 +17,18 @@ export class PhotoSet {
   private readonly changed = new Set<string>();
   private sorted: readonly Photo[] = [];
   /** While only the newest are loaded: the time at which they end, and the counts of all the others. */
-  private rest: { before: string; counts: PhotoCounts } | null = null;
+  private rest: { before: string; counts: PhotoCounts } | null = { before: '', counts: NO_COUNTS };
 
   showNewest(photos: Photo[], counts: PhotoCounts): void {
     const listed = photos.filter((photo) => !photo.mergedInto);
     const others = countPhotos(listed, counts, -1);
     const before = others.all > 0 ? (listed.at(-1)?.capturedAt ?? '') : '';
-    this.rest = { before, counts: others };
+    this.rest = others.all + others.deleted > 0 ? { before, counts: others } : null;
     this.merge(photos);
+  }
+
+  get isComplete(): boolean {
+    return this.rest === null;
   }
 
   markComplete(): void {

@@ -1,0 +1,210 @@
+import { randomBytes } from 'node:crypto';
+import { mkdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { startSimulator } from '@gallery/tether/node';
+import type { Page } from '@playwright/test';
+import { expect, sample, sha256, test, tinyJpeg } from './support/fixtures';
+import { button, connectCamera, importFiles, safety, startRelay, tiles } from './support/stream';
+
+const UPLOAD_ROUTES = /\/(photos$|uploads\/)/;
+
+async function pause(page: Page, label: 'Pause' | 'Resume' = 'Pause') {
+  await safety(page).click();
+  await button(page, label).click();
+  await button(page, 'Close').click();
+}
+
+const localFiles = (page: Page, ownerId: string) =>
+  page.evaluate(async (name) => {
+    const result = (request: IDBRequest) =>
+      new Promise<any>((resolve) => (request.onsuccess = () => resolve(request.result)));
+    return result((await result(indexedDB.open(name))).transaction('files').objectStore('files').count());
+  }, `upload-files:${ownerId}`);
+
+test('acceptance check 3: shots taken in airplane mode show as queued, and upload once the network is back', async ({
+  app,
+  account,
+  server,
+}) => {
+  const event = await account.createEvent();
+  const [relay, camera] = await Promise.all([startRelay(server.url), startSimulator({ brand: 'canon' })]);
+  try {
+    await app.goto(`${relay.url}/app/event/${event.id}`);
+    await connectCamera(app, camera);
+
+    relay.cut();
+    await camera.shoot({ name: 'IMG_0001.JPG', bytes: sample(1) });
+    await camera.shoot({ name: 'IMG_0002.JPG', bytes: sample(2) });
+    await expect(tiles(app, /, queued/)).toHaveCount(2);
+    await expect(safety(app)).toContainText(/0 of 2 safe.*Offline/);
+    await expect(tiles(app).locator('img[src^="blob:"]')).toHaveCount(2);
+    expect(await account.photos(event.id)).toEqual([]);
+
+    // From here on, every frame that is drawn must hold two tiles, each with a picture.
+    await app.evaluate(() => {
+      const seen = ((window as any).seen = new Set<string>());
+      const look = () => {
+        const shown = [...document.querySelectorAll('[data-testid=photo-tile]')];
+        const pictured = shown.filter((tile) => [...tile.querySelectorAll('img')].some((img) => img.naturalWidth > 0));
+        seen.add(`${shown.length} tiles, ${pictured.length} pictures`);
+        requestAnimationFrame(look);
+      };
+      look();
+    });
+    relay.restore();
+    await expect(tiles(app, /, uploaded/)).toHaveCount(2);
+    await expect(safety(app)).toContainText('All 2 safe');
+    await expect(tiles(app).locator('img[src^="blob:"]')).toHaveCount(0);
+    expect(await app.evaluate(() => [...(window as any).seen])).toEqual(['2 tiles, 2 pictures']);
+
+    const hashes = (await account.photos(event.id)).flatMap((photo) => photo.files.map((file) => file.sha256));
+    expect(hashes.sort()).toEqual([sample(1), sample(2)].map(sha256).sort());
+    await expect.poll(() => localFiles(app, account.user.id)).toBe(0);
+  } finally {
+    relay.close();
+    await camera.close();
+  }
+});
+
+test('on plain HTTP, a reload loses nothing, and two tabs send each file once', async ({
+  page,
+  context,
+  account,
+  server,
+}) => {
+  const event = await account.createEvent();
+  const address = `${server.url.replace('127.0.0.1', 'studio.test')}/app/event/${event.id}`;
+  await page.goto(address);
+  expect(await page.evaluate(() => isSecureContext)).toBe(false);
+  await page.getByLabel('Email').fill(account.email);
+  await page.getByLabel('Password', { exact: true }).fill(account.password);
+  await button(page, 'Sign in').click();
+  await expect(page.getByText('Wedding')).toBeVisible();
+  await page.goto(address);
+
+  await pause(page);
+  const large = Buffer.concat([await tinyJpeg(), randomBytes(5_000_000)]);
+  await importFiles(page, { 'A.JPG': await tinyJpeg(), 'B.JPG': large });
+  await expect(tiles(page, /, queued/)).toHaveCount(2);
+  await page.reload();
+  await expect(tiles(page, /, queued/)).toHaveCount(2);
+  await expect(safety(page)).toContainText(/0 of 2 safe.*Paused/);
+
+  const second = await context.newPage();
+  await second.goto(address);
+  await importFiles(second, { 'C.JPG': await tinyJpeg() });
+  for (const tab of [page, second]) await expect(tiles(tab, /, queued/)).toHaveCount(3);
+
+  await pause(second, 'Resume');
+  for (const tab of [page, second]) await expect(safety(tab)).toContainText('All 3 safe');
+  const photos = await account.photos(event.id);
+  expect(photos.map((photo) => photo.uploadAttempts)).toEqual([1, 1, 1]);
+  expect(photos.map((photo) => photo.files[0].sha256)).toContain(sha256(large));
+
+  // The tab that is left takes over what a closed one had not sent.
+  await second.route(UPLOAD_ROUTES, () => {});
+  await importFiles(second, { 'D.JPG': await tinyJpeg() });
+  await expect(tiles(page)).toHaveCount(4);
+  await second.close();
+  await expect(safety(page)).toContainText('All 4 safe');
+});
+
+test('the queue belongs to its owner, and outlives signing out', async ({ app, account, server }) => {
+  const event = await account.createEvent();
+  const other = await server.signUp();
+  const otherEvent = await other.createEvent({ name: 'Gala' });
+  async function switchTo({ email, password }: typeof account, eventName: string) {
+    await button(app, 'Back').click();
+    await app.getByRole('tab', { name: 'Me' }).click();
+    await button(app, 'Sign out').click();
+    if (email === other.email)
+      await app
+        .getByRole('dialog')
+        .getByRole('button', { name: /sign out/i })
+        .click();
+    await app.getByLabel('Email').fill(email);
+    await app.getByLabel('Password', { exact: true }).fill(password);
+    await button(app, 'Sign in').click();
+    await app.getByText(eventName).click();
+  }
+
+  await app.goto(`/app/event/${event.id}`);
+  await pause(app);
+  await importFiles(app, { 'A.JPG': await tinyJpeg() });
+  await expect(tiles(app, /, queued/)).toHaveCount(1);
+
+  await switchTo(other, otherEvent.name);
+  await safety(app).click();
+  await expect(app.getByText('Nothing waits on this device')).toBeVisible();
+  await button(app, 'Resume').click();
+  await button(app, 'Close').click();
+  expect(await account.photos(event.id)).toEqual([]);
+
+  await switchTo(account, event.name);
+  await expect(tiles(app, /^A.JPG, uploaded/)).toHaveCount(1);
+});
+
+test('a dropped folder is imported, and skipped files are listed with their reasons', async ({
+  app,
+  account,
+  context,
+}, info) => {
+  const event = await account.createEvent();
+  const [known, deleted] = [await tinyJpeg(), await tinyJpeg()];
+  await account.upload(event.id, known);
+  const deletedId = await account.upload(event.id, deleted);
+  await account.api('PATCH /photos/:id', { params: { id: deletedId }, body: { deleted: true } });
+
+  const folder = info.outputPath('card');
+  await mkdir(join(folder, 'DCIM'), { recursive: true });
+  const files = {
+    'DCIM/new.jpg': await tinyJpeg(),
+    'no extension': await tinyJpeg(),
+    'known.jpg': known,
+    'deleted.jpg': deleted,
+    'notes.txt': 'Shot list',
+    'empty.jpg': '',
+  };
+  for (const [name, content] of Object.entries(files)) await writeFile(join(folder, name), content);
+
+  await app.goto(`/app/event/${event.id}`);
+  await expect(tiles(app)).toHaveCount(1);
+  const devtools = await context.newCDPSession(app);
+  const drag = { x: 200, y: 500, data: { items: [], files: [folder], dragOperationsMask: 1 } };
+  for (const type of ['dragEnter', 'dragOver'] as const)
+    await devtools.send('Input.dispatchDragEvent', { type, ...drag });
+  await expect(app.getByText('Drop to import')).toBeVisible();
+  await devtools.send('Input.dispatchDragEvent', { type: 'drop', ...drag });
+
+  await expect(app.getByText('4 files skipped')).toBeVisible();
+  await expect(safety(app)).toContainText('All 3 safe');
+  await expect(tiles(app)).toHaveCount(3);
+  await expect(button(app, 'Deleted 1')).toBeVisible();
+  await button(app, 'See why').click();
+  for (const line of [
+    /Already in this event.known.jpg/,
+    /You deleted this.*Deleted.deleted.jpg/,
+    /RAW photo.notes.txt/,
+    /is empty.empty.jpg/,
+  ]) {
+    await expect(app.getByRole('dialog')).toContainText(line);
+  }
+});
+
+test('a refused file shows as failed with its reason, and can be tried again', async ({ app, account }) => {
+  const event = await account.createEvent();
+  await app.route('**/uploads/*', (route) =>
+    route.fulfill({ status: 415, json: { code: 'not_a_photo', message: 'Not this time.' } }),
+  );
+  await app.goto(`/app/event/${event.id}`);
+  await importFiles(app, { 'A.JPG': await tinyJpeg(), 'B.JPG': await tinyJpeg() });
+  await expect(safety(app)).toContainText(/0 of 2 safe.*2 uploads failed/);
+  await app.unrouteAll();
+
+  await button(app, 'Retry A.JPG').click();
+  await expect(safety(app)).toContainText(/1 of 2 safe.*1 upload failed/);
+  await safety(app).click();
+  await expect(app.getByRole('listitem')).toHaveText(/B.JPG.*Failed after 1 attempt.*Not this time/);
+  await button(app, 'Retry all').click();
+  await expect(safety(app)).toContainText('All 2 safe');
+});
