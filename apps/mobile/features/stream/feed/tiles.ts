@@ -29,30 +29,53 @@ export function tileOf(photo: Photo): Tile {
   return tile;
 }
 
-/** The id of the photo that each file belongs to. Until the server has said, a RAW follows its JPEG by the same rule. */
-function groupByPhoto(uploads: readonly UploadItem[], byId: PhotoView['byId']): Map<string, UploadItem[]> {
-  const byStem = new Map<string, UploadItem[]>();
-  const groups = new Map<string, UploadItem[]>();
-  const add = (map: Map<string, UploadItem[]>, key: string, item: UploadItem): unknown =>
-    map.get(key)?.push(item) ?? map.set(key, [item]);
-  for (const item of uploads) add(byStem, stemOf(item.name), item);
+/** A file or a photo that the other half of a RAW+JPEG pair could join. */
+interface Half {
+  name: string;
+  at: number;
+  photoId: string;
+  announced: boolean;
+}
 
+function append<T>(lists: Map<string, T[]>, key: string, value: T): void {
+  if (!lists.get(key)?.push(value)) lists.set(key, [value]);
+}
+
+/** The files of each photo. Until the server has said, the halves of a pair find each other by the server's rule. */
+function groupByPhoto(uploads: readonly UploadItem[], { photos, byId }: PhotoView): Map<string, UploadItem[]> {
+  const halves = new Map<string, Half[]>();
+  const unannounced = uploads.filter((item) => !item.photoId);
+  if (unannounced.length > 0) {
+    for (const { id, name, capturedAt, photoId } of uploads) {
+      append(halves, stemOf(name), { name, at: capturedAt, photoId: photoId ?? id, announced: photoId !== null });
+    }
+    // Newest first, and a partner is no older than this.
+    const earliest = unannounced.reduce((least, item) => Math.min(least, item.capturedAt), Infinity);
+    const since = new Date(earliest - PAIR_WINDOW_MS).toISOString();
+    for (const { id, cameraFileName: name, capturedAt } of photos) {
+      if (capturedAt < since) break;
+      halves.get(stemOf(name))?.push({ name, at: Date.parse(capturedAt), photoId: id, announced: true });
+    }
+  }
+
+  function photoIdOf({ id, name, capturedAt }: UploadItem): string {
+    const isRaw = isRawName(name);
+    const fits = (half: Half): boolean =>
+      isRawName(half.name) !== isRaw && Math.abs(half.at - capturedAt) <= PAIR_WINDOW_MS && (isRaw || half.announced);
+    return halves.get(stemOf(name))?.find(fits)?.photoId ?? id;
+  }
+
+  const groups = new Map<string, UploadItem[]>();
   for (const item of uploads) {
-    const partner = byStem
-      .get(stemOf(item.name))!
-      .find(
-        (other) =>
-          isRawName(other.name) !== isRawName(item.name) &&
-          Math.abs(other.capturedAt - item.capturedAt) <= PAIR_WINDOW_MS,
-      );
-    const id = item.photoId ?? partner?.photoId ?? (partner && isRawName(item.name) ? partner.id : item.id);
-    add(groups, byId.get(id)?.mergedInto ?? id, item);
+    const id = item.photoId ?? (byId.has(item.id) ? item.id : photoIdOf(item));
+    append(groups, byId.get(id)?.mergedInto ?? id, item);
   }
   return groups;
 }
 
-export function buildTiles({ photos, byId }: PhotoView, uploads: readonly UploadItem[]): Tile[] {
-  const groups = groupByPhoto(uploads, byId);
+export function buildTiles(view: PhotoView, uploads: readonly UploadItem[]): Tile[] {
+  const { photos, byId } = view;
+  const groups = groupByPhoto(uploads, view);
   const tiles = photos.map((photo) => {
     const own = groups.get(photo.id);
     groups.delete(photo.id);
