@@ -45,7 +45,6 @@ export interface Identity {
   manufacturer: string;
   model: string;
   extensionId: number;
-  extensionName?: string;
 }
 
 const DCIM_HANDLE = 0x90000000;
@@ -184,8 +183,8 @@ export abstract class Body {
   }
 
   private deviceInfo(): Answer {
-    const { manufacturer, model, extensionId, extensionName = '' } = this.identity;
-    const info = new Writer().u16(PTP_VERSION).u32(extensionId).u16(PTP_VERSION).string(extensionName).u16(0);
+    const { manufacturer, model, extensionId } = this.identity;
+    const info = new Writer().u16(PTP_VERSION).u32(extensionId).u16(PTP_VERSION).string('').u16(0);
     const operations = Object.keys(this.operations()).map(Number);
     for (const codes of [operations, [], [...this.properties.keys()], [Format.Jpeg], [Format.Jpeg]]) {
       info.array(2, codes);

@@ -14,7 +14,7 @@ const u16 = (value: number): Uint8Array => new Writer().u16(value).done();
 /** With `wrongMode` it is a card reader: handles are the card's, and DeleteObject erases from it. */
 export class FujifilmBody extends Body {
   readonly brand = 'fujifilm';
-  readonly identity = { manufacturer: 'FUJIFILM', model: 'X-T4', extensionId: 6, extensionName: 'fujifilm.co.jp: 1.0; ' };
+  readonly identity = { manufacturer: 'FUJIFILM', model: 'X-T4', extensionId: 0x0e };
   readonly queue = new Map<number, StoredObject>();
 
   constructor(faults: Faults, now?: () => number) {

@@ -1,23 +1,24 @@
 import { isActive } from '@gallery/tether';
 import { router } from 'expo-router';
-import Cable from 'lucide-react-native/icons/cable';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { Pill } from '@/components/ui';
+import { CameraGlance } from '@/features/stream/components/glance-card';
 import { useTether } from '../hooks/use-tether';
 import { reconnect } from '../services/tethering';
 import { STATES } from '../wording';
 
 /** The camera's state for a header. It opens the Tether screen, or reopens a session that gave up. */
 export function TetherPill({ eventId }: { eventId: string }): ReactElement {
-  const { here, elsewhere } = useTether(eventId);
+  const { here, elsewhere, busyWith } = useTether(eventId);
   const open = (): void => router.push(`/event/${eventId}/tether`);
 
-  if (here?.state === 'closed' && here.problem) return <Pill label="Reconnect" tone="danger" onPress={reconnect} />;
+  if (here?.state === 'closed' && here.problem)
+    return <CameraGlance label="Reconnect" tone="danger" onPress={reconnect} />;
   if (here?.state === 'connected' && here.notices.length > 0) {
-    return <Pill label="Check camera" tone="warning" icon={TriangleAlert} onPress={open} />;
+    return <CameraGlance label="Check camera" tone="warning" icon={TriangleAlert} onPress={open} />;
   }
-  const shown = here && isActive(here.state) ? here : elsewhere[0];
-  if (!shown) return <Pill label="Tether" icon={Cable} onPress={open} />;
-  return <Pill {...STATES[shown.state]} onPress={open} />;
+  if (here && isActive(here.state)) return <CameraGlance {...STATES[here.state]} onPress={open} />;
+  if (busyWith) return <CameraGlance label="Other event" tone="warning" onPress={open} />;
+  if (elsewhere[0]) return <CameraGlance label="Other device" tone={STATES[elsewhere[0].state].tone} onPress={open} />;
+  return <CameraGlance label="No camera" onPress={open} />;
 }

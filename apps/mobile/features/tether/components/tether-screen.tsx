@@ -1,5 +1,5 @@
 import { TETHER_GIVE_UP_MS, TETHER_RETRY_MS } from '@gallery/contract/rules';
-import { isActive, type TetherSnapshot } from '@gallery/tether';
+import type { TetherSnapshot } from '@gallery/tether';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
@@ -9,7 +9,6 @@ import { useEvent, useEventId } from '@/features/events/hooks/use-events';
 import { useCameraSetup } from '../hooks/use-camera-setup';
 import { useTether } from '../hooks/use-tether';
 import { disconnect } from '../services/tethering';
-import { useTetherStore } from '../stores/tether-store';
 import { ProblemNotice } from './problem-notice';
 import { SessionCard } from './session-card';
 import { SetupForm } from './setup-form';
@@ -55,10 +54,7 @@ export function TetherScreen(): ReactElement {
   const eventId = useEventId();
   const event = useEvent(eventId);
   const setup = useCameraSetup(eventId);
-  const { here, elsewhere } = useTether(eventId);
-  const busyWith = useTetherStore(({ current }) =>
-    current && isActive(current.snapshot.state) ? current.eventId : null,
-  );
+  const { here, elsewhere, busyWith } = useTether(eventId);
   const isBusyHere = busyWith === eventId;
 
   const footer = isBusyHere ? (

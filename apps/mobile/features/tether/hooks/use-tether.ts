@@ -11,10 +11,15 @@ export interface TetherView {
   here: TetherSnapshot | null;
   /** Cameras that the owner's other devices have tethered to the event. */
   elsewhere: TetherSessionRecord[];
+  /** The event that this device's camera is shooting into, which may be another. */
+  busyWith: string | null;
 }
 
 export function useTether(eventId: string): TetherView {
   const current = useTetherStore((store) => (store.current?.eventId === eventId ? store.current : null));
+  const busyWith = useTetherStore((store) =>
+    store.current && isActive(store.current.snapshot.state) ? store.current.eventId : null,
+  );
   const { data, isError, refetch } = useQuery({
     queryKey: ['event', eventId, 'tether'],
     queryFn: ({ signal }) => api('GET /events/:id/tether', { params: { id: eventId }, signal }),
@@ -26,6 +31,7 @@ export function useTether(eventId: string): TetherView {
   });
   const sessions = isError ? [] : (data?.sessions ?? []);
   return {
+    busyWith,
     here: current?.snapshot ?? null,
     elsewhere: sessions.filter(({ id, state }) => id !== current?.sessionId && isActive(state)),
   };
