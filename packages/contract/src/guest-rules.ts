@@ -2,6 +2,8 @@
 
 export const GUEST_PAGE_SIZE = 60;
 export const MAX_GUEST_PAGE_SIZE = 500;
+/** How long a request for updates may be held open. Proxies commonly give up after 30 seconds. */
+export const GUEST_WAIT_SECONDS = 25;
 export const MAX_SELFIE_BYTES = 25 * 1024 * 1024;
 
 export const GUEST_IMAGE_SIZES = ['thumb', 'preview', 'download'] as const;

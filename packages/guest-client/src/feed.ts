@@ -1,5 +1,5 @@
 import type { GuestPage, GuestPhoto, GuestUpdates } from '@gallery/contract';
-import { GUEST_PAGE_SIZE, MAX_GUEST_PAGE_SIZE, removalTag } from '@gallery/contract/guest-rules';
+import { GUEST_PAGE_SIZE, GUEST_WAIT_SECONDS, MAX_GUEST_PAGE_SIZE, removalTag } from '@gallery/contract/guest-rules';
 import type { GuestSession } from './session';
 
 /** The newest part of the gallery, as far down as the guest has scrolled. */
@@ -21,7 +21,9 @@ export function startFeed(page: GuestPage): Feed {
 function merge(known: GuestPhoto[], changed: GuestPhoto[], removed: string[] = []): GuestPhoto[] {
   if (changed.length + removed.length === 0) return known;
   const outdated = new Set([...removed, ...changed.map((photo) => photo.id)]);
-  return [...known.filter(({ id }) => !outdated.has(id) && !outdated.has(removalTag(id))), ...changed].sort(newestFirst);
+  return [...known.filter(({ id }) => !outdated.has(id) && !outdated.has(removalTag(id))), ...changed].sort(
+    newestFirst,
+  );
 }
 
 /** Keeps the older `since`: the photos above this page have not been brought up to date. */
@@ -50,8 +52,17 @@ export async function loadFeed(source: FeedSource, length = GUEST_PAGE_SIZE): Pr
   return feed;
 }
 
-export async function refreshFeed(source: FeedSource, feed: Feed): Promise<Feed> {
-  const updates = await source.api('GET /g/:slug/updates', { params: source.params, query: { since: feed.since } });
+const GIVE_UP_MS = (GUEST_WAIT_SECONDS + 10) * 1000;
+
+/** With `wait`, the server answers when something changes. A link that died silently would never answer. */
+export async function refreshFeed(source: FeedSource, feed: Feed, wait: number, cancelled: AbortSignal): Promise<Feed> {
+  const request = new AbortController();
+  const abort = (): void => request.abort();
+  const timer = setTimeout(abort, GIVE_UP_MS);
+  cancelled.addEventListener('abort', abort);
+  const updates = await source
+    .api('GET /g/:slug/updates', { params: source.params, query: { since: feed.since, wait }, signal: request.signal })
+    .finally(() => clearTimeout(timer));
   // Reloaded to the same length, so that the guest keeps their place.
   return updates.reset ? loadFeed(source, feed.photos.length) : addUpdates(feed, updates);
 }

@@ -1,4 +1,5 @@
 import type { GuestGallery, GuestPhoto } from '@gallery/contract';
+import { GUEST_WAIT_SECONDS } from '@gallery/contract/guest-rules';
 import { STREAM_POLL_MS } from '@gallery/contract/rules';
 import {
   useMutation,
@@ -12,6 +13,8 @@ import { extendFeed, loadFeed, refreshFeed, type Feed } from './feed';
 import { hasStatus, type Door } from './session';
 import { guestKeys, useGuestSession } from './visit';
 
+const BETWEEN_UPDATES_MS = 1000;
+const PERSONAL_POLL_MS = 10_000;
 const CLOSED_POLL_MS = 15_000;
 const BRANDING_POLL_MS = 60_000;
 
@@ -65,15 +68,17 @@ export function useAllPhotos(): PhotoList {
   const wantsMore = useRef(false);
   const { data, error, refetch } = useQuery({
     queryKey: guestKeys.feed,
-    async queryFn() {
+    async queryFn({ signal }) {
       const feed = queries.getQueryData<Feed>(guestKeys.feed);
       if (!feed) return loadFeed(session);
-      if (!wantsMore.current) return refreshFeed(session, feed);
+      // After a failure the answer is wanted at once, to take the offline notice away.
+      const wait = queries.getQueryState(guestKeys.feed)?.error ? 0 : GUEST_WAIT_SECONDS;
+      if (!wantsMore.current) return refreshFeed(session, feed, wait, signal);
       const longer = await extendFeed(session, feed);
       wantsMore.current = false;
       return longer;
     },
-    refetchInterval: STREAM_POLL_MS,
+    refetchInterval: ({ state }) => (state.error ? STREAM_POLL_MS : BETWEEN_UPDATES_MS),
     // Comparing by position would copy every photo when one is added at the top.
     structuralSharing: false,
   });
@@ -117,7 +122,7 @@ export function usePersonalPhotos(matchId?: string): PhotoList {
       }
     },
     staleTime: 0,
-    refetchInterval: ({ state }) => (state.data?.ended ? false : STREAM_POLL_MS),
+    refetchInterval: ({ state }) => (state.data?.ended ? false : PERSONAL_POLL_MS),
   });
   return { ...data, photos: data?.photos, count: data?.photos.length, error, retry: () => void refetch() };
 }

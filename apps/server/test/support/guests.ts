@@ -33,7 +33,7 @@ export async function visit(url: string, slug: string, password?: string) {
   };
 }
 
-/** A published event whose photos are all kept, whatever they show, and were taken a minute apart. */
+/** A published event whose photos are all kept, whatever they show. Those without EXIF are a minute apart. */
 export async function publishPhotos(account: Account, pictures: Uint8Array[], password?: string) {
   const { id } = await account.createEvent({ name: 'Smith Wedding' });
   const event = await account.api('PATCH /events/:id', {

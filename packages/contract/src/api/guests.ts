@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { done, id, timestamp } from '../fields';
-import { GUEST_PAGE_SIZE, MAX_GUEST_PAGE_SIZE } from '../guest-rules';
+import { GUEST_PAGE_SIZE, GUEST_WAIT_SECONDS, MAX_GUEST_PAGE_SIZE } from '../guest-rules';
 import type { RouteTable } from '../route';
 import { brandPicture } from './branding';
 
@@ -99,7 +99,10 @@ export const guestRoutes = {
   'GET /g/:slug/updates': {
     summary: 'What the whole gallery has gained and lost',
     access: 'guest',
-    query: z.object({ since: z.string().regex(/^\d{1,9}\.[\w-]{1,64}$/, BAD_CURSOR) }),
+    query: z.object({
+      since: z.string().regex(/^\d{1,9}\.\d{1,9}\.\w{1,64}$/, BAD_CURSOR),
+      wait: z.coerce.number().int().min(0).max(GUEST_WAIT_SECONDS).default(0).describe('Seconds to wait for a change'),
+    }),
     reply: guestUpdates,
   },
   'POST /g/:slug/findme': {

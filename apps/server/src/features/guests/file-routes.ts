@@ -8,17 +8,23 @@ import { safeName } from '../books/file-names';
 import { digest } from '../branding/mark';
 import { streamArchive } from './archive';
 import { bannerPicture } from './browse';
+import { openGallery, type Gallery } from './gallery';
 import { openLinkedGallery, requireEpoch } from './guard';
 import { openImage, planImage, readThumbnail } from './images';
-import { createPhotoLookup } from './photo-lookup';
+import { createTogether } from './together';
+import { findVisible, type VisiblePhoto } from './visible-photos';
 
 export function addFileRoutes(route: AddRoute, context: Context): void {
-  const lookUp = createPhotoLookup(context.db);
+  const together = createTogether<{ gallery: Gallery; photos: VisiblePhoto[] }, string>();
 
   route('GET /g/:slug/photos/:photoId/:size', async ({ params, query, request, reply }) => {
-    const { gallery, photo } = await lookUp(params.slug, params.photoId);
+    const { gallery, photos } = await together(params.slug, params.photoId, async (ids) => {
+      const opened = await openGallery(context.db, params.slug);
+      return { gallery: opened, photos: await findVisible(context.db, opened, ids) };
+    });
     requireEpoch(gallery, query.epoch);
     const size = GUEST_IMAGE_SIZES.find((each) => each === params.size);
+    const photo = photos.find(({ id }) => id === params.photoId);
     if (!photo || !size) throw notFound('The photo');
 
     // Browsers may keep a copy but must ask each time, so a rejection or a new watermark holds at once.

@@ -3,6 +3,7 @@ import type { FastifyRequest } from 'fastify';
 import type { Context } from '../../context';
 import { HttpError } from '../../errors';
 import { openGallery, type Gallery } from './gallery';
+import { createTogether } from './together';
 
 export interface Guest {
   gallery: Gallery;
@@ -37,14 +38,21 @@ export async function readTicket(
   return claims?.slug === gallery.slug && claims.epoch === gallery.event.guestEpoch ? claims.visitor : undefined;
 }
 
+export function tokenRefused(): HttpError {
+  return new HttpError(401, 'locked', 'Open the gallery again.');
+}
+
+const together = createTogether<Gallery>();
+
 export async function authenticateGuest(
   context: Context,
   request: FastifyRequest,
   token: string | undefined,
 ): Promise<Guest> {
-  const gallery = await openGallery(context.db, (request.params as { slug: string }).slug);
+  const { slug } = request.params as { slug: string };
+  const gallery = await together(slug, null, () => openGallery(context.db, slug));
   const visitor = await readTicket(context, 'guest-token', gallery, token);
-  if (!visitor) throw new HttpError(401, 'locked', 'Open the gallery again.');
+  if (!visitor) throw tokenRefused();
   return { gallery, visitor };
 }
 

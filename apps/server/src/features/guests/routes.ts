@@ -1,5 +1,5 @@
 import type { Feature } from '../../feature';
-import { describeGallery, listPage, listUpdates } from './browse';
+import { describeGallery, listPage } from './browse';
 import { addFileRoutes } from './file-routes';
 import { addFindMeRoute } from './find-me-route';
 import { findGallery, openGallery } from './gallery';
@@ -7,6 +7,7 @@ import { sendClosedPage, sendGuestPage } from './page';
 import { forgetMatch, listPersonal } from './personal';
 import { describeSubjectLink, ensureSubjectLink, revokeSubjectLinks } from './subject-links';
 import { unlockGallery } from './unlock';
+import { awaitUpdates } from './updates';
 
 const PRIVATE_HEADERS = { 'x-robots-tag': 'noindex, nofollow, noimageindex', 'cache-control': 'no-store' };
 
@@ -33,7 +34,12 @@ export const guests: Feature = {
 
     route('GET /g/:slug/gallery', async ({ gallery }) => describeGallery(context, gallery));
     route('GET /g/:slug/photos', ({ gallery, query }) => listPage(context, gallery, query.limit, query.cursor));
-    route('GET /g/:slug/updates', ({ gallery, query }) => listUpdates(context, gallery, query.since));
+    route('GET /g/:slug/updates', ({ gallery, query, reply }) => {
+      const patience = new AbortController();
+      const timer = setTimeout(() => patience.abort(), query.wait * 1000);
+      reply.raw.once('close', () => patience.abort());
+      return awaitUpdates(context, gallery, query.since, patience.signal).finally(() => clearTimeout(timer));
+    });
     route('GET /g/:slug/personal', ({ gallery, query }) => listPersonal(context, gallery, query));
     route('DELETE /g/:slug/personal', async ({ gallery, query }) => {
       await forgetMatch(context, gallery, query.matchId);

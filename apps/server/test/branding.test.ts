@@ -1,0 +1,123 @@
+import sharp from 'sharp';
+import { afterAll, beforeAll, expect, it } from 'vitest';
+import { startTestServer, type TestServer } from './support';
+import { cornerLevels, flatJpeg, publishPhotos, setBrandImage, visit, whiteLogo } from './support/guests';
+
+let server: TestServer;
+beforeAll(async () => void (server = await startTestServer()));
+afterAll(() => server.close());
+
+async function premiumGallery(pictures: Uint8Array[]) {
+  const owner = await server.signUp();
+  await server.admin('plan', owner.email, 'premium');
+  const gallery = await publishPhotos(owner, pictures);
+  const guest = await visit(server.url, gallery.slug);
+  const patch = (body) => owner.api('PATCH /events/:id/branding', { params: gallery.params, body });
+  const linksNow = async () =>
+    (await guest.list()).photos.flatMap((each) => [each.thumbUrl, each.previewUrl, each.downloadUrl]);
+  /** Which corner of each image is brighter than black, and how bright, to the nearest quarter. */
+  const marksOn = (links: string[]) =>
+    Promise.all(
+      links.map(async (link) => {
+        const levels = Object.entries(await cornerLevels(await guest.bytes(link)));
+        return levels
+          .flatMap(([corner, level]) => (level > 8 ? `${corner} ${Math.round(level / 64) * 25}%` : []))
+          .join();
+      }),
+    );
+  return { ...gallery, owner, guest, patch, linksNow, marksOn };
+}
+
+it('scales a 3000 px logo added after the gallery was viewed, and serves no stale copy', async () => {
+  const sideways = await sharp(await flatJpeg(900, 600))
+    .withMetadata({ orientation: 6 })
+    .toBuffer();
+  const { owner, guest, params, patch, linksNow, marksOn } = await premiumGallery([
+    await flatJpeg(3000, 2000),
+    sideways,
+  ]);
+  const { since } = await guest.list();
+  const oldLinks = await linksNow();
+  expect(await marksOn(oldLinks)).toEqual(Array(6).fill(''));
+  const etag = (await guest.get(oldLinks[0]!)).headers.get('etag')!;
+  const revalidate = () => fetch(server.url + oldLinks[0], { headers: { 'if-none-match': etag } });
+  expect((await revalidate()).status).toBe(304);
+
+  await setBrandImage(owner, params.id, 'watermark', await whiteLogo(3000, 1700));
+  expect(await marksOn([...oldLinks, ...(await linksNow())])).toEqual(Array(12).fill('br 50%'));
+  expect((await revalidate()).status).toBe(200);
+  expect(await guest.api('GET /g/:slug/updates', { params: guest.params, query: { since } })).toMatchObject({
+    reset: true,
+  });
+
+  await patch({ watermarkPos: 'tl', watermarkOpacity: 100 });
+  expect(await marksOn(oldLinks)).toEqual(Array(6).fill('tl 100%'));
+  await server.idle();
+  expect(await server.storedKeys(`events/${params.id}/guest/`)).toHaveLength(6);
+
+  await owner.api('DELETE /events/:id/branding/:image', { params: { ...params, image: 'watermark' } });
+  expect(await marksOn(oldLinks)).toEqual(Array(6).fill(''));
+  await server.idle();
+  expect(await server.storedKeys(`events/${params.id}/branding/`)).toEqual([]);
+});
+
+it('fails an image rather than send it unmarked when the logo is lost', async () => {
+  const { owner, guest, params, linksNow } = await premiumGallery([await flatJpeg(300, 200)]);
+  const { watermarkKey } = await setBrandImage(owner, params.id, 'watermark', await whiteLogo());
+  await server.context.store.remove(watermarkKey!);
+  for (const link of await linksNow()) expect((await guest.get(link)).status).toBe(404);
+});
+
+it('keeps the watermark but not the banner image when Premium lapses', async () => {
+  const { owner, guest, params, patch, linksNow, marksOn } = await premiumGallery([await flatJpeg(300, 200)]);
+  await setBrandImage(owner, params.id, 'watermark', await whiteLogo());
+  await setBrandImage(owner, params.id, 'banner', await flatJpeg(4000, 3000, 'teal'));
+  const look = () => guest.api('GET /g/:slug/gallery', { params: guest.params });
+  const { image } = (await look()).banner;
+  expect(await sharp(await guest.bytes(image!.url)).metadata()).toMatchObject({ width: 1600, height: 400 });
+
+  await server.admin('plan', owner.email, 'free');
+  expect((await look()).banner.image).toBeNull();
+  expect((await guest.get(image!.url)).status).toBe(404);
+  expect(await marksOn(await linksNow())).toEqual(Array(3).fill('br 50%'));
+  await expect(patch({ watermarkOpacity: 10 })).rejects.toMatchObject({ status: 402 });
+  await patch({ watermarkOpacity: 50, bannerText: 'Still free' });
+});
+
+it('gives a free account the standard banner and the book button, and refuses the rest', async () => {
+  const owner = await server.signUp();
+  const { params, slug } = await publishPhotos(owner, []);
+  const guest = await visit(server.url, slug);
+  const patch = (body) => owner.api('PATCH /events/:id/branding', { params, body });
+  const look = () => guest.api('GET /g/:slug/gallery', { params: { slug } });
+  expect(await look()).toMatchObject({
+    banner: { text: `Photos by ${owner.user.displayName}`, image: null },
+    book: null,
+  });
+
+  await patch({ bookCtaUrl: ' Studio.com/books ' });
+  expect((await look()).book).toEqual({ text: 'Order a photo book', url: 'https://studio.com/books' });
+  await expect(patch({ bannerLink: 'javascript:alert(1)' })).rejects.toMatchObject({ status: 400 });
+  const refusal = { status: 402, code: 'premium_required' };
+  await expect(patch({ watermarkPos: 'tl' })).rejects.toMatchObject(refusal);
+  await expect(setBrandImage(owner, params.id, 'watermark', await whiteLogo())).rejects.toMatchObject(refusal);
+  await expect(setBrandImage(owner, params.id, 'banner', await whiteLogo())).rejects.toMatchObject(refusal);
+  await expect(
+    owner.api('PUT /events/:id/domain', { params, body: { hostname: 'a.studio.test' } }),
+  ).rejects.toMatchObject(refusal);
+});
+
+it('refuses a file that is no picture, or too large, and keeps the old logo', async () => {
+  const { owner, params } = await premiumGallery([]);
+  const logo = await whiteLogo();
+  const { watermarkKey } = await setBrandImage(owner, params.id, 'watermark', logo);
+  for (const [bytes, status] of [
+    [Buffer.from('<svg xmlns="http://www.w3.org/2000/svg"/>'), 422],
+    [logo.subarray(0, 200), 422],
+    [Buffer.alloc(0), 422],
+    [Buffer.alloc(25 * 2 ** 20 + 1), 413],
+  ] as const) {
+    await expect(setBrandImage(owner, params.id, 'watermark', bytes)).rejects.toMatchObject({ status });
+  }
+  expect(await owner.api('GET /events/:id/branding', { params })).toMatchObject({ watermarkKey });
+});
