@@ -1,12 +1,20 @@
 import { defineConfig } from 'vitest/config';
 
-export default defineConfig({
+/** Slow, or in need of more than Node: each has its own npm script, and `.ci/run` calls them all. */
+const SUITES: Record<string, string[]> = {
+  scale: ['apps/server/test/*.test.ts', 'apps/server/test/scale/*.test.ts'],
+  faults: ['apps/server/test/faults/*.test.ts'],
+  package: ['apps/cli/test/package/*.test.ts'],
+};
+
+export default defineConfig(({ mode }) => ({
   test: {
-    include: ['packages/*/test/**/*.test.ts', 'apps/{server,cli,guest}/test/**/*.test.ts'],
+    include: SUITES[mode] ?? ['packages/*/test/**/*.test.ts', 'apps/{server,cli,guest}/test/*.test.ts'],
     env: { ORT_DISABLE_TELEMETRY: '1' },
     testTimeout: 120_000,
     hookTimeout: 120_000,
     // Each server under test runs its own vision threads.
     maxWorkers: '50%',
+    globalSetup: mode === 'scale' ? ['apps/server/test/support/scale-setup.ts'] : [],
   },
-});
+}));

@@ -23,6 +23,12 @@ async function ensureBrowser() {
   if (!findBrowser()) await run('playwright', ['install', 'chromium']);
 }
 
+/** @param {string} mode */
+async function suite(mode) {
+  await build();
+  await run('vitest', ['run', '--mode', mode, ...args], shown);
+}
+
 /** @type {Record<string, () => Promise<void>>} */
 const scripts = {
   build,
@@ -45,10 +51,9 @@ const scripts = {
     await run('npm', ['test', '--silent', '--prefix', 'apps/mobile'], shown);
     await run('playwright', ['test'], shown);
   },
-  async 'test:scale'() {
-    await build();
-    await run('tsx', ['scripts/test-scale.ts', ...args], shown);
-  },
+  'test:scale': () => suite('scale'),
+  'test:faults': () => suite('faults'),
+  'test:package': () => suite('package'),
   async prepare() {
     await build();
     await (await import('./bundle.mjs')).bundle();

@@ -2,6 +2,7 @@ import { Command } from 'commander';
 import { addAdminCommand } from './commands/admin';
 import { addBackupCommands } from './commands/backup';
 import { addCameraCommand } from './commands/camera';
+import { addDemoCommand } from './commands/demo';
 import { addServeCommands } from './commands/serve';
 import { addTetherCommand } from './commands/tether';
 
@@ -13,6 +14,7 @@ addCameraCommand(program);
 addTetherCommand(program);
 addAdminCommand(program);
 addBackupCommands(program);
+addDemoCommand(program);
 
 try {
   await program.parseAsync();

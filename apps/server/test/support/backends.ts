@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 
+export const S3_CREDENTIALS = { accessKeyId: 'test', secretAccessKey: 'test-secret' };
+
 /**
  * Settings for a database and a bucket of a test's own, when `npm run test:scale` has started PostgreSQL and an
  * S3-compatible store. Empty otherwise.
@@ -14,15 +16,14 @@ export async function scaleBackends(): Promise<Record<string, string>> {
   await client.query(`create database ${name}`).finally(() => client.end());
 
   const { S3 } = await import('@aws-sdk/client-s3');
-  const credentials = { accessKeyId: 'test', secretAccessKey: 'test-secret' };
-  await new S3({ endpoint: TEST_S3_ENDPOINT, region: 'us-east-1', forcePathStyle: true, credentials }).createBucket({
+  await new S3({ endpoint: TEST_S3_ENDPOINT, region: 'us-east-1', forcePathStyle: true, credentials: S3_CREDENTIALS }).createBucket({
     Bucket: name,
   });
   return {
     DATABASE_URL: new URL(`/${name}`, TEST_DATABASE_URL).href,
     S3_ENDPOINT: TEST_S3_ENDPOINT,
     S3_BUCKET: name,
-    S3_ACCESS_KEY_ID: credentials.accessKeyId,
-    S3_SECRET_ACCESS_KEY: credentials.secretAccessKey,
+    S3_ACCESS_KEY_ID: S3_CREDENTIALS.accessKeyId,
+    S3_SECRET_ACCESS_KEY: S3_CREDENTIALS.secretAccessKey,
   };
 }
