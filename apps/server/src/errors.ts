@@ -15,6 +15,10 @@ export function notFound(what: string): HttpError {
   return new HttpError(404, 'not_found', `${what} was not found.`);
 }
 
+export function diskFull(): HttpError {
+  return new HttpError(507, 'disk_full', "The server's disk is full.");
+}
+
 /** Something that the operator can put right. The command prints it as one line. */
 export class SetupError extends Error {}
 

@@ -1,13 +1,15 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { ZodError } from 'zod';
-import { errorCode, HttpError, notFound } from '../errors';
+import { diskFull, errorCode, HttpError, notFound } from '../errors';
 import { MissingFileError } from '../store/media-store';
 
 const FOREIGN_KEY_VIOLATION = '23503';
 const DISK_FULL = ['ENOSPC', 'EDQUOT', '53100'];
 /** Socket failures, and PostgreSQL's classes for a lost connection and a shutdown. */
 const BACKEND_AWAY = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|08...|57P0.)$/;
+/** The PostgreSQL driver gives these no code. */
+const CONNECTION_LOST = /^(Connection terminated|Client has encountered a connection error|timeout exceeded)/;
 
 /** Our own messages are whole sentences; zod's need the field's name. */
 function invalid(field: string, message = 'Invalid input'): HttpError {
@@ -28,8 +30,8 @@ function explain(error: FastifyError): HttpError {
   if (statusCode >= 400 && statusCode < 500) return new HttpError(statusCode, 'bad_request', message);
   // The record was deleted while this request was at work on it.
   if (code === FOREIGN_KEY_VIOLATION) return notFound('That');
-  if (DISK_FULL.includes(code)) return new HttpError(507, 'disk_full', "The server's disk is full.");
-  if (BACKEND_AWAY.test(code)) return new HttpError(503, 'unavailable', 'The server is busy. Try again shortly.');
+  if (DISK_FULL.includes(code)) return diskFull();
+  if (BACKEND_AWAY.test(code) || CONNECTION_LOST.test(message)) return new HttpError(503, 'unavailable', 'The server is busy. Try again shortly.');
   return new HttpError(500, 'internal', 'Something went wrong on the server. Try again.');
 }
 

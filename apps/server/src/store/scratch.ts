@@ -1,11 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, readdir, rm } from 'node:fs/promises';
+import { mkdir, readdir, rm, statfs } from 'node:fs/promises';
 import { join } from 'node:path';
 import { FolderLockedError, lockFolder } from '../db/folder-lock';
+import { diskFull } from '../errors';
+
+/** Kept free, so that the database can still serve guests and delete things when uploads have filled the disk. */
+const RESERVE_BYTES = 512 * 1024 * 1024;
+const RESERVE_SHARE = 0.1;
 
 export interface Scratch {
   /** Lends a path for a temporary file, and removes whatever is there afterwards. */
   withPath<T>(use: (path: string) => Promise<T>): Promise<T>;
+  /** Throws a 507 when a file of this size would eat into the disk's reserve. */
+  requireRoom(bytes: number): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -31,6 +38,10 @@ export async function openScratch(dataDir: string): Promise<Scratch> {
         } finally {
           await rm(path, { recursive: true, force: true });
         }
+      },
+      async requireRoom(bytes) {
+        const { bavail, blocks, bsize } = await statfs(dir);
+        if (bavail * bsize - bytes < Math.min(RESERVE_BYTES, blocks * bsize * RESERVE_SHARE)) throw diskFull();
       },
       close: async () => unlock(),
     };

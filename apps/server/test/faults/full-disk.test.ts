@@ -38,7 +38,7 @@ test('a full disk refuses uploads clearly, loses nothing, and all goes on once t
 
   // Nearly full: uploads stop early, which leaves the database room to serve guests and to delete things.
   disk.fill(10e6);
-  await expect(owner.upload(id, files[1])).rejects.toMatchObject({ status: 507, message: /disk is full/ });
+  await expect(owner.upload(id, files[1])).rejects.toMatchObject({ status: 507, code: 'disk_full' });
   expect((await owner.analysed(id)).map(({ uploadState }) => uploadState).sort()).toEqual(['queued', 'uploaded']);
 
   // Filled to the last byte by another program: the database itself now fails to grow.

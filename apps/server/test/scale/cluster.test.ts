@@ -4,9 +4,10 @@ import { createApi } from '@gallery/contract';
 import sharp from 'sharp';
 import { expect, onTestFinished, test } from 'vitest';
 import { WebSocket } from 'ws';
-import { newDataFolder, sample, selfieFrom, sha256, signUp, spawnCli, spawnServer, startTestServer, unique, until } from '../support';
+import { newDataFolder, sample, sha256, signUp, spawnCli, spawnServer, startTestServer, unique, until } from '../support';
 import { scaleBackends } from '../support/backends';
 import { auditFiles, persist } from '../support/faults';
+import { portrait } from '../support/guests';
 
 const SHOTS = 24;
 
@@ -39,7 +40,7 @@ test('the main job survives the death of one of two API processes and one of two
   await expect(guess(survivor.url, 'wrong guess', 'a')).rejects.toMatchObject({ status: 429 });
 
   // Each file is announced to one process and sent to the other, while that one lives.
-  const picture = await sharp(sample(1)).resize(1280).jpeg().toBuffer();
+  const picture = await sharp(sample(3)).resize(1280).jpeg().toBuffer();
   const files = Array.from({ length: SHOTS }, () => unique(picture));
   const ids: string[] = [];
   const lane = async (first: number) => {
@@ -75,7 +76,7 @@ test('the main job survives the death of one of two API processes and one of two
   const { token } = await guess(survivor.url, 'open sesame', 'b');
   const body = new FormData();
   body.append('consent', 'true');
-  body.append('selfie', new Blob([await selfieFrom(1)]), 'selfie.jpg');
+  body.append('selfie', new Blob([await portrait('ann')]), 'selfie.jpg');
   const guest = createApi({ baseUrl: () => survivor.url, token: () => token });
   expect((await guest('POST /g/:slug/findme', { params: { slug }, body })).photos).toHaveLength(SHOTS);
 });

@@ -6,6 +6,7 @@ import { startServer } from '../../src/server';
 import { signUp, until } from './account';
 import { scaleBackends } from './backends';
 import { newDataFolder } from './data-folder';
+import { freePorts } from './network';
 
 /** The real server in this process, on a free port. */
 export async function startTestServer(settings: Record<string, string> = {}) {
@@ -14,6 +15,8 @@ export async function startTestServer(settings: Record<string, string> = {}) {
     PORT: '0',
     DATA_DIR: dataDir,
     VISION_THREADS: '1',
+    // Nothing listens there, and no look-up leaves this machine.
+    DNS_SERVERS: `127.0.0.1:${(await freePorts(1))[0]}`,
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'error',
     ...(await scaleBackends()),
     ...settings,

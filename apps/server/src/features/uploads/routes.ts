@@ -28,6 +28,7 @@ export const uploads: Feature = {
       const file = await findFile(context.db, id);
       if (!file) throw notFound('The upload');
       if (Number(request.headers['content-length']) > file.byteSize) throw tooManyBytes();
+      if (file.uploadState !== 'uploaded') await context.scratch.requireRoom(file.byteSize);
       return file;
     }
 
