@@ -37,7 +37,10 @@ beforeAll(async () => {
   await source.idle();
   await source.restart({ RUN_JOBS: 'false' });
   waitingId = await owner.upload(eventId, sample(3));
-  expect(await spawnCli(['backup', folder], source.env).exited).toMatchObject({ code: 0, output: expect.stringMatching(/3 photos/) });
+  expect(await spawnCli(['backup', folder], source.env).exited).toMatchObject({
+    code: 0,
+    output: expect.stringMatching(/3 photos/),
+  });
 });
 afterAll(async () => {
   await source.close();

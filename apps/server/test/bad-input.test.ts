@@ -41,13 +41,18 @@ async function makeWorld(pictures: Uint8Array[]) {
 
 function requests(name: string, route: Route, { known, byName }: Awaited<ReturnType<typeof makeWorld>>) {
   const like = (schema: unknown) =>
-    schema instanceof z.ZodType ? nearly(z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any' }), known) : fc.constant(undefined);
-  const segments = name.split(' ')[1].split('/').map((segment, at, all) => {
-    if (!segment.startsWith(':')) return fc.constant(segment);
-    const fitting = byName[all[at - 1]]?.length ? byName[all[at - 1]] : known;
-    const odd = oddText.map((text) => encodeURIComponent(text.toWellFormed()));
-    return fc.oneof({ arbitrary: fc.constantFrom(...fitting), weight: 9 }, { arbitrary: odd, weight: 1 });
-  });
+    schema instanceof z.ZodType
+      ? nearly(z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any' }), known)
+      : fc.constant(undefined);
+  const segments = name
+    .split(' ')[1]
+    .split('/')
+    .map((segment, at, all) => {
+      if (!segment.startsWith(':')) return fc.constant(segment);
+      const fitting = byName[all[at - 1]]?.length ? byName[all[at - 1]] : known;
+      const odd = oddText.map((text) => encodeURIComponent(text.toWellFormed()));
+      return fc.oneof({ arbitrary: fc.constantFrom(...fitting), weight: 9 }, { arbitrary: odd, weight: 1 });
+    });
   const body = typeof route.body === 'string' ? oddText : like(route.body);
   return fc.sample(fc.tuple(fc.tuple(...segments), like(route.query), body), { seed: SEED, numRuns: TRIES_A_ROUTE });
 }
@@ -56,14 +61,21 @@ test('seeded bad input to every route never gives a 5xx or leaks a path', { time
   const shared = await makeWorld([await portrait('ann', 1), await portrait('bea', 1)]);
   const faults: string[] = [];
   let accepted = 0;
-  const deletesLast = Object.entries<Route>(routes).sort(([a], [b]) => +a.startsWith('DELETE') - +b.startsWith('DELETE'));
+  const deletesLast = Object.entries<Route>(routes).sort(
+    ([a], [b]) => +a.startsWith('DELETE') - +b.startsWith('DELETE'),
+  );
   for (const [name, route] of deletesLast) {
     const world = ENDS_THE_WORLD.test(name) ? await makeWorld([]) : shared;
     const token = route.access === 'guest' ? world.guest.token : world.owner.token;
     for (const [segments, query, body] of requests(name, route, world)) {
-      const search = Object.fromEntries(Object.entries(query ?? {}).map(([key, value]) => [key, JSON.stringify(value).replaceAll('"', '')]));
+      const search = Object.fromEntries(
+        Object.entries(query ?? {}).map(([key, value]) => [key, JSON.stringify(value).replaceAll('"', '')]),
+      );
       const path = segments.join('/');
-      const url = route.access === 'signed' ? server.context.signer.signUrl(path, search, 60) : `${path}?${new URLSearchParams(search)}`;
+      const url =
+        route.access === 'signed'
+          ? server.context.signer.signUrl(path, search, 60)
+          : `${path}?${new URLSearchParams(search)}`;
       const type = route.body === 'multipart' ? 'multipart/form-data; boundary=x' : 'application/json';
       const response = await fetch(server.url + url, {
         method: name.split(' ')[0],
@@ -86,7 +98,10 @@ test('seeded bad input to every route never gives a 5xx or leaks a path', { time
 
 test('truncated and mangled images never give a 5xx or a hang on any image route', { timeout: 400_000 }, async () => {
   const { owner, event, guest } = await makeWorld([]);
-  const jpeg = await tinyJpeg({ IFD0: { Make: 'Maker', Orientation: '6' }, IFD2: { DateTimeOriginal: '2027:06:19 12:00:00' } });
+  const jpeg = await tinyJpeg({
+    IFD0: { Make: 'Maker', Orientation: '6' },
+    IFD2: { DateTimeOriginal: '2027:06:19 12:00:00' },
+  });
   const sources = {
     jpg: jpeg,
     png: await sharp(jpeg).png().toBuffer(),

@@ -31,7 +31,8 @@ function explain(error: FastifyError): HttpError {
   // The record was deleted while this request was at work on it.
   if (code === FOREIGN_KEY_VIOLATION) return notFound('That');
   if (DISK_FULL.includes(code)) return diskFull();
-  if (BACKEND_AWAY.test(code) || CONNECTION_LOST.test(message)) return new HttpError(503, 'unavailable', 'The server is busy. Try again shortly.');
+  if (BACKEND_AWAY.test(code) || CONNECTION_LOST.test(message))
+    return new HttpError(503, 'unavailable', 'The server is busy. Try again shortly.');
   return new HttpError(500, 'internal', 'Something went wrong on the server. Try again.');
 }
 
@@ -41,6 +42,7 @@ export function handleError(error: FastifyError, request: FastifyRequest, reply:
   return reply
     .code(status)
     .removeHeader('content-disposition')
+    .removeHeader('content-encoding')
     .headers({ ...headers, 'cache-control': 'no-store', 'content-type': 'application/json; charset=utf-8' })
     .send({ code, message });
 }

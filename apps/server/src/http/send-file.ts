@@ -25,6 +25,8 @@ export async function sendStored(
   { fileName, extension = key.split('.').at(-1)!, cacheControl = 'private, no-cache' }: SendOptions = {},
 ): Promise<FastifyReply> {
   const { stream, size } = await store.open(key);
+  // A RAW has no type of its own, and would be compressed for nothing.
+  reply.request.headers['x-no-compression'] = 'true';
   if (fileName) reply.header('content-disposition', contentDisposition(fileName));
   return reply
     .type(IMAGE_TYPES[extension] ?? 'application/octet-stream')

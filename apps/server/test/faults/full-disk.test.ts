@@ -2,9 +2,12 @@ import { execFileSync } from 'node:child_process';
 import { cpSync, mkdtempSync, rmSync, statfsSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
+import { readConfig } from '../../src/config';
+import { openDatabase } from '../../src/db/database';
+import { createLogger } from '../../src/log';
 import { newDataFolder, sample, sha256, signUp, spawnServer, unique } from '../support';
-import { freePorts } from '../support/network';
 
 /** A real, small file system. Mounting it needs root, on Linux. */
 async function smallDisk() {
@@ -26,36 +29,62 @@ async function smallDisk() {
   };
 }
 
-test('a full disk refuses uploads clearly, loses nothing, and all goes on once there is room', { timeout: 400_000 }, async () => {
+test(
+  'a full disk refuses uploads clearly, loses nothing, and all goes on once there is room',
+  { timeout: 400_000 },
+  async () => {
+    const disk = await smallDisk();
+    const env = { DATA_DIR: disk.mount, VISION_THREADS: '1' };
+    const server = await spawnServer(env);
+    onTestFinished(async () => void (await server.stop('SIGKILL')));
+    const owner = await signUp(server.url);
+    const { id } = await owner.createEvent();
+    const files = [1, 2, 3].map((n) => unique(sample(n)));
+    const ids = [await owner.upload(id, files[0])];
+
+    // Nearly full: uploads stop early, which leaves the database room to serve guests and to delete things.
+    disk.fill(10e6);
+    await expect(owner.upload(id, files[1])).rejects.toMatchObject({ status: 507, code: 'disk_full' });
+    expect((await owner.analysed(id)).map(({ uploadState }) => uploadState).sort()).toEqual(['queued', 'uploaded']);
+
+    // Filled to the last byte by another program: the database itself now fails to grow.
+    disk.fill(0);
+    const created: string[] = [];
+    await expect(async () => {
+      for (let n = 0; n < 2000; n++) created.push((await owner.createEvent()).id);
+    }).rejects.toMatchObject({ status: 507 });
+
+    disk.free();
+    for (const bytes of files.slice(1)) ids.push(await owner.upload(id, bytes));
+    expect((await owner.analysed(id)).map(({ analysis }) => analysis)).toEqual(['done', 'done', 'done']);
+    for (const [n, photoId] of ids.entries()) {
+      const reply = await owner.api('GET /photos/:id/original', { params: { id: photoId } });
+      expect(sha256(Buffer.from(await reply.arrayBuffer()))).toBe(sha256(files[n]));
+    }
+    const { events } = await owner.api('GET /events');
+    expect(events.map((event) => event.id)).toEqual(expect.arrayContaining([id, ...created]));
+  },
+);
+
+test('a database that could not write its log recovers in place once there is room', async () => {
   const disk = await smallDisk();
-  const env = { DATA_DIR: disk.mount, PORT: String((await freePorts(1))[0]), VISION_THREADS: '1' };
-  let server = await spawnServer(env);
-  onTestFinished(async () => void (await server.stop('SIGKILL')));
-  const owner = await signUp(server.url);
-  const { id } = await owner.createEvent();
-  const files = [1, 2, 3].map((n) => unique(sample(n)));
-  const ids = [await owner.upload(id, files[0])];
+  const { db, engine } = await openDatabase(readConfig({ DATA_DIR: disk.mount }), createLogger('silent'));
+  onTestFinished(() => engine.close());
+  const heard: string[] = [];
+  await engine.listen(
+    'test',
+    (payload) => heard.push(payload),
+    () => heard.push('gap'),
+  );
+  await sql`create table kept as select 1 as n`.execute(db);
 
-  // Nearly full: uploads stop early, which leaves the database room to serve guests and to delete things.
-  disk.fill(10e6);
-  await expect(owner.upload(id, files[1])).rejects.toMatchObject({ status: 507, code: 'disk_full' });
-  expect((await owner.analysed(id)).map(({ uploadState }) => uploadState).sort()).toEqual(['queued', 'uploaded']);
-
-  // Filled to the last byte by another program: the database itself now fails to grow.
   disk.fill(0);
-  const created: string[] = [];
-  await expect(async () => {
-    for (let n = 0; n < 2000; n++) created.push((await owner.createEvent()).id);
-  }).rejects.toMatchObject({ status: 507 });
-  await server.stop('SIGKILL');
+  await expect(sql`select pg_logical_emit_message(true, 'x', repeat('x', 40000000))`.execute(db)).rejects.toMatchObject(
+    { severity: 'PANIC' },
+  );
+  await expect(sql`select 1`.execute(db)).rejects.toMatchObject({ status: 507 });
 
   disk.free();
-  server = await spawnServer(env);
-  for (const bytes of files.slice(1)) ids.push(await owner.upload(id, bytes));
-  expect((await owner.analysed(id)).map(({ analysis }) => analysis)).toEqual(['done', 'done', 'done']);
-  for (const [n, photoId] of ids.entries()) {
-    const reply = await owner.api('GET /photos/:id/original', { params: { id: photoId } });
-    expect(sha256(Buffer.from(await reply.arrayBuffer()))).toBe(sha256(files[n]));
-  }
-  expect((await owner.api('GET /events')).events.map((event) => event.id).sort()).toEqual([id, ...created].sort());
+  expect((await sql`select n, pg_notify('test', 'back') from kept`.execute(db)).rows).toMatchObject([{ n: 1 }]);
+  await expect.poll(() => heard).toEqual(['gap', 'back']);
 });

@@ -16,7 +16,12 @@ export async function scaleBackends(): Promise<Record<string, string>> {
   await client.query(`create database ${name}`).finally(() => client.end());
 
   const { S3 } = await import('@aws-sdk/client-s3');
-  await new S3({ endpoint: TEST_S3_ENDPOINT, region: 'us-east-1', forcePathStyle: true, credentials: S3_CREDENTIALS }).createBucket({
+  await new S3({
+    endpoint: TEST_S3_ENDPOINT,
+    region: 'us-east-1',
+    forcePathStyle: true,
+    credentials: S3_CREDENTIALS,
+  }).createBucket({
     Bucket: name,
   });
   return {

@@ -1,9 +1,28 @@
 import fc from 'fast-check';
 
-const ODD_TEXT = ['', ' ', '\0', 'a\0b', '\ud800', "'; drop table users; --", '../../etc/passwd', '<script>', '\r\nx: y', '%', '🎉'];
+const ODD_TEXT = [
+  '',
+  ' ',
+  '\0',
+  'a\0b',
+  '\ud800',
+  "'; drop table users; --",
+  '../../etc/passwd',
+  '<script>',
+  '\r\nx: y',
+  '%',
+  '🎉',
+];
 const ODD_NUMBERS = [0, -1, 0.5, 2 ** 31, -(2 ** 31) - 1, 2 ** 53, 1e308, 5e-324];
 const ODD_TIMES = ['0000-01-01T00:00:00Z', '9999-12-31T23:59:59-23:59', '2027-02-30T00:00:00Z', '2027-06-19T12:00:00Z'];
-const PLAUSIBLE_TEXT = ['2027-06-19', 'a@example.com', 'https://example.test/a', 'long enough text', '1', 'f'.repeat(64)];
+const PLAUSIBLE_TEXT = [
+  '2027-06-19',
+  'a@example.com',
+  'https://example.test/a',
+  'long enough text',
+  '1',
+  'f'.repeat(64),
+];
 
 export const oddText = fc.oneof(
   fc.constantFrom(...ODD_TEXT, ...PLAUSIBLE_TEXT, '9'.repeat(15), 'x'.repeat(5000)),
@@ -19,7 +38,8 @@ export function nearly(schema: any, ids: string[]): fc.Arbitrary<unknown> {
 function shaped(schema: any, ids: string[]): fc.Arbitrary<unknown> {
   const choices = schema.anyOf ?? schema.oneOf;
   if (choices) return fc.oneof(...choices.map((choice: any) => shaped(choice, ids)));
-  if (schema.enum || 'const' in schema) return fc.constantFrom(...(schema.enum ?? [schema.const]));
+  if (schema.enum || schema.const !== undefined) return fc.constantFrom(...(schema.enum ?? [schema.const]));
+  if (schema.prefixItems) return fc.tuple(...schema.prefixItems.map((item: any) => nearly(item, ids)));
   switch (schema.type) {
     case 'object': {
       const fields = Object.entries(schema.properties ?? {}).map(([name, field]) => [name, nearly(field, ids)]);

@@ -20,7 +20,9 @@ export async function persist<T>(call: () => Promise<T>, timeoutMs = 240_000): P
 export async function auditFiles({ db, store }: Context) {
   const { rows } = await sql<{ key: string }>`
     select unnest(array[thumb_key, preview_key]) as key from photos
-    union select 'events/' || event_id || '/originals/' || sha256 from photo_files where upload_state = 'uploaded'`.execute(db);
+    union select 'events/' || event_id || '/originals/' || sha256 from photo_files where upload_state = 'uploaded'`.execute(
+    db,
+  );
   const edits = await db.selectFrom('edits').selectAll().where('state', '=', 'done').execute();
   const expected = new Set([...rows.map(({ key }) => key), ...edits.flatMap((edit) => Object.values(editKeys(edit)))]);
   const stray: string[] = [];

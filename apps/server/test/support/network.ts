@@ -18,7 +18,10 @@ export async function cuttableLink(serviceUrl: string) {
   const proxy = createServer((client) => {
     if (isCut) return void client.resetAndDestroy();
     const service = connect(servicePort, '127.0.0.1');
-    for (const [socket, other] of [[client, service], [service, client]]) {
+    for (const [socket, other] of [
+      [client, service],
+      [service, client],
+    ]) {
       sockets.add(socket.setNoDelay());
       socket.on('error', () => {}).on('close', () => (sockets.delete(socket), other.destroySoon()));
       socket.pipe(other);

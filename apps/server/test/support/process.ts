@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { spawn, type ChildProcessWithoutNullStreams } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 
@@ -6,10 +6,11 @@ const BIN = fileURLToPath(new URL('../../../cli/bin/', import.meta.url));
 
 /** The `tethered-gallery` command in a process of its own. */
 export function spawnCli(args: string[], env: Record<string, string> = {}) {
-  const child = spawn(process.execPath, ['-r', `${BIN}thread-pool.cjs`, `${BIN}from-source.mjs`, ...args], {
-    env: { ...process.env, ...env },
-    stdio: ['ignore', 'pipe', 'pipe'],
-  });
+  const launch = ['-r', `${BIN}thread-pool.cjs`, `${BIN}from-source.mjs`];
+  return watch(spawn(process.execPath, [...launch, ...args], { env: { ...process.env, ...env } }));
+}
+
+export function watch(child: ChildProcessWithoutNullStreams) {
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.setEncoding('utf8').on('data', (text) => (output += text));
   const exited = once(child, 'close').then(([code]) => ({ code: code as number | null, output }));

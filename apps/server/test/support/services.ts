@@ -13,7 +13,9 @@ const SEAWEED_HOME = fileURLToPath(new URL('../../../../node_modules/.cache/seaw
 const DEBIAN_POSTGRES = '/usr/lib/postgresql';
 
 function findProgram(name: string, more: string[]) {
-  return [...process.env.PATH!.split(delimiter), ...more].map((dir) => join(dir, name)).find((path) => existsSync(path));
+  return [...process.env.PATH!.split(delimiter), ...more]
+    .map((dir) => join(dir, name))
+    .find((path) => existsSync(path));
 }
 
 function service(program: string, args: string[], dir: string, options = {}) {
@@ -27,7 +29,9 @@ function service(program: string, args: string[], dir: string, options = {}) {
 }
 
 export async function startPostgres() {
-  const debian = existsSync(DEBIAN_POSTGRES) ? readdirSync(DEBIAN_POSTGRES).map((v) => join(DEBIAN_POSTGRES, v, 'bin')) : [];
+  const debian = existsSync(DEBIAN_POSTGRES)
+    ? readdirSync(DEBIAN_POSTGRES).map((v) => join(DEBIAN_POSTGRES, v, 'bin'))
+    : [];
   const initdb = findProgram('initdb', debian);
   if (!initdb) throw new Error('This needs PostgreSQL: install it, so that initdb is on the PATH.');
   const dir = mkdtempSync(join(tmpdir(), 'gallery-postgres-'));
@@ -35,7 +39,10 @@ export async function startPostgres() {
   const idOf = (flag: string) => Number(execFileSync('id', [flag, 'nobody']));
   const user = process.getuid?.() === 0 ? { uid: idOf('-u'), gid: idOf('-g') } : undefined;
   if (user) chownSync(dir, user.uid, user.gid);
-  execFileSync(initdb, ['-D', dir, '-U', 'test', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync'], { cwd: dir, ...user });
+  execFileSync(initdb, ['-D', dir, '-U', 'test', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync'], {
+    cwd: dir,
+    ...user,
+  });
 
   const [port] = await freePorts(1);
   const args = ['-D', dir, '-h', '127.0.0.1', '-p', String(port), '-k', dir, '-N', '300'];
@@ -43,7 +50,10 @@ export async function startPostgres() {
   const url = `postgres://test@127.0.0.1:${port}/postgres`;
   await until(() => {
     const client = new pg.Client(url);
-    return client.connect().then(() => client.end().then(() => true), () => false);
+    return client.connect().then(
+      () => client.end().then(() => true),
+      () => false,
+    );
   });
   return { url, stop: () => stop('SIGQUIT') };
 }
@@ -53,7 +63,10 @@ export async function startSeaweed() {
   if (!find()) execFileSync('micromamba', ['create', '-y', '-q', '-p', SEAWEED_HOME, '-c', 'conda-forge', 'seaweedfs']);
   const dir = mkdtempSync(join(tmpdir(), 'gallery-seaweed-'));
   const credentials = [{ accessKey: S3_CREDENTIALS.accessKeyId, secretKey: S3_CREDENTIALS.secretAccessKey }];
-  writeFileSync(join(dir, 's3.json'), JSON.stringify({ identities: [{ name: 'test', credentials, actions: ['Admin'] }] }));
+  writeFileSync(
+    join(dir, 's3.json'),
+    JSON.stringify({ identities: [{ name: 'test', credentials, actions: ['Admin'] }] }),
+  );
 
   const portFlags = ['s3', 'master', 'volume', 'filer'].flatMap((part) => [`${part}.port`, `${part}.port.grpc`]);
   const ports = await freePorts(portFlags.length);
@@ -71,6 +84,14 @@ export async function startSeaweed() {
   };
   const stop = service(find()!, ['server', ...Object.entries(flags).map(([flag, value]) => `-${flag}=${value}`)], dir);
   const url = `http://127.0.0.1:${ports[0]}`;
-  await until(() => fetch(`${url}/healthz`).then(({ ok }) => ok, () => false), 100_000, 250);
+  await until(
+    () =>
+      fetch(`${url}/healthz`).then(
+        ({ ok }) => ok,
+        () => false,
+      ),
+    100_000,
+    250,
+  );
   return { url, stop: () => stop('SIGKILL') };
 }

@@ -7,7 +7,7 @@ export const systemRoutes = {
   'GET /media': {
     summary: "A stored file, by a link that the server gave to the file's owner",
     access: 'signed',
-    query: z.object({ key: z.string(), name: z.string().optional() }),
+    query: z.object({ key: z.string().regex(/^(events|users)(\/[\w.-]{1,200})+$/), name: z.string().optional() }),
     reply: 'bytes',
   },
 } as const satisfies RouteTable;
