@@ -2,7 +2,7 @@
 import { type Brand, kindOfName } from '@gallery/contract/rules';
 import { wrongMode } from '../advice';
 import type { Notice, SaveFile } from '../camera-link';
-import { isRefusal, optional } from '../ptp/client';
+import { isRefusal, optional, Refusal } from '../ptp/client';
 import { Format, Op, Prop, Status } from '../ptp/codes';
 import { type ObjectInfo, parseDate } from '../ptp/datasets';
 import { Ledger } from '../session/ledger';
@@ -172,8 +172,9 @@ export class CardWatch {
     const { client } = this.context;
     // A file that was still being written had no size yet.
     const info = listed.size > 0 ? listed : await client.objectInfo(handle);
+    if (info.size === 0) throw new Refusal(Status.Busy, Op.GetObjectInfo);
     // A body that records to two cards lists each shot twice.
-    if (info.size === 0 || this.ledger.has(info)) return;
+    if (this.ledger.has(info)) return;
     await save(cameraFile(info, (write) => client.readInChunks(handle, info.size, write)));
     await this.ledger.add(info);
   }

@@ -68,5 +68,10 @@ export function unreadableNotices(brand: Brand, count: number): Notice[] {
 
 export function skippedNotices(lastName: string | null): Notice[] {
   if (lastName === null) return [];
-  return [{ kind: 'skipped', message: `${lastName} was not fetched: only JPEG, HEIF and RAW photos are.` }];
+  return [
+    {
+      kind: 'skipped',
+      message: `${lastName} was not fetched: only JPEG, HEIF and RAW photos up to ${MAX_FILE_BYTES / 1024 ** 2} MB are.`,
+    },
+  ];
 }

@@ -1,5 +1,6 @@
 import type { Journal } from '../platform';
 import type { DeviceInfo, ObjectInfo } from '../ptp/datasets';
+import { storing } from './saving';
 
 const MINUTE_MS = 60_000;
 /** How far a camera's clock may drift or be corrected without counting as another time. */
@@ -47,7 +48,7 @@ export class Ledger {
 
   private async write(entries: string[]): Promise<void> {
     const lines = entries.map((entry) => `${entry};`);
-    await this.journal.append(this.name, `\n${lines.join('\n')}\n`);
+    await storing(this.journal.append(this.name, `\n${lines.join('\n')}\n`));
     for (const line of lines) this.apply(line);
   }
 

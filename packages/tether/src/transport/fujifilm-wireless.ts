@@ -71,6 +71,8 @@ export async function awaitCallback(
       const headers = await readNotify(scope, caller);
       const cameraHost = headers?.get('dsc');
       if (!headers || !cameraHost || !parseIpv4(cameraHost)) continue;
+      // Another photographer's camera may be on the same network.
+      if (parseIpv4(host) && !host.endsWith('.255') && cameraHost !== host) continue;
       await scope.guard(caller.write(ascii('HTTP/1.1 200 OK\r\n\0')));
       const port = Number(headers.get('dscport')) || PTPIP_PORT;
       return { host: cameraHost, port, name: headers.get('cameraname') ?? 'Fujifilm camera' };

@@ -14,6 +14,10 @@ const BROWSER_NOTE =
   'A browser cannot reach a camera. Use the phone app, or run “tethered-gallery tether” on a computer. ' +
   'Here you can connect to the simulated camera.';
 
+const FROM_CARD = 'Photos already on the card stay out of this event. Later ones arrive even after a break.';
+const LIVE_ONLY = 'Only shots taken while connected arrive. Import any others from the card.';
+const CATCH_UP_NOTES = { canon: FROM_CARD, nikon: FROM_CARD, sony: LIVE_ONLY, fujifilm: LIVE_ONLY };
+
 function Steps({ steps }: { steps: readonly string[] }): ReactElement {
   return (
     <Card>
@@ -62,7 +66,7 @@ export function SetupForm({ setup }: { setup: CameraSetup }): ReactElement {
           {hardware && <CameraSearch key={brand} brand={brand} onPick={setup.submit} />}
         </View>
       )}
-      <Text variant="caption">Photos already on the card stay there. Only new shots join this event.</Text>
+      <Text variant="caption">{CATCH_UP_NOTES[brand]}</Text>
     </>
   );
 }
