@@ -12,7 +12,8 @@ export const notifier: Notifier = {
       importance: Notifications.AndroidImportance.HIGH,
     });
     const current = await Notifications.getPermissionsAsync();
-    if (current.status !== Notifications.PermissionStatus.UNDETERMINED) return current.granted;
+    // Not by `status`: Android 13 reports `denied` before it has ever asked.
+    if (current.granted || !current.canAskAgain) return current.granted;
     return (await Notifications.requestPermissionsAsync()).granted;
   },
 

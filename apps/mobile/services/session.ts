@@ -1,4 +1,4 @@
-import { ApiError, createApi, type Session } from '@gallery/contract';
+import { ApiError, createApi, type Api, type Session } from '@gallery/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { timeoutSignal } from '@/utils/timeout-signal';
@@ -10,7 +10,7 @@ import { loadServerUrl, serverUrl } from './server-address';
 const USER_KEY = 'session-user';
 /** Stored in the place of a user id, so that a cookie which outlived an offline sign-out is not used again. */
 const SIGNED_OUT = 'signed-out';
-const AUTH_TIMEOUT_MS = 20_000;
+const AUTH_TIMEOUT_MS = 30_000;
 
 /** `expired` is not the user's wish, so shots that wait for upload must outlive it. */
 export type SessionEnd = 'signed-out' | 'deleted' | 'expired';
@@ -31,8 +31,13 @@ export const useSession = create<SessionState>(() => ({
   endedBy: null,
 }));
 
-/** For routes that need no account. */
-export const publicApi = createApi({ baseUrl: serverUrl });
+const send = createApi({ baseUrl: serverUrl }) as (name: string, input: object) => Promise<unknown>;
+
+/** For signing in and out. It gives up in time, since Android waits for ever on an address that does not answer. */
+export const publicApi = ((name: string, input?: object) =>
+  send(name, { ...input, signal: timeoutSignal(AUTH_TIMEOUT_MS) }).catch((error: unknown) => {
+    throw error instanceof ApiError ? error : new ApiError(0, 'unreachable', 'The server cannot be reached.');
+  })) as Api;
 
 const endListeners = new Set<EndListener>();
 let renewal: Promise<boolean> | null = null;
@@ -46,6 +51,8 @@ export async function startSession({ token, refreshToken, user }: Session): Prom
   // Another tab of this browser may have signed in to a different account.
   const { userId } = useSession.getState();
   if (userId && userId !== user.id) await endSession('expired');
+  // The last sign-out may have been cut short before it had cleared its lists.
+  if (!userId) await clearQueries();
   await Promise.all([writeRefreshToken(refreshToken), AsyncStorage.setItem(USER_KEY, user.id)]);
   queryClient.setQueryData(ME_KEY, user);
   useSession.setState({ status: 'signed-in', userId: user.id, token, endedBy: null });
@@ -72,14 +79,13 @@ async function renew(): Promise<boolean> {
   if (before.status === 'signed-out') return false;
   try {
     const body = { refreshToken: await readRefreshToken() };
-    const session = await publicApi('POST /auth/refresh', { body, signal: timeoutSignal(AUTH_TIMEOUT_MS) });
+    const session = await publicApi('POST /auth/refresh', { body });
     if (!isStillWanted()) return false;
     await startSession(session);
     return before.userId === null || before.userId === session.user.id;
   } catch (error) {
-    if (!(error instanceof ApiError)) throw new ApiError(0, 'unreachable', 'The server cannot be reached.');
     // Only the server's refusal ends a session. A poor network or a busy server does not.
-    if (error.status !== 401) throw error;
+    if (!(error instanceof ApiError && error.status === 401)) throw error;
     if (isStillWanted()) await endSession('expired');
     return false;
   }
@@ -101,6 +107,6 @@ export async function restoreSession(): Promise<void> {
 export async function signOut(): Promise<void> {
   const body = { refreshToken: await readRefreshToken() };
   // Signing out must work offline; the server's session then runs out by itself.
-  const told = publicApi('POST /auth/sign-out', { body, signal: timeoutSignal(AUTH_TIMEOUT_MS) }).catch(() => {});
+  const told = publicApi('POST /auth/sign-out', { body }).catch(() => {});
   await Promise.all([endSession('signed-out'), told]);
 }

@@ -1,4 +1,3 @@
-import { OverlayProvider } from '@gluestack-ui/core/overlay/creator';
 import { DarkTheme, DefaultTheme, ThemeProvider } from '@react-navigation/native';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { Stack } from 'expo-router';
@@ -8,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { LoadingState } from '@/components/ui';
 import { ConfirmHost } from '@/components/ui/confirm';
+import { LayerHost } from '@/components/ui/layer';
 import { ToastHost } from '@/components/ui/toast';
 import { useColors, useScheme, useThemeChoice } from '@/hooks/use-theme';
 import { applyTheme } from '@/services/appearance';
@@ -58,10 +58,10 @@ export function RootLayout(): ReactElement {
         <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
           <ThemeProvider value={{ ...base, colors: { ...base.colors, background: canvas } }}>
             <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-            <OverlayProvider>
+            <LayerHost>
               <Routes />
               <ConfirmHost />
-            </OverlayProvider>
+            </LayerHost>
             <ToastHost />
           </ThemeProvider>
         </PersistQueryClientProvider>

@@ -1,6 +1,10 @@
-import { Overlay } from '@gluestack-ui/core/overlay/creator';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Overlay, OverlayProvider } from '@gluestack-ui/core/overlay/creator';
+import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, StyleSheet, View } from 'react-native';
+import { create } from 'zustand';
+
+const useOpenLayers = create(() => ({ count: 0 }));
+const countLayer = (change: number): void => useOpenLayers.setState(({ count }) => ({ count: count + change }));
 
 export interface LayerProps {
   /** The dialog's accessible name. */
@@ -15,13 +19,19 @@ export interface LayerProps {
  * cannot do: it drops one that opens while another is showing or closing.
  */
 export function Layer({ label, onClose, children }: LayerProps): ReactElement {
+  const close = useEffectEvent(onClose);
+  // Subscribed once, because the latest subscriber hears the back button first and that must be the top layer.
   useEffect(() => {
+    countLayer(1);
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
+      close();
       return true;
     });
-    return () => subscription.remove();
-  }, [onClose]);
+    return () => {
+      countLayer(-1);
+      subscription.remove();
+    };
+  }, []);
 
   return (
     <Overlay isOpen isKeyboardDismissable={false}>
@@ -29,5 +39,17 @@ export function Layer({ label, onClose, children }: LayerProps): ReactElement {
         {children}
       </View>
     </Overlay>
+  );
+}
+
+/** Holds the screens, and keeps a screen reader out of them while a layer covers them. */
+export function LayerHost({ children }: { children: ReactNode }): ReactElement {
+  const isCovered = useOpenLayers((state) => state.count > 0);
+  return (
+    <OverlayProvider>
+      <View aria-hidden={isCovered} collapsable={false} className="flex-1">
+        {children}
+      </View>
+    </OverlayProvider>
   );
 }

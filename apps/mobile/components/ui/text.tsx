@@ -32,7 +32,12 @@ export function Text({ variant = 'body', tone, className, ...props }: TextProps)
   return (
     <NativeText
       role={isHeading ? 'heading' : undefined}
-      className={cn(VARIANTS[variant], TEXT_TONES[tone ?? (variant === 'caption' ? 'muted' : 'ink')], className)}
+      className={cn(
+        'min-w-0',
+        VARIANTS[variant],
+        TEXT_TONES[tone ?? (variant === 'caption' ? 'muted' : 'ink')],
+        className,
+      )}
       {...props}
     />
   );

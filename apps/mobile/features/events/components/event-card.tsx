@@ -45,7 +45,9 @@ export function EventCard({ event }: { event: GalleryEvent }): ReactElement {
       >
         <View className="h-[72px] w-[72px] items-center justify-center overflow-hidden rounded-lg bg-canvas">
           <Icon as={Camera} color="faint" size={24} />
-          {event.coverUrl && <Image source={mediaUrl(event.coverUrl)} alt="" style={StyleSheet.absoluteFill} />}
+          {event.coverUrl && (
+            <Image source={mediaUrl(event.coverUrl)} accessibilityLabel="" style={StyleSheet.absoluteFill} />
+          )}
         </View>
         <View className="flex-1 gap-0.5">
           <Text variant="strong" numberOfLines={2}>

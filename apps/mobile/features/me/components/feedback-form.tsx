@@ -29,12 +29,12 @@ export function FeedbackForm(): ReactElement {
         control={control}
         name="text"
         label="Your feedback"
-        hint={`It goes to whoever runs your server. ${length} of ${MAX_FEEDBACK_LENGTH} characters.`}
+        hint={`Goes to whoever runs your server · ${length} / ${MAX_FEEDBACK_LENGTH}`}
         multiline
       />
       {screenshot ? (
         <Card className="flex-row items-center p-2">
-          <Image source={screenshot.uri} alt="" style={{ width: 48, height: 48, borderRadius: 8 }} />
+          <Image source={screenshot.uri} accessibilityLabel="" style={{ width: 48, height: 48, borderRadius: 8 }} />
           <Text numberOfLines={1} className="flex-1">
             {screenshot.name}
           </Text>
