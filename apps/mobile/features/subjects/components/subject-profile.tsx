@@ -3,9 +3,11 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Download from 'lucide-react-native/icons/download';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { type ReactElement } from 'react';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import { useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { Button, Icon, Notice, Text } from '@/components/ui';
+import { SubjectLinkSheet } from '@/features/share/components/subject-link-sheet';
 import { useSubjectActions } from '../hooks/use-subject-actions';
 import { openBook } from '../navigation';
 import { FaceImage } from './face-image';
@@ -22,6 +24,7 @@ interface SubjectProfileProps {
 export function SubjectProfile({ subject, span, onRename, onExport }: SubjectProfileProps): ReactElement {
   const { id, eventId, name, hidden, keptCount } = subject;
   const { setHidden } = useSubjectActions(eventId);
+  const [isSharing, setSharing] = useState(false);
   return (
     <View className="gap-3">
       <View className="gap-3 md:flex-row md:items-center">
@@ -44,7 +47,14 @@ export function SubjectProfile({ subject, span, onRename, onExport }: SubjectPro
         </Pressable>
         <View className="flex-row gap-2">
           <Button className="grow px-3" label="Best photos" icon={BookOpen} onPress={() => openBook(eventId, [id])} />
-
+          <Button
+            className="grow px-3"
+            variant="secondary"
+            label="Link"
+            icon={QrCode}
+            disabled={hidden}
+            onPress={() => setSharing(true)}
+          />
           <Button
             className="grow px-3"
             variant="secondary"
@@ -63,6 +73,7 @@ export function SubjectProfile({ subject, span, onRename, onExport }: SubjectPro
         />
       )}
       <SamePerson eventId={eventId} subjectId={id} />
+      {isSharing && <SubjectLinkSheet open eventId={eventId} subject={subject} onClose={() => setSharing(false)} />}
     </View>
   );
 }

@@ -1,0 +1,183 @@
+import { readFile } from 'node:fs/promises';
+import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+import { readZip } from '../apps/server/test/read-zip';
+import { stagedPhoto, stageEvent } from '../apps/server/test/staged-event';
+import { expect, test } from './support/fixtures';
+
+const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+const checkbox = (page: Page, name: string | RegExp) => page.getByRole('checkbox', { name, exact: true });
+const card = (page: Page, label: string) => button(page, new RegExp(`^${label}, `));
+
+async function expectAccessible(page: Page) {
+  const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
+  expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
+}
+
+async function downloadZip(page: Page) {
+  const download = page.waitForEvent('download');
+  await button(page, 'Download ZIP').click();
+  const names = [...(await readZip(await readFile(await (await download).path()))).keys()].sort();
+  await expect(page.getByText(/\d+ files? exported/)).toBeVisible();
+  await page.getByRole('dialog').getByRole('button', { name: 'Done' }).click();
+  return names;
+}
+
+test('a photographer names subjects and puts their galleries right', async ({ app, account }) => {
+  const { event, params, photos, subjects } = await stageEvent(account);
+  await app.setViewportSize({ width: 390, height: 844 });
+  await app.goto(`/app/event/${event.id}/subjects`);
+
+  await test.step('name everyone in turn, and search', async () => {
+    await button(app, 'Unnamed 3').click();
+    await button(app, 'Add names').click();
+    for (const [subject, name] of [
+      [subjects.ana, 'Ana'],
+      [subjects.bea, 'Béa'],
+    ] as const) {
+      await expect(app.getByRole('heading', { name: `Name ${subject.label}` })).toBeVisible();
+      await app.getByRole('textbox', { name: 'Name', exact: true }).fill(name);
+      await app.keyboard.press('Enter');
+    }
+    await expect(app.getByRole('heading', { name: `Name ${subjects.cy.label}` })).toBeVisible();
+    await button(app, 'Skip').click();
+    await button(app, 'All 3').click();
+    await expectAccessible(app);
+    await app.getByLabel('Search subjects').fill(' BEA');
+    await expect(card(app, 'Béa')).toBeVisible();
+    await expect(card(app, 'Ana')).toBeHidden();
+    await app.getByLabel('Search subjects').clear();
+  });
+
+  await test.step('the list grows live', async () => {
+    await button(app, 'Few photos 1').click();
+    await expect(button(app, `${subjects.cy.label}, 1 photo`)).toBeVisible();
+    await account.upload(event.id, await stagedPhoto(['Cy'], 5));
+    await expect(button(app, new RegExp(`^${subjects.cy.label}, (2 photos|1 of 2 kept)`))).toBeVisible();
+    await button(app, 'All 3').click();
+  });
+
+  await test.step('not this person, with undo', async () => {
+    await card(app, 'Ana').click();
+    await button(app, 'Check faces').click();
+    await checkbox(app, 'Face in small.JPG').click();
+    await button(app, 'Not this person').click();
+    await expect(button(app, 'All 4')).toBeVisible();
+    await button(app, 'Undo').click();
+    await expect(button(app, 'All 5')).toBeVisible();
+  });
+
+  await test.step('choose a cover', async () => {
+    await checkbox(app, 'Face in group.JPG').click();
+    await button(app, 'Use as cover').click();
+    await expect(app.getByText('Cover changed')).toBeVisible();
+    const ana = await account.api('GET /events/:id/clusters/:clusterId', {
+      params: { ...params, clusterId: subjects.ana.id },
+    });
+    expect(ana.coverPhotoId).toBe(photos.group);
+  });
+
+  await test.step('split, then merge again', async () => {
+    await checkbox(app, 'Face in small.JPG').click();
+    await button(app, 'Split off').click();
+    await button(app, 'Split').click();
+    await expect(button(app, 'All 4')).toBeVisible();
+    await button(app, 'More for Ana').click();
+    await app.getByRole('button', { name: 'Merge with' }).click();
+    await expect(app.getByRole('dialog').getByRole('button', { name: 'Béa' })).toBeHidden();
+    await app
+      .getByRole('dialog')
+      .getByRole('button', { name: /^Subject \d+, 1 photo/ })
+      .click();
+    await button(app, 'Merge').click();
+    await expect(button(app, 'All 5')).toBeVisible();
+  });
+
+  await test.step('the viewer names the people in a photo', async () => {
+    await button(app, 'All 5').click();
+    await app.getByRole('button', { name: /^couple\.JPG/ }).click();
+    await button(app, 'Details').click();
+    await button(app, 'Béa').click();
+    await button(app, 'See their photos').click();
+    await expect(app).toHaveURL(new RegExp(subjects.bea.id));
+  });
+
+  await test.step('hide, then erase', async () => {
+    await button(app, 'More for Béa').click();
+    await button(app, 'Hide').click();
+    await app.getByRole('dialog', { name: 'Hide Béa?' }).getByRole('button', { name: 'Hide' }).click();
+    await expect(app.getByText('Hidden: Find Me does not match this person')).toBeVisible();
+    await button(app, 'More for Béa').click();
+    await button(app, 'Erase face data').click();
+    await button(app, 'Erase').click();
+    await expect(app.getByText('Face data erased')).toBeVisible();
+    const { clusters } = await account.api('GET /events/:id/clusters', { params });
+    expect(clusters.map(({ label }) => label).sort()).toEqual(['Ana', subjects.cy.label]);
+  });
+});
+
+test('a book creator picks the best photos and exports them', async ({ app, account }) => {
+  const { event, subjects } = await stageEvent(account);
+  const { ana, bea } = subjects;
+  await app.setViewportSize({ width: 1280, height: 900 });
+  await app.goto(`/app/event/${event.id}/subjects`);
+
+  await test.step('the couple together', async () => {
+    await button(app, 'Select').click();
+    for (const { label } of [ana, bea]) await checkbox(app, new RegExp(`^${label}, `)).click();
+    await button(app, 'Together').click();
+    await expect(button(app, 'All kept 2')).toBeVisible();
+    await button(app, 'Nobody else 1').click();
+    await expect(button(app, 'Open couple.JPG')).toBeVisible();
+    await button(app, `Leave out ${bea.label}`).click();
+  });
+
+  await test.step('best N, adjusted by hand, is still there after a reload', async () => {
+    await expect(button(app, 'All kept 5')).toBeVisible();
+    await app.getByRole('textbox', { name: 'Photos in the book' }).fill('5');
+    await button(app, 'Pick best').click();
+    await expect(button(app, 'Picks 4')).toBeVisible();
+    await expect(app.getByText('No more to suggest')).toBeVisible();
+    await expect(app.getByText('Small for print')).toHaveCount(1);
+    const saved = app.waitForResponse(/book\/picks/);
+    await checkbox(app, 'Pick group.JPG').click();
+    await saved;
+    await app.reload();
+    await expect(button(app, 'Picks 3')).toBeVisible();
+    await expectAccessible(app);
+  });
+
+  await test.step('export the picks', async () => {
+    await button(app, 'Export 3 picks').click();
+    await expect(app.getByText('1 photo is under 2400 px')).toBeVisible();
+    expect(await downloadZip(app)).toEqual([
+      expect.stringMatching(/^001_ana/),
+      '002_couple.jpg',
+      '003_small (small for print).jpg',
+    ]);
+  });
+
+  await test.step("export every subject's originals in folders", async () => {
+    await app.goto(`/app/event/${event.id}/subjects`);
+    await button(app, 'More for subjects').click();
+    await app.getByRole('button', { name: 'Export every subject' }).click();
+    await app.getByRole('radio', { name: 'Originals' }).click();
+    await expect(app.getByText('Smith Wedding - Subjects - Originals.zip')).toBeVisible();
+    const names = await downloadZip(app);
+    expect(names).toHaveLength(9);
+    expect(names).toContain(`${bea.label}/003_bea.JPG`);
+  });
+});
+
+test('face matching is turned off only after a warning', async ({ app, account }) => {
+  const { id } = await account.createEvent();
+  await app.goto(`/app/event/${id}/subjects`);
+  await expect(app.getByText('No subjects yet')).toBeVisible();
+  await button(app, 'More for subjects').click();
+  await app.getByRole('button', { name: 'Face matching' }).click();
+  await expect(app.getByText('Tell your guests')).toBeVisible();
+  await app.getByRole('switch', { name: 'Face matching' }).click();
+  await button(app, 'Turn off and erase').click();
+  await expect(app.getByText('Face matching is off')).toBeVisible();
+  expect((await account.api('GET /events/:id', { params: { id } })).faceMatching).toBe(false);
+});
