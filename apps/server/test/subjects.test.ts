@@ -121,6 +121,18 @@ describe('forming subjects', () => {
     expect(await event.find(between(one, other))).toBeNull();
   });
 
+  it('asks more of a match where all the guests look rather alike', async () => {
+    const family = person();
+    const guest = near(family, 0.45);
+    const [mixed, alike] = [await newEvent(), await newEvent()];
+    await mixed.add(guest, ...Array.from({ length: 24 }, person));
+    await alike.add(guest, ...Array.from({ length: 24 }, () => near(family, 0.45)));
+
+    const cousin = near(guest, 0.64);
+    expect([await mixed.find(cousin), await alike.find(cousin)]).toEqual([expect.any(String), null]);
+    expect(await alike.find(near(guest, 0.75))).toEqual(expect.any(String));
+  });
+
   it('lets a poor face join on strong evidence, even later, but never start a subject', async () => {
     const event = await newEvent();
     const guest = person();

@@ -21,8 +21,9 @@ export interface FaceRecord {
   model: string;
 }
 
-/** Extra care goes to this many of a photo's largest faces, so that its cost does not grow with a crowd. */
+/** Extra care goes to the largest faces of a photo of a few people. In a crowd, nobody stands out to deserve it. */
 const CAREFUL_FACES = 2;
+const CROWD = 8;
 /** A narrower face says nothing about who it is. */
 const MIN_EMBED_PIXELS = 16;
 const FULL_COVER_PIXELS = 320;
@@ -45,7 +46,8 @@ function relativeBox(box: Box, { width, height }: RgbImage): Box {
 export async function describeFaces(image: RgbImage, faces: Face[], embedder: Embedder): Promise<FaceRecord[]> {
   const records: FaceRecord[] = [];
   for (const [rank, face] of faces.entries()) {
-    const embed = rank < CAREFUL_FACES && isGoodFace(face) ? embedFaceCarefully : embedFace;
+    const deservesCare = rank < CAREFUL_FACES && faces.length < CROWD && isGoodFace(face);
+    const embed = deservesCare ? embedFaceCarefully : embedFace;
     records.push({
       box: relativeBox(face.box, image),
       quality: face.quality,

@@ -126,9 +126,13 @@ async function secondLook(image: RgbImage, { box, eyes }: Detection): Promise<nu
   return sigmoid(Math.max(...central));
 }
 
-/** Keeps the surest candidate for each face, and looks again at the doubtful ones. */
-export async function confirmFaces(image: RgbImage, candidates: Detection[]): Promise<Detection[]> {
-  const faces: Detection[] = [];
+/** Adds the surest candidate for each face that is not yet settled, and looks again at the doubtful ones. */
+export async function confirmFaces(
+  image: RgbImage,
+  candidates: Detection[],
+  settled: Detection[] = [],
+): Promise<Detection[]> {
+  const faces = [...settled];
   const doubted: Box[] = [];
   for (const candidate of candidates.toSorted((a, b) => b.score - a.score)) {
     if (faces.length + doubted.length >= MAX_CANDIDATES) break;
@@ -144,11 +148,10 @@ export async function confirmFaces(image: RgbImage, candidates: Detection[]): Pr
 
 /** The box of every face in the image. */
 export async function detectFaces(image: RgbImage): Promise<Detection[]> {
-  const candidates = await scanAtSizes(image, USUAL_SIZES);
-  const mayHideFaces =
-    candidates.every(({ score }) => score < SURE_SCORE) ||
-    candidates.some(({ box }) => box.width < SMALL_FACE * longEdge(image));
-  const hasFinerDetail = longEdge(image) > USUAL_SIZES[0]!;
-  const fine = mayHideFaces && hasFinerDetail ? await scanAtSizes(image, [FINE_SIZE]) : [];
-  return confirmFaces(image, [...candidates, ...fine]);
+  const faces = await confirmFaces(image, await scanAtSizes(image, USUAL_SIZES));
+  const isSmall = ({ box }: Detection): boolean => box.width < SMALL_FACE * longEdge(image);
+  const mayHideFaces = faces.some(isSmall) || faces.every(({ score }) => score < SURE_SCORE);
+  if (!mayHideFaces || longEdge(image) <= USUAL_SIZES[0]!) return faces;
+  const settled = faces.filter((face) => !isSmall(face));
+  return confirmFaces(image, [...faces.filter(isSmall), ...(await scanAtSizes(image, [FINE_SIZE]))], settled);
 }

@@ -1,4 +1,5 @@
-import { decodeImage, toRgbImage, toSharp } from '../image/open';
+import { PREVIEW_EDGE } from '../image/encode';
+import { openImage, toRgbImage, toSharp } from '../image/open';
 import type { RgbImage } from '../image/rgb-image';
 import type { Embedder } from '../models/manifest';
 import { confirmFaces, type Detection, detectFaces, scanAtSizes } from './detect';
@@ -14,9 +15,11 @@ export interface SelfieInput {
 
 export type SelfieReading = { outcome: 'face'; embedding: Float32Array } | { outcome: 'no-face' | 'several-faces' };
 
-const WORKING_EDGE = 1024;
+/** Enough for a close-up, and much quicker to decode than the size that a distant face needs. */
+const QUICK_EDGE = 640;
+const ENOUGH_FACE_PIXELS = 96;
 /** A selfie's face is large, so small sizes find it. */
-const SELFIE_SIZES = [256, 96];
+const SELFIE_SIZES = [192, 96];
 /** Sideways faces score up to about 0.75. Above this, the selfie is upright and no other turn is tried. */
 const UPRIGHT_SCORE = 0.8;
 const TURNS = [0, 90, 270, 180];
@@ -30,7 +33,13 @@ const CLOSE_UP = 0.25;
 
 interface View {
   image: RgbImage;
+  /** How far the picture has been turned clockwise. */
+  degrees: number;
   detections: Detection[];
+}
+
+async function turn(image: RgbImage, degrees: number): Promise<RgbImage> {
+  return degrees ? toRgbImage(toSharp(image).rotate(degrees)) : image;
 }
 
 /** How surely the picture shows an upright face. The detector alone also scores sideways faces well. */
@@ -41,18 +50,34 @@ async function uprightness({ image, detections: [surest] }: View): Promise<numbe
 }
 
 /** Some apps drop the orientation tag and leave the pixels sideways. */
-async function turnUpright(image: RgbImage): Promise<View> {
+async function turnUpright(image: RgbImage): Promise<View | null> {
   let best: View | null = null;
   let bestScore = 0;
   for (const degrees of TURNS) {
-    const turned = degrees ? await toRgbImage(toSharp(image).rotate(degrees)) : image;
-    const view = { image: turned, detections: await confirmFaces(turned, await scanAtSizes(turned, SELFIE_SIZES)) };
+    const turned = await turn(image, degrees);
+    const view = {
+      image: turned,
+      degrees,
+      detections: await confirmFaces(turned, await scanAtSizes(turned, SELFIE_SIZES)),
+    };
     const score = await uprightness(view);
     if (score >= UPRIGHT_SCORE) return view;
     if (score > bestScore) [best, bestScore] = [view, score];
   }
-  // Not a close-up at all: perhaps a full-length photo.
-  return best ?? { image, detections: await detectFaces(image) };
+  return best;
+}
+
+async function lookAt(bytes: Uint8Array): Promise<View> {
+  const { width, height, decode } = await openImage(bytes);
+  const quick = await turnUpright(await decode({ maxEdge: QUICK_EDGE }));
+  const isEnough = ({ box }: Detection): boolean =>
+    box.width >= ENOUGH_FACE_PIXELS || Math.max(width, height) <= QUICK_EDGE;
+  if (quick?.detections.some(isEnough)) return quick;
+
+  // Not a close-up: perhaps a full-length photo.
+  const degrees = quick?.degrees ?? 0;
+  const image = await turn(await decode({ maxEdge: PREVIEW_EDGE }), degrees);
+  return { image, degrees, detections: await detectFaces(image) };
 }
 
 function isCloseUp(box: Box, { width, height }: RgbImage): boolean {
@@ -71,7 +96,7 @@ function dominantFace({ image, detections }: View): Detection | null {
 
 /** Works in memory alone: neither the picture nor its embedding may be kept. */
 export async function readSelfie({ bytes, embedder }: SelfieInput): Promise<SelfieReading> {
-  const view = await turnUpright(await decodeImage(bytes, { maxEdge: WORKING_EDGE }));
+  const view = await lookAt(bytes);
   if (view.detections.length === 0) return { outcome: 'no-face' };
   const detection = dominantFace(view);
   if (!detection) return { outcome: 'several-faces' };

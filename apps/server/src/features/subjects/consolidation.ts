@@ -16,8 +16,8 @@ import { endAccess, findSubject, pairsNotKeptApart, type SubjectPair, updateSubj
 import type { SubjectRow } from './tables';
 
 /** A young subject changes with every face. After that it is looked over only each time that it doubles. */
-const YOUNG_FACES = 8;
-const REGROUPED_FACES = { min: 3, max: 32 };
+const YOUNG_FACES = 16;
+const REGROUPED_FACES = { min: 3, max: 64 };
 
 const isDueForReview = (faceCount: number): boolean =>
   faceCount <= YOUNG_FACES || Number.isInteger(Math.log2(faceCount));

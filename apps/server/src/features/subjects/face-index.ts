@@ -1,4 +1,4 @@
-import { type Look, lookOf, type Roster } from '@gallery/vision';
+import { calibrationAmong, type Look, lookOf, type Roster } from '@gallery/vision';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context';
 import type { Db } from '../../db/tables';
@@ -43,16 +43,17 @@ export async function indexAt(
   const base = held?.generation === generation ? held : undefined;
   if (base && base.revision >= revision) return base;
 
-  const subjects = await subjectsChangedSince(reader, eventId, base?.revision ?? 0);
+  const changed = await subjectsChangedSince(reader, eventId, base?.revision ?? 0);
   const faces = await looseFacesChangedSince(reader, eventId, base?.revision ?? 0);
+  const subjects = patched(
+    base?.subjects,
+    changed.map(({ id, looks, model }) => [id, looks && model === embedder.version ? decodeLooks(looks) : null]),
+  );
   const index: FaceIndex = {
     revision,
     generation,
-    calibration: embedder.calibration,
-    subjects: patched(
-      base?.subjects,
-      subjects.map(({ id, looks, model }) => [id, looks && model === embedder.version ? decodeLooks(looks) : null]),
-    ),
+    calibration: calibrationAmong(subjects.values(), embedder.calibration),
+    subjects,
     loose: patched(
       base?.loose,
       faces.map(({ id, embedding, model }) => [

@@ -1,0 +1,28 @@
+import type { Calibration } from '../models/manifest';
+import type { Look } from './looks';
+import { dot } from './vectors';
+
+/** With fewer subjects, the mean is mostly chance, and one person who was split would sway it. */
+const MIN_SUBJECTS = 20;
+/** A mixed crowd's mean cosine strays about this far above the model's `unrelated`. */
+const USUAL_EXCESS = 0.03;
+const MAX_EXCESS = 0.25;
+
+/** The mean cosine over all pairs, from the length of the sum. */
+function meanCosine(looks: Look[]): number {
+  const total = new Float32Array(looks[0]!.sum.length);
+  for (const { sum, length } of looks) for (let at = 0; at < total.length; at++) total[at]! += sum[at]! / length;
+  return (dot(total, total) - looks.length) / (looks.length * (looks.length - 1));
+}
+
+/**
+ * The model sees the guests of some events as all rather alike: a family, a school class, or people whom its training
+ * data neglected. Strangers then score higher too, so the scale moves up with the mean. It never moves down.
+ */
+export function calibrationAmong(subjects: Iterable<readonly Look[]>, base: Calibration): Calibration {
+  const looks = Array.from(subjects, ([first]) => first!);
+  if (looks.length < MIN_SUBJECTS) return base;
+  const excess = Math.min(Math.max(meanCosine(looks) - base.unrelated - USUAL_EXCESS, 0), MAX_EXCESS);
+  const raised = (cosine: number): number => cosine + excess * (1 - cosine);
+  return { unrelated: raised(base.unrelated), match: raised(base.match) };
+}
