@@ -1,6 +1,6 @@
-import { createApi } from '@gallery/contract';
 import sharp from 'sharp';
 import { type Account, sample } from './support';
+import { visit } from './support/guests';
 
 /** Different adults in the sample photos: the photo's number, then the face's centre and width. */
 export const PEOPLE = {
@@ -35,14 +35,6 @@ export async function openFindMe(url: string, account: Account, eventId: string)
   if (photoIds.length > 0)
     await account.api('PATCH /events/:id/photos', { params, body: { photoIds, cullState: 'kept' } });
   const { shareSlug: slug } = await account.api('PATCH /events/:id', { params, body: { galleryState: 'published' } });
-  const { token } = await createApi({ baseUrl: () => url })('POST /g/:slug/unlock', { params: { slug }, body: {} });
-  const api = createApi({ baseUrl: () => url, token: () => token });
-
-  return async (selfie: Uint8Array) => {
-    const body = new FormData();
-    body.set('consent', 'true');
-    body.set('selfie', new Blob([selfie as BlobPart]), 'selfie.jpg');
-    const { photos } = await api('POST /g/:slug/findme', { params: { slug }, body });
-    return photos.map(({ id }) => id);
-  };
+  const guest = await visit(url, slug);
+  return async (selfie: Uint8Array) => (await guest.findMe(selfie)).photos.map(({ id }) => id);
 }

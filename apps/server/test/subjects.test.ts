@@ -1,13 +1,13 @@
-// Grouping and corrections, on derived embeddings. find-me.test.ts covers the way from real pixels.
+// Grouping and corrections, on derived embeddings. face-matching.test.ts covers the way from real pixels.
 import fc from 'fast-check';
-import { sql } from 'kysely';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { inEvent } from '../src/features/events/repository';
-import { grantAccess, resolveAccess } from '../src/features/subjects/access';
+import { grantAccess } from '../src/features/subjects/access';
 import { indexPhoto } from '../src/features/subjects/indexing';
 import { expireFaceData } from '../src/features/subjects/retention';
 import { matchEmbedding } from '../src/features/subjects/selfie';
-import { addPhotoOf, type DerivedFace, faceRecords, POOR, seededFaces } from './derived-faces';
+import { addPhotoOf, faceRecords, POOR, seededFaces } from './derived-faces';
+import { subjectEvent } from './subject-event';
 import { type Account, startTestServer, type TestServer, tinyJpeg } from './support';
 
 let server: TestServer;
@@ -21,57 +21,7 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 
-async function newEvent() {
-  const { id } = await account.createEvent();
-  const { context } = server;
-  const { api } = account;
-  const at = (clusterId: string) => ({ id, clusterId });
-  const list = async () => (await api('GET /events/:id/clusters', { params: { id } })).clusters;
-  const add = (...faces: DerivedFace[]) => addPhotoOf(context, id, faces);
-  const facesOf = async (photoId: string) => (await api('GET /photos/:id/faces', { params: { id: photoId } })).faces;
-  return {
-    id,
-    list,
-    add,
-    facesOf,
-    /** Adds that many photos of one person alone. */
-    async shoot(who: Float32Array, count: number) {
-      const photoIds: string[] = [];
-      while (photoIds.length < count) photoIds.push(await add(near(who)));
-      return { photoIds, id: (await facesOf(photoIds[0]))[0].subject!.id };
-    },
-    galleries: async () => (await list()).map(({ photoIds }) => photoIds),
-    reindex: (photoId: string, ...faces: DerivedFace[]) =>
-      inEvent(context.db, id, (tx, event) => indexPhoto(context, tx, event, photoId, faceRecords(context, faces))),
-    find: async (selfie: Float32Array) => (await matchEmbedding(context, id, selfie))?.subjectId ?? null,
-    async link(subjectId: string) {
-      const grant = (await grantAccess(context.db, id, subjectId))!;
-      return () => resolveAccess(context.db, id, grant);
-    },
-    get: (subject: string) => api('GET /events/:id/clusters/:clusterId', { params: at(subject) }),
-    patch: (subject: string, body: object) =>
-      api('PATCH /events/:id/clusters/:clusterId', { params: at(subject), body }),
-    erase: (subject: string) => api('DELETE /events/:id/clusters/:clusterId', { params: at(subject) }),
-    merge: (subject: string, ...clusterIds: string[]) =>
-      api('POST /events/:id/clusters/:clusterId/merge', { params: at(subject), body: { clusterIds } }),
-    split: (subject: string, ...photoIds: string[]) =>
-      api('POST /events/:id/clusters/:clusterId/split', { params: at(subject), body: { photoIds } }),
-    remove: (subject: string, ...photoIds: string[]) =>
-      api('POST /events/:id/clusters/:clusterId/remove', { params: at(subject), body: { photoIds } }),
-    put: (subject: string, photoId: string, faceId?: string) =>
-      api('POST /events/:id/clusters/:clusterId/add', { params: at(subject), body: { photoId, faceId } }),
-    suggestions: async (clusterId?: string) =>
-      (await api('GET /events/:id/merge-suggestions', { params: { id }, query: { clusterId } })).suggestions,
-    candidates: async (subject: string) =>
-      (await api('GET /events/:id/clusters/:clusterId/candidates', { params: at(subject) })).faces,
-    async storedVectors() {
-      const { rows } = await sql<{ count: number }>`select
-        (select count(embedding) from faces where event_id = ${id}) +
-        (select count(looks) from subjects where event_id = ${id}) as count`.execute(context.db);
-      return rows[0].count;
-    },
-  };
-}
+const newEvent = () => subjectEvent(server, account, near);
 
 /** A direction that is as near to one as to the other. */
 function between(a: Float32Array, b: Float32Array) {
@@ -216,6 +166,23 @@ describe('forming subjects', () => {
     await event.reindex(photoId, guest);
     await event.reindex(photoId, guest);
     expect(await event.list()).toMatchObject([{ label: 'Subject 1', photoIds: [photoId] }]);
+  });
+
+  it('merges no galleries on a chance likeness halfway through a re-index', async () => {
+    const event = await newEvent();
+    const people = [person(), person()];
+    const [a, b] = [await event.shoot(people[0], 4), await event.shoot(people[1], 4)];
+    await event.patch(a.id, { label: 'Ana' });
+    const context = { ...server.context, embedder: { ...server.context.embedder, version: 'another' } };
+    for (let shot = 0; shot < 4; shot++) {
+      for (const [who, { photoIds }] of [a, b].entries()) {
+        const face = shot === 0 ? near(between(people[0], people[1]), 0.9) : near(people[who]);
+        await inEvent(context.db, event.id, (tx, row) =>
+          indexPhoto(context, tx, row, photoIds[shot], faceRecords(context, [face])),
+        );
+      }
+    }
+    expect(await event.list()).toMatchObject([a, b]);
   });
 
   it('compares faces neither across events nor across models', async () => {

@@ -153,15 +153,20 @@ describe('the model cache', () => {
 });
 
 describe("an operator's manifest", () => {
-  it('names its model relative to itself, and says what is wrong with it', async () => {
+  it('names its model relative to itself, versions it by content, and says what is wrong with it', async () => {
     const folder = await scratchFolder();
     const path = join(folder, 'manifest.json');
     const read = (manifest: object) => writeFile(path, JSON.stringify(manifest)).then(() => readEmbedder(path));
     const manifest = { ...BUNDLED_EMBEDDER, version: 'mine-1', file: 'mine.onnx' };
 
-    expect((await read(manifest)).file).toBe(join(folder, 'mine.onnx'));
+    await expect(read(manifest)).rejects.toThrow(/mine\.onnx/);
+    await writeFile(join(folder, 'mine.onnx'), 'one model');
+    const first = await read(manifest);
+    expect(first.file).toBe(join(folder, 'mine.onnx'));
+    expect((await read({ ...manifest, calibration: { unrelated: 0, match: 0.4 } })).version).toBe(first.version);
+    await writeFile(join(folder, 'mine.onnx'), 'another model');
+    expect((await read(manifest)).version).not.toBe(first.version);
     await expect(read({ ...manifest, calibration: { unrelated: 0.5, match: 0.3 } })).rejects.toThrow(/must be above/);
-    await expect(read({ ...manifest, version: BUNDLED_EMBEDDER.version })).rejects.toThrow(/version of its own/);
     await expect(readEmbedder(join(folder, 'missing.json'))).rejects.toThrow(/missing\.json cannot be used/);
   });
 });

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { dirname, resolve } from 'node:path';
 import { z } from 'zod';
@@ -75,8 +76,12 @@ export async function readEmbedder(manifestPath: string | undefined): Promise<Em
   if (!manifestPath) return BUNDLED_EMBEDDER;
   try {
     const manifest = embedder.parse(JSON.parse(await readFile(manifestPath, 'utf8')));
-    if (manifest.version === BUNDLED_EMBEDDER.version) throw new Error('The model needs a version of its own.');
-    return { ...manifest, file: resolve(dirname(manifestPath), manifest.file) };
+    const file = resolve(dirname(manifestPath), manifest.file);
+    // Embeddings of two models must never be compared, even if the operator forgets to change the version.
+    const digest = createHash('sha256')
+      .update(await readFile(file))
+      .update(JSON.stringify(manifest.input));
+    return { ...manifest, file, version: `${manifest.version}+${digest.digest('hex').slice(0, 8)}` };
   } catch (error) {
     const cause = error instanceof z.ZodError ? z.prettifyError(error) : (error as Error).message;
     throw new Error(`The face model manifest ${manifestPath} cannot be used: ${cause}`, { cause: error });

@@ -11,13 +11,15 @@ import {
 } from '@gallery/vision';
 import { type Draft, embedded, relearnSubject, saveLooks, startSubject } from './draft';
 import { placePhoto } from './placement';
-import { findFaces, moveAllFaces, updateFaces } from './repository/faces';
+import { awaitsModel, findFaces, moveAllFaces, updateFaces } from './repository/faces';
 import { endAccess, findSubject, pairsNotKeptApart, type SubjectPair, updateSubject } from './repository/subjects';
 import type { SubjectRow } from './tables';
 
 /** A young subject changes with every face. After that it is looked over only each time that it doubles. */
 const YOUNG_FACES = 16;
 const REGROUPED_FACES = { min: 3, max: 64 };
+/** One later face cannot have drawn its own person's selfie to the subject, so its leaving ends no link. */
+const FOUNDING_FACES = 3;
 
 const isDueForReview = (faceCount: number): boolean =>
   faceCount <= YOUNG_FACES || Number.isInteger(Math.log2(faceCount));
@@ -47,6 +49,8 @@ async function healSplit(draft: Draft, subjectId: string, looks: readonly Look[]
     .filter((other) => other.subjectId !== subjectId)
     .map((other): SubjectPair => [subjectId, other.subjectId]);
   for (const [a, b] of await pairsNotKeptApart(tx, pairs)) {
+    // Halfway through a re-index, one chance likeness would merge two whole galleries.
+    if (await awaitsModel(tx, [a, b], draft.model)) continue;
     const both = [(await findSubject(tx, eventId, a))!, (await findSubject(tx, eventId, b))!];
     const [into, from] = both.sort(bySeniority) as [SubjectRow, SubjectRow];
     if (from.name && from.name !== into.name) continue;
@@ -60,10 +64,11 @@ async function healSplit(draft: Draft, subjectId: string, looks: readonly Look[]
 async function undoWrongJoin(draft: Draft, subjectId: string): Promise<boolean> {
   const { tx, eventId, revision, calibration } = draft;
   const faces = embedded(draft, await findFaces(tx, 'subjectId', [subjectId]));
-  const [, ...strangers] = regroup(faces.filter(isGoodFace), calibration);
+  const good = faces.filter(isGoodFace);
+  const [, ...strangers] = regroup(good, calibration);
   if (strangers.length === 0) return false;
   const { name, curated, hidden } = (await findSubject(tx, eventId, subjectId))!;
-  if (name || curated) return false;
+  if (name || curated || (await awaitsModel(tx, [subjectId], draft.model))) return false;
 
   for (const group of strangers) {
     const newId = await startSubject(draft, { hidden });
@@ -75,6 +80,8 @@ async function undoWrongJoin(draft: Draft, subjectId: string): Promise<boolean> 
     await relearnSubject(draft, newId);
   }
   await relearnSubject(draft, subjectId);
+  if (strangers.every(([face, ...more]) => more.length === 0 && good.indexOf(face!) >= FOUNDING_FACES)) return true;
+
   // Nobody knows which of the two a link was given to, or which of them a poor face shows.
   await endAccess(tx, 'id', subjectId);
   const poor = faces.filter((face) => !isGoodFace(face));

@@ -11,12 +11,11 @@ export const CROP_LINK_SECONDS = 24 * 3600;
 const cropUrl = (signer: Signer, faceId: string): string =>
   signer.signUrl(`/faces/${faceId}/crop`, {}, CROP_LINK_SECONDS);
 
-export function subjectView(signer: Signer, { cover, model, ...subject }: SubjectSummary): Subject {
+export function subjectView(signer: Signer, { coverFaceId, model, ...subject }: SubjectSummary): Subject {
   return {
     ...subject,
     label: subjectLabel(subject),
-    coverPhotoId: cover && cover[1],
-    coverUrl: cover && cropUrl(signer, cover[0]),
+    coverUrl: coverFaceId && cropUrl(signer, coverFaceId),
     embeddingRef: model ?? '',
   };
 }

@@ -108,3 +108,16 @@ export function findFaceToCrop(
     .where('erased', '=', false)
     .executeTakeFirst();
 }
+
+/** Whether any of these subjects has a face that this model has not seen, as during a re-index. */
+export async function awaitsModel(db: Db, subjectIds: string[], model: string): Promise<boolean> {
+  const face = await db
+    .selectFrom('faces')
+    .select('id')
+    .where('subjectId', '=', anyOf(subjectIds))
+    .where('box', 'is not', null)
+    .where('model', 'is distinct from', model)
+    .limit(1)
+    .executeTakeFirst();
+  return face !== undefined;
+}

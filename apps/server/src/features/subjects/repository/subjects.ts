@@ -70,24 +70,24 @@ export async function findSharedPhotoName(db: Db, subjectIds: string[]): Promise
 export type SubjectSummary = Pick<SubjectRow, 'id' | 'eventId' | 'number' | 'name' | 'hidden' | 'model'> & {
   photoIds: string[];
   keptCount: number;
-  /** A face's id and its photo's. */
-  cover: [string, string] | null;
+  coverFaceId: string | null;
+  coverPhotoId: string | null;
 };
 
 /** Every subject that has a photo, or else the one asked for. */
 export async function summariseSubjects(db: Db, eventId: string, subjectId?: string): Promise<SubjectSummary[]> {
   const { rows } = await sql<SubjectSummary>`
-    select s.id, s.event_id, s.number, s.name, s.hidden, s.model,
-      coalesce(array_agg(p.id order by p.captured_at, p.id) filter (where p.id is not null), '{}') as photo_ids,
-      count(*) filter (where p.cull_state = 'kept') as kept_count,
-      string_to_array((array_agg(f.id || ' ' || p.id order by
-        p.id is not distinct from s.cover_photo_id desc, f.box is null, p.cull_state = 'kept' desc, f.appeal desc, f.id
-      ) filter (where p.id is not null))[1], ' ') as cover
-    from subjects s
-    left join faces f on f.subject_id = s.id
-    left join photos p on p.id = f.photo_id and not p.deleted
-    where s.event_id = ${eventId} ${subjectId ? sql`and s.id = ${subjectId}` : sql``}
-    group by s.id ${subjectId ? sql`` : sql`having count(p.id) > 0`}
+    select s.id, s.event_id, s.number, s.name, s.hidden, s.model, own.*,
+      (select photo_id from faces where id = own.cover_face_id) as cover_photo_id
+    from subjects s, lateral (
+      select coalesce(array_agg(p.id order by p.captured_at, p.id), '{}') as photo_ids,
+        count(*) filter (where p.cull_state = 'kept') as kept_count,
+        (array_agg(f.id order by
+          p.id is not distinct from s.cover_photo_id desc, f.box is null, p.cull_state = 'kept' desc, f.appeal desc, f.id
+        ))[1] as cover_face_id
+      from faces f join photos p on p.id = f.photo_id
+      where f.subject_id = s.id and not p.deleted) own
+    where s.event_id = ${eventId} and ${subjectId ? sql`s.id = ${subjectId}` : sql`own.cover_face_id is not null`}
     order by s.number`.execute(db);
   return rows;
 }

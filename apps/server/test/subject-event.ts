@@ -1,0 +1,60 @@
+import { sql } from 'kysely';
+import { inEvent } from '../src/features/events/repository';
+import { grantAccess, resolveAccess } from '../src/features/subjects/access';
+import { indexPhoto } from '../src/features/subjects/indexing';
+import { matchEmbedding } from '../src/features/subjects/selfie';
+import { addPhotoOf, type DerivedFace, faceRecords } from './derived-faces';
+import type { Account, TestServer } from './support';
+
+/** A new event, with a short way to do each thing to its subjects. */
+export async function subjectEvent(server: TestServer, account: Account, near: (who: Float32Array) => Float32Array) {
+  const { id } = await account.createEvent();
+  const { context } = server;
+  const { api } = account;
+  const at = (clusterId: string) => ({ id, clusterId });
+  const list = async () => (await api('GET /events/:id/clusters', { params: { id } })).clusters;
+  const add = (...faces: DerivedFace[]) => addPhotoOf(context, id, faces);
+  const facesOf = async (photoId: string) => (await api('GET /photos/:id/faces', { params: { id: photoId } })).faces;
+  return {
+    id,
+    list,
+    add,
+    facesOf,
+    /** Adds that many photos of one person alone. */
+    async shoot(who: Float32Array, count: number) {
+      const photoIds: string[] = [];
+      while (photoIds.length < count) photoIds.push(await add(near(who)));
+      return { photoIds, id: (await facesOf(photoIds[0]))[0].subject!.id };
+    },
+    galleries: async () => (await list()).map(({ photoIds }) => photoIds),
+    reindex: (photoId: string, ...faces: DerivedFace[]) =>
+      inEvent(context.db, id, (tx, event) => indexPhoto(context, tx, event, photoId, faceRecords(context, faces))),
+    find: async (selfie: Float32Array) => (await matchEmbedding(context, id, selfie))?.subjectId ?? null,
+    async link(subjectId: string) {
+      const grant = (await grantAccess(context.db, id, subjectId))!;
+      return () => resolveAccess(context.db, id, grant);
+    },
+    get: (subject: string) => api('GET /events/:id/clusters/:clusterId', { params: at(subject) }),
+    patch: (subject: string, body: object) =>
+      api('PATCH /events/:id/clusters/:clusterId', { params: at(subject), body }),
+    erase: (subject: string) => api('DELETE /events/:id/clusters/:clusterId', { params: at(subject) }),
+    merge: (subject: string, ...clusterIds: string[]) =>
+      api('POST /events/:id/clusters/:clusterId/merge', { params: at(subject), body: { clusterIds } }),
+    split: (subject: string, ...photoIds: string[]) =>
+      api('POST /events/:id/clusters/:clusterId/split', { params: at(subject), body: { photoIds } }),
+    remove: (subject: string, ...photoIds: string[]) =>
+      api('POST /events/:id/clusters/:clusterId/remove', { params: at(subject), body: { photoIds } }),
+    put: (subject: string, photoId: string, faceId?: string) =>
+      api('POST /events/:id/clusters/:clusterId/add', { params: at(subject), body: { photoId, faceId } }),
+    suggestions: async (clusterId?: string) =>
+      (await api('GET /events/:id/merge-suggestions', { params: { id }, query: { clusterId } })).suggestions,
+    candidates: async (subject: string) =>
+      (await api('GET /events/:id/clusters/:clusterId/candidates', { params: at(subject) })).faces,
+    async storedVectors() {
+      const { rows } = await sql<{ count: number }>`select
+        (select count(embedding) from faces where event_id = ${id}) +
+        (select count(looks) from subjects where event_id = ${id}) as count`.execute(context.db);
+      return rows[0].count;
+    },
+  };
+}
