@@ -7,6 +7,7 @@ import { openDatabase } from './db/database';
 import { migrate } from './db/migrate';
 import type { Db } from './db/tables';
 import { SetupError } from './errors';
+import { startUpkeep } from './db/upkeep';
 import { openJobQueue, type JobQueue } from './jobs/queue';
 import { createLogger } from './log';
 import { createMetrics, type Metrics } from './metrics';
@@ -53,6 +54,7 @@ export async function openContext(config: Config, closers: (() => Promise<unknow
   closers.push(() => vision.close());
   const jobs = await openJobQueue(db, engine, log);
   closers.push(() => jobs.stop());
+  if (engine.exclusive) closers.push(startUpkeep(db, log));
 
   return {
     config,

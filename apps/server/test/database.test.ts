@@ -6,6 +6,7 @@ import { afterAll, expect, test, vi } from 'vitest';
 import { readConfig } from '../src/config';
 import { openDatabase } from '../src/db/database';
 import { migrate } from '../src/db/migrate';
+import { tidy } from '../src/db/upkeep';
 import { createLogger } from '../src/log';
 
 const DATA_DIR = fs.mkdtempSync(join(tmpdir(), 'gallery-db-'));
@@ -30,6 +31,23 @@ test('every foreign key has an index, so that deleting an event takes time in st
       and not exists (select from pg_index where indrelid = conrelid and indkey[0] = any(conkey))`.execute(db);
   await engine.close();
   expect(rows).toEqual([]);
+});
+
+test('upkeep reuses the space of dead rows, gathers statistics and bounds the log', async () => {
+  const { db, engine } = await open();
+  await sql`create schema pgboss`.execute(db);
+  await sql`create table churn as select n, repeat('x', 900) as text from generate_series(1, 4000) n`.execute(db);
+  for (let round = 0; round < 20; round++) {
+    await sql`update churn set n = n + 1`.execute(db);
+    await tidy(db);
+  }
+  const { rows } = await sql<any>`
+    select reltuples, pg_relation_size(oid) as bytes, (pg_current_wal_lsn() - redo_lsn)::bigint as log
+    from pg_class, pg_control_checkpoint() where relname = 'churn'`.execute(db);
+  await engine.close();
+  expect(rows[0].reltuples).toBeCloseTo(4000, -3);
+  expect(rows[0].bytes).toBeLessThan(35e6);
+  expect(rows[0].log).toBeLessThan(51e6);
 });
 
 test('data from a newer release is refused untouched', async () => {
