@@ -1,4 +1,4 @@
-import { isActive } from '@gallery/tether';
+import { isActive, type NoticeKind } from '@gallery/tether';
 import { router } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
@@ -7,14 +7,17 @@ import { useTether } from '../hooks/use-tether';
 import { reconnect } from '../services/tethering';
 import { STATES } from '../wording';
 
+/** The other notices tell of something past, and would keep the warning lit for the whole shoot. */
+const ONGOING: NoticeKind[] = ['card-off', 'reduced', 'unreadable', 'storage'];
+
 /** The camera's state for a header. It opens the Tether screen, or reopens a session that gave up. */
 export function TetherPill({ eventId }: { eventId: string }): ReactElement {
   const { here, elsewhere, busyWith } = useTether(eventId);
   const open = (): void => router.push(`/event/${eventId}/tether`);
 
-  if (here?.state === 'closed' && here.problem)
+  if (here?.problem && here.model !== null && !isActive(here.state))
     return <CameraGlance label="Reconnect" tone="danger" onPress={reconnect} />;
-  if (here?.state === 'connected' && here.notices.length > 0) {
+  if (here?.state === 'connected' && here.notices.some(({ kind }) => ONGOING.includes(kind))) {
     return <CameraGlance label="Check camera" tone="warning" icon={TriangleAlert} onPress={open} />;
   }
   if (here && isActive(here.state)) return <CameraGlance {...STATES[here.state]} onPress={open} />;

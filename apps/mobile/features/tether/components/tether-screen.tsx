@@ -25,7 +25,7 @@ function SessionStatus({ session }: { session: TetherSnapshot }): ReactElement {
   const isExpected = state === 'lost' && (problem?.code === 'link' || problem?.code === 'not-found');
   return (
     <>
-      {state !== 'idle' && <SessionCard session={session} />}
+      {(state !== 'idle' || session.model !== null) && <SessionCard session={session} />}
       {state === 'lost' && <Notice tone="warning" message={RETRYING} />}
       {problem && !isExpected && <ProblemNotice problem={problem} />}
       {notices
@@ -60,7 +60,7 @@ export function TetherScreen(): ReactElement {
   const footer = isBusyHere ? (
     <Button label={here?.state === 'connecting' ? 'Cancel' : 'Disconnect'} variant="secondary" onPress={disconnect} />
   ) : (
-    <Button label={here?.state === 'closed' ? 'Reconnect' : 'Connect'} onPress={() => setup.submit()} />
+    <Button label={here?.model ? 'Reconnect' : 'Connect'} onPress={() => setup.submit()} />
   );
   return (
     <Screen title="Tether" subtitle={event.data?.name} footer={footer}>

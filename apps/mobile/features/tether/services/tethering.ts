@@ -56,6 +56,7 @@ function createSession(request: TetherRequest): TetherSession {
   const reporter = new SessionReporter({ api, clock: nativeClock, eventId, sessionId, onEventGone });
   let release: (() => void) | null = null;
   let lastState = 'idle';
+  const noticed = new Set<string>();
 
   const session = new TetherSession({
     link: linkFor(request),
@@ -65,6 +66,10 @@ function createSession(request: TetherRequest): TetherSession {
       reporter.update(snapshot);
       // A replaced session may still be finishing its last download.
       if (latest?.session === session) useTetherStore.setState({ current: { eventId, sessionId, snapshot } });
+      for (const { kind, message } of snapshot.notices) {
+        if ((kind === 'gap' || kind === 'older') && !noticed.has(kind)) toast.info(message);
+        noticed.add(kind);
+      }
       if (snapshot.state === lastState) return;
       lastState = snapshot.state;
       announce(request, snapshot);
