@@ -1,19 +1,17 @@
 import { createSocket } from 'node:dgram';
 import { once } from 'node:events';
-import { connect, createServer } from 'node:net';
+import { createServer } from 'node:net';
 import type { ByteStream, Network } from '../platform';
 import { Mailbox } from '../waiting';
+import { cameraSocket } from './camera-socket';
 import { byteStreamOf } from './streams';
 
 /** Any port will do for asking the routing table. */
 const DISCARD_PORT = 9;
-/** Lets a socket gather a whole chunk while the last is written to disk. */
-const READ_AHEAD = { readableHighWaterMark: 1024 * 1024 };
 
 export const nodeNetwork: Network = {
-  async connect({ host, port }, timeoutMs) {
-    const socket = connect({ host, port, family: 4, noDelay: true, ...READ_AHEAD });
-    const stream = byteStreamOf(socket);
+  async connect(to, timeoutMs) {
+    const { socket, stream } = cameraSocket(to);
     try {
       await once(socket, 'connect', { signal: AbortSignal.timeout(timeoutMs) });
       return stream;
