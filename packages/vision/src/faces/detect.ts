@@ -26,6 +26,8 @@ export interface Detection {
 const USUAL_SIZES = [640, 256, 96];
 /** Twice the cost of all the others together, so it is used only where small faces are likely. */
 const FINE_SIZE = 1024;
+/** Catches a hard close-up that falls between the usual sizes. */
+const CLOSE_UP_SIZE = 128;
 /** A face narrower than this share of the long edge suggests smaller ones that only the fine size can see. */
 const SMALL_FACE = 1 / 40;
 /** Enlarging more than this finds only faces that are too small to use. */
@@ -34,7 +36,7 @@ const MAX_ENLARGEMENT = 1.25;
 const MAX_CANDIDATES = 300;
 
 const CANDIDATE_SCORE = 0.2;
-const SURE_SCORE = 0.6;
+export const SURE_SCORE = 0.6;
 /** A doubtful candidate is a face when its two looks average this. */
 const CONFIRMED_SCORE = 0.4;
 /** The second look sees the candidate upright, in the middle, and at the size that the detector knows best. */
@@ -150,8 +152,10 @@ export async function confirmFaces(
 export async function detectFaces(image: RgbImage): Promise<Detection[]> {
   const faces = await confirmFaces(image, await scanAtSizes(image, USUAL_SIZES));
   const isSmall = ({ box }: Detection): boolean => box.width < SMALL_FACE * longEdge(image);
-  const mayHideFaces = faces.some(isSmall) || faces.every(({ score }) => score < SURE_SCORE);
-  if (!mayHideFaces || longEdge(image) <= USUAL_SIZES[0]!) return faces;
+  const isUnsure = faces.every(({ score }) => score < SURE_SCORE);
+  const needsFine = (isUnsure || faces.some(isSmall)) && longEdge(image) > USUAL_SIZES[0]!;
+  const more = await scanAtSizes(image, [...(needsFine ? [FINE_SIZE] : []), ...(isUnsure ? [CLOSE_UP_SIZE] : [])]);
+  if (more.length === 0) return faces;
   const settled = faces.filter((face) => !isSmall(face));
-  return confirmFaces(image, [...faces.filter(isSmall), ...(await scanAtSizes(image, [FINE_SIZE]))], settled);
+  return confirmFaces(image, [...faces.filter(isSmall), ...more], settled);
 }

@@ -2,7 +2,7 @@ import { PREVIEW_EDGE } from '../image/encode';
 import { openImage, toRgbImage, toSharp } from '../image/open';
 import type { RgbImage } from '../image/rgb-image';
 import type { Embedder } from '../models/manifest';
-import { confirmFaces, type Detection, detectFaces, scanAtSizes } from './detect';
+import { confirmFaces, type Detection, detectFaces, scanAtSizes, SURE_SCORE } from './detect';
 import { embedFaceCarefully } from './embed';
 import { inspectFace } from './find-faces';
 import type { Box } from './geometry';
@@ -88,8 +88,10 @@ function isCloseUp(box: Box, { width, height }: RgbImage): boolean {
 
 /** The one face that the picture is of, or null among equals. */
 function dominantFace({ image, detections }: View): Detection | null {
-  const widest = Math.max(...detections.map(({ box }) => box.width));
-  const equals = detections.filter(({ box }) => box.width >= EQUAL_WIDTH * widest);
+  const sure = detections.filter(({ score }) => score >= SURE_SCORE);
+  const faces = sure.length > 0 ? sure : detections;
+  const widest = Math.max(...faces.map(({ box }) => box.width));
+  const equals = faces.filter(({ box }) => box.width >= EQUAL_WIDTH * widest);
   const contenders = equals.length === 1 ? equals : equals.filter(({ box }) => isCloseUp(box, image));
   return contenders.length === 1 ? contenders[0]! : null;
 }
