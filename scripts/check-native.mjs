@@ -12,10 +12,10 @@ import ts from 'typescript';
 
 const APP = fileURLToPath(new URL('../apps/mobile', import.meta.url));
 const MODULE = join(APP, 'modules/camera-link');
-const PLATFORMS = /** @type {const} */ ([
+const PLATFORMS = [
   { language: 'kotlin', folder: 'android', extension: '.kt', interfaces: ['SharedApi'] },
   { language: 'swift', folder: 'ios', extension: '.swift', interfaces: ['SharedApi', 'IosApi'] },
-]);
+];
 /** @type {Record<string, string>} */
 const TYPESCRIPT_TYPES = {
   Int: 'number',
@@ -76,7 +76,7 @@ function faultyLines(node) {
   return isFaulty ? [node.range().start.line + 1] : children.flatMap(faultyLines);
 }
 
-/** @param {(typeof PLATFORMS)[number]} platform */
+/** @param {{ language: string, folder: string, extension: string, interfaces: string[] }} platform */
 function checkSources({ language, folder, extension, interfaces }) {
   const names = readdirSync(join(MODULE, folder), { recursive: true, encoding: 'utf8' });
   const files = names

@@ -19,6 +19,9 @@ import {
   until,
 } from '../../server/test/support';
 
+const DELETE_OBJECT = 0x100b;
+const BUSY = 0x2019;
+
 let server: TestServer;
 let account: Account;
 let scratch: string;
@@ -133,6 +136,23 @@ describe('the camera and tether commands', () => {
     await start().printed(/left from an earlier run[^]*Connected/);
     expect(await uploadedHashes(event.id, 3)).toEqual([online!, offline!, whileDead!].map(sha256).sort());
     expect(camera.guids.size).toBe(1);
+  });
+
+  it('makes one photo of a Fujifilm file that a drop had it fetch twice', async () => {
+    const event = await account.createEvent();
+    const camera = await simulator({ brand: 'fujifilm' });
+    camera.body.faults.refuse = ({ code }) => {
+      if (code !== DELETE_OBJECT) return undefined;
+      camera.body.faults.refuse = undefined;
+      camera.drop();
+      return BUSY;
+    };
+    const client = tether('fujifilm', camera.port, event.id);
+    await camera.connected();
+    await camera.shoot({ name: 'DSCF0001.JPG', bytes: await tinyJpeg() });
+    await client.printed(/Received DSCF0001[^]*dropped[^]*Received DSCF0001[^]*2 done/);
+    expect((await client.stop()).output).toContain('Shots received: 1.');
+    expect(await account.photos(event.id)).toMatchObject([{ uploadState: 'uploaded', files: [{ kind: 'jpeg' }] }]);
   });
 
   it('names the cause when it cannot start', async () => {

@@ -60,7 +60,7 @@ describe('the session', () => {
 
   it('gives each drop its own 60 s', async () => {
     const { clock, wire, states } = await connected();
-    for (const _ of [1, 2]) {
+    for (let drop = 0; drop < 2; drop++) {
       wire.isUp = false;
       wire.cut();
       await clock.advance(50_000);

@@ -64,7 +64,7 @@ it('learns a Fujifilm’s port from its call-back, again after a drop', async ()
 it('pairs with a newer Nikon once, and keeps its identity', async () => {
   const { camera, connect } = await onWifi('nikon');
   camera.body.pairing = 'waiting';
-  for (const _ of [1, 2]) {
+  for (let visit = 0; visit < 2; visit++) {
     const { session, states } = connect();
     await camera.connected();
     await session.disconnect();
