@@ -8,9 +8,9 @@ import type { Cast, MainFace } from './main-faces';
 import { mouthOf } from './mouth';
 import { badness, ONLY_HIGH, type Scale } from './scale';
 
-const OPENNESS: Scale = { high: 0.214, medium: 0.168, low: 0.09 };
+const OPENNESS: Scale = { high: 0.158, medium: 0.13, low: 0.05 };
 /** Each face is one more chance of a false alarm, so every doubling of the faces asks this much more of a blink. */
-const CROWD_MARGIN = 0.015;
+const CROWD_MARGIN = 0.012;
 
 /** Below this many pixels from corner to corner, the lids are less than a pixel apart. */
 const MIN_EYE_SPAN = 20;
@@ -63,7 +63,9 @@ async function readFace(image: RgbImage, member: MainFace, cast: Cast, photoBlur
   }
   const openness = await measureOpenness(image, face, CROWD_MARGIN * Math.log2(cast.main.length));
   const score = badness(openness, OPENNESS);
-  if (score <= CULL_THRESHOLDS.high) return { score, eyes: 'open', allowance: null };
+  // Blur smears open eyes shut, so it must not be outscored by the blink that it may have caused.
+  const isSmeared = blur > CULL_THRESHOLDS.medium;
+  if (score <= CULL_THRESHOLDS.high) return { score, eyes: isSmeared ? 'unclear' : 'open', allowance: null };
 
   const allowance = allowanceFor(
     face,
@@ -72,8 +74,7 @@ async function readFace(image: RgbImage, member: MainFace, cast: Cast, photoBlur
   if (allowance) return { score: excused(score), eyes: 'closed', allowance };
   const isDoubtful = Math.abs(face.pose.yaw) > PROFILE_DEGREES || (isDistant && eyeSpan(face.mesh) < SURE_EYE_SPAN);
   if (isDoubtful) return { score: excused(score), eyes: 'unclear', allowance };
-  // Blur smears open eyes shut, so it must not be outscored by the blink that it may have caused.
-  if (blur > CULL_THRESHOLDS.medium) return { score: Math.min(score, photoBlur), eyes: 'unclear', allowance };
+  if (isSmeared) return { score: Math.min(score, photoBlur), eyes: 'unclear', allowance };
   return { score, eyes: 'closed', allowance };
 }
 

@@ -25,9 +25,9 @@ export interface Cast {
   everyone: Face[];
 }
 
-/** A false face would be judged as the subject. Most are small, so a small face must be a surer one. */
+/** A false face would be judged as the subject. Most are small, so the score needed falls with a face's size. */
 const MIN_PRESENCE = 0.9;
-const MIN_DISTANT_SCORE = 0.6;
+const MIN_SCORE_AT_NO_SIZE = 0.66;
 /** A face under this share of the long edge may stand behind the real subject, such as the rings or the cake. */
 const DISTANT_SIZE = 0.08;
 /** Smaller faces are figures in a scene. */
@@ -57,7 +57,7 @@ export function findCast(image: RgbImage, faces: Face[], map: EdgeMap): Cast {
   const scale = map.width / image.width;
   const sizeOf = ({ box }: Face): number => Math.max(box.width, box.height) / Math.max(image.width, image.height);
   const sure = faces.filter(
-    (face) => face.presence >= MIN_PRESENCE && (sizeOf(face) >= DISTANT_SIZE || face.score >= MIN_DISTANT_SCORE),
+    (face) => face.presence >= MIN_PRESENCE && face.score >= MIN_SCORE_AT_NO_SIZE - sizeOf(face),
   );
   const minSize = Math.max(MIN_SIZE, MIN_SHARE_OF_LARGEST * Math.max(...sure.map(sizeOf)));
 

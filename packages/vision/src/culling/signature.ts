@@ -25,10 +25,14 @@ const MOUTH_STEPS = 200;
 const MAX_SHIFT = 4;
 const MAX_COLOUR_DISTANCE = 32;
 /** What the scene and the best matching face may together lack of a perfect correlation. */
-const MAX_MISMATCH = 0.08;
+const MAX_MISMATCH = 0.06;
 const FACE_WEIGHT = 0.5;
 /** In eye spans. A smile and a straight face are two photos, however still the rest has stayed. */
 const MAX_MOUTH_CHANGE = 0.08;
+/** Beyond this gap, a mouth is simply open. */
+const OPEN_MOUTH = 0.12;
+/** The mesh, and so the patch, wavers from frame to frame on a face that is turned further. */
+const MAX_YAW_DEGREES = 30;
 /** Added to each variance, so that two blank frames do not match by their noise. */
 const BLANK_VARIANCE = 1;
 
@@ -48,14 +52,15 @@ function facePatch(image: RgbImage, { mesh }: Face): number[] {
     patch[row * FACE_SIDE + column]! += value / FACE_SAMPLES ** 2;
   });
   const { gap, width } = mouthOf(mesh);
-  return [...patch, ...[gap, width].map((length) => Math.min(length, 1) * MOUTH_STEPS)];
+  return [...patch, Math.min(gap, OPEN_MOUTH) * MOUTH_STEPS, Math.min(width, 1) * MOUTH_STEPS];
 }
 
 /** `frame` is a small copy of `image`, in whose pixels the faces lie. */
 export async function makeSignature(image: RgbImage, frame: RgbImage, mainFaces: Face[]): Promise<Uint8Array> {
   const thumbnail = await squeeze(frame, SIDE);
   const grey = smoothed(toLuma(thumbnail));
-  const patches = mainFaces.length > MAX_FACES ? [] : mainFaces.map((face) => facePatch(image, face));
+  const facing = mainFaces.filter(({ pose }) => Math.abs(pose.yaw) <= MAX_YAW_DEGREES);
+  const patches = mainFaces.length > MAX_FACES ? [] : facing.map((face) => facePatch(image, face));
   return Uint8Array.from([
     Math.round((SHAPE_STEPS * image.width) / (image.width + image.height)),
     ...(await squeeze(thumbnail, COLOUR_SIDE)).data,
@@ -104,7 +109,7 @@ function patchesOf(signature: Uint8Array): Uint8Array[] {
 
 function faceMismatch(a: Uint8Array, b: Uint8Array): number {
   const change = (at: number): number => Math.abs(a[at]! - b[at]!) / MOUTH_STEPS;
-  const isSameExpression = change(FACE_SIDE ** 2) + change(FACE_SIDE ** 2 + 1) <= MAX_MOUTH_CHANGE;
+  const isSameExpression = Math.max(change(FACE_SIDE ** 2), change(FACE_SIDE ** 2 + 1)) <= MAX_MOUTH_CHANGE;
   return isSameExpression ? FACE_WEIGHT * (1 - correlation(a, b, FACE_SIDE)) : Infinity;
 }
 

@@ -18,8 +18,7 @@ export interface Contender {
 }
 
 const FAULTS = ['blur', 'exposure', 'blink'] as const;
-/** Light barely changes within a burst, so a small difference in it should not outweigh focus or eyes. */
-const EXPOSURE_WEIGHT = 0.5;
+const BLINK_WEIGHT = 4;
 
 export function judgeScores(scores: Scores, sensitivity: Sensitivity): Verdict {
   const worst = FAULTS.reduce((a, b) => (scores[b] > scores[a] ? b : a));
@@ -31,7 +30,11 @@ export function judgeScores(scores: Scores, sensitivity: Sensitivity): Verdict {
 
 const passes = (scores: Scores, level: Sensitivity): boolean => judgeScores(scores, level).cullState === 'kept';
 const levelsFailed = ({ scores }: Contender): number => SENSITIVITIES.filter((level) => !passes(scores, level)).length;
-const flaws = ({ scores }: Contender): number => scores.blink + scores.blur + EXPOSURE_WEIGHT * scores.exposure;
+
+/** Any gain in sharpness is real, while low blink and exposure scores differ only by the noise of their measures. */
+function flaws({ scores: { blink, blur, exposure } }: Contender): number {
+  return Math.sqrt(blur) + BLINK_WEIGHT * blink ** 3 + exposure ** 3;
+}
 
 /**
  * Frames that pass a stricter level come first. The same frame then wins at every level that it passes,

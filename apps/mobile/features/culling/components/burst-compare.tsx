@@ -54,7 +54,7 @@ function FrameCard({ frame, closeUp, isSaving, onPick }: FrameCardProps): ReactE
       )}
     >
       <Image
-        alt=""
+        accessibilityLabel=""
         recyclingKey={frame.id}
         source={frame.previewUrl && mediaUrl(frame.previewUrl)}
         style={{ width: '100%', aspectRatio: frame.width / frame.height, borderRadius: 6 }}

@@ -17,7 +17,7 @@ function ArrivalSwitch({ event, disabled }: { event: GalleryEvent; disabled: boo
     <Card>
       <Switch
         label="Cull photos as they arrive"
-        hint={isOn ? 'Rejecting hides a photo and never deletes it.' : 'New photos reach guests only after a run.'}
+        hint={isOn ? 'Rejects are hidden, never deleted.' : 'New photos reach guests only after a run.'}
         value={isOn}
         disabled={disabled}
         onChange={(autoCull) => update.mutate({ autoCull }, { onError: (error) => toast.error(error) })}

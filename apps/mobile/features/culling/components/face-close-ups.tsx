@@ -32,7 +32,7 @@ function CloseUp({ photo, face, side }: CloseUpProps): ReactElement {
       <View className="overflow-hidden rounded-xl bg-control" style={{ width: side, height: side }}>
         {photo.previewUrl && (
           <Image
-            alt=""
+            accessibilityLabel=""
             source={mediaUrl(photo.previewUrl)}
             contentFit="fill"
             style={{ position: 'absolute', left, top, width, height }}

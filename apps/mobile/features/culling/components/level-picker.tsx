@@ -33,10 +33,14 @@ export function LevelPicker({ value, inUse, levels, onChange }: LevelPickerProps
               <Text variant="label" tone={strong}>
                 {levelName(level)}
               </Text>
-              <Text tone={strong} className="text-2xl font-bold">
-                {kept}
-              </Text>
-              <Text variant="tiny" tone={soft}>{`kept of ${kept + rejected}`}</Text>
+              {kept + rejected > 0 && (
+                <>
+                  <Text tone={strong} className="text-2xl font-bold">
+                    {kept}
+                  </Text>
+                  <Text variant="tiny" tone={soft}>{`kept of ${kept + rejected}`}</Text>
+                </>
+              )}
             </Pressable>
           );
         })}

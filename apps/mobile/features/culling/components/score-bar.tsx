@@ -1,3 +1,4 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { View, type DimensionValue } from 'react-native';
 import { cn, Icon, Text } from '@/components/ui';
@@ -40,9 +41,12 @@ export function ScoreBar({ fault, score, threshold }: ScoreBarProps): ReactEleme
         </View>
         <View className="absolute h-4 w-0.5 rounded-full bg-ink" style={{ left: percent(threshold) }} />
       </View>
-      <Text variant="label" tone={isOver ? 'danger' : 'muted'} className="min-w-14 text-right">
-        {isOver ? `${shown} over` : shown}
-      </Text>
+      <View className="min-w-11 flex-row items-center justify-end gap-1">
+        {isOver && <Icon as={TriangleAlert} color="danger" size={14} />}
+        <Text variant="label" tone={isOver ? 'danger' : 'muted'}>
+          {shown}
+        </Text>
+      </View>
     </View>
   );
 }
