@@ -4,9 +4,10 @@ import { badness, ONLY_HIGH, type Scale } from './scale';
 
 /** Edge widths in the frame as it is judged, where a crisp edge measures about 1.4. */
 const EYES: Scale = { high: 2.3, medium: 2.65, low: 3.2 };
-const CRISP_EYES = 0.1;
+/** Eyes that score under this prove the focus, however small they are. */
+const CRISP_EYES = 0.15;
 /** The best of many regions is always narrower than one given region, so it must meet a stricter scale. */
-const SHARPEST_REGION: Scale = { high: 1.63, medium: 1.75, low: 2.15 };
+const SHARPEST_REGION: Scale = { high: 1.62, medium: 1.73, low: 2.15 };
 
 const TILE_PIXELS = 48;
 const REGION_TILES = 3;
