@@ -6,15 +6,9 @@ import { renewSession, useSession } from './session';
 const token = (): string | null => useSession.getState().token;
 const send = createApi({ baseUrl: serverUrl, token, renew: renewSession }) as (...input: unknown[]) => Promise<unknown>;
 
-/** The token for a request that `api` does not make, such as a socket. Null once signed out. */
-export async function accessToken(): Promise<string | null> {
-  if (!token()) await renewSession();
-  return token();
-}
-
 export const api = (async (...input: unknown[]) => {
   try {
-    await accessToken();
+    if (!token()) await renewSession();
     return await send(...input);
   } catch (error) {
     if (!(error instanceof ApiError && error.status === 0)) throw error;

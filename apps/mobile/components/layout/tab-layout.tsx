@@ -3,12 +3,12 @@ import { Tabs } from 'expo-router';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactElement } from 'react';
-import { enableScreens } from 'react-native-screens';
+import { enableScreens, screensEnabled } from 'react-native-screens';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { BottomTabs, SideTabs } from './main-navigation';
 
 // Off by default in a browser, where the keyboard could then reach the controls of the tab behind.
-enableScreens();
+if (!screensEnabled()) enableScreens();
 
 const TABS = [
   { name: 'index', label: 'Events', icon: Images },

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { cn } from './cn';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -28,34 +28,5 @@ export function Badge({ label, tone = 'muted', icon, className }: BadgeProps): R
         {label}
       </Text>
     </View>
-  );
-}
-
-/** A state in a header. With `onPress` it is a button. */
-export function Pill({
-  label,
-  tone = 'muted',
-  icon,
-  className,
-  onPress,
-}: BadgeProps & { onPress?: () => void }): ReactElement {
-  const pill = (
-    <View className={cn('min-h-8 flex-row items-center gap-2 rounded-full bg-control px-3', className)}>
-      {icon ? <Icon as={icon} color={tone} size={15} /> : <StatusDot tone={tone} />}
-      <Text variant="tiny" numberOfLines={1} className="shrink">
-        {label}
-      </Text>
-    </View>
-  );
-  if (!onPress) return pill;
-  return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      onPress={onPress}
-      className="min-h-11 shrink justify-center active:opacity-60"
-    >
-      {pill}
-    </Pressable>
   );
 }

@@ -1,5 +1,5 @@
 export { ActionMenu, type MenuAction } from './action-menu';
-export { Badge, Pill, StatusDot, type StateTone } from './badge';
+export { Badge, StatusDot, type StateTone } from './badge';
 export { Button, IconButton } from './button';
 export { Card, Section } from './card';
 export { Checkbox } from './checkbox';
