@@ -198,10 +198,17 @@ test('the profile takes a new name, and storage counts what is stored and no mor
 
   const event = await account.createEvent();
   const [stored, announced] = [await tinyJpeg(), await tinyJpeg()];
-  await account.upload(event.id, stored);
+  const photoId = await account.upload(event.id, stored);
   await account.upload(event.id, stored);
   await account.announce(event.id, announced, { name: 'IMG_0002.JPG' });
   expect((await account.api('GET /me')).storageBytes).toBe(stored.length);
+
+  await account.analysed(event.id);
+  const { edit } = await account.api('POST /edits', { body: { photoId, params: { exposure: 1 } } });
+  await server.idle();
+  const edited = await server.context.store.read(edit.outputKey);
+  expect((await account.api('GET /me')).storageBytes).toBe(stored.length + edited.length);
+
   await account.api('DELETE /events/:id', { params: { id: event.id } });
   await until(async () => (await server.storedKeys(`events/${event.id}/`)).length === 0);
   expect((await account.api('GET /me')).storageBytes).toBe(0);

@@ -10,6 +10,7 @@ export const edits = [
     idle jsonb not null default '[]',
     state text not null default 'pending',
     error text,
+    byte_size integer not null default 0,
     becomes_current boolean not null default true,
     created_at timestamptz not null default now()
   )`,

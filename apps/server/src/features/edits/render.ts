@@ -31,7 +31,7 @@ async function renderFiles(
     store.put(editPreviewKey, preview),
     store.put(editThumbKey, thumb),
   ]);
-  return { state: 'done', idle: JSON.stringify(idle) };
+  return { state: 'done', idle: JSON.stringify(idle), byteSize: full.length };
 }
 
 /** The edit, the photo's look and the job's counts change together, and only once for each edit. */

@@ -15,6 +15,8 @@ export interface EditsTable {
   idle: OptionalJson<PremiumEditSetting[]>;
   state: Generated<Edit['state']>;
   error: string | null;
+  /** Of the full-size file, for the account's storage figure. */
+  byteSize: Generated<number>;
   /** Cleared by a later save or revert, so that a slow batch never undoes the photographer's newer choice. */
   becomesCurrent: Generated<boolean>;
   createdAt: Generated<Date>;
