@@ -22,7 +22,7 @@ export function goBack(): void {
 
 export function Header({ title, subtitle, back = true, actions, controls }: HeaderProps): ReactElement {
   return (
-    <View className="gap-1 px-5 pb-3 pt-2">
+    <View className="gap-2 px-5 pb-3 pt-3">
       <View className="min-h-12 flex-row items-center gap-1">
         {back && (
           <IconButton label="Back" icon={ChevronLeft} className="-ml-3.5" onPress={back === true ? goBack : back} />

@@ -53,7 +53,7 @@ export function SideTabs({ items, active }: NavigationProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <View className="bg-card" style={{ paddingTop: insets.top, paddingLeft: insets.left }}>
-      <View className="h-16 flex-row items-center gap-3 px-6">
+      <View className="h-[72px] flex-row items-center gap-3 px-6">
         <Icon as={Aperture} size={22} />
         <Text variant="strong">Tethered Gallery</Text>
       </View>

@@ -15,7 +15,7 @@ interface SwitchProps {
 
 export function Switch({ label, hint, value, onChange, disabled, accessory }: SwitchProps): ReactElement {
   const colors = useColors();
-  const thumb = value ? colors['on-primary'] : 'white';
+  const thumb = value ? colors.primary : colors.faint;
   return (
     <View className="min-h-11 flex-row items-center gap-4">
       <View className="flex-1 gap-0.5">
@@ -30,7 +30,7 @@ export function Switch({ label, hint, value, onChange, disabled, accessory }: Sw
         value={value}
         onValueChange={onChange}
         disabled={disabled}
-        trackColor={{ false: colors.faint, true: colors.primary }}
+        trackColor={{ false: colors.line, true: colors.faint }}
         thumbColor={thumb}
         // The browser's switch names the thumb's other colour apart.
         {...{ activeThumbColor: thumb }}
