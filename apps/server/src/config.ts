@@ -19,12 +19,21 @@ const origin = z
   .refine((url) => new URL(url).pathname === '/', 'expected an address without a path')
   .transform((url) => new URL(url).origin);
 
+const proxy = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'linklocal', 'uniquelocal'])]);
+const proxies = z
+  .string()
+  .transform((list) => list.toLowerCase().match(/[^\s,]+/g) ?? [list])
+  .refine(
+    (list) => list.every((entry) => proxy.safeParse(entry).success && !entry.endsWith('/0')),
+    "expected your proxies' IP addresses or ranges, such as 127.0.0.1 or 10.0.0.0/8",
+  );
+
 const settings = z.object({
   ...accountSettings,
   PORT: whole(0, 65_535).default(4780),
   HOST: z.string().default('127.0.0.1'),
   PUBLIC_URL: origin.optional(),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: proxies.optional(),
   DNS_SERVERS: z
     .string()
     .regex(/^[\da-f.:[\]]+([\s,]+[\da-f.:[\]]+)*$/i, 'expected IP addresses with commas between')

@@ -1,13 +1,24 @@
 import type { Feature } from '../../feature';
+import type { RateRule } from '../../rate-limits';
 import { inEvent } from './repository';
 import { changeEvent, createEvent, deleteEvent, replaceLink } from './service';
 import { eventView, eventViews } from './view';
+
+const NEW_EVENTS: RateRule = {
+  name: 'new-events',
+  max: 500,
+  windowSeconds: 3600,
+  message: 'Too many new events. Try again later.',
+};
 
 export const events: Feature = {
   routes(route, context) {
     const { db } = context;
     route('GET /events', async ({ user }) => ({ events: await eventViews(context, user.id) }));
-    route('POST /events', async ({ user, body }) => eventView(context, (await createEvent(db, user.id, body)).id));
+    route('POST /events', async ({ user, body }) => {
+      await context.limits.take(NEW_EVENTS, user.id);
+      return eventView(context, (await createEvent(db, user.id, body)).id);
+    });
     route('GET /events/:id', ({ event }) => eventView(context, event.id));
     route('PATCH /events/:id', async ({ event, body }) => {
       await changeEvent(context, event.id, body);
