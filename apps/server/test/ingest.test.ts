@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { fakeNef } from '../../../packages/vision/test/patches';
-import { startTestServer, tinyJpeg, type Account, type TestServer } from './support';
+import { sha256, startTestServer, tinyJpeg, type Account, type TestServer } from './support';
 
 let server: TestServer;
 let owner: Account;
@@ -109,9 +109,52 @@ describe('RAW and JPEG of one shot', () => {
       name: 'DSC_1.JPG',
       capturedAt: '2027-07-01T09:00:00Z',
     });
-    expect(await settled(id)).toMatchObject([{ id: jpegId, hidden: true, files: [{ kind: 'jpeg' }, { kind: 'raw' }] }]);
+    expect(await settled(id)).toMatchObject([
+      { id: rawId, hidden: true, width: 96, files: [{ kind: 'jpeg' }, { kind: 'raw' }] },
+    ]);
     const changes = await owner.api('GET /events/:id/photos', { params: { id }, query: { since: '1' } });
-    expect(changes.photos.find((photo) => photo.id === rawId)).toMatchObject({ mergedInto: jpegId, deleted: true });
+    expect(changes.photos.find((photo) => photo.id === jpegId)).toMatchObject({ mergedInto: rawId, deleted: true });
+    expect(await owner.api('PATCH /photos/:id', { params: { id: jpegId }, body: { hidden: false } })).toMatchObject({
+      id: rawId,
+      hidden: false,
+    });
+  });
+
+  test.each([
+    ['RAW', 'good', 'done'],
+    ['JPEG', 'good', 'done'],
+    ['RAW', 'damaged', 'failed'],
+    ['JPEG', 'damaged', 'failed'],
+  ])('%s first, a damaged JPEG beside a %s RAW ends as %s', async (first, state, analysis) => {
+    const { id } = await owner.createEvent();
+    const files = [
+      { name: 'DSC_1.NEF', bytes: state === 'good' ? await raw() : fakeNef(1) },
+      { name: 'DSC_1.JPG', bytes: (await tinyJpeg()).subarray(0, 100) },
+    ];
+    for (const { name, bytes } of first === 'RAW' ? files : files.toReversed()) {
+      await owner.upload(id, bytes, { name, capturedAt: AT });
+      await server.idle();
+    }
+    const photos = await owner.photos(id);
+    expect(photos).toMatchObject([{ analysis, files: [{ error: expect.any(String) }, { kind: 'raw' }] }]);
+    if (state === 'damaged') return;
+    expect(photos[0].storageKey).toContain(sha256(files[0].bytes));
+    const { jobId } = await owner.api('POST /edits', { body: { photoId: photos[0].id, params: { exposure: 1 } } });
+    await server.idle();
+    expect(await owner.api('GET /jobs/:id', { params: { id: jobId } })).toMatchObject({ done: 1, failures: [] });
+  });
+
+  test("a RAW's edit, override and deletion stay with it when a wrongly paired JPEG is parted from it", async () => {
+    const { id } = await owner.createEvent();
+    const rawId = await owner.upload(id, await raw(), { name: 'DSC_1.NEF', capturedAt: AT });
+    await owner.api('POST /edits', { body: { photoId: rawId, params: { exposure: 1 } } });
+    await owner.api('PATCH /photos/:id', { params: { id: rawId }, body: { cullState: 'rejected', deleted: true } });
+    const [{ storageKey, currentEditId }] = await settled(id);
+    await owner.upload(id, await shotAt('09:00:00'), { name: 'DSC_1.JPG', capturedAt: AT });
+    expect((await settled(id)).sort((a, b) => a.cameraFileName.localeCompare(b.cameraFileName))).toMatchObject([
+      { cameraFileName: 'DSC_1.JPG', analysis: 'done', userOverride: false, deleted: false, currentEditId: null },
+      { id: rawId, storageKey, currentEditId, analysis: 'done', userOverride: true, deleted: true },
+    ]);
   });
 
   test("two cameras' files that share a name and a copy time are parted again", async () => {
@@ -127,7 +170,7 @@ describe('RAW and JPEG of one shot', () => {
   });
 });
 
-test("a large import does not make another account's live shot wait", async () => {
+test("a large import, with its RAWs still to come, does not make another account's live shot wait", async () => {
   const { id: importId } = await owner.createEvent();
   const other = await server.signUp();
   const { id: liveId } = await other.createEvent();
@@ -141,7 +184,11 @@ test("a large import does not make another account's live shot wait", async () =
     return run(task, input, ...rest);
   }) as typeof run;
 
-  for (let n = 0; n < 20; n++) await owner.upload(importId, await tinyJpeg());
+  const capturedAt = new Date().toISOString();
+  for (let n = 0; n < 20; n++) {
+    await owner.announce(importId, Buffer.from(`RAW ${n}`), { name: `${n}.NEF`, capturedAt });
+    await owner.upload(importId, await tinyJpeg(), { name: `${n}.JPG`, capturedAt });
+  }
   await other.upload(liveId, await tinyJpeg());
   await expect.poll(async () => (await other.photos(liveId))[0].thumbUrl, { timeout: 60_000 }).toBeTruthy();
   const waiting = () =>

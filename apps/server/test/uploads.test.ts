@@ -1,9 +1,12 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { readdir } from 'node:fs/promises';
 import { request } from 'node:http';
+import { connect } from 'node:net';
 import { MAX_FILE_BYTES } from '@gallery/contract';
 import sharp from 'sharp';
 import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
+import { abandonedUploadsJob } from '../src/features/uploads/abandoned';
 import { sample, sha256, startTestServer, tinyJpeg, unique, until, type Account, type TestServer } from './support';
 
 let server: TestServer;
@@ -116,6 +119,33 @@ describe('a whole file', () => {
   });
 });
 
+describe('a client that sends its whole body before it reads', () => {
+  const bytes = Buffer.alloc(32 * 2 ** 20);
+
+  async function statusAfterSending(url: string | null, method = 'PUT') {
+    const socket = connect(Number(new URL(server.url).port), '127.0.0.1').pause();
+    const headers = `host: localhost\r\ncontent-type: application/json\r\ncontent-length: ${bytes.length}`;
+    socket.write(`${method} ${url} HTTP/1.1\r\n${headers}\r\n\r\n`);
+    await new Promise((resolve, reject) =>
+      socket.on('error', reject).write(bytes, (error) => (error ? reject(error) : resolve(null))),
+    );
+    const [reply] = await once(socket.resume(), 'data');
+    socket.destroy();
+    return Number(String(reply).split(' ')[1]);
+  }
+
+  test('learns that it sent too much', async () => {
+    expect(await statusAfterSending((await owner.announce(eventId, await tinyJpeg())).uploadUrl)).toBe(413);
+    expect(await statusAfterSending('/auth/email', 'POST')).toBe(413);
+  });
+
+  test('learns of a write that failed halfway', async () => {
+    const { uploadUrl } = await owner.announce(eventId, bytes);
+    vi.spyOn(server.context.scratch, 'withPath').mockImplementationOnce((use) => use(server.dataDir));
+    expect(await statusAfterSending(uploadUrl)).toBe(500);
+  });
+});
+
 describe('pieces', () => {
   test('an upload resumes from its last confirmed piece', async () => {
     const bytes = unique(sample(3));
@@ -130,6 +160,37 @@ describe('pieces', () => {
     expect((await owner.announce(eventId, bytes)).received).toBe(5000);
     expect(await (await send(uploadUrl, bytes.subarray(5000), 5000)).json()).toMatchObject({ uploaded: true });
     expect(sha256(await original(photo.id))).toBe(sha256(bytes));
+    expect(await leftovers()).toEqual([]);
+  });
+
+  test('pieces that nobody has added to for a week are removed, and the file can still be sent', async () => {
+    const [old, recent] = [await tinyJpeg(), await tinyJpeg()];
+    for (const bytes of [old, recent])
+      await send((await owner.announce(eventId, bytes)).uploadUrl, bytes.subarray(0, 100), 0);
+    const { db, jobs } = server.context;
+    await db
+      .updateTable('photoFiles')
+      .set({ updatedAt: new Date(0) })
+      .where('sha256', '=', sha256(old))
+      .execute();
+    await jobs.send(db, abandonedUploadsJob, {});
+    expect(await leftovers()).toHaveLength(1);
+    expect(await owner.announce(eventId, old)).toMatchObject({ received: 0, photo: { uploadState: 'queued' } });
+    expect((await owner.announce(eventId, recent)).received).toBe(100);
+    expect(await original(await owner.upload(eventId, old))).toEqual(old);
+  });
+
+  test('a piece that was stored but never recorded goes when the file arrives whole', async () => {
+    const bytes = await tinyJpeg();
+    const { store } = server.context;
+    const { putFile } = store;
+    vi.spyOn(store, 'putFile').mockImplementationOnce(async (key, path) => {
+      await putFile(key, path);
+      throw new Error('cut off');
+    });
+    await send((await owner.announce(eventId, bytes)).uploadUrl, bytes.subarray(0, 100), 0);
+    expect(await leftovers()).toHaveLength(1);
+    await owner.upload(eventId, bytes);
     expect(await leftovers()).toEqual([]);
   });
 

@@ -39,8 +39,11 @@ function explain(error: FastifyError): HttpError {
 export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply {
   const { status, code, message, headers } = explain(error);
   if (status >= 500 && !request.raw.readableAborted) request.log.error({ err: error, req: request }, 'request failed');
+  // Many clients read nothing until their whole body is sent, so the rest is discarded and the socket stays open.
+  request.raw.resume();
   return reply
     .code(status)
+    .removeHeader('connection')
     .removeHeader('content-disposition')
     .removeHeader('content-encoding')
     .headers({ ...headers, 'cache-control': 'no-store', 'content-type': 'application/json; charset=utf-8' })

@@ -35,7 +35,7 @@ export const photos = [
   )`,
   `create unique index on photos (event_id, version)`,
   `create index on photos (event_id, captured_at, id)`,
-  `create index on photos (event_id) where analysis = 'pending'`,
+  `create index on photos (event_id) where analysis = 'pending' and files @> '[{"uploadState": "uploaded"}]'`,
 
   // The event's row lock is held until commit, so versions become visible in order and a cursor misses nothing.
   `create function stamp_photo() returns trigger language plpgsql as $$
@@ -62,6 +62,7 @@ export const photos = [
     stem text not null,
     kind text not null,
     reported_at timestamptz not null,
+    readable boolean,
     exif_time timestamptz,
     camera_id text,
     upload_state text not null default 'queued',
@@ -72,7 +73,8 @@ export const photos = [
     unique (event_id, sha256)
   )`,
   `create index on photo_files (photo_id)`,
-  `create index on photo_files (event_id, stem)`,
+  `create index on photo_files (event_id, stem, (kind = 'raw'))`,
+  `create index on photo_files (updated_at) where upload_state <> 'uploaded'`,
 
   `create table clock_offsets (
     event_id uuid not null references events on delete cascade,

@@ -1,6 +1,7 @@
 import type { BatchScope } from '@gallery/contract';
 import { sql, type Insertable, type Updateable } from 'kysely';
 import type { Db, Tx } from '../../db/tables';
+import { AWAITS_ANALYSIS } from '../photos/repository';
 import type { BatchesTable, BatchRow, EditRow, EditsTable } from './tables';
 
 type NewEdit = Pick<Insertable<EditsTable>, 'eventId' | 'jobId' | 'params' | 'skipped'>;
@@ -87,6 +88,5 @@ export function latestBatch(db: Db, eventId: string): Promise<(BatchRow & { with
 }
 
 export async function isAnyShotWaiting(db: Db): Promise<boolean> {
-  const query = db.selectFrom('photos').select('id').where('analysis', '=', 'pending');
-  return Boolean(await query.where('uploadState', '=', 'uploaded').limit(1).executeTakeFirst());
+  return Boolean(await db.selectFrom('photos').select('id').where(AWAITS_ANALYSIS).limit(1).executeTakeFirst());
 }

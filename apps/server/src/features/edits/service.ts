@@ -42,7 +42,6 @@ function settingColumns({ params, skipped }: AllowedEdit): { params: string; ski
 
 /** A pair is edited from its JPEG, which is listed first. */
 export function requireSource(photo: PhotoRow): void {
-  if (photo.mergedInto) throw notFound('The photo');
   if (photo.files[0]?.uploadState === 'uploaded') return;
   throw new HttpError(409, 'not_uploaded', 'This photo has not finished uploading.');
 }

@@ -2,9 +2,10 @@ import type { Context } from '../../context';
 import type { JobRun } from '../../jobs/definition';
 import { findEvent, inEvent } from '../events/repository';
 import { correctedTime } from '../photos/clocks';
-import { findPhoto, updatePhoto } from '../photos/repository';
+import { updatePhoto } from '../photos/repository';
 import { plausibleTime } from '../uploads/announce';
 import { originalKey } from '../uploads/keys';
+import { summariseFiles } from '../uploads/photo-summary';
 import { findFile, updateFile } from '../uploads/repository';
 import { finalReason } from './failures';
 import { queueAnalysis } from './queueing';
@@ -29,11 +30,17 @@ export async function describeUpload({ db, jobs, store, vision }: Deps, fileId: 
   if (thumb) await store.put(thumbKey, thumb);
 
   await inEvent(db, event.id, async (tx, lockedEvent) => {
-    const read = await updateFile(tx, fileId, { exifTime: plausibleTime(capturedAt), cameraId });
+    const read = await updateFile(tx, fileId, {
+      readable: Boolean(thumb),
+      error,
+      exifTime: plausibleTime(capturedAt),
+      cameraId,
+    });
     const file = await regroup(jobs, tx, lockedEvent, read);
-    const photo = (await findPhoto(tx, file.photoId))!;
-    // A pair is shown through its JPEG, and a repeated job has nothing to add.
-    if (photo.storageKey !== key || photo.thumbKey === thumbKey) return;
+    const photo = await summariseFiles(tx, file.photoId);
+    const hasPicture = photo.files.some((half) => half.uploadState === 'uploaded' && !half.error);
+    // The pair is shown through its other half, or this job is a repeat.
+    if ((hasPicture && photo.storageKey !== key) || photo.thumbKey === thumbKey) return;
 
     const cameraTime = file.exifTime ?? file.reportedAt;
     await updatePhoto(tx, photo.id, {

@@ -6,26 +6,24 @@ import { findPhoto, updatePhoto } from '../photos/repository';
 import { startPhoto } from '../uploads/announce';
 import { findPartner, isPair } from '../uploads/pairing';
 import { summariseFiles } from '../uploads/photo-summary';
-import { filesOfPhoto, filesWithStem, findFile, updateFile } from '../uploads/repository';
+import { filesOfPhoto, findFile, updateFile } from '../uploads/repository';
 import type { FileRow } from '../uploads/tables';
 import { queueDescribe } from './queueing';
 
-const rawFirst = (a: FileRow, b: FileRow): [FileRow, FileRow] => (a.kind === 'raw' ? [a, b] : [b, a]);
-
-async function split(jobs: JobQueue, tx: Tx, [leaving, staying]: [FileRow, FileRow]): Promise<void> {
-  const { deleted, hidden } = (await findPhoto(tx, staying.photoId))!;
+/** Verdict, faces and edits belong to the picture that has been shown, so that file keeps the photo. */
+async function split(jobs: JobQueue, tx: Tx, justRead: FileRow, sibling: FileRow): Promise<void> {
+  const [leaving, staying] = sibling.readable === null ? [sibling, justRead] : [justRead, sibling];
   const photoId = await startPhoto(tx, leaving);
-  await updatePhoto(tx, photoId, { deleted, hidden });
   await updateFile(tx, leaving.id, { photoId });
   for (const id of [photoId, staying.photoId]) await summariseFiles(tx, id);
   for (const file of [leaving, staying]) if (file.uploadState === 'uploaded') await queueDescribe(jobs, tx, file);
 }
 
-/** What the photographer decided about either half holds for the whole. */
-async function merge(tx: Tx, event: EventRow, [raw, image]: [FileRow, FileRow]): Promise<void> {
-  const [from, into] = [(await findPhoto(tx, raw.photoId))!, (await findPhoto(tx, image.photoId))!];
+/** The photo that was there first lives on. What the photographer decided about either half holds for the whole. */
+async function merge(tx: Tx, event: EventRow, joining: FileRow, partner: FileRow): Promise<void> {
+  const [from, into] = [(await findPhoto(tx, joining.photoId))!, (await findPhoto(tx, partner.photoId))!];
   if (from.currentEditId) return;
-  await updateFile(tx, raw.id, { photoId: into.id });
+  await updateFile(tx, joining.id, { photoId: into.id });
   await updatePhoto(tx, from.id, { mergedInto: into.id, deleted: true, files: '[]', analysis: 'done' });
   await updatePhoto(tx, into.id, {
     deleted: from.deleted || into.deleted,
@@ -43,11 +41,11 @@ async function merge(tx: Tx, event: EventRow, [raw, image]: [FileRow, FileRow]):
 export async function regroup(jobs: JobQueue, tx: Tx, event: EventRow, file: FileRow): Promise<FileRow> {
   const sibling = (await filesOfPhoto(tx, file.photoId)).find(({ id }) => id !== file.id);
   if (sibling && isPair(file, sibling)) return file;
-  if (sibling) await split(jobs, tx, rawFirst(file, sibling));
+  if (sibling) await split(jobs, tx, file, sibling);
 
   const alone = (await findFile(tx, file.id))!;
-  const partner = findPartner(alone, await filesWithStem(tx, file.eventId, file.stem));
+  const partner = await findPartner(tx, alone);
   if (partner?.uploadState !== 'uploaded') return alone;
-  await merge(tx, event, rawFirst(alone, partner));
+  await merge(tx, event, alone, partner);
   return (await findFile(tx, file.id))!;
 }

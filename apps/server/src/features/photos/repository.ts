@@ -90,10 +90,13 @@ export function countPhotos(db: Db, eventId: string): Promise<PhotoCounts> {
     .executeTakeFirstOrThrow();
 }
 
+/** A pair counts from its first file. An index has this condition, word for word. */
+export const AWAITS_ANALYSIS = sql<boolean>`analysis = 'pending' and files @> '[{"uploadState": "uploaded"}]'`;
+
 export async function countPendingAnalysis(db: Db, eventId: string, atMost: number): Promise<number> {
   const { rows } = await sql<{ count: number }>`
     select count(*) from (
-      select from photos where event_id = ${eventId} and analysis = 'pending' and upload_state = 'uploaded' limit ${atMost}
+      select from photos where event_id = ${eventId} and ${AWAITS_ANALYSIS} limit ${atMost}
     ) waiting`.execute(db);
   return rows[0]!.count;
 }

@@ -16,7 +16,7 @@ export interface PhotosTable {
   details: OptionalJson<CaptureDetails | null>;
   width: Generated<number>;
   height: Generated<number>;
-  /** The original that renditions and edits are made from: a pair's JPEG, once it has arrived. */
+  /** The original that renditions and edits are made from: a pair's JPEG, once it has been read. */
   storageKey: string;
   /** These three summarise `photoFiles`, so that a list reads one table. */
   files: OptionalJson<PhotoFile[]>;

@@ -8,7 +8,7 @@ import type { PhotoRow } from '../photos/tables';
 import { originalKey } from './keys';
 import { findPartner } from './pairing';
 import { summariseFiles } from './photo-summary';
-import { filesWithStem, findFileByHash, insertFile, updateFile } from './repository';
+import { findFileByHash, insertFile, updateFile } from './repository';
 import type { FileRow } from './tables';
 
 type NewFile = Pick<FileRow, 'eventId' | 'name' | 'sha256' | 'reportedAt'>;
@@ -50,7 +50,7 @@ async function addFile(
     exifTime: null,
     cameraId: null,
   };
-  const partner = findPartner(file, await filesWithStem(tx, eventId, file.stem));
+  const partner = await findPartner(tx, file);
   return insertFile(tx, { ...file, photoId: partner?.photoId ?? (await startPhoto(tx, file, id)) });
 }
 

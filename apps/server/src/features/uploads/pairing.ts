@@ -1,4 +1,6 @@
 import { PAIR_WINDOW_MS } from '@gallery/contract';
+import type { Db } from '../../db/tables';
+import { possiblePartners } from './repository';
 import type { FileRow } from './tables';
 
 type Shot = Pick<FileRow, 'kind' | 'reportedAt' | 'exifTime' | 'cameraId'>;
@@ -17,10 +19,12 @@ export function isPair(a: Shot, b: Shot): boolean {
   return distance(a, b) <= PAIR_WINDOW_MS;
 }
 
-/** Of the event's files with this name stem, the other half of the shot, if it is still a photo of its own. */
-export function findPartner(file: Shot, sameStem: FileRow[]): FileRow | undefined {
-  return sameStem
-    .filter((other) => sameStem.every(({ id, photoId }) => id === other.id || photoId !== other.photoId))
+/** The other half of the shot, if it is still a photo of its own. */
+export async function findPartner(
+  db: Db,
+  file: Shot & Pick<FileRow, 'eventId' | 'stem'>,
+): Promise<FileRow | undefined> {
+  return (await possiblePartners(db, file))
     .filter((other) => isPair(file, other))
     .sort((a, b) => distance(file, a) - distance(file, b))[0];
 }

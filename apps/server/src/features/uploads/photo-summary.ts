@@ -11,10 +11,18 @@ const LEAST_SAFE_FIRST: UploadState[] = ['failed', 'uploading', 'queued', 'uploa
 
 const rawLast = (a: FileRow, b: FileRow): number => Number(a.kind === 'raw') - Number(b.kind === 'raw');
 
+/** A JPEG takes over from its RAW only once it has been read: it may be damaged, or turn out to be another shot. */
+function sourceAmong(files: FileRow[]): FileRow {
+  const stored = files.filter(({ uploadState }) => uploadState === 'uploaded');
+  return (
+    stored.find((file) => file.readable) ?? stored.find((file) => file.readable === null) ?? stored[0] ?? files[0]!
+  );
+}
+
 /** Brings a photo's row in line with its files. Call it after any change to them. */
 export async function summariseFiles(tx: Tx, photoId: string): Promise<PhotoRow> {
   const files = (await filesOfPhoto(tx, photoId)).sort(rawLast);
-  const source = files.find(({ uploadState }) => uploadState === 'uploaded') ?? files[0]!;
+  const source = sourceAmong(files);
   const views = files.map(({ kind, name, byteSize, sha256, uploadState, error }): PhotoFile => ({
     kind,
     name,

@@ -6,9 +6,9 @@ import type { Context } from '../../context';
 import type { Db, Tx } from '../../db/tables';
 import { HttpError } from '../../errors';
 import { MissingFileError } from '../../store/media-store';
-import { purgeFolderJob } from '../../store/purge';
 import { inEvent } from '../events/repository';
 import { queueDescribe } from '../ingest/queueing';
+import { purgePieces } from './abandoned';
 import { originalKey, piecesFolder } from './keys';
 import { summariseFiles } from './photo-summary';
 import { findFile, updateFile } from './repository';
@@ -71,9 +71,10 @@ function storeWhole(deps: Deps, file: FileRow, bytes: Body): Promise<FileRow> {
     }
     const kind = await acceptedKind(path, file.name);
     await store.putFile(originalKey(file.eventId, sha256), path);
-    return changeUnfinished(db, file, async ({ pieces }, tx) => {
+    return changeUnfinished(db, file, async ({ pieces, attempts }, tx) => {
       await queueDescribe(jobs, tx, file);
-      if (pieces.length > 0) await jobs.send(tx, purgeFolderJob, { folder: piecesFolder(file.eventId, file.id) });
+      // An earlier attempt may have been cut off between storing a piece and recording it.
+      if (pieces.length > 0 || attempts > 1) await purgePieces(jobs, tx, file);
       return { kind, uploadState: 'uploaded', error: null, pieces: '[]' };
     });
   });

@@ -1,4 +1,4 @@
-import type { Insertable, Updateable } from 'kysely';
+import { sql, type Insertable, type Updateable } from 'kysely';
 import type { Db, Tx } from '../../db/tables';
 import type { FileRow, PhotoFilesTable } from './tables';
 
@@ -15,8 +15,26 @@ export function filesOfPhoto(db: Db, photoId: string): Promise<FileRow[]> {
   return db.selectFrom('photoFiles').selectAll().where('photoId', '=', photoId).execute();
 }
 
-export function filesWithStem(db: Db, eventId: string, stem: string): Promise<FileRow[]> {
-  return db.selectFrom('photoFiles').selectAll().where('eventId', '=', eventId).where('stem', '=', stem).execute();
+/** For a RAW, the event's other pictures with its name stem, and the reverse, where they are not yet in a pair. */
+export function possiblePartners(db: Db, file: Pick<FileRow, 'eventId' | 'stem' | 'kind'>): Promise<FileRow[]> {
+  return db
+    .selectFrom('photoFiles as half')
+    .selectAll()
+    .where('eventId', '=', file.eventId)
+    .where('stem', '=', file.stem)
+    .where(sql`(kind = 'raw')`, '=', file.kind !== 'raw')
+    .where(sql<boolean>`not exists (select from photo_files where photo_id = half.photo_id and id <> half.id)`)
+    .execute();
+}
+
+/** Uploads that were begun, and that nobody has touched since. */
+export function idleUploads(db: Db, since: Date): Promise<FileRow[]> {
+  return db
+    .selectFrom('photoFiles')
+    .selectAll()
+    .where(sql<boolean>`upload_state <> 'uploaded' and (upload_state = 'uploading' or pieces <> '[]')`)
+    .where('updatedAt', '<', since)
+    .execute();
 }
 
 export function insertFile(tx: Tx, file: Insertable<PhotoFilesTable>): Promise<FileRow> {

@@ -4,7 +4,9 @@ import { z } from 'zod';
 import { notFound } from '../../errors';
 import type { Feature } from '../../feature';
 import { ownedEvent } from '../../http/guards';
+import { handle } from '../../jobs/definition';
 import { photoView } from '../photos/view';
+import { abandonedUploadsJob, forgetAbandonedUploads } from './abandoned';
 import { announceFile } from './announce';
 import { receivedBytes, receivePiece, receiveWhole } from './receive';
 import { findFile } from './repository';
@@ -23,6 +25,8 @@ const pieceHeaders = z.object({
 const bodyOf = (request: FastifyRequest): AsyncIterable<Buffer> => request.raw.iterator({ destroyOnReturn: false });
 
 export const uploads: Feature = {
+  jobs: (context) => [handle(abandonedUploadsJob, () => forgetAbandonedUploads(context))],
+
   routes(route, context) {
     async function targetOf(id: string, request: FastifyRequest): Promise<FileRow> {
       const file = await findFile(context.db, id);

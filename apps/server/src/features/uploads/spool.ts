@@ -11,8 +11,7 @@ export interface Spooled {
 }
 
 export function tooManyBytes(): HttpError {
-  // Closing spares the server the rest of the body.
-  return new HttpError(413, 'too_large', 'More bytes were sent than were announced.', { connection: 'close' });
+  return new HttpError(413, 'too_large', 'More bytes were sent than were announced.');
 }
 
 /** Streams to a file in flat memory, hashing on the way. */

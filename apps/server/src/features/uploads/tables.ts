@@ -19,6 +19,8 @@ export interface PhotoFilesTable {
   kind: FileKind;
   /** The capture time that the client gave, or else the time of its first announcement. */
   reportedAt: Date;
+  /** Whether it gave a picture. Null until the server has looked. */
+  readable: boolean | null;
   exifTime: Date | null;
   cameraId: string | null;
   uploadState: Generated<UploadState>;
