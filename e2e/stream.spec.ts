@@ -61,7 +61,8 @@ test('select mode keeps, rejects, hides, deletes and restores, with undo, and a 
   await act('Restore', 4);
   await expect(app.getByText('Nothing deleted')).toBeVisible();
   await expect(button(second, 'All 4')).toBeVisible();
-  expect((await new AxeBuilder({ page: second }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations).toEqual([]);
+  const { violations } = await new AxeBuilder({ page: second }).withTags(['wcag2a', 'wcag2aa']).analyze();
+  expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
 });
 
 test('the viewer swipes and zooms, and the keyboard culls', async ({ app, account }) => {

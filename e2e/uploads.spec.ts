@@ -37,7 +37,7 @@ test('acceptance check 3: shots taken in airplane mode show as queued, and uploa
     await camera.shoot({ name: 'IMG_0002.JPG', bytes: sample(2) });
     await expect(tiles(app, /, queued/)).toHaveCount(2);
     await expect(safety(app)).toContainText(/0 of 2 safe.*Offline/);
-    await expect(tiles(app).locator('img[src^="blob:"]')).toHaveCount(2);
+    await expect(tiles(app).locator('img[src^="data:"]')).toHaveCount(2);
     expect(await account.photos(event.id)).toEqual([]);
 
     // From here on, every frame that is drawn must hold two tiles, each with a picture.
@@ -54,7 +54,7 @@ test('acceptance check 3: shots taken in airplane mode show as queued, and uploa
     relay.restore();
     await expect(tiles(app, /, uploaded/)).toHaveCount(2);
     await expect(safety(app)).toContainText('All 2 safe');
-    await expect(tiles(app).locator('img[src^="blob:"]')).toHaveCount(0);
+    await expect(tiles(app).locator('img[src^="data:"]')).toHaveCount(0);
     expect(await app.evaluate(() => [...(window as any).seen])).toEqual(['2 tiles, 2 pictures']);
 
     const hashes = (await account.photos(event.id)).flatMap((photo) => photo.files.map((file) => file.sha256));
@@ -88,6 +88,7 @@ test('on plain HTTP, a reload loses nothing, and two tabs send each file once', 
   await expect(tiles(page, /, queued/)).toHaveCount(2);
   await page.reload();
   await expect(tiles(page, /, queued/)).toHaveCount(2);
+  await expect(tiles(page).locator('img')).toHaveCount(2);
   await expect(safety(page)).toContainText(/0 of 2 safe.*Paused/);
 
   const second = await context.newPage();

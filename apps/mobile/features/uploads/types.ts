@@ -18,6 +18,8 @@ export interface UploadStorage {
   copyIn(id: string, file: PickedFile): Promise<DraftFile>;
   /** Something that an image view can show; null when the file is gone. */
   uriOf(id: string): Promise<string | null>;
+  /** The same, but cheap to show at a tile's size. */
+  thumbnailOf(id: string, signal: AbortSignal): Promise<string | null>;
 }
 
 export interface SkippedFile {

@@ -13,12 +13,12 @@ export function serverPicture(url: string | null | undefined): ImageSource | nul
 /** The local file, until there is a thumbnail. The view keeps one on show until the next has loaded. */
 export function TilePicture({ tile, dimmed }: { tile: Tile; dimmed: boolean }): ReactElement {
   const thumb = serverPicture(tile.photo?.thumbUrl);
-  const local = useLocalPicture(thumb ? [] : tile.uploads);
+  const local = useLocalPicture(thumb ? [] : tile.uploads, 'tile');
   return (
     <Image
       source={thumb ?? (local ? { uri: local } : null)}
       recyclingKey={tile.id}
-      alt=""
+      accessibilityLabel=""
       draggable={false}
       cachePolicy="memory-disk"
       style={[StyleSheet.absoluteFill, dimmed && styles.dimmed]}

@@ -3,20 +3,19 @@ import type { UploadItem } from '@gallery/uploads';
 import { useEffect, useState } from 'react';
 import { currentUploads } from '../services/queue';
 
-/** The address of a shot's local file, if it has one that an image view may be able to show. */
-export function useLocalPicture(uploads: readonly UploadItem[]): string | null {
+/** A picture made from a shot's local file, if it has one that this device can show. */
+export function useLocalPicture(uploads: readonly UploadItem[], size: 'tile' | 'full'): string | null {
   const id = uploads.find((item) => kindOfName(item.name) !== 'raw')?.id;
   const [found, setFound] = useState<{ id: string; uri: string | null } | null>(null);
   useEffect(() => {
-    if (!id) return;
-    let wanted = true;
-    currentUploads()
-      ?.storage.uriOf(id)
-      .then(
-        (uri) => wanted && setFound({ id, uri }),
-        () => {},
-      );
-    return () => void (wanted = false);
-  }, [id]);
+    const storage = currentUploads()?.storage;
+    if (!id || !storage) return;
+    const leaving = new AbortController();
+    (size === 'tile' ? storage.thumbnailOf(id, leaving.signal) : storage.uriOf(id)).then(
+      (uri) => leaving.signal.aborted || setFound({ id, uri }),
+      () => {},
+    );
+    return () => leaving.abort();
+  }, [id, size]);
   return found && found.id === id ? found.uri : null;
 }

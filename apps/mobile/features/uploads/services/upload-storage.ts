@@ -49,6 +49,7 @@ export function openUploadStorage(ownerId: string): UploadStorage {
   folder.create({ intermediates: true, idempotent: true });
   for (const entry of folder.list()) if (entry.name.endsWith(DRAFT)) entry.delete();
   const at = (name: string): File => new File(folder, name);
+  const uriOf = async (id: string): Promise<string | null> => (at(id).exists ? at(id).uri : null);
   let pieces = 0;
 
   function draftOf(id: string, close: () => void = () => {}): DraftFile {
@@ -109,7 +110,9 @@ export function openUploadStorage(ownerId: string): UploadStorage {
     files,
     journal: openJournal(`upload:${ownerId}:`),
     send,
-    uriOf: async (id) => (at(id).exists ? at(id).uri : null),
+    uriOf,
+    // The image view decodes at its own size.
+    thumbnailOf: uriOf,
     async readStart({ source }, length) {
       const handle = new File(source as string).open();
       try {

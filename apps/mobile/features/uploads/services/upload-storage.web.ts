@@ -3,6 +3,7 @@ import { createStore, del, get, promisifyRequest, type UseStore, values } from '
 import { sha256File } from '@/modules/camera-link';
 import { mediaUrl } from '@/services/api';
 import type { UploadStorage } from '../types';
+import { thumbnailOf } from './web-thumbnails';
 
 // IndexedDB and BroadcastChannel, unlike OPFS and Web Locks, also exist on a page served over plain HTTP.
 
@@ -56,7 +57,16 @@ export function openUploadStorage(ownerId: string): UploadStorage {
   const files: FileStore = {
     async create(id) {
       const parts: Blob[] = [];
-      return { ...draftOf(id, parts), write: async (bytes) => void parts.push(new Blob([bytes as BlobPart])) };
+      const draft = draftOf(id, parts);
+      return {
+        ...draft,
+        write: async (bytes) => void parts.push(new Blob([bytes as BlobPart])),
+        commit() {
+          // A camera's shot is about to be looked at, so its picture is made while it is being saved.
+          void thumbnailOf(id, async () => new Blob(parts));
+          return draft.commit();
+        },
+      };
     },
     size: async (id) => (await read(id))?.size ?? null,
     async sha256(id) {
@@ -96,6 +106,7 @@ export function openUploadStorage(ownerId: string): UploadStorage {
     journal: openJournal(`upload-records:${ownerId}`),
     send,
     uriOf,
+    thumbnailOf: (id, signal) => thumbnailOf(id, () => read(id), signal),
     readStart: async ({ source }, length) => new Uint8Array(await (source as Blob).slice(0, length).arrayBuffer()),
     copyIn: async (id, { source }) => draftOf(id, [source as Blob]),
   };

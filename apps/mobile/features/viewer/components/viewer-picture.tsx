@@ -10,7 +10,12 @@ import { useLocalPicture } from '@/features/uploads/hooks/use-local-picture';
 import { mediaUrl } from '@/services/api';
 import { usePhotoRecord } from '../hooks/use-photo-record';
 
-const FILL = { style: StyleSheet.absoluteFill, contentFit: 'contain', draggable: false, alt: '' } as const;
+const FILL = {
+  style: StyleSheet.absoluteFill,
+  contentFit: 'contain',
+  draggable: false,
+  accessibilityLabel: '',
+} as const;
 
 /** Focus cannot be judged on a preview, so zooming in fetches the JPEG itself. */
 function FullSize({ photo }: { photo: Photo }): ReactElement | null {
@@ -24,7 +29,7 @@ export function ViewerPicture({ tile, zoomed }: { tile: Tile; zoomed: boolean })
   const { photo } = tile;
   const thumb = serverPicture(photo?.thumbUrl);
   const preview = serverPicture(photo?.previewUrl);
-  const local = useLocalPicture(preview ? [] : tile.uploads);
+  const local = useLocalPicture(preview ? [] : tile.uploads, 'full');
   return (
     <View role="img" aria-label={tile.cameraFileName} className="flex-1 items-center justify-center">
       {!thumb && (
