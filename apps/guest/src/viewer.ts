@@ -34,7 +34,7 @@ export function openViewer(startId: string, source: () => ViewerSource): () => v
     showHideAnimationType: 'fade',
     showAnimationDuration: 200,
     hideAnimationDuration: 200,
-    errorMsg: 'This photo cannot be loaded. You may be offline.',
+    errorMsg: 'This photo cannot be loaded. You may be offline, or it has been removed.',
   });
   viewer.addFilter('numItems', () => photos.length);
   viewer.addFilter('itemData', (_, index) => (photos[index] ? toSlide(photos[index], index) : {}));

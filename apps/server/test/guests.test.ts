@@ -97,6 +97,13 @@ describe('access', () => {
     for (const link of links) expect([403, 404]).toContain((await guest.get(link)).status);
   });
 
+  it('opens a link in capitals, or with a full stop or a slash after it', async () => {
+    const { slug, ids } = await publishPhotos(owner, await tiny(1));
+    expect(idsOf(await (await visit(server.url, `${slug.toUpperCase()}.`)).list())).toEqual(ids);
+    const response = await fetch(`${server.url}/g/${slug}/`, { redirect: 'manual' });
+    expect(response.headers.get('location')).toBe(`/g/${slug}`);
+  });
+
   it('takes a password with the spaces that a phone adds, and no other', async () => {
     const { slug } = await publishPhotos(owner, [], 'Café 2027');
     await unlock(slug, { password: ' Cafe\u0301 2027 ' });

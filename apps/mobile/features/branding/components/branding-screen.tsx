@@ -5,19 +5,18 @@ import {
   type BrandingForm,
   type WatermarkPosition,
 } from '@gallery/contract';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { View } from 'react-native';
 import { Screen } from '@/components/layout';
 import {
   Button,
+  Chip,
   Field,
   FormError,
   FormField,
-  LoadingState,
   QueryState,
   Section,
-  SegmentedControl,
   Slider,
   toast,
   useZodForm,
@@ -46,7 +45,16 @@ function WatermarkControls({ control }: { control: Control<BrandingForm> }): Rea
     <PremiumLock feature="watermark">
       <View className="gap-3">
         <Field label="Position">
-          <SegmentedControl label="Position" options={POSITIONS} value={position.value} onChange={position.onChange} />
+          <View className="flex-row flex-wrap gap-x-2">
+            {POSITIONS.map(({ value, label }) => (
+              <Chip
+                key={value}
+                label={label}
+                selected={value === position.value}
+                onPress={() => position.onChange(value)}
+              />
+            ))}
+          </View>
         </Field>
         <Slider
           label="Opacity"
@@ -63,16 +71,19 @@ function WatermarkControls({ control }: { control: Control<BrandingForm> }): Rea
 
 function BrandingEditor({ branding, eventName }: { branding: Branding; eventName?: string }): ReactElement {
   const form = useZodForm(brandingForm, brandingForm.parse(branding));
-  const { control } = form;
-  const { isDirty } = form.formState;
+  const { control, reset } = form;
+  const { dirtyFields } = form.formState;
+  const isDirty = Object.keys(dirtyFields).length > 0;
   const save = useSaveBranding(branding.eventId);
   useLeaveGuard(isDirty);
+  // The screen may open on a saved copy. Newer values take its place, except where the user has typed.
+  useEffect(() => reset(brandingForm.parse(branding), { keepDirtyValues: true }), [branding, reset]);
 
   const submit = form.handleSubmit(
     (values) =>
-      save.mutate(values, {
+      save.mutate(Object.fromEntries(Object.entries(values).filter(([field]) => field in dirtyFields)), {
         onSuccess(saved) {
-          form.reset(brandingForm.parse(saved));
+          reset(brandingForm.parse(saved));
           toast.success('Branding saved');
         },
       }),
@@ -125,12 +136,10 @@ export function BrandingScreen(): ReactElement {
   const eventId = useEventId();
   const eventName = useEvent(eventId).data?.name;
   const branding = useBranding(eventId);
-  // The form starts from what it is given, so it waits for the server rather than save an old copy back.
-  const isCurrent = branding.isFetchedAfterMount || branding.isPaused;
-  if (branding.data && isCurrent) return <BrandingEditor branding={branding.data} eventName={eventName} />;
+  if (branding.data) return <BrandingEditor branding={branding.data} eventName={eventName} />;
   return (
     <Screen title="Branding" subtitle={eventName}>
-      <QueryState query={branding}>{() => <LoadingState />}</QueryState>
+      <QueryState query={branding}>{() => null}</QueryState>
     </Screen>
   );
 }

@@ -44,23 +44,27 @@ function AddDomain({ eventId }: { eventId: string }): ReactElement {
   const domain = useSetDomain(eventId);
   const submit = form.handleSubmit(({ hostname }) => domain.mutate(hostname));
   return (
-    <PremiumLock feature="customDomain">
-      <View className="gap-2">
-        <FormField
-          control={form.control}
-          name="hostname"
-          label="Domain"
-          placeholder="photos.yourstudio.com"
-          hint="Use a subdomain. Anyone who knows it can reach the gallery, unless it has a password."
-          inputMode="url"
-          autoCapitalize="none"
-          autoCorrect={false}
-          onSubmitEditing={submit}
-        />
-        <FormError message={domain.error?.message} />
-        <Button variant="secondary" label="Add domain" loading={domain.isPending} onPress={submit} />
-      </View>
-    </PremiumLock>
+    <>
+      <Text variant="caption">
+        Use a subdomain. Anyone who knows it can reach the gallery, unless it has a password.
+      </Text>
+      <PremiumLock feature="customDomain">
+        <View className="gap-2">
+          <FormField
+            control={form.control}
+            name="hostname"
+            label="Domain"
+            placeholder="photos.yourstudio.com"
+            inputMode="url"
+            autoCapitalize="none"
+            autoCorrect={false}
+            onSubmitEditing={submit}
+          />
+          <FormError message={domain.error?.message} />
+          <Button variant="secondary" label="Add domain" loading={domain.isPending} onPress={submit} />
+        </View>
+      </PremiumLock>
+    </>
   );
 }
 

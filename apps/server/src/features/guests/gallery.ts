@@ -37,7 +37,9 @@ async function findPublished(
   return { event, owner: { plan, premiumUntil, displayName }, branding: settings ?? DEFAULT_BRANDING };
 }
 
-export async function findGallery(db: Db, slug: string): Promise<Gallery | null> {
+export async function findGallery(db: Db, typed: string): Promise<Gallery | null> {
+  // A link copied from a sentence keeps its full stop, and one typed from a card may be in capitals.
+  const slug = typed.toLowerCase().replace(/\.$/, '');
   if (!SLUG.test(slug)) return null;
   const whole = await findPublished(db, 'events.shareSlug', slug);
   if (whole) return { ...whole, slug, subjectId: null };

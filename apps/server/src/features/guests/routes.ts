@@ -23,6 +23,10 @@ export const guests: Feature = {
       return gallery ? sendGuestPage(context, gallery, reply) : sendClosedPage(reply);
     });
 
+    app.get<{ Params: { slug: string } }>('/g/:slug/', { schema: { hide: true } }, ({ params }, reply) =>
+      reply.redirect(`/g/${encodeURIComponent(params.slug)}`),
+    );
+
     route('GET /g/:slug/entry', async ({ params }) => {
       const { name, date, passwordHash } = (await openGallery(db, params.slug)).event;
       return { name, date, hasPassword: passwordHash !== null };

@@ -33,7 +33,8 @@ function visible(db: Db, { event, subjectId }: Scope): SelectQueryBuilder<Tables
     // Uploaded and readable. Not `uploadState`, or a photo would vanish while its RAW follows it.
     .where('thumbKey', 'is not', null);
   if (subjectId === null) return photos;
-  return photos.where('id', 'in', db.selectFrom('faces').select('photoId').where('subjectId', '=', subjectId));
+  // As an array, so that the planner looks each one up and does not read the whole event.
+  return photos.where(sql<boolean>`id = any(array(select photo_id from faces where subject_id = ${subjectId}))`);
 }
 
 export function findVisible(db: Db, scope: Scope, ids: string[]): Promise<VisiblePhoto[]> {
