@@ -66,7 +66,7 @@ export async function buildApp(context: Context, features: Feature[]): Promise<F
 
   const { route, unserved } = createRouter(app, context);
   for (const feature of features) await feature.routes?.(route, context, app);
-  if (unserved().length > 0) context.log.debug({ routes: unserved() }, 'routes without a handler');
+  if (unserved().length > 0) throw new Error(`These routes have no handler: ${unserved().join(', ')}`);
   await serveWebApps(app);
   return app;
 }
