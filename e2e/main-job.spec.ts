@@ -1,0 +1,74 @@
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { startSimulator } from '@gallery/tether/node';
+import type { Page } from '@playwright/test';
+import sharp from 'sharp';
+import { portrait } from '../apps/server/test/support/guests';
+import { expect, PASSWORD, spawnCli, startTestServer, test } from './support/fixtures';
+import { button, connectCamera, safety, tiles } from './support/stream';
+
+test.use({ baseURL: undefined });
+
+async function expectFindMe(guest: Page, galleryUrl: string, { all, mine }: { all: number; mine: number }) {
+  await guest.goto(galleryUrl);
+  await expect(guest.locator('[data-photo]')).toHaveCount(all);
+  await button(guest, 'Find Me').click();
+  await guest.getByRole('checkbox').check();
+  const chooser = guest.waitForEvent('filechooser');
+  await button(guest, 'Upload a photo').click();
+  await (await chooser).setFiles({ name: 'selfie.jpg', mimeType: 'image/jpeg', buffer: await portrait('ann') });
+  await expect(guest.getByRole('link', { name: 'Download all' })).toBeVisible();
+  await expect(guest.locator('[data-photo]')).toHaveCount(mine);
+}
+
+// Browsers treat localhost as secure, which hides what breaks on a venue's network.
+test('the main job runs through the screens alone, on a plain-HTTP host name', async ({ page, browser }) => {
+  const [server, camera] = await Promise.all([startTestServer(), startSimulator({ brand: 'canon' })]);
+  try {
+    server.context.site.url = server.url.replace('127.0.0.1', 'venue.test');
+    await page.goto(server.context.site.url);
+    expect(await page.evaluate(() => window.isSecureContext)).toBe(false);
+    await button(page, 'Create an account').click();
+    await page.getByLabel('Email').fill('photographer@example.com');
+    await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+    await button(page, 'Create account').click();
+    await button(page, 'New event').click();
+    await page.getByLabel('Name', { exact: true }).fill('Smith Wedding');
+    await button(page, 'Create event').click();
+    await page.getByRole('link', { name: /Smith Wedding/ }).click();
+    await page.reload();
+
+    await connectCamera(page, camera);
+    await camera.shoot({ name: 'IMG_1.JPG', bytes: await portrait('ann', 1) });
+    await camera.shoot({ name: 'IMG_2.JPG', bytes: await portrait('bea', 1) });
+    await camera.shoot({ name: 'IMG_3.JPG', bytes: await sharp(await portrait('ann', 9)).blur(12).toBuffer() });
+    await expect(safety(page)).toContainText('All 3 safe');
+    await expect(tiles(page, /^IMG_[12].JPG.*kept/)).toHaveCount(2);
+    await expect(tiles(page, /^IMG_3.JPG.*rejected/)).toHaveCount(1);
+
+    await button(page, 'Share').click();
+    await page.getByRole('radio', { name: 'Published' }).click();
+    await expect(page.getByRole('radio', { name: 'Published' })).toBeChecked();
+    const guest = await browser.newPage();
+    await expectFindMe(guest, await page.getByTestId('share-url').innerText(), { all: 2, mine: 1 });
+    await guest.close();
+  } finally {
+    await Promise.all([camera.close(), server.close()]);
+  }
+});
+
+test('the demo opens signed in, fills its stream from a folder, and lets a guest find a photo', async ({ page }) => {
+  const folder = mkdtempSync(join(tmpdir(), 'gallery-card-'));
+  for (const person of ['ann', 'bea'] as const) writeFileSync(join(folder, `${person}.jpg`), await portrait(person, 1));
+  const demo = spawnCli(['demo', folder, '--interval', '50'], { PORT: '0' });
+  try {
+    const [, link, gallery] = await demo.printed(/Photographer +(\S+)\n[^]*Guests +(\S+)\n/);
+    await page.goto(link!);
+    await expect(tiles(page, /uploaded.*kept/)).toHaveCount(2);
+    await expectFindMe(page, gallery!, { all: 2, mine: 1 });
+  } finally {
+    rmSync(folder, { recursive: true });
+    expect((await demo.stop()).code).toBe(0);
+  }
+});
