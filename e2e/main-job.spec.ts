@@ -5,7 +5,7 @@ import { startSimulator } from '@gallery/tether/node';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { portrait } from '../apps/server/test/support/guests';
-import { expect, PASSWORD, spawnCli, startTestServer, test } from './support/fixtures';
+import { expect, PASSWORD, sample, spawnCli, startTestServer, test } from './support/fixtures';
 import { button, connectCamera, safety, tiles } from './support/stream';
 
 test.use({ baseURL: undefined });
@@ -40,9 +40,9 @@ test('the main job runs through the screens alone, on a plain-HTTP host name', a
     await page.reload();
 
     await connectCamera(page, camera);
-    await camera.shoot({ name: 'IMG_1.JPG', bytes: await portrait('ann', 1) });
-    await camera.shoot({ name: 'IMG_2.JPG', bytes: await portrait('bea', 1) });
-    await camera.shoot({ name: 'IMG_3.JPG', bytes: await sharp(await portrait('ann', 9)).blur(12).toBuffer() });
+    await camera.shoot({ name: 'IMG_1.JPG', bytes: sample(3) });
+    await camera.shoot({ name: 'IMG_2.JPG', bytes: sample(6) });
+    await camera.shoot({ name: 'IMG_3.JPG', bytes: await sharp(sample(4)).blur(12).toBuffer() });
     await expect(safety(page)).toContainText('All 3 safe');
     await expect(tiles(page, /^IMG_[12].JPG.*kept/)).toHaveCount(2);
     await expect(tiles(page, /^IMG_3.JPG.*rejected/)).toHaveCount(1);
@@ -60,7 +60,7 @@ test('the main job runs through the screens alone, on a plain-HTTP host name', a
 
 test('the demo opens signed in, fills its stream from a folder, and lets a guest find a photo', async ({ page }) => {
   const folder = mkdtempSync(join(tmpdir(), 'gallery-card-'));
-  for (const person of ['ann', 'bea'] as const) writeFileSync(join(folder, `${person}.jpg`), await portrait(person, 1));
+  for (const n of [3, 6]) writeFileSync(join(folder, `${n}.jpg`), sample(n));
   const demo = spawnCli(['demo', folder, '--interval', '50'], { PORT: '0' });
   try {
     const [, link, gallery] = await demo.printed(/Photographer +(\S+)\n[^]*Guests +(\S+)\n/);

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
-import { signUp, until, watch } from '../../../server/test/support';
+import { sample, signUp, until, watch } from '../../../server/test/support';
 import { portrait, visit } from '../../../server/test/support/guests';
 
 const ROOT = fileURLToPath(new URL('../../../../', import.meta.url));
@@ -53,12 +53,11 @@ test.each(Object.entries(sources))(
     const server = command(['serve'], { PORT: '0' });
     const url = (await server.printed(/ready at (\S+)\n/))[1];
     const owner = await signUp(url);
-    const { id, shareSlug } = await owner.createEvent({ sensitivity: 'low' });
+    const { id, shareSlug } = await owner.createEvent();
     await owner.api('PATCH /events/:id', { params: { id }, body: { galleryState: 'published' } });
 
     mkdirSync(join(cwd, 'card'));
-    for (const person of ['ann', 'bea'] as const)
-      writeFileSync(join(cwd, `card/${person}.jpg`), await portrait(person, 1));
+    for (const n of [3, 6]) writeFileSync(join(cwd, `card/${n}.jpg`), sample(n));
     const camera = command(['camera', '--brand', 'canon', '--photos', 'card', '--port', '0', '--interval', '100']);
     const port = (await camera.printed(/127\.0\.0\.1:(\d+)/))[1];
     command(['tether', '--brand', 'canon', '--host', '127.0.0.1', '--port', port, '--server', url, '--event', id], {

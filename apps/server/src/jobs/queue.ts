@@ -11,9 +11,10 @@ const WAKE_CHANNEL = 'job_sent';
 const POLL_SECONDS = 3;
 const STOP_GRACE_MS = 5000;
 
-/** Enough retries to outlast a store or a disk that is away for a day. */
+/** Enough retries to outlast a store or a disk that is away for a month. */
 const QUEUE_DEFAULTS = {
-  retryLimit: 1500,
+  retryLimit: 50_000,
+  retentionSeconds: 365 * 24 * 3600,
   retryDelay: 1,
   retryBackoff: true,
   retryDelayMax: 60,
