@@ -59,7 +59,7 @@ test('a photographer names subjects and puts their galleries right', async ({ ap
 
   await test.step('not this person, with undo', async () => {
     await card(app, 'Ana').click();
-    await button(app, 'Check faces').click();
+    await button(app, 'Faces').click();
     await checkbox(app, 'Face in small.JPG').click();
     await button(app, 'Not this person').click();
     await expect(button(app, 'All 4')).toBeVisible();
@@ -93,10 +93,14 @@ test('a photographer names subjects and puts their galleries right', async ({ ap
     await expect(button(app, 'All 5')).toBeVisible();
   });
 
-  await test.step('the viewer names the people in a photo', async () => {
+  await test.step('the viewer names the people in a photo, and takes a missed face back', async () => {
     await button(app, 'All 5').click();
     await app.getByRole('button', { name: /^couple\.JPG/ }).click();
     await button(app, 'Details').click();
+    await button(app, 'Béa').click();
+    await button(app, 'Not this person').click();
+    await button(app, 'Who is this?').click();
+    await app.getByRole('dialog', { name: 'Who is this?' }).getByRole('button', { name: 'Béa' }).click();
     await button(app, 'Béa').click();
     await button(app, 'See their photos').click();
     await expect(app).toHaveURL(new RegExp(subjects.bea.id));
@@ -120,7 +124,15 @@ test('a book creator picks the best photos and exports them', async ({ app, acco
   const { event, subjects } = await stageEvent(account);
   const { ana, bea } = subjects;
   await app.setViewportSize({ width: 1280, height: 900 });
-  await app.goto(`/app/event/${event.id}/subjects`);
+  await app.goto(`/app/event/${event.id}/share`);
+
+  await test.step('Share lists the subjects, renames one and opens them all', async () => {
+    await button(app, `Rename ${subjects.cy.label}`).click();
+    await app.getByRole('textbox', { name: 'Name', exact: true }).fill('Cy');
+    await button(app, 'Save').click();
+    await expect(card(app, 'Cy')).toBeVisible();
+    await app.getByRole('button', { name: 'All subjects' }).click();
+  });
 
   await test.step('the couple together', async () => {
     await button(app, 'Select').click();

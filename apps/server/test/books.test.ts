@@ -84,6 +84,29 @@ describe('a book', () => {
     await expect(pick(bea, { add: [photos.bea] })).rejects.toMatchObject({ status: 422 });
   });
 
+  test('keeps the ticks of two devices that arrive together', async () => {
+    const ids = [staged.photos.ana, staged.photos.couple, staged.photos.bea];
+    await Promise.all(ids.map((id) => pick([], { add: [id] })));
+    expect((await bookOf()).picks.photoIds).toEqual(ids);
+  });
+
+  test('follows its subject through a merge', async () => {
+    const { params, photos, subjects } = staged;
+    const at = (clusterId: string) => ({ ...params, clusterId });
+    const other = await owner.api('POST /events/:id/clusters/:clusterId/split', {
+      params: at(subjects.bea.id),
+      body: { photoIds: [photos.bea] },
+    });
+    await pick([other.id], { count: 1 });
+    await server.context.db.deleteFrom('bookPicks').where('subjects', '=', subjects.bea.id).execute();
+    await owner.api('POST /events/:id/clusters/:clusterId/merge', {
+      params: at(subjects.bea.id),
+      body: { clusterIds: [other.id] },
+    });
+    expect((await bookOf(subjects.bea.id)).picks.photoIds).toEqual([photos.bea]);
+    expect(await pick([other.id], { add: [photos.couple] })).toEqual([photos.couple, photos.bea]);
+  });
+
   test('reaches nothing of another event', async () => {
     const params = { id: (await owner.createEvent()).id };
     const { photos, subjects } = staged;

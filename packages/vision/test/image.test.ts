@@ -5,6 +5,8 @@ import fc from 'fast-check';
 import sharp from 'sharp';
 import { afterAll, describe, expect, test } from 'vitest';
 import { decodeImage, encodeDelivery, encodePreview, inspectFile, isFileFault, openImage } from '../src';
+import { codedProfile } from '../src/image/colour-profiles';
+import { withProfile } from '../src/image/jpeg-segments';
 import { describeFile } from '../src/image/describe';
 import { expectPatches, fakeNef, PATCHES, patches, storedAs } from './patches';
 
@@ -84,6 +86,18 @@ describe('colour', () => {
     expectPatches(await decodeImage(path));
   });
 
+  // Reference white and the 18% grey card of ITU-R BT.2408, in each curve's own code values.
+  test.each([
+    ['PQ', 16, [148, 97]],
+    ['HLG', 18, [191, 97]],
+  ])('%s HDR keeps its greys, and rolls its highlights off', async (_name, transfer, [white, grey]) => {
+    const greys = (...values: number[]) => values.map((value) => [value, value, value]);
+    const jpeg = await patches(greys(0, grey, white, 255))
+      .jpeg()
+      .toBuffer();
+    expectPatches(await decodeImage(withProfile(jpeg, codedProfile(9, transfer)!)), greys(0, 100, 231, 253));
+  });
+
   test('a HEIF that names its colour space by code', async () => {
     expectPatches(await decodeImage(await fixture('patches-p3-coded.heic')));
   });
@@ -140,6 +154,11 @@ describe('refusals', () => {
     jpeg.writeUInt16BE(15_000, size + 2);
     expect((await inspectFile(jpeg)).pixels).toBe(225_000_000);
     await expect(openImage(jpeg)).rejects.toMatchObject({ code: 'too-many-pixels' });
+  });
+
+  test('a cut-off HEIC is refused', async () => {
+    const heic = await fixture('patches-p3-rotated.heic');
+    await expect(decodeImage(heic.subarray(0, -10))).rejects.toMatchObject({ code: 'undecodable' });
   });
 
   test('a RAW with only an index thumbnail has no preview', async () => {

@@ -10,19 +10,19 @@ const MAX_HEADER_SEGMENTS = 300;
 const MAX_EMBEDDED_JPEGS = 20_000;
 const ICC_CHUNK_BYTES = 65_000;
 
-export interface EmbeddedJpeg {
-  /** From the JPEG's first byte to the end of the file: decoders stop at its end marker. */
-  bytes: Buffer;
+interface JpegHeader {
+  start: number;
+  scanStart: number;
   width: number;
   height: number;
 }
 
-function readJpegAt(file: Buffer, start: number, lastEnd: number): EmbeddedJpeg | null {
+function readJpegAt(file: Buffer, start: number, lastEnd: number): JpegHeader | null {
   let size: { width: number; height: number } | null = null;
   let at = start + 2;
   for (let count = 0; count < MAX_HEADER_SEGMENTS && at + 9 < lastEnd && file[at] === 0xff; count++) {
     const marker = file.readUInt8(at + 1);
-    if (marker === START_OF_SCAN) return size && { bytes: file.subarray(start), ...size };
+    if (marker === START_OF_SCAN) return size && { start, scanStart: at, ...size };
     if (VIEWABLE_FRAMES.includes(marker) && file[at + 4] === 8) {
       size = { height: file.readUInt16BE(at + 5), width: file.readUInt16BE(at + 7) };
     }
@@ -32,16 +32,18 @@ function readJpegAt(file: Buffer, start: number, lastEnd: number): EmbeddedJpeg 
 }
 
 /** Every maker keeps its previews somewhere else, but all of them as plain JPEGs. */
-export function largestEmbeddedJpeg(file: Buffer): EmbeddedJpeg | null {
+export function largestEmbeddedJpeg(file: Buffer): { bytes: Buffer; width: number; height: number } | null {
   const lastEnd = file.lastIndexOf(END_OF_IMAGE);
-  let largest: EmbeddedJpeg | null = null;
+  let largest: JpegHeader | null = null;
   let start = file.indexOf(START_OF_IMAGE);
   for (let count = 0; start >= 0 && count < MAX_EMBEDDED_JPEGS; count++) {
     const jpeg = readJpegAt(file, start, lastEnd);
     if (jpeg && (!largest || jpeg.width * jpeg.height > largest.width * largest.height)) largest = jpeg;
     start = file.indexOf(START_OF_IMAGE, start + 1);
   }
-  return largest;
+  if (!largest) return null;
+  const end = file.indexOf(END_OF_IMAGE, largest.scanStart) + END_OF_IMAGE.length;
+  return { ...largest, bytes: file.subarray(largest.start, end) };
 }
 
 function segment(marker: number, ...parts: Uint8Array[]): Buffer {

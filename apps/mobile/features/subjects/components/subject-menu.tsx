@@ -41,7 +41,7 @@ export function SubjectMenu({ subject, onRename }: { subject: Subject; onRename(
           },
           {
             label: 'Use the best face as cover',
-            hint: 'To choose another, select a photo',
+            hint: 'To choose another, select a kept photo',
             icon: Sparkles,
             onPress: () => setCover(subject, null),
           },

@@ -37,19 +37,14 @@ export function SubjectPhotoActions({ subject, selection, onExport }: SubjectPho
           disabled: none || ids.length === subject.photoIds.length,
           onPress: thenEnd(() => split(subject, ids)),
         },
-        {
-          label: 'Use as cover',
-          short: 'Cover',
-          icon: SquareUserRound,
-          disabled: none || faces.length > 1 || !faces[0]?.box,
-          onPress: thenEnd(() => setCover(subject, ids[0]!)),
-        },
-        {
-          label: 'Keep',
-          icon: Check,
-          disabled: unkept.length === 0,
-          onPress: thenEnd(() => change(unkept, { cullState: 'kept' })),
-        },
+        unkept.length > 0
+          ? { label: 'Keep', icon: Check, onPress: thenEnd(() => change(unkept, { cullState: 'kept' })) }
+          : {
+              label: 'Use as cover',
+              icon: SquareUserRound,
+              disabled: none || faces.length > 1 || !faces[0]?.box,
+              onPress: thenEnd(() => setCover(subject, ids[0]!)),
+            },
         { label: 'Export', icon: Download, disabled: ids.length === 0, onPress: () => onExport(ids) },
       ]}
     />

@@ -45,10 +45,15 @@ export function SubjectProfile({ subject, span, onRename, onExport }: SubjectPro
             <Text variant="caption">{span}</Text>
           </View>
         </Pressable>
-        <View className="flex-row gap-2">
-          <Button className="grow px-3" label="Best photos" icon={BookOpen} onPress={() => openBook(eventId, [id])} />
+        <View className="flex-row flex-wrap gap-2">
           <Button
-            className="grow px-3"
+            className="grow px-2.5 md:px-4"
+            label="Best photos"
+            icon={BookOpen}
+            onPress={() => openBook(eventId, [id])}
+          />
+          <Button
+            className="grow px-2.5 md:px-4"
             variant="secondary"
             label="Link"
             icon={QrCode}
@@ -56,7 +61,7 @@ export function SubjectProfile({ subject, span, onRename, onExport }: SubjectPro
             onPress={() => setSharing(true)}
           />
           <Button
-            className="grow px-3"
+            className="grow px-2.5 md:px-4"
             variant="secondary"
             label="Export"
             icon={Download}

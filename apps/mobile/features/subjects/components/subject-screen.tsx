@@ -32,7 +32,7 @@ const TABS = {
   all: { label: 'All', shows: () => true, empty: 'No photos are left' },
   kept: { label: 'Kept', shows: ({ cullState }) => cullState === 'kept', empty: 'No kept photos yet' },
   rejected: { label: 'Rejected', shows: ({ cullState }) => cullState === 'rejected', empty: 'No rejected photos' },
-  faces: { label: 'Check faces', shows: () => true, empty: 'No photos are left' },
+  faces: { label: 'Faces', shows: () => true, empty: 'No photos are left' },
 } satisfies Record<string, { label: string; shows: (photo: Photo) => boolean; empty: string }>;
 type Tab = keyof typeof TABS;
 

@@ -82,16 +82,47 @@ export async function findSignature(db: Db, photoId: string): Promise<Uint8Array
     ?.signature;
 }
 
+/** The subjects of each book that has picks. */
+export async function bookKeys(db: Db, eventId: string): Promise<string[]> {
+  const rows = await db
+    .selectFrom('bookPicks')
+    .select('subjects')
+    .where('eventId', '=', eventId)
+    .orderBy('subjects')
+    .execute();
+  return rows.map(({ subjects }) => subjects);
+}
+
+/** For each subject of the event, the one that it was merged into, or null. */
+export async function subjectMerges(db: Db, eventId: string): Promise<Map<string, string | null>> {
+  const rows = await db.selectFrom('subjects').select(['id', 'mergedInto']).where('eventId', '=', eventId).execute();
+  return new Map(rows.map(({ id, mergedInto }) => [id, mergedInto]));
+}
+
 export async function findPicks(db: Db, eventId: string, subjects: string): Promise<Picks | undefined> {
   const query = db.selectFrom('bookPicks').select('picks').where('eventId', '=', eventId);
   return (await query.where('subjects', '=', subjects).executeTakeFirst())?.picks;
 }
 
-export async function storePicks(db: Db, eventId: string, subjects: string, chosen: Picks): Promise<void> {
-  const picks = JSON.stringify(chosen);
-  await db
+/** False when another device has changed them since `before` was read. */
+export async function replacePicks(
+  db: Db,
+  eventId: string,
+  subjects: string,
+  before: Picks,
+  after: Picks,
+): Promise<boolean> {
+  const picks = JSON.stringify(after);
+  const stored = await db
     .insertInto('bookPicks')
     .values({ eventId, subjects, picks })
-    .onConflict((conflict) => conflict.columns(['eventId', 'subjects']).doUpdateSet({ picks }))
-    .execute();
+    .onConflict((conflict) =>
+      conflict
+        .columns(['eventId', 'subjects'])
+        .doUpdateSet({ picks })
+        .where(sql<boolean>`book_picks.picks = ${JSON.stringify(before)}::jsonb`),
+    )
+    .returning('subjects')
+    .executeTakeFirst();
+  return stored !== undefined;
 }

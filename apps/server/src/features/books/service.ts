@@ -1,9 +1,16 @@
 import { MAX_BOOK_PICKS, type BookPhotos, type BookPicks, type PicksChange } from '@gallery/contract';
 import type { Db } from '../../db/tables';
 import { HttpError, notFound } from '../../errors';
-import { findCurrentSubject } from '../subjects/repository/subjects';
 import { adjustPicks, NO_PICKS, type Picks } from './picks';
-import { facesByPhoto, findPicks, photosShowing, storePicks, type BookFace } from './repository';
+import {
+  bookKeys,
+  facesByPhoto,
+  findPicks,
+  photosShowing,
+  replacePicks,
+  subjectMerges,
+  type BookFace,
+} from './repository';
 import { suggestFrom } from './suggestions';
 
 /** A face narrower than this share of the book's people's smallest is someone in the background. */
@@ -18,21 +25,22 @@ interface Book {
 }
 
 async function openBook(db: Db, eventId: string, askedIds: string[]): Promise<Book> {
-  const current = new Set<string>();
-  for (const id of askedIds) {
-    const subject = await findCurrentSubject(db, eventId, id);
-    if (!subject) throw notFound('The subject');
-    current.add(subject.id);
-  }
-  const subjectIds = [...current].sort();
+  const merges = await subjectMerges(db, eventId);
+  if (askedIds.some((id) => !merges.has(id))) throw notFound('The subject');
+  const current = (id: string): string => (merges.get(id) ? current(merges.get(id)!) : id);
+  const currentIds = (ids: string[]): string[] => [...new Set(ids.map(current))].sort();
+  const subjectIds = currentIds(askedIds);
   const key = subjectIds.join(',');
+  // A book without picks of its own carries on with those of a subject who was merged into it.
+  const keys = await bookKeys(db, eventId);
+  const savedKey = keys.includes(key) ? key : keys.find((old) => currentIds(old.split(',')).join(',') === key);
   const photos = await photosShowing(db, eventId, subjectIds);
   return {
     key,
     subjectIds,
     photoIds: photos.map(({ id }) => id),
     keptIds: photos.filter(({ cullState }) => cullState === 'kept').map(({ id }) => id),
-    picks: (await findPicks(db, eventId, key)) ?? NO_PICKS,
+    picks: (await findPicks(db, eventId, savedKey ?? key)) ?? NO_PICKS,
   };
 }
 
@@ -69,6 +77,6 @@ export async function changePicks(
   if (adjusted.picked.length > MAX_BOOK_PICKS) {
     throw new HttpError(422, 'too_many_picks', `A book can have at most ${MAX_BOOK_PICKS} photos.`);
   }
-  await storePicks(db, eventId, key, adjusted);
-  return picksView(keptIds, adjusted);
+  const isStored = await replacePicks(db, eventId, key, picks, adjusted);
+  return isStored ? picksView(keptIds, adjusted) : changePicks(db, eventId, askedIds, change);
 }
