@@ -93,13 +93,14 @@ test('a photographer names subjects and puts their galleries right', async ({ ap
     await expect(button(app, 'All 5')).toBeVisible();
   });
 
-  await test.step('the viewer names the people in a photo, and takes a missed face back', async () => {
+  await test.step('the viewer names the people in a photo, and moves a face between them', async () => {
     await button(app, 'All 5').click();
     await app.getByRole('button', { name: /^couple\.JPG/ }).click();
     await button(app, 'Details').click();
     await button(app, 'Béa').click();
     await button(app, 'Not this person').click();
-    await button(app, 'Who is this?').click();
+    await button(app, /^Subject \d+$/).click();
+    await button(app, 'This is someone else').click();
     await app.getByRole('dialog', { name: 'Who is this?' }).getByRole('button', { name: 'Béa' }).click();
     await button(app, 'Béa').click();
     await button(app, 'See their photos').click();

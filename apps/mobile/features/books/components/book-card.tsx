@@ -42,7 +42,7 @@ export function BookCard({ photo, caption, picked, onOpen, onToggle, onSwap }: B
         )}
       </Pressable>
       <View className="flex-row items-center pl-3">
-        <Text variant="caption" numberOfLines={1} className="flex-1 tabular-nums">
+        <Text variant="tiny" tone="muted" numberOfLines={1} className="flex-1 tabular-nums">
           {caption}
         </Text>
         {onSwap && (
@@ -50,7 +50,7 @@ export function BookCard({ photo, caption, picked, onOpen, onToggle, onSwap }: B
             label={`Swap ${name} for another`}
             icon={RefreshCw}
             color="muted"
-            className="-mr-1"
+            className="-ml-2 -mr-1"
             onPress={onSwap}
           />
         )}

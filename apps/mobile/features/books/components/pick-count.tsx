@@ -1,7 +1,6 @@
 import { MAX_BOOK_PICKS } from '@gallery/contract';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button, Field, IconButton, Input } from '@/components/ui';
@@ -63,7 +62,6 @@ export function PickCount({ picked, available, busy, onCount }: PickCountProps):
         <Button
           className="flex-1 px-2"
           label="Pick best"
-          icon={Sparkles}
           loading={busy}
           disabled={wanted < 1 || wanted === picked}
           onPress={submit}
