@@ -16,6 +16,7 @@ const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
   testMatch: ['<rootDir>/test/**/*.test.ts?(x)'],
+  modulePathIgnorePatterns: ['<rootDir>/(.expo|dist|ios|android)/'],
   setupFilesAfterEnv: ['<rootDir>/test/support/native-modules.ts'],
   transformIgnorePatterns: [
     `/node_modules/(?!${TO_TRANSFORM.join('|')})`,

@@ -2,11 +2,11 @@ import Constants from 'expo-constants';
 
 type Firebase = typeof import('@react-native-firebase/crashlytics');
 
-// Its native half is linked only when the Firebase files were present at build time, and loading it without throws.
 // eslint-disable-next-line @typescript-eslint/no-require-imports
-const firebase = Constants.expoConfig?.extra?.crashReports
-  ? (require('@react-native-firebase/crashlytics') as Firebase)
-  : null;
+const load = (): Firebase => require('@react-native-firebase/crashlytics');
+
+// Its native half is linked only when the Firebase files were present at build time, and loading it without throws.
+const firebase = Constants.expoConfig?.extra?.crashReports ? load() : null;
 // Creating the instance installs its handlers for unhandled errors and rejections.
 const instance = firebase?.getCrashlytics();
 

@@ -149,7 +149,7 @@ test('a notification is raised only while the app is out of sight', async () => 
 test('a download reaches the share sheet under a safe name, and goes with the account', async () => {
   await signIn();
   const { downloads } = await api('GET /photos/:id', { params: { id: world.photoId! } });
-  for (const _ of [1, 2]) await saveUrl(downloads[0]!.url, '../Zoë #1?.jpg');
+  for (let n = 0; n < 2; n++) await saveUrl(downloads[0]!.url, '../Zoë #1?.jpg');
   const shared = new File(jest.mocked(Sharing.shareAsync).mock.lastCall![0]);
   expect(shared.uri).toMatch(/\/outgoing\/[^/]+\.jpg$/);
   expect(shared.size).toBeGreaterThan(10_000);

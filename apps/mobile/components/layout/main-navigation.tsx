@@ -13,6 +13,29 @@ interface NavigationProps {
 
 const SLIDE_MS = 200;
 
+function TabButtons({ items, active, isSide }: NavigationProps & { isSide?: boolean }): ReactElement[] {
+  const shape = isSide ? 'min-h-11 flex-row gap-3 rounded-xl px-3' : 'min-h-14 flex-1 justify-center gap-1 py-2';
+  return items.map(({ label, icon, onPress }, index) => {
+    const isActive = index === active;
+    const tone = isActive ? 'ink' : 'muted';
+    return (
+      <Pressable
+        key={label}
+        role="tab"
+        aria-label={label}
+        aria-selected={isActive}
+        onPress={onPress}
+        className={cn('items-center active:opacity-60', shape, isSide && isActive && 'bg-line')}
+      >
+        <Icon as={icon} color={tone} size={22} />
+        <Text variant={isSide ? 'label' : 'tiny'} tone={tone}>
+          {label}
+        </Text>
+      </Pressable>
+    );
+  });
+}
+
 export function BottomTabs({ items, active }: NavigationProps): ReactElement {
   const insets = useSafeAreaInsets();
   const share = 100 / items.length;
@@ -26,24 +49,7 @@ export function BottomTabs({ items, active }: NavigationProps): ReactElement {
         <View className="mx-10 h-0.5 rounded-full bg-primary" />
       </Animated.View>
       <View role="tablist" className="flex-row">
-        {items.map(({ label, icon, onPress }, index) => {
-          const tone = index === active ? 'ink' : 'muted';
-          return (
-            <Pressable
-              key={label}
-              role="tab"
-              aria-label={label}
-              aria-selected={index === active}
-              onPress={onPress}
-              className="min-h-14 flex-1 items-center justify-center gap-1 py-2 active:opacity-60"
-            >
-              <Icon as={icon} color={tone} size={22} />
-              <Text variant="tiny" tone={tone}>
-                {label}
-              </Text>
-            </Pressable>
-          );
-        })}
+        <TabButtons items={items} active={active} />
       </View>
     </View>
   );
@@ -58,27 +64,7 @@ export function SideTabs({ items, active }: NavigationProps): ReactElement {
         <Text variant="strong">Tethered Gallery</Text>
       </View>
       <View role="tablist" className="w-60 gap-1 px-3">
-        {items.map(({ label, icon, onPress }, index) => {
-          const tone = index === active ? 'ink' : 'muted';
-          return (
-            <Pressable
-              key={label}
-              role="tab"
-              aria-label={label}
-              aria-selected={index === active}
-              onPress={onPress}
-              className={cn(
-                'min-h-11 flex-row items-center gap-3 rounded-xl px-3 active:opacity-60',
-                index === active && 'bg-line',
-              )}
-            >
-              <Icon as={icon} color={tone} />
-              <Text variant="label" tone={tone}>
-                {label}
-              </Text>
-            </Pressable>
-          );
-        })}
+        <TabButtons items={items} active={active} isSide />
       </View>
     </View>
   );

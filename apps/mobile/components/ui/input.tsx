@@ -51,7 +51,6 @@ export function Input({ label, hideLabel, hint, error, className, ...props }: In
   const colors = useColors();
   return (
     <Field {...{ label, hideLabel, hint, error, className }}>
-      {/* eslint-disable-next-line react-hooks/static-components -- the context holds a module-level component */}
       <Control
         aria-label={label}
         aria-invalid={Boolean(error)}

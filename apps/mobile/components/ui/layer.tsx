@@ -1,5 +1,5 @@
 import { Overlay, OverlayProvider } from '@gluestack-ui/core/overlay/creator';
-import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 
@@ -19,12 +19,15 @@ export interface LayerProps {
  * cannot do: it drops one that opens while another is showing or closing.
  */
 export function Layer({ label, onClose, children }: LayerProps): ReactElement {
-  const close = useEffectEvent(onClose);
+  const close = useRef(onClose);
+  useEffect(() => {
+    close.current = onClose;
+  });
   // Subscribed once, because the latest subscriber hears the back button first and that must be the top layer.
   useEffect(() => {
     countLayer(1);
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      close();
+      close.current();
       return true;
     });
     return () => {

@@ -19,6 +19,12 @@ jest.mock('../../../../node_modules/expo-file-system/src/ExpoFileSystem', () => 
   default: require('./file-system').nativeModule,
 }));
 jest.mock('expo-file-system/legacy', () => require('./file-system').legacy);
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+jest.mock('expo-notifications/build/TopicSubscriptionModule', () => ({}));
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: () => require('node:crypto').randomUUID(),

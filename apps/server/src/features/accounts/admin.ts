@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { email } from '@gallery/contract';
+import type { Context } from '../../context';
 import { SetupError } from '../../errors';
 import type { AdminTask } from '../../feature';
 import { replacePassword } from './password-change';
@@ -13,28 +14,22 @@ function addressIn([typed]: string[]): string {
   return data;
 }
 
+async function newPassword({ db }: Context, args: string[]): Promise<string> {
+  const address = addressIn(args);
+  const user = await findUserByEmail(db, address);
+  if (!user) throw new SetupError(`No account has the address ${address}.`);
+  const password = randomBytes(PASSWORD_BYTES).toString('base64url');
+  await replacePassword(db, user, password);
+  return `New password for ${address}: ${password}`;
+}
+
+async function invite({ db, site }: Context, args: string[]): Promise<string> {
+  const address = addressIn(args);
+  await insertInvitation(db, address);
+  return `${address} can now create an account at ${site.url}/app/`;
+}
+
 export const accountTasks: AdminTask[] = [
-  {
-    name: 'password',
-    args: ['<email>'],
-    summary: "Print a new password for an account, and sign out the account's devices",
-    async run({ db }, args) {
-      const address = addressIn(args);
-      const user = await findUserByEmail(db, address);
-      if (!user) throw new SetupError(`No account has the address ${address}.`);
-      const password = randomBytes(PASSWORD_BYTES).toString('base64url');
-      await replacePassword(db, user, password);
-      return `New password for ${address}: ${password}`;
-    },
-  },
-  {
-    name: 'invite',
-    args: ['<email>'],
-    summary: 'Let an address create an account',
-    async run({ db, site }, args) {
-      const address = addressIn(args);
-      await insertInvitation(db, address);
-      return `${address} can now create an account at ${site.url}/app/`;
-    },
-  },
+  { name: 'password', args: ['<email>'], summary: 'Print a new password, and sign the account out', run: newPassword },
+  { name: 'invite', args: ['<email>'], summary: 'Let an address create an account', run: invite },
 ];
