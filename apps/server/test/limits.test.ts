@@ -18,6 +18,11 @@ test('an account cannot make events without end', async () => {
   await expect(owner.createEvent()).rejects.toMatchObject({ status: 429 });
 });
 
+test('JSON that is not declared as JSON is refused with the remedy', async () => {
+  const reply = await fetch(`${server.url}/auth/email`, { method: 'POST', body: '{}' });
+  expect(await reply.json()).toMatchObject({ message: expect.stringContaining('application/json') });
+});
+
 test('a forwarded address counts only when it comes from a proxy in TRUST_PROXY', async () => {
   let guesses = 0;
   async function guessAs(forwardedFor: string) {

@@ -204,6 +204,35 @@ describe('pieces', () => {
   });
 });
 
+describe('withdrawing', () => {
+  const withdraw = (id: string, bytes: Uint8Array) =>
+    owner.api('DELETE /photos/:id/files/:sha256', { params: { id, sha256: sha256(bytes) } });
+
+  test('a file that was never finished leaves nothing, and can be imported afresh', async () => {
+    const bytes = await tinyJpeg();
+    const { photo, uploadUrl } = await owner.announce(eventId, bytes);
+    await send(uploadUrl, bytes.subarray(0, 100), 0);
+    expect(await withdraw(photo.id, bytes)).toMatchObject({ deleted: true, mergedInto: photo.id });
+    await expect(withdraw(photo.id, bytes)).rejects.toMatchObject({ status: 404 });
+    expect((await send(uploadUrl, bytes)).status).toBe(404);
+    expect([await owner.photos(eventId), await leftovers()]).toEqual([[], []]);
+    await owner.upload(eventId, bytes);
+    expect(await owner.analysed(eventId)).toMatchObject([{ deleted: false, analysis: 'done' }]);
+  });
+
+  test("a pair's unsent RAW goes, and its uploaded JPEG cannot", async () => {
+    const [jpeg, raw, capturedAt] = [await tinyJpeg(), randomBytes(9), new Date().toISOString()];
+    await owner.announce(eventId, raw, { name: 'IMG_0001.CR3', capturedAt });
+    const id = await owner.upload(eventId, jpeg, { capturedAt });
+    expect((await withdraw(id, jpeg)).files).toHaveLength(2);
+    expect(await withdraw(id, raw)).toMatchObject({
+      deleted: false,
+      uploadState: 'uploaded',
+      files: [{ kind: 'jpeg' }],
+    });
+  });
+});
+
 describe('what a file is', () => {
   test('its bytes decide, not its name', async () => {
     const png = await sharp(await tinyJpeg())

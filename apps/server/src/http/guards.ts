@@ -44,6 +44,7 @@ export async function ownedPhoto(
   photoId: string,
 ): Promise<{ event: EventRow; photo: PhotoRow }> {
   const photo = await findPhoto(db, photoId);
+  if (photo?.mergedInto === photoId) throw notFound('The photo');
   // A client was told to keep this id before the file was found to be half of another photo.
   if (photo?.mergedInto) return ownedPhoto({ db }, user, photo.mergedInto);
   const event = photo && (await findOwnedEvent(db, user.id, photo.eventId));

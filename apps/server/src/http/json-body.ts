@@ -10,6 +10,10 @@ function isTooDeep(value: unknown, depth: number): boolean {
 }
 
 export function acceptJson(app: FastifyInstance): void {
+  // What `fetch` declares when nobody sets a type. Reading it as JSON would let other sites' forms post here.
+  app.addContentTypeParser('text/plain', { parseAs: 'string' }, (_request, text, done) =>
+    done(text ? new HttpError(415, 'not_json', 'Send JSON, with Content-Type: application/json.') : null),
+  );
   const parse = app.getDefaultJsonParser('error', 'error');
   app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, text: string, done) => {
     // Many clients declare JSON on every request, with a body or without.

@@ -9,7 +9,7 @@ export const purgeFolderJob = defineJob<{ folder: string }>('purge-folder');
 /** Catches a file whose writer crashed before it could notice the deletion. */
 const SECOND_PURGE_SECONDS = 3600;
 
-/** Call in the transaction that deletes the folder's event or account. */
+/** Call in the transaction that deletes what the folder belongs to. */
 export async function purgeFolder(jobs: JobQueue, tx: Db, folder: string): Promise<void> {
   await jobs.send(tx, purgeFolderJob, { folder });
   await jobs.send(tx, purgeFolderJob, { folder }, { delaySeconds: SECOND_PURGE_SECONDS });

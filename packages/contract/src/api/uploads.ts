@@ -32,6 +32,11 @@ export const uploadRoutes = {
       received: z.int().describe('Bytes confirmed so far: where the next piece starts'),
     }),
   },
+  'DELETE /photos/:id/files/:sha256': {
+    summary: 'Take back the announcement of a file that will not be sent. An uploaded file stays',
+    access: 'photo',
+    reply: photo,
+  },
   'PUT /uploads/:id': {
     summary: 'Send the whole file to its `uploadUrl`. A 2xx means that it is stored durably and its hash matches',
     access: 'signed',

@@ -38,6 +38,7 @@ export interface PhotosTable {
   editOutputKey: string | null;
   hidden: Generated<boolean>;
   deleted: Generated<boolean>;
+  /** Its own id when its only file was withdrawn. */
   mergedInto: string | null;
 }
 

@@ -22,8 +22,8 @@ export async function forgetAbandonedUploads({ db, jobs }: Pick<Context, 'db' | 
   const since = new Date(Date.now() - ABANDONED_AFTER_MS);
   for (const { id, eventId } of await idleUploads(db, since)) {
     await inEvent(db, eventId, async (tx) => {
-      const file = (await findFile(tx, id))!;
-      if (file.updatedAt > since) return;
+      const file = await findFile(tx, id);
+      if (!file || file.updatedAt > since) return;
       await updateFile(tx, id, { uploadState: 'queued', pieces: '[]' });
       await summariseFiles(tx, file.photoId);
       await purgePieces(jobs, tx, file);

@@ -4,7 +4,7 @@ import { inspectFile } from '@gallery/vision';
 import type { Updateable } from 'kysely';
 import type { Context } from '../../context';
 import type { Db, Tx } from '../../db/tables';
-import { HttpError } from '../../errors';
+import { HttpError, notFound } from '../../errors';
 import { MissingFileError } from '../../store/media-store';
 import { inEvent } from '../events/repository';
 import { queueDescribe } from '../ingest/queueing';
@@ -39,7 +39,8 @@ function changeUnfinished(
   change: (file: FileRow, tx: Tx) => Updateable<PhotoFilesTable> | Promise<Updateable<PhotoFilesTable>>,
 ): Promise<FileRow> {
   return inEvent(db, eventId, async (tx) => {
-    const file = (await findFile(tx, id))!;
+    const file = await findFile(tx, id);
+    if (!file) throw notFound('The upload');
     if (file.uploadState === 'uploaded') return file;
     const changed = await updateFile(tx, id, await change(file, tx));
     await summariseFiles(tx, file.photoId);

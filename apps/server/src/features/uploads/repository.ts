@@ -41,6 +41,10 @@ export function insertFile(tx: Tx, file: Insertable<PhotoFilesTable>): Promise<F
   return tx.insertInto('photoFiles').values(file).returningAll().executeTakeFirstOrThrow();
 }
 
+export async function deleteFile(tx: Tx, id: string): Promise<void> {
+  await tx.deleteFrom('photoFiles').where('id', '=', id).execute();
+}
+
 export function updateFile(tx: Tx, id: string, changes: Updateable<PhotoFilesTable>): Promise<FileRow> {
   return tx
     .updateTable('photoFiles')

@@ -12,6 +12,7 @@ import { receivedBytes, receivePiece, receiveWhole } from './receive';
 import { findFile } from './repository';
 import { tooManyBytes } from './spool';
 import type { FileRow } from './tables';
+import { withdrawFile } from './withdraw';
 
 /** Long, because iOS may hold a background upload for hours. */
 const UPLOAD_LINK_SECONDS = 12 * 3600;
@@ -46,6 +47,10 @@ export const uploads: Feature = {
         received: receivedBytes(file),
       };
     });
+
+    route('DELETE /photos/:id/files/:sha256', async ({ photo, params }) =>
+      photoView(context.signer, await withdrawFile(context, photo, params.sha256.toLowerCase())),
+    );
 
     route('PUT /uploads/:id', async ({ params, request }) =>
       receiveWhole(context, await targetOf(params.id, request), bodyOf(request)),
