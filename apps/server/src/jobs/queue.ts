@@ -56,8 +56,17 @@ export async function openJobQueue(db: Db, engine: Engine, log: Logger): Promise
   }
 
   const workerIds = new Map<string, string[]>();
-  const wake = (name: string): void => workerIds.get(name)?.forEach((id) => boss.notifyWorker(id));
+  const busy = new Set<string>();
   const stopping = new AbortController();
+
+  /** One idle worker, each in its turn: every worker that is woken costs a query. Busy ones look when they finish. */
+  function wake(name: string): void {
+    const ids = workerIds.get(name) ?? [];
+    const idle = ids.findIndex((id) => !busy.has(id));
+    if (idle < 0) return;
+    boss.notifyWorker(ids[idle]!);
+    ids.push(...ids.splice(idle, 1));
+  }
 
   async function startWorker({ job, run }: JobHandler): Promise<string> {
     const workerId: string = await boss.work<object>(
@@ -66,6 +75,7 @@ export async function openJobQueue(db: Db, engine: Engine, log: Logger): Promise
       async ([fetched]) => {
         // pg-boss would sleep out its polling interval before it took the next job.
         boss.notifyWorker(workerId);
+        busy.add(workerId);
         const signal = AbortSignal.any([fetched!.signal, stopping.signal]);
         try {
           await run(fetched!.data, { attempt: fetched!.retryCount + 1, signal });
@@ -74,6 +84,8 @@ export async function openJobQueue(db: Db, engine: Engine, log: Logger): Promise
           if (err instanceof HttpError && err.status === 404) return;
           if (!signal.aborted) log.warn({ err, job: job.name }, 'job failed and will be retried');
           throw err;
+        } finally {
+          busy.delete(workerId);
         }
       },
     );

@@ -21,7 +21,7 @@ export async function cuttableLink(serviceUrl: string) {
     for (const [socket, other] of [
       [client, service],
       [service, client],
-    ]) {
+    ] as const) {
       sockets.add(socket.setNoDelay());
       socket.on('error', () => {}).on('close', () => (sockets.delete(socket), other.destroySoon()));
       socket.pipe(other);
