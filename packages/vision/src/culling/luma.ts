@@ -33,8 +33,10 @@ export function smoothed({ data, width, height }: Luma): Luma {
   return { data: down, width, height };
 }
 
+type PixelRange = Record<'left' | 'top' | 'right' | 'bottom', number>;
+
 /** The whole pixels of a box that lie at least `margin` inside the image. The far ends are exclusive. */
-export function pixelRange(box: Box, { width, height }: Pick<Luma, 'width' | 'height'>, margin = 0) {
+export function pixelRange(box: Box, { width, height }: Pick<Luma, 'width' | 'height'>, margin = 0): PixelRange {
   return {
     left: Math.max(Math.round(box.x), margin),
     top: Math.max(Math.round(box.y), margin),
