@@ -5,7 +5,7 @@ import dns from 'dns-packet';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { checkDomainsJob } from '../src/features/domains/routes';
 import { startTestServer, type TestServer } from './support';
-import { publishPhotos } from './support/guests';
+import { addKeptPhoto, portrait, publishPhotos } from './support/guests';
 
 const NXDOMAIN = 3;
 const SERVFAIL = 2;
@@ -160,4 +160,18 @@ it('serves one gallery and nothing else on a verified host, until Premium lapses
   expect(await ask(host, '/')).toBeTypeOf('number');
   await owner.api('DELETE /events/:id/domain', { params });
   expect(await caddyAsks(host)).toBe(404);
+});
+
+it("keeps subjects' links off the domain, whose bare address opens the whole gallery", async () => {
+  const { verify, owner, params } = await studio();
+  await verify('photos.five.test');
+  await addKeptPhoto(owner, params.id, await portrait('ann', 1));
+  const { clusters } = await owner.api('GET /events/:id/clusters', { params });
+  const { url } = await owner.api('PUT /events/:id/clusters/:clusterId/link', {
+    params: { ...params, clusterId: clusters[0]!.id },
+  });
+  const { host, pathname } = new URL(url!);
+  expect(host).toBe('gallery.test');
+  expect(await ask(host, `${pathname}/entry`)).toBe(200);
+  expect(await ask('photos.five.test', `${pathname}/entry`)).toBe(404);
 });

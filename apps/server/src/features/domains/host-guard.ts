@@ -24,7 +24,8 @@ export async function guardCustomHost(
   if (route !== '/' && !route.startsWith(GUEST_PAGE)) throw notFound('That address');
 
   const { slug = claim.shareSlug } = request.params as { slug?: string };
-  const isItsGallery = (await findGallery(context.db, slug))?.event.id === claim.eventId;
+  const gallery = await findGallery(context.db, slug);
+  const isItsGallery = gallery?.event.id === claim.eventId && gallery.subjectId === null;
   const inForce = brandingInForce(claim, 'customDomain');
   if (route !== '/' && route !== GUEST_PAGE) {
     if (isItsGallery && inForce) return;

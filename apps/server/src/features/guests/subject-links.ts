@@ -1,16 +1,15 @@
 import type { SubjectLink } from '@gallery/contract';
 import type { Context } from '../../context';
 import { HttpError } from '../../errors';
-import { shareOrigins } from '../domains/share-origin';
 import { newSlug } from '../events/service';
 import { grantAccess, resolveAccess } from '../subjects/access';
 import { deleteSubjectLinks, findSubjectLinks, insertSubjectLink } from './repository';
 
+/** Never on a custom domain: its bare address leads to the whole gallery. */
 export async function describeSubjectLink(context: Context, eventId: string, subjectId: string): Promise<SubjectLink> {
-  const originOf = await shareOrigins(context, { eventId });
   for (const link of await findSubjectLinks(context.db, eventId, subjectId)) {
     const works = await resolveAccess(context.db, eventId, link);
-    if (works) return { url: `${originOf(eventId)}/g/${link.slug}` };
+    if (works) return { url: `${context.site.url}/g/${link.slug}` };
   }
   return { url: null };
 }

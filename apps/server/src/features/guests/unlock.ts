@@ -5,7 +5,6 @@ import type { Context } from '../../context';
 import { HttpError } from '../../errors';
 import { isPassword } from '../../passwords';
 import type { RateRule } from '../../rate-limits';
-
 import type { Gallery } from './gallery';
 import { issueTicket, readTicket } from './guard';
 import { WRONG_PASSWORDS_PER_ADDRESS, WRONG_PASSWORDS_PER_DEVICE, WRONG_PASSWORDS_WITHOUT_DEVICE } from './limits';
