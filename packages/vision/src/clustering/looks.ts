@@ -17,6 +17,18 @@ export function lookOf(sum: Float32Array, count = 1): Look {
   return { sum, count, length: Math.sqrt(dot(sum, sum)) };
 }
 
+const WEAKEST_LENGTH = 0.7;
+const FULL_QUALITY = 0.8;
+
+/**
+ * Shortens a weak face's embedding. It then sways a centre less, and needs a higher cosine to reach any linkage, as it
+ * should: weak faces of strangers resemble each other more than clear ones do.
+ */
+export function weighted(embedding: Float32Array, quality: number): Float32Array {
+  const length = WEAKEST_LENGTH + (1 - WEAKEST_LENGTH) * Math.min(quality / FULL_QUALITY, 1);
+  return embedding.map((value) => value * length);
+}
+
 export const joined = (a: Look, b: Look): Look => lookOf(added(a.sum, b.sum), a.count + b.count);
 
 /**

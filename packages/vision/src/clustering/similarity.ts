@@ -19,7 +19,9 @@ export const SAME_PERSON = 0.685;
 export const DIFFERENT_PEOPLE = 0.66;
 /** A poor face needs this much, and a clear lead over every other subject. */
 export const POOR_FACE_JOINS = 0.72;
-/** Worth asking the photographer about. */
+/** Worth asking the photographer about unprompted. */
+export const LIKELY_SAME_PERSON = 0.6;
+/** Worth showing to a photographer who is looking at one of the two. */
 export const MAYBE_SAME_PERSON = 0.52;
 /** A lead smaller than this is a near tie. */
 export const CLEAR_LEAD = 0.04;

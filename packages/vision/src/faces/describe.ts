@@ -1,10 +1,11 @@
 import { isGoodFace } from '../clustering/decisions';
+import { weighted } from '../clustering/looks';
 import { PREVIEW_EDGE } from '../image/encode';
 import { decodeImage } from '../image/open';
 import type { RgbImage } from '../image/rgb-image';
 import type { ImageSource } from '../image/source';
 import type { Embedder } from '../models/manifest';
-import { embedFace, embedFaceCarefully } from './embed';
+import { embedFace, embedFaceCarefully, qualityAsRead } from './embed';
 import { type Face, findFaces } from './find-faces';
 import type { Box } from './geometry';
 
@@ -15,7 +16,7 @@ export interface FaceRecord {
   quality: number;
   /** How well the face would serve as a subject's cover, from 0 to 1. */
   appeal: number;
-  /** Of length 1. Null for a face too small to recognise. */
+  /** Shorter than 1 for a weak face. Null for a face too small to recognise. */
   embedding: Float32Array | null;
   /** The embedder's version. */
   model: string;
@@ -48,11 +49,13 @@ export async function describeFaces(image: RgbImage, faces: Face[], embedder: Em
   for (const [rank, face] of faces.entries()) {
     const deservesCare = rank < CAREFUL_FACES && faces.length < CROWD && isGoodFace(face);
     const embed = deservesCare ? embedFaceCarefully : embedFace;
+    const embedding = face.box.width < MIN_EMBED_PIXELS ? null : await embed(image, face, embedder);
+    const quality = embedding ? await qualityAsRead(face, embedding, embedder) : face.quality;
     records.push({
       box: relativeBox(face.box, image),
-      quality: face.quality,
-      appeal: appealOf(face),
-      embedding: face.box.width < MIN_EMBED_PIXELS ? null : await embed(image, face, embedder),
+      quality,
+      appeal: appealOf({ ...face, quality }),
+      embedding: embedding && weighted(embedding, quality),
       model: embedder.version,
     });
   }

@@ -18,7 +18,7 @@ const YAW_DEGREES = [58, 30] as const;
 const PITCH_DEGREES = [60, 25] as const;
 const DETECTOR_SCORE = [0.45, 0.8] as const;
 
-function ramp(value: number, [none, full]: readonly [number, number]): number {
+export function ramp(value: number, [none, full]: readonly [number, number]): number {
   return Math.min(Math.max((value - none) / (full - none), 0), 1);
 }
 

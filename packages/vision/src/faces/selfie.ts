@@ -3,7 +3,7 @@ import { openImage, toRgbImage, toSharp } from '../image/open';
 import type { RgbImage } from '../image/rgb-image';
 import type { Embedder } from '../models/manifest';
 import { confirmFaces, type Detection, detectFaces, scanAtSizes, SURE_SCORE } from './detect';
-import { embedFaceCarefully } from './embed';
+import { embedFaceCarefully, qualityAsRead } from './embed';
 import { inspectFace } from './find-faces';
 import type { Box } from './geometry';
 import { findLandmarks } from './landmarks';
@@ -103,6 +103,7 @@ export async function readSelfie({ bytes, embedder }: SelfieInput): Promise<Self
   const detection = dominantFace(view);
   if (!detection) return { outcome: 'several-faces' };
   const face = await inspectFace(view.image, detection);
-  if (face.quality < MIN_QUALITY) return { outcome: 'no-face' };
-  return { outcome: 'face', embedding: await embedFaceCarefully(view.image, face, embedder) };
+  const embedding = await embedFaceCarefully(view.image, face, embedder);
+  const isUsable = (await qualityAsRead(face, embedding, embedder)) >= MIN_QUALITY;
+  return isUsable ? { outcome: 'face', embedding } : { outcome: 'no-face' };
 }

@@ -1,5 +1,5 @@
 import type { SubjectPatch } from '@gallery/contract';
-import { likeness, SAME_PERSON } from '@gallery/vision';
+import { likeness, MAYBE_SAME_PERSON } from '@gallery/vision';
 import { HttpError, notFound } from '../../errors';
 import { inEvent } from '../events/repository';
 import { findPhoto } from '../photos/repository';
@@ -154,11 +154,11 @@ export async function tellApart(draft: Draft, a: SubjectRow, b: SubjectRow): Pro
   await rejectFaces(draft.tx, idsOf(await findFaces(draft.tx, 'subjectId', [b.id])), a.id);
 }
 
-/** Also erases the faces without a subject that are probably this person's. */
+/** Also erases the faces without a subject that may be this person's. */
 export async function eraseSubject(draft: Draft, subject: SubjectRow): Promise<void> {
   const { tx, eventId, revision, subjects, loose, calibration } = draft;
   const looks = subjects.get(subject.id) ?? [];
-  const probable = [...loose].filter(([, face]) => likeness([face], looks, calibration) >= SAME_PERSON);
+  const probable = [...loose].filter(([, face]) => likeness([face], looks, calibration) >= MAYBE_SAME_PERSON);
   const faces = await findFaces(tx, 'subjectId', [subject.id]);
   await deleteFaces(tx, idsOf(faces.filter(({ box }) => !box)));
   const blank = { subjectId: null, embedding: null, model: null, quality: 0, appeal: 0, confirmed: false };

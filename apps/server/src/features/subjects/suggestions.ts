@@ -1,6 +1,13 @@
 import { setImmediate } from 'node:timers/promises';
 import type { MergeSuggestion } from '@gallery/contract';
-import { likeness, type Look, MAYBE_SAME_PERSON, type Ranked, similarSubjects } from '@gallery/vision';
+import {
+  LIKELY_SAME_PERSON,
+  likeness,
+  type Look,
+  MAYBE_SAME_PERSON,
+  type Ranked,
+  similarSubjects,
+} from '@gallery/vision';
 import { type FaceContext, type FaceIndex, readIndex } from './face-index';
 import { findRejections, type ShownFace, showFaces } from './repository/faces';
 import { pairsNotKeptApart, subjectsWithPhotos } from './repository/subjects';
@@ -34,7 +41,8 @@ async function likelyPairs(index: FaceIndex, onlyWith: string | undefined): Prom
       if (!current || current !== other.deref()) continue;
       const clusterIds: [string, string] = otherId === onlyWith ? [otherId, subjectId] : [subjectId, otherId];
       const key = clusterIds.toSorted().join();
-      if (!pairs.has(key) && (!onlyWith || clusterIds[0] === onlyWith)) pairs.set(key, { clusterIds, similarity });
+      const isWanted = onlyWith ? clusterIds[0] === onlyWith : similarity >= LIKELY_SAME_PERSON;
+      if (isWanted && !pairs.has(key)) pairs.set(key, { clusterIds, similarity });
     }
   }
   return [...pairs.values()].sort((a, b) => b.similarity - a.similarity);
