@@ -209,3 +209,25 @@ test('a refused file shows as failed with its reason, and can be tried again', a
   await button(app, 'Retry all').click();
   await expect(safety(app)).toContainText('All 2 safe');
 });
+
+test('files removed from the queue leave no tile, and can be imported again', async ({ app, account }) => {
+  const event = await account.createEvent();
+  const files = { 'A.JPG': await tinyJpeg(), 'B.JPG': await tinyJpeg() };
+  await app.addInitScript(() => (navigator.storage.estimate = async () => ({ quota: 4e8, usage: 0 })));
+  await app.route('**/uploads/*', (route) => route.abort());
+  await app.goto(`/app/event/${event.id}`);
+  await expect(app.getByText('Only 400 MB is free on this device')).toBeVisible();
+  await importFiles(app, files);
+  await expect.poll(() => account.photos(event.id)).toHaveLength(2);
+
+  await safety(app).click();
+  await button(app, "Remove all of this event's files").click();
+  await button(app, 'Remove').click();
+  await button(app, 'Close').click();
+  await expect(safety(app)).toContainText('No shots yet');
+  await expect(button(app, 'Deleted 0')).toBeVisible();
+
+  await app.unrouteAll();
+  await importFiles(app, files);
+  await expect(safety(app)).toContainText('All 2 safe');
+});

@@ -6,20 +6,11 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import X from 'lucide-react-native/icons/x';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { confirm, Icon, IconButton, ProgressBar, Text } from '@/components/ui';
+import { Icon, IconButton, ProgressBar, Text } from '@/components/ui';
 import { describeUpload } from '../describe';
 import { currentUploads } from '../services/queue';
+import { removeUploads } from '../services/removal';
 import { useUploads } from '../stores/upload-store';
-
-async function discard({ id, name }: UploadItem): Promise<void> {
-  const agreed = await confirm({
-    title: `Remove ${name}?`,
-    message: "It has not been uploaded. This device's copy will be deleted, so keep the one on the camera's card.",
-    confirmLabel: 'Remove',
-    destructive: true,
-  });
-  if (agreed) currentUploads()?.queue.discard(id);
-}
 
 interface QueueRowProps {
   item: UploadItem;
@@ -55,7 +46,7 @@ export const QueueRow = memo(function QueueRow({ item, otherEvent }: QueueRowPro
         {(failed || item.retryAt !== null) && (
           <IconButton label={`Retry ${name}`} icon={RotateCw} onPress={() => currentUploads()?.queue.retry(id)} />
         )}
-        <IconButton label={`Remove ${name}`} icon={X} color="muted" onPress={() => void discard(item)} />
+        <IconButton label={`Remove ${name}`} icon={X} color="muted" onPress={() => void removeUploads([item])} />
       </View>
     </View>
   );

@@ -10,6 +10,7 @@ import { formatBytes, plural } from '@/utils/format';
 import { useQueueSummary } from '../hooks/use-queue-summary';
 import { HAS_MOBILE_DATA_SWITCH } from '../services/device';
 import { currentUploads } from '../services/queue';
+import { removeUploads } from '../services/removal';
 import { useUploads, useUploadSettings } from '../stores/upload-store';
 import { QueueRow } from './queue-row';
 
@@ -66,6 +67,8 @@ function Files({ eventId }: { eventId: string }): ReactElement {
   const nameOf = (id: string): string | undefined =>
     id === eventId ? undefined : (events?.find((event) => event.id === id)?.name ?? 'another event');
 
+  const own = rows.filter((item) => item.eventId === eventId);
+
   if (rows.length === 0) return <EmptyState icon={CloudCheck} title="Nothing waits on this device" />;
   return (
     <>
@@ -80,6 +83,9 @@ function Files({ eventId }: { eventId: string }): ReactElement {
           label={`Show more (${(rows.length - limit).toLocaleString('en')})`}
           onPress={() => setLimit(limit * 2)}
         />
+      )}
+      {own.length > 1 && (
+        <Button variant="danger" label="Remove all of this event's files" onPress={() => void removeUploads(own)} />
       )}
     </>
   );

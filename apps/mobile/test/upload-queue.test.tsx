@@ -1,0 +1,65 @@
+// The phone's half of the queue, on stand-ins for the native modules, against the real server.
+import { createHash, randomBytes, randomUUID } from 'node:crypto';
+import { readdirSync, readFileSync } from 'node:fs';
+import NetInfo from '@react-native-community/netinfo';
+import { render, waitFor } from '@testing-library/react-native';
+import { Paths } from 'expo-file-system';
+import { beginShot, useUploadQueue } from '@/features/uploads';
+import { currentUploads } from '@/features/uploads/services/queue';
+import { useUploadSettings } from '@/features/uploads/stores/upload-store';
+import { api } from '@/services/api';
+import { notifier } from '@/services/notifier';
+import { endSession, useSession } from '@/services/session';
+import { signIn, world } from './support/app';
+import { pathOf } from './support/file-system';
+
+function Runner() {
+  useUploadQueue();
+  return null;
+}
+
+async function start() {
+  await signIn(`${randomUUID()}@example.com`);
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+  render(<Runner />);
+  const { id } = await api('POST /events', { body: { name: 'Regatta', date: '2027-06-19' } });
+  const folder = `${pathOf(Paths.document.uri)}uploads/${useSession.getState().userId}`;
+
+  async function shoot(name: string, bytes: Buffer) {
+    const shot = await beginShot({ eventId: id, name });
+    await shot.write(bytes.subarray(0, 10));
+    await shot.write(bytes.subarray(10));
+    return shot.commit();
+  }
+  const photos = async () => (await api('GET /events/:id/photos', { params: { id } })).photos;
+  return { eventId: id, queue: currentUploads()!.queue, shoot, photos, onDisk: () => readdirSync(folder) };
+}
+
+test('with mobile data switched off a large shot waits on disk, and then goes in pieces', async () => {
+  jest.mocked(NetInfo.fetch).mockResolvedValue({ type: 'cellular', isConnected: true } as any);
+  const { queue, shoot, photos, onDisk } = await start();
+  await waitFor(() => expect(queue.holds()).toEqual([]));
+  useUploadSettings.setState({ mobileData: false });
+  const bytes = Buffer.concat([readFileSync(world.photoPath!), randomBytes(3_000_000)]);
+  const { id } = await shoot('IMG_1.JPG', bytes);
+  expect(queue.holds()).toEqual(['mobile-data']);
+  expect(await photos()).toEqual([]);
+
+  useUploadSettings.setState({ mobileData: true });
+  await queue.settled();
+  const sha256 = createHash('sha256').update(bytes).digest('hex');
+  expect(await photos()).toMatchObject([{ id, files: [{ sha256, uploadState: 'uploaded' }] }]);
+  expect(onDisk().filter((name) => name !== id)).toEqual([]);
+  await endSession('signed-out');
+});
+
+test('a failure raises a notification and keeps the file, until the account is deleted', async () => {
+  const notify = jest.spyOn(notifier, 'notify').mockResolvedValue();
+  const { eventId, shoot, onDisk } = await start();
+  const { id } = await shoot('IMG_2.JPG', Buffer.from('%PDF-1.7\n'.repeat(99)));
+  await waitFor(() => expect(notify).toHaveBeenCalledWith('uploads-failed', { eventId, count: 1 }));
+  expect(onDisk()).toEqual([id]);
+
+  await endSession('deleted');
+  await waitFor(() => expect(onDisk()).toEqual([]));
+});
