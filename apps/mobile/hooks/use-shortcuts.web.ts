@@ -1,10 +1,11 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import type { Shortcuts } from './use-shortcuts';
+import { useStableCallback } from './use-stable-callback';
 
 export const HAS_KEYBOARD: boolean = matchMedia('(pointer: fine)').matches;
 
 export function useShortcuts(shortcuts: Shortcuts, dialog?: string): void {
-  const onKey = useEffectEvent((event: KeyboardEvent) => {
+  const onKey = useStableCallback((event: KeyboardEvent) => {
     const target = event.target as Element;
     const topDialog = Array.from(document.querySelectorAll('[aria-modal="true"]')).at(-1)?.getAttribute('aria-label');
     if (event.altKey || (topDialog ?? undefined) !== dialog || target.closest('input, textarea')) return;
@@ -14,8 +15,7 @@ export function useShortcuts(shortcuts: Shortcuts, dialog?: string): void {
     action();
   });
   useEffect(() => {
-    const listener = (event: KeyboardEvent): void => onKey(event);
-    window.addEventListener('keydown', listener);
-    return () => window.removeEventListener('keydown', listener);
-  }, []);
+    window.addEventListener('keydown', onKey);
+    return () => window.removeEventListener('keydown', onKey);
+  }, [onKey]);
 }

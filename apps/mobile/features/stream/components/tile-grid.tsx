@@ -1,14 +1,7 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import {
-  type ReactElement,
-  type Ref,
-  useCallback,
-  useImperativeHandle,
-  useLayoutEffect,
-  useRef,
-  useState,
-} from 'react';
+import { type ReactElement, type Ref, useCallback, useImperativeHandle, useRef, useState } from 'react';
 import { View } from 'react-native';
+import { useStableCallback } from '@/hooks/use-stable-callback';
 import type { Tile } from '../feed/tiles';
 import { PhotoTile, type TilePress } from './photo-tile';
 
@@ -58,10 +51,8 @@ export function TileGrid({
   const columns = Math.max(MIN_COLUMNS, Math.floor((width - 2 * padding) / tileWidth));
   const height = Math.round((width - 2 * padding) / columns);
 
-  // One function for the grid's life, so that a caller's new callback does not redraw every tile.
-  const latestOnPress = useRef(onPress);
-  useLayoutEffect(() => void (latestOnPress.current = onPress));
-  const press = useCallback((tile: Tile, kind: TilePress) => latestOnPress.current(tile, kind), []);
+  // So that a caller's new callback does not redraw every tile.
+  const press = useStableCallback(onPress);
 
   const renderTile = useCallback<ListRenderItem<Tile>>(
     ({ item }) => <PhotoTile tile={item} height={height} gap={gap} selected={selected?.has(item.id)} onPress={press} />,

@@ -1,5 +1,6 @@
 import type { StreamNotice } from '@gallery/contract';
-import { useEffect, useEffectEvent, useMemo, useSyncExternalStore } from 'react';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { useStableCallback } from '@/hooks/use-stable-callback';
 import type { FeedState } from '../feed/event-feed';
 import { feedOf, holdFeed } from '../services/feeds';
 
@@ -17,9 +18,9 @@ export function useEventPhotos(eventId: string): EventPhotos {
 
 /** Calls back on culling progress and on changes to anything but photos. After a reconnection every topic is named. */
 export function useEventStream(eventId: string, onNotice: (notice: StreamNotice) => void): void {
-  const notify = useEffectEvent(onNotice);
+  const notify = useStableCallback(onNotice);
   useEffect(() => {
-    const stops = [holdFeed(eventId), feedOf(eventId).onNotice((notice) => notify(notice))];
+    const stops = [holdFeed(eventId), feedOf(eventId).onNotice(notify)];
     return () => stops.forEach((stop) => stop());
-  }, [eventId]);
+  }, [eventId, notify]);
 }

@@ -1,7 +1,7 @@
 import { isUnfinished, type UploadQueue } from '@gallery/uploads';
 import { useEffect } from 'react';
 import { toast } from '@/components/ui';
-import { keepRunning } from '@/modules/camera-link';
+import { keepRunning, nativeClock } from '@/modules/camera-link';
 import { checkConnection, isOnline, useConnectivity } from '@/services/connectivity';
 import { haptics } from '@/services/haptics';
 import { notifier } from '@/services/notifier';
@@ -46,17 +46,18 @@ function followDeviceAndSettings(queue: UploadQueue): () => void {
 }
 
 function reportFailures(queue: UploadQueue): () => void {
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  let cancel = (): void => {};
   return queue.subscribe((event) => {
     if (event.type !== 'failed') return;
     const { eventId } = event.item;
-    clearTimeout(timer);
-    timer = setTimeout(() => {
+    cancel();
+    // Android stops ordinary timers in the background, which is the only place where the notification shows.
+    cancel = nativeClock.after(GATHER_FAILURES_MS, () => {
       const count = queue.items().filter((item) => item.eventId === eventId && item.state === 'failed').length;
       if (count === 0) return;
       haptics.warning();
       void notifier.notify('uploads-failed', { eventId, count });
-    }, GATHER_FAILURES_MS);
+    });
   });
 }
 

@@ -1,4 +1,5 @@
 import type { UploadItem } from '@gallery/uploads';
+import { nativeClock } from '@/modules/camera-link';
 import { NO_UPLOADS, useUploads } from '../stores/upload-store';
 import type { Uploads } from './queue';
 
@@ -16,10 +17,11 @@ export function mirrorQueue({ queue, storage }: Uploads): () => void {
   const sent = new Map<string, number>();
   let listChanged = true;
   let undrawn = true;
-  let drawTimer: ReturnType<typeof setTimeout> | undefined;
+  let cancelDraw: (() => void) | null = null;
 
   function draw(): void {
-    drawTimer = undrawn ? setTimeout(draw, DRAW_EVERY_MS) : undefined;
+    // The store also decides when Android may let the app sleep, so it must keep up in the background.
+    cancelDraw = undrawn ? nativeClock.after(DRAW_EVERY_MS, draw) : null;
     if (!undrawn) return;
     const list = listChanged ? { items: [...items.values()] } : null;
     undrawn = listChanged = false;
@@ -46,7 +48,7 @@ export function mirrorQueue({ queue, storage }: Uploads): () => void {
       }
     }
     undrawn = true;
-    if (drawTimer === undefined) draw();
+    if (!cancelDraw) draw();
   });
   const measureTimer = setInterval(() => void measure(), MEASURE_EVERY_MS);
   draw();
@@ -54,7 +56,7 @@ export function mirrorQueue({ queue, storage }: Uploads): () => void {
 
   return () => {
     unsubscribe();
-    clearTimeout(drawTimer);
+    cancelDraw?.();
     clearInterval(measureTimer);
     useUploads.setState(NO_UPLOADS);
   };
