@@ -8,6 +8,10 @@ module.exports = {
   theme: {
     extend: {
       colors: tailwindColors,
+      // React Native's own list in a browser, so that the browser's inputs match the text beside them.
+      fontFamily: {
+        sans: ['-apple-system', 'BlinkMacSystemFont', '"Segoe UI"', 'Roboto', 'Helvetica', 'Arial', 'sans-serif'],
+      },
       keyframes: { rise: { from: { opacity: 0, transform: 'translateY(24px)' } } },
       animation: { rise: 'rise 180ms ease-out' },
     },
