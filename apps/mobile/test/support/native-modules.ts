@@ -24,7 +24,10 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+// jest-expo has stand-ins for this library's iOS modules only.
 jest.mock('expo-notifications/build/TopicSubscriptionModule', () => ({}));
+jest.mock('expo-notifications/build/NotificationChannelGroupManager', () => ({}));
+jest.mock('expo-notifications/build/NotificationChannelManager', () => ({ setNotificationChannelAsync: jest.fn() }));
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: () => require('node:crypto').randomUUID(),
