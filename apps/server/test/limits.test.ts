@@ -23,6 +23,11 @@ test('JSON that is not declared as JSON is refused with the remedy', async () =>
   expect(await reply.json()).toMatchObject({ message: expect.stringContaining('application/json') });
 });
 
+test("an owner's records are not for caches", async () => {
+  const reply = await fetch(`${server.url}/events`, { headers: { authorization: `Bearer ${owner.token}` } });
+  expect([reply.status, reply.headers.get('cache-control')]).toEqual([200, 'no-store']);
+});
+
 test('a forwarded address counts only when it comes from a proxy in TRUST_PROXY', async () => {
   let guesses = 0;
   async function guessAs(forwardedFor: string) {

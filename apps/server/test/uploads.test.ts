@@ -61,6 +61,12 @@ describe('a whole file', () => {
     expect(await owner.photos(eventId)).toHaveLength(2);
   });
 
+  test('a capture time may be null, but not without its offset', async () => {
+    const bytes = await tinyJpeg();
+    await expect(owner.announce(eventId, bytes, { capturedAt: '2027-06-19T14:00:00' })).rejects.toThrow(/offset/);
+    expect((await owner.announce(eventId, bytes, { capturedAt: null })).uploadUrl).toBeTruthy();
+  });
+
   test('importing a deleted photo again leaves it deleted', async () => {
     const bytes = await tinyJpeg();
     const id = await owner.upload(eventId, bytes);

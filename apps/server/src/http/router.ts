@@ -49,7 +49,11 @@ export function createRouter(app: FastifyInstance, context: Context): { route: A
       method,
       url,
       schema: schemaOf(url, definition),
-      onRequest: async (request) => void grants.set(request, await guards[definition.access](context, request)),
+      onRequest: async (request, reply) => {
+        // A phone's HTTP cache would otherwise keep replies on disk, past a sign-out or a deletion.
+        if (isSchema(definition.reply)) reply.header('cache-control', 'no-store');
+        grants.set(request, await guards[definition.access](context, request));
+      },
       preValidation: async (request) => void (isSchema(definition.body) && (request.body ??= {})),
       handler: (request, reply) => {
         const { params, query, body } = request;

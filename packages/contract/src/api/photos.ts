@@ -45,7 +45,7 @@ export const photo = z.object({
   currentEditId: id.nullable(),
   hidden: z.boolean().describe('Kept, but not shown to guests'),
   deleted: z.boolean(),
-  mergedInto: id.nullable().describe('This was the RAW of another photo and has joined it: drop it from lists'),
+  mergedInto: id.nullable().describe('The photo that its file joined, or its own id if withdrawn: drop it from lists'),
   thumbUrl: z.string().nullable(),
   previewUrl: z.string().nullable(),
 });

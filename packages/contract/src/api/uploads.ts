@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, text, timestamp } from '../fields';
+import { id, text } from '../fields';
 import type { RouteTable } from '../route';
 import { photo } from './photos';
 
@@ -12,7 +12,9 @@ export const newPhoto = z.object({
     .string()
     .toLowerCase()
     .regex(/^[0-9a-f]{64}$/, 'The hash must be 64 hexadecimal digits.'),
-  capturedAt: timestamp.optional(),
+  capturedAt: z.iso
+    .datetime({ offset: true, error: 'Give capturedAt with its offset, such as 2027-06-19T14:00:00Z.' })
+    .nullish(),
 });
 export type NewPhoto = z.infer<typeof newPhoto>;
 
