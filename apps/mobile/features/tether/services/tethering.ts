@@ -91,7 +91,8 @@ export function connect(request: TetherRequest): void {
     leaving = disconnect();
     latest = { key, session: createSession(request) };
   }
-  void notifier.register();
+  // Tethering works without notifications.
+  notifier.register().catch(() => {});
   latest.session.connect(leaving);
 }
 
