@@ -74,10 +74,16 @@ it('pairs with a newer Nikon once, and keeps its identity', async () => {
   expect([requestCounts.get(0x935a), requestCounts.get(0x1002), camera.guids.size]).toEqual([1, 3, 1]);
 });
 
-it('lets no other site reach the simulator from a browser', async () => {
+it.each([
+  ['http://192.168.1.20:4780', 'open'],
+  ['http://venue.test', 'open'],
+  ['https://example.com', 'refused'],
+  ['http://192.168.1.20.example.com', 'refused'],
+  ['null', 'refused'],
+])('answers a page from %s with a WebSocket that is %s', async (origin, expected) => {
   const { camera } = await onWifi('canon');
-  const [error] = await once(new WebSocket(`ws://${camera.address}`, { origin: 'https://example.com' }), 'error');
-  expect(error.message).toContain('401');
+  const opening = once(new WebSocket(`ws://${camera.address}`, { origin }), 'open');
+  expect(await opening.then(() => 'open').catch(() => 'refused')).toBe(expected);
 });
 
 describe('searching', () => {

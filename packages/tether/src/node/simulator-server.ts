@@ -5,7 +5,7 @@ import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Brand } from '@gallery/contract/rules';
 import { createWebSocketStream, WebSocketServer } from 'ws';
-import { isLoopback, parseHeaders } from '../address';
+import { parseHeaders } from '../address';
 import { Simulator, type SimulatorOptions } from '../simulator';
 import type { AnnouncePorts } from '../transport/fujifilm-wireless';
 import { groupShots, listPhotos, loadPhoto, type PhotoSource } from './photo-files';
@@ -14,6 +14,8 @@ import { byteStreamOf } from './streams';
 const HOST = '127.0.0.1';
 const MAX_MESSAGE_BYTES = 64 * 1024;
 const UPGRADE_REQUIRED = 426;
+/** Names and addresses that no public site can have. */
+const LOCAL_HOST = /^(localhost|\[::1\]|.+\.(local|test)|((10|127)\.\d+|192\.168|172\.(1[6-9]|2\d|3[01]))\.\d+\.\d+)$/;
 
 export interface ServerOptions<B extends Brand> extends SimulatorOptions<B> {
   /** Any free port by default. */
@@ -51,9 +53,9 @@ export class SimulatorServer<B extends Brand = Brand> extends Simulator<B> {
     new WebSocketServer({
       server: this.http,
       maxPayload: MAX_MESSAGE_BYTES,
-      // Any site that the user has open could otherwise read the simulated card.
+      // Any public site that the user has open could otherwise read the simulated card.
       verifyClient: ({ origin }: { origin?: string }) =>
-        !origin || (URL.canParse(origin) && isLoopback(new URL(origin).hostname)),
+        !origin || (URL.canParse(origin) && LOCAL_HOST.test(new URL(origin).hostname)),
     }).on('connection', (socket) => void this.accept(byteStreamOf(createWebSocketStream(socket))));
     await once(this.tcp.listen(port, HOST), 'listening');
     if (!fujifilmPorts) return;
