@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import { create as contentDisposition } from 'content-disposition';
 import type { FastifyReply } from 'fastify';
 import type { MediaStore } from '../store/media-store';
@@ -32,4 +33,12 @@ export async function sendStored(
     .type(IMAGE_TYPES[extension] ?? 'application/octet-stream')
     .headers({ 'content-length': size, 'cache-control': cacheControl })
     .send(stream);
+}
+
+export function sendZip(reply: FastifyReply, fileName: string, open: () => Readable): FastifyReply {
+  reply
+    .type('application/zip')
+    .headers({ 'content-disposition': contentDisposition(fileName), 'cache-control': 'no-store' });
+  // A download manager's HEAD would otherwise make the whole ZIP, only to drop it.
+  return reply.send(reply.request.method === 'HEAD' ? undefined : open());
 }

@@ -1,5 +1,5 @@
-import { create as contentDisposition } from 'content-disposition';
 import type { Feature } from '../../feature';
+import { sendZip } from '../../http/send-file';
 import { defineJob, handle } from '../../jobs/definition';
 import type { RateRule } from '../../rate-limits';
 import { forgetExportsBefore } from './export-repository';
@@ -34,13 +34,9 @@ export const books: Feature = {
 
     route('GET /events/:id/exports/:exportId', ({ event, params }) => readProgress(db, event.id, params.exportId));
 
-    route('GET /exports/:exportId/zip', async ({ params, request, reply }) => {
+    route('GET /exports/:exportId/zip', async ({ params, reply }) => {
       const { fileName, stream } = await openExport(context, params.exportId);
-      reply
-        .type('application/zip')
-        .headers({ 'content-disposition': contentDisposition(fileName), 'cache-control': 'no-store' });
-      // A download manager's HEAD would otherwise make the whole ZIP, only to drop it.
-      return reply.send(request.method === 'HEAD' ? undefined : stream());
+      return sendZip(reply, fileName, stream);
     });
   },
 

@@ -1,19 +1,18 @@
-import type { Readable } from 'node:stream';
 import type { Context } from '../../context';
 import { notFound } from '../../errors';
 import { numberedStem } from '../books/file-names';
-import { streamZip, type ZipEntry } from '../books/zip';
+import type { ZipEntry } from '../books/zip';
 import type { Gallery } from './gallery';
 import { openLinkedGallery } from './guard';
 import { openImage, planImage } from './images';
 import { personalScope } from './personal';
 import { findVisible, listInTimeOrder } from './visible-photos';
 
-export async function streamArchive(
+export async function archiveEntries(
   context: Context,
   gallery: Gallery,
   matchId: string | undefined,
-): Promise<Readable> {
+): Promise<ZipEntry[]> {
   // A download can take many minutes, so the right to each photo is checked again when its turn comes.
   async function open(photoId: string): ReturnType<ZipEntry['open']> {
     const current = await openLinkedGallery(context, gallery.slug, gallery.event.guestEpoch);
@@ -23,11 +22,9 @@ export async function streamArchive(
   }
 
   const photos = await listInTimeOrder(context.db, await personalScope(context, gallery, matchId));
-  return streamZip(
-    photos.map((photo, index) => ({
-      names: [`${numberedStem(index, photos.length, photo.cameraFileName)}.jpg`],
-      modifiedAt: photo.capturedAt,
-      open: () => open(photo.id),
-    })),
-  );
+  return photos.map((photo, index) => ({
+    names: [`${numberedStem(index, photos.length, photo.cameraFileName)}.jpg`],
+    modifiedAt: photo.capturedAt,
+    open: () => open(photo.id),
+  }));
 }

@@ -3,10 +3,11 @@ import { create as contentDisposition } from 'content-disposition';
 import type { Context } from '../../context';
 import { notFound } from '../../errors';
 import type { AddRoute } from '../../http/router';
-import { sendStored } from '../../http/send-file';
+import { sendStored, sendZip } from '../../http/send-file';
 import { safeName } from '../books/file-names';
+import { streamZip } from '../books/zip';
 import { digest } from '../branding/mark';
-import { streamArchive } from './archive';
+import { archiveEntries } from './archive';
 import { bannerPicture } from './browse';
 import { openGallery, type Gallery } from './gallery';
 import { openLinkedGallery, requireEpoch } from './guard';
@@ -51,10 +52,7 @@ export function addFileRoutes(route: AddRoute, context: Context): void {
 
   route('GET /g/:slug/archive', async ({ params, query, reply }) => {
     const gallery = await openLinkedGallery(context, params.slug, query.epoch);
-    const archive = await streamArchive(context, gallery, query.matchId);
-    return reply
-      .type('application/zip')
-      .header('content-disposition', contentDisposition(`${safeName(gallery.event.name, 'photos')}.zip`))
-      .send(archive);
+    const entries = await archiveEntries(context, gallery, query.matchId);
+    return sendZip(reply, `${safeName(gallery.event.name, 'photos')}.zip`, () => streamZip(entries));
   });
 }
