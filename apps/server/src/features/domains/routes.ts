@@ -3,7 +3,6 @@ import type { Feature } from '../../feature';
 import { defineJob, handle } from '../../jobs/definition';
 import type { RateRule } from '../../rate-limits';
 import { describeBranding, requirePlanFor } from '../branding/service';
-import { guardCustomHost } from './host-guard';
 import { findClaims } from './repository';
 import { checkNow, checkPendingDomains, claimDomain, releaseDomain } from './service';
 
@@ -17,9 +16,7 @@ const DNS_CHECKS: RateRule = {
 };
 
 export const domains: Feature = {
-  routes(route, context, app) {
-    app.addHook('onRequest', (request, reply) => guardCustomHost(context, request, reply));
-
+  routes(route, context) {
     route('PUT /events/:id/domain', async ({ user, event, body }) => {
       requirePlanFor(user, { customDomain: body.hostname });
       await context.limits.take(DNS_CHECKS, user.id);

@@ -3,6 +3,7 @@ import { describeGallery, listPage } from './browse';
 import { addFileRoutes } from './file-routes';
 import { addFindMeRoute } from './find-me-route';
 import { findGallery, openGallery } from './gallery';
+import { guardCustomHost } from './host-guard';
 import { sendClosedPage, sendGuestPage } from './page';
 import { forgetMatch, listPersonal } from './personal';
 import { describeSubjectLink, ensureSubjectLink, revokeSubjectLinks } from './subject-links';
@@ -17,6 +18,7 @@ export const guests: Feature = {
     app.addHook('onRequest', async (request, reply) => {
       if (request.routeOptions.url?.startsWith('/g/')) reply.headers(PRIVATE_HEADERS);
     });
+    app.addHook('onRequest', (request, reply) => guardCustomHost(context, request, reply));
 
     route('GET /g/:slug', async ({ params, reply }) => {
       const gallery = await findGallery(db, params.slug);

@@ -3,9 +3,9 @@ import { brandingInForce } from '@gallery/contract';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '../../context';
 import { notFound } from '../../errors';
-import { findGallery } from '../guests/gallery';
-import { sendClosedPage } from '../guests/page';
-import { findClaims } from './repository';
+import { findGallery } from './gallery';
+import { sendClosedPage } from './page';
+import { findClaims } from '../domains/repository';
 
 const GUEST_PAGE = '/g/:slug';
 const GUEST_ASSETS = '/guest/*';
