@@ -1,4 +1,4 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
 import type { Logger } from 'pino';
 import type { Config } from '../config';
 import { openEmbeddedEngine, openMemoryEngine } from './embedded-engine';
@@ -18,4 +18,8 @@ export async function openDatabase(config: Config, log: Logger): Promise<{ db: D
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
   return { db, engine };
+}
+
+export async function pingDatabase(db: Db): Promise<void> {
+  await sql`select 1`.execute(db);
 }

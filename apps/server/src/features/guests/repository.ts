@@ -1,7 +1,36 @@
+import type { PlanHolder } from '@gallery/contract';
 import type { Db, Tables } from '../../db/tables';
+import { DEFAULT_BRANDING } from '../branding/repository';
+import type { BrandSettings } from '../branding/tables';
+import type { EventRow } from '../events/tables';
 import type { SubjectGrant } from '../subjects/access';
 
 export type SubjectLinkRow = Tables['subjectLinks'];
+
+export interface PublishedEvent {
+  event: Pick<EventRow, 'id' | 'name' | 'date' | 'faceMatching' | 'passwordHash' | 'guestEpoch'>;
+  owner: PlanHolder & { displayName: string };
+  branding: BrandSettings;
+}
+
+export async function findPublished(
+  db: Db,
+  column: 'events.shareSlug' | 'events.id',
+  value: string,
+): Promise<PublishedEvent | null> {
+  const row = await db
+    .selectFrom('events')
+    .innerJoin('users', 'users.id', 'events.ownerId')
+    .leftJoin('brandings', 'brandings.eventId', 'events.id')
+    .select(['events.id', 'events.name', 'events.date', 'events.faceMatching', 'events.passwordHash'])
+    .select(['events.guestEpoch', 'users.plan', 'users.premiumUntil', 'users.displayName', 'brandings.settings'])
+    .where(column, '=', value)
+    .where('events.galleryState', '=', 'published')
+    .executeTakeFirst();
+  if (!row) return null;
+  const { plan, premiumUntil, displayName, settings, ...event } = row;
+  return { event, owner: { plan, premiumUntil, displayName }, branding: settings ?? DEFAULT_BRANDING };
+}
 
 export async function insertMatch(db: Db, eventId: string, grant: SubjectGrant | null): Promise<string> {
   const row = { eventId, clusterId: grant?.subjectId ?? null, accessEpoch: grant?.accessEpoch };
@@ -22,6 +51,10 @@ export async function deleteMatch(db: Db, eventId: string, id: string): Promise<
     .deleteFrom('guestMatches')
     .where((eb) => eb.and({ id, eventId }))
     .execute();
+}
+
+export function findSubjectLink(db: Db, slug: string): Promise<SubjectLinkRow | undefined> {
+  return db.selectFrom('subjectLinks').selectAll().where('slug', '=', slug).executeTakeFirst();
 }
 
 /** The links of a subject and of all that were merged into it, ended ones included. The subject's own come first. */

@@ -1,5 +1,5 @@
 import { createHash, timingSafeEqual } from 'node:crypto';
-import { sql } from 'kysely';
+import { pingDatabase } from '../../db/database';
 import { notFound } from '../../errors';
 import type { Feature } from '../../feature';
 import { bearerToken } from '../../http/guards';
@@ -14,7 +14,7 @@ const digest = (text: string): Buffer => createHash('sha256').update(text).diges
 export const system: Feature = {
   routes(route, { db, store, metrics, config }, app) {
     route('GET /health', async ({ reply }) => {
-      await sql`select 1`.execute(db);
+      await pingDatabase(db);
       reply.header('cache-control', 'no-store');
       return { ok: true };
     });
