@@ -1,5 +1,5 @@
 // Faults made to order from a good photo, for tests and for the evaluation. Lengths are shares of the long edge.
-import { toRgbImage, toSharp, type RgbImage } from '@gallery/vision';
+import { toRgbImage, toSharp, type RgbImage } from '../../src';
 
 const longEdge = ({ width, height }: RgbImage): number => Math.max(width, height);
 const toLinear = (value: number): number => (value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4);
