@@ -221,7 +221,7 @@ test('files removed from the queue leave no tile, and can be imported again', as
   await expect.poll(() => account.photos(event.id)).toHaveLength(2);
 
   await safety(app).click();
-  await button(app, "Remove all of this event's files").click();
+  await button(app, 'Remove 2 files from the queue').click();
   await button(app, 'Remove').click();
   await button(app, 'Close').click();
   await expect(safety(app)).toContainText('No shots yet');

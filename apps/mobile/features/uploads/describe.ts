@@ -30,7 +30,7 @@ const TRIES = UPLOAD_RETRY_DELAYS_MS.length + 1;
 export function describeUpload({ state, attempts, retryAt, byteSize }: UploadItem, sentBytes: number): string {
   const size = formatBytes(byteSize);
   if (state === 'uploaded') return `Uploaded · ${size}`;
-  if (state === 'failed') return `Failed after ${attempts === 1 ? '1 attempt' : `${attempts} attempts`} · ${size}`;
+  if (state === 'failed') return `Failed after ${attempts === 1 ? '1 attempt' : `${attempts} attempts`}`;
   const attempt = attempts > 0 ? ` · attempt ${attempts + 1} of ${TRIES}` : '';
   if (state === 'uploading') return `${formatBytes(sentBytes)} of ${size}${attempt}`;
   return `${retryAt ? 'Retrying soon' : 'Queued'} · ${size}${attempt}`;

@@ -85,7 +85,11 @@ function Files({ eventId }: { eventId: string }): ReactElement {
         />
       )}
       {own.length > 1 && (
-        <Button variant="danger" label="Remove all of this event's files" onPress={() => void removeUploads(own)} />
+        <Button
+          variant="danger"
+          label={`Remove ${plural(own.length, 'file')} from the queue`}
+          onPress={() => void removeUploads(own)}
+        />
       )}
     </>
   );
