@@ -1,3 +1,4 @@
+import { clamp } from '../clamp';
 import { centroid } from '../faces/geometry';
 import type { RgbImage } from '../image/rgb-image';
 import { blur, blurWithin } from './blur';
@@ -51,7 +52,7 @@ function refineOutline(channels: Channels, people: Plane, doubt: number): Plane 
     const trust = ramp(Math.sqrt(gap), ...CONTRAST_LIMITS);
     const guess =
       trust * ramp(along / gap, ...MIX_LIMITS) + (1 - trust) * ramp(spread.data[at]!, ...SPREAD.likelyPerson);
-    person.data[at] = Math.min(most, Math.max(least, guess));
+    person.data[at] = clamp(guess, least, most);
   }
   return person;
 }
@@ -98,7 +99,7 @@ export async function studyBackground(image: RgbImage, faces: readonly FaceRegio
   const remove = backgroundMask(channels, await findPeople(image, faces), faces);
   const longEdge = Math.max(image.width, image.height);
   const wanted = SOFTNESS.ofFace * Math.max(...faces.map(({ size }) => size));
-  const radius = Math.min(SOFTNESS.most * longEdge, Math.max(SOFTNESS.least * longEdge, wanted));
+  const radius = clamp(wanted, SOFTNESS.least * longEdge, SOFTNESS.most * longEdge);
 
   // Pixels on the outline are partly the person's colour.
   const pure = rampPlane(remove, PURE_LIMITS);

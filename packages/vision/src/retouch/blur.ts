@@ -1,3 +1,4 @@
+import { clamp } from '../clamp';
 import { emptyPlane, mapChannels, type Channels, type Plane } from './plane';
 import { enlarge, shrink } from './resample';
 
@@ -17,7 +18,7 @@ function blurNarrowly(plane: Plane, sigma: number): Plane {
   const out = result.data;
   const line = new Float32Array(width + 2 * REACH);
   for (let y = 0; y < height; y++) {
-    const row = (away: number): number => Math.min(height - 1, Math.max(0, y + away)) * width;
+    const row = (away: number): number => clamp(y + away, 0, height - 1) * width;
     const [up3, up2, up1, here, down1, down2, down3] = [row(-3), row(-2), row(-1), row(0), row(1), row(2), row(3)];
     for (let x = 0; x < width; x++) {
       line[x + REACH] =

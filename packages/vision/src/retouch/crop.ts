@@ -1,3 +1,4 @@
+import { clamp } from '../clamp';
 import type { Box, Point } from '../faces/geometry';
 import { toRgbImage, toSharp } from '../image/open';
 import type { RgbImage } from '../image/rgb-image';
@@ -10,7 +11,7 @@ export function wholeBox({ width, height }: Size): Box {
 /** The whole pixels of the image that the points span. Never empty. */
 export function boundsIn(image: Size, points: readonly Point[]): Box {
   const span = (values: number[], length: number): [number, number] => {
-    const start = Math.min(length - 1, Math.max(0, Math.floor(Math.min(...values))));
+    const start = clamp(Math.floor(Math.min(...values)), 0, length - 1);
     return [start, Math.max(1, Math.min(length, Math.ceil(Math.max(...values))) - start)];
   };
   const [xs, ys] = [points.map((point) => point.x), points.map((point) => point.y)];

@@ -1,3 +1,4 @@
+import { clamp } from '../clamp';
 import type { Box } from '../faces/geometry';
 import type { RgbImage } from '../image/rgb-image';
 import type { Channels, Plane } from './plane';
@@ -23,7 +24,7 @@ const STRIDE = 4;
 
 /** Blends two rows of a plane into one channel of `line`, whose first and last cells repeat their neighbours. */
 function sampleRow({ data, width, height }: Plane, position: number, line: Int32Array, channel: number): void {
-  const clamped = Math.min(height - 1, Math.max(0, position));
+  const clamped = clamp(position, 0, height - 1);
   const upper = Math.floor(clamped) * width;
   const lower = Math.ceil(clamped) * width;
   const below = (clamped - Math.floor(clamped)) * ONE;

@@ -1,3 +1,4 @@
+import { clamp } from '../clamp';
 import type { Point } from '../faces/geometry';
 import { emptyPlane, type Plane, type Size } from './plane';
 
@@ -5,7 +6,7 @@ import { emptyPlane, type Plane, type Size } from './plane';
 export function fillPolygon(plane: Plane, corners: readonly Point[], value: number): Plane {
   const rows = corners.map(({ y }) => y);
   const last = Math.min(plane.height - 1, Math.ceil(Math.max(...rows)));
-  const column = (x: number): number => Math.min(plane.width, Math.max(0, Math.round(x)));
+  const column = (x: number): number => clamp(Math.round(x), 0, plane.width);
   for (let row = Math.max(0, Math.floor(Math.min(...rows))); row <= last; row++) {
     const y = row + 0.5;
     const crossings: number[] = [];

@@ -1,3 +1,4 @@
+import { clamp } from '../clamp';
 import { emptyPlane, multiply, type Plane, type Size } from './plane';
 
 /** Masks change slowly, so they are worked out on a copy this many times smaller. */
@@ -32,7 +33,7 @@ function addRow(line: Float32Array, data: Float32Array, start: number, weights: 
 function positions(pixels: number, cells: number, factor: number): { cells: Int32Array; parts: Float32Array } {
   const result = { cells: new Int32Array(pixels), parts: new Float32Array(pixels) };
   for (let pixel = 0; pixel < pixels; pixel++) {
-    const position = Math.min(cells - 1, Math.max(0, (pixel + 0.5) / factor - 0.5));
+    const position = clamp((pixel + 0.5) / factor - 0.5, 0, cells - 1);
     result.cells[pixel] = position;
     result.parts[pixel] = position - Math.floor(position);
   }
@@ -62,8 +63,8 @@ export function enlarge(small: Plane, factor: number, size: Size): Plane {
 
 /** Bilinear, at a position in pixels from the top left corner. */
 export function valueAt({ data, width, height }: Plane, x: number, y: number): number {
-  const column = Math.min(width - 1, Math.max(0, x - 0.5));
-  const row = Math.min(height - 1, Math.max(0, y - 0.5));
+  const column = clamp(x - 0.5, 0, width - 1);
+  const row = clamp(y - 0.5, 0, height - 1);
   const left = Math.floor(column);
   const right = Math.ceil(column);
   const upper = Math.floor(row) * width;

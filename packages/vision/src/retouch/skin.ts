@@ -1,4 +1,5 @@
 import { MIN_PRINT_EDGE, type EditParams } from '@gallery/contract';
+import { clamp } from '../clamp';
 import type { Box, Point } from '../faces/geometry';
 import type { RgbImage } from '../image/rgb-image';
 import { blur, blurWithin } from './blur';
@@ -66,7 +67,7 @@ export async function studySkin(image: RgbImage, mesh: readonly Point[]): Promis
   const whole = regionsOf(mesh);
   const box = boundsIn(image, whole.reach);
   const printed = (whole.size * MIN_PRINT_EDGE) / Math.max(image.width, image.height);
-  const working = Math.min(WORKING_FACE_PX.most, Math.max(WORKING_FACE_PX.least, printed));
+  const working = clamp(printed, WORKING_FACE_PX.least, WORKING_FACE_PX.most);
   const crop = await cropImage(image, box, working / whole.size);
   const [scaleX, scaleY] = [crop.width / box.width, crop.height / box.height];
   const regions = regionsOf(mesh.map(({ x, y }) => ({ x: (x - box.x) * scaleX, y: (y - box.y) * scaleY })));
