@@ -1,15 +1,10 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { keptPhotos, loseOriginal, versionsOf } from '../apps/server/test/edit-helpers';
 import { expect, sample, signInPage, startTestServer, test, type Account } from './support/fixtures';
+import { button, expectAccessible } from './support/page';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const slider = (page: Page, name: string) => page.getByRole('slider', { name });
 const picture = (page: Page, name = 'The photo with these settings') => page.getByRole('img', { name });
-const expectAccessible = async (page: Page) => {
-  const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
-  expect(violations.map(({ id, nodes }) => [id, nodes[0]?.html])).toEqual([]);
-};
 
 async function openEditor(page: Page, account: Account) {
   const { id: eventId } = await account.createEvent();

@@ -1,18 +1,12 @@
 import { readFile } from 'node:fs/promises';
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { readZip } from '../apps/server/test/read-zip';
 import { stagedPhoto, stageEvent } from '../apps/server/test/staged-event';
 import { expect, test } from './support/fixtures';
+import { button, expectAccessible } from './support/page';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const checkbox = (page: Page, name: string | RegExp) => page.getByRole('checkbox', { name, exact: true });
 const card = (page: Page, label: string) => button(page, new RegExp(`^${label}, `));
-
-async function expectAccessible(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
-  expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
-}
 
 async function downloadZip(page: Page) {
   const download = page.waitForEvent('download');
