@@ -1,6 +1,6 @@
 import { EDIT_SLIDERS, PREMIUM_FEATURE_NAMES, type EditParams, type EditSlider } from '@gallery/contract';
 
-export const SLIDER_NAMES = Object.keys(EDIT_SLIDERS) as EditSlider[];
+const SLIDER_NAMES = Object.keys(EDIT_SLIDERS) as EditSlider[];
 
 export function formatSetting(name: EditSlider, value: number): string {
   const amount = name === 'exposure' ? Math.abs(value).toFixed(2) : String(Math.abs(Math.round(value)));

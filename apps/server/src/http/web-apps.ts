@@ -10,7 +10,7 @@ function findRoot(dir = dirname(fileURLToPath(import.meta.url))): string {
   return existsSync(join(dir, 'apps')) || dir === dirname(dir) ? dir : findRoot(dirname(dir));
 }
 
-export const OWNER_APP_DIR = join(findRoot(), 'apps/mobile/dist');
+const OWNER_APP_DIR = join(findRoot(), 'apps/mobile/dist');
 export const GUEST_APP_DIR = join(findRoot(), 'apps/guest/dist');
 
 const HASHED_FILE = /[\\/](_expo|assets)[\\/]/;

@@ -5,7 +5,7 @@ import { sample, tinyJpeg, unique } from './samples';
 import type { TestServer } from './server';
 
 /** Tables that belong to the server and to no account. */
-export const SERVER_TABLES = ['invitations', 'kysely_migration', 'kysely_migration_lock', 'rate_limits', 'secrets'];
+const SERVER_TABLES = ['invitations', 'kysely_migration', 'kysely_migration_lock', 'rate_limits', 'secrets'];
 
 export async function accountTables({ context }: TestServer) {
   const { rows } = await sql<{

@@ -41,7 +41,6 @@ export const domainState = z.enum(['none', 'pending', 'verified', 'failed']);
 export type DomainState = z.infer<typeof domainState>;
 
 export const brandPicture = z.object({ url: z.string(), width: z.int(), height: z.int() });
-export type BrandPicture = z.infer<typeof brandPicture>;
 
 export const branding = z.object({
   eventId: id,

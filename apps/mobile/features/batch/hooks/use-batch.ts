@@ -7,7 +7,7 @@ import { notifier } from '@/services/notifier';
 import { queryClient } from '@/services/query-client';
 import { watchBatch } from '../stores/started-batches';
 
-export const batchKey = (eventId: string): unknown[] => [...eventKeys.root(eventId), 'batch'];
+const batchKey = (eventId: string): unknown[] => [...eventKeys.root(eventId), 'batch'];
 
 export function useLatestBatch(eventId: string): UseQueryResult<Batch | null> {
   return useQuery({
