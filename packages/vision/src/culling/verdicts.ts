@@ -19,6 +19,8 @@ export interface Contender {
 
 const FAULTS = ['blur', 'exposure', 'blink'] as const;
 const BLINK_WEIGHT = 4;
+/** Light barely changes within a burst, and is the one flaw that editing can mend. */
+const EXPOSURE_WEIGHT = 0.25;
 
 export function judgeScores(scores: Scores, sensitivity: Sensitivity): Verdict {
   const worst = FAULTS.reduce((a, b) => (scores[b] > scores[a] ? b : a));
@@ -33,7 +35,7 @@ const levelsFailed = ({ scores }: Contender): number => SENSITIVITIES.filter((le
 
 /** Any gain in sharpness is real, while low blink and exposure scores differ only by the noise of their measures. */
 function flaws({ scores: { blink, blur, exposure } }: Contender): number {
-  return Math.sqrt(blur) + BLINK_WEIGHT * blink ** 3 + exposure ** 3;
+  return Math.sqrt(blur) + BLINK_WEIGHT * blink ** 3 + EXPOSURE_WEIGHT * exposure ** 3;
 }
 
 /**
