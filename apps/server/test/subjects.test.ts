@@ -217,6 +217,28 @@ describe('corrections', () => {
     expect((await event.patch(a.id, { label: '' })).label).toBe('Subject 1');
   });
 
+  it('ends a link when its person is taken out photo by photo, but not for a stray photo', async () => {
+    const event = await newEvent();
+    const [a, b] = [await event.shoot(person(), 10), await event.shoot(person(), 2)];
+    const link = await event.link(b.id);
+    await event.merge(a.id, b.id);
+    await event.remove(a.id, ...a.photoIds.slice(0, 2));
+    await event.remove(a.id, b.photoIds[0]);
+    expect(await link()).toBe(a.id);
+
+    const other = await event.shoot(person(), 1);
+    await event.put(other.id, b.photoIds[1], (await event.facesOf(b.photoIds[1]))[0].id);
+    expect(await link()).toBeNull();
+  });
+
+  it('ends a link when a look-alike who was much of the subject is taken out', async () => {
+    const event = await newEvent();
+    const twins = await event.shoot(person(), 6);
+    const link = await event.link(twins.id);
+    await event.remove(twins.id, ...twins.photoIds.slice(3));
+    expect(await link()).toBeNull();
+  });
+
   it('ends a link for good on hiding or a split, also through an earlier merge', async () => {
     const event = await newEvent();
     const [a, b, c] = [await event.shoot(person(), 2), await event.shoot(person(), 2), await event.shoot(person(), 2)];

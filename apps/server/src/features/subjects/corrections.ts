@@ -1,5 +1,5 @@
 import type { SubjectPatch } from '@gallery/contract';
-import { likeness, MAYBE_SAME_PERSON } from '@gallery/vision';
+import { countFaces, likeness, MAYBE_SAME_PERSON, SAME_PERSON } from '@gallery/vision';
 import { HttpError, notFound } from '../../errors';
 import { inEvent } from '../events/repository';
 import { findPhoto } from '../photos/repository';
@@ -18,6 +18,9 @@ import {
   updateSubject,
 } from './repository/subjects';
 import type { FaceRow, SubjectRow } from './tables';
+
+/** Several faces that were this much of a subject may have drawn their own person's selfie to it. */
+const PARTING_SHARE = 0.25;
 
 const idsOf = (faces: FaceRow[]): string[] => faces.map(({ id }) => id);
 
@@ -93,6 +96,16 @@ export async function splitOff(draft: Draft, subject: SubjectRow, photoIds: stri
   return newId;
 }
 
+/** When a person leaves, and not just stray photos, a link may be theirs and would show them only someone else. */
+async function afterLosingFaces(draft: Draft, subjectId: string): Promise<void> {
+  const before = draft.subjects.get(subjectId) ?? [];
+  await relearnSubject(draft, subjectId);
+  const after = draft.subjects.get(subjectId) ?? [];
+  const lost = countFaces(before) - countFaces(after);
+  const lostALook = before.some((look) => likeness([look], after, draft.calibration) < SAME_PERSON);
+  if (lostALook || (lost > 1 && lost >= PARTING_SHARE * countFaces(before))) await endAccess(draft.tx, 'id', subjectId);
+}
+
 /** A good face goes on to another subject or starts its own, which then draws that person's later photos. */
 export async function removePhotos(draft: Draft, subject: SubjectRow, photoIds: string[]): Promise<void> {
   const { tx, revision } = draft;
@@ -100,7 +113,7 @@ export async function removePhotos(draft: Draft, subject: SubjectRow, photoIds: 
   await rejectFaces(tx, idsOf(leaving), subject.id);
   await deleteFaces(tx, idsOf(leaving.filter(({ box }) => !box)));
   await updateFaces(tx, idsOf(leaving), { subjectId: null, confirmed: false, revision });
-  await relearnSubject(draft, subject.id);
+  await afterLosingFaces(draft, subject.id);
   for (const { photoId } of leaving) await placePhoto(draft, photoId);
 }
 
@@ -112,7 +125,7 @@ async function giveFace(draft: Draft, subjectId: string, face: FaceRow): Promise
   await learnFaces(draft, subjectId, embedded(draft, [face]));
   if (!face.subjectId) return;
   await rejectFaces(tx, [face.id], face.subjectId);
-  await relearnSubject(draft, face.subjectId);
+  await afterLosingFaces(draft, face.subjectId);
 }
 
 export async function addToSubject(
