@@ -91,6 +91,9 @@ function checkSources({ language, folder, extension, interfaces }) {
   assert.deepEqual(exposedFunctions(all).sort(), declaredFunctions(interfaces).sort());
   assert.match(all, /Name\("CameraLink"\)/);
   for (const [code] of all.matchAll(/(?<=")ERR_(?!LINK)\w+/g)) assert.match(declarations, new RegExp(`'${code}'`));
+  for (const [, task] of all.matchAll(/HeadlessJsTaskConfig\("(\w+)"/g)) {
+    assert.match(read(MODULE, 'src/device.ts'), new RegExp(`registerHeadlessTask\\('${task}'`));
+  }
   console.log(`${language}: ${files.length} files parse, and expose the declared functions`);
 }
 
@@ -108,7 +111,7 @@ async function checkManifest(project) {
     .filter((entry) => entry['tools:node'] !== 'remove')
     .map((entry) => entry['android:name'] ?? '');
   assert.deepEqual(asked.filter((name) => CAMERA_PERMISSIONS.includes(name)).sort(), CAMERA_PERMISSIONS);
-  assert.doesNotMatch(asked.join(), /LOCATION|RECORD_AUDIO|BLUETOOTH|NEARBY/);
+  assert.doesNotMatch(asked.join(), /LOCATION|RECORD_AUDIO|READ_MEDIA|STORAGE|BLUETOOTH|NEARBY/);
   assert.deepEqual(attributes(root.manifest['uses-feature']), [
     { 'android:name': 'android.hardware.usb.host', 'android:required': 'false' },
   ]);
@@ -132,6 +135,7 @@ function checkInfoPlist(project) {
   const { getInfoPlistPath } = requireInApp('expo/config-plugins').IOSConfig.Paths;
   const plist = requireInApp('@expo/plist').default.parse(read(getInfoPlistPath(project)));
   assert.match(plist.NSCameraUsageDescription, /cable/);
+  assert.match(plist.NSPhotoLibraryAddUsageDescription, /save/);
   assert.match(plist.NSLocalNetworkUsageDescription, /camera/);
   assert.ok(plist.NSBonjourServices.includes('_ptp._tcp'));
   assert.deepEqual(

@@ -6,6 +6,7 @@ const DARK = '#121212';
 const CAMERA_USE =
   'Receives shots from a camera that you connect by cable, and takes the selfie that finds your photos in a gallery.';
 const PHOTOS_USE = 'Photos that you choose are added to an event.';
+const SAVE_USE = 'Photos and QR codes that you save are added to your library.';
 
 const firebasePlugins: ExpoConfig['plugins'] = [
   ['@react-native-firebase/app', { ios: { disableSPM: true } }],
@@ -36,6 +37,7 @@ const config: ExpoConfig = {
       'SYSTEM_ALERT_WINDOW',
       'RECEIVE_BOOT_COMPLETED',
       'READ_EXTERNAL_STORAGE',
+      'READ_MEDIA_VISUAL_USER_SELECTED',
       'WRITE_EXTERNAL_STORAGE',
     ].map((name) => `android.permission.${name}`),
   },
@@ -57,6 +59,7 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-image-picker', { photosPermission: PHOTOS_USE, cameraPermission: CAMERA_USE, microphonePermission: false }],
+    ['expo-media-library', { photosPermission: PHOTOS_USE, savePhotosPermission: SAVE_USE, granularPermissions: [] }],
     ['expo-notifications', { icon: './assets/notification.png', color: DARK }],
     [
       'expo-build-properties',

@@ -28,10 +28,15 @@ export const notifier: Notifier = {
   },
 
   onOpen(listener) {
-    const subscription = Notifications.addNotificationResponseReceivedListener(({ notification }) => {
-      const eventId = notification.request.content.data?.eventId;
-      if (typeof eventId === 'string') listener(eventId);
-    });
+    function open(tap: Notifications.NotificationResponse | null): void {
+      const eventId = tap?.notification.request.content.data?.eventId;
+      if (typeof eventId !== 'string') return;
+      Notifications.clearLastNotificationResponse();
+      listener(eventId);
+    }
+    // The tap that started the app came before anyone listened.
+    open(Notifications.getLastNotificationResponse());
+    const subscription = Notifications.addNotificationResponseReceivedListener(open);
     return () => subscription.remove();
   },
 };

@@ -7,6 +7,9 @@ const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE
 /** Whether a session can exist that this app has no record of. */
 export const SESSION_MAY_BE_HIDDEN: boolean = false;
 
+/** The server also sets the token as a cookie, which React Native would keep in a plain file. */
+export const AUTH_COOKIES = 'omit';
+
 export async function readRefreshToken(): Promise<string | undefined> {
   return (await SecureStore.getItemAsync(KEY, OPTIONS)) ?? undefined;
 }

@@ -1,8 +1,13 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { createDownloadResumable, FileSystemSessionType } from 'expo-file-system/legacy';
+import { saveToLibraryAsync } from 'expo-media-library';
 import * as Sharing from 'expo-sharing';
-import { Share } from 'react-native';
+import { Platform, Share } from 'react-native';
 import { mediaUrl } from './api';
 import { onSessionEnd } from './session';
+
+/** From Android 13 on, adding a photo needs no permission. */
+const FREE_TO_ADD_API_LEVEL = 33;
 
 function removeOutgoing(): Directory {
   const folder = new Directory(Paths.cache, 'outgoing');
@@ -19,10 +24,28 @@ function outgoingFile(name: string): File {
   return new File(folder, name.replace(/[^\p{L}\p{N} ._-]/gu, '_'));
 }
 
+/** Not `File.downloadFileAsync`: on Android it holds the one thread that also starts each read from the camera. */
+async function download(url: string, name: string): Promise<string> {
+  const { uri } = outgoingFile(name);
+  const options = { sessionType: FileSystemSessionType.FOREGROUND };
+  const reply = await createDownloadResumable(mediaUrl(url), uri, options).downloadAsync();
+  if (reply?.status !== 200) throw new Error('The server did not send the file. Try again.');
+  return uri;
+}
+
 /** Downloads a file from the server and offers it to Files, Photos and other apps. */
 export async function saveUrl(url: string, name: string): Promise<void> {
-  const file = await File.downloadFileAsync(mediaUrl(url), outgoingFile(name));
-  await Sharing.shareAsync(file.uri);
+  await Sharing.shareAsync(await download(url, name));
+}
+
+/**
+ * True when it went straight into the phone's photos, which Android's share sheet does not offer. On iOS the sheet's
+ * "Save Image" keeps the file as it is, where the library call would encode it again without its credits.
+ */
+export async function savePhoto(url: string, name: string): Promise<boolean> {
+  const isDirect = Platform.OS === 'android' && Platform.Version >= FREE_TO_ADD_API_LEVEL;
+  await (isDirect ? saveToLibraryAsync : Sharing.shareAsync)(await download(url, name));
+  return isDirect;
 }
 
 export async function saveFile(

@@ -7,6 +7,11 @@ export async function saveUrl(url: string, name: string): Promise<void> {
   Object.assign(document.createElement('a'), { href: mediaUrl(url), download: name }).click();
 }
 
+export async function savePhoto(url: string, name: string): Promise<boolean> {
+  await saveUrl(url, name);
+  return false;
+}
+
 export async function saveFile(content: string | Uint8Array<ArrayBuffer>, name: string, type: string): Promise<void> {
   const url = URL.createObjectURL(new Blob([content], { type }));
   await saveUrl(url, name);

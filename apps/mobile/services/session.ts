@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import { timeoutSignal } from '@/utils/timeout-signal';
 import { clearImageCache } from './image-cache';
 import { clearQueries, ME_KEY, queryClient } from './query-client';
-import { readRefreshToken, SESSION_MAY_BE_HIDDEN, writeRefreshToken } from './refresh-token';
+import { AUTH_COOKIES, readRefreshToken, SESSION_MAY_BE_HIDDEN, writeRefreshToken } from './refresh-token';
 import { loadServerUrl, serverUrl } from './server-address';
 
 const USER_KEY = 'session-user';
@@ -31,7 +31,10 @@ export const useSession = create<SessionState>(() => ({
   endedBy: null,
 }));
 
-const send = createApi({ baseUrl: serverUrl }) as (name: string, input: object) => Promise<unknown>;
+const send = createApi({ baseUrl: serverUrl, credentials: AUTH_COOKIES }) as (
+  name: string,
+  input: object,
+) => Promise<unknown>;
 
 /** For signing in and out. It gives up in time, since Android waits for ever on an address that does not answer. */
 export const publicApi = ((name: string, input?: object) =>

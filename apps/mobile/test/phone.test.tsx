@@ -6,9 +6,11 @@ import NetInfo from '@react-native-community/netinfo';
 import { screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
+import { saveToLibraryAsync } from 'expo-media-library';
+import { getLastNotificationResponse } from 'expo-notifications';
 import * as Sharing from 'expo-sharing';
 import { colorScheme } from 'nativewind';
-import { AppState, StyleSheet } from 'react-native';
+import { AppState, Platform, StyleSheet } from 'react-native';
 import * as meHooks from '@/features/me/hooks/use-me';
 import { api } from '@/services/api';
 import { cacheStorage } from '@/services/cache-storage';
@@ -16,9 +18,9 @@ import { checkConnection } from '@/services/connectivity';
 import { notifier } from '@/services/notifier';
 import { queryClient } from '@/services/query-client';
 import { readRefreshToken } from '@/services/refresh-token';
-import { saveUrl } from '@/services/save-file';
+import { savePhoto, saveUrl } from '@/services/save-file';
 import { endSession, useSession } from '@/services/session';
-import { fill, openApp, press, shown, signIn, world } from './support/app';
+import { currentPath, fill, openApp, press, shown, signIn, world } from './support/app';
 import { pathOf } from './support/file-system';
 
 jest.mock('expo-image-picker', () => ({
@@ -155,4 +157,41 @@ test('a download reaches the share sheet under a safe name, and goes with the ac
   expect(shared.size).toBeGreaterThan(10_000);
   await endSession('signed-out');
   expect(shared.exists).toBe(false);
+});
+
+test('a refused download is never offered as the file, and Android saves a photo to its library', async () => {
+  await signIn();
+  const { url } = (await api('GET /photos/:id', { params: { id: world.photoId! } })).downloads[0]!;
+  jest.mocked(Sharing.shareAsync).mockClear();
+  await expect(saveUrl(url.replace('sig=', 'sig=x'), 'a.jpg')).rejects.toThrow(/did not send/);
+  expect(Sharing.shareAsync).not.toHaveBeenCalled();
+
+  const version = jest.spyOn(Platform, 'Version', 'get').mockReturnValue(33);
+  expect(await savePhoto(url, 'a.jpg')).toBe(Platform.OS === 'android');
+  version.mockRestore();
+  const [uri] = jest.mocked(Platform.OS === 'android' ? saveToLibraryAsync : Sharing.shareAsync).mock.lastCall!;
+  expect(new File(uri).size).toBeGreaterThan(10_000);
+});
+
+test('the tap that starts the app opens its event', async () => {
+  await signIn();
+  const tap = { notification: { request: { content: { data: { eventId: world.eventId } } } } };
+  jest.mocked(getLastNotificationResponse).mockReturnValueOnce(tap as any);
+  useSession.setState(useSession.getInitialState());
+  openApp('/');
+  await shown('Import');
+  expect(currentPath()).toBe(`/event/${world.eventId}`);
+});
+
+test("signing in keeps no cookie, and a guest's link cannot lead to plain HTTP on the internet", async () => {
+  const network = jest.spyOn(globalThis, 'fetch');
+  await signIn();
+  expect(network).toHaveBeenCalledWith(`${world.url}/auth/email`, expect.objectContaining({ credentials: 'omit' }));
+
+  network.mockRejectedValue(new TypeError('Network request failed'));
+  openApp('/g/abc?server=http://photos.example.test');
+  await shown('This gallery is not open');
+  expect(network.mock.calls.join()).not.toContain('example.test');
+  network.mockRestore();
+  await checkConnection();
 });

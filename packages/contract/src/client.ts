@@ -39,6 +39,7 @@ export interface ApiOptions {
   token?: () => string | null;
   /** Called once after a 401; true repeats the request. Concurrent calls share one renewal. */
   renew?: () => Promise<boolean>;
+  credentials?: 'omit' | 'same-origin';
 }
 
 interface LooseInput {
@@ -71,7 +72,7 @@ export function errorFromReply(status: number, body: string): ApiError {
   return new ApiError(status, 'http_error', `The server answered with status ${status}.`);
 }
 
-export function createApi({ baseUrl, token, renew }: ApiOptions): Api {
+export function createApi({ baseUrl, token, renew, credentials }: ApiOptions): Api {
   let renewal: Promise<boolean> | null = null;
 
   async function send(name: string, input: LooseInput, bearer: string | null | undefined): Promise<Response> {
@@ -86,6 +87,7 @@ export function createApi({ baseUrl, token, renew }: ApiOptions): Api {
         },
         body: isJson ? JSON.stringify(body) : (body as FormData | Blob | undefined),
         signal,
+        credentials,
       });
     } catch (error) {
       if (signal?.aborted) throw error;

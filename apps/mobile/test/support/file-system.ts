@@ -78,18 +78,19 @@ export const nativeModule = {
   documentDirectory: `file://${root}/documents/`,
   cacheDirectory: `file://${root}/cache/`,
   availableDiskSpace: 50e9,
-  async downloadFileAsync(url: string, to: Entry) {
-    const reply = await fetch(url);
-    if (!reply.ok) throw new Error(`The response has status ${reply.status}.`);
-    fs.writeFileSync(to.path, new Uint8Array(await reply.arrayBuffer()), { flag: 'wx' });
-    return to.uri;
-  },
 };
 
 export const legacy = {
   FileSystemSessionType: { BACKGROUND: 0, FOREGROUND: 1 },
   writeAsStringAsync: async (uri: string, text: string) => fs.writeFileSync(pathOf(uri), text),
   copyAsync: async ({ from, to }: { from: string; to: string }) => fs.copyFileSync(pathOf(from), pathOf(to)),
+  createDownloadResumable: (url: string, uri: string) => ({
+    async downloadAsync() {
+      const reply = await fetch(url);
+      fs.writeFileSync(pathOf(uri), new Uint8Array(await reply.arrayBuffer()));
+      return { uri, status: reply.status };
+    },
+  }),
   createUploadTask: (url: string, uri: string, { httpMethod, headers }: any) => ({
     cancelAsync: async () => {},
     async uploadAsync() {

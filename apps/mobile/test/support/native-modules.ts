@@ -28,6 +28,11 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 jest.mock('expo-notifications/build/TopicSubscriptionModule', () => ({}));
 jest.mock('expo-notifications/build/NotificationChannelGroupManager', () => ({}));
 jest.mock('expo-notifications/build/NotificationChannelManager', () => ({ setNotificationChannelAsync: jest.fn() }));
+jest.mock('expo-notifications/build/NotificationsEmitter', () => ({
+  ...jest.requireActual('expo-notifications/build/NotificationsEmitter'),
+  getLastNotificationResponse: jest.fn(() => null),
+}));
+jest.mock('expo-media-library', () => ({ saveToLibraryAsync: jest.fn() }));
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: () => require('node:crypto').randomUUID(),

@@ -12,6 +12,7 @@ import ScanFace from 'lucide-react-native/icons/scan-face';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Linking, View } from 'react-native';
 import { Button, confirm, EmptyState, SegmentedControl, toast } from '@/components/ui';
+import { saveUrl } from '@/services/save-file';
 import { useDownload } from '../hooks/use-download';
 import { FindMeSheet } from './find-me-sheet';
 import { GalleryBanner } from './gallery-banner';
@@ -37,7 +38,7 @@ interface PersonalGalleryProps {
 function PersonalGallery({ header, name, match }: PersonalGalleryProps): ReactElement {
   const list = usePersonalPhotos(match?.id);
   const { url } = useGuestSession();
-  const { download, downloading } = useDownload();
+  const { download, downloading } = useDownload(saveUrl);
   const { archiveUrl, count, ended } = list;
   if (ended)
     return (

@@ -4,12 +4,11 @@ import { useLocalSearchParams } from 'expo-router';
 import Link2Off from 'lucide-react-native/icons/link-2-off';
 import { useMemo, type ReactElement } from 'react';
 import { EmptyState } from '@/components/ui';
+import { serverField } from '@/features/auth/server-field';
 import { CAN_CHOOSE_SERVER, serverUrl } from '@/services/server-address';
 import { GalleryEntry } from './gallery-entry';
 import { GuestFrame, Waiting } from './guest-frame';
 import { GuestGallery } from './guest-gallery';
-
-const ORIGIN = /^https?:\/\/[\w.:[\]-]+/i;
 
 function Closed(): ReactElement {
   return (
@@ -44,7 +43,7 @@ function Door(): ReactElement {
 /** Opened by `tetheredgallery://g/SLUG?server=ORIGIN`. It needs no account, and never sends one's token. */
 export function GuestScreen(): ReactElement {
   const { slug, server } = useLocalSearchParams<{ slug: string; server?: string }>();
-  const baseUrl = (CAN_CHOOSE_SERVER && ORIGIN.exec(server ?? '')?.[0]) || serverUrl();
+  const baseUrl = CAN_CHOOSE_SERVER && server ? (serverField.safeParse(server).data ?? '') : serverUrl();
   const visit = useMemo(() => createVisit({ slug, baseUrl, storage: () => AsyncStorage }), [slug, baseUrl]);
   if (!baseUrl) return <Closed />;
   return (

@@ -8,6 +8,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Layer } from '@/components/ui';
 import { PhotoPager } from '@/features/viewer/components/photo-pager';
+import { savePhoto } from '@/services/save-file';
 import { useDownload } from '../hooks/use-download';
 
 const LABEL = 'Photo viewer';
@@ -25,7 +26,7 @@ interface GuestViewerProps {
 
 export function GuestViewer({ photos, photoId, resolve, loadMore, onChange }: GuestViewerProps): ReactElement | null {
   const { top, bottom } = useSafeAreaInsets();
-  const { download, downloading } = useDownload();
+  const { download, downloading } = useDownload(savePhoto);
   const index = photos.findIndex(({ id }) => id === photoId);
   const photo = photos[index];
   if (!photo) return null;
