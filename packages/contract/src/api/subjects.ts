@@ -101,7 +101,8 @@ export const subjectRoutes = {
     reply: subjectDetails,
   },
   'POST /events/:id/clusters/:clusterId/remove': {
-    summary: 'Not this person: take these photos out, and never put them back unasked',
+    summary:
+      'Not this person: take these photos out, and never put them back unasked. Links end if a whole person leaves.',
     access: 'event',
     body: z.object({ photoIds }),
     reply: subjectDetails,
