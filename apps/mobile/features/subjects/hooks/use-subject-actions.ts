@@ -54,6 +54,8 @@ export function useSubjectActions(id: string): SubjectActions {
   });
   const patch = (subject: Named, body: SubjectPatch): Promise<unknown> =>
     api('PATCH /events/:id/clusters/:clusterId', { ...at(subject), body });
+  const hasLink = async (subject: Named): Promise<boolean> =>
+    (await api('GET /events/:id/clusters/:clusterId/link', at(subject))).url !== null;
 
   const add: SubjectActions['add'] = (subject, faces) =>
     run(async () => {
@@ -102,9 +104,12 @@ export function useSubjectActions(id: string): SubjectActions {
     remove: (subject, faces) =>
       run(async () => {
         const body = { photoIds: faces.map(({ photoId }) => photoId) };
+        const hadLink = await hasLink(subject);
         await api('POST /events/:id/clusters/:clusterId/remove', { ...at(subject), body });
+        // The server ends it when a person has left, and not just a stray photo.
+        const ending = hadLink && !(await hasLink(subject)) ? '. Their private link has ended: make a new one.' : '';
         const undo = { label: 'Undo', onPress: () => void add(subject, faces) };
-        toast.success(`${plural(faces.length, 'photo')} taken out of ${subject.label}`, undo);
+        toast.success(`${plural(faces.length, 'photo')} taken out of ${subject.label}${ending}`, undo);
       }),
 
     startFrom: (face) =>
