@@ -19,10 +19,12 @@ const LIFT = 0.1;
 export async function cropFace({ source, box }: FaceCropInput): Promise<Uint8Array> {
   const { width, height, pipeline } = await openImage(source);
   const faceSide = Math.max(box.width * width, box.height * height);
-  const side = Math.max(Math.round(Math.min(MARGIN * faceSide, width, height)), 1);
+  const { x, y } = boxCentre(box);
+  // At the photo's side the margin shrinks first: sliding inwards would put a neighbour in the middle.
+  const room = Math.max(2 * Math.min(x, 1 - x) * width, faceSide);
+  const side = Math.max(Math.round(Math.min(MARGIN * faceSide, room, width, height)), 1);
   const start = (centre: number, length: number): number =>
     Math.round(Math.min(Math.max(centre - side / 2, 0), length - side));
-  const { x, y } = boxCentre(box);
   return decoding(
     pipeline()
       .extract({
