@@ -1,25 +1,20 @@
-import { Image, type ImageSource } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLocalPicture } from '@/features/uploads/hooks/use-local-picture';
-import { mediaUrl } from '@/services/api';
-import { cacheKeyOf } from '../feed/links';
 import type { Tile } from '../feed/tiles';
+import { ServerPicture } from './server-picture';
 
-export function serverPicture(url: string | null | undefined): ImageSource | null {
-  return url ? { uri: mediaUrl(url), cacheKey: cacheKeyOf(url) } : null;
-}
+export { serverPicture } from './server-picture';
 
-/** The local file, until there is a thumbnail. The view keeps one on show until the next has loaded. */
+/** The local file, until there is a thumbnail. */
 export function TilePicture({ tile, dimmed }: { tile: Tile; dimmed: boolean }): ReactElement {
-  const thumb = serverPicture(tile.photo?.thumbUrl);
-  const local = useLocalPicture(thumb ? [] : tile.uploads, 'tile');
+  const url = tile.photo?.thumbUrl;
+  const localUri = useLocalPicture(url ? [] : tile.uploads, 'tile');
   return (
-    <Image
-      source={thumb ?? (local ? { uri: local } : null)}
+    <ServerPicture
+      url={url}
+      localUri={localUri}
       recyclingKey={tile.id}
-      accessibilityLabel=""
-      draggable={false}
       cachePolicy="memory-disk"
       style={[StyleSheet.absoluteFill, dimmed && styles.dimmed]}
     />

@@ -109,8 +109,7 @@ export function QueueSheet({ eventId, elsewhere, open, onClose }: QueueSheetProp
       <Overview />
       {elsewhere > 0 && (
         <Notice
-          tone="warning"
-          message={`${plural(elsewhere, 'shot')} of this event must still be sent by another device, or imported again here.`}
+          message={`${plural(elsewhere, 'shot')} still to come from another device. If it is not uploading, import the same files here.`}
         />
       )}
       <Files eventId={eventId} />

@@ -4,7 +4,7 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui';
-import { serverPicture } from '@/features/stream/components/tile-picture';
+import { ServerPicture } from '@/features/stream/components/server-picture';
 import type { Tile } from '@/features/stream/feed/tiles';
 import { useLocalPicture } from '@/features/uploads/hooks/use-local-picture';
 import { mediaUrl } from '@/services/api';
@@ -27,18 +27,18 @@ function FullSize({ photo }: { photo: Photo }): ReactElement | null {
 /** Sharper layers lie over the thumbnail, which is cached and so also shows offline. */
 export function ViewerPicture({ tile, zoomed }: { tile: Tile; zoomed: boolean }): ReactElement {
   const { photo } = tile;
-  const thumb = serverPicture(photo?.thumbUrl);
-  const preview = serverPicture(photo?.previewUrl);
+  const thumb = photo?.thumbUrl;
+  const preview = photo?.previewUrl;
   const local = useLocalPicture(preview ? [] : tile.uploads, 'full');
   return (
     <View role="img" aria-label={tile.cameraFileName} className="flex-1 items-center justify-center">
-      {!thumb && (
+      {!thumb && !local && (
         <Text tone="muted" className="max-w-sm px-8 text-center">
           {photo?.analysisError ?? 'The picture shows once this file has been uploaded.'}
         </Text>
       )}
-      {thumb && <Image {...FILL} source={thumb} />}
-      <Image {...FILL} source={preview ?? (local ? { uri: local } : null)} allowDownscaling={!preview} />
+      {thumb ? <ServerPicture {...FILL} url={thumb} /> : null}
+      <ServerPicture {...FILL} url={preview} localUri={local} allowDownscaling={!preview} />
       {zoomed && photo?.previewUrl && !photo.currentEditId ? <FullSize photo={photo} /> : null}
     </View>
   );
