@@ -10,7 +10,7 @@ const SUITES: Record<string, string[]> = {
 export default defineConfig(({ mode }) => ({
   test: {
     include: SUITES[mode] ?? ['packages/*/test/**/*.test.ts', 'apps/{server,cli,guest}/test/*.test.ts'],
-    env: { ORT_DISABLE_TELEMETRY: '1' },
+    env: { ORT_DISABLE_TELEMETRY: '1', AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED: 'true' },
     testTimeout: 120_000,
     hookTimeout: 120_000,
     // Each server under test runs its own vision threads.

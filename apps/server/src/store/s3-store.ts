@@ -14,6 +14,8 @@ export async function openS3Store(config: Config, Bucket: string, scratch: Scrat
   if (!accessKeyId || !secretAccessKey) {
     throw new SetupError('Bad setting S3_BUCKET: it needs S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY.');
   }
+  // The notice is about later releases of the SDK, which an operator does not choose.
+  process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = 'true';
   const s3 = new S3({
     endpoint: config.S3_ENDPOINT,
     region: config.S3_REGION,
