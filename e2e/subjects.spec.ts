@@ -71,20 +71,26 @@ test('a photographer names subjects and puts their galleries right', async ({ ap
     expect(ana.coverPhotoId).toBe(photos.group);
   });
 
-  await test.step('split, then merge again', async () => {
+  await test.step('split, merge again, and undo a merge', async () => {
     await checkbox(app, 'Face in small.JPG').click();
     await button(app, 'Split off').click();
     await button(app, 'Split').click();
     await expect(button(app, 'All 4')).toBeVisible();
-    await button(app, 'More for Ana').click();
-    await app.getByRole('button', { name: 'Merge with' }).click();
-    await expect(app.getByRole('dialog').getByRole('button', { name: 'Béa' })).toBeHidden();
-    await app
-      .getByRole('dialog')
-      .getByRole('button', { name: /^Subject \d+, 1 photo/ })
-      .click();
-    await button(app, 'Merge').click();
-    await expect(button(app, 'All 5')).toBeVisible();
+    async function merge() {
+      await button(app, 'More for Ana').click();
+      await app.getByRole('button', { name: 'Merge with' }).click();
+      await expect(app.getByRole('dialog').getByRole('button', { name: 'Béa' })).toBeHidden();
+      await app
+        .getByRole('dialog')
+        .getByRole('button', { name: /^Subject \d+, 1 photo/ })
+        .click();
+      await button(app, 'Merge').click();
+      await expect(button(app, 'All 5')).toBeVisible();
+    }
+    await merge();
+    await button(app, 'Undo').click();
+    await expect(button(app, 'All 4')).toBeVisible();
+    await merge();
   });
 
   await test.step('the viewer names the people in a photo, and moves a face between them', async () => {

@@ -29,7 +29,7 @@ function Portrait({ subject }: { subject: Subject }): ReactElement {
       <FaceImage url={subject.coverUrl} className="rounded-xl" />
       <View className="flex-row gap-1.5">
         {Array.from({ length: MORE_FACES }, (_, index) => (
-          <View key={index} className="aspect-square flex-1 rounded-lg bg-control">
+          <View key={index} className="aspect-square flex-1">
             {others[index] && <FaceImage url={others[index].cropUrl} className="rounded-lg" />}
           </View>
         ))}
@@ -70,6 +70,7 @@ function Review({ eventId, pairs, onClose }: { eventId: string; pairs: Pair[]; o
         <Portrait subject={second} />
       </View>
       <Text variant="caption">Merge only when you are sure: a guest who matches one will see the photos of both.</Text>
+      {/* Neither answer is the main button: look-alikes are often strangers, and a wrong merge shows their photos. */}
       <View className="flex-row gap-3">
         <Button
           className="flex-1"
@@ -80,6 +81,7 @@ function Review({ eventId, pairs, onClose }: { eventId: string; pairs: Pair[]; o
         />
         <Button
           className="flex-1"
+          variant="secondary"
           label="Same person"
           disabled={isWaiting}
           onPress={() => merge(pair, { ask: false })}

@@ -66,6 +66,17 @@ export function useSubjectActions(id: string): SubjectActions {
       toast.success(`${plural(faces.length, 'photo')} added to ${subject.label}`);
     });
 
+  /** Merged subjects never share a photo, so splitting by photo gives each its own faces back. */
+  const unmerge = (target: Subject, others: readonly Subject[]): Promise<boolean> =>
+    run(async () => {
+      for (const { photoIds, name, hidden } of others) {
+        const made = await api('POST /events/:id/clusters/:clusterId/split', { ...at(target), body: { photoIds } });
+        await patch(made, { label: name ?? '', hidden });
+      }
+      await patch(target, { hidden: target.hidden });
+      toast.success('Separate again. Their private links have ended.');
+    });
+
   return {
     busy: isPending,
     add,
@@ -81,7 +92,7 @@ export function useSubjectActions(id: string): SubjectActions {
       return run(async () => {
         const body = { clusterIds: others.map((other) => other.id) };
         const merged = await api('POST /events/:id/clusters/:clusterId/merge', { ...at(target), body });
-        toast.success(`Merged into ${merged.label}`);
+        toast.success(`Merged into ${merged.label}`, { label: 'Undo', onPress: () => void unmerge(target, others) });
       });
     },
 
