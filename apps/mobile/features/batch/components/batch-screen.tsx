@@ -3,7 +3,17 @@ import { useQuery } from '@tanstack/react-query';
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Screen } from '@/components/layout';
-import { Button, Card, FormError, OfflineState, QueryState, Section, SegmentedControl, Text } from '@/components/ui';
+import {
+  Button,
+  Card,
+  confirm,
+  FormError,
+  OfflineState,
+  QueryState,
+  Section,
+  SegmentedControl,
+  Text,
+} from '@/components/ui';
 import { EditControls } from '@/features/editor/components/edit-controls';
 import { useEvent, useEventId } from '@/features/events/hooks/use-events';
 import { useEventPhotos } from '@/features/stream';
@@ -20,6 +30,8 @@ const SCOPES = [
   { value: 'kept', label: 'Kept photos' },
   { value: 'all', label: 'All photos' },
 ] as const;
+/** A batch cannot be stopped, and more photos than this are too many to revert by hand. */
+const ASK_ABOVE = 50;
 
 export function BatchScreen(): ReactElement {
   const eventId = useEventId();
@@ -42,6 +54,16 @@ export function BatchScreen(): ReactElement {
   // A batch's remarks are complete only at its end.
   useEffect(() => void reloadBatch(), [isRunning, reloadBatch]);
 
+  async function retouch(): Promise<void> {
+    const question = {
+      title: `Retouch ${plural(counts[scope], 'photo')}?`,
+      message: `${preset?.name ?? 'Your settings'} will replace how they look now, for guests too. A batch cannot be stopped, and photos are reverted one by one.`,
+      confirmLabel: 'Retouch',
+    };
+    if (counts[scope] > ASK_ABOVE && !(await confirm(question))) return;
+    start.mutate({ scope, ...(preset ? { presetId: preset.id } : { params: custom }) });
+  }
+
   const footer = (
     <>
       <FormError message={start.error?.message} />
@@ -51,7 +73,7 @@ export function BatchScreen(): ReactElement {
         }
         loading={start.isPending || isRunning}
         disabled={!isRunning && (counts[scope] === 0 || hasNoSettings)}
-        onPress={() => start.mutate({ scope, ...(preset ? { presetId: preset.id } : { params: custom }) })}
+        onPress={retouch}
       />
     </>
   );

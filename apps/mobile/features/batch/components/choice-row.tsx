@@ -22,14 +22,18 @@ export function ChoiceRow({ label, hint, chosen, onPress, badge, menu }: ChoiceR
         aria-checked={chosen}
         accessibilityHint={hint}
         onPress={onPress}
-        className="min-h-14 flex-1 flex-row items-center gap-3 rounded-xl px-4 py-2 active:bg-control web:hover:bg-control"
+        className="min-h-14 flex-1 flex-row items-center gap-3 rounded-xl px-4 py-3 active:bg-control web:hover:bg-control"
       >
         <Icon as={chosen ? CircleCheck : Circle} color={chosen ? 'ink' : 'muted'} />
         <View className="flex-1">
-          <Text variant={chosen ? 'strong' : 'body'}>{label}</Text>
+          <View className="flex-row items-center justify-between gap-2">
+            <Text variant={chosen ? 'strong' : 'body'} className="shrink">
+              {label}
+            </Text>
+            {badge}
+          </View>
           <Text variant="caption">{hint}</Text>
         </View>
-        {badge}
       </Pressable>
       {menu}
     </View>
