@@ -42,7 +42,7 @@ function WatermarkControls({ control }: { control: Control<BrandingForm> }): Rea
   const { field: position } = useController({ control, name: 'watermarkPos' });
   const { field: opacity } = useController({ control, name: 'watermarkOpacity' });
   return (
-    <PremiumLock feature="watermark">
+    <PremiumLock group feature="watermark">
       <View className="gap-3">
         <Field label="Position">
           <View className="flex-row flex-wrap gap-x-2">

@@ -48,7 +48,7 @@ function AddDomain({ eventId }: { eventId: string }): ReactElement {
       <Text variant="caption">
         Use a subdomain. Anyone who knows it can reach the gallery, unless it has a password.
       </Text>
-      <PremiumLock feature="customDomain">
+      <PremiumLock group feature="customDomain">
         <View className="gap-2">
           <FormField
             control={form.control}

@@ -24,12 +24,12 @@ export function EditControls({ params, onChange }: EditControlsProps): ReactElem
   );
   return (
     <View className="gap-1">
-      <PremiumLock feature="smooth">{slider('smooth')}</PremiumLock>
-      <PremiumLock feature="wrinkle">{slider('wrinkle')}</PremiumLock>
       {slider('exposure')}
       {slider('contrast')}
       {slider('temp')}
       {slider('tint')}
+      <PremiumLock feature="smooth">{slider('smooth')}</PremiumLock>
+      <PremiumLock feature="wrinkle">{slider('wrinkle')}</PremiumLock>
       <PremiumLock feature="bgClean">
         <Switch
           label={PREMIUM_FEATURE_NAMES.bgClean}

@@ -5,14 +5,23 @@ import { usePremium } from '../hooks/use-premium';
 import { Inert } from './inert';
 import { PremiumBadge } from './premium-badge';
 
+interface PremiumLockProps {
+  feature: PremiumFeature;
+  /** For a group that starts with a label: the badge shares that line, and the controls keep their width. */
+  group?: boolean;
+  children: ReactNode;
+}
+
 /** Without Premium the controls inside stay in sight, but any tap on them opens the Paywall. */
-export function PremiumLock({ feature, children }: { feature: PremiumFeature; children: ReactNode }): ReactElement {
+export function PremiumLock({ feature, group, children }: PremiumLockProps): ReactElement {
   const { isPremium, openPaywall } = usePremium();
   if (isPremium) return <>{children}</>;
   return (
     <View className="flex-row items-center gap-3">
       <Inert>{children}</Inert>
-      <PremiumBadge />
+      <View className={group ? 'absolute -top-1 right-0' : undefined}>
+        <PremiumBadge />
+      </View>
       <Pressable
         role="button"
         aria-label={`${PREMIUM_FEATURE_NAMES[feature]}, needs Premium`}
