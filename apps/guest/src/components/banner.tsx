@@ -1,11 +1,16 @@
 import type { GuestGallery } from '@gallery/contract';
-import { ArrowUpRight, BookOpen } from 'lucide-react';
+import { ArrowUpRight, BookOpen, Camera } from 'lucide-react';
 import type { ReactElement } from 'react';
 
 const OUTSIDE = { target: '_blank', rel: 'noopener noreferrer' };
 
 export function Banner({ banner: { text, link, image }, book }: Pick<GuestGallery, 'banner' | 'book'>): ReactElement {
-  const label = <span className="min-w-0">{text}</span>;
+  const label = (
+    <>
+      <Camera className="size-[18px] shrink-0 text-muted" aria-hidden />
+      <span className="min-w-0">{text}</span>
+    </>
+  );
   return (
     <section aria-label="Photographer" className="overflow-hidden rounded-xl bg-card">
       {image && (
@@ -22,13 +27,13 @@ export function Banner({ banner: { text, link, image }, book }: Pick<GuestGaller
           <a
             href={link}
             {...OUTSIDE}
-            className="flex min-h-11 grow-[100] basis-40 items-center gap-1.5 active:opacity-70"
+            className="flex min-h-11 grow-[100] basis-40 items-center gap-2 active:opacity-70"
           >
             {label}
             <ArrowUpRight className="size-4 shrink-0 text-muted" aria-hidden />
           </a>
         ) : (
-          <p className="flex min-h-11 grow-[100] basis-40 items-center">{label}</p>
+          <p className="flex min-h-11 grow-[100] basis-40 items-center gap-2">{label}</p>
         )}
         {book && (
           <a href={book.url} {...OUTSIDE} className="button -ml-2 grow">

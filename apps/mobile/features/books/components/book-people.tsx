@@ -100,7 +100,10 @@ export function MissingPeople({ missing, chosenId, onChoose }: MissingPeopleProp
   if (missing.length === 0) return null;
   return (
     <View>
-      <Text variant="caption">{plural(missing.length, 'person is', 'people are')} in none of the picks</Text>
+      <Text variant="caption">
+        {plural(missing.length, 'person is', 'people are')} in none of the picks
+        {missing.length > MAX_MISSING_SHOWN && `. The ${MAX_MISSING_SHOWN} most photographed:`}
+      </Text>
       <ChipRow>
         {missing.slice(0, MAX_MISSING_SHOWN).map((subject) => (
           <PersonChip

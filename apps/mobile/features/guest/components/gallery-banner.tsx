@@ -2,6 +2,7 @@ import type { GuestGallery } from '@gallery/contract';
 import { Image } from 'expo-image';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import Camera from 'lucide-react-native/icons/camera';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { Button, Icon, Text } from '@/components/ui';
@@ -28,8 +29,9 @@ export function GalleryBanner({
           role={link ? 'link' : undefined}
           disabled={!link}
           onPress={() => link && onOpen?.(link)}
-          className="min-h-11 grow-[100] basis-44 flex-row items-center gap-1.5 px-2 active:opacity-60"
+          className="min-h-11 grow-[100] basis-44 flex-row items-center gap-2 px-2 active:opacity-60"
         >
+          <Icon as={Camera} color="muted" size={18} />
           <Text variant="label" className="shrink">
             {text}
           </Text>

@@ -15,10 +15,10 @@ export function useEventClock(eventId: string): EventClock {
   const timeZone = useEvent(eventId).data?.timeZone;
   return useMemo(() => {
     const formatter = (options: Intl.DateTimeFormatOptions): ((photo: Timed) => string) => {
-      const format = new Intl.DateTimeFormat(undefined, { ...options, timeZone });
+      const format = new Intl.DateTimeFormat('en-GB', { ...options, timeZone });
       return ({ capturedAt }) => format.format(new Date(capturedAt));
     };
-    const time = formatter({ hour: 'numeric', minute: '2-digit' });
+    const time = formatter({ hour: '2-digit', minute: '2-digit' });
     const day = formatter({ day: 'numeric', month: 'short', year: 'numeric' });
     return {
       time,
