@@ -3,7 +3,7 @@ import { resolveUrl, type ExportFormat, type ExportScope, type PicksChange } fro
 import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { fakeNef, patches } from '../../../packages/vision/test/patches';
-import { MISSING_FILES_NOTE } from '../src/features/books/zip';
+import { MISSING_FILES_NOTE } from '../src/downloads/zip';
 import { readZip } from './read-zip';
 import { stageEvent, timeAt, type StagedEvent } from './staged-event';
 import { startTestServer, tinyJpeg, until, type Account, type TestServer } from './support';

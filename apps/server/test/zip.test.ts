@@ -5,8 +5,8 @@ import { promisify } from 'node:util';
 import fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
 import yauzl from 'yauzl';
-import { numberedStem, safeName, uniqueNames } from '../src/features/books/file-names';
-import { MISSING_FILES_NOTE, streamZip, type ZipEntry } from '../src/features/books/zip';
+import { numberedStem, safeName, uniqueNames } from '../src/downloads/file-names';
+import { MISSING_FILES_NOTE, streamZip, type ZipEntry } from '../src/downloads/zip';
 import { listEntries, readZip } from './read-zip';
 
 const MIB = 2 ** 20;

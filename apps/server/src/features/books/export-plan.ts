@@ -5,10 +5,10 @@ import {
   type ExportFormat,
   type PhotoFile,
 } from '@gallery/contract';
+import { numberedStem, safeName, uniqueNames } from '../../downloads/file-names';
+import type { MissingFile } from '../../downloads/zip';
 import type { PhotoRow } from '../photos/tables';
 import { originalKey } from '../uploads/keys';
-import { numberedStem, safeName, uniqueNames } from './file-names';
-import type { MissingFile } from './zip';
 
 export type ExportedPhoto = Pick<
   PhotoRow,

@@ -2,14 +2,14 @@ import type { Readable } from 'node:stream';
 import type { ExportFormat, ExportPlan, ExportProgress, ExportScope } from '@gallery/contract';
 import type { Context } from '../../context';
 import type { Db } from '../../db/tables';
+import { safeName } from '../../downloads/file-names';
+import { streamZip, type ZipEntry } from '../../downloads/zip';
 import { HttpError, notFound } from '../../errors';
 import { findEvent } from '../events/repository';
 import type { EventRow } from '../events/tables';
 import { subjectLabel } from '../subjects/label';
 import { planFiles, type FilePlan, type Folder, type PlannedFile } from './export-plan';
 import { findExport, insertExport, photosToExport, storeProgress, subjectFolders } from './export-repository';
-import { safeName } from './file-names';
-import { streamZip, type ZipEntry } from './zip';
 
 const LINK_SECONDS = 3600;
 /** A plan outlives its link, which is good for up to two lifetimes. */

@@ -1,7 +1,7 @@
-import { create as contentDisposition } from 'content-disposition';
+import { safeName } from '../../downloads/file-names';
 import { notFound } from '../../errors';
 import type { Feature } from '../../feature';
-import { safeName } from '../books/file-names';
+import { sendZip } from '../../http/send-file';
 import { findEvent } from '../events/repository';
 import { cullingJobs, startRun } from './jobs';
 import { findForExport } from './repository';
@@ -35,11 +35,8 @@ export const culling: Feature = {
     route('GET /sidecars/:eventId', async ({ params, reply }) => {
       const event = await findEvent(db, params.eventId);
       if (!event) throw notFound('The event');
-      const fileName = `${safeName(event.name, 'Event')} sidecars.zip`;
-      return reply
-        .type('application/zip')
-        .headers({ 'content-disposition': contentDisposition(fileName), 'cache-control': 'no-store' })
-        .send(zipSidecars(await findForExport(db, event.id)));
+      const rows = await findForExport(db, event.id);
+      return sendZip(reply, `${safeName(event.name, 'Event')} sidecars.zip`, () => zipSidecars(rows));
     });
   },
 };

@@ -1,8 +1,8 @@
 import type { Readable } from 'node:stream';
 import { splitFileName } from '@gallery/contract';
 import sanitize from 'sanitize-filename';
-import { uniqueNames } from '../books/file-names';
-import { streamZip } from '../books/zip';
+import { uniqueNames } from '../../downloads/file-names';
+import { streamZip } from '../../downloads/zip';
 import type { ExportRow } from './repository';
 
 /** Stars, which both programs read, and not XMP's -1 for a reject. Five are left for the photographer. */

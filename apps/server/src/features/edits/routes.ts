@@ -1,7 +1,7 @@
 import type { Feature } from '../../feature';
 import { ownedPhoto } from '../../http/guards';
+import { ownerImageUrl } from '../../store/media-urls';
 import { photoView } from '../photos/view';
-import { ownerImageUrl } from '../system/media-urls';
 import { editJobs } from './jobs';
 import { createPreviewer } from './previews';
 import { editsOfPhoto, latestBatch } from './repository';

@@ -1,6 +1,6 @@
 import { noFaceMessage, type Edit, type PremiumEditSetting } from '@gallery/contract';
 import type { Signer } from '../../signer';
-import { ownerImageUrl } from '../system/media-urls';
+import { ownerImageUrl } from '../../store/media-urls';
 import { editKeys } from './keys';
 import type { EditRow } from './tables';
 

@@ -1,8 +1,8 @@
 import type { GalleryEvent } from '@gallery/contract';
 import type { Context } from '../../context';
 import { notFound } from '../../errors';
+import { ownerImageUrl } from '../../store/media-urls';
 import { shareOrigins } from '../domains/share-origin';
-import { ownerImageUrl } from '../system/media-urls';
 import { summariseEvents, type EventSummary } from './repository';
 
 type Deps = Pick<Context, 'db' | 'signer' | 'site'>;

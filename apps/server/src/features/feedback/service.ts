@@ -3,7 +3,7 @@ import { inspectFile } from '@gallery/vision';
 import type { Context } from '../../context';
 import { HttpError } from '../../errors';
 import { userFolder } from '../../store/media-store';
-import { ownerImageUrl } from '../system/media-urls';
+import { ownerImageUrl } from '../../store/media-urls';
 import { insertFeedback, listFeedback } from './repository';
 
 async function extensionOf(screenshot: Buffer): Promise<string> {

@@ -1,7 +1,7 @@
 import type { Context } from '../../context';
+import { numberedStem } from '../../downloads/file-names';
+import type { ZipEntry } from '../../downloads/zip';
 import { notFound } from '../../errors';
-import { numberedStem } from '../books/file-names';
-import type { ZipEntry } from '../books/zip';
 import type { Gallery } from './gallery';
 import { openLinkedGallery } from './guard';
 import { openImage, planImage } from './images';

@@ -1,11 +1,11 @@
 import { GUEST_IMAGE_SIZES, splitFileName } from '@gallery/contract';
 import { create as contentDisposition } from 'content-disposition';
 import type { Context } from '../../context';
+import { safeName } from '../../downloads/file-names';
+import { streamZip } from '../../downloads/zip';
 import { notFound } from '../../errors';
 import type { AddRoute } from '../../http/router';
 import { sendStored, sendZip } from '../../http/send-file';
-import { safeName } from '../books/file-names';
-import { streamZip } from '../books/zip';
 import { digest } from '../branding/mark';
 import { archiveEntries } from './archive';
 import { bannerPicture } from './browse';

@@ -1,11 +1,11 @@
 import type { Context } from '../../context';
 import type { JobRun } from '../../jobs/definition';
+import { finalReason } from '../../jobs/final-reason';
 import { storeAssessment } from '../culling/service';
 import { findEvent, inEvent } from '../events/repository';
 import { findPhoto, updatePhoto } from '../photos/repository';
 import type { PhotoRow } from '../photos/tables';
 import { indexPhoto } from '../subjects/indexing';
-import { finalReason } from './failures';
 import { renditionKey } from './renditions';
 
 const awaitsAnalysis = (photo: PhotoRow | undefined): photo is PhotoRow =>

@@ -1,5 +1,6 @@
 import type { Context } from '../../context';
 import type { JobRun } from '../../jobs/definition';
+import { finalReason } from '../../jobs/final-reason';
 import { findEvent, inEvent } from '../events/repository';
 import { correctedTime } from '../photos/clocks';
 import { updatePhoto } from '../photos/repository';
@@ -7,7 +8,6 @@ import { plausibleTime } from '../uploads/announce';
 import { originalKey } from '../uploads/keys';
 import { summariseFiles } from '../uploads/photo-summary';
 import { findFile, updateFile } from '../uploads/repository';
-import { finalReason } from './failures';
 import { queueAnalysis } from './queueing';
 import { regroup } from './regroup';
 import { renditionKey } from './renditions';

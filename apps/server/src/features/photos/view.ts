@@ -1,6 +1,6 @@
 import type { Photo } from '@gallery/contract';
 import type { Signer } from '../../signer';
-import { ownerImageUrl } from '../system/media-urls';
+import { ownerImageUrl } from '../../store/media-urls';
 import { currentLook } from './look';
 import type { PhotoRow } from './tables';
 

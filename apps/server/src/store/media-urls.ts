@@ -1,4 +1,4 @@
-import type { Signer } from '../../signer';
+import type { Signer } from '../signer';
 
 /** Long, because the phone shows cached thumbnails by their URL when it is offline. */
 const IMAGE_LINK_SECONDS = 14 * 24 * 3600;

@@ -1,5 +1,5 @@
 import { isFileFault, VisionError } from '@gallery/vision';
-import { MissingFileError } from '../../store/media-store';
+import { MissingFileError } from '../store/media-store';
 
 /** A crash may be another photo's doing, so a photo gets several tries before it is blamed. */
 const MAX_CRASHES = 4;
