@@ -1,6 +1,7 @@
 import { feedback as feedbackForm, MAX_SCREENSHOT_BYTES } from '@gallery/contract';
 import type { FastifyRequest } from 'fastify';
 import type { Feature } from '../../feature';
+import { readForm } from '../../http/read-form';
 import type { RateRule } from '../../rate-limits';
 import { feedbackReport, sendFeedback } from './service';
 
@@ -11,23 +12,19 @@ const MESSAGES: RateRule = {
   message: 'That is a lot of feedback. Send the rest in an hour.',
 };
 
-async function readForm(request: FastifyRequest): Promise<{ text: string; screenshot?: Buffer }> {
+async function readFeedback(request: FastifyRequest): Promise<{ text: string; screenshot?: Buffer }> {
   if (!request.isMultipart()) return feedbackForm.parse(request.body ?? {});
-  let text: string | undefined;
-  let screenshot: Buffer | undefined;
-  for await (const part of request.parts({ limits: { fileSize: MAX_SCREENSHOT_BYTES } })) {
-    if (part.type === 'file') screenshot = await part.toBuffer();
-    // A form sends each line break as two characters, which would count twice against the limit.
-    else if (part.fieldname === 'text') text = String(part.value).replaceAll('\r\n', '\n');
-  }
-  return { ...feedbackForm.parse({ text }), screenshot };
+  const { fields, file } = await readForm(request, 'screenshot', MAX_SCREENSHOT_BYTES);
+  // A form sends each line break as two characters, which would count twice against the limit.
+  const text = fields.get('text')?.toString().replaceAll('\r\n', '\n');
+  return { ...feedbackForm.parse({ text }), screenshot: file ?? undefined };
 }
 
 export const feedback: Feature = {
   routes(route, context) {
     route('POST /feedback', async ({ user, request }) => {
       await context.limits.take(MESSAGES, user.id);
-      const { text, screenshot } = await readForm(request);
+      const { text, screenshot } = await readFeedback(request);
       await sendFeedback(context, user.id, text, screenshot);
       return { ok: true };
     });
