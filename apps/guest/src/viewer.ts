@@ -1,8 +1,8 @@
 import type { GuestPhoto } from '@gallery/contract';
+import { PREVIEW_EDGE } from '@gallery/contract/rules';
 import PhotoSwipe, { type SlideData } from 'photoswipe';
 import 'photoswipe/style.css';
 
-const PREVIEW_EDGE = 2048;
 const LOAD_AHEAD = 10;
 const DOWNLOAD_ICON =
   '<svg class="pswp__icn" viewBox="-4 -4 32 32" aria-hidden="true" style="fill:none;stroke:#fff;stroke-width:2;stroke-linecap:round;stroke-linejoin:round"><path d="M12 4v11m-5-5 5 5 5-5M5 20h14"/></svg>';

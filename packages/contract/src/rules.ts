@@ -19,6 +19,8 @@ export const MAX_FILE_BYTES = 300 * 1024 * 1024;
 export const MAX_PIXELS = 200_000_000;
 /** The RAW and the JPEG of one shot are stamped at most this far apart. */
 export const PAIR_WINDOW_MS = 2000;
+/** The long edge of the picture that viewers show and analysis reads. */
+export const PREVIEW_EDGE = 2048;
 /** An A4 page at about 200 dots an inch. */
 export const MIN_PRINT_EDGE = 2400;
 

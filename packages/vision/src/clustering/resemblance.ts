@@ -1,3 +1,4 @@
+import { clamp } from '../clamp';
 import type { Calibration } from '../models/manifest';
 import type { Look } from './looks';
 import { dot } from './vectors';
@@ -22,7 +23,7 @@ function meanCosine(looks: Look[]): number {
 export function calibrationAmong(subjects: Iterable<readonly Look[]>, base: Calibration): Calibration {
   const looks = Array.from(subjects, ([first]) => first!);
   if (looks.length < MIN_SUBJECTS) return base;
-  const excess = Math.min(Math.max(meanCosine(looks) - base.unrelated - USUAL_EXCESS, 0), MAX_EXCESS);
+  const excess = clamp(meanCosine(looks) - base.unrelated - USUAL_EXCESS, 0, MAX_EXCESS);
   const raised = (cosine: number): number => cosine + excess * (1 - cosine);
   return { unrelated: raised(base.unrelated), match: raised(base.match) };
 }

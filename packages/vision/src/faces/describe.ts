@@ -1,6 +1,6 @@
+import { PREVIEW_EDGE } from '@gallery/contract/rules';
 import { isGoodFace } from '../clustering/decisions';
 import { weighted } from '../clustering/looks';
-import { PREVIEW_EDGE } from '../image/encode';
 import { decodeImage } from '../image/open';
 import type { RgbImage } from '../image/rgb-image';
 import type { ImageSource } from '../image/source';

@@ -1,3 +1,4 @@
+import { clamp } from '../clamp';
 import type { RgbImage } from '../image/rgb-image';
 import { alignFace } from './align';
 import type { Point } from './geometry';
@@ -19,7 +20,7 @@ const PITCH_DEGREES = [60, 25] as const;
 const DETECTOR_SCORE = [0.45, 0.8] as const;
 
 export function ramp(value: number, [none, full]: readonly [number, number]): number {
-  return Math.min(Math.max((value - none) / (full - none), 0), 1);
+  return clamp((value - none) / (full - none), 0, 1);
 }
 
 /**

@@ -1,4 +1,4 @@
-import { PREVIEW_EDGE } from '../image/encode';
+import { PREVIEW_EDGE } from '@gallery/contract/rules';
 import { openImage, toRgbImage, toSharp } from '../image/open';
 import type { RgbImage } from '../image/rgb-image';
 import type { Embedder } from '../models/manifest';

@@ -1,3 +1,4 @@
+import { clamp } from '../clamp';
 import type { RgbImage } from '../image/rgb-image';
 import type { ModelInput } from '../models/manifest';
 import type { Affine } from './geometry';
@@ -57,7 +58,7 @@ export function warpToPlanes(
   const planes = new Float32Array(3 * area);
   if (image.width < 2 || image.height < 2) return planes;
 
-  const samples = Math.min(Math.max(Math.round(Math.hypot(a, c) / SAMPLE_SPACING), 1), MAX_SAMPLES_PER_SIDE);
+  const samples = clamp(Math.round(Math.hypot(a, c) / SAMPLE_SPACING), 1, MAX_SAMPLES_PER_SIDE);
   const gain = scale / (samples * SUBPIXELS) ** 2;
   const offset = mean * scale;
   const redPlane = bgr ? 2 * area : 0;

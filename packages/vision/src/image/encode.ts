@@ -1,4 +1,5 @@
 import type { CaptureDetails } from '@gallery/contract';
+import { PREVIEW_EDGE } from '@gallery/contract/rules';
 import escapeXml from 'escape-html';
 import sharp, { type Sharp } from 'sharp';
 import { withProfile } from './jpeg-segments';
@@ -6,7 +7,6 @@ import { decoding, fitWithin, toRgbImage, toSharp, type DecodeOptions } from './
 import type { RgbImage } from './rgb-image';
 
 export const THUMB_EDGE = 480;
-export const PREVIEW_EDGE = 2048;
 
 const THUMB_QUALITY = 76;
 const PREVIEW_QUALITY = 84;

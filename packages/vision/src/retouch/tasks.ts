@@ -1,6 +1,7 @@
 import type { EditParams, PremiumEditSetting } from '@gallery/contract';
+import { PREVIEW_EDGE } from '@gallery/contract/rules';
 import { LRUCache } from 'lru-cache';
-import { encodeDelivery, encodePreview, encodeThumbnail, PREVIEW_EDGE } from '../image/encode';
+import { encodeDelivery, encodePreview, encodeThumbnail } from '../image/encode';
 import { decodeImage, openImage } from '../image/open';
 import type { ImageSource } from '../image/source';
 import { reduceImage } from './crop';

@@ -1,11 +1,11 @@
 import { watermarkBox, type GuestImageSize, type WatermarkPosition } from '@gallery/contract';
+import { PREVIEW_EDGE } from '@gallery/contract/rules';
 import sharp, { type OverlayOptions } from 'sharp';
 import {
   encodeDelivery,
   encodePreview,
   encodeThumbnail,
   openImage,
-  PREVIEW_EDGE,
   THUMB_EDGE,
   toSharp,
   type ImageSource,
