@@ -7,6 +7,7 @@ import { useRefetchOnReturn } from '@/hooks/use-refetch-on-return';
 import { api } from '@/services/api';
 import { notifier } from '@/services/notifier';
 import { PERSISTED, queryClient } from '@/services/query-client';
+import { sleep } from '@/utils/sleep';
 
 /** Shots keep arriving while the screen is open. */
 const SUMMARY_REFRESH_MS = 4000;
@@ -37,7 +38,7 @@ async function announceWhenFinished(eventId: string, id: string): Promise<void> 
   const progress = { queryKey: [...eventKeys.root(eventId), 'job', id], staleTime: 0 };
   const queryFn = () => api('GET /jobs/:id', { params: { id } });
   while ((await queryClient.fetchQuery({ ...progress, queryFn })).state === 'running') {
-    await new Promise((resolve) => setTimeout(resolve, RUN_POLL_MS));
+    await sleep(RUN_POLL_MS);
   }
   await queryClient.cancelQueries(summaryQuery(eventId));
   const { kept, rejected } = await queryClient.fetchQuery(summaryQuery(eventId));

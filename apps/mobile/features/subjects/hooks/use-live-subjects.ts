@@ -1,5 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { useEventPhotos, useEventStream } from '@/features/stream/hooks/use-event-photos';
+import { sleep } from '@/utils/sleep';
 import { refreshSubjects } from './use-subjects';
 
 /** During an import faces arrive several times a second; the screens follow at this pace. */
@@ -18,7 +19,7 @@ async function refreshSoon(eventId: string): Promise<void> {
     const start = Date.now();
     await refreshSubjects(eventId);
     const rest = Math.min(Math.max(REFRESH_MS, REST_PER_WORK * (Date.now() - start)), MAX_REST_MS);
-    await new Promise((resolve) => setTimeout(resolve, rest));
+    await sleep(rest);
   } while (refreshing.get(eventId));
   refreshing.delete(eventId);
 }

@@ -2,6 +2,7 @@ import { reasonToSkip, SCREENING_BYTES } from '@gallery/uploads';
 import { notifier } from '@/services/notifier';
 import { onSessionEnd } from '@/services/session';
 import { errorMessage } from '@/utils/error-message';
+import { sleep } from '@/utils/sleep';
 import { updateImport, useImports } from '../stores/import-store';
 import type { PickedFile } from '../types';
 import { warnBeforeLeaving } from './pickers';
@@ -60,7 +61,7 @@ async function importOne(eventId: string, file: PickedFile, isWanted: () => bool
   while (isWanted() && !(await copyToQueue(uploads, eventId, file))) {
     if (!uploads.queue.items().some(willLeave)) return NO_ROOM;
     updateImport(eventId, () => ({ waitingForRoom: true }));
-    await new Promise((resolve) => setTimeout(resolve, ROOM_CHECK_MS));
+    await sleep(ROOM_CHECK_MS);
   }
   return null;
 }
