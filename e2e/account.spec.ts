@@ -1,8 +1,7 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { expect, PASSWORD, test, tinyJpeg, until } from './support/fixtures';
+import { button, expectAccessible } from './support/page';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const field = (page: Page, name: string) => page.getByLabel(name, { exact: true });
 const emptyEvents = (page: Page) => page.getByText('Create your first event');
 
@@ -189,16 +188,11 @@ test('Me changes the name, the password and the theme, and sends feedback', asyn
 
 for (const colorScheme of ['light', 'dark'] as const) {
   test(`Sign In, Events, Me and Help meet WCAG AA in ${colorScheme}`, async ({ page, account }) => {
-    const faults = async () =>
-      (await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations.map(({ id, nodes }) => [
-        id,
-        nodes[0]?.html,
-      ]);
     await account.createEvent();
     await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
     await page.goto('/app/');
     await expect(button(page, 'Sign in')).toBeVisible();
-    expect(await faults()).toEqual([]);
+    await expectAccessible(page);
     await enter(page, account.email);
     for (const next of [
       button(page, 'New event'),
@@ -207,7 +201,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
       button(page, 'Help & Feedback'),
     ]) {
       await next.click();
-      expect(await faults()).toEqual([]);
+      await expectAccessible(page);
     }
   });
 }

@@ -1,14 +1,13 @@
 import { readFile } from 'node:fs/promises';
-import AxeBuilder from '@axe-core/playwright';
 import { decodeImage } from '@gallery/vision';
 import type { Page } from '@playwright/test';
 import { readZip } from '../apps/server/test/read-zip';
 import { defocused, shifted, toJpeg } from '../packages/vision/test/support/derive';
 import { expect, sample, test, type Account } from './support/fixtures';
+import { button, expectAccessible } from './support/page';
 
 const picture = (n: number) => decodeImage(sample(n), { maxEdge: 1200 });
 const tile = (page: Page, name: string) => page.getByRole('button', { name: new RegExp(`^${name}, `) });
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 
 /** An event with these files, a second apart, all analysed. */
 async function eventWith(account: Account, files: Record<string, Buffer>, autoCull = true) {
@@ -36,7 +35,7 @@ test('acceptance check 4: culling on Medium rejects the blurred photo and keeps 
   await expect(app.getByRole('radio', { name: 'Medium: keeps 1 of 2' })).toBeChecked();
   await button(app, 'Run on unculled').click();
   await expect(app.getByText('Culling finished: 1 kept, 1 rejected')).toBeVisible();
-  expect((await new AxeBuilder({ page: app }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations).toEqual([]);
+  await expectAccessible(app);
 
   await button(app, /^Blur\s*1$/).click();
   await expect(tile(app, 'blurred.jpg')).toHaveAccessibleName(/rejected.*blur/);

@@ -1,6 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { type Account, expect, sample, test, tinyJpeg } from './support/fixtures';
+import { expectAccessible } from './support/page';
 import { button, safety, startRelay, tiles } from './support/stream';
 
 const at = (second: number) => new Date(Date.UTC(2027, 5, 19, 14, 0, second)).toISOString();
@@ -61,8 +61,7 @@ test('select mode keeps, rejects, hides, deletes and restores, with undo, and a 
   await act('Restore', 4);
   await expect(app.getByText('Nothing deleted')).toBeVisible();
   await expect(button(second, 'All 4')).toBeVisible();
-  const { violations } = await new AxeBuilder({ page: second }).withTags(['wcag2a', 'wcag2aa']).analyze();
-  expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
+  await expectAccessible(second);
 });
 
 test('the viewer swipes and zooms, and the keyboard culls', async ({ app, account }) => {

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import AxeBuilder from '@axe-core/playwright';
 import { type SimulatorServer, startSimulator } from '@gallery/tether/node';
 import { contentOf } from '@gallery/tether/simulator';
 import type { Page } from '@playwright/test';
 import { expect, sample, sha256, test as base, tinyJpeg, unique } from './support/fixtures';
+import { button, expectAccessible } from './support/page';
 
 const test = base.extend<{ plugIn: typeof startSimulator }>({
   // eslint-disable-next-line no-empty-pattern
@@ -18,18 +18,12 @@ const test = base.extend<{ plugIn: typeof startSimulator }>({
   },
 });
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const shown = (page: Page, text: string | RegExp) => page.getByText(text, { exact: true }).filter({ visible: true });
 const tile = (page: Page, name: string) => page.getByLabel(`${name}, uploaded`);
 
 async function connect(page: Page, eventId: string, { body, address }: SimulatorServer) {
   await page.goto(`/app/event/${eventId}/tether?brand=${body.brand}&address=${address}`);
   await button(page, 'Connect').click();
-}
-
-async function expectAccessible(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
-  expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0]?.html}`)).toEqual([]);
 }
 
 test('acceptance check 2: three shots from a Wi-Fi camera show in the stream and reach uploaded', async ({
