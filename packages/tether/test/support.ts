@@ -54,7 +54,7 @@ export class TestClock implements Clock {
 }
 
 /** For real sockets: pauses of up to 5 s pass a hundred times faster, while the long time-outs keep their length. */
-export const hurriedClock: Clock = {
+const hurriedClock: Clock = {
   now: Date.now,
   after: (ms, callback) => realClock.after(ms <= 5000 ? ms / 100 : ms, callback),
 };
@@ -73,7 +73,7 @@ export function photo(name: string, size = 3000) {
   return { name, bytes, hash: sha256(bytes), ...contentOf(bytes) };
 }
 
-export function memoryJournal(): Journal {
+function memoryJournal(): Journal {
   const files = new Map<string, string>();
   return {
     read: async (name) => files.get(name) ?? '',

@@ -6,7 +6,7 @@ import type { Pace } from './pace';
 import type { Clock, FileStore, Send, SendRequest, UploadItem } from './types';
 import { StalledError, watched } from './watchdog';
 
-export const STALL_MS = 30_000;
+const STALL_MS = 30_000;
 /** An older ticket is asked for again: meanwhile the same bytes may have arrived from elsewhere. */
 const TICKET_FRESH_MS = 2000;
 /** An expired URL, and an offset that the server disagrees with. A new ticket mends both. */

@@ -9,7 +9,7 @@ export type Fault = (typeof FAULTS)[number];
 const never = new Promise<never>(() => {});
 const settle = () => new Promise((resolve) => setImmediate(resolve));
 
-export class VirtualClock implements Clock {
+class VirtualClock implements Clock {
   private time = 1_800_000_000_000;
   private timers = new Set<{ at: number; callback: () => void }>();
   now = () => this.time;

@@ -12,7 +12,7 @@ const VARIANTS = {
   tiny: 'text-xs font-medium',
 };
 
-export const TEXT_TONES = {
+const TEXT_TONES = {
   ink: 'text-ink',
   muted: 'text-muted',
   success: 'text-success',

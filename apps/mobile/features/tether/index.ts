@@ -1,2 +1,1 @@
 export { TetherPill } from './components/tether-pill';
-export { useTether } from './hooks/use-tether';

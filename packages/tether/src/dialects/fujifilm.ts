@@ -26,9 +26,9 @@ export const FujiProp = {
 } as const;
 export const FUJI_TETHER_MODE = 5;
 /** The other priority disables the shutter button and the dials. */
-export const FUJI_CAMERA_PRIORITY = 1;
+const FUJI_CAMERA_PRIORITY = 1;
 export const FUJI_SAVE_RAW_AND_JPEG = 1;
-export const FUJI_LIVE_VIEW_HANDLE = 0x80000001;
+const FUJI_LIVE_VIEW_HANDLE = 0x80000001;
 
 export async function startFujifilm(context: DialectContext): Promise<Camera> {
   const { client, device, scope, link, calledBack } = context;

@@ -92,7 +92,7 @@ export function containerTransport(scope: Scope, stream: ByteStream, packetSize?
 }
 
 /** Each interrupt transfer is one event. Events only prompt a poll, so an odd one is dropped. */
-export function parseEventContainer(bytes: Uint8Array): Message | null {
+function parseEventContainer(bytes: Uint8Array): Message | null {
   if (bytes.length < CONTAINER_HEADER_BYTES) return null;
   const { type, code } = parseContainerHeader(bytes);
   return type === Container.Event ? { code, params: new Reader(bytes, CONTAINER_HEADER_BYTES).params() } : null;

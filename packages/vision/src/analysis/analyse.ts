@@ -8,7 +8,7 @@ import { assess, type Assessment } from './assess';
 import { workingCopy } from './working-copy';
 
 /** Raise it when scores or signatures change meaning. */
-export const PIPELINE_VERSION = 1;
+const PIPELINE_VERSION = 1;
 
 export interface AnalyseInput {
   source: ImageSource;

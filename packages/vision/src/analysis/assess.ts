@@ -19,7 +19,7 @@ export interface Assessment {
   signature: Uint8Array;
 }
 
-export const judgedCopy = (image: RgbImage): Promise<RgbImage> => toRgbImage(fitWithin(toSharp(image), JUDGED_EDGE));
+const judgedCopy = (image: RgbImage): Promise<RgbImage> => toRgbImage(fitWithin(toSharp(image), JUDGED_EDGE));
 
 /** All that culling needs to know of a photo, so that no verdict has to open it again. */
 export async function assess(image: RgbImage, faces: Face[]): Promise<Assessment> {

@@ -16,7 +16,7 @@ const MIN_RELATIVE_STRENGTH = 0.4;
 
 export const eyeBlur = (width: number): number => badness(width, EYES);
 
-export function sharpestRegionWidth(map: EdgeMap): number {
+function sharpestRegionWidth(map: EdgeMap): number {
   const tiles = tilesOf(map, TILE_PIXELS).map((row) => row.map((tile) => sumEdges(map, tile)));
   const starts = (count: number): number[] => [...Array(Math.max(count - REGION_TILES + 1, 1)).keys()];
   const regions = starts(tiles.length).flatMap((top) =>

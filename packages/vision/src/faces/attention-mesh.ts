@@ -2,7 +2,7 @@ import { type AttentionRegion, meshModel } from '../models/load';
 import { FACE_MESH } from '../models/manifest';
 import { type Affine, angleBetween, boundingRegion, cropToRegion, type Point, transform } from './geometry';
 
-export const MESH_POINTS = 468;
+const MESH_POINTS = 468;
 
 export interface CropMesh {
   /** In the crop's pixels. */
