@@ -45,7 +45,7 @@ test('acceptance check 2: three shots from a Wi-Fi camera show in the stream and
 
   const shots = [1, 2, 3].map((number) => ({ name: `IMG_000${number}.JPG`, bytes: unique(sample(number)) }));
   for (const shot of shots) await camera.shoot(shot);
-  // The spec's 10 s is measured by the benchmarks; a test on a busy machine only waits.
+  // The 10 s target is measured by the benchmarks; a test on a busy machine only waits.
   for (const { name } of shots) await expect(tile(app, name)).toBeVisible();
 
   const photos = await account.photos(event.id);

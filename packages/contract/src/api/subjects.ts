@@ -6,7 +6,7 @@ import { photoIds } from './photos';
 export const MAX_SUBJECT_NAME = 80;
 const MAX_MERGED_AT_ONCE = 100;
 
-/** The spec's FaceCluster: one person of an event. */
+/** A cluster of faces: one person of an event. */
 export const subject = z.object({
   id,
   eventId: id,

@@ -71,7 +71,7 @@ export interface SelfieMatch extends Ranked {
   rivals: string[];
 }
 
-/** The likeliest subject, if it reaches the spec's similarity. */
+/** The likeliest subject, if it reaches `MATCH_SIMILARITY`. */
 export function bestForSelfie(roster: Roster, embedding: Float32Array): SelfieMatch | null {
   const [best, ...others] = rank(roster, MATCH_SIMILARITY - CLEAR_LEAD, (looks) =>
     selfieSimilarity(embedding, looks, roster.calibration),
