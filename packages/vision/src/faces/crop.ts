@@ -1,3 +1,4 @@
+import { clamp } from '../clamp';
 import { decoding, openImage } from '../image/open';
 import type { ImageSource } from '../image/source';
 import { type Box, boxCentre } from './geometry';
@@ -23,8 +24,7 @@ export async function cropFace({ source, box }: FaceCropInput): Promise<Uint8Arr
   // At the photo's side the margin shrinks first: sliding inwards would put a neighbour in the middle.
   const room = Math.max(2 * Math.min(x, 1 - x) * width, faceSide);
   const side = Math.max(Math.round(Math.min(MARGIN * faceSide, room, width, height)), 1);
-  const start = (centre: number, length: number): number =>
-    Math.round(Math.min(Math.max(centre - side / 2, 0), length - side));
+  const start = (centre: number, length: number): number => Math.round(clamp(centre - side / 2, 0, length - side));
   return decoding(
     pipeline()
       .extract({
