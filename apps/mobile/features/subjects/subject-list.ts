@@ -42,6 +42,7 @@ export function searchSubjects(subjects: Subject[], query: string): Subject[] {
 /** "12 photos", or "9 of 12 kept". */
 export function describeCounts({ keptCount, photoIds }: Pick<Subject, 'keptCount' | 'photoIds'>): string {
   if (keptCount === photoIds.length) return plural(keptCount, 'photo');
+  if (photoIds.length === 1) return '1 photo, not kept';
   return `${keptCount === 0 ? 'None' : keptCount} of ${photoIds.length} kept`;
 }
 

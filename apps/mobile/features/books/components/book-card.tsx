@@ -1,11 +1,10 @@
 import { isTooSmallForPrint, type Photo } from '@gallery/contract';
-import { Image } from 'expo-image';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { Badge, cn, IconButton, Text } from '@/components/ui';
-import { serverPicture } from '@/features/stream/components/tile-picture';
+import { ServerPicture } from '@/features/stream/components/server-picture';
 import { CheckMark } from '@/features/subjects/components/card-grid';
 
 interface BookCardProps {
@@ -29,14 +28,7 @@ export function BookCard({ photo, caption, picked, onOpen, onToggle, onSwap }: B
         onPress={onOpen}
         className="aspect-square w-full px-2 pt-2 active:opacity-60"
       >
-        <Image
-          source={serverPicture(photo.thumbUrl)}
-          recyclingKey={photo.id}
-          accessibilityLabel=""
-          draggable={false}
-          contentFit="contain"
-          style={{ flex: 1 }}
-        />
+        <ServerPicture url={photo.thumbUrl} recyclingKey={photo.id} contentFit="contain" style={{ flex: 1 }} />
         {isTooSmallForPrint(photo) && (
           <Badge label="Small for print" tone="warning" icon={TriangleAlert} className="absolute bottom-1 left-3" />
         )}

@@ -1,5 +1,4 @@
 import type { PhotoVerdict } from '@gallery/contract';
-import { Image } from 'expo-image';
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
@@ -8,7 +7,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '@/components/layout';
 import { Badge, cn, Layer, Spinner, Text } from '@/components/ui';
-import { mediaUrl } from '@/services/api';
+import { ServerPicture } from '@/features/stream/components/server-picture';
 import { plural } from '@/utils/format';
 import { usePickFrame } from '../hooks/use-verdict';
 import { REASONS } from '../wording';
@@ -53,10 +52,9 @@ function FrameCard({ frame, closeUp, isSaving, onPick }: FrameCardProps): ReactE
         isKept ? 'border-success' : 'border-transparent',
       )}
     >
-      <Image
-        accessibilityLabel=""
+      <ServerPicture
         recyclingKey={frame.id}
-        source={frame.previewUrl && mediaUrl(frame.previewUrl)}
+        url={frame.previewUrl}
         style={{ width: '100%', aspectRatio: frame.width / frame.height, borderRadius: 6 }}
       />
       <View className="min-h-6 flex-row items-center justify-between gap-1">

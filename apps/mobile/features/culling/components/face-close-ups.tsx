@@ -1,9 +1,8 @@
 import type { JudgedFace, Photo } from '@gallery/contract';
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, Text } from '@/components/ui';
-import { mediaUrl } from '@/services/api';
+import { ServerPicture } from '@/features/stream/components/server-picture';
 import { eyesLabel, REASONS } from '../wording';
 
 /** Room for hair and chin around the detector's box. */
@@ -31,9 +30,8 @@ function CloseUp({ photo, face, side }: CloseUpProps): ReactElement {
     <View className="gap-1" style={{ width: side }}>
       <View className="overflow-hidden rounded-xl bg-control" style={{ width: side, height: side }}>
         {photo.previewUrl && (
-          <Image
-            accessibilityLabel=""
-            source={mediaUrl(photo.previewUrl)}
+          <ServerPicture
+            url={photo.previewUrl}
             contentFit="fill"
             style={{ position: 'absolute', left, top, width, height }}
           />

@@ -6,7 +6,7 @@ import { cacheKeyOf } from '../feed/links';
 
 const RETRY_MS = 3000;
 
-export function serverPicture(url: string | null | undefined): ImageSource | null {
+function serverPicture(url: string | null | undefined): ImageSource | null {
   return url ? { uri: mediaUrl(url), cacheKey: cacheKeyOf(url) } : null;
 }
 

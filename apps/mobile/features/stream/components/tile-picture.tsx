@@ -4,8 +4,6 @@ import { useLocalPicture } from '@/features/uploads/hooks/use-local-picture';
 import type { Tile } from '../feed/tiles';
 import { ServerPicture } from './server-picture';
 
-export { serverPicture } from './server-picture';
-
 /** The local file, until there is a thumbnail. */
 export function TilePicture({ tile, dimmed }: { tile: Tile; dimmed: boolean }): ReactElement {
   const url = tile.photo?.thumbUrl;

@@ -1,9 +1,9 @@
-import { Image } from 'expo-image';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { cn, Icon } from '@/components/ui';
-import { serverPicture } from '@/features/stream/components/tile-picture';
+import { ServerPicture } from '@/features/stream/components/server-picture';
+import { cacheKeyOf } from '@/features/stream/feed/links';
 
 const FADE_MS = 150;
 const PLACEHOLDER_SIZE = 40;
@@ -16,7 +16,6 @@ interface FaceImageProps {
 }
 
 export function FaceImage({ url, size, className }: FaceImageProps): ReactElement {
-  const picture = serverPicture(url);
   return (
     <View
       style={size ? { width: size, height: size } : undefined}
@@ -27,15 +26,8 @@ export function FaceImage({ url, size, className }: FaceImageProps): ReactElemen
       )}
     >
       <Icon as={UserRound} color="faint" size={size ? size / 2 : PLACEHOLDER_SIZE} />
-      {picture ? (
-        <Image
-          source={picture}
-          recyclingKey={picture.cacheKey}
-          accessibilityLabel=""
-          draggable={false}
-          transition={FADE_MS}
-          style={StyleSheet.absoluteFill}
-        />
+      {url ? (
+        <ServerPicture url={url} recyclingKey={cacheKeyOf(url)} transition={FADE_MS} style={StyleSheet.absoluteFill} />
       ) : null}
     </View>
   );
