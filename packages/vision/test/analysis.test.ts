@@ -166,6 +166,15 @@ describe('blur', () => {
     }
   });
 
+  test('crisp silhouettes against a smooth sky are kept, and soft ones are not', async () => {
+    const svg = `<svg width="2000" height="1400"><linearGradient id="sky" x2="0" y2="1"><stop stop-color="#68a"/>
+      <stop offset="1" stop-color="#fc8"/></linearGradient><rect width="2000" height="1400" fill="url(#sky)"/>
+      <circle cx="500" cy="700" r="130" fill="#ffe"/><path d="M0 1150q600-300 1100 0t900-100v350H0z" fill="#232"/></svg>`;
+    const scene = await toRgbImage(sharp(Buffer.from(svg)).removeAlpha());
+    expect(await reasonFor(scene, 'high')).toBeNull();
+    expect(await reasonFor(await defocused(scene, 0.002))).toBe('blur');
+  });
+
   test('the eyes decide: shallow focus is kept, and focus on the background is not', async () => {
     const sharpImage = await sample(6);
     const soft = await defocused(sharpImage, 0.005);

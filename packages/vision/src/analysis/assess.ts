@@ -1,10 +1,11 @@
 import type { CullEvidence, Scores } from '@gallery/contract';
+import { CULL_THRESHOLDS } from '@gallery/contract/rules';
 import { readEyes } from '../culling/blink';
-import { blurScore } from '../culling/blur';
-import { mapEdges } from '../culling/edges';
+import { blurScore, CLEAN_OUTLINE_SCORE, hasCleanOutlines } from '../culling/blur';
+import { type EdgeMap, mapEdges } from '../culling/edges';
 import { judgeExposure } from '../culling/exposure';
 import { toLuma } from '../culling/luma';
-import { findCast } from '../culling/main-faces';
+import { type Cast, findCast } from '../culling/main-faces';
 import { makeSignature } from '../culling/signature';
 import type { Face } from '../faces/find-faces';
 import { fitWithin, toRgbImage, toSharp } from '../image/open';
@@ -21,12 +22,21 @@ export interface Assessment {
 
 const judgedCopy = (image: RgbImage): Promise<RgbImage> => toRgbImage(fitWithin(toSharp(image), JUDGED_EDGE));
 
+async function judgeBlur(image: RgbImage, edges: EdgeMap, { main }: Cast): Promise<number> {
+  const blur = blurScore(edges, main);
+  const closerEdge = 2 * JUDGED_EDGE;
+  if (main.length > 0 || blur <= CULL_THRESHOLDS.high || Math.max(image.width, image.height) < closerEdge) return blur;
+  const closer = async (): Promise<EdgeMap> =>
+    mapEdges(toLuma(await toRgbImage(fitWithin(toSharp(image), closerEdge))));
+  return (await hasCleanOutlines(edges, closer)) ? CLEAN_OUTLINE_SCORE : blur;
+}
+
 /** All that culling needs to know of a photo, so that no verdict has to open it again. */
 export async function assess(image: RgbImage, faces: Face[]): Promise<Assessment> {
   const frame = await judgedCopy(image);
   const edges = mapEdges(toLuma(frame));
   const cast = findCast(image, faces, edges);
-  const blur = blurScore(edges, cast.main);
+  const blur = await judgeBlur(image, edges, cast);
   const readings = await readEyes(image, cast, blur);
   const exposure = judgeExposure(frame, cast.main);
   return {

@@ -9,6 +9,10 @@ const CRISP_EYES = 0.15;
 /** The best of many regions is always narrower than one given region, so it must meet a stricter scale. */
 const SHARPEST_REGION: Scale = { high: 1.62, medium: 1.73, low: 2.15 };
 
+/** A clean outline, with no texture beside it, measures 1.98 at any size. Blur widens with the size, and grain narrows. */
+const CLEAN_OUTLINE = { min: 1.85, max: 2.05 };
+export const CLEAN_OUTLINE_SCORE = 0.3;
+
 const TILE_PIXELS = 48;
 const REGION_TILES = 3;
 /** A region with much fainter edges than the photo's strongest shows only grain and compression. */
@@ -26,6 +30,13 @@ function sharpestRegionWidth(map: EdgeMap): number {
   );
   const needed = MIN_RELATIVE_STRENGTH * Math.max(...regions.map(edgeStrength));
   return Math.min(...regions.filter((sums) => edgeStrength(sums) >= needed).map((sums) => edgeWidth(sums, map)));
+}
+
+/** Silhouettes against a sky have none of the fine detail that the scale for regions expects of a sharp photo. */
+export async function hasCleanOutlines(map: EdgeMap, atTwiceTheSize: () => Promise<EdgeMap>): Promise<boolean> {
+  if (sharpestRegionWidth(map) > CLEAN_OUTLINE.max) return false;
+  const closer = sharpestRegionWidth(await atTwiceTheSize());
+  return closer >= CLEAN_OUTLINE.min && closer <= CLEAN_OUTLINE.max;
 }
 
 /** One sharp pair of eyes is enough: with shallow focus, the others are meant to be soft. */
