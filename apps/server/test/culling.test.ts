@@ -1,7 +1,7 @@
 import { decodeImage, toSharp } from '@gallery/vision';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { defocused, pushed, shifted, toJpeg } from '../../../packages/vision/test/support/derive';
-import { sample, startTestServer, unique, until, type Account, type TestServer } from './support';
+import { sample, startTestServer, until, type Account, type TestServer } from './support';
 import { runCulling } from './support/culling';
 
 let server: TestServer;
@@ -105,7 +105,7 @@ describe('runs', () => {
     expect(await event.verdicts()).toEqual({ sharp: 'pending' });
     await event.add('blurred', 10);
     await event.add('dark', 20);
-    const broken = await account.upload(event.id, unique(files.other.subarray(0, 700)), { name: 'broken.jpg' });
+    const broken = await account.upload(event.id, files.other.subarray(0, 700), { name: 'broken.jpg' });
 
     const job = await runCulling(account, event.id, 'medium', 'unculled');
     expect(job).toMatchObject({ total: 4, done: 4, failures: [{ photoId: broken }] });

@@ -64,3 +64,11 @@ export type Plan = 'free' | 'premium';
 export function hasPremium(user: { plan: Plan; premiumUntil: string | Date | null }, now = Date.now()): boolean {
   return user.plan === 'premium' && (user.premiumUntil === null || new Date(user.premiumUntil).getTime() > now);
 }
+
+export function isKnownTimeZone(timeZone: string): boolean {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
+  } catch {
+    return false;
+  }
+}

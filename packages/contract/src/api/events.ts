@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { done, id, text, timestamp } from '../fields';
 import type { RouteTable } from '../route';
-import { SENSITIVITIES } from '../rules';
+import { isKnownTimeZone, SENSITIVITIES } from '../rules';
 
 export const sensitivity = z.enum(SENSITIVITIES);
 const galleryState = z.enum(['draft', 'published']);
@@ -21,17 +21,7 @@ const eventDate = z
     'Enter the date as year-month-day, such as 2027-06-19.',
   );
 
-const timeZone = z
-  .string()
-  .trim()
-  .max(64)
-  .refine((zone) => {
-    try {
-      return Boolean(new Intl.DateTimeFormat('en', { timeZone: zone }));
-    } catch {
-      return false;
-    }
-  }, 'Use a time zone name, such as Europe/London.');
+const timeZone = z.string().trim().max(64).refine(isKnownTimeZone, 'Use a time zone name, such as Europe/London.');
 
 export const galleryPassword = text('The password', 6, 32);
 

@@ -3,7 +3,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { Button, EmptyState, Input, QueryState, Sheet, Text, toast } from '@/components/ui';
-import { useEvent } from '@/features/events/hooks/use-events';
+import { useEventTimeZone } from '@/features/events/hooks/use-event-time-zone';
 import { describeTime } from '@/features/viewer/capture';
 import { errorMessage } from '@/utils/error-message';
 import { plural } from '@/utils/format';
@@ -14,7 +14,7 @@ const HOW_TO_WRITE = 'Write it with units, such as +1h 5m or -30s.';
 
 function CameraClock({ eventId, camera }: { eventId: string; camera: EventCamera }): ReactElement {
   const { cameraId, name, photoCount, firstCapturedAt } = camera;
-  const timeZone = useEvent(eventId).data?.timeZone;
+  const timeZone = useEventTimeZone(eventId);
   const save = useSetClockOffset(eventId);
   const [text, setText] = useState(formatOffset(camera.offsetMs));
   const [error, setError] = useState<string>();

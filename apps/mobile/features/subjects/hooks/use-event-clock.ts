@@ -1,6 +1,6 @@
 import type { Photo } from '@gallery/contract';
 import { useMemo } from 'react';
-import { useEvent } from '@/features/events/hooks/use-events';
+import { useEventTimeZone } from '@/features/events/hooks/use-event-time-zone';
 
 type Timed = Pick<Photo, 'capturedAt'>;
 
@@ -12,7 +12,7 @@ export interface EventClock {
 
 /** Times as the clocks at the event showed them, wherever the book is made. */
 export function useEventClock(eventId: string): EventClock {
-  const timeZone = useEvent(eventId).data?.timeZone;
+  const timeZone = useEventTimeZone(eventId);
   return useMemo(() => {
     const formatter = (options: Intl.DateTimeFormatOptions): ((photo: Timed) => string) => {
       const format = new Intl.DateTimeFormat('en-GB', { ...options, timeZone });

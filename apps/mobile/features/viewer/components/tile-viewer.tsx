@@ -15,7 +15,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActionMenu, IconButton, Layer, type MenuAction, Sheet, Text } from '@/components/ui';
 import { useExport } from '@/features/books/hooks/use-export';
-import { useEvent } from '@/features/events/hooks/use-events';
+import { useEventTimeZone } from '@/features/events/hooks/use-event-time-zone';
 import { describeStanding } from '@/features/stream/describe';
 import type { Tile } from '@/features/stream/feed/tiles';
 import { useEventPhotos } from '@/features/stream/hooks/use-event-photos';
@@ -45,7 +45,7 @@ export function TileViewer({ eventId, tiles: listed, firstId, onClose }: TileVie
   const tiles = useViewedTiles(listed, byId);
   const actions = usePhotoActions(eventId);
   const { exportPhotos, exportSheet } = useExport(eventId);
-  const timeZone = useEvent(eventId).data?.timeZone;
+  const timeZone = useEventTimeZone(eventId);
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   const [id, setId] = useState(firstId);
