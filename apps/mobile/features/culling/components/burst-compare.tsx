@@ -23,6 +23,8 @@ const LIST_MARGIN = 14;
 const CARD_CHROME = 41;
 const MAX_CLOSE_UP = 140;
 const MAX_CLOSE_UPS = 3;
+/** Left off, so that the digits which tell frames apart fit beside the badge. */
+const EXTENSION = /\.\w+$/;
 
 function FrameBadge({ frame }: { frame: Frame }): ReactElement {
   if (frame.cullState === 'pending') return <Badge label="Not culled" />;
@@ -59,7 +61,7 @@ function FrameCard({ frame, closeUp, isSaving, onPick }: FrameCardProps): ReactE
       />
       <View className="min-h-6 flex-row items-center justify-between gap-1">
         <Text variant="tiny" tone="muted" numberOfLines={1} ellipsizeMode="head" className="shrink">
-          {frame.cameraFileName}
+          {frame.cameraFileName.replace(EXTENSION, '')}
         </Text>
         {isSaving ? <Spinner /> : <FrameBadge frame={frame} />}
       </View>
