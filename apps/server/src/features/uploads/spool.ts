@@ -18,7 +18,7 @@ export function tooManyBytes(): HttpError {
 export async function spool(source: AsyncIterable<Buffer>, path: string, maxBytes: number): Promise<Spooled> {
   const hash = createHash('sha256');
   let size = 0;
-  async function* measured(): AsyncIterable<Buffer> {
+  async function* measured(): AsyncGenerator<Buffer, void> {
     for await (const chunk of source) {
       size += chunk.length;
       if (size > maxBytes) throw tooManyBytes();
@@ -26,6 +26,8 @@ export async function spool(source: AsyncIterable<Buffer>, path: string, maxByte
       yield chunk;
     }
   }
-  await pipeline(measured, createWriteStream(path, { highWaterMark: WRITE_BUFFER_BYTES }));
+  const chunks = measured();
+  // After a failed write the source must have been let go, or the rest of a request could not be discarded.
+  await pipeline(chunks, createWriteStream(path, { highWaterMark: WRITE_BUFFER_BYTES })).finally(() => chunks.return());
   return { size, sha256: hash.digest('hex') };
 }
