@@ -42,7 +42,8 @@ export interface VisionPool {
 const TASK_TIMEOUT_MS = 180_000;
 /** With less, image buffers set off two full collections a photo, a fifth of its analysis. */
 const INITIAL_HEAP_MB = 128;
-const BULK_NICENESS = 5;
+/** Background lanes fill every core, and must yield to the thread that answers requests. */
+const NICENESS: Record<Lane, number> = { thumbnail: 0, interactive: 0, analysis: 5, bulk: 12 };
 const WORKER_FILE = import.meta.url.endsWith('.ts') ? './source-worker.mjs' : './vision-worker.mjs';
 
 export function createVisionPool(options: VisionPoolOptions = {}): VisionPool {
@@ -71,7 +72,8 @@ export function createVisionPool(options: VisionPoolOptions = {}): VisionPool {
       // Waiting on atomics would stop an idle thread's event loop, and with it the freeing of image buffers.
       atomics: 'disabled',
       execArgv: [],
-      niceIncrement: lane === 'bulk' ? BULK_NICENESS : 0,
+      // On macOS it would lower the whole process, once for each thread.
+      niceIncrement: process.platform === 'darwin' ? 0 : NICENESS[lane],
     });
     // A thread that dies while idle has failed no task, and the next task starts another.
     workers.on('error', () => {});
