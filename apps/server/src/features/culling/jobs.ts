@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { setImmediate, setTimeout } from 'node:timers/promises';
+import { setTimeout } from 'node:timers/promises';
 import type { CullRequest } from '@gallery/contract';
 import { publish } from '../../bus';
 import type { Context } from '../../context';
@@ -62,8 +62,7 @@ async function decideAll(deps: Deps, run: Run, signal: AbortSignal): Promise<voi
       await decideBursts(tx, run.eventId, await leadsOf(tx, photoIds.slice(start, end)));
       if (end < photoIds.length) await reportProgress(tx, run, Math.min(end, run.total));
     });
-    // The embedded database answers without ever returning to the event loop.
-    await setImmediate(undefined, { signal });
+    signal.throwIfAborted();
   }
   await finishOrWait(deps, run);
 }
