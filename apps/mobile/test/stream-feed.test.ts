@@ -8,6 +8,9 @@ import { photoAt } from './support/stream';
 class Backend {
   photos = new Map<string, Photo>();
   version = 0;
+  restoredAt?: string;
+  restores = 0;
+  backup = { photos: new Map<string, Photo>(), version: 0 };
   online = true;
   socketsWork = true;
   sockets = new Set<any>();
@@ -18,6 +21,17 @@ class Backend {
     const photo = { ...(this.photos.get(`p${n}`) ?? photoAt(n)), ...fields, version: ++this.version };
     this.photos.set(photo.id, photo);
     for (const socket of this.sockets) this.push(socket, photo);
+  }
+
+  backUp() {
+    this.backup = { photos: new Map(this.photos), version: this.version };
+  }
+
+  /** `marked` is the `restore` command's way; copying the data folder back is the other. */
+  restore(marked: boolean) {
+    this.dropSockets(false);
+    Object.assign(this, this.backup, { photos: new Map(this.backup.photos) });
+    if (marked) this.restoredAt = `restore ${++this.restores}`;
   }
 
   listed = () => [...this.photos.values()].filter((photo) => !photo.mergedInto).sort(newestFirst);
@@ -31,7 +45,7 @@ class Backend {
     const cache: FeedCache = {
       readNewest: async () => this.saved?.newest ?? null,
       readAll: async () => this.saved?.all ?? null,
-      write: async (newest, photos) => void (this.saved = { newest, all: { photos, cursor: newest.cursor } }),
+      write: async (newest, photos) => void (this.saved = { newest, all: { ...newest, photos } }),
     };
     const feed = new EventFeed({
       cache,
@@ -42,13 +56,15 @@ class Backend {
             .slice(0, 4),
           counts: countPhotos(this.listed()),
           cursor: String(this.version),
+          restoredAt: this.restoredAt,
         })),
       fetchChanges: (since) =>
         this.reply(() => {
           this.polls++;
           const changed = this.after(since);
           const photos = changed.slice(0, 3);
-          return { photos, cursor: String(photos.at(-1)?.version ?? since), hasMore: changed.length > 3 };
+          const cursor = String(photos.at(-1)?.version ?? Math.min(Number(since), this.version));
+          return { photos, cursor, restoredAt: this.restoredAt, hasMore: changed.length > 3 };
         }),
       openSocket: (since) => {
         const socket: any = { close: () => this.sockets.delete(socket) };
@@ -133,6 +149,29 @@ test('a feed ends up as the server is, whatever drops, delays and reopenings cam
   );
   await fc.assert(property, { numRuns: 150, seed: 3 });
 }, 120_000);
+
+test.each([
+  ['has since passed its cursor', true, 20, false],
+  ['has since passed its cursor, while the app was closed', true, 20, true],
+  ['was put back by copying its folder', false, 1, false],
+])('a feed starts afresh when a restored server %s', async (_, marked, later, reopen) => {
+  const backend = new Backend();
+  for (let n = 0; n < 12; n++) {
+    if (n === 8) backend.backUp();
+    backend.write(n);
+  }
+  backend.write(0, { deleted: true });
+  let feed = backend.open();
+  await wait(10_000);
+  if (reopen) feed.close({ save: true });
+  backend.restore(marked);
+  for (let n = 0; n < later; n++) backend.write(20 + n);
+  if (reopen) feed = backend.open();
+  await wait(20_000);
+  expect(feed.getState().photos).toEqual(backend.listed());
+  expect(backend.saved?.all.photos).toHaveLength(8 + later);
+  feed.close({ save: false });
+});
 
 test("the first screen carries the whole event's counts before the rest has loaded", async () => {
   const backend = new Backend();

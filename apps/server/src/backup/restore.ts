@@ -63,6 +63,7 @@ export async function restore(config: Config, dir: string, onProgress: OnProgres
       })
       .finally(jobs.stop);
     await migrate(db);
+    await db.updateTable('events').set({ restoredAt: new Date() }).execute();
     reportDamage(copied);
     return backup;
   } finally {

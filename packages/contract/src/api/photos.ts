@@ -97,18 +97,22 @@ export type EventCamera = z.infer<typeof eventCamera>;
 const CENTURY_MS = 100 * 366 * 24 * 3600 * 1000;
 const cursor = z.string().regex(/^\d{0,15}$/, 'The cursor is not one that this server gave.');
 
+const restoredAt = timestamp
+  .optional()
+  .describe('When the event last came out of a backup. If it changes, or the cursor goes back, list everything afresh');
+
 export const photoRoutes = {
   'GET /events/:id/photos': {
     summary: 'All that changed after the cursor, deletions included; everything without one',
     access: 'event',
     query: z.object({ since: cursor.optional(), limit: z.coerce.number().int().min(1).max(2000).default(2000) }),
-    reply: z.object({ photos: z.array(photo), cursor: z.string(), hasMore: z.boolean() }),
+    reply: z.object({ photos: z.array(photo), cursor: z.string(), hasMore: z.boolean(), restoredAt }),
   },
   'GET /events/:id/photos/newest': {
     summary: 'The first screenful of the stream, with the counts of the whole event',
     access: 'event',
     query: z.object({ limit: z.coerce.number().int().min(1).max(500).default(100) }),
-    reply: z.object({ photos: z.array(photo), counts: photoCounts, cursor: z.string() }),
+    reply: z.object({ photos: z.array(photo), counts: photoCounts, cursor: z.string(), restoredAt }),
   },
   'PATCH /events/:id/photos': {
     summary: 'Change many photos at once',

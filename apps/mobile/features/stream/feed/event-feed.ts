@@ -1,7 +1,7 @@
 import type { Photo, PhotoCounts, StreamNotice, StreamTopic } from '@gallery/contract';
 import { ApiError } from '@gallery/contract/client';
 import { STREAM_POLL_MS } from '@gallery/contract/rules';
-import { type ChangePage, type LinkPorts, LiveLink } from './live-link';
+import { type ChangePage, type LinkPorts, LiveLink, type Mark, wentBack } from './live-link';
 import { linksExpireAt } from './links';
 import { NO_COUNTS } from './order';
 import { PhotoSet, type PhotoView } from './photo-set';
@@ -18,9 +18,8 @@ const TOPICS: StreamTopic[] = ['event', 'subjects', 'branding', 'tether'];
 
 type Timer = 'load' | 'draw' | 'save' | 'links';
 
-export interface Saved {
+export interface Saved extends Mark {
   photos: Photo[];
-  cursor: string;
 }
 
 export interface Newest extends Saved {
@@ -57,12 +56,14 @@ const LOADING: FeedState = {
 /** One event's photos, kept current: the newest screenful first, then live changes, then all the rest. */
 export class EventFeed {
   private state = LOADING;
-  private readonly photos = new PhotoSet();
+  private photos = new PhotoSet();
   private readonly listeners = new Set<() => void>();
   private readonly noticeListeners = new Set<(notice: StreamNotice) => void>();
   private readonly timers = new Map<Timer, ReturnType<typeof setTimeout>>();
   private link: LiveLink | null = null;
-  private firstCursor = 0;
+  private first: Mark = { cursor: '' };
+  /** The server has gone back to a backup: what is shown and cached stands only until it has been fetched afresh. */
+  private isOutdated = false;
   /** How far the rest has been loaded; null before the cache has been asked. */
   private restCursor: string | null = null;
   private undrawn = false;
@@ -121,11 +122,11 @@ export class EventFeed {
   }
 
   private async load(): Promise<void> {
-    if (this.loading || this.closed || this.photos.isComplete) return;
+    if (this.loading || this.closed) return;
     this.loading = true;
     try {
-      if (this.link) await this.loadRest();
-      else await this.loadNewest();
+      if (this.link && !this.photos.isComplete) await this.loadRest();
+      if (!this.link) await this.loadNewest();
     } catch (error) {
       this.fail(error);
       this.after('load', STREAM_POLL_MS, () => void this.load());
@@ -135,17 +136,22 @@ export class EventFeed {
 
   private async loadNewest(): Promise<void> {
     const { cache, fetchNewest } = this.ports;
-    const cached = await cache.readNewest().catch(() => null);
+    const cached = this.isOutdated ? null : await cache.readNewest().catch(() => null);
     // A cached list whose links have run out is of use only without a network, beside its cached thumbnails.
     const isUsable = cached && linksExpireAt(cached.photos) > Date.now();
     const newest = isUsable ? cached : await fetchNewest().catch((error: unknown) => cached ?? Promise.reject(error));
-    this.firstCursor = Number(newest.cursor);
+    this.first = { cursor: newest.cursor, restoredAt: newest.restoredAt };
     if (this.closed) return;
+    if (this.isOutdated) [this.photos, this.restCursor, this.isOutdated] = [new PhotoSet(), '', false];
     this.photos.showNewest(newest.photos, newest.counts);
-    this.link = new LiveLink(newest.cursor, this.ports, {
+    this.link = new LiveLink(this.first, this.ports, {
       onPhotos: (photos) => this.merge(photos),
       onNotice: (notice) => this.notify(notice),
       onError: (error) => this.fail(error),
+      onWentBack: () => {
+        [this.link, this.isOutdated] = [null, true];
+        void this.load();
+      },
       onReconnect: () => TOPICS.forEach((topic) => this.notify({ type: 'changed', topic })),
     });
     this.changed();
@@ -159,11 +165,12 @@ export class EventFeed {
   private async loadRest(): Promise<void> {
     if (this.restCursor === null) {
       const saved = await this.ports.cache.readAll().catch(() => null);
-      this.photos.merge(saved?.photos ?? []);
-      this.restCursor = saved?.cursor ?? '';
+      const isUsable = saved && !wentBack(saved, this.first);
+      if (isUsable) this.photos.merge(saved.photos);
+      this.restCursor = isUsable ? saved.cursor : '';
     }
     // The live link brings all that changed after the first screen's cursor.
-    if (Number(this.restCursor) < this.firstCursor) await this.fetchAll(this.restCursor, false);
+    if (Number(this.restCursor) < Number(this.first.cursor)) await this.fetchAll(this.restCursor, false);
     this.photos.markComplete();
     this.changed();
     this.renewLinksInTime();
@@ -223,7 +230,7 @@ export class EventFeed {
     // A guess has the version of the copy that it stands in for, so a saved one would never be corrected.
     if (this.guesses > 0) return this.saveLater();
     const { photos, counts } = this.photos.view();
-    const newest = { photos: photos.slice(0, FIRST_SCREEN_PHOTOS), counts, cursor: this.link.cursor };
+    const newest = { photos: photos.slice(0, FIRST_SCREEN_PHOTOS), counts, ...this.link.mark };
     this.ports.cache.write(newest, this.photos.all()).catch(() => {});
   }
 

@@ -5,10 +5,20 @@ import { STREAM_POLL_MS } from '@gallery/contract/rules';
 /** Two heartbeats may be late before the socket is taken for dead. */
 const SILENCE_MS = 2.5 * STREAM_HEARTBEAT_MS;
 
-export interface ChangePage {
-  photos: Photo[];
+/** A point in an event's history. */
+export interface Mark {
   cursor: string;
+  restoredAt?: string;
+}
+
+export interface ChangePage extends Mark {
+  photos: Photo[];
   hasMore: boolean;
+}
+
+/** True when the server has gone back to a backup, so that what was known at `before` may never have happened. */
+export function wentBack(before: Mark, now: Mark): boolean {
+  return now.restoredAt !== before.restoredAt || Number(now.cursor) < Number(before.cursor);
 }
 
 export interface LinkPorts {
@@ -21,6 +31,8 @@ export interface LinkListener {
   onNotice(notice: StreamNotice): void;
   /** Notices, unlike photos, are not replayed, so some may have been missed. */
   onReconnect(): void;
+  /** The link has closed itself, as its cursor means nothing any more. */
+  onWentBack(): void;
   onError(error: unknown): void;
 }
 
@@ -35,7 +47,7 @@ export class LiveLink {
   private closed = false;
 
   constructor(
-    public cursor: string,
+    public mark: Mark,
     private readonly ports: LinkPorts,
     private readonly listener: LinkListener,
   ) {}
@@ -47,7 +59,12 @@ export class LiveLink {
     clearTimeout(this.pollTimer);
     try {
       for (let more = true; more && !this.closed;) {
-        const page = await this.ports.fetchChanges(this.cursor);
+        const { mark } = this;
+        const page = await this.ports.fetchChanges(mark.cursor);
+        if (wentBack(mark, page)) {
+          this.close();
+          return this.listener.onWentBack();
+        }
         this.receive(page.photos, page.cursor);
         more = page.hasMore;
       }
@@ -65,7 +82,7 @@ export class LiveLink {
   }
 
   private receive(photos: Photo[], cursor: string): void {
-    if (Number(cursor) > Number(this.cursor)) this.cursor = cursor;
+    if (Number(cursor) > Number(this.mark.cursor)) this.mark = { ...this.mark, cursor };
     this.listener.onPhotos(photos);
   }
 
@@ -75,7 +92,7 @@ export class LiveLink {
   }
 
   private connect(): void {
-    const socket = (this.socket = this.ports.openSocket(this.cursor));
+    const socket = (this.socket = this.ports.openSocket(this.mark.cursor));
     this.expectTraffic();
     socket.onopen = () => {
       clearTimeout(this.pollTimer);

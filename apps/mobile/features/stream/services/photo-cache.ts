@@ -38,7 +38,7 @@ export function cacheOf(eventId: string): FeedCache {
     write: (newest, photos) =>
       inTurn(async () => {
         await keepOnly((ids) => [eventId, ...ids.filter((id) => id !== eventId)].slice(0, MAX_CACHED_EVENTS));
-        await cacheStorage.setItem(allKey(eventId), JSON.stringify({ photos, cursor: newest.cursor }));
+        await cacheStorage.setItem(allKey(eventId), JSON.stringify({ ...newest, photos }));
         await cacheStorage.setItem(newestKey(eventId), JSON.stringify(newest));
       }),
   };

@@ -11,6 +11,7 @@ import { guests } from './009-guests';
 import { branding } from './010-branding';
 import { tether } from './011-tether';
 import { books } from './013-books';
+import { undo } from './016-undo';
 
 /** Applied in name order, one SQL statement at a time. A released migration is never changed. */
 export const migrations: Record<string, string[]> = {
@@ -27,4 +28,5 @@ export const migrations: Record<string, string[]> = {
   '010-branding': branding,
   '011-tether': tether,
   '013-books': books,
+  '016-undo': undo,
 };

@@ -15,6 +15,8 @@ export interface EventsTable {
   passwordHash: string | null;
   /** Guests' tokens and image links carry it; raising it ends them all. */
   guestEpoch: Generated<number>;
+  /** When it last came out of a backup, which may lack changes that devices have seen. */
+  restoredAt: Date | null;
   createdAt: Generated<Date>;
 }
 

@@ -25,7 +25,8 @@ export const photos: Feature = {
       const page = rows.slice(0, query.limit);
       return {
         photos: page.map(view),
-        cursor: String(page.at(-1)?.version ?? since),
+        cursor: String(page.at(-1)?.version ?? Math.min(since, await latestVersion(db, event.id))),
+        restoredAt: event.restoredAt?.toISOString(),
         hasMore: rows.length > page.length,
       };
     });
@@ -34,7 +35,8 @@ export const photos: Feature = {
       // Read first, so that following this cursor repeats a change rather than misses one.
       const cursor = String(await latestVersion(db, event.id));
       const rows = await newestPhotos(db, event.id, query.limit);
-      return { cursor, photos: rows.map(view), counts: await countPhotos(db, event.id) };
+      const counts = await countPhotos(db, event.id);
+      return { cursor, restoredAt: event.restoredAt?.toISOString(), photos: rows.map(view), counts };
     });
 
     route('PATCH /events/:id/photos', async ({ event, body: { photoIds, ...patch } }) => ({
