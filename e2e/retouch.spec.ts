@@ -118,6 +118,11 @@ test('a preset is saved, renamed and deleted, and a finished batch is announced'
     .poll(() => app.evaluate(() => (window as any).shown))
     .toEqual(['Batch retouch finished: 2 photos retouched.']);
 
+  await button(app, 'Undo batch').click();
+  await app.getByRole('dialog').getByRole('button', { name: 'Undo', exact: true }).click();
+  await expect(app.getByText('Batch undone')).toBeVisible();
+  expect((await account.photos(eventId)).map(({ currentEditId }) => currentEditId)).toEqual([null, null]);
+
   await button(app, 'Options for Golden hour').click();
   await button(app, 'Rename').click();
   await app.getByRole('textbox', { name: 'Name' }).fill('Sunset');

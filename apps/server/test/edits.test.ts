@@ -1,6 +1,8 @@
 import { resolveUrl } from '@gallery/contract';
 import sharp from 'sharp';
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
+import { fakeNef } from '../../../packages/vision/test/patches';
+import { findProgress } from '../src/features/progress/repository';
 import { finished, greyJpeg, keptPhotos, loseOriginal, saveEdit, versionsOf } from './edit-helpers';
 import { sample, startTestServer, until, type Account, type TestServer } from './support';
 
@@ -25,6 +27,8 @@ const preview = (id: string, params: object) =>
 const batch = (id: string, scope: 'kept' | 'all' = 'kept') =>
   owner.api('POST /events/:id/batch', { params: { id }, body: { params: { exposure: 1 }, scope } });
 const retry = (id: string) => owner.api('POST /jobs/:id/retry', { params: { id } });
+const end = (how: 'stop' | 'undo', id: string) => owner.api(`POST /jobs/:id/${how}`, { params: { id } });
+const endingOf = async (id: string) => (await owner.api('GET /events/:id/batch', { params: { id } })).batch!.ending;
 const versionCounts = (ids: string[]) => Promise.all(ids.map(async (id) => (await versionsOf(owner, id)).edits.length));
 
 // Grey 100 in sRGB, and the same one stop up and down.
@@ -83,6 +87,47 @@ describe('an edit', () => {
       'Skin smoothing and background cleanup did nothing, because no clear face was found.',
     ]);
   });
+
+  it.each(['done', 'still being rendered'])(
+    'of a RAW is made again when its JPEG arrives while it is %s',
+    async (state) => {
+      const { id: eventId } = await owner.createEvent();
+      const grey = async (width: number) =>
+        sharp(await greyJpeg())
+          .resize(width)
+          .jpeg()
+          .toBuffer();
+      const capturedAt = '2027-06-19T12:00:00Z';
+      const id = await owner.upload(eventId, fakeNef(1, await grey(900)), { name: 'DSC_1.NEF', capturedAt });
+      await server.idle();
+      const sendJpeg = async () => {
+        await owner.upload(eventId, await grey(2400), { name: 'DSC_1.JPG', capturedAt });
+        await until(async () => (await owner.photos(eventId))[0]!.width === 2400);
+      };
+      await saveEdit(owner, id, { exposure: -1 });
+      const [before] = await owner.photos(eventId);
+      if (state !== 'done') {
+        const { store } = server.context;
+        const { withLocalFile } = store;
+        vi.spyOn(store, 'withLocalFile').mockImplementationOnce(async (key, use) => {
+          await sendJpeg();
+          return withLocalFile(key, use);
+        });
+      }
+      const latest = await saveEdit(owner, id, { exposure: 1 });
+      if (state === 'done') await sendJpeg();
+      await server.idle();
+
+      const { edits, currentEditId } = await versionsOf(owner, id);
+      const widthOf = async (bytes: ArrayBuffer | Buffer) => (await sharp(bytes).metadata()).width;
+      for (const { outputKey } of edits) expect(await widthOf(await server.context.store.read(outputKey))).toBe(2400);
+      expect([edits.length, currentEditId]).toEqual([2, latest.id]);
+      const { downloads } = await owner.api('GET /photos/:id', { params: { id } });
+      expect(await widthOf(await fetchBytes(downloads[0]!.url))).toBe(2400);
+      expect(await thumbLevel(id)).toBe(BRIGHTER);
+      expect((await revert(id, edits[1]!.id)).thumbUrl).not.toBe(before!.thumbUrl);
+    },
+  );
 
   it("refuses bad settings, a file that has not arrived, and other people's records", async () => {
     const { eventId, photoIds } = await keptPhotos(owner, 2);
@@ -154,6 +199,9 @@ describe('a batch', () => {
     const failures = [{ photoId: photoIds[2], message: 'The stored file is missing.' }];
     expect(await finished(owner, jobId)).toEqual({ state: 'done', total: 45, done: 44, failures });
 
+    // A list that was rewritten for each failure would cost the square of their number.
+    expect((await findProgress(server.context.db, jobId))!.failures).toEqual([]);
+
     const before = await owner.photos(eventId);
     await putBack();
     await Promise.all([retry(jobId), retry(jobId)]);
@@ -176,6 +224,51 @@ describe('a batch', () => {
     await retry(jobId);
     expect(await finished(owner, jobId)).toMatchObject({ done: 1 });
     expect(await thumbLevel(id)).toBe(DARKER);
+  });
+
+  it('stops at once, and leaves no file of the photo that it was working on', async () => {
+    const { eventId, photoIds } = await keptPhotos(owner, 4);
+    const { store } = server.context;
+    const { withLocalFile } = store;
+    const reads = vi.spyOn(store, 'withLocalFile').mockClear();
+    reads.mockImplementationOnce(withLocalFile).mockImplementationOnce(async (key, use) => {
+      await end('stop', (await started).jobId);
+      return withLocalFile(key, use);
+    });
+    const started = batch(eventId);
+    expect(await finished(owner, (await started).jobId)).toMatchObject({ total: 4, done: 1 });
+    await server.idle();
+    expect(reads).toHaveBeenCalledTimes(2);
+    expect(await endingOf(eventId)).toBe('stopped');
+    expect(await versionCounts(photoIds)).toEqual([1, 0, 0, 0]);
+    expect((await server.storedKeys(`events/${eventId}/`)).filter((key) => key.includes('edit-'))).toHaveLength(3);
+  });
+
+  it('is undone to what each photo showed before, except where it has been edited since', async () => {
+    const { eventId, photoIds } = await keptPhotos(owner, 5);
+    const [, edited, reverted, editedSince, lost] = photoIds as [string, string, string, string, string];
+    for (const id of [edited, reverted]) await saveEdit(owner, id, { exposure: -1 });
+    await revert(reverted, null);
+    const putBack = await loseOriginal(server, owner, lost);
+    const { jobId } = await batch(eventId);
+    await finished(owner, jobId);
+    await putBack();
+    const since = await saveEdit(owner, editedSince, { exposure: -1 });
+
+    await Promise.all([end('undo', jobId), end('undo', jobId)]);
+    await retry(jobId);
+    await server.idle();
+    expect(await Promise.all(photoIds.map(thumbLevel))).toEqual([GREY, DARKER, GREY, DARKER, GREY]);
+    expect((await versionsOf(owner, editedSince)).currentEditId).toBe(since.id);
+    expect(await endingOf(eventId)).toBe('undone');
+  });
+
+  it('that was undone does not come back with the undoing of a later one', async () => {
+    const { eventId, photoIds } = await keptPhotos(owner, 1);
+    const jobIds = [(await batch(eventId)).jobId, (await batch(eventId)).jobId];
+    await server.idle();
+    for (const jobId of jobIds) await end('undo', jobId);
+    expect(await thumbLevel(photoIds[0]!)).toBe(GREY);
   });
 
   it('leaves nothing behind when its event is deleted midway', async () => {

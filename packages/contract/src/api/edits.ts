@@ -95,6 +95,7 @@ export const batch = z.object({
   presetName: z.string().nullable(),
   scope: batchScope,
   skipped,
+  ending: z.enum(['stopped', 'undone']).nullable().describe('Null for one that was left to run'),
   withoutFace: z.int().describe('Photos in which the portrait steps found nobody to work on'),
   createdAt: timestamp,
 });
@@ -162,5 +163,15 @@ export const editRoutes = {
     summary: 'Try the failed photos of a batch or an edit again, as the same job',
     access: 'user',
     reply: jobStarted,
+  },
+  'POST /jobs/:id/stop': {
+    summary: 'Stop a batch. Photos that it has finished keep their version',
+    access: 'user',
+    reply: done,
+  },
+  'POST /jobs/:id/undo': {
+    summary: 'Stop a batch, and give each photo that still shows its version the one from before',
+    access: 'user',
+    reply: done,
   },
 } as const satisfies RouteTable;

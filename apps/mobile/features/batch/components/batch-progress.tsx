@@ -1,11 +1,10 @@
 import { skippedMessage, type Batch, type JobProgress } from '@gallery/contract';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button, Card, FormError, Icon, ProgressBar, Text } from '@/components/ui';
+import { Card, Icon, ProgressBar, Text } from '@/components/ui';
 import { plural } from '@/utils/format';
-import { useRetryBatch } from '../hooks/use-batch';
+import { BatchActions } from './batch-actions';
 
 const FAILURES_SHOWN = 20;
 
@@ -17,9 +16,20 @@ interface BatchProgressProps {
 }
 
 export function BatchProgress({ eventId, batch, job, nameOf }: BatchProgressProps): ReactElement {
-  const retry = useRetryBatch(eventId);
   const { state, total, done, failures } = job;
   const isRunning = state === 'running';
+  const name = batch.presetName ?? 'Custom';
+  if (batch.ending === 'undone') {
+    return (
+      <Card>
+        <View aria-live="polite">
+          <Text variant="strong">Batch undone</Text>
+          <Text variant="caption">{name} · Its versions stay in the Editor</Text>
+        </View>
+      </Card>
+    );
+  }
+  const ending = batch.ending === 'stopped' ? 'Stopped' : 'Finished';
   return (
     <Card>
       <View aria-live="polite">
@@ -27,7 +37,7 @@ export function BatchProgress({ eventId, batch, job, nameOf }: BatchProgressProp
           {done} of {plural(total, 'photo')} retouched{failures.length > 0 && `, ${failures.length} failed`}
         </Text>
         <Text variant="caption">
-          {batch.presetName ?? 'Custom'} · {isRunning ? 'Runs on the server, so you can leave this screen' : 'Finished'}
+          {name} · {isRunning ? 'Runs on the server, so you can leave this screen' : ending}
         </Text>
       </View>
       {isRunning && <ProgressBar label="Batch progress" value={(done + failures.length) / total} />}
@@ -47,16 +57,7 @@ export function BatchProgress({ eventId, batch, job, nameOf }: BatchProgressProp
         </View>
       ))}
       {failures.length > FAILURES_SHOWN && <Text variant="caption">And {failures.length - FAILURES_SHOWN} more.</Text>}
-      <FormError message={retry.error?.message} />
-      {!isRunning && failures.length > 0 && (
-        <Button
-          label="Retry"
-          icon={RotateCw}
-          variant="secondary"
-          loading={retry.isPending}
-          onPress={() => retry.mutate(batch.jobId)}
-        />
-      )}
+      <BatchActions eventId={eventId} jobId={batch.jobId} job={job} />
     </Card>
   );
 }

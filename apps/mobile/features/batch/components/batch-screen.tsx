@@ -30,7 +30,7 @@ const SCOPES = [
   { value: 'kept', label: 'Kept photos' },
   { value: 'all', label: 'All photos' },
 ] as const;
-/** A batch cannot be stopped, and more photos than this are too many to revert by hand. */
+/** Guests see each photo change at once, and every version takes room for good. */
 const ASK_ABOVE = 50;
 
 export function BatchScreen(): ReactElement {
@@ -57,7 +57,7 @@ export function BatchScreen(): ReactElement {
   async function retouch(): Promise<void> {
     const question = {
       title: `Retouch ${plural(counts[scope], 'photo')}?`,
-      message: `${preset?.name ?? 'Your settings'} will replace how they look now, for guests too. A batch cannot be stopped, and photos are reverted one by one.`,
+      message: `${preset?.name ?? 'Your settings'} will replace how they look now, for guests too. You can stop the batch, and undo it.`,
       confirmLabel: 'Retouch',
     };
     if (counts[scope] > ASK_ABOVE && !(await confirm(question))) return;

@@ -5,7 +5,7 @@ import { jobKey } from '@/hooks/job-query';
 import { api } from '@/services/api';
 import { notifier } from '@/services/notifier';
 import { queryClient } from '@/services/query-client';
-import { watchBatch } from '../stores/started-batches';
+import { forgetBatch, watchBatch } from '../stores/started-batches';
 
 const batchKey = (eventId: string): unknown[] => [...eventKeys.root(eventId), 'batch'];
 
@@ -40,4 +40,16 @@ export function useStartBatch(eventId: string): UseMutationResult<{ jobId: strin
 
 export function useRetryBatch(eventId: string): UseMutationResult<{ jobId: string }, Error, string> {
   return useBatchRun(eventId, (id) => api('POST /jobs/:id/retry', { params: { id } }));
+}
+
+export function useEndBatch(eventId: string, how: 'stop' | 'undo'): UseMutationResult<unknown, Error, string> {
+  return useMutation({
+    mutationFn: async (id) => {
+      await api(`POST /jobs/:id/${how}`, { params: { id } });
+      // Whoever ends a batch needs no notification of it.
+      forgetBatch(id);
+    },
+    onSettled: (_reply, _error, id) =>
+      Promise.all([jobKey(id), batchKey(eventId)].map((queryKey) => queryClient.invalidateQueries({ queryKey }))),
+  });
 }

@@ -1,22 +1,15 @@
 import { setTimeout } from 'node:timers/promises';
 import { BATCH_CHUNK } from '@gallery/contract';
 import type { Context } from '../../context';
-import type { Db, Tx } from '../../db/tables';
-import { defineJob, handle, type JobHandler } from '../../jobs/definition';
-import type { JobQueue } from '../../jobs/queue';
-import type { ProgressRow } from '../progress/tables';
+import type { Db } from '../../db/tables';
+import { handle, type JobHandler } from '../../jobs/definition';
+import { chunkJob, remakeJob, saveJob } from './queueing';
+import { remakeEdits } from './remake';
 import { renderEdit, type RenderParts } from './render';
 import { editsOfJob, isAnyShotWaiting } from './repository';
 
-const saveJob = defineJob<{ jobId: string }>('render-edit');
-const chunkJob = defineJob<{ jobId: string }>('render-batch-chunk', { coalesce: true });
-
 /** Before each photo a batch waits up to this long for new shots to be analysed: it gives way, but never stalls. */
 const GIVE_WAY = { checks: 8, everyMs: 250 };
-
-export function queueRenders(jobs: JobQueue, tx: Tx, { id, kind }: ProgressRow): Promise<void> {
-  return jobs.send(tx, kind === 'batch' ? chunkJob : saveJob, { jobId: id }, { key: id });
-}
 
 async function giveWayToNewShots(db: Db, signal: AbortSignal): Promise<void> {
   for (let check = 0; check < GIVE_WAY.checks && (await isAnyShotWaiting(db)); check++) {
@@ -25,11 +18,7 @@ async function giveWayToNewShots(db: Db, signal: AbortSignal): Promise<void> {
 }
 
 /** The pending rows are the batch's only state, so after a restart it carries on where it was. */
-async function renderChunk(
-  parts: RenderParts & Pick<Context, 'jobs'>,
-  jobId: string,
-  signal: AbortSignal,
-): Promise<void> {
+async function renderChunk(parts: RenderParts, jobId: string, signal: AbortSignal): Promise<void> {
   const { db, jobs, vision } = parts;
   const waiting = await editsOfJob(db, jobId, 'pending', BATCH_CHUNK);
   if (waiting.length === 0) return;
@@ -38,7 +27,7 @@ async function renderChunk(
     Array.from({ length: vision.threads.bulk }, async () => {
       for (const edit of queue) {
         await giveWayToNewShots(db, signal);
-        await renderEdit(parts, edit, 'bulk', signal);
+        await renderEdit(parts, edit.id, 'bulk', signal);
       }
     }),
   );
@@ -51,8 +40,9 @@ export function editJobs(context: Context): JobHandler[] {
   return [
     handle(saveJob, async ({ jobId }, { signal }) => {
       const [edit] = await editsOfJob(context.db, jobId, 'pending', 1);
-      if (edit) await renderEdit(context, edit, 'interactive', signal);
+      if (edit) await renderEdit(context, edit.id, 'interactive', signal);
     }),
     handle(chunkJob, ({ jobId }, { signal }) => renderChunk(context, jobId, signal)),
+    handle(remakeJob, ({ photoId }, run) => remakeEdits(context, photoId, run)),
   ];
 }

@@ -1,28 +1,29 @@
 import { VisionError, type Lane } from '@gallery/vision';
 import type { Updateable } from 'kysely';
 import type { Context } from '../../context';
-import type { Db } from '../../db/tables';
+import type { Tx } from '../../db/tables';
 import { HttpError } from '../../errors';
 import { MissingFileError } from '../../store/media-store';
 import { inEvent } from '../events/repository';
-import { findPhoto, updatePhoto } from '../photos/repository';
-import { findProgress, updateProgress } from '../progress/repository';
+import { findPhoto } from '../photos/repository';
+import type { PhotoRow } from '../photos/tables';
+import { advanceProgress } from '../progress/repository';
 import { editKeys } from './keys';
-import { outrankEdits, settleEdit } from './repository';
+import { queueRemake } from './queueing';
+import { editsOfJob, findEdit, outrankEdits, showEdits, updateEdit } from './repository';
 import type { EditRow, EditsTable } from './tables';
 
-export type RenderParts = Pick<Context, 'db' | 'store' | 'vision' | 'log'>;
+export type RenderParts = Pick<Context, 'db' | 'jobs' | 'store' | 'vision' | 'log'>;
 type Outcome = Updateable<EditsTable>;
 
-async function renderFiles(
-  { db, store, vision }: RenderParts,
+export async function renderFiles(
+  { store, vision }: RenderParts,
   edit: EditRow,
+  sourceKey: string,
   lane: Lane,
   signal: AbortSignal,
 ): Promise<Outcome> {
-  const photo = await findPhoto(db, edit.photoId);
-  if (!photo) throw new MissingFileError();
-  const { full, preview, thumb, idle } = await store.withLocalFile(photo.storageKey, (source) =>
+  const { full, preview, thumb, idle } = await store.withLocalFile(sourceKey, (source) =>
     vision.run('renderEdit', { source, params: edit.params }, lane, signal),
   );
   const { editOutputKey, editPreviewKey, editThumbKey } = editKeys(edit);
@@ -34,30 +35,38 @@ async function renderFiles(
   return { state: 'done', idle: JSON.stringify(idle), byteSize: full.length };
 }
 
-/** The edit, the photo's look and the job's counts change together, and only once for each edit. */
-function record(db: Db, { id, eventId }: EditRow, outcome: Outcome): Promise<void> {
-  return inEvent(db, eventId, async (tx) => {
-    const edit = await settleEdit(tx, id, outcome);
-    if (!edit) return;
-    if (edit.state === 'done' && edit.becomesCurrent) {
-      await outrankEdits(tx, edit.photoId, edit.position);
-      await updatePhoto(tx, edit.photoId, { currentEditId: edit.id, ...editKeys(edit) });
-    }
-    const job = (await findProgress(tx, edit.jobId))!;
-    const done = job.done + Number(edit.state === 'done');
-    const failures = edit.error ? [...job.failures, { photoId: edit.photoId, message: edit.error }] : job.failures;
-    const state = done + failures.length >= job.total ? 'done' : 'running';
-    await updateProgress(tx, job.id, { done, state, failures: JSON.stringify(failures) });
-  });
+/** The edit, the photo's look and the job's counts change together. */
+async function record(tx: Tx, edit: EditRow, photo: PhotoRow, outcome: Outcome): Promise<void> {
+  const isDone = outcome.state === 'done';
+  await updateEdit(tx, edit.id, { ...outcome, replacedEditId: photo.currentEditId });
+  if (isDone && edit.becomesCurrent) {
+    await outrankEdits(tx, photo.id, edit.position);
+    await showEdits(tx, [{ photoId: photo.id, edit }]);
+  }
+  const [waiting] = await editsOfJob(tx, edit.jobId, 'pending', 1);
+  await advanceProgress(tx, edit.jobId, Number(isDone), waiting ? 'running' : 'done');
 }
 
 /** A failure is recorded for the photographer to retry. Only a shutdown or a deleted event throws. */
-export async function renderEdit(parts: RenderParts, edit: EditRow, lane: Lane, signal: AbortSignal): Promise<void> {
-  const outcome = await renderFiles(parts, edit, lane, signal).catch((err: unknown): Outcome => {
+export async function renderEdit(parts: RenderParts, editId: string, lane: Lane, signal: AbortSignal): Promise<void> {
+  const { db, jobs, store, log } = parts;
+  const edit = await findEdit(db, editId);
+  const source = edit?.state === 'pending' && (await findPhoto(db, edit.photoId));
+  if (!source) return;
+  const outcome = await renderFiles(parts, edit, source.storageKey, lane, signal).catch((err: unknown): Outcome => {
     if (signal.aborted || err instanceof HttpError || (err instanceof VisionError && err.code === 'closed')) throw err;
     if (err instanceof VisionError || err instanceof MissingFileError) return { state: 'failed', error: err.message };
-    parts.log.error({ err, editId: edit.id }, 'an edit failed');
+    log.error({ err, editId }, 'an edit failed');
     return { state: 'failed', error: 'The server could not make or store this version.' };
   });
-  await record(parts.db, edit, outcome);
+
+  const wasStopped = await inEvent(db, edit.eventId, async (tx) => {
+    const current = await findEdit(tx, editId);
+    if (current?.state !== 'pending') return !current;
+    const photo = (await findPhoto(tx, edit.photoId))!;
+    await record(tx, current, photo, outcome);
+    if (photo.storageKey !== source.storageKey) await queueRemake(jobs, tx, photo.id);
+    return false;
+  });
+  if (wasStopped) await Promise.all(Object.values(editKeys(edit)).map((key: string) => store.remove(key)));
 }

@@ -1,24 +1,15 @@
-import type { BatchScope } from '@gallery/contract';
+import type { JobProgress } from '@gallery/contract';
 import { sql, type Insertable, type Updateable } from 'kysely';
+import { anyOf } from '../../db/any-of';
 import type { Db, Tx } from '../../db/tables';
 import { AWAITS_ANALYSIS } from '../photos/repository';
-import type { BatchesTable, BatchRow, EditRow, EditsTable } from './tables';
+import { editKeys, type KeyedEdit } from './keys';
+import type { EditRow, EditsTable } from './tables';
 
-type NewEdit = Pick<Insertable<EditsTable>, 'eventId' | 'jobId' | 'params' | 'skipped'>;
+export type NewEdit = Pick<Insertable<EditsTable>, 'eventId' | 'jobId' | 'params' | 'skipped'>;
 
 export function insertEdit(tx: Tx, edit: NewEdit & { photoId: string }): Promise<EditRow> {
   return tx.insertInto('edits').values(edit).returningAll().executeTakeFirstOrThrow();
-}
-
-/** One edit for each photo in the scope whose source file has arrived, oldest first. Returns how many. */
-export async function insertBatchEdits(tx: Tx, edit: NewEdit, scope: BatchScope): Promise<number> {
-  const { numAffectedRows } = await sql`
-    insert into edits (event_id, photo_id, job_id, params, skipped)
-    select event_id, id, ${edit.jobId}::uuid, ${edit.params}::jsonb, ${edit.skipped}::jsonb from photos
-    where event_id = ${edit.eventId} and not deleted and files -> 0 ->> 'uploadState' = 'uploaded'
-      and (${scope === 'all'} or cull_state = 'kept')
-    order by captured_at, id`.execute(tx);
-  return Number(numAffectedRows);
 }
 
 export function findEdit(db: Db, id: string): Promise<EditRow | undefined> {
@@ -46,10 +37,29 @@ export function editsOfJob(db: Db, jobId: string, state: EditRow['state'], limit
   return query.orderBy('position').limit(limit).execute();
 }
 
-/** Undefined when the edit was no longer pending. */
-export function settleEdit(tx: Tx, id: string, outcome: Updateable<EditsTable>): Promise<EditRow | undefined> {
-  const query = tx.updateTable('edits').set(outcome).where('id', '=', id).where('state', '=', 'pending');
-  return query.returningAll().executeTakeFirst();
+export function failuresOfJob(db: Db, jobId: string): Promise<JobProgress['failures']> {
+  const failed = db.selectFrom('edits').where('jobId', '=', jobId).where('state', '=', 'failed').orderBy('position');
+  return failed.select(['photoId', 'error as message']).$narrowType<{ message: string }>().execute();
+}
+
+export async function updateEdit(tx: Tx, id: string, changes: Updateable<EditsTable>): Promise<void> {
+  await tx.updateTable('edits').set(changes).where('id', '=', id).execute();
+}
+
+export interface Showing {
+  photoId: string;
+  /** Null for the original. */
+  edit: KeyedEdit | null;
+}
+
+export async function showEdits(tx: Tx, showings: Showing[]): Promise<void> {
+  const looks = showings.map(({ photoId, edit }) => ({ photoId, editId: edit?.id, ...(edit && editKeys(edit)) }));
+  await sql`
+    update photos set current_edit_id = "editId", edit_output_key = "editOutputKey",
+      edit_preview_key = "editPreviewKey", edit_thumb_key = "editThumbKey"
+    from json_to_recordset(${JSON.stringify(looks)}::text::json)
+      as look("photoId" uuid, "editId" uuid, "editOutputKey" text, "editPreviewKey" text, "editThumbKey" text)
+    where id = "photoId" and id = ${anyOf(showings.map(({ photoId }) => photoId))}`.execute(tx);
 }
 
 export async function reopenFailedEdits(tx: Tx, jobId: string, changes: Updateable<EditsTable>): Promise<void> {
@@ -66,25 +76,6 @@ export async function outrankEdits(tx: Tx, photoId: string, position?: number): 
     .where('becomesCurrent', '=', true)
     .$if(position !== undefined, (query) => query.where('position', '<', position!))
     .execute();
-}
-
-export async function insertBatch(tx: Tx, batch: Insertable<BatchesTable>): Promise<void> {
-  await tx.insertInto('batches').values(batch).execute();
-}
-
-export async function updateBatch(tx: Tx, jobId: string, changes: Updateable<BatchesTable>): Promise<void> {
-  await tx.updateTable('batches').set(changes).where('jobId', '=', jobId).execute();
-}
-
-export function latestBatch(db: Db, eventId: string): Promise<(BatchRow & { withoutFace: number }) | undefined> {
-  return db
-    .selectFrom('batches')
-    .selectAll()
-    .select(sql<number>`(select count(*) from edits where job_id = batches.job_id and idle <> '[]')`.as('withoutFace'))
-    .where('eventId', '=', eventId)
-    .orderBy('createdAt', 'desc')
-    .limit(1)
-    .executeTakeFirst();
 }
 
 export async function isAnyShotWaiting(db: Db): Promise<boolean> {

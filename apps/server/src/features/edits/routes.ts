@@ -2,10 +2,13 @@ import type { Feature } from '../../feature';
 import { ownedPhoto } from '../../http/guards';
 import { ownerImageUrl } from '../../store/media-urls';
 import { photoView } from '../photos/view';
+import { ownedJob } from '../progress/service';
+import { latestBatch } from './batch-repository';
+import { retryFailures, startBatch, stopBatch, undoBatch } from './batches';
 import { editJobs } from './jobs';
 import { createPreviewer } from './previews';
-import { editsOfPhoto, latestBatch } from './repository';
-import { retryFailures, revert, saveEdit, startBatch } from './service';
+import { editsOfPhoto } from './repository';
+import { revert, saveEdit } from './service';
 import { editView } from './view';
 
 export const edits: Feature = {
@@ -45,8 +48,18 @@ export const edits: Feature = {
     });
 
     route('POST /jobs/:id/retry', async ({ user, params }) => {
-      await retryFailures(context, user, params.id);
+      await retryFailures(context, user, await ownedJob(db, user.id, params.id));
       return { jobId: params.id };
+    });
+
+    route('POST /jobs/:id/stop', async ({ user, params }) => {
+      await stopBatch(db, await ownedJob(db, user.id, params.id));
+      return { ok: true };
+    });
+
+    route('POST /jobs/:id/undo', async ({ user, params }) => {
+      await undoBatch(db, await ownedJob(db, user.id, params.id));
+      return { ok: true };
     });
   },
 };

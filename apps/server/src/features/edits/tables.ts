@@ -1,4 +1,4 @@
-import type { BatchScope, Edit, EditParams, PremiumEditSetting } from '@gallery/contract';
+import type { Batch, BatchScope, Edit, EditParams, PremiumEditSetting } from '@gallery/contract';
 import type { Generated, Selectable } from 'kysely';
 import type { Json, OptionalJson } from '../../db/tables';
 
@@ -19,6 +19,10 @@ export interface EditsTable {
   byteSize: Generated<number>;
   /** Cleared by a later save or revert, so that a slow batch never undoes the photographer's newer choice. */
   becomesCurrent: Generated<boolean>;
+  /** What the photo showed until this took its place, for undoing a batch. Null for the original. */
+  replacedEditId: string | null;
+  /** The key of the original that it was rendered from again, after its photo's had changed. */
+  remadeFrom: string | null;
   createdAt: Generated<Date>;
 }
 
@@ -27,6 +31,7 @@ export interface BatchesTable {
   eventId: string;
   presetName: string | null;
   scope: BatchScope;
+  ending: Batch['ending'];
   skipped: Json<PremiumEditSetting[]>;
   createdAt: Generated<Date>;
 }

@@ -1,6 +1,7 @@
 import type { Context } from '../../context';
 import type { JobRun } from '../../jobs/definition';
 import { finalReason } from '../../jobs/final-reason';
+import { queueRemake } from '../edits/queueing';
 import { findEvent, inEvent } from '../events/repository';
 import { correctedTime } from '../photos/clocks';
 import { updatePhoto } from '../photos/repository';
@@ -52,6 +53,7 @@ export async function describeUpload({ db, jobs, store, vision }: Deps, fileId: 
       analysis: thumb ? 'pending' : 'failed',
       analysisError: error,
     });
+    if (thumb && photo.thumbKey) await queueRemake(jobs, tx, photo.id);
     if (thumb) await queueAnalysis(jobs, tx, { ...file, updatedAt: uploaded.updatedAt });
   });
 }

@@ -1,13 +1,17 @@
-import type { Insertable, Updateable } from 'kysely';
-import type { Db } from '../../db/tables';
+import { sql, type Insertable, type UpdateObject } from 'kysely';
+import type { Db, Tables } from '../../db/tables';
 import type { JobProgressTable, ProgressRow } from './tables';
 
 export function startProgress(db: Db, progress: Insertable<JobProgressTable>): Promise<ProgressRow> {
   return db.insertInto('jobProgress').values(progress).returningAll().executeTakeFirstOrThrow();
 }
 
-export async function updateProgress(db: Db, id: string, changes: Updateable<JobProgressTable>): Promise<void> {
+export async function updateProgress(db: Db, id: string, changes: UpdateObject<Tables, 'jobProgress'>): Promise<void> {
   await db.updateTable('jobProgress').set(changes).where('id', '=', id).execute();
+}
+
+export function advanceProgress(db: Db, id: string, by: number, state: ProgressRow['state']): Promise<void> {
+  return updateProgress(db, id, { state, done: sql`done + ${by}` });
 }
 
 export function findProgress(db: Db, id: string): Promise<ProgressRow | undefined> {

@@ -1,14 +1,8 @@
-import { notFound } from '../../errors';
 import type { Feature } from '../../feature';
-import { findOwnedEvent } from '../events/repository';
-import { findProgress } from './repository';
+import { ownedJob, progressOf } from './service';
 
 export const progress: Feature = {
   routes(route, { db }) {
-    route('GET /jobs/:id', async ({ user, params }) => {
-      const job = await findProgress(db, params.id);
-      if (!job || !(await findOwnedEvent(db, user.id, job.eventId))) throw notFound('The job');
-      return job;
-    });
+    route('GET /jobs/:id', async ({ user, params }) => progressOf(db, await ownedJob(db, user.id, params.id)));
   },
 };

@@ -10,6 +10,7 @@ export interface JobProgressTable {
   state: Generated<JobProgress['state']>;
   total: number;
   done: Generated<number>;
+  /** Of a culling run. An edit's failure is in its own row, so that recording one does not rewrite a list. */
   failures: OptionalJson<JobProgress['failures']>;
   createdAt: Generated<Date>;
 }

@@ -1,0 +1,90 @@
+import type { NewBatch } from '@gallery/contract';
+import type { Context } from '../../context';
+import type { Db } from '../../db/tables';
+import { notFound } from '../../errors';
+import type { RateRule } from '../../rate-limits';
+import type { UserRow } from '../accounts/tables';
+import { gateEdit, type AllowedEdit } from '../billing/gate';
+import { inEvent } from '../events/repository';
+import { inSteps } from '../photos/steps';
+import { usablePreset } from '../presets/service';
+import { startProgress, updateProgress } from '../progress/repository';
+import type { ProgressRow } from '../progress/tables';
+import {
+  bypassBatch,
+  dropEdits,
+  insertBatch,
+  insertBatchEdits,
+  photosOfJob,
+  replacedBy,
+  updateBatch,
+} from './batch-repository';
+import { queueRenders } from './queueing';
+import { editsOfJob, reopenFailedEdits, showEdits } from './repository';
+import { settingColumns } from './service';
+import type { EditRow } from './tables';
+
+type Parts = Pick<Context, 'db' | 'jobs' | 'limits'>;
+
+const BATCHES: RateRule = {
+  name: 'batches',
+  max: 60,
+  windowSeconds: 3600,
+  message: 'Too many batches. Try again later.',
+};
+
+export async function startBatch(
+  { db, jobs, limits }: Parts,
+  user: UserRow,
+  eventId: string,
+  { params, presetId, scope }: NewBatch,
+): Promise<{ jobId: string; skipped: AllowedEdit['skipped'] }> {
+  const preset = presetId ? await usablePreset(db, user.id, presetId) : null;
+  const allowed = gateEdit(user, preset?.params ?? params!);
+  const settings = settingColumns(allowed);
+  await limits.take(BATCHES, user.id);
+  return inEvent(db, eventId, async (tx) => {
+    const job = await startProgress(tx, { eventId, kind: 'batch', total: 0 });
+    const total = await insertBatchEdits(tx, { eventId, jobId: job.id, ...settings }, scope);
+    await updateProgress(tx, job.id, { total, state: total > 0 ? 'running' : 'done' });
+    await insertBatch(tx, { jobId: job.id, eventId, presetName: preset?.name, scope, skipped: settings.skipped });
+    await queueRenders(jobs, tx, job);
+    return { jobId: job.id, skipped: allowed.skipped };
+  });
+}
+
+/** Only failed edits are reopened, so asking twice repeats nothing. The plan is checked again. */
+export function retryFailures({ db, jobs }: Parts, user: UserRow, job: ProgressRow): Promise<void> {
+  return inEvent(db, job.eventId, async (tx) => {
+    const [failed] = await editsOfJob(tx, job.id, 'failed', 1);
+    if (!failed) return;
+    const allowed = gateEdit(user, failed.params);
+    const lapsed = allowed.skipped.length > 0 ? settingColumns(allowed) : null;
+    if (lapsed) await updateBatch(tx, job.id, { skipped: lapsed.skipped });
+    await reopenFailedEdits(tx, job.id, lapsed ?? {});
+    await updateProgress(tx, job.id, { state: 'running' });
+    await queueRenders(jobs, tx, job);
+  });
+}
+
+/** A photo that is being rendered at this moment finds its edit gone, and stays as it was. */
+export function stopBatch(db: Db, job: ProgressRow, dropped: EditRow['state'][] = ['pending']): Promise<void> {
+  if (job.kind !== 'batch') throw notFound('The batch');
+  return inEvent(db, job.eventId, async (tx) => {
+    if ((await dropEdits(tx, job.id, dropped)) > 0) await updateBatch(tx, job.id, { ending: 'stopped' });
+    await updateProgress(tx, job.id, { state: 'done' });
+  });
+}
+
+/** Safe to repeat, and marked as undone last, so one that was cut off can be asked for again. */
+export async function undoBatch(db: Db, job: ProgressRow): Promise<void> {
+  // The failed ones go too, or a retry would apply the batch to them after all.
+  await stopBatch(db, job, ['pending', 'failed']);
+  await inSteps(db, job.eventId, await photosOfJob(db, job.id), async (tx, photoIds) =>
+    showEdits(tx, await replacedBy(tx, job.id, photoIds)),
+  );
+  await inEvent(db, job.eventId, async (tx) => {
+    await bypassBatch(tx, job.id);
+    await updateBatch(tx, job.id, { ending: 'undone' });
+  });
+}
