@@ -9,6 +9,7 @@ const DIMENSIONS = 192;
 /** A real face's usual cosine to the centre of its person's faces. */
 const TYPICAL = 0.87;
 export const POOR = 0.2;
+export const poor = (embedding: Float32Array) => ({ embedding, quality: POOR });
 
 export function seededFaces(seed: number) {
   let state = seed + 1;

@@ -1,4 +1,4 @@
-// From real pixels to subjects and Find Me. subjects.test.ts covers grouping and corrections in detail.
+// From real pixels to subjects and Find Me. subjects-*.test.ts cover grouping and corrections in detail.
 import { mkdir, mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
