@@ -127,7 +127,8 @@ it('gives a name to the one account that its record names', async () => {
   records.set('photos.three.test', earlyTarget!);
   expect((await early.check()).domainState).toBe('verified');
   expect(await rightful.state()).toBe('failed');
-  expect(await ask('photos.three.test', '/')).toBe(`/g/${early.slug}`);
+  expect(await ask('photos.three.test', `/g/${early.slug}/entry`)).toBe(200);
+  expect(await ask('photos.three.test', `/g/${rightful.slug}/entry`)).toBe(404);
 });
 
 it('serves one gallery and nothing else on a verified host, until Premium lapses', async () => {
@@ -136,7 +137,6 @@ it('serves one gallery and nothing else on a verified host, until Premium lapses
   const host = 'photos.four.test';
   await verify(host);
 
-  expect(await ask(host, '/')).toBe(`/g/${slug}`);
   expect(await ask('Photos.Four.test.:443', `/g/${slug}/entry`)).toBe(200);
   const foreign = [
     `/g/${other.slug}/entry`,
@@ -153,16 +153,31 @@ it('serves one gallery and nothing else on a verified host, until Premium lapses
 
   await server.admin('plan', owner.email, 'free');
   expect(await shareUrl()).toBe(`https://gallery.test/g/${slug}`);
-  for (const path of ['/', `/g/${slug}`]) expect(await ask(host, path)).toBe(`https://gallery.test/g/${slug}`);
+  expect(await ask(host, `/g/${slug}`)).toBe(`https://gallery.test/g/${slug}`);
   expect(await ask(host, `/g/${slug}/entry`)).toBe(404);
 
   await owner.api('PATCH /events/:id', { params, body: { galleryState: 'draft' } });
-  expect(await ask(host, '/')).toBeTypeOf('number');
+  expect(await ask(host, `/g/${slug}`)).toBeTypeOf('number');
   await owner.api('DELETE /events/:id/domain', { params });
   expect(await caddyAsks(host)).toBe(404);
 });
 
-it("keeps subjects' links off the domain, whose bare address opens the whole gallery", async () => {
+it('gives nothing away at the bare address, so that a new link ends the old access', async () => {
+  const { verify, slug, owner, params } = await studio();
+  const host = 'photos.six.test';
+  await verify(host);
+  // A redirect would show as its address, and the status depends on whether the guest page has been built.
+  const closed = await ask('gallery.test', '/g/no-such-link');
+  expect(await ask(host, '/')).toBe(closed);
+
+  const { shareSlug } = await owner.api('POST /events/:id/new-link', { params });
+  expect([await ask(host, '/'), await ask(host, `/g/${slug}`)]).toEqual([closed, closed]);
+  expect([await ask(host, `/g/${slug}/entry`), await ask(host, `/g/${shareSlug}/entry`)]).toEqual([404, 200]);
+  await server.admin('plan', owner.email, 'free');
+  expect(await ask(host, '/')).toBe(closed);
+});
+
+it("keeps subjects' links off the domain", async () => {
   const { verify, owner, params } = await studio();
   await verify('photos.five.test');
   await addKeptPhoto(owner, params.id, await portrait('ann', 1));

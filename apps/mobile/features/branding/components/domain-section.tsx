@@ -30,7 +30,7 @@ const STATES = {
   verified: {
     label: 'Verified',
     tone: 'success',
-    hint: 'Keep this record. Anyone who knows the domain can reach the gallery, unless it has a password.',
+    hint: 'Keep this record. Give guests the link in Share, which now uses this domain. The domain alone opens nothing.',
   },
   failed: {
     label: 'Failed',

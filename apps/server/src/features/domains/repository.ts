@@ -6,7 +6,6 @@ import type { DomainRow } from './tables';
 export interface Claim extends DomainRow, PlanHolder {
   ownerId: string;
   eventName: string;
-  shareSlug: string;
 }
 
 export async function findClaims(
@@ -18,7 +17,7 @@ export async function findClaims(
     .innerJoin('events', 'events.id', 'domains.eventId')
     .innerJoin('users', 'users.id', 'events.ownerId')
     .selectAll('domains')
-    .select(['events.ownerId', 'events.name as eventName', 'events.shareSlug', 'users.plan', 'users.premiumUntil'])
+    .select(['events.ownerId', 'events.name as eventName', 'users.plan', 'users.premiumUntil'])
     .where((eb) => eb.and(filter))
     .execute();
 }

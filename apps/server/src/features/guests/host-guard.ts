@@ -21,18 +21,15 @@ export async function guardCustomHost(
   const [claim] = await findClaims(context.db, { hostname, state: 'verified' });
   const route = request.routeOptions.url ?? '';
   if (!claim || route === GUEST_ASSETS) return;
-  if (route !== '/' && !route.startsWith(GUEST_PAGE)) throw notFound('That address');
+  // A domain's name is public and cannot be replaced as a link can, so it must not lead to the slug.
+  if (route === '/') return sendClosedPage(reply);
+  if (!route.startsWith(GUEST_PAGE)) throw notFound('That address');
 
-  const { slug = claim.shareSlug } = request.params as { slug?: string };
+  const { slug } = request.params as { slug: string };
   const gallery = await findGallery(context.db, slug);
   const isItsGallery = gallery?.event.id === claim.eventId && gallery.subjectId === null;
-  const inForce = brandingInForce(claim, 'customDomain');
-  if (route !== '/' && route !== GUEST_PAGE) {
-    if (isItsGallery && inForce) return;
-    throw notFound('The gallery');
-  }
-  if (!isItsGallery) return sendClosedPage(reply);
+  if (isItsGallery && brandingInForce(claim, 'customDomain')) return;
+  if (route !== GUEST_PAGE) throw notFound('The gallery');
   // Printed QR codes outlive a subscription.
-  if (!inForce) return reply.redirect(`${context.site.url}/g/${slug}`);
-  if (route === '/') return reply.redirect(`/g/${slug}`);
+  return isItsGallery ? reply.redirect(`${context.site.url}/g/${slug}`) : sendClosedPage(reply);
 }

@@ -5,7 +5,7 @@ import { newSlug } from '../events/service';
 import { grantAccess, resolveAccess } from '../subjects/access';
 import { deleteSubjectLinks, findSubjectLinks, insertSubjectLink } from './repository';
 
-/** Never on a custom domain: its bare address leads to the whole gallery. */
+/** Never on a custom domain, which serves only the gallery's own link. */
 export async function describeSubjectLink(context: Context, eventId: string, subjectId: string): Promise<SubjectLink> {
   for (const link of await findSubjectLinks(context.db, eventId, subjectId)) {
     const works = await resolveAccess(context.db, eventId, link);
