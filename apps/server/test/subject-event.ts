@@ -40,6 +40,8 @@ export async function subjectEvent(server: TestServer, account: Account, near: (
     erase: (subject: string) => api('DELETE /events/:id/clusters/:clusterId', { params: at(subject) }),
     merge: (subject: string, ...clusterIds: string[]) =>
       api('POST /events/:id/clusters/:clusterId/merge', { params: at(subject), body: { clusterIds } }),
+    unmerge: (subject: string, ...clusterIds: string[]) =>
+      api('POST /events/:id/clusters/:clusterId/unmerge', { params: at(subject), body: { clusterIds } }),
     split: (subject: string, ...photoIds: string[]) =>
       api('POST /events/:id/clusters/:clusterId/split', { params: at(subject), body: { photoIds } }),
     remove: (subject: string, ...photoIds: string[]) =>

@@ -73,6 +73,53 @@ it('ends a link for good on hiding or a split, also through an earlier merge', a
   expect(await (await event.link(c.id))()).toBe(c.id);
 });
 
+it('undoes a merge: earlier links show their own subjects, and those made meanwhile end', async () => {
+  const event = await newEvent();
+  const [ana, bea] = [person(), person()];
+  const [a, b, c] = [await event.shoot(ana, 3), await event.shoot(bea, 2), await event.shoot(person(), 1)];
+  const links = [await event.link(a.id), await event.link(b.id), await event.link(c.id)];
+  await event.patch(b.id, { label: 'Béa', coverPhotoId: b.photoIds[1] });
+  await event.merge(b.id, c.id);
+  const before = await event.list();
+
+  await event.merge(a.id, b.id);
+  links.push(await event.link(a.id), await event.link(b.id));
+  const shown = () => Promise.all(links.map((link) => link()));
+  expect(await shown()).toEqual(Array(5).fill(a.id));
+  await event.unmerge(a.id, b.id);
+  expect(await event.list()).toEqual(before);
+  expect(await shown()).toEqual([a.id, b.id, b.id, null, null]);
+  expect([await event.find(ana), await event.find(bea)]).toEqual([a.id, b.id]);
+
+  await event.merge(a.id, b.id);
+  const [ofAna, ofBea] = [await event.add(near(ana)), await event.add(near(bea))];
+  expect(await shown()).toEqual([a.id, a.id, a.id, null, null]);
+  await event.unmerge(a.id, b.id);
+  expect(await event.galleries()).toEqual([
+    [...a.photoIds, ofAna],
+    [...b.photoIds, ...c.photoIds, ofBea],
+  ]);
+});
+
+it('undoes only the latest merge, once, and revives no link that has ended', async () => {
+  const event = await newEvent();
+  const [a, b, c] = [await event.shoot(person(), 2), await event.shoot(person(), 2), await event.shoot(person(), 2)];
+  const refused = (id: string) =>
+    expect(event.unmerge(a.id, id)).rejects.toMatchObject({ code: 'changed_since_merge' });
+  const [own, hidden] = [await event.link(a.id), await event.link(c.id)];
+  await event.patch(c.id, { hidden: true });
+  await event.merge(a.id, b.id);
+  await event.merge(a.id, c.id);
+  await refused(b.id);
+  await event.unmerge(a.id, c.id);
+  await refused(c.id);
+  expect([await own(), await hidden(), (await event.get(c.id)).hidden]).toEqual([a.id, null, true]);
+
+  await event.merge(a.id, c.id);
+  await event.split(a.id, a.photoIds[0]);
+  await refused(c.id);
+});
+
 it('hides the whole when a hidden subject is merged into a visible one', async () => {
   const event = await newEvent();
   const [a, b] = [await event.shoot(person(), 1), await event.shoot(person(), 1)];

@@ -64,6 +64,8 @@ export type SubjectPatch = z.infer<typeof subjectPatch>;
 export const mergeSuggestion = z.object({ clusterIds: z.tuple([id, id]), similarity: z.number() });
 export type MergeSuggestion = z.infer<typeof mergeSuggestion>;
 
+const mergedSubjects = z.object({ clusterIds: z.array(id).min(1).max(MAX_MERGED_AT_ONCE) });
+
 export const subjectRoutes = {
   'GET /events/:id/clusters': { summary: "The event's subjects", access: 'event', reply: subjectList },
   'POST /events/:id/clusters': {
@@ -91,7 +93,14 @@ export const subjectRoutes = {
   'POST /events/:id/clusters/:clusterId/merge': {
     summary: 'Merge others into this subject. 409 if two of them are in one photo. Hidden if any of them was.',
     access: 'event',
-    body: z.object({ clusterIds: z.array(id).min(1).max(MAX_MERGED_AT_ONCE) }),
+    body: mergedSubjects,
+    reply: subjectDetails,
+  },
+  'POST /events/:id/clusters/:clusterId/unmerge': {
+    summary:
+      'Undo the latest merge into this subject, given its body. Earlier links show their own subjects again; links made since end. 409 once the subject has merged again or its links have ended.',
+    access: 'event',
+    body: mergedSubjects,
     reply: subjectDetails,
   },
   'POST /events/:id/clusters/:clusterId/split': {

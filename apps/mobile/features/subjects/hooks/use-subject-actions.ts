@@ -66,15 +66,10 @@ export function useSubjectActions(id: string): SubjectActions {
       toast.success(`${plural(faces.length, 'photo')} added to ${subject.label}`);
     });
 
-  /** Merged subjects never share a photo, so splitting by photo gives each its own faces back. */
-  const unmerge = (target: Subject, others: readonly Subject[]): Promise<boolean> =>
+  const unmerge = (target: Named, body: { clusterIds: string[] }): Promise<boolean> =>
     run(async () => {
-      for (const { photoIds, name, hidden } of others) {
-        const made = await api('POST /events/:id/clusters/:clusterId/split', { ...at(target), body: { photoIds } });
-        await patch(made, { label: name ?? '', hidden });
-      }
-      await patch(target, { hidden: target.hidden });
-      toast.success('Separate again. Their private links have ended.');
+      await api('POST /events/:id/clusters/:clusterId/unmerge', { ...at(target), body });
+      toast.success('Separate again. Each keeps the private link that they had.');
     });
 
   return {
@@ -92,7 +87,7 @@ export function useSubjectActions(id: string): SubjectActions {
       return run(async () => {
         const body = { clusterIds: others.map((other) => other.id) };
         const merged = await api('POST /events/:id/clusters/:clusterId/merge', { ...at(target), body });
-        toast.success(`Merged into ${merged.label}`, { label: 'Undo', onPress: () => void unmerge(target, others) });
+        toast.success(`Merged into ${merged.label}`, { label: 'Undo', onPress: () => void unmerge(target, body) });
       });
     },
 
@@ -151,7 +146,10 @@ export function useSubjectActions(id: string): SubjectActions {
     async erase(subject) {
       const agreed = await confirm({
         title: `Erase the face data of ${subject.label}?`,
-        message: 'Their face data, name and private link are erased for good. The photos stay.',
+        message:
+          'Their face data, name and private link are erased for good. The photos stay. ' +
+          'Nothing is kept to recognise them by, so photos uploaded later will list them as a new subject that Find Me can match. ' +
+          'If more are to come, use Hide for now and erase after the last upload.',
         confirmLabel: 'Erase',
         destructive: true,
       });

@@ -12,6 +12,7 @@ import { branding } from './010-branding';
 import { tether } from './011-tether';
 import { books } from './013-books';
 import { undo } from './016-undo';
+import { undoMerge } from './015-undo-merge';
 
 /** Applied in name order, one SQL statement at a time. A released migration is never changed. */
 export const migrations: Record<string, string[]> = {
@@ -29,4 +30,5 @@ export const migrations: Record<string, string[]> = {
   '011-tether': tether,
   '013-books': books,
   '016-undo': undo,
+  '015-undo-merge': undoMerge,
 };

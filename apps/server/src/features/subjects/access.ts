@@ -16,7 +16,7 @@ export async function grantAccess(db: Db, eventId: string, subjectId: string): P
 /** The subject that a grant now leads to. It follows merges, and ends for good with a split, hiding or erasing. */
 export async function resolveAccess(db: Db, eventId: string, grant: SubjectGrant): Promise<string | null> {
   const subject = await findSubject(db, eventId, grant.subjectId);
-  if (subject?.accessEpoch !== grant.accessEpoch) return null;
+  if (!subject || ![subject.accessEpoch, ...subject.earlierEpochs].includes(grant.accessEpoch)) return null;
   if (!subject.mergedInto) return subject.hidden ? null : subject.id;
   return resolveAccess(db, eventId, { subjectId: subject.mergedInto, accessEpoch: subject.mergedAtEpoch! });
 }

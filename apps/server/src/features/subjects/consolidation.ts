@@ -9,7 +9,7 @@ import {
   similarSubjects,
   withLooks,
 } from '@gallery/vision';
-import { type Draft, embedded, relearnSubject, saveLooks, startSubject } from './draft';
+import { type Draft, embedded, idsOf, relearnSubject, releaseFaces, saveLooks, startSubject } from './draft';
 import { placePhoto } from './placement';
 import { awaitsModel, findFaces, moveAllFaces, updateFaces } from './repository/faces';
 import { endAccess, findSubject, pairsNotKeptApart, type SubjectPair, updateSubject } from './repository/subjects';
@@ -28,8 +28,12 @@ const isDueForReview = (faceCount: number): boolean =>
 export async function mergeSubjects(draft: Draft, into: SubjectRow, from: SubjectRow): Promise<void> {
   const { tx, subjects, revision, calibration } = draft;
   await moveAllFaces(tx, from.id, into.id, revision);
-  await updateSubject(tx, from.id, { mergedInto: into.id, mergedAtEpoch: into.accessEpoch, name: null });
+  const accessEpoch = into.accessEpoch + 1;
+  await updateSubject(tx, from.id, { mergedInto: into.id, mergedAtEpoch: accessEpoch, name: null, beforeMerge: null });
   await updateSubject(tx, into.id, {
+    accessEpoch,
+    earlierEpochs: [...into.earlierEpochs, into.accessEpoch],
+    beforeMerge: null,
     name: into.name ?? from.name,
     coverPhotoId: into.coverPhotoId ?? from.coverPhotoId,
     hidden: into.hidden || from.hidden,
@@ -72,11 +76,7 @@ async function undoWrongJoin(draft: Draft, subjectId: string): Promise<boolean> 
 
   for (const group of strangers) {
     const newId = await startSubject(draft, { hidden });
-    await updateFaces(
-      tx,
-      group.map(({ id }) => id),
-      { subjectId: newId, revision },
-    );
+    await updateFaces(tx, idsOf(group), { subjectId: newId, revision });
     await relearnSubject(draft, newId);
   }
   await relearnSubject(draft, subjectId);
@@ -85,11 +85,7 @@ async function undoWrongJoin(draft: Draft, subjectId: string): Promise<boolean> 
   // Nobody knows which of the two a link was given to, or which of them a poor face shows.
   await endAccess(tx, 'id', subjectId);
   const poor = faces.filter((face) => !isGoodFace(face));
-  await updateFaces(
-    tx,
-    poor.map(({ id }) => id),
-    { subjectId: null, revision },
-  );
+  await releaseFaces(draft, poor);
   for (const { photoId } of poor) await placePhoto(draft, photoId);
   return true;
 }

@@ -3,26 +3,27 @@ import { countFaces, likeness, MAYBE_SAME_PERSON, SAME_PERSON } from '@gallery/v
 import { HttpError, notFound } from '../../errors';
 import { inEvent } from '../events/repository';
 import { findPhoto } from '../photos/repository';
-import { consolidate, mergeSubjects } from './consolidation';
-import { type Draft, embedded, learnFaces, openDraft, relearnSubject, startSubject } from './draft';
+import { consolidate } from './consolidation';
+import {
+  type Draft,
+  embedded,
+  idsOf,
+  learnFaces,
+  openDraft,
+  relearnSubject,
+  releaseFaces,
+  startSubject,
+} from './draft';
 import type { FaceContext } from './face-index';
 import { subjectLabel } from './label';
 import { placePhoto } from './placement';
 import { deleteFaces, findFaces, forgetOwnRejections, insertFaces, rejectFaces, updateFaces } from './repository/faces';
 import { nextGeneration } from './repository/index-state';
-import {
-  deleteSubject,
-  endAccess,
-  findCurrentSubject,
-  findSharedPhotoName,
-  updateSubject,
-} from './repository/subjects';
+import { deleteSubject, endAccess, findCurrentSubject, updateSubject } from './repository/subjects';
 import type { FaceRow, SubjectRow } from './tables';
 
 /** Several faces that were this much of a subject may have drawn their own person's selfie to it. */
 const PARTING_SHARE = 0.25;
-
-const idsOf = (faces: FaceRow[]): string[] => faces.map(({ id }) => id);
 
 /** Runs one of the photographer's corrections under the event's lock. */
 export function correct<T>(context: FaceContext, eventId: string, work: (draft: Draft) => Promise<T>): Promise<T> {
@@ -64,22 +65,6 @@ export async function changeSubject(draft: Draft, subject: SubjectRow, patch: Su
   if (hidden !== subject.hidden) await endAccess(draft.tx, 'id', subject.id);
 }
 
-export async function mergeInto(draft: Draft, subject: SubjectRow, otherIds: string[]): Promise<void> {
-  const others = new Map<string, SubjectRow>();
-  for (const otherId of otherIds) {
-    const other = await subjectIn(draft, otherId);
-    if (other.id !== subject.id) others.set(other.id, other);
-  }
-  const shared = await findSharedPhotoName(draft.tx, [subject.id, ...others.keys()]);
-  if (shared) {
-    const message = `They are both in ${shared}, so they are different people. If that is wrong, take that photo out of one of them with "Not this person".`;
-    throw new HttpError(409, 'seen_together', message);
-  }
-  for (const other of others.values()) {
-    await mergeSubjects(draft, await subjectIn(draft, subject.id), { ...other, curated: true });
-  }
-}
-
 /** Returns the new subject's id. */
 export async function splitOff(draft: Draft, subject: SubjectRow, photoIds: string[]): Promise<string> {
   const { tx, revision } = draft;
@@ -108,11 +93,9 @@ async function afterLosingFaces(draft: Draft, subjectId: string): Promise<void> 
 
 /** A good face goes on to another subject or starts its own, which then draws that person's later photos. */
 export async function removePhotos(draft: Draft, subject: SubjectRow, photoIds: string[]): Promise<void> {
-  const { tx, revision } = draft;
   const [leaving] = await divideFaces(draft, subject, photoIds);
-  await rejectFaces(tx, idsOf(leaving), subject.id);
-  await deleteFaces(tx, idsOf(leaving.filter(({ box }) => !box)));
-  await updateFaces(tx, idsOf(leaving), { subjectId: null, confirmed: false, revision });
+  await rejectFaces(draft.tx, idsOf(leaving), subject.id);
+  await releaseFaces(draft, leaving);
   await afterLosingFaces(draft, subject.id);
   for (const { photoId } of leaving) await placePhoto(draft, photoId);
 }
@@ -158,13 +141,6 @@ export async function startFromFace(draft: Draft, faceId: string): Promise<strin
   const subjectId = await startSubject(draft, { curated: true });
   await giveFace(draft, subjectId, face);
   return subjectId;
-}
-
-export async function tellApart(draft: Draft, a: SubjectRow, b: SubjectRow): Promise<void> {
-  if (a.id === b.id)
-    throw new HttpError(409, 'same_subject', 'These two have already been merged. Split them instead.');
-  await rejectFaces(draft.tx, idsOf(await findFaces(draft.tx, 'subjectId', [a.id])), b.id);
-  await rejectFaces(draft.tx, idsOf(await findFaces(draft.tx, 'subjectId', [b.id])), a.id);
 }
 
 /** Also erases the faces without a subject that may be this person's. */

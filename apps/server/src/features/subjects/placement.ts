@@ -1,5 +1,5 @@
 import { placeFaces } from '@gallery/vision';
-import { type Draft, embedded, learnFaces, startSubject } from './draft';
+import { type Draft, embedded, idsOf, learnFaces, startSubject } from './draft';
 import { assignFaces, deleteFaces, findFaces, findRejections, updateFaces } from './repository/faces';
 
 /** Gives a subject to those faces of a photo that have none and have earned one. */
@@ -9,10 +9,7 @@ export async function placePhoto(draft: Draft, photoId: string): Promise<void> {
   const faces = embedded(draft, all).filter(({ subjectId }) => !subjectId);
   if (faces.length === 0) return;
 
-  const rejections = await findRejections(
-    tx,
-    faces.map(({ id }) => id),
-  );
+  const rejections = await findRejections(tx, idsOf(faces));
   const placements = placeFaces(
     draft,
     faces.map((face) => ({

@@ -10,14 +10,13 @@ import {
   changeSubject,
   correct,
   eraseSubject,
-  mergeInto,
   removePhotos,
   splitOff,
   startFromFace,
   subjectIn,
-  tellApart,
 } from './corrections';
 import type { Draft } from './draft';
+import { mergeInto, tellApart, undoMerge } from './merges';
 import { expiryJob, reindexJob } from './queueing';
 import { reindexEvent, reindexTask } from './reindex';
 import { findFaceToCrop, showFaces } from './repository/faces';
@@ -88,6 +87,9 @@ function correctionRoutes(route: AddRoute, context: Context): void {
   );
   route('POST /events/:id/clusters/:clusterId/merge', ({ params, body }) =>
     correctSubject(params, (draft, subject) => mergeInto(draft, subject, body.clusterIds)),
+  );
+  route('POST /events/:id/clusters/:clusterId/unmerge', ({ params, body }) =>
+    correctSubject(params, (draft, subject) => undoMerge(draft, subject, body.clusterIds)),
   );
   route('POST /events/:id/clusters/:clusterId/split', ({ params, body }) =>
     correctSubject(params, (draft, subject) => splitOff(draft, subject, body.photoIds)),

@@ -12,6 +12,10 @@ export interface FaceIndexesTable {
   lastNumber: Generated<number>;
 }
 
+export type MergedPart = Pick<SubjectRow, 'id' | 'name' | 'hidden' | 'curated' | 'coverPhotoId'> & {
+  faceIds: string[];
+};
+
 export interface SubjectsTable {
   id: Generated<string>;
   eventId: string;
@@ -21,8 +25,12 @@ export interface SubjectsTable {
   /** The photographer has put faces together here, so the server never takes it apart. */
   curated: Generated<boolean>;
   coverPhotoId: string | null;
-  /** Links and remembered matches carry it; raising it ends them all. */
+  /** Links and remembered matches carry it, and end when it is raised. */
   accessEpoch: Generated<number>;
+  /** Those that still hold. A merge starts a new epoch, so that undoing it can end just what was granted meanwhile. */
+  earlierEpochs: Generated<number[]>;
+  /** This subject and those that the photographer last merged into it, for as long as that can be undone. */
+  beforeMerge: OptionalJson<MergedPart[] | null>;
   /** The row stays after a merge, so that its id and its links lead on. */
   mergedInto: string | null;
   /** The other subject's `accessEpoch` at the merge. */
@@ -63,5 +71,5 @@ declare module '../../db/tables' {
 }
 
 export type IndexState = Selectable<FaceIndexesTable>;
-export type SubjectRow = Selectable<SubjectsTable>;
+export type SubjectRow = Selectable<Omit<SubjectsTable, 'looks' | 'beforeMerge'>>;
 export type FaceRow = Selectable<FacesTable>;

@@ -37,7 +37,7 @@ export function subjectsChangedSince(
   db: Db,
   eventId: string,
   revision: number,
-): Promise<Pick<SubjectRow, 'id' | 'looks' | 'model'>[]> {
+): Promise<(Pick<SubjectRow, 'id' | 'model'> & { looks: Uint8Array | null })[]> {
   return db
     .selectFrom('subjects')
     .select(['id', 'looks', 'model'])

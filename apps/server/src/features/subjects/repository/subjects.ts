@@ -1,12 +1,22 @@
 import { type Insertable, sql, type Updateable } from 'kysely';
 import { anyOf } from '../../../db/any-of';
 import type { Db, Tx } from '../../../db/tables';
-import type { SubjectRow, SubjectsTable } from '../tables';
+import type { MergedPart, SubjectRow, SubjectsTable } from '../tables';
 
 export type SubjectPair = [string, string];
 
 export function findSubject(db: Db, eventId: string, id: string): Promise<SubjectRow | undefined> {
-  return db.selectFrom('subjects').selectAll().where('id', '=', id).where('eventId', '=', eventId).executeTakeFirst();
+  return db
+    .selectFrom('subjects')
+    .select(['id', 'eventId', 'number', 'name', 'hidden', 'curated', 'coverPhotoId', 'model', 'revision'])
+    .select(['accessEpoch', 'earlierEpochs', 'mergedInto', 'mergedAtEpoch'])
+    .where((eb) => eb.and({ id, eventId }))
+    .executeTakeFirst();
+}
+
+export async function findMergedParts(db: Db, id: string): Promise<MergedPart[] | null> {
+  const subject = db.selectFrom('subjects').select('beforeMerge').where('id', '=', id);
+  return (await subject.executeTakeFirstOrThrow()).beforeMerge;
 }
 
 /** The subject itself, or the one that it has been merged into. */
@@ -15,8 +25,8 @@ export async function findCurrentSubject(db: Db, eventId: string, id: string): P
   return subject?.mergedInto ? findCurrentSubject(db, eventId, subject.mergedInto) : subject;
 }
 
-export function insertSubject(tx: Tx, subject: Insertable<SubjectsTable>): Promise<SubjectRow> {
-  return tx.insertInto('subjects').values(subject).returningAll().executeTakeFirstOrThrow();
+export async function insertSubject(tx: Tx, subject: Insertable<SubjectsTable>): Promise<string> {
+  return (await tx.insertInto('subjects').values(subject).returning('id').executeTakeFirstOrThrow()).id;
 }
 
 export async function updateSubject(tx: Tx, id: string, changes: Updateable<SubjectsTable>): Promise<void> {
@@ -27,11 +37,11 @@ export async function deleteSubject(tx: Tx, id: string): Promise<void> {
   await tx.deleteFrom('subjects').where('id', '=', id).execute();
 }
 
-/** Ends the links and remembered matches of one subject, or of all in an event. */
+/** Ends the links and remembered matches of one subject, or of all in an event. No undoing brings them back. */
 export async function endAccess(tx: Tx, column: 'id' | 'eventId', value: string): Promise<void> {
   await tx
     .updateTable('subjects')
-    .set({ accessEpoch: sql`access_epoch + 1` })
+    .set({ accessEpoch: sql`access_epoch + 1`, earlierEpochs: [], beforeMerge: null })
     .where(column, '=', value)
     .execute();
 }

@@ -1,0 +1,68 @@
+// The photographer's word on whether subjects are one person.
+import { HttpError } from '../../errors';
+import { mergeSubjects } from './consolidation';
+import { subjectIn } from './corrections';
+import { type Draft, idsOf, relearnSubject, releaseFaces } from './draft';
+import { placePhoto } from './placement';
+import { findFaces, rejectFaces, updateFaces } from './repository/faces';
+import { findMergedParts, findSharedPhotoName, updateSubject } from './repository/subjects';
+import type { MergedPart, SubjectRow } from './tables';
+
+export async function mergeInto(draft: Draft, subject: SubjectRow, otherIds: string[]): Promise<void> {
+  const { tx } = draft;
+  const others = new Map<string, SubjectRow>();
+  for (const otherId of otherIds) {
+    const other = await subjectIn(draft, otherId);
+    if (other.id !== subject.id) others.set(other.id, other);
+  }
+  if (others.size === 0) return;
+  const ids = [subject.id, ...others.keys()];
+  const shared = await findSharedPhotoName(tx, ids);
+  if (shared) {
+    const message = `They are both in ${shared}, so they are different people. If that is wrong, take that photo out of one of them with "Not this person".`;
+    throw new HttpError(409, 'seen_together', message);
+  }
+
+  const faces = await findFaces(tx, 'subjectId', ids);
+  const parts = [subject, ...others.values()].map(({ id, name, hidden, curated, coverPhotoId }): MergedPart => {
+    const faceIds = idsOf(faces.filter(({ subjectId }) => subjectId === id));
+    return { id, name, hidden, curated, coverPhotoId, faceIds };
+  });
+  for (const other of others.values()) {
+    await mergeSubjects(draft, await subjectIn(draft, subject.id), { ...other, curated: true });
+  }
+  await updateSubject(tx, subject.id, { beforeMerge: JSON.stringify(parts) });
+}
+
+/** Each part gets back its id, its faces and its earlier links. A link or match made meanwhile may be anyone's, and ends. */
+export async function undoMerge(draft: Draft, subject: SubjectRow, otherIds: string[]): Promise<void> {
+  const { tx, revision } = draft;
+  const parts = await findMergedParts(tx, subject.id);
+  if (!parts || !parts.slice(1).every(({ id }) => otherIds.includes(id))) {
+    const message = 'This subject has changed since that merge. Select one person’s photos and split them off.';
+    throw new HttpError(409, 'changed_since_merge', message);
+  }
+
+  const faces = await findFaces(tx, 'subjectId', [subject.id]);
+  const earlier = new Set(parts.flatMap(({ faceIds }) => faceIds));
+  const later = faces.filter(({ id }) => !earlier.has(id));
+  await releaseFaces(draft, later);
+  const present = new Set(idsOf(faces));
+  const restored = parts.map((part) => ({ ...part, faceIds: part.faceIds.filter((id) => present.has(id)) }));
+  for (const { id, faceIds, ...traits } of restored) {
+    await updateSubject(tx, id, { ...traits, mergedInto: null, mergedAtEpoch: null, beforeMerge: null });
+    await updateFaces(tx, faceIds, { subjectId: id, revision });
+    const othersFaces = restored.flatMap((other) => (other.id === id ? [] : other.faceIds));
+    await rejectFaces(tx, othersFaces, id);
+  }
+  for (const { id } of parts) await relearnSubject(draft, id);
+  await updateSubject(tx, subject.id, { accessEpoch: subject.accessEpoch + 1 });
+  for (const { photoId } of later) await placePhoto(draft, photoId);
+}
+
+export async function tellApart({ tx }: Draft, a: SubjectRow, b: SubjectRow): Promise<void> {
+  if (a.id === b.id)
+    throw new HttpError(409, 'same_subject', 'These two have already been merged. Split them instead.');
+  await rejectFaces(tx, idsOf(await findFaces(tx, 'subjectId', [a.id])), b.id);
+  await rejectFaces(tx, idsOf(await findFaces(tx, 'subjectId', [b.id])), a.id);
+}
