@@ -23,6 +23,8 @@ export interface Context {
   config: Config;
   log: Logger;
   db: Db;
+  /** The same database, through the guests' queue. */
+  guestDb: Db;
   jobs: JobQueue;
   bus: Bus;
   store: MediaStore;
@@ -37,13 +39,17 @@ export interface Context {
   site: { url: string };
 }
 
+export function forGuests(context: Context): Context {
+  return { ...context, db: context.guestDb };
+}
+
 /** Pushes onto `closers` how to close each part that it opens. */
 export async function openContext(config: Config, closers: (() => Promise<unknown>)[]): Promise<Context> {
   const log = createLogger(config.LOG_LEVEL);
   const embedder = await readEmbedder(config.FACE_MODEL).catch((error: Error) => {
     throw new SetupError(error.message);
   });
-  const { db, engine } = await openDatabase(config, log);
+  const { db, guestDb, engine } = await openDatabase(config, log);
   closers.push(() => engine.close());
   await migrate(db);
 
@@ -60,6 +66,7 @@ export async function openContext(config: Config, closers: (() => Promise<unknow
     config,
     log,
     db,
+    guestDb,
     jobs,
     store,
     scratch,

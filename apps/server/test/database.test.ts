@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import fc from 'fast-check';
 import { sql } from 'kysely';
 import { afterAll, expect, test, vi } from 'vitest';
 import { readConfig } from '../src/config';
@@ -20,6 +21,62 @@ test('a commit reaches the disk before it returns, and the folder admits one pro
   await db.insertInto('secrets').values({ name: 'a', value: 'b' }).execute();
   expect(fsync).toHaveBeenCalled();
   await expect(open()).rejects.toThrow(/in use by another/);
+  await engine.close();
+});
+
+test("the job queue's own statements skip the disk, and change nothing for the next caller, even when they fail", async () => {
+  const { db, engine } = await open();
+  const fsync = vi.spyOn(fs, 'fsyncSync');
+  const boss = engine.bossOptions.db!;
+  await sql`create table books as select 0 as n`.execute(db);
+  for (const statement of ['update books set n = n + 1', 'begin; update books set n = 100; select 1 / 0; commit']) {
+    fsync.mockClear();
+    await boss.executeSql(statement).catch(() => {});
+    expect(fsync).not.toHaveBeenCalled();
+    await sql`update books set n = n + 1`.execute(db);
+    expect(fsync).toHaveBeenCalled();
+  }
+  expect((await sql`select n from books`.execute(db)).rows).toEqual([{ n: 3 }]);
+  await engine.close();
+});
+
+test('every caller gets its own answer among failing statements and transactions', async () => {
+  const { db, guestDb, engine } = await open();
+  const statements = [
+    (n: number) => sql`select ${n}::int as n`,
+    (n: number) => sql`select ${n}::int / 0 as n`,
+    (n: number) => sql`selec ${n}`,
+    (n: number) => sql`select ${`${n}x`}::int as n`,
+  ];
+  const call = fc.record({ kind: fc.nat(3), asGuest: fc.boolean(), inTransaction: fc.boolean() });
+  await fc.assert(
+    fc.asyncProperty(fc.array(call, { maxLength: 20 }), async (calls) => {
+      const answers = calls.map(({ kind, asGuest, inTransaction }, n) => {
+        const [on, run] = [asGuest ? guestDb : db, (tx: any) => statements[kind]!(n).execute(tx)];
+        return (inTransaction ? on.transaction().execute(run) : run(on)).then(
+          ({ rows }) => rows[0],
+          ({ code }) => code,
+        );
+      });
+      expect(await Promise.all(answers)).toEqual(calls.map(({ kind }, n) => [{ n }, '22012', '42601', '22P02'][kind]));
+    }),
+    { seed: 11, numRuns: 50 },
+  );
+  await engine.close();
+});
+
+test('an upload does not wait behind a crowd of guests, nor a guest behind an import', async () => {
+  const { db, guestDb, engine } = await open();
+  for (const [crowd, alone] of [
+    [guestDb, db],
+    [db, guestDb],
+  ]) {
+    let served = 0;
+    const all = Array.from({ length: 200 }, () => sql`select 1`.execute(crowd).then(() => served++));
+    await sql`select 1`.execute(alone);
+    expect(served).toBeLessThan(4);
+    await Promise.all(all);
+  }
   await engine.close();
 });
 

@@ -1,4 +1,4 @@
-import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
+import { CamelCasePlugin, Kysely, PostgresDialect, sql, type PostgresPool } from 'kysely';
 import type { Logger } from 'pino';
 import type { Config } from '../config';
 import { openEmbeddedEngine, openMemoryEngine } from './embedded-engine';
@@ -11,13 +11,16 @@ function openEngine({ DATABASE_URL, DATA_DIR }: Config, log: Logger): Promise<En
   return DATABASE_URL === 'memory:' ? openMemoryEngine() : openPostgresEngine(DATABASE_URL, log);
 }
 
-export async function openDatabase(config: Config, log: Logger): Promise<{ db: Db; engine: Engine }> {
-  const engine = await openEngine(config, log);
-  const db = new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool: engine.pool }),
+function queryBuilderOn(pool: PostgresPool): Db {
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
-  return { db, engine };
+}
+
+export async function openDatabase(config: Config, log: Logger): Promise<{ db: Db; guestDb: Db; engine: Engine }> {
+  const engine = await openEngine(config, log);
+  return { db: queryBuilderOn(engine.pool), guestDb: queryBuilderOn(engine.guestPool), engine };
 }
 
 export async function pingDatabase(db: Db): Promise<void> {

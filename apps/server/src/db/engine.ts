@@ -4,6 +4,8 @@ import type { ConstructorOptions } from 'pg-boss';
 /** What differs between the embedded database and a PostgreSQL server. */
 export interface Engine {
   pool: PostgresPool;
+  /** A crowd waits here, and not in front of an upload. */
+  guestPool: PostgresPool;
   bossOptions: ConstructorOptions;
   /** No other process can be using this database. */
   exclusive: boolean;

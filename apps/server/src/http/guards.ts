@@ -1,6 +1,6 @@
 import { id, type Access } from '@gallery/contract';
 import type { FastifyRequest } from 'fastify';
-import type { Context } from '../context';
+import { forGuests, type Context } from '../context';
 import { HttpError, notFound } from '../errors';
 import { authenticate } from '../features/accounts/sessions';
 import type { UserRow } from '../features/accounts/tables';
@@ -67,5 +67,5 @@ export const guards: Guards = {
     const { user } = await guards.user(context, request);
     return { user, ...(await ownedPhoto(context, user, idParam(request, 'The photo'))) };
   },
-  guest: (context, request) => authenticateGuest(context, request, bearerToken(request)),
+  guest: (context, request) => authenticateGuest(forGuests(context), request, bearerToken(request)),
 };

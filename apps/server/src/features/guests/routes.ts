@@ -1,3 +1,4 @@
+import { forGuests } from '../../context';
 import type { Feature } from '../../feature';
 import { describeGallery, listPage } from './browse';
 import { addFileRoutes } from './file-routes';
@@ -13,12 +14,13 @@ import { awaitUpdates } from './updates';
 const PRIVATE_HEADERS = { 'x-robots-tag': 'noindex, nofollow, noimageindex', 'cache-control': 'no-store' };
 
 export const guests: Feature = {
-  routes(route, context, app) {
+  routes(route, shared, app) {
+    const context = forGuests(shared);
     const { db } = context;
     app.addHook('onRequest', async (request, reply) => {
       if (request.routeOptions.url?.startsWith('/g/')) reply.headers(PRIVATE_HEADERS);
     });
-    app.addHook('onRequest', (request, reply) => guardCustomHost(context, request, reply));
+    app.addHook('onRequest', (request, reply) => guardCustomHost(shared, request, reply));
 
     route('GET /g/:slug', async ({ params, reply }) => {
       const gallery = await findGallery(db, params.slug);
@@ -55,13 +57,13 @@ export const guests: Feature = {
     addFileRoutes(route, context);
 
     route('GET /events/:id/clusters/:clusterId/link', ({ event, params }) =>
-      describeSubjectLink(context, event.id, params.clusterId),
+      describeSubjectLink(shared, event.id, params.clusterId),
     );
     route('PUT /events/:id/clusters/:clusterId/link', ({ event, params }) =>
-      ensureSubjectLink(context, event.id, params.clusterId),
+      ensureSubjectLink(shared, event.id, params.clusterId),
     );
     route('DELETE /events/:id/clusters/:clusterId/link', ({ event, params }) =>
-      revokeSubjectLinks(context, event.id, params.clusterId),
+      revokeSubjectLinks(shared, event.id, params.clusterId),
     );
   },
 };
