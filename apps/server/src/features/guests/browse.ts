@@ -10,9 +10,11 @@ import type { Context } from '../../context';
 import { HttpError } from '../../errors';
 import { digest } from '../branding/mark';
 import type { StoredPicture } from '../branding/tables';
+import { latestVersion } from '../photos/repository';
 import type { Gallery } from './gallery';
 import { fileLink, linksEdition, toGuestPhotos } from './links';
-import { countVisible, latestVersion, listNewest } from './visible-photos';
+import { createTogether } from './together';
+import { countVisible, listNewest } from './visible-photos';
 
 // Counting is the one step that grows with the gallery, and every guest asks after each new photo.
 const counts = new LRUCache<string, number>({ max: 1000 });
@@ -60,7 +62,7 @@ export function describeGallery(context: Context, gallery: Gallery): GuestGaller
   };
 }
 
-export async function listPage(context: Context, gallery: Gallery, limit: number, cursor?: string): Promise<GuestPage> {
+async function readPage(context: Context, gallery: Gallery, limit: number, cursor?: string): Promise<GuestPage> {
   // Read first: what changes during the listing is then reported again, never missed.
   const version = await latestVersion(context.db, gallery.event.id);
   const [time, id] = cursor?.split('_') ?? [];
@@ -74,4 +76,12 @@ export async function listPage(context: Context, gallery: Gallery, limit: number
     next: last ? `${last.capturedAt.getTime()}_${last.id}` : null,
     count,
   };
+}
+
+const together = createTogether<GuestPage>();
+
+export function listPage(context: Context, gallery: Gallery, limit: number, cursor?: string): Promise<GuestPage> {
+  // The key holds all that the page depends on, so that nobody is answered from another's gallery.
+  const key = [gallery.slug, gallery.subjectId, linksEdition(gallery), limit, cursor].join(' ');
+  return together(key, null, () => readPage(context, gallery, limit, cursor));
 }

@@ -1,11 +1,12 @@
 import { MAX_GUEST_PAGE_SIZE, removalTag, type GuestUpdates, type StreamTopic } from '@gallery/contract';
 import type { Context } from '../../context';
+import { latestVersion } from '../photos/repository';
 import { countAt, requireWholeGallery, sinceMark } from './browse';
 import { openGallery, type Gallery } from './gallery';
 import { tokenRefused } from './guard';
 import { linksEdition, toGuestPhotos } from './links';
 import { createTogether } from './together';
-import { changedSince, findVisible, latestVersion } from './visible-photos';
+import { changedSince, findVisible } from './visible-photos';
 
 const WAKING_TOPICS: StreamTopic[] = ['event', 'branding'];
 

@@ -63,12 +63,6 @@ export function listInTimeOrder(db: Db, scope: Scope & { subjectId: string }): P
   return visible(db, scope).select(COLUMNS).orderBy('capturedAt').orderBy('id').execute();
 }
 
-/** The event's change counter. */
-export async function latestVersion(db: Db, eventId: string): Promise<number> {
-  const newest = db.selectFrom('photos').select('version').where('eventId', '=', eventId).orderBy('version', 'desc');
-  return (await newest.limit(1).executeTakeFirst())?.version ?? 0;
-}
-
 /** Ids only, visible or not. */
 export async function changedSince(db: Db, eventId: string, version: number, limit: number): Promise<string[]> {
   const changed = db.selectFrom('photos').select('id').where('eventId', '=', eventId).where('version', '>', version);
