@@ -44,14 +44,10 @@ export async function ownedEventIds(db: Db, ownerId: string): Promise<string[]> 
   return (await db.selectFrom('events').select('id').where('ownerId', '=', ownerId).execute()).map(({ id }) => id);
 }
 
-/** Originals and full-size edits. Thumbnails and previews are the server's own overhead. */
-export async function storedBytes(db: Db, userId: string): Promise<number> {
-  const owned = sql`event_id in (select id from events where owner_id = ${userId})`;
+export async function editedBytes(db: Db, userId: string): Promise<number> {
   const { rows } = await sql<{ bytes: number }>`
-    select coalesce(sum(byte_size), 0)::bigint as bytes from (
-      select byte_size from photo_files where ${owned} and upload_state = 'uploaded'
-      union all
-      select byte_size from edits where ${owned}) as files`.execute(db);
+    select coalesce(sum(byte_size), 0)::bigint as bytes from edits
+    where event_id in (select id from events where owner_id = ${userId})`.execute(db);
   return rows[0]!.bytes;
 }
 

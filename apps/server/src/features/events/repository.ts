@@ -28,14 +28,16 @@ export function inEvent<T>(db: Db, eventId: string, work: (tx: Tx, event: EventR
   });
 }
 
-export type EventSummary = EventRow & { photoCount: number; coverKey: string | null };
+export type EventSummary = EventRow & { version: number | null; coverKey: string | null };
 
 export function summariseEvents(db: Db, column: 'id' | 'ownerId', value: string): Promise<EventSummary[]> {
   return db
     .selectFrom('events')
     .selectAll()
     .select([
-      sql<number>`(select count(*) from photos where event_id = events.id and not deleted)`.as('photoCount'),
+      sql<number | null>`(select version from photos where event_id = events.id order by version desc limit 1)`.as(
+        'version',
+      ),
       sql<string | null>`(
         select coalesce(edit_thumb_key, thumb_key) from photos
         where event_id = events.id and not deleted and cull_state <> 'rejected' and thumb_key is not null
@@ -45,6 +47,19 @@ export function summariseEvents(db: Db, column: 'id' | 'ownerId', value: string)
     .orderBy('date', 'desc')
     .orderBy('createdAt', 'desc')
     .execute();
+}
+
+export interface EventTotals {
+  photoCount: number;
+  originalBytes: number;
+}
+
+export async function addUpEvent(db: Db, id: string): Promise<EventTotals> {
+  const { rows } = await sql<EventTotals>`select
+    (select count(*) from photos where event_id = ${id} and not deleted) as photo_count,
+    (select coalesce(sum(byte_size), 0)::bigint from photo_files where event_id = ${id} and upload_state = 'uploaded')
+      as original_bytes`.execute(db);
+  return rows[0]!;
 }
 
 export function insertEvent(db: Db, event: Insertable<EventsTable>): Promise<EventRow> {

@@ -4,16 +4,15 @@ import { notFound } from '../../errors';
 import { ownerImageUrl } from '../../store/media-urls';
 import { shareOrigins } from '../domains/share-origin';
 import { summariseEvents, type EventSummary } from './repository';
+import { totalsOf } from './totals';
 
 type Deps = Pick<Context, 'db' | 'signer' | 'site'>;
 
-function toView(
-  { signer }: Deps,
-  { passwordHash, coverKey, createdAt, ...event }: EventSummary,
-  origin: string,
-): GalleryEvent {
+async function toView({ db, signer }: Deps, summary: EventSummary, origin: string): Promise<GalleryEvent> {
+  const { passwordHash, coverKey, createdAt, ...event } = summary;
   return {
     ...event,
+    photoCount: (await totalsOf(db, summary)).photoCount,
     shareUrl: `${origin}/g/${event.shareSlug}`,
     hasPassword: passwordHash !== null,
     coverUrl: ownerImageUrl(signer, coverKey),
@@ -23,7 +22,11 @@ function toView(
 
 export async function eventViews(deps: Deps, ownerId: string): Promise<GalleryEvent[]> {
   const originOf = await shareOrigins(deps, { ownerId });
-  return (await summariseEvents(deps.db, 'ownerId', ownerId)).map((event) => toView(deps, event, originOf(event.id)));
+  const views: GalleryEvent[] = [];
+  // One at a time, so that other requests get a turn between the events that must be counted.
+  for (const event of await summariseEvents(deps.db, 'ownerId', ownerId))
+    views.push(await toView(deps, event, originOf(event.id)));
+  return views;
 }
 
 export async function eventView(deps: Deps, eventId: string): Promise<GalleryEvent> {
