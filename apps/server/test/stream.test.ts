@@ -88,3 +88,15 @@ test('only the owner may listen, and not past the end of the event or the size l
   await owner.api('DELETE /events/:id', { params: { id } });
   expect((await closed)[0]).toBe(1008);
 });
+
+test("an account's open streams are limited, and a closed one makes room", async () => {
+  const account = await server.signUp();
+  const { id } = await account.createEvent();
+  const open = () => listen(id, `token=${account.token}`);
+  const streams = [];
+  for (let n = 0; n < 100; n++) streams.push(await open());
+  await expect(open()).rejects.toThrow(/429/);
+  streams.pop()!.socket.close();
+  streams.push(await until(() => open().catch(() => null)));
+  for (const { socket } of streams) socket.close();
+});

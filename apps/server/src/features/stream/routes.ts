@@ -1,6 +1,7 @@
 import { id } from '@gallery/contract';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
+import { HttpError } from '../../errors';
 import type { Feature } from '../../feature';
 import { bearerToken, ownedEvent } from '../../http/guards';
 import { findSessionUser } from '../accounts/repository';
@@ -8,6 +9,9 @@ import { authenticate } from '../accounts/sessions';
 import { findEvent } from '../events/repository';
 import { latestVersion } from '../photos/repository';
 import { follow, type Following } from './follower';
+
+/** In each process. A device that is refused polls instead. */
+const MAX_STREAMS_PER_ACCOUNT = 100;
 
 const schema = {
   summary: 'WebSocket of live changes. A browser cannot set its headers, so the token may be in the query',
@@ -23,21 +27,30 @@ interface StreamRequest {
 export const stream: Feature = {
   routes(_route, context, app) {
     const { db, signer } = context;
-    const admitted = new WeakMap<FastifyRequest, Following>();
+    const admitted = new WeakMap<FastifyRequest, Following & { ownerId: string }>();
+    const openStreams = new Map<string, number>();
 
     async function admit(request: FastifyRequest<StreamRequest>): Promise<void> {
       const token = bearerToken(request) ?? request.query.token;
       const event = await ownedEvent(context, await authenticate(context, token), request.params.id);
+      if ((openStreams.get(event.ownerId) ?? 0) >= MAX_STREAMS_PER_ACCOUNT) {
+        throw new HttpError(429, 'rate_limited', 'This account has too many live streams open.');
+      }
       const { sid } = (await signer.readToken<{ sid: string }>('user', token))!;
       admitted.set(request, {
         eventId: event.id,
+        ownerId: event.ownerId,
         since: request.query.since ?? (await latestVersion(db, event.id)),
         isAllowed: async () => Boolean((await findSessionUser(db, sid)) && (await findEvent(db, event.id))),
       });
     }
 
-    app.get<StreamRequest>('/events/:id/stream', { websocket: true, schema, preHandler: admit }, (socket, request) =>
-      follow(context, socket, admitted.get(request)!),
-    );
+    app.get<StreamRequest>('/events/:id/stream', { websocket: true, schema, preHandler: admit }, (socket, request) => {
+      const { ownerId, ...following } = admitted.get(request)!;
+      const count = (change: number): void => void openStreams.set(ownerId, (openStreams.get(ownerId) ?? 0) + change);
+      count(1);
+      socket.once('close', () => count(-1));
+      follow(context, socket, following);
+    });
   },
 };
