@@ -1,11 +1,11 @@
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import type { Context } from '../context';
 import type { Feature } from '../feature';
 import { handleError } from './error-handler';
@@ -44,12 +44,14 @@ export async function buildApp(context: Context, features: Feature[]): Promise<F
   app.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler).setErrorHandler(handleError);
   acceptJson(app);
 
-  await app.register(helmet, {
+  // Built once. Fastify's plugin for it builds the policy again for each request.
+  const secure = helmet({
     contentSecurityPolicy: { directives: PAGE_POLICY },
     strictTransportSecurity: context.config.PUBLIC_URL?.startsWith('https:') ? { includeSubDomains: false } : false,
     // Social sign-in answers through a pop-up's opener.
     crossOriginOpenerPolicy: false,
   });
+  app.addHook('onRequest', (request, reply, done) => secure(request.raw, reply.raw, () => done()));
   await app.register(compress, { globalDecompression: false, threshold: 4096, customTypes: /^text\/|json|javascript/ });
   await app.register(cookie);
   await app.register(multipart, { limits: { fileSize: MAX_FORM_FILE_BYTES, files: 1, fields: 10, fieldSize: 16_384 } });

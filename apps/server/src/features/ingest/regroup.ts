@@ -43,7 +43,7 @@ export async function regroup(jobs: JobQueue, tx: Tx, event: EventRow, file: Fil
   if (sibling && isPair(file, sibling)) return file;
   if (sibling) await split(jobs, tx, file, sibling);
 
-  const alone = (await findFile(tx, file.id))!;
+  const alone = sibling ? (await findFile(tx, file.id))! : file;
   const partner = await findPartner(tx, alone);
   if (partner?.uploadState !== 'uploaded') return alone;
   await merge(tx, event, alone, partner);
