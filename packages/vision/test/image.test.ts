@@ -8,7 +8,7 @@ import { decodeImage, encodeDelivery, encodePreview, inspectFile, isFileFault, o
 import { codedProfile } from '../src/image/colour-profiles';
 import { withProfile } from '../src/image/jpeg-segments';
 import { describeFile } from '../src/image/describe';
-import { expectPatches, fakeNef, PATCHES, patches, storedAs } from './patches';
+import { expectPatches, fakeNef, PATCHES, patches, storedAs, withEmptyProfile, withSecondImage } from './patches';
 
 const folder = await mkdtemp(join(tmpdir(), 'image-test-'));
 afterAll(() => rm(folder, { recursive: true }));
@@ -38,6 +38,33 @@ describe.each([1, 2, 3, 4, 5, 6, 7, 8])('orientation %i', (orientation) => {
     const raw = fakeNef(orientation, small, large, small);
     expect((await inspectFile(await saved(raw))).kind).toBe('raw');
     expectPatches(await decodeImage(raw));
+  });
+});
+
+describe("a camera's screen copy", () => {
+  const thumbOf = async (jpeg: Buffer) => decodeImage((await described(jpeg)).thumb!);
+  const other = (width = 640, height = 320) => patches(PATCHES.toReversed(), width, height).jpeg().toBuffer();
+
+  test("makes the thumbnail, with the photo's orientation and profile, and nothing else", async () => {
+    const photo = await patches(PATCHES.toReversed(), 800, 1600)
+      .withMetadata({ orientation: 6 })
+      .withIccProfile('p3')
+      .jpeg()
+      .toBuffer();
+    const inP3 = await (await storedAs(6)).withIccProfile('p3').png().toBuffer();
+    const jpeg = withSecondImage(photo, await sharp(inP3, { ignoreIcc: true }).jpeg({ quality: 95 }).toBuffer());
+    expectPatches(await thumbOf(jpeg));
+    expect(Buffer.compare((await decodeImage(jpeg)).data, (await decodeImage(photo)).data)).toBe(0);
+  });
+
+  test.each([
+    ['a gain map', () => other(), 0],
+    ['of another shape', () => other(640, 480), undefined],
+    ['too small', () => other(320, 160), undefined],
+    ['cut short', async () => (await other()).subarray(0, -900), undefined],
+    ['damaged', async () => (await other()).fill(0xff, 30, 60).fill(0, 180, 200), undefined],
+  ])('is passed over when it is %s', async (_name, second, type) => {
+    expectPatches(await thumbOf(withSecondImage(await patches().jpeg().toBuffer(), await second(), type)));
   });
 });
 
@@ -96,6 +123,11 @@ describe('colour', () => {
       .jpeg()
       .toBuffer();
     expectPatches(await decodeImage(withProfile(jpeg, codedProfile(9, transfer)!)), greys(0, 100, 231, 253));
+  });
+
+  test('a HEIC whose profile was stripped is read as sRGB', async () => {
+    const stripped = withEmptyProfile(await fixture('patches-p3-rotated.heic'));
+    expectPatches(await decodeImage(stripped), PATCHES, 35);
   });
 
   test('a HEIF that names its colour space by code', async () => {

@@ -55,3 +55,28 @@ export function fakeNef(orientation: number, ...previews: Buffer[]) {
   const losslessSensorData = Buffer.from('ffd8ffc3000e0e0fa01770020111000211 00ffda000a'.replace(' ', ''), 'hex');
   return Buffer.concat([head, make, losslessSensorData, Buffer.alloc(500, 7), ...previews]);
 }
+
+/** A JPEG with a second image appended and listed in a Multi-Picture index, by default as a camera's screen copy. */
+export function withSecondImage(jpeg: Buffer, second: Buffer, type = 0x010002) {
+  const words = (...values: number[]) => Buffer.from(Uint32Array.from(values).buffer);
+  const head = Buffer.from('ffd8ffe200404d50460049492a00080000000100', 'hex');
+  const [indexAt, length] = [10, jpeg.length + 66];
+  const entryTag = words(0xb002 | (7 << 16), 32, 26, 0);
+  const entries = words(0x030000, length, 0, 0, type, second.length, length - indexAt, 0);
+  return Buffer.concat([head, entryTag, entries, jpeg.subarray(2), second]);
+}
+
+/** As a tool that strips metadata leaves a HEIC: the profile's box is there, with nothing in it. */
+export function withEmptyProfile(heic: Buffer) {
+  const box = heic.indexOf('colrprof') - 4;
+  const lost = heic.readUInt32BE(box) - 12;
+  const metaEnd = heic.indexOf('meta') - 4 + heic.readUInt32BE(heic.indexOf('meta') - 4);
+  // Padding keeps the pixels where the index says that they are.
+  const padding = Buffer.concat([Buffer.from([0, 0, lost >> 8, lost & 255]), Buffer.from('free'.padEnd(lost - 4))]);
+  const kept = [heic.subarray(0, box + 12), heic.subarray(box + 12 + lost, metaEnd), padding, heic.subarray(metaEnd)];
+  const stripped = Buffer.concat(kept);
+  for (const at of ['meta', 'iprp', 'ipco', 'colrprof'].map((name) => heic.indexOf(name) - 4)) {
+    stripped.writeUInt32BE(heic.readUInt32BE(at) - lost, at);
+  }
+  return stripped;
+}

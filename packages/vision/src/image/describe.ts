@@ -2,7 +2,7 @@ import type { CaptureDetails } from '@gallery/contract';
 import { isFileFault } from '../errors';
 import { encodeThumbnail } from './encode';
 import { captureInstant, readMetadata, type PhotoMetadata } from './exif';
-import { openImage } from './open';
+import { type OpenedImage, openImage } from './open';
 import { readSource } from './source';
 
 export interface DescribeInput {
@@ -23,6 +23,13 @@ export type FileDescription = Capture &
     | { width: 0; height: 0; thumb: null; error: string }
   );
 
+/** A damaged copy must not cost a sound photo its thumbnail. */
+function thumbnailOf({ screenCopy, pipeline }: OpenedImage): Promise<Buffer> {
+  const copy = screenCopy();
+  const fromPhoto = (): Promise<Buffer> => encodeThumbnail(pipeline());
+  return copy ? encodeThumbnail(copy).catch(fromPhoto) : fromPhoto();
+}
+
 /** The quick first look at an upload. A file that cannot be decoded still gives its metadata, with the reason. */
 export async function describeFile({ path, timeZone }: DescribeInput): Promise<FileDescription> {
   const captureOf = (metadata: PhotoMetadata): Capture => ({
@@ -32,8 +39,9 @@ export async function describeFile({ path, timeZone }: DescribeInput): Promise<F
   });
   const file = await readSource(path);
   try {
-    const { metadata, width, height, pipeline } = await openImage(file);
-    return { ...captureOf(metadata), width, height, thumb: await encodeThumbnail(pipeline()), error: null };
+    const opened = await openImage(file);
+    const { metadata, width, height } = opened;
+    return { ...captureOf(metadata), width, height, thumb: await thumbnailOf(opened), error: null };
   } catch (error) {
     if (!isFileFault(error)) throw error;
     return { ...captureOf(readMetadata(file)), width: 0, height: 0, thumb: null, error: error.message };

@@ -1,5 +1,5 @@
 import type { CaptureDetails } from '@gallery/contract';
-import ExifReader, { type ExpandedTags } from 'exifreader';
+import ExifReader, { type ExpandedTags, type IncludeTagsOptions } from 'exifreader';
 import { DateTime } from 'luxon';
 
 /** Tag values by name: a list of strings, a number, or a numerator and denominator. */
@@ -23,10 +23,12 @@ const REDUCED_RESOLUTION = 1;
 const FUJIFILM_MAGIC = 'FUJIFILMCCD-RAW';
 const RAF_JPEG_POINTER = 84;
 const CR3_HEAD_BYTES = 256 * 1024;
+/** The Multi-Picture Format's large thumbnails. Its other types are not the picture: gain maps, depth and other views. */
+const SCREEN_COPY_TYPES = [0x010001, 0x010002];
 
-function loadTags(bytes: Buffer): ExpandedTags {
+function loadTags(bytes: Buffer, includeTags: IncludeTagsOptions = { exif: true, xmp: true }): ExpandedTags {
   try {
-    return ExifReader.load(bytes, { expanded: true, includeTags: { exif: true, xmp: true } });
+    return ExifReader.load(bytes, { expanded: true, includeTags });
   } catch {
     // Missing or damaged metadata does not make the picture unusable.
     return {};
@@ -104,6 +106,13 @@ export function readMetadata(bytes: Buffer): PhotoMetadata {
     // The standard's mark is R03; older Canon bodies leave R98 beside an uncalibrated colour space.
     isAdobeRgb: interop === 'R03' || colourSpace === ADOBE_RGB || (colourSpace === UNCALIBRATED && interop === 'R98'),
   };
+}
+
+/** The screen-sized JPEG that a camera appends to its JPEG. */
+export function readScreenCopy(jpeg: Buffer): Buffer | null {
+  const images = loadTags(jpeg, { mpf: true }).mpf?.Images ?? [];
+  const copy = images.find(({ ImageType }) => SCREEN_COPY_TYPES.includes(ImageType.value));
+  return copy ? Buffer.from(copy.image) : null;
 }
 
 /** A RAW's first image is a small preview; a TIFF exported from an editor begins with the picture itself. */

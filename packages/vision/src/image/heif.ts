@@ -1,13 +1,21 @@
+import { MAX_PIXELS } from '@gallery/contract/rules';
 import sharp from 'sharp';
 import { VisionError } from '../errors';
 import { codedProfile } from './colour-profiles';
 import { withProfile } from './jpeg-segments';
 
+const PROFILE_BOXES = ['colrprof', 'colrrICC'];
 const COLOUR_CODES_BOX = 'colrnclx';
 const HEAD_BYTES = 64 * 1024;
 
 const BOX_HEADER_BYTES = 16;
 const LONG_SIZE = 1;
+const SIZE_BYTES = 4;
+
+/** What `heic-decode` lists, of which its published types name only a part. */
+type HeifImages = { width: number; height: number; decode(): Promise<{ data: Uint8ClampedArray }> }[] & {
+  dispose(): void;
+};
 
 /** The decoder would leave a cut-off file's missing tiles blank, and report nothing. */
 function isCutOff(heif: Buffer): boolean {
@@ -21,6 +29,17 @@ function isCutOff(heif: Buffer): boolean {
   return false;
 }
 
+/** Tools that strip a photo's metadata leave the box behind, empty. */
+function embeddedProfile(heif: Buffer): Buffer | null {
+  for (const name of PROFILE_BOXES) {
+    const at = heif.subarray(0, HEAD_BYTES).indexOf(name, SIZE_BYTES);
+    if (at < 0) continue;
+    const profile = heif.subarray(at + name.length, at - SIZE_BYTES + heif.readUInt32BE(at - SIZE_BYTES));
+    if (profile.length > 0) return profile;
+  }
+  return null;
+}
+
 function profileFromCodes(heif: Buffer): Buffer | null {
   const box = heif.subarray(0, HEAD_BYTES).indexOf(COLOUR_CODES_BOX);
   if (box < 0) return null;
@@ -28,18 +47,29 @@ function profileFromCodes(heif: Buffer): Buffer | null {
   return codedProfile(heif.readUInt16BE(codes), heif.readUInt16BE(codes + 2));
 }
 
+async function decodeHeif(heif: Buffer): Promise<{ data: Uint8ClampedArray; width: number; height: number }> {
+  const { default: decoder } = await import('heic-decode');
+  const images = (await decoder.all({ buffer: heif })) as HeifImages;
+  try {
+    const { width, height, decode } = images[0]!;
+    if (width * height > MAX_PIXELS) throw new VisionError('too-many-pixels');
+    return { data: (await decode()).data, width, height };
+  } finally {
+    images.dispose();
+  }
+}
+
 /**
  * sharp's build has no HEVC decoder, and the WebAssembly one returns bare upright pixels. A JPEG of top quality
  * carries them, with their profile, into the pipeline that every other photo takes.
  */
-export async function heifToJpeg(heif: Buffer, embeddedProfile: Buffer | undefined): Promise<Buffer> {
+export async function heifToJpeg(heif: Buffer): Promise<Buffer> {
   if (isCutOff(heif)) throw new VisionError('undecodable');
-  const { default: decodeHeif } = await import('heic-decode');
-  const { data, width, height } = await decodeHeif({ buffer: heif });
+  const { data, width, height } = await decodeHeif(heif);
   const jpeg = await sharp(data, { raw: { width, height, channels: 4 } })
     .flatten({ background: 'white' })
     .jpeg({ quality: 100, chromaSubsampling: '4:4:4', optimiseCoding: false })
     .toBuffer();
-  const profile = embeddedProfile ?? profileFromCodes(heif);
+  const profile = embeddedProfile(heif) ?? profileFromCodes(heif);
   return profile ? withProfile(jpeg, profile) : jpeg;
 }

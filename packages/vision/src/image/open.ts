@@ -2,7 +2,7 @@ import { MAX_PIXELS, type FileKind } from '@gallery/contract/rules';
 import sharp, { type Metadata, type Sharp } from 'sharp';
 import { VisionError } from '../errors';
 import { adobeRgbProfile } from './colour-profiles';
-import { readMetadata, type PhotoMetadata } from './exif';
+import { readMetadata, readScreenCopy, type PhotoMetadata } from './exif';
 import { heifToJpeg } from './heif';
 import { recogniseFile } from './inspect';
 import { largestEmbeddedJpeg, withOrientation, withProfile } from './jpeg-segments';
@@ -10,7 +10,9 @@ import type { RgbImage } from './rgb-image';
 import { readSource, type ImageSource } from './source';
 
 /** Anything smaller is a camera's index thumbnail, or one tile of the sensor data. */
-const MIN_RAW_PREVIEW_EDGE = 600;
+const MIN_PREVIEW_EDGE = 600;
+/** Cameras round a copy's sides to whole blocks, which changes its shape by up to this share. */
+const SAME_SHAPE = 0.015;
 
 export interface DecodeOptions {
   /** The longer side is reduced to this, while decoding where the format allows. Never enlarges. */
@@ -26,6 +28,8 @@ export interface OpenedImage {
   /** A fresh pipeline that yields upright 8-bit sRGB without alpha. Finish it inside `decoding`. */
   pipeline(options?: DecodeOptions): Sharp;
   decode(options?: DecodeOptions): Promise<RgbImage>;
+  /** The same picture from the screen-sized copy that cameras put in a JPEG, which decodes ten times as fast. */
+  screenCopy(): Sharp | null;
 }
 
 /** Damage past the header shows only when the pixels are read; this gives such a failure its typed error. */
@@ -60,18 +64,43 @@ async function readHeader(bytes: Buffer): Promise<Metadata> {
 
 function rawPreview(raw: Buffer, orientation: number): Buffer {
   const preview = largestEmbeddedJpeg(raw);
-  if (!preview || Math.max(preview.width, preview.height) < MIN_RAW_PREVIEW_EDGE) throw new VisionError('no-preview');
+  if (!preview || Math.max(preview.width, preview.height) < MIN_PREVIEW_EDGE) throw new VisionError('no-preview');
   return withOrientation(preview.bytes, orientation);
 }
 
-/** Bytes from which sharp alone gets the right orientation and colour. */
-async function normalise(file: Buffer, kind: FileKind, metadata: PhotoMetadata): Promise<[Buffer, Metadata]> {
+interface Normalised {
+  /** From these, sharp alone gets the right orientation and colour. */
+  bytes: Buffer;
+  header: Metadata;
+  profile: Buffer | undefined;
+}
+
+async function normalise(file: Buffer, kind: FileKind, metadata: PhotoMetadata): Promise<Normalised> {
   let bytes = file;
   if (kind === 'raw') bytes = rawPreview(file, metadata.orientation);
-  if (kind === 'heif') bytes = await heifToJpeg(file, (await readHeader(file)).icc);
+  if (kind === 'heif') bytes = await heifToJpeg(file);
   const header = await readHeader(bytes);
   const needsProfile = metadata.isAdobeRgb && (kind === 'jpeg' || kind === 'raw') && !header.icc;
-  return [needsProfile && header.channels === 3 ? withProfile(bytes, adobeRgbProfile()) : bytes, header];
+  if (!needsProfile || header.channels !== 3) return { bytes, header, profile: header.icc };
+  const profile = adobeRgbProfile();
+  return { bytes: withProfile(bytes, profile), header, profile };
+}
+
+function pipelineOf(bytes: Buffer, { maxEdge }: DecodeOptions = {}): Sharp {
+  // Cameras write JPEGs with harmless warnings, which sharp refuses by default.
+  return fitWithin(sharp(bytes, { autoOrient: true, failOn: 'error', limitInputPixels: MAX_PIXELS }), maxEdge)
+    .flatten({ background: 'white' })
+    .toColourspace('srgb');
+}
+
+/** The copy states no orientation or profile of its own. One of another shape is letterboxed, or out of date. */
+function screenCopyOf(jpeg: Buffer, { header, profile }: Normalised): Sharp | null {
+  const bytes = readScreenCopy(jpeg);
+  const copy = bytes && largestEmbeddedJpeg(bytes);
+  if (!copy || Math.max(copy.width, copy.height) < MIN_PREVIEW_EDGE) return null;
+  if (Math.abs((copy.width * header.height) / (copy.height * header.width) - 1) > SAME_SHAPE) return null;
+  const upright = withOrientation(copy.bytes, header.orientation ?? 1);
+  return pipelineOf(profile ? withProfile(upright, profile) : upright);
 }
 
 /** Opens any supported photo, recognised by its bytes. Throws a `VisionError`. */
@@ -80,20 +109,16 @@ export async function openImage(source: ImageSource): Promise<OpenedImage> {
   const { kind } = await decoding(recogniseFile(file));
   if (kind === null) throw new VisionError('not-a-photo');
   const metadata = readMetadata(file);
-  const [bytes, header] = await decoding(normalise(file, kind, metadata));
-
-  const pipeline = ({ maxEdge }: DecodeOptions = {}): Sharp =>
-    // Cameras write JPEGs with harmless warnings, which sharp refuses by default.
-    fitWithin(sharp(bytes, { autoOrient: true, failOn: 'error', limitInputPixels: MAX_PIXELS }), maxEdge)
-      .flatten({ background: 'white' })
-      .toColourspace('srgb');
+  const normalised = await decoding(normalise(file, kind, metadata));
+  const pipeline = (options?: DecodeOptions): Sharp => pipelineOf(normalised.bytes, options);
 
   return {
     kind,
-    ...header.autoOrient,
+    ...normalised.header.autoOrient,
     metadata,
     pipeline,
     decode: (options) => decoding(toRgbImage(pipeline(options))),
+    screenCopy: () => (kind === 'jpeg' ? screenCopyOf(file, normalised) : null),
   };
 }
 
