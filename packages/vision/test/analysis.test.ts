@@ -175,6 +175,16 @@ describe('blur', () => {
     expect(await reasonFor(await defocused(scene, 0.002))).toBe('blur');
   });
 
+  test('a plain scene is kept when its outlines are crisp and a closer look finds fine detail', async () => {
+    const svg = `<svg width="2000" height="1400"><rect width="2000" height="1400" fill="#bbb"/>
+      <circle cx="500" cy="500" r="100" fill="#333"/><circle cx="1400" cy="800" r="120" fill="#444"/>
+      <path d="M1350 760h3v3h-3zM1440 800h3v3h-3zM1380 870h3v3h-3z" fill="#fff"/></svg>`;
+    const scene = await toRgbImage(sharp(Buffer.from(svg)).removeAlpha());
+    const [crisp, softer] = [await judge(scene), await judge(await defocused(scene, 0.0003))];
+    expect(crisp.scores.blur).toBeLessThan(CULL_THRESHOLDS.high);
+    expect(crisp.scores.blur).toBeLessThan(softer.scores.blur);
+  });
+
   test('the eyes decide: shallow focus is kept, and focus on the background is not', async () => {
     const sharpImage = await sample(6);
     const soft = await defocused(sharpImage, 0.005);

@@ -2,6 +2,7 @@ import { describeFaces, type FaceRecord } from '../faces/describe';
 import { findFaces } from '../faces/find-faces';
 import { encodePreview } from '../image/encode';
 import { openImage } from '../image/open';
+import { smallCopy } from '../image/small-copy';
 import type { ImageSource } from '../image/source';
 import type { Embedder } from '../models/manifest';
 import { assess, type Assessment } from './assess';
@@ -30,13 +31,14 @@ export interface Analysis extends Assessment {
 export async function analyse({ source, embedder }: AnalyseInput): Promise<Analysis> {
   const opened = await openImage(source);
   const image = await workingCopy(opened);
-  const faces = await findFaces(image);
+  const small = await smallCopy(image);
+  const faces = await findFaces(image, small);
   return {
     version: PIPELINE_VERSION,
     width: opened.width,
     height: opened.height,
     preview: await encodePreview(image),
-    ...(await assess(image, faces)),
+    ...(await assess(image, faces, small)),
     faces: embedder ? await describeFaces(image, faces, embedder) : [],
   };
 }

@@ -6,7 +6,7 @@ import type { RgbImage } from '../image/rgb-image';
 import { eyeSpan, measureOpenness, wearsSunglasses } from './eyes';
 import type { Cast, MainFace } from './main-faces';
 import { mouthOf } from './mouth';
-import { badness, ONLY_HIGH, type Scale } from './scale';
+import { badness, ONLY_HIGH, type Scale, squeezed } from './scale';
 
 const OPENNESS: Scale = { high: 0.158, medium: 0.13, low: 0.05 };
 /** Each face is one more chance of a false alarm, so every doubling of the faces asks this much more of a blink. */
@@ -16,8 +16,8 @@ const CROWD_MARGIN = 0.012;
 const MIN_EYE_SPAN = 20;
 /** Below this many, a distant squint cannot be told from a blink. */
 const SURE_EYE_SPAN = 36;
-/** The mesh model only guesses at the eyes of a face in profile. */
-const PROFILE_DEGREES = 45;
+/** Turned this far, a face is not posing for the lens, and the mesh model only guesses at its far eye. */
+const PROFILE_DEGREES = 35;
 const BOWED_DEGREES = 29;
 /** A head that is both lowered and turned by this much looks at something. In company, less is proof enough. */
 const ASIDE_DEGREES = { alone: 20, inCompany: 14 };
@@ -25,7 +25,7 @@ const ASIDE_DEGREES = { alone: 20, inCompany: 14 };
 const GROUP_SHARE = 0.1;
 
 // In eye spans. A posed smile parts the lips less, and a blink in one is a blink.
-const LAUGH = { gap: 0.2, width: 0.68 };
+const LAUGH = { gap: 0.2, width: 0.64 };
 const SHOUT_GAP = 0.3;
 /** Lips this near to another face touch it. */
 const KISS_REACH = 0.25;
@@ -50,11 +50,7 @@ function allowanceFor(face: Face, others: Face[]): EyeReading['allowance'] {
   return pitch > BOWED_DEGREES || Math.min(pitch, Math.abs(yaw)) > aside ? 'glance' : null;
 }
 
-/** Keeps the order of the scores that it lowers, so that a burst still prefers the more open eyes. */
-function excused(score: number): number {
-  const { high } = CULL_THRESHOLDS;
-  return score <= high ? score : high + ((score - high) * (ONLY_HIGH - high)) / (1 - high);
-}
+const excused = (score: number): number => squeezed(score, CULL_THRESHOLDS.high, ONLY_HIGH);
 
 async function readFace(image: RgbImage, member: MainFace, cast: Cast, photoBlur: number): Promise<EyeReading> {
   const { face, blur, isDistant } = member;

@@ -6,6 +6,8 @@ const COS = Float64Array.from({ length: DIRECTIONS }, (_, index) => Math.cos((in
 const SIN = Float64Array.from({ length: DIRECTIONS }, (_, index) => Math.sin((index * Math.PI) / DIRECTIONS));
 /** Derivatives reach two pixels out, and the outermost pixel is not smoothed. */
 const MARGIN = 3;
+/** For each pixel: dx, dy, dxx, dyy and dxy. */
+const DERIVATIVES = 5;
 
 const NOISE_TILE = 24;
 /** The quietest quarter of a photo holds little but noise. */
@@ -32,6 +34,10 @@ export interface EdgeSums {
   curvature4: Float64Array;
 }
 
+function square(value: number): number {
+  return value * value;
+}
+
 export function tilesOf({ width, height }: Luma, side: number): Box[][] {
   const [columns, rows] = [width, height].map((length) => Math.max(Math.round(length / side), 1)) as [number, number];
   const size = { width: width / columns, height: height / rows };
@@ -44,11 +50,13 @@ export function tilesOf({ width, height }: Luma, side: number): Box[][] {
 function curvatureVariance(image: Luma, box: Box): number {
   const { data, width } = image;
   const { left, top, right, bottom } = pixelRange(box, image, MARGIN);
-  let [across, down, pixels] = [0, 0, 0];
+  let across = 0;
+  let down = 0;
+  let pixels = 0;
   for (let y = top; y < bottom; y += 2) {
     for (let at = y * width + left; at < y * width + right; at += 2, pixels++) {
-      across += ((data[at - 2]! - 2 * data[at]! + data[at + 2]!) / 4) ** 2;
-      down += ((data[at - 2 * width]! - 2 * data[at]! + data[at + 2 * width]!) / 4) ** 2;
+      across += square((data[at - 2]! - 2 * data[at]! + data[at + 2]!) / 4);
+      down += square((data[at - 2 * width]! - 2 * data[at]! + data[at + 2 * width]!) / 4);
     }
   }
   return Math.min(across, down) / Math.max(pixels, 1);
@@ -68,29 +76,56 @@ const noSums = (): EdgeSums => ({
   curvature4: new Float64Array(DIRECTIONS),
 });
 
+/** Adds a row's edges in one direction and at a right angle to it, since the two share most of their terms. */
+function addCrossedPair(sums: EdgeSums, row: Float64Array, direction: number): void {
+  const cos = COS[direction]!;
+  const sin = SIN[direction]!;
+  let slope4 = 0;
+  let curvature2 = 0;
+  let curvature4 = 0;
+  let crossSlope4 = 0;
+  let crossCurvature2 = 0;
+  let crossCurvature4 = 0;
+  for (let at = 0; at < row.length; at += DERIVATIVES) {
+    const dx = row[at]!;
+    const dy = row[at + 1]!;
+    const dxx = row[at + 2]!;
+    const dyy = row[at + 3]!;
+    const slope = square(dx * cos + dy * sin);
+    const crossSlope = square(dy * cos - dx * sin);
+    const curvature = dxx * (cos * cos) + row[at + 4]! * (2 * cos * sin) + dyy * (sin * sin);
+    const crossCurvature = dxx + dyy - curvature;
+    slope4 += square(slope);
+    curvature2 += square(curvature);
+    curvature4 += square(square(curvature));
+    crossSlope4 += square(crossSlope);
+    crossCurvature2 += square(crossCurvature);
+    crossCurvature4 += square(square(crossCurvature));
+  }
+  const cross = direction + DIRECTIONS / 2;
+  sums.slope4[direction]! += slope4;
+  sums.curvature2[direction]! += curvature2;
+  sums.curvature4[direction]! += curvature4;
+  sums.slope4[cross]! += crossSlope4;
+  sums.curvature2[cross]! += crossCurvature2;
+  sums.curvature4[cross]! += crossCurvature4;
+}
+
 export function sumEdges(map: EdgeMap, box: Box): EdgeSums {
   const { data, width } = map;
   const { left, top, right, bottom } = pixelRange(box, map, MARGIN);
   const sums = noSums();
-  const { slope4, curvature2, curvature4 } = sums;
+  const length = Math.max(right - left, 0) * DERIVATIVES;
+  const row = new Float64Array(length);
   for (let y = top; y < bottom; y++) {
-    for (let at = y * width + left; at < y * width + right; at++, sums.pixels++) {
-      const dx = (data[at + 1]! - data[at - 1]!) / 2;
-      const dy = (data[at + width]! - data[at - width]!) / 2;
-      const dxx = (data[at - 2]! - 2 * data[at]! + data[at + 2]!) / 4;
-      const dyy = (data[at - 2 * width]! - 2 * data[at]! + data[at + 2 * width]!) / 4;
-      const dxy = (data[at + width + 1]! - data[at + width - 1]! - data[at - width + 1]! + data[at - width - 1]!) / 4;
-      for (let direction = 0; direction < DIRECTIONS; direction++) {
-        const cos = COS[direction]!;
-        const sin = SIN[direction]!;
-        const slope = dx * cos + dy * sin;
-        const curvature = dxx * cos * cos + 2 * dxy * cos * sin + dyy * sin * sin;
-        const squared = curvature * curvature;
-        slope4[direction]! += slope * slope * slope * slope;
-        curvature2[direction]! += squared;
-        curvature4[direction]! += squared * squared;
-      }
+    for (let at = y * width + left, to = 0; to < length; at++, to += DERIVATIVES, sums.pixels++) {
+      row[to] = (data[at + 1]! - data[at - 1]!) / 2;
+      row[to + 1] = (data[at + width]! - data[at - width]!) / 2;
+      row[to + 2] = (data[at - 2]! - 2 * data[at]! + data[at + 2]!) / 4;
+      row[to + 3] = (data[at - 2 * width]! - 2 * data[at]! + data[at + 2 * width]!) / 4;
+      row[to + 4] = (data[at + width + 1]! - data[at + width - 1]! - data[at - width + 1]! + data[at - width - 1]!) / 4;
     }
+    for (let direction = 0; direction < DIRECTIONS / 2; direction++) addCrossedPair(sums, row, direction);
   }
   return sums;
 }

@@ -17,3 +17,8 @@ export function badness(value: number, scale: Scale): number {
   const better = (value - scale.medium) / (scale.high - scale.medium);
   return better <= 1 ? medium - better * (medium - high) : high * Math.exp(1 - better);
 }
+
+/** Fits the scores above `from` under `to`. Their order is kept, so that a burst still prefers the better frame. */
+export function squeezed(score: number, from: number, to: number): number {
+  return score <= from ? score : from + ((score - from) * (to - from)) / (1 - from);
+}

@@ -1,5 +1,6 @@
 import { toRgbImage, toSharp } from '../image/open';
 import type { RgbImage } from '../image/rgb-image';
+import { SMALL_EDGE, smallCopy } from '../image/small-copy';
 import { detectorModel } from '../models/load';
 import { DETECTOR } from '../models/manifest';
 import type { Planes } from '../models/session';
@@ -23,7 +24,7 @@ export interface Detection {
 }
 
 /** The detector sees faces of about 12 to 120 pixels, so it looks at each photo at these long edges. */
-const USUAL_SIZES = [640, 256, 96];
+const USUAL_SIZES = [SMALL_EDGE, 256, 96];
 /** Twice the cost of all the others together, so it is used only where small faces are likely. */
 const FINE_SIZE = 1024;
 /** Catches a hard close-up that falls between the usual sizes. */
@@ -98,11 +99,11 @@ async function scan(level: RgbImage, toImage: number): Promise<Detection[]> {
   return found;
 }
 
-/** Every cell that may hold a face, at each of these long edges, which come largest first. */
-export async function scanAtSizes(image: RgbImage, sizes: number[]): Promise<Detection[]> {
+/** Every cell that may hold a face, at each of these long edges, which come largest first. `start` is a copy no smaller. */
+export async function scanAtSizes(image: RgbImage, sizes: number[], start = image): Promise<Detection[]> {
   const limit = Math.round(longEdge(image) * MAX_ENLARGEMENT);
   const found: Detection[][] = [];
-  let level = image;
+  let level = start;
   for (const size of new Set(sizes.map((wanted) => Math.min(wanted, limit)))) {
     level = await resizeToLongEdge(level, size);
     found.push(await scan(level, longEdge(image) / size));
@@ -148,9 +149,9 @@ export async function confirmFaces(
   return faces;
 }
 
-/** The box of every face in the image. */
-export async function detectFaces(image: RgbImage): Promise<Detection[]> {
-  const faces = await confirmFaces(image, await scanAtSizes(image, USUAL_SIZES));
+/** The box of every face in the image. `small` is its small copy, if the caller has one. */
+export async function detectFaces(image: RgbImage, small?: RgbImage): Promise<Detection[]> {
+  const faces = await confirmFaces(image, await scanAtSizes(image, USUAL_SIZES, small ?? (await smallCopy(image))));
   const isSmall = ({ box }: Detection): boolean => box.width < SMALL_FACE * longEdge(image);
   const isUnsure = faces.every(({ score }) => score < SURE_SCORE);
   const needsFine = (isUnsure || faces.some(isSmall)) && longEdge(image) > USUAL_SIZES[0]!;

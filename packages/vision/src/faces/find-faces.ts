@@ -22,9 +22,9 @@ export async function inspectFace(image: RgbImage, detection: Detection): Promis
   return { ...landmarks, box, score, sharpness, quality: faceQuality(detection, landmarks, sharpness) };
 }
 
-/** Every face in the image, largest first. */
-export async function findFaces(image: RgbImage): Promise<Face[]> {
+/** Every face in the image, largest first. `small` is its small copy, if the caller has one. */
+export async function findFaces(image: RgbImage, small?: RgbImage): Promise<Face[]> {
   const faces: Face[] = [];
-  for (const detection of await detectFaces(image)) faces.push(await inspectFace(image, detection));
+  for (const detection of await detectFaces(image, small)) faces.push(await inspectFace(image, detection));
   return faces.sort((a, b) => boxArea(b.box) - boxArea(a.box));
 }

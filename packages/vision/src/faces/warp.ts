@@ -6,40 +6,56 @@ import type { Affine } from './geometry';
 /** Bilinear samples this far apart, in source pixels, still see most of what lies between them. */
 const SAMPLE_SPACING = 1.5;
 const MAX_SAMPLES_PER_SIDE = 3;
-/** Positions are whole numbers of this many steps to a pixel, since integers blend faster than floats. */
-const SUBPIXEL_BITS = 8;
-const SUBPIXELS = 1 << SUBPIXEL_BITS;
 
-/** Adds one row of bilinear samples to `sums`, which holds red, green and blue in turn. Positions are in subpixels. */
-function addRow(
+/** Adds one bilinear sample, times `gain`, to each point of the planes. `toPixel` counts from the first pixel's centre. */
+function addSamples(
   { data, width, height }: RgbImage,
-  sums: Int32Array,
-  startX: number,
-  startY: number,
-  stepX: number,
-  stepY: number,
+  toPixel: Affine,
+  planes: Float32Array,
+  size: number,
+  gain: number,
+  redPlane: number,
 ): void {
+  // Local, so that the compiler folds them. Positions and weights are whole steps: integers blend faster than floats.
+  const STEP_BITS = 8;
+  const STEPS = 1 << STEP_BITS;
+  // A pixel is read as one word. Red and blue lie 16 bits apart in it, so one multiplication weighs both.
+  const RED_BLUE = 0xff00ff;
+  const GREEN = 0xff00;
+  const { imul } = Math;
+
+  const [a, b, tx, c, d, ty] = toPixel.map((value) => value * STEPS) as [...Affine];
+  const pixels = new DataView(data.buffer, data.byteOffset, data.byteLength);
   const stride = width * 3;
+  const area = size * size;
+  const bluePlane = 2 * area - redPlane;
+  const toLevel = gain / STEPS;
   // A sample's right and lower neighbours must be inside the image.
-  const maxX = (width - 1) * SUBPIXELS - 1;
-  const maxY = (height - 1) * SUBPIXELS - 1;
-  for (let at = 0, fineX = startX, fineY = startY; at < sums.length; at += 3, fineX += stepX, fineY += stepY) {
-    const x = fineX < 0 ? 0 : fineX > maxX ? maxX : fineX | 0;
-    const y = fineY < 0 ? 0 : fineY > maxY ? maxY : fineY | 0;
-    const across = x & (SUBPIXELS - 1);
-    const down = y & (SUBPIXELS - 1);
-    const lowerRight = across * down;
-    const upperRight = across * SUBPIXELS - lowerRight;
-    const lowerLeft = down * SUBPIXELS - lowerRight;
-    const upperLeft = SUBPIXELS * SUBPIXELS - upperRight - lowerLeft - lowerRight;
-    const p = (y >> SUBPIXEL_BITS) * stride + (x >> SUBPIXEL_BITS) * 3;
-    const q = p + stride;
-    sums[at]! +=
-      (data[p]! * upperLeft + data[p + 3]! * upperRight + data[q]! * lowerLeft + data[q + 3]! * lowerRight) | 0;
-    sums[at + 1]! +=
-      (data[p + 1]! * upperLeft + data[p + 4]! * upperRight + data[q + 1]! * lowerLeft + data[q + 4]! * lowerRight) | 0;
-    sums[at + 2]! +=
-      (data[p + 2]! * upperLeft + data[p + 5]! * upperRight + data[q + 2]! * lowerLeft + data[q + 5]! * lowerRight) | 0;
+  const maxX = (width - 1) * STEPS - 1;
+  const maxY = (height - 1) * STEPS - 1;
+  for (let row = 0, at = 0; row < size; row++) {
+    for (let end = at + size, fineX = b * row + tx, fineY = d * row + ty; at < end; at++, fineX += a, fineY += c) {
+      const x = Math.min(Math.max(fineX | 0, 0), maxX);
+      const y = Math.min(Math.max(fineY | 0, 0), maxY);
+      const across = x & (STEPS - 1);
+      const down = y & (STEPS - 1);
+      // The four pixels are p q above r s. The right ones are read a byte early, so as not to pass the image's end.
+      const ofS = (across * down + STEPS / 2) >> STEP_BITS;
+      const ofQ = across - ofS;
+      const ofR = down - ofS;
+      const ofP = STEPS - across - ofR;
+      const from = (imul(y >> STEP_BITS, stride) + imul(x >> STEP_BITS, 3)) | 0;
+      const p = pixels.getInt32(from, true);
+      const q = pixels.getInt32(from + 2, true) >> 8;
+      const r = pixels.getInt32(from + stride, true);
+      const s = pixels.getInt32(from + stride + 2, true) >> 8;
+      const green = imul(p & GREEN, ofP) + imul(q & GREEN, ofQ) + imul(r & GREEN, ofR) + imul(s & GREEN, ofS);
+      const redBlue =
+        imul(p & RED_BLUE, ofP) + imul(q & RED_BLUE, ofQ) + imul(r & RED_BLUE, ofR) + imul(s & RED_BLUE, ofS);
+      planes[redPlane + at]! += (redBlue & 0xffff) * toLevel;
+      planes[area + at]! += (green >> 8) * toLevel;
+      planes[bluePlane + at]! += (redBlue >>> 16) * toLevel;
+    }
   }
 }
 
@@ -58,27 +74,13 @@ export function warpToPlanes(
   const planes = new Float32Array(3 * area);
   if (image.width < 2 || image.height < 2) return planes;
 
+  planes.fill(-mean * scale);
   const samples = clamp(Math.round(Math.hypot(a, c) / SAMPLE_SPACING), 1, MAX_SAMPLES_PER_SIDE);
-  const gain = scale / (samples * SUBPIXELS) ** 2;
-  const offset = mean * scale;
-  const redPlane = bgr ? 2 * area : 0;
-  const bluePlane = 2 * area - redPlane;
-  const sums = new Int32Array(3 * size);
-
-  for (let row = 0; row < size; row++) {
-    sums.fill(0);
-    for (let sample = 0; sample < samples * samples; sample++) {
-      const u = ((sample % samples) + 0.5) / samples;
-      const v = row + (Math.floor(sample / samples) + 0.5) / samples;
-      const x = a * u + b * v + tx - 0.5;
-      const y = c * u + d * v + ty - 0.5;
-      addRow(image, sums, x * SUBPIXELS, y * SUBPIXELS, a * SUBPIXELS, c * SUBPIXELS);
-    }
-    for (let from = 0, to = row * size; from < sums.length; from += 3, to++) {
-      planes[redPlane + to] = sums[from]! * gain - offset;
-      planes[area + to] = sums[from + 1]! * gain - offset;
-      planes[bluePlane + to] = sums[from + 2]! * gain - offset;
-    }
+  for (let sample = 0; sample < samples ** 2; sample++) {
+    const u = ((sample % samples) + 0.5) / samples;
+    const v = (Math.floor(sample / samples) + 0.5) / samples;
+    const toPixel: Affine = [a, b, a * u + b * v + tx - 0.5, c, d, c * u + d * v + ty - 0.5];
+    addSamples(image, toPixel, planes, size, scale / samples ** 2, bgr ? 2 * area : 0);
   }
   return planes;
 }

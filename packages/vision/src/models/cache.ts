@@ -3,7 +3,7 @@ import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
 /** Raise this when the converters' output changes. */
-const CONVERTER_VERSION = 2;
+const CONVERTER_VERSION = 3;
 const DIGEST_BYTES = 32;
 
 const sha256 = (bytes: Uint8Array): Buffer => createHash('sha256').update(bytes).digest();

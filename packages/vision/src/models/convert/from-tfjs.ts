@@ -51,20 +51,38 @@ export function mobileFaceNetToOnnx(model: TfjsModel, weightsFile: Uint8Array, i
     return feature;
   }
 
+  const isPointwise = (node: TfjsNode): boolean =>
+    node.op === '_FusedConv2D' && weights.get(node.input![1]!)!.shape[0] === 1;
+  const usesOf = ({ name }: TfjsNode): number =>
+    [...nodes.values()].filter(({ input }) => input?.includes(name)).length;
+
+  /** Two 1 × 1 convolutions with nothing between them are one, whose weights are the product of theirs. */
+  function linearPart(node: TfjsNode): { input: TfjsNode; filter: string; bias: string } {
+    const [input, ...constants] = inputsOf(node) as [TfjsNode, TfjsNode, TfjsNode];
+    const [filter, bias] = constants.map(({ name }) => graph.constant(weights.get(name)!)) as [string, string];
+    if (!isPointwise(node) || !isPointwise(input) || usesOf(input) > 1) return { input, filter, bias };
+    const before = linearPart(input);
+    return {
+      input: before.input,
+      filter: graph.op('MatMul', [before.filter, filter]),
+      bias: graph.op('Add', [graph.reshape(graph.op('MatMul', [before.bias, filter]), [-1]), bias]),
+    };
+  }
+
   function convolution(node: TfjsNode, isDepthwise: boolean): Feature {
-    const [input, filterNode, biasNode] = inputsOf(node) as [TfjsNode, TfjsNode, TfjsNode];
+    const { input, filter, bias } = linearPart(node);
     const { value, side } = featureOf(input);
-    const filter = weights.get(filterNode.name)!;
-    const kernel = filter.shape.slice(0, 2);
+    const { shape } = weights.get(node.input![1]!)!;
+    const kernel = shape.slice(0, 2);
     const strides = node.attr.strides!.list.i.slice(1, 3).map(Number);
     const pads = atob(node.attr.padding!.s) === 'SAME' ? samePadding([side, side], kernel, strides) : [0, 0, 0, 0];
-    const arranged = graph.transpose(graph.constant(filter), isDepthwise ? [2, 3, 0, 1] : [3, 2, 0, 1]);
+    const arranged = graph.transpose(filter, isDepthwise ? [2, 3, 0, 1] : [3, 2, 0, 1]);
     return {
-      value: graph.op('Conv', [value, arranged, graph.constant(weights.get(biasNode.name)!)], {
+      value: graph.op('Conv', [value, arranged, bias], {
         kernel_shape: kernel,
         strides,
         pads,
-        group: isDepthwise ? filter.shape[2]! : 1,
+        group: isDepthwise ? shape[2]! : 1,
       }),
       side: Math.floor((side + pads[0]! + pads[2]! - kernel[0]!) / strides[0]!) + 1,
     };
