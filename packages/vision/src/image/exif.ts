@@ -82,7 +82,7 @@ function cameraTime(tags: Tags, which: 'Original' | 'Digitized'): string | null 
 
 /** One reader for every kind of file, so that the RAW and the JPEG of a shot name the same camera and time. */
 export function readMetadata(bytes: Buffer): PhotoMetadata {
-  const loaded = exifCarriers(bytes).map(loadTags);
+  const loaded = exifCarriers(bytes).map((carrier) => loadTags(carrier));
   const tags: Tags = Object.assign({}, ...loaded.map(({ exif }) => exif));
   const xmp: Tags = Object.assign({}, ...loaded.map((each) => each.xmp));
   const [make, model] = [textOf(tags.Make), textOf(tags.Model)];
@@ -112,7 +112,7 @@ export function readMetadata(bytes: Buffer): PhotoMetadata {
 export function readScreenCopy(jpeg: Buffer): Buffer | null {
   const images = loadTags(jpeg, { mpf: true }).mpf?.Images ?? [];
   const copy = images.find(({ ImageType }) => SCREEN_COPY_TYPES.includes(ImageType.value));
-  return copy ? Buffer.from(copy.image) : null;
+  return copy ? Buffer.from(copy.image as ArrayBuffer) : null;
 }
 
 /** A RAW's first image is a small preview; a TIFF exported from an editor begins with the picture itself. */

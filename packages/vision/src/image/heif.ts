@@ -49,7 +49,7 @@ function profileFromCodes(heif: Buffer): Buffer | null {
 
 async function decodeHeif(heif: Buffer): Promise<{ data: Uint8ClampedArray; width: number; height: number }> {
   const { default: decoder } = await import('heic-decode');
-  const images = (await decoder.all({ buffer: heif })) as HeifImages;
+  const images = (await decoder.all({ buffer: heif })) as unknown as HeifImages;
   try {
     const { width, height, decode } = images[0]!;
     if (width * height > MAX_PIXELS) throw new VisionError('too-many-pixels');
