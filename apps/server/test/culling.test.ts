@@ -1,8 +1,10 @@
 import { decodeImage, toSharp } from '@gallery/vision';
+import { sql } from 'kysely';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { defocused, pushed, shifted, toJpeg } from '../../../packages/vision/test/support/derive';
 import { sample, startTestServer, until, type Account, type TestServer } from './support';
 import { runCulling } from './support/culling';
+import { clonePhoto } from './support/guests';
 
 let server: TestServer;
 let account: Account;
@@ -154,4 +156,27 @@ describe('runs', () => {
     stop();
     expect(heard.at(-1)).toMatchObject({ done: 1, total: 1 });
   });
+});
+
+test("a change to very many photos reaches them all, and lets go of the event's lock between steps", async () => {
+  const { db } = server.context;
+  const params = { id: (await account.createEvent()).id };
+  const first = await account.upload(params.id, files.other);
+  await account.analysed(params.id);
+  await clonePhoto(db, first, 600);
+  await sql`update photos set camera_id = 'body' where event_id = ${params.id}`.execute(db);
+  const transactions = async () =>
+    (await sql`select distinct xmin::text from photos where event_id = ${params.id}`.execute(db)).rows.length;
+
+  const photoIds = (await account.photos(params.id)).map(({ id }) => id);
+  const body = { photoIds: [...photoIds, photoIds[0]!], hidden: true };
+  const { photos } = await account.api('PATCH /events/:id/photos', { params, body });
+  expect(photos.filter(({ hidden }) => hidden)).toHaveLength(601);
+  expect(await transactions()).toBeGreaterThan(1);
+
+  await account.api('PUT /events/:id/clock-offset', { params, body: { cameraId: 'body', offsetMs: 60_000 } });
+  const shotAt = Date.parse(photos.find(({ id }) => id === first)!.capturedAt);
+  const times = (await account.photos(params.id)).map(({ capturedAt }) => Date.parse(capturedAt));
+  expect(new Set(times)).toEqual(new Set([shotAt + 60_000]));
+  expect(await transactions()).toBeGreaterThan(1);
 });

@@ -115,7 +115,7 @@ export const photoRoutes = {
     reply: z.object({ photos: z.array(photo), counts: photoCounts, cursor: z.string(), restoredAt }),
   },
   'PATCH /events/:id/photos': {
-    summary: 'Change many photos at once',
+    summary: 'Change many photos at once. Past a few hundred it works in steps: after a failure, send it again',
     access: 'event',
     body: photoPatch.extend({ photoIds }),
     reply: z.object({ photos: z.array(photo) }),

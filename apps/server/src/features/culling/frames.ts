@@ -49,6 +49,11 @@ export async function leadsOf(db: Db, photoIds: string[]): Promise<string[]> {
   return (await query.execute()).map(({ leadId }) => leadId);
 }
 
+export async function leadsOfEvent(db: Db, eventId: string): Promise<string[]> {
+  const query = db.selectFrom('cullFrames').select('leadId').distinct().where('eventId', '=', eventId);
+  return (await query.execute()).map(({ leadId }) => leadId);
+}
+
 /** The analysed photo and the rest of its burst, in capture order. */
 export async function burstOf(db: Db, photoId: string): Promise<(PhotoRow & { evidence: CullEvidence })[]> {
   return db

@@ -6,6 +6,7 @@ import type { Context } from '../../context';
 import type { Tx } from '../../db/tables';
 import { defineJob, handle, type JobHandler } from '../../jobs/definition';
 import { inEvent, updateEvent } from '../events/repository';
+import { inSteps } from '../photos/steps';
 import { startProgress, updateProgress } from '../progress/repository';
 import { leadsOf } from './frames';
 import { analysedInRun, enrolInRun, unfinishedInRun } from './repository';
@@ -23,8 +24,6 @@ const decideJob = defineJob<Run>('cull');
 /** Apart from `cull`, so that waiting for one event's import holds up no other run. */
 const awaitJob = defineJob<Run>('cull-await-analysis', { concurrency: 2 });
 
-/** Small enough that uploads and overrides get their turn at the event's lock. */
-const PHOTOS_A_STEP = 500;
 const AWAIT_MS = 1000;
 
 export function startRun({ db, jobs }: Deps, eventId: string, request: CullRequest): Promise<string> {
@@ -56,14 +55,13 @@ function finishOrWait({ db, jobs }: Deps, run: Run): Promise<void> {
 
 async function decideAll(deps: Deps, run: Run, signal: AbortSignal): Promise<void> {
   const photoIds = await analysedInRun(deps.db, run.eventId, run.jobId);
-  for (let start = 0; start < photoIds.length; start += PHOTOS_A_STEP) {
-    const end = start + PHOTOS_A_STEP;
-    await inEvent(deps.db, run.eventId, async (tx) => {
-      await decideBursts(tx, run.eventId, await leadsOf(tx, photoIds.slice(start, end)));
-      if (end < photoIds.length) await reportProgress(tx, run, Math.min(end, run.total));
-    });
+  let done = 0;
+  await inSteps(deps.db, run.eventId, photoIds, async (tx, some) => {
     signal.throwIfAborted();
-  }
+    await decideBursts(tx, await leadsOf(tx, some));
+    done += some.length;
+    if (done < photoIds.length) await reportProgress(tx, run, Math.min(done, run.total));
+  });
   await finishOrWait(deps, run);
 }
 

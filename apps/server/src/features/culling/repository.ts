@@ -20,15 +20,15 @@ export interface MemberRow extends VerdictRow {
 /** The server holds a file of it. A pair counts from its first file. */
 const HAS_ARRIVED = sql<boolean>`(upload_state = 'uploaded' or thumb_key is not null)`;
 
-/** Analysed photos in capture order: those of the given bursts, or all of the event's. */
-export function findMembers(db: Db, eventId: string, leadIds?: string[]): Promise<MemberRow[]> {
+/** The photos of these bursts, in capture order. */
+export function findMembers(db: Db, leadIds: string[]): Promise<MemberRow[]> {
   return db
     .selectFrom('cullFrames')
     .innerJoin('photos', 'photos.id', 'cullFrames.photoId')
     .leftJoin('cullSettings', 'cullSettings.photoId', 'cullFrames.photoId')
     .select(['id', 'cullState', 'cullReason', 'cullScore', 'burstId', 'scores', 'userOverride', 'deleted'])
     .select(['leadId', 'sensitivity', 'picked'])
-    .where((eb) => (leadIds ? eb('leadId', '=', anyOf(leadIds)) : eb('cullFrames.eventId', '=', eventId)))
+    .where('leadId', '=', anyOf(leadIds))
     .orderBy('cullFrames.cameraTime')
     .orderBy('tieBreak')
     .$narrowType<{ scores: Scores }>()

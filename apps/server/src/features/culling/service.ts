@@ -14,8 +14,8 @@ import { enrol, findMembers, setPicked, storeVerdicts } from './repository';
 type Assessment = Pick<Analysis, 'version' | 'scores' | 'signature' | 'evidence'>;
 
 /** Reads overrides under the event's lock, which every writer takes: so no run can overwrite one. */
-export async function decideBursts(tx: Tx, eventId: string, leadIds: string[]): Promise<void> {
-  const members = await findMembers(tx, eventId, leadIds);
+export async function decideBursts(tx: Tx, leadIds: string[]): Promise<void> {
+  const members = await findMembers(tx, leadIds);
   await storeVerdicts(tx, changedVerdicts(members));
   const lapsedPicks = members.filter((member) => member.picked && !isKeptByHand(member)).map(({ id }) => id);
   await setPicked(tx, lapsedPicks, false);
@@ -29,7 +29,7 @@ export async function decideAgain(
   alsoLeads: string[] = [],
 ): Promise<void> {
   if (event.autoCull) await enrol(tx, event, photoIds);
-  await decideBursts(tx, event.id, [...(await leadsOf(tx, photoIds)), ...alsoLeads]);
+  await decideBursts(tx, [...(await leadsOf(tx, photoIds)), ...alsoLeads]);
 }
 
 /** Safe to repeat: a RAW's JPEG replaces what was found in the RAW's preview. */
@@ -59,7 +59,7 @@ export async function storeAssessment(tx: Tx, event: EventRow, photoId: string, 
 export function pickFrame(db: Db, photo: PhotoRow): Promise<void> {
   return inEvent(db, photo.eventId, async (tx, event) => {
     const leadIds = await leadsOf(tx, [photo.id]);
-    const members = await findMembers(tx, event.id, leadIds);
+    const members = await findMembers(tx, leadIds);
     if (!members.some(({ id, deleted }) => id === photo.id && !deleted)) {
       throw new HttpError(409, 'not-pickable', 'Only an analysed photo that is not deleted can be picked.');
     }
@@ -68,6 +68,6 @@ export function pickFrame(db: Db, photo: PhotoRow): Promise<void> {
     await updatePhoto(tx, photo.id, { userOverride: true, cullState: 'kept', cullReason: null });
     await enrol(tx, event, [photo.id]);
     await setPicked(tx, [photo.id], true);
-    await decideBursts(tx, event.id, leadIds);
+    await decideBursts(tx, leadIds);
   });
 }

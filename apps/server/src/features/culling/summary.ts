@@ -2,10 +2,11 @@ import type { CullReason, CullState, CullSummary, PhotoVerdict, Sensitivity } fr
 import type { Context } from '../../context';
 import type { Db } from '../../db/tables';
 import type { EventRow } from '../events/tables';
+import { readInSteps } from '../photos/steps';
 import type { PhotoRow } from '../photos/tables';
 import { photoView } from '../photos/view';
 import { intoBursts, settleBurst } from './decide';
-import { burstOf } from './frames';
+import { burstOf, leadsOfEvent } from './frames';
 import {
   countVerdicts,
   findMembers,
@@ -26,7 +27,8 @@ export async function summarise(db: Db, eventId: string): Promise<CullSummary> {
   // First, so that counts read after a run has ended include all of its verdicts.
   const run = await runUnderWay(db, eventId);
   const counts = await countVerdicts(db, eventId);
-  const bursts = intoBursts((await findMembers(db, eventId)).filter(({ deleted }) => !deleted));
+  const members = await readInSteps(await leadsOfEvent(db, eventId), (leadIds) => findMembers(db, leadIds));
+  const bursts = intoBursts(members.filter(({ deleted }) => !deleted));
 
   const total = (matches: (row: VerdictCount) => boolean): number =>
     counts.filter(matches).reduce((sum, { count }) => sum + count, 0);

@@ -1,6 +1,13 @@
 import type { EventCamera } from '@gallery/contract';
-import { sql } from 'kysely';
-import type { Db, Tx } from '../../db/tables';
+import { sql, type RawBuilder } from 'kysely';
+import { anyOf } from '../../db/any-of';
+import type { Db } from '../../db/tables';
+
+export interface Clock {
+  eventId: string;
+  cameraId: string;
+  offsetMs: number;
+}
 
 export async function listCameras(db: Db, eventId: string): Promise<EventCamera[]> {
   const { rows } = await sql<Omit<EventCamera, 'firstCapturedAt'> & { firstCapturedAt: Date }>`
@@ -18,17 +25,22 @@ export async function correctedTime(db: Db, eventId: string, cameraId: string | 
   return new Date(time.getTime() + (offset?.offsetMs ?? 0));
 }
 
-/** A camera's photos all move together, so its bursts stay as they are. */
-export async function storeClockOffset(tx: Tx, eventId: string, cameraId: string, offsetMs: number): Promise<void> {
-  await tx
+export async function storeClockOffset(db: Db, { eventId, cameraId, offsetMs }: Clock): Promise<void> {
+  await db
     .insertInto('clockOffsets')
     .values({ eventId, cameraId, offsetMs })
     .onConflict((conflict) => conflict.columns(['eventId', 'cameraId']).doUpdateSet({ offsetMs }))
     .execute();
-  await tx
-    .updateTable('photos')
-    .set({ capturedAt: sql`camera_time + make_interval(secs => ${offsetMs / 1000})` })
-    .where('eventId', '=', eventId)
-    .where('cameraId', '=', cameraId)
-    .execute();
+}
+
+const timeOn = ({ offsetMs }: Clock): RawBuilder<Date> => sql`camera_time + make_interval(secs => ${offsetMs / 1000})`;
+
+export async function photosOffClock(db: Db, clock: Clock): Promise<string[]> {
+  const ofCamera = db.selectFrom('photos').where('eventId', '=', clock.eventId).where('cameraId', '=', clock.cameraId);
+  return (await ofCamera.select('id').where('capturedAt', '<>', timeOn(clock)).execute()).map(({ id }) => id);
+}
+
+export async function moveToClock(db: Db, clock: Clock, photoIds: string[]): Promise<void> {
+  const query = db.updateTable('photos').set({ capturedAt: timeOn(clock) });
+  await query.where('id', '=', anyOf(photoIds)).where('cameraId', '=', clock.cameraId).execute();
 }

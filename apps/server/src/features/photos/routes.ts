@@ -3,12 +3,11 @@ import { notFound } from '../../errors';
 import type { Feature } from '../../feature';
 import { sendStored } from '../../http/send-file';
 import { ownerDownloadUrl } from '../../store/media-urls';
-import { inEvent } from '../events/repository';
 import { originalKey } from '../uploads/keys';
-import { listCameras, storeClockOffset } from './clocks';
+import { listCameras } from './clocks';
 import { currentLook } from './look';
 import { changedSince, countPhotos, latestVersion, newestPhotos } from './repository';
-import { changePhotos } from './service';
+import { changePhotos, correctClock } from './service';
 import type { PhotoRow } from './tables';
 import { photoView } from './view';
 
@@ -80,7 +79,7 @@ export const photos: Feature = {
     route('GET /events/:id/cameras', async ({ event }) => ({ cameras: await listCameras(db, event.id) }));
 
     route('PUT /events/:id/clock-offset', async ({ event, body }) => {
-      await inEvent(db, event.id, (tx) => storeClockOffset(tx, event.id, body.cameraId, body.offsetMs));
+      await correctClock(db, { eventId: event.id, ...body });
       return { ok: true };
     });
   },

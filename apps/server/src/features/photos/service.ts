@@ -3,7 +3,9 @@ import type { Updateable } from 'kysely';
 import type { Db } from '../../db/tables';
 import { decideAgain } from '../culling/service';
 import { inEvent } from '../events/repository';
+import { moveToClock, photosOffClock, storeClockOffset, type Clock } from './clocks';
 import { findPhotos, updatePhotos } from './repository';
+import { inSteps, readInSteps } from './steps';
 import type { PhotoRow, PhotosTable } from './tables';
 
 function verdictColumns(cullState: PhotoPatch['cullState']): Updateable<PhotosTable> {
@@ -11,14 +13,24 @@ function verdictColumns(cullState: PhotoPatch['cullState']): Updateable<PhotosTa
   return { cullState, cullReason: null, userOverride: cullState !== 'pending' };
 }
 
-export function changePhotos(db: Db, eventId: string, ids: string[], patch: PhotoPatch): Promise<PhotoRow[]> {
+export async function changePhotos(db: Db, eventId: string, ids: string[], patch: PhotoPatch): Promise<PhotoRow[]> {
   const { cullState, hidden, deleted } = patch;
-  return inEvent(db, eventId, async (tx, event) => {
-    if (Object.keys(patch).length > 0) {
-      const changed = await updatePhotos(tx, eventId, ids, { hidden, deleted, ...verdictColumns(cullState) });
+  if (Object.keys(patch).length > 0) {
+    await inSteps(db, eventId, ids, async (tx, some, event) => {
+      const changed = await updatePhotos(tx, eventId, some, { hidden, deleted, ...verdictColumns(cullState) });
       // Deleting or overriding one frame can change which frame of its burst is kept.
       if (cullState !== undefined || deleted !== undefined) await decideAgain(tx, event, changed);
-    }
-    return findPhotos(tx, eventId, ids);
+    });
+  }
+  return readInSteps(ids, (some) => findPhotos(db, eventId, some));
+}
+
+/** A camera's photos all move together, so its bursts stay as they are. */
+export async function correctClock(db: Db, clock: Clock): Promise<void> {
+  await inSteps(db, clock.eventId, await photosOffClock(db, clock), (tx, some) => moveToClock(tx, clock, some));
+  // The offset is stored last, with the shots that came meanwhile, so it is never shown as set when only some have moved.
+  await inEvent(db, clock.eventId, async (tx) => {
+    await storeClockOffset(tx, clock);
+    await moveToClock(tx, clock, await photosOffClock(tx, clock));
   });
 }
