@@ -116,3 +116,11 @@ test('any text becomes one safe name, and no two collide', () => {
   );
   expect([numberedStem(6, 40, 'IMG_0001.JPG'), numberedStem(6, 1200, '../x.cr3')]).toEqual(['007_IMG_0001', '0007__x']);
 });
+
+test('other work gets a turn between the small files of a ZIP', async () => {
+  let [written, writtenByThen] = [0, Infinity];
+  const entries = Array.from({ length: 50 }, (_, index) => entry(`${index}.xmp`, () => Buffer.from('x')));
+  void setImmediate().then(() => (writtenByThen = written));
+  await buffer(streamZip(entries, { onEntry: () => written++ }));
+  expect(writtenByThen).toBeLessThan(5);
+});

@@ -24,8 +24,14 @@ export function uniqueNames(): (name: string) => string {
   };
 }
 
-/** `007_IMG_1234`, without an extension. The number makes it unique, and sorts the files in the order given. */
+export const safeStem = (cameraFileName: string): string => safeName(splitFileName(cameraFileName).stem, 'photo');
+
+/** `007_`. It makes a name unique, and sorts the files in the order given. */
+export function numberPrefix(index: number, count: number): string {
+  return `${String(index + 1).padStart(Math.max(MIN_NUMBER_DIGITS, String(count).length), '0')}_`;
+}
+
+/** `007_IMG_1234`, without an extension. */
 export function numberedStem(index: number, count: number, cameraFileName: string): string {
-  const number = String(index + 1).padStart(Math.max(MIN_NUMBER_DIGITS, String(count).length), '0');
-  return `${number}_${safeName(splitFileName(cameraFileName).stem, 'photo')}`;
+  return numberPrefix(index, count) + safeStem(cameraFileName);
 }

@@ -1,5 +1,6 @@
 import { Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
+import { setImmediate } from 'node:timers/promises';
 import { VisionError } from '@gallery/vision';
 import { ZipFile } from 'yazl';
 
@@ -82,6 +83,8 @@ export function streamZip(entries: ZipEntry[], { lookAhead = 1, leftOut = [], on
     const missing = [...leftOut];
     const ahead = entries.slice(0, lookAhead).map(open);
     for (const [index, entry] of entries.entries()) {
+      // Small files from memory would otherwise all be written before any other request got a turn.
+      await setImmediate();
       signal.throwIfAborted();
       const upcoming = entries[index + lookAhead];
       if (upcoming) ahead.push(open(upcoming));

@@ -23,6 +23,8 @@ const MOUTH_STEPS = 200;
 
 /** The camera or the subject may move by an eighth of the frame. */
 const MAX_SHIFT = 4;
+/** A ninth of the pixels rules out most shifts, and no match correlates anywhere near this poorly in them. */
+const GLANCE = { step: 3, minCorrelation: 0.6 };
 const MAX_COLOUR_DISTANCE = 32;
 /** What the scene and the best matching face may together lack of a perfect correlation. */
 const MAX_MISMATCH = 0.06;
@@ -70,10 +72,10 @@ export async function makeSignature(image: RgbImage, frame: RgbImage, mainFaces:
 }
 
 /** Pearson's correlation where two squares overlap, once the second has been moved. */
-function correlation(a: Uint8Array, b: Uint8Array, side: number, dx = 0, dy = 0): number {
+function correlation(a: Uint8Array, b: Uint8Array, side: number, dx = 0, dy = 0, step = 1): number {
   let [count, sumA, sumB, sumAA, sumBB, sumAB] = [0, 0, 0, 0, 0, 0];
-  for (let y = Math.max(0, -dy); y < Math.min(side, side - dy); y++) {
-    for (let x = Math.max(0, -dx); x < Math.min(side, side - dx); x++, count++) {
+  for (let y = Math.max(0, -dy); y < Math.min(side, side - dy); y += step) {
+    for (let x = Math.max(0, -dx); x < Math.min(side, side - dx); x += step, count++) {
       const first = a[y * side + x]!;
       const second = b[(y + dy) * side + x + dx]!;
       sumA += first;
@@ -97,7 +99,10 @@ function sceneCorrelation(a: Uint8Array, b: Uint8Array): number {
   const [first, second] = [a.subarray(THUMBNAIL_AT), b.subarray(THUMBNAIL_AT)];
   let best = -1;
   for (let dy = -MAX_SHIFT; dy <= MAX_SHIFT; dy++) {
-    for (let dx = -MAX_SHIFT; dx <= MAX_SHIFT; dx++) best = Math.max(best, correlation(first, second, SIDE, dx, dy));
+    for (let dx = -MAX_SHIFT; dx <= MAX_SHIFT; dx++) {
+      if (correlation(first, second, SIDE, dx, dy, GLANCE.step) < GLANCE.minCorrelation) continue;
+      best = Math.max(best, correlation(first, second, SIDE, dx, dy));
+    }
   }
   return best;
 }

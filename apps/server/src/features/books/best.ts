@@ -47,21 +47,26 @@ export function meritOf({ scores, appeal, favoured, width, height }: MeritFacts)
   );
 }
 
-interface Placed extends Candidate {
+interface Placed {
+  photo: Candidate;
+  index: number;
   position: number;
   /** How far the nearest pick is. */
   room: number;
   /** How many of its people no pick shows yet. */
   newPeople: number;
+  isOpen: boolean;
+  worth: number;
 }
 
 /** The root of each pause: by the clock alone a busy ceremony would be one point, and by count it would be the day. */
-function placeOnTimeline(candidates: Candidate[]): Placed[] {
+function placeOnTimeline({ candidates, excluded }: BestRequest): Placed[] {
   let position = 0;
-  return candidates.map((candidate, index) => {
-    const gap = candidate.time - (candidates[index - 1] ?? candidate).time;
+  return candidates.map((photo, index) => {
+    const gap = photo.time - (candidates[index - 1] ?? photo).time;
     position += Math.sqrt(Math.min(Math.max(gap, MIN_GAP_MS), MAX_GAP_MS));
-    return { ...candidate, position, room: Infinity, newPeople: candidate.subjectIds.length };
+    const isOpen = !excluded.has(photo.id);
+    return { photo, index, position, room: Infinity, newPeople: photo.subjectIds.length, isOpen, worth: 0 };
   });
 }
 
@@ -77,46 +82,59 @@ interface BestRequest {
 
 /** Adds the best photo that stands clear of the others, again and again. Gives fewer than `count` if none is left. */
 export async function pickBest(request: BestRequest): Promise<string[]> {
-  const { excluded, count, areNearDuplicates } = request;
-  const all = placeOnTimeline(request.candidates);
-  const byId = new Map(all.map((photo) => [photo.id, photo]));
-  const open = new Set(all.filter(({ id }) => !excluded.has(id)));
+  const { count, areNearDuplicates } = request;
+  const all = placeOnTimeline(request);
+  const byId = new Map(all.map((placed) => [placed.photo.id, placed]));
   const picks: Placed[] = [];
   const span = all.at(-1)?.position ?? 0;
   const wantedRoom = (ROOM_SHARE * span) / count;
 
+  function weigh(placed: Placed): void {
+    const room = Math.min(placed.room, span) / wantedRoom;
+    const clearance = room ** (room < 1 ? CROWDING_POWER : EMPTY_STRETCH_POWER);
+    placed.worth = placed.photo.merit * clearance * (placed.newPeople > 0 ? NEW_PERSON_BONUS : 1);
+  }
+
   const unseen = new Map<string, Placed[]>();
-  for (const photo of all) {
-    for (const subjectId of photo.subjectIds) {
-      if (!unseen.has(subjectId)) unseen.set(subjectId, []);
-      unseen.get(subjectId)!.push(photo);
+  for (const placed of all) {
+    weigh(placed);
+    for (const subjectId of placed.photo.subjectIds) {
+      if (!unseen.get(subjectId)?.push(placed)) unseen.set(subjectId, [placed]);
+    }
+  }
+
+  /** Beyond the first photo that has a nearer pick, all have. */
+  function crowd(pick: Placed, direction: 1 | -1): void {
+    for (let other = all[pick.index + direction]; other; other = all[other.index + direction]) {
+      const distance = Math.abs(other.position - pick.position);
+      if (distance >= other.room) return;
+      other.room = distance;
+      weigh(other);
     }
   }
 
   function take(pick: Placed): void {
     picks.push(pick);
-    open.delete(pick);
-    for (const photo of open) photo.room = Math.min(photo.room, Math.abs(photo.position - pick.position));
-    for (const subjectId of pick.subjectIds) {
-      for (const photo of unseen.get(subjectId) ?? []) photo.newPeople--;
+    pick.isOpen = false;
+    crowd(pick, 1);
+    crowd(pick, -1);
+    for (const subjectId of pick.photo.subjectIds) {
+      for (const other of unseen.get(subjectId) ?? []) if (--other.newPeople === 0) weigh(other);
       unseen.delete(subjectId);
     }
   }
 
   function bestOpen(): Placed | undefined {
-    let [best, bestWorth]: [Placed | undefined, number] = [undefined, -1];
-    for (const photo of open) {
-      const room = Math.min(photo.room, span) / wantedRoom;
-      const clearance = room ** (room < 1 ? CROWDING_POWER : EMPTY_STRETCH_POWER);
-      const worth = photo.merit * clearance * (photo.newPeople > 0 ? NEW_PERSON_BONUS : 1);
-      if (worth > bestWorth) [best, bestWorth] = [photo, worth];
-    }
+    let best: Placed | undefined;
+    for (const placed of all) if (placed.isOpen && (!best || placed.worth > best.worth)) best = placed;
     return best;
   }
 
-  async function repeatsAPick({ id, position }: Placed): Promise<boolean> {
+  async function repeatsAPick({ photo, position }: Placed): Promise<boolean> {
     const nearest = picks.toSorted((a, b) => Math.abs(a.position - position) - Math.abs(b.position - position));
-    for (const pick of nearest.slice(0, NEIGHBOURS_COMPARED)) if (await areNearDuplicates(id, pick.id)) return true;
+    for (const pick of nearest.slice(0, NEIGHBOURS_COMPARED)) {
+      if (await areNearDuplicates(photo.id, pick.photo.id)) return true;
+    }
     return false;
   }
 
@@ -124,8 +142,8 @@ export async function pickBest(request: BestRequest): Promise<string[]> {
   while (picks.length < count) {
     const next = bestOpen();
     if (!next) break;
-    if (await repeatsAPick(next)) open.delete(next);
+    if (await repeatsAPick(next)) next.isOpen = false;
     else take(next);
   }
-  return picks.map(({ id }) => id);
+  return picks.map(({ photo }) => photo.id);
 }

@@ -5,7 +5,7 @@ import {
   type ExportFormat,
   type PhotoFile,
 } from '@gallery/contract';
-import { numberedStem, safeName, uniqueNames } from '../../downloads/file-names';
+import { numberPrefix, safeName, safeStem, uniqueNames } from '../../downloads/file-names';
 import type { MissingFile } from '../../downloads/zip';
 import type { PhotoRow } from '../photos/tables';
 import { originalKey } from '../uploads/keys';
@@ -92,31 +92,36 @@ function sourcesOf(photo: ExportedPhoto, format: ExportFormat): (Source | Missin
 
 /** Names every file of a ZIP. A photo that is in several folders is one planned file, so that it is rendered once. */
 export function planFiles(folders: Folder[], format: ExportFormat): FilePlan {
-  const files = new Map<string, PlannedFile>();
-  const leftOut = new Map<string, MissingFile>();
-  const included = new Set<ExportedPhoto>();
+  const places = new Map<ExportedPhoto, string[]>();
   const uniqueFolder = uniqueNames();
-
   for (const { label, photos } of folders) {
-    const prefix = label === null ? '' : `${uniqueFolder(safeName(label, 'Subject'))}/`;
+    const folder = label === null ? '' : `${uniqueFolder(safeName(label, 'Subject'))}/`;
     photos.forEach((photo, index) => {
-      const stem = prefix + numberedStem(index, photos.length, photo.cameraFileName);
-      for (const source of sourcesOf(photo, format)) {
-        if ('reason' in source) {
-          leftOut.set(photo.id + source.name, source);
-          continue;
-        }
-        const { ending, ...file } = source;
-        if (!files.has(file.key)) files.set(file.key, { ...file, names: [], capturedAt: photo.capturedAt });
-        files.get(file.key)!.names.push(stem + ending);
-        included.add(photo);
-      }
+      const place = folder + numberPrefix(index, photos.length);
+      if (!places.get(photo)?.push(place)) places.set(photo, [place]);
     });
   }
 
+  const files: PlannedFile[] = [];
+  const leftOut: MissingFile[] = [];
+  const included = new Set<ExportedPhoto>();
+  for (const [photo, prefixes] of places) {
+    const stem = safeStem(photo.cameraFileName);
+    for (const source of sourcesOf(photo, format)) {
+      if ('reason' in source) {
+        leftOut.push(source);
+        continue;
+      }
+      const { key, needsRendering, estimatedBytes, ending } = source;
+      const names = prefixes.map((prefix) => prefix + stem + ending);
+      files.push({ key, needsRendering, estimatedBytes, names, capturedAt: photo.capturedAt });
+      included.add(photo);
+    }
+  }
+
   return {
-    files: [...files.values()],
-    leftOut: [...leftOut.values()],
+    files,
+    leftOut,
     photoCount: included.size,
     tooSmallCount: format === 'print' ? [...included].filter(isTooSmallForPrint).length : 0,
   };

@@ -5,7 +5,6 @@ import type { Db, Tables } from '../../db/tables';
 import type { ExportedPhoto } from './export-plan';
 import type { ExportRow } from './tables';
 
-/** In time order. */
 export function photosToExport(db: Db, eventId: string, ids: string[]): Promise<ExportedPhoto[]> {
   return db
     .selectFrom('photos')
@@ -24,8 +23,6 @@ export function photosToExport(db: Db, eventId: string, ids: string[]): Promise<
     .where('eventId', '=', eventId)
     .where('id', '=', anyOf(ids))
     .where('mergedInto', 'is', null)
-    .orderBy('capturedAt')
-    .orderBy('id')
     .execute();
 }
 

@@ -7,8 +7,9 @@ import { streamZip, type ZipEntry } from '../../downloads/zip';
 import { HttpError, notFound } from '../../errors';
 import { findEvent } from '../events/repository';
 import type { EventRow } from '../events/tables';
+import { readInSteps } from '../photos/steps';
 import { subjectLabel } from '../subjects/label';
-import { planFiles, type FilePlan, type Folder, type PlannedFile } from './export-plan';
+import { planFiles, type ExportedPhoto, type FilePlan, type Folder, type PlannedFile } from './export-plan';
 import { findExport, insertExport, photosToExport, storeProgress, subjectFolders } from './export-repository';
 
 const LINK_SECONDS = 3600;
@@ -18,15 +19,20 @@ const REPORT_EVERY_MS = 500;
 /** A running export that has been silent for this long died with its process. */
 const SILENCE_MS = 30_000;
 
+const inTimeOrder = (a: ExportedPhoto, b: ExportedPhoto): number =>
+  a.capturedAt.getTime() - b.capturedAt.getTime() || (a.id < b.id ? -1 : 1);
+
 async function foldersOf(db: Db, eventId: string, scope: ExportScope): Promise<{ title?: string; folders: Folder[] }> {
+  const read = (ids: string[]): Promise<ExportedPhoto[]> =>
+    readInSteps(ids, (some) => photosToExport(db, eventId, some));
   if (scope.of === 'photos') {
-    const photos = await photosToExport(db, eventId, scope.photoIds);
+    const photos = (await read(scope.photoIds)).sort(inTimeOrder);
     if (photos.length < new Set(scope.photoIds).size) throw notFound('A selected photo');
     return { title: scope.title, folders: [{ label: null, photos }] };
   }
   const subjects = await subjectFolders(db, eventId, scope.subjectIds);
   if (subjects.length === 0) throw new HttpError(422, 'nothing_kept', 'There are no kept photos of these people yet.');
-  const photos = await photosToExport(db, eventId, [...new Set(subjects.flatMap(({ photoIds }) => photoIds))]);
+  const photos = await read(subjects.flatMap(({ photoIds }) => photoIds));
   const byId = new Map(photos.map((photo) => [photo.id, photo]));
   const isOne = scope.subjectIds?.length === 1;
   return {

@@ -6,7 +6,6 @@ import type { Picks } from './picks';
 
 const BOOK_COLUMNS = [
   'id',
-  'cullState',
   'capturedAt',
   'scores',
   'width',
@@ -23,7 +22,6 @@ export type ListedPhoto = Pick<PhotoRow, 'id' | 'cullState'>;
 export interface BookFace {
   photoId: string;
   subjectId: string | null;
-  isHidden: boolean | null;
   /** As a share of the photo's width. Null for a person who was added without a face. */
   width: number | null;
   appeal: number;
@@ -62,18 +60,29 @@ export function findBookPhotos(db: Db, ids: string[]): Promise<BookPhoto[]> {
 export async function facesByPhoto(db: Db, photoIds: string[]): Promise<Map<string, BookFace[]>> {
   const faces = await db
     .selectFrom('faces')
-    .leftJoin('subjects', 'subjects.id', 'faces.subjectId')
-    .select([
-      'photoId',
-      'subjectId',
-      'appeal',
-      'subjects.hidden as isHidden',
-      sql<number | null>`(box->>'width')::float`.as('width'),
-    ])
+    .select(['photoId', 'subjectId', 'appeal', sql<number | null>`(box->>'width')::float`.as('width')])
     .where('photoId', '=', anyOf(photoIds))
     .execute();
   const byPhoto = new Map(photoIds.map((id): [string, BookFace[]] => [id, []]));
   for (const face of faces) byPhoto.get(face.photoId)!.push(face);
+  return byPhoto;
+}
+
+/** For each photo, its subjects that are not hidden. Read as a row for each person, which is far fewer than for each face. */
+export async function peopleByPhoto(db: Db, eventId: string): Promise<Map<string, string[]>> {
+  const people = await db
+    .selectFrom('subjects')
+    .select([
+      'id',
+      sql<string[] | null>`(select json_agg(photo_id) from faces where subject_id = subjects.id)`.as('photoIds'),
+    ])
+    .where('eventId', '=', eventId)
+    .where('hidden', '=', false)
+    .execute();
+  const byPhoto = new Map<string, string[]>();
+  for (const { id, photoIds } of people) {
+    for (const photoId of photoIds ?? []) if (!byPhoto.get(photoId)?.push(id)) byPhoto.set(photoId, [id]);
+  }
   return byPhoto;
 }
 

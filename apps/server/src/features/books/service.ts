@@ -73,7 +73,7 @@ export async function changePicks(
   if (change.add?.some((id) => !usable.has(id))) {
     throw new HttpError(422, 'not_pickable', 'Only a kept photo that shows these people can be picked.');
   }
-  const adjusted = await adjustPicks(picks, change, usable, suggestFrom(db, keptIds, subjectIds));
+  const adjusted = await adjustPicks(picks, change, usable, suggestFrom(db, eventId, keptIds, subjectIds));
   if (adjusted.picked.length > MAX_BOOK_PICKS) {
     throw new HttpError(422, 'too_many_picks', `A book can have at most ${MAX_BOOK_PICKS} photos.`);
   }
