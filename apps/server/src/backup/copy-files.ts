@@ -1,11 +1,15 @@
 import { createHash } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
+import { eachAtOnce } from '../each-at-once';
 import { SetupError } from '../errors';
 import { hashInKey } from '../features/uploads/keys';
 import { MissingFileError, type MediaStore } from '../store/media-store';
 import type { Scratch } from '../store/scratch';
 import type { OnProgress } from './format';
+
+/** Each file waits for the disk twice, or for a round trip to the bucket. */
+const FILES_AT_ONCE = 8;
 
 export interface Copied {
   files: number;
@@ -22,7 +26,7 @@ export async function copyFiles(
   onProgress: OnProgress,
 ): Promise<Copied> {
   const copied: Copied = { files: 0, bytes: 0, damaged: [] };
-  for await (const { key, size } of from.list('')) {
+  await eachAtOnce(from.list(''), FILES_AT_ONCE, async ({ key, size }) => {
     try {
       await scratch.withPath(async (path) => {
         const hash = createHash('sha256');
@@ -36,12 +40,12 @@ export async function copyFiles(
       });
     } catch (error) {
       // A running server deleted it after it was listed.
-      if (error instanceof MissingFileError) continue;
+      if (error instanceof MissingFileError) return;
       throw error;
     }
     copied.bytes += size;
     onProgress(++copied.files);
-  }
+  });
   return copied;
 }
 

@@ -2,6 +2,7 @@ import { setTimeout } from 'node:timers/promises';
 import { BATCH_CHUNK } from '@gallery/contract';
 import type { Context } from '../../context';
 import type { Db } from '../../db/tables';
+import { eachAtOnce } from '../../each-at-once';
 import { handle, type JobHandler } from '../../jobs/definition';
 import { chunkJob, remakeJob, saveJob } from './queueing';
 import { remakeEdits } from './remake';
@@ -22,16 +23,10 @@ async function renderChunk(parts: RenderParts, jobId: string, signal: AbortSigna
   const { db, jobs, vision } = parts;
   const waiting = await editsOfJob(db, jobId, 'pending', BATCH_CHUNK);
   if (waiting.length === 0) return;
-  const queue = waiting.values();
-  const turns = await Promise.allSettled(
-    Array.from({ length: vision.threads.bulk }, async () => {
-      for (const edit of queue) {
-        await giveWayToNewShots(db, signal);
-        await renderEdit(parts, edit.id, 'bulk', signal);
-      }
-    }),
-  );
-  for (const turn of turns) if (turn.status === 'rejected') throw turn.reason;
+  await eachAtOnce(waiting, vision.threads.bulk, async (edit) => {
+    await giveWayToNewShots(db, signal);
+    await renderEdit(parts, edit.id, 'bulk', signal);
+  });
   // The next chunk goes to the back of the queue, so that batches take turns.
   await jobs.send(db, chunkJob, { jobId }, { key: jobId });
 }
