@@ -47,6 +47,7 @@ export function BatchProgress({ eventId, batch, job, nameOf }: BatchProgressProp
           No clear face was found in {plural(batch.withoutFace, 'photo')}, so portrait steps were left out there.
         </Text>
       )}
+      <BatchActions eventId={eventId} jobId={batch.jobId} job={job} />
       {failures.slice(0, FAILURES_SHOWN).map(({ photoId, message }) => (
         <View key={photoId} className="flex-row items-center gap-3">
           <Icon as={CircleAlert} color="danger" size={18} />
@@ -57,7 +58,6 @@ export function BatchProgress({ eventId, batch, job, nameOf }: BatchProgressProp
         </View>
       ))}
       {failures.length > FAILURES_SHOWN && <Text variant="caption">And {failures.length - FAILURES_SHOWN} more.</Text>}
-      <BatchActions eventId={eventId} jobId={batch.jobId} job={job} />
     </Card>
   );
 }
