@@ -20,7 +20,7 @@ export interface Region {
   angle: number;
 }
 
-export const distance = (a: Point, b: Point): number => Math.hypot(a.x - b.x, a.y - b.y);
+export const distance = (a: Point, b: Point): number => Math.sqrt((a.x - b.x) ** 2 + (a.y - b.y) ** 2);
 export const angleBetween = (from: Point, to: Point): number => Math.atan2(to.y - from.y, to.x - from.x);
 export const boxCentre = (box: Box): Point => ({ x: box.x + box.width / 2, y: box.y + box.height / 2 });
 export const boxArea = (box: Box): number => box.width * box.height;

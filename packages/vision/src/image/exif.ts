@@ -22,7 +22,7 @@ const ADOBE_RGB = 2;
 const REDUCED_RESOLUTION = 1;
 const FUJIFILM_MAGIC = 'FUJIFILMCCD-RAW';
 const RAF_JPEG_POINTER = 84;
-const CR3_HEAD_BYTES = 256 * 1024;
+const HEAD_BYTES = 256 * 1024;
 /** The Multi-Picture Format's large thumbnails. Its other types are not the picture: gain maps, depth and other views. */
 const SCREEN_COPY_TYPES = [0x010001, 0x010002];
 
@@ -41,7 +41,7 @@ function exifCarriers(bytes: Buffer): Buffer[] {
     return [bytes.subarray(bytes.readUInt32BE(RAF_JPEG_POINTER))];
   }
   if (bytes.toString('latin1', 4, 11) !== 'ftypcrx') return [bytes];
-  const head = bytes.subarray(0, CR3_HEAD_BYTES);
+  const head = bytes.subarray(0, HEAD_BYTES);
   return ['CMT1', 'CMT2'].flatMap((box) => {
     const at = head.indexOf(box);
     return at < 0 ? [] : [head.subarray(at + box.length)];
@@ -110,9 +110,10 @@ export function readMetadata(bytes: Buffer): PhotoMetadata {
 
 /** The screen-sized JPEG that a camera appends to its JPEG. */
 export function readScreenCopy(jpeg: Buffer): Buffer | null {
-  const images = loadTags(jpeg, { mpf: true }).mpf?.Images ?? [];
+  // Given the whole file, the reader would copy the photo out of it too.
+  const images = loadTags(jpeg.subarray(0, HEAD_BYTES), { mpf: true }).mpf?.Images ?? [];
   const copy = images.find(({ ImageType }) => SCREEN_COPY_TYPES.includes(ImageType.value));
-  return copy ? Buffer.from(copy.image as ArrayBuffer) : null;
+  return copy ? jpeg.subarray(copy.ImageOffset.value).subarray(0, copy.ImageSize.value) : null;
 }
 
 /** A RAW's first image is a small preview; a TIFF exported from an editor begins with the picture itself. */

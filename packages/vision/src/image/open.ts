@@ -28,7 +28,7 @@ export interface OpenedImage {
   /** A fresh pipeline that yields upright 8-bit sRGB without alpha. Finish it inside `decoding`. */
   pipeline(options?: DecodeOptions): Sharp;
   decode(options?: DecodeOptions): Promise<RgbImage>;
-  /** The same picture from the screen-sized copy that cameras put in a JPEG, which decodes ten times as fast. */
+  /** The same picture from the screen-sized copy that cameras put in a JPEG, which decodes several times as fast. */
   screenCopy(): Sharp | null;
 }
 
