@@ -1,5 +1,6 @@
+import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { fakeNef } from '../../../packages/vision/test/patches';
 import { sha256, startTestServer, tinyJpeg, type Account, type TestServer } from './support';
 
@@ -201,4 +202,15 @@ test("a large import, with its RAWs still to come, does not make another account
   unsubscribe();
   vision.run = run;
   expect(finished.filter((eventId) => eventId === importId).length).toBeGreaterThan(10);
+});
+
+test('a HEIF is decoded once for its thumbnail and its analysis', async () => {
+  const run = vi.spyOn(server.context.vision, 'run');
+  onTestFinished(() => run.mockRestore());
+  const { id } = await owner.createEvent();
+  const fixture = new URL('../../../packages/vision/test/fixtures/patches-p3-rotated.heic', import.meta.url);
+  await owner.upload(id, await readFile(fixture), { name: 'IMG_1.HEIC' });
+  expect(await settled(id)).toMatchObject([{ analysis: 'done', width: 128, height: 64 }]);
+  const [, { source }] = run.mock.calls.find(([task]) => task === 'analyse') as any;
+  expect(await sharp(source).metadata()).toMatchObject({ format: 'jpeg' });
 });

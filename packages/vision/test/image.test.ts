@@ -111,6 +111,8 @@ describe('colour', () => {
     const path = await saved(await fixture('patches-p3-rotated.heic'), 'selfie.jpg');
     expect(await inspectFile(path)).toEqual({ kind: 'heif', otherType: null, pixels: 128 * 64 });
     expectPatches(await decodeImage(path));
+    const { converted } = await describeFile({ path, timeZone: 'UTC' });
+    expect(await decodeImage(converted!)).toEqual(await decodeImage(path));
   });
 
   // Reference white and the 18% grey card of ITU-R BT.2408, in each curve's own code values.

@@ -18,6 +18,7 @@ interface Capture {
 }
 
 export type FileDescription = Capture &
+  Pick<OpenedImage, 'converted'> &
   (
     | { width: number; height: number; thumb: Uint8Array; error: null }
     | { width: 0; height: 0; thumb: null; error: string }
@@ -40,10 +41,17 @@ export async function describeFile({ path, timeZone }: DescribeInput): Promise<F
   const file = await readSource(path);
   try {
     const opened = await openImage(file);
-    const { metadata, width, height } = opened;
-    return { ...captureOf(metadata), width, height, thumb: await thumbnailOf(opened), error: null };
+    const { metadata, converted, width, height } = opened;
+    return { ...captureOf(metadata), converted, width, height, thumb: await thumbnailOf(opened), error: null };
   } catch (error) {
     if (!isFileFault(error)) throw error;
-    return { ...captureOf(readMetadata(file)), width: 0, height: 0, thumb: null, error: error.message };
+    return {
+      ...captureOf(readMetadata(file)),
+      converted: null,
+      width: 0,
+      height: 0,
+      thumb: null,
+      error: error.message,
+    };
   }
 }

@@ -25,6 +25,8 @@ export interface OpenedImage {
   width: number;
   height: number;
   metadata: PhotoMetadata;
+  /** For a HEIF, a JPEG that gives the very same pixels in a fraction of the time. */
+  converted: Uint8Array | null;
   /** A fresh pipeline that yields upright 8-bit sRGB without alpha. Finish it inside `decoding`. */
   pipeline(options?: DecodeOptions): Sharp;
   decode(options?: DecodeOptions): Promise<RgbImage>;
@@ -116,6 +118,7 @@ export async function openImage(source: ImageSource): Promise<OpenedImage> {
     kind,
     ...normalised.header.autoOrient,
     metadata,
+    converted: kind === 'heif' ? normalised.bytes : null,
     pipeline,
     decode: (options) => decoding(toRgbImage(pipeline(options))),
     screenCopy: () => (kind === 'jpeg' ? screenCopyOf(file, normalised) : null),

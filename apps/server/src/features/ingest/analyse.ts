@@ -1,3 +1,4 @@
+import type { Analysis, ImageSource } from '@gallery/vision';
 import type { Context } from '../../context';
 import type { JobRun } from '../../jobs/definition';
 import { finalReason } from '../../jobs/final-reason';
@@ -6,6 +7,7 @@ import { findEvent, inEvent } from '../events/repository';
 import { findPhoto, updatePhoto } from '../photos/repository';
 import type { PhotoRow } from '../photos/tables';
 import { indexPhoto } from '../subjects/indexing';
+import { takeConverted } from './converted';
 import { renditionKey } from './renditions';
 
 const awaitsAnalysis = (photo: PhotoRow | undefined): photo is PhotoRow =>
@@ -20,9 +22,11 @@ export async function analysePhoto(context: Context, photoId: string, run: JobRu
 
   const stopTimer = metrics.analysisSeconds.startTimer();
   const embedder = event.faceMatching ? context.embedder : null;
-  const outcome = await store
-    .withLocalFile(photo.storageKey, (source) => vision.run('analyse', { source, embedder }, 'analysis', run.signal))
-    .catch((error: unknown) => ({ reason: finalReason(error, run.attempt) }));
+  const analyse = (source: ImageSource): Promise<Analysis> =>
+    vision.run('analyse', { source, embedder }, 'analysis', run.signal);
+  const converted = takeConverted(photo.storageKey);
+  const analysing = converted ? analyse(converted) : store.withLocalFile(photo.storageKey, analyse);
+  const outcome = await analysing.catch((error: unknown) => ({ reason: finalReason(error, run.attempt) }));
   stopTimer();
   const previewKey = renditionKey(event.id, photo.storageKey, 'preview');
   if ('preview' in outcome) await store.put(previewKey, outcome.preview);

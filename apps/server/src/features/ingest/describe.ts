@@ -9,13 +9,22 @@ import { plausibleTime } from '../uploads/announce';
 import { originalKey } from '../uploads/keys';
 import { summariseFiles } from '../uploads/photo-summary';
 import { findFile, updateFile } from '../uploads/repository';
+import { keepConverted } from './converted';
 import { queueAnalysis } from './queueing';
 import { regroup } from './regroup';
 import { renditionKey } from './renditions';
 
 type Deps = Pick<Context, 'db' | 'jobs' | 'store' | 'vision'>;
 
-const NOTHING_READ = { capturedAt: null, cameraId: null, details: null, width: 0, height: 0, thumb: null };
+const NOTHING_READ = {
+  capturedAt: null,
+  cameraId: null,
+  details: null,
+  width: 0,
+  height: 0,
+  thumb: null,
+  converted: null,
+};
 
 /** The quick first step: capture details and the thumbnail, on threads that analysis does not use. */
 export async function describeUpload({ db, jobs, store, vision }: Deps, fileId: string, run: JobRun): Promise<void> {
@@ -24,11 +33,12 @@ export async function describeUpload({ db, jobs, store, vision }: Deps, fileId: 
   if (!uploaded || !event) return;
 
   const key = originalKey(event.id, uploaded.sha256);
-  const { capturedAt, cameraId, details, width, height, thumb, error } = await store
+  const { capturedAt, cameraId, details, width, height, thumb, converted, error } = await store
     .withLocalFile(key, (path) => vision.run('describe', { path, timeZone: event.timeZone }, 'thumbnail', run.signal))
     .catch((cause: unknown) => ({ ...NOTHING_READ, error: finalReason(cause, run.attempt) }));
   const thumbKey = renditionKey(event.id, key, 'thumb');
   if (thumb) await store.put(thumbKey, thumb);
+  if (converted) keepConverted(key, converted);
 
   await inEvent(db, event.id, async (tx, lockedEvent) => {
     const read = await updateFile(tx, fileId, {
