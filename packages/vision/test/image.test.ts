@@ -8,7 +8,9 @@ import { decodeImage, encodeDelivery, encodePreview, inspectFile, isFileFault, o
 import { codedProfile } from '../src/image/colour-profiles';
 import { withProfile } from '../src/image/jpeg-segments';
 import { describeFile } from '../src/image/describe';
-import { expectPatches, fakeNef, PATCHES, patches, storedAs, withEmptyProfile, withSecondImage } from './patches';
+import { isPlainSrgb } from '../src/image/plain-srgb';
+import { expectPatches, fakeNef, PATCHES, patches, storedAs, withEmptyProfile } from './patches';
+import { withSecondImage } from './support/derive';
 
 const folder = await mkdtemp(join(tmpdir(), 'image-test-'));
 afterAll(() => rm(folder, { recursive: true }));
@@ -91,6 +93,16 @@ describe('colour', () => {
     ],
   ])('%s gives the same sRGB colours', async (_name, make) => {
     expectPatches(await decodeImage(await make().toBuffer(), { maxEdge: 400 }));
+  });
+
+  test('only a profile that changes no colour is skipped, and a damaged one loses no photo', async () => {
+    const profileOf = async (name: string) =>
+      (await sharp(await patches().withIccProfile(name).jpeg().toBuffer()).metadata()).icc!;
+    expect(await isPlainSrgb(await profileOf('srgb'))).toBe(true);
+    expect(await isPlainSrgb(await profileOf('p3'))).toBe(false);
+    for (const profile of [Buffer.alloc(500, 7), await profileOf('cmyk')]) {
+      expectPatches(await decodeImage(withProfile(await patches().jpeg().toBuffer(), profile)));
+    }
   });
 
   test('CMYK comes close, within what ink can print', async () => {

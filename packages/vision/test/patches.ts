@@ -56,16 +56,6 @@ export function fakeNef(orientation: number, ...previews: Buffer[]) {
   return Buffer.concat([head, make, losslessSensorData, Buffer.alloc(500, 7), ...previews]);
 }
 
-/** A JPEG with a second image appended and listed in a Multi-Picture index, by default as a camera's screen copy. */
-export function withSecondImage(jpeg: Buffer, second: Buffer, type = 0x010002) {
-  const words = (...values: number[]) => Buffer.from(Uint32Array.from(values).buffer);
-  const head = Buffer.from('ffd8ffe200404d50460049492a00080000000100', 'hex');
-  const [indexAt, length] = [10, jpeg.length + 66];
-  const entryTag = words(0xb002 | (7 << 16), 32, 26, 0);
-  const entries = words(0x030000, length, 0, 0, type, second.length, length - indexAt, 0);
-  return Buffer.concat([head, entryTag, entries, jpeg.subarray(2), second]);
-}
-
 /** As a tool that strips metadata leaves a HEIC: the profile's box is there, with nothing in it. */
 export function withEmptyProfile(heic: Buffer) {
   const box = heic.indexOf('colrprof') - 4;

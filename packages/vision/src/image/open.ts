@@ -6,6 +6,7 @@ import { readMetadata, readScreenCopy, type PhotoMetadata } from './exif';
 import { heifToJpeg } from './heif';
 import { recogniseFile } from './inspect';
 import { largestEmbeddedJpeg, withOrientation, withProfile } from './jpeg-segments';
+import { isPlainSrgb } from './plain-srgb';
 import type { RgbImage } from './rgb-image';
 import { readSource, type ImageSource } from './source';
 
@@ -74,7 +75,8 @@ interface Normalised {
   /** From these, sharp alone gets the right orientation and colour. */
   bytes: Buffer;
   header: Metadata;
-  profile: Buffer | undefined;
+  /** Null when the pixels are sRGB as they stand. */
+  profile: Buffer | null;
 }
 
 async function normalise(file: Buffer, kind: FileKind, metadata: PhotoMetadata): Promise<Normalised> {
@@ -82,17 +84,26 @@ async function normalise(file: Buffer, kind: FileKind, metadata: PhotoMetadata):
   if (kind === 'raw') bytes = rawPreview(file, metadata.orientation);
   if (kind === 'heif') bytes = await heifToJpeg(file);
   const header = await readHeader(bytes);
-  const needsProfile = metadata.isAdobeRgb && (kind === 'jpeg' || kind === 'raw') && !header.icc;
-  if (!needsProfile || header.channels !== 3) return { bytes, header, profile: header.icc };
-  const profile = adobeRgbProfile();
-  return { bytes: withProfile(bytes, profile), header, profile };
+  if (header.icc) {
+    const isPlain = header.space === 'srgb' && (await isPlainSrgb(header.icc));
+    return { bytes, header, profile: isPlain ? null : header.icc };
+  }
+  const needsProfile = metadata.isAdobeRgb && (kind === 'jpeg' || kind === 'raw') && header.channels === 3;
+  const profile = needsProfile ? adobeRgbProfile() : null;
+  return { bytes: profile ? withProfile(bytes, profile) : bytes, header, profile };
 }
 
-function pipelineOf(bytes: Buffer, { maxEdge }: DecodeOptions = {}): Sharp {
+function pipelineOf({ bytes, profile }: Omit<Normalised, 'header'>, { maxEdge }: DecodeOptions = {}): Sharp {
   // Cameras write JPEGs with harmless warnings, which sharp refuses by default.
-  return fitWithin(sharp(bytes, { autoOrient: true, failOn: 'error', limitInputPixels: MAX_PIXELS }), maxEdge)
-    .flatten({ background: 'white' })
-    .toColourspace('srgb');
+  const input = sharp(bytes, { autoOrient: true, failOn: 'error', ignoreIcc: !profile, limitInputPixels: MAX_PIXELS });
+  return fitWithin(input, maxEdge).flatten({ background: 'white' }).toColourspace('srgb');
+}
+
+/** Converts colours last, on the fewer pixels. A pipeline that others may draw on cannot. */
+function decodeNormalised(normalised: Normalised, options?: DecodeOptions): Promise<RgbImage> {
+  if (!normalised.profile || normalised.header.space !== 'srgb') return toRgbImage(pipelineOf(normalised, options));
+  const unconverted = pipelineOf({ ...normalised, profile: null }, options);
+  return toRgbImage(unconverted.withIccProfile('srgb', { attach: false }));
 }
 
 /** The copy states no orientation or profile of its own. One of another shape is letterboxed, or out of date. */
@@ -102,7 +113,7 @@ function screenCopyOf(jpeg: Buffer, { header, profile }: Normalised): Sharp | nu
   if (!copy || Math.max(copy.width, copy.height) < MIN_PREVIEW_EDGE) return null;
   if (Math.abs((copy.width * header.height) / (copy.height * header.width) - 1) > SAME_SHAPE) return null;
   const upright = withOrientation(copy.bytes, header.orientation ?? 1);
-  return pipelineOf(profile ? withProfile(upright, profile) : upright);
+  return pipelineOf({ bytes: profile ? withProfile(upright, profile) : upright, profile });
 }
 
 /** Opens any supported photo, recognised by its bytes. Throws a `VisionError`. */
@@ -112,15 +123,13 @@ export async function openImage(source: ImageSource): Promise<OpenedImage> {
   if (kind === null) throw new VisionError('not-a-photo');
   const metadata = readMetadata(file);
   const normalised = await decoding(normalise(file, kind, metadata));
-  const pipeline = (options?: DecodeOptions): Sharp => pipelineOf(normalised.bytes, options);
-
   return {
     kind,
     ...normalised.header.autoOrient,
     metadata,
     converted: kind === 'heif' ? normalised.bytes : null,
-    pipeline,
-    decode: (options) => decoding(toRgbImage(pipeline(options))),
+    pipeline: (options) => pipelineOf(normalised, options),
+    decode: (options) => decoding(decodeNormalised(normalised, options)),
     screenCopy: () => (kind === 'jpeg' ? screenCopyOf(file, normalised) : null),
   };
 }

@@ -60,3 +60,13 @@ export function shifted(image: RgbImage, x: number, y: number): Promise<RgbImage
   const [left, top] = [Math.round(x * (image.width - width)), Math.round(y * (image.height - height))];
   return toRgbImage(toSharp(image).extract({ left, top, width, height }));
 }
+
+/** A JPEG with a second image appended and listed in a Multi-Picture index, by default as a camera's screen copy. */
+export function withSecondImage(jpeg: Buffer, second: Buffer, type = 0x010002): Buffer {
+  const words = (...values: number[]): Buffer => Buffer.from(Uint32Array.from(values).buffer);
+  const head = Buffer.from('ffd8ffe200404d50460049492a00080000000100', 'hex');
+  const [indexAt, length] = [10, jpeg.length + 66];
+  const entryTag = words(0xb002 | (7 << 16), 32, 26, 0);
+  const entries = words(0x030000, length, 0, 0, type, second.length, length - indexAt, 0);
+  return Buffer.concat([head, entryTag, entries, jpeg.subarray(2), second]);
+}
