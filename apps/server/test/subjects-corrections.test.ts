@@ -149,13 +149,14 @@ it('never heals a split that the photographer made, nor returns a photo that the
 it('suggests look-alikes until they are told apart or merged', async () => {
   const event = await newEvent();
   const centre = person();
-  for (const face of [centre, near(centre, 0.54), near(centre, 0.5), person()]) await event.add(face);
-  const [a, b, c] = (await event.list()).map(({ id }) => id);
+  for (const face of [centre, near(centre, 0.58), near(centre, 0.54), near(centre, 0.5)]) await event.add(face);
+  const [a, b, c, faint] = (await event.list()).map(({ id }) => id);
   expect((await event.suggestions()).map(({ clusterIds }) => clusterIds)).toEqual([
     [a, b],
     [a, c],
   ]);
   expect((await event.suggestions(c)).map(({ clusterIds }) => clusterIds)).toEqual([[c, a]]);
+  expect((await event.suggestions(faint)).map(({ clusterIds }) => clusterIds)).toEqual([[faint, a]]);
 
   await account.api('POST /events/:id/merge-suggestions/dismiss', {
     params: { id: event.id },

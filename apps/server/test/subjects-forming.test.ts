@@ -78,6 +78,28 @@ it('asks more of a match where all the guests look rather alike', async () => {
   expect(await alike.find(near(guest, 0.75))).toEqual(expect.any(String));
 });
 
+it('asks more of a match among many guests, where a stranger has more chances', async () => {
+  const guest = person();
+  const [small, large] = [await newEvent(), await newEvent()];
+  await small.add(guest, ...Array.from({ length: 24 }, person));
+  await large.add(guest, ...Array.from({ length: 199 }, person));
+
+  const lookAlike = near(guest, 0.614);
+  expect([await small.find(lookAlike), await large.find(lookAlike)]).toEqual([expect.any(String), null]);
+  expect(await large.find(near(guest, 0.65))).toEqual(expect.any(String));
+});
+
+it('only suggests two lone faces at a likeness that lets a face join a gallery', async () => {
+  const one = person();
+  const lookAlike = near(one, 0.58);
+  const [lone, gallery] = [await newEvent(), await newEvent()];
+  for (const face of [one, lookAlike]) await lone.add(face);
+  for (const face of [one, one, lookAlike]) await gallery.add(face);
+
+  expect([(await lone.list()).length, (await lone.suggestions()).length]).toEqual([2, 1]);
+  expect(await gallery.list()).toHaveLength(1);
+});
+
 it('lets a poor face join on strong evidence, even later, but never start a subject', async () => {
   const event = await newEvent();
   const guest = person();

@@ -39,6 +39,14 @@ it('gives no subject two faces of a photo, nor one that it was refused, and star
   fc.assert(property, SEEDED);
 });
 
+it('asks more to join two groups than to add a face to one', () => {
+  const group = (cosine: number, count: number) =>
+    lookOf(Float32Array.of(count * cosine, count * Math.sqrt(1 - cosine ** 2)), count);
+  const looksAfter = (cosine: number, count: number) =>
+    withLooks([group(1, 4)], [group(cosine, count)], calibration).length;
+  expect([looksAfter(0.58, 1), looksAfter(0.58, 4), looksAfter(0.62, 4)]).toEqual([1, 2, 1]);
+});
+
 it('loses no face in grouping, and regroups alike in either order', () => {
   const property = fc.property(fc.array(face, { minLength: 1 }), (faces) => {
     const looks = faces.map((each) => lookOf(each.embedding));

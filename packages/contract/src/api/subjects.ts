@@ -130,7 +130,13 @@ export const subjectRoutes = {
   'GET /events/:id/merge-suggestions': {
     summary: '"Same person?": pairs of subjects that look alike, likeliest first',
     access: 'event',
-    query: z.object({ clusterId: id.optional().describe('Only pairs with this subject, which then comes first') }),
+    query: z.object({
+      clusterId: id
+        .optional()
+        .describe(
+          'Only pairs with this subject, which then comes first. Fainter likenesses, mostly of strangers, are included.',
+        ),
+    }),
     reply: z.object({ suggestions: z.array(mergeSuggestion) }),
   },
   'POST /events/:id/merge-suggestions/dismiss': {

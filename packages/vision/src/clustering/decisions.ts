@@ -1,6 +1,6 @@
 import { MATCH_SIMILARITY } from '@gallery/contract/rules';
 import type { Calibration } from '../models/manifest';
-import { countFaces, likeness, type Look, lookOf, selfieSimilarity } from './looks';
+import { countFaces, likeness, type Look, lookOf, type Measure, sameness, selfieSimilarity } from './looks';
 import { CLEAR_LEAD, GOOD_QUALITY, MAYBE_SAME_PERSON, POOR_FACE_JOINS, SAME_PERSON } from './similarity';
 
 /** What is known of one event's people, under one model. */
@@ -34,14 +34,15 @@ function rank({ subjects }: Roster, floor: number, score: (looks: readonly Look[
   return ranked.sort((a, b) => b.similarity - a.similarity);
 }
 
-/** The subjects that are at least `floor` like these looks, likest first. */
-export function similarSubjects(roster: Roster, looks: readonly Look[], floor: number): Ranked[] {
-  return rank(roster, floor, (other) => likeness(looks, other, roster.calibration));
+/** The subjects that measure at least `floor` against these looks, likest first. */
+export function similarSubjects(roster: Roster, looks: readonly Look[], measure: Measure, floor: number): Ranked[] {
+  return rank(roster, floor, (other) => measure(looks, other, roster.calibration));
 }
 
 function optionsFor(roster: Roster, face: FaceToPlace): Ranked[] {
   const isGood = isGoodFace(face);
-  const ranked = similarSubjects(roster, [lookOf(face.embedding)], isGood ? SAME_PERSON : POOR_FACE_JOINS - CLEAR_LEAD);
+  const floor = isGood ? SAME_PERSON : POOR_FACE_JOINS - CLEAR_LEAD;
+  const ranked = similarSubjects(roster, [lookOf(face.embedding)], sameness, floor);
   const options = ranked.filter(({ subjectId }) => !face.excluded?.has(subjectId));
   if (isGood) return options;
   const [best, second] = options;

@@ -1,5 +1,5 @@
 import type { Calibration } from '../models/manifest';
-import { calibrate, SAME_PERSON } from './similarity';
+import { calibrate, PEER_CAUTION, SAME_PERSON } from './similarity';
 import { added, dot } from './vectors';
 
 /**
@@ -39,12 +39,29 @@ function linkage(a: Look, b: Look): number {
   return dot(a.sum, b.sum) / Math.sqrt(a.count * b.count * a.length * b.length);
 }
 
-/** The calibrated linkage of the nearest pair. Far below every threshold when either side has no look. */
-export function likeness(a: readonly Look[], b: readonly Look[], calibration: Calibration): number {
-  let best = -1;
-  for (const left of a) for (const right of b) best = Math.max(best, linkage(left, right));
-  return calibrate(best, calibration);
+/** Of the nearest pair of looks, on the calibrated scale. Below every threshold when either side has no look. */
+export type Measure = (a: readonly Look[], b: readonly Look[], calibration: Calibration) => number;
+
+function nearestPair(peerCaution: number): Measure {
+  return (a, b, calibration) => {
+    let best = -1;
+    for (const left of a) {
+      for (const right of b) {
+        const arePeers = (left.count === 1) === (right.count === 1);
+        best = Math.max(best, calibrate(linkage(left, right), calibration) - (arePeers ? peerCaution : 0));
+      }
+    }
+    return best;
+  };
 }
+
+export const likeness = nearestPair(0);
+
+/**
+ * Likeness as a ground for joining unasked. Two lone faces can wait for a third to settle it. Two groups of one person
+ * score far higher than a lone face does, and a mistake would mix two whole galleries.
+ */
+export const sameness = nearestPair(PEER_CAUTION);
 
 /** The calibrated cosine between a selfie and the centre of the nearest look. */
 export function selfieSimilarity(embedding: Float32Array, looks: readonly Look[], calibration: Calibration): number {
@@ -58,7 +75,7 @@ export function withLooks(looks: readonly Look[], more: readonly Look[], calibra
   const all = [...looks];
   for (let look of more) {
     for (;;) {
-      const scores = all.map((other) => likeness([look], [other], calibration));
+      const scores = all.map((other) => sameness([look], [other], calibration));
       const best = Math.max(...scores);
       if (best < SAME_PERSON) break;
       const [nearest] = all.splice(scores.indexOf(best), 1) as [Look];

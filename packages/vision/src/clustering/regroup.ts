@@ -1,5 +1,5 @@
 import type { Calibration } from '../models/manifest';
-import { joined, likeness, type Look, lookOf } from './looks';
+import { joined, type Look, lookOf, sameness } from './looks';
 import { DIFFERENT_PEOPLE } from './similarity';
 
 interface Group<Face> {
@@ -15,7 +15,7 @@ function agglomerate<Face>(start: Group<Face>[], floor: number, calibration: Cal
     let best = floor;
     for (const [index, a] of groups.entries()) {
       for (const b of groups.slice(index + 1)) {
-        const similarity = likeness([a.look], [b.look], calibration);
+        const similarity = sameness([a.look], [b.look], calibration);
         if (similarity >= best) [likest, best] = [[a, b], similarity];
       }
     }

@@ -13,15 +13,15 @@ export function calibrate(cosine: number, { unrelated, match }: Calibration): nu
 /** Faces below this quality are poor: they may join a subject, but neither start one nor shape it. */
 export const GOOD_QUALITY = 0.4;
 
-/** Two groups of good faces are one person from this linkage up. */
-export const SAME_PERSON = 0.685;
+/** Good faces are one person from this `sameness` up. */
+export const SAME_PERSON = 0.675;
+/** So much more is asked of two lone faces, or of two groups, than of a face that joins a group. */
+export const PEER_CAUTION = 0.06;
 /** A subject comes apart only below that, so that a borderline face does not go back and forth. */
-export const DIFFERENT_PEOPLE = 0.66;
+export const DIFFERENT_PEOPLE = 0.65;
 /** A poor face needs this much, and a clear lead over every other subject. */
 export const POOR_FACE_JOINS = 0.72;
-/** Worth asking the photographer about unprompted. */
-export const LIKELY_SAME_PERSON = 0.6;
-/** Worth showing to a photographer who is looking at one of the two. */
+/** Worth showing first to a photographer who is searching for more of one person. */
 export const MAYBE_SAME_PERSON = 0.52;
 /** A lead smaller than this is a near tie. */
 export const CLEAR_LEAD = 0.04;

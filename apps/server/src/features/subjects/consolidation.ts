@@ -1,11 +1,11 @@
 import {
   countFaces,
   isGoodFace,
-  likeness,
   type Look,
   POOR_FACE_JOINS,
   regroup,
   SAME_PERSON,
+  sameness,
   similarSubjects,
   withLooks,
 } from '@gallery/vision';
@@ -49,7 +49,7 @@ const bySeniority = (a: SubjectRow, b: SubjectRow): number => Number(!a.name) - 
 /** Joins the subject with the likest other that is the same person. */
 async function healSplit(draft: Draft, subjectId: string, looks: readonly Look[]): Promise<string | null> {
   const { tx, eventId } = draft;
-  const pairs = similarSubjects(draft, looks, SAME_PERSON)
+  const pairs = similarSubjects(draft, looks, sameness, SAME_PERSON)
     .filter((other) => other.subjectId !== subjectId)
     .map((other): SubjectPair => [subjectId, other.subjectId]);
   for (const [a, b] of await pairsNotKeptApart(tx, pairs)) {
@@ -94,7 +94,7 @@ async function undoWrongJoin(draft: Draft, subjectId: string): Promise<boolean> 
 async function adoptLooseFaces(draft: Draft, looks: readonly Look[]): Promise<void> {
   const likely: string[] = [];
   for (const [faceId, face] of draft.loose) {
-    if (likeness([face], looks, draft.calibration) >= POOR_FACE_JOINS) likely.push(faceId);
+    if (sameness([face], looks, draft.calibration) >= POOR_FACE_JOINS) likely.push(faceId);
   }
   if (likely.length === 0) return;
   const faces = await findFaces(draft.tx, 'id', likely);

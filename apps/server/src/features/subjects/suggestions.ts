@@ -1,13 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
-import type { MergeSuggestion } from '@gallery/contract';
-import {
-  LIKELY_SAME_PERSON,
-  likeness,
-  type Look,
-  MAYBE_SAME_PERSON,
-  type Ranked,
-  similarSubjects,
-} from '@gallery/vision';
+import { type MergeSuggestion, SUGGESTION_SIMILARITY } from '@gallery/contract';
+import { likeness, type Look, MAYBE_SAME_PERSON, similarSubjects } from '@gallery/vision';
 import { type FaceContext, type FaceIndex, readIndex } from './face-index';
 import { findRejections, type ShownFace, showFaces } from './repository/faces';
 import { pairsNotKeptApart, subjectsWithPhotos } from './repository/subjects';
@@ -16,34 +9,34 @@ const MAX_SUGGESTIONS = 50;
 /** More are checked than shown, since some turn out to be ruled out. */
 const MAX_CHECKED = 1000;
 /** Comparing every pair of a large event takes a while, so other requests get a turn this often. */
-const SUBJECTS_PER_TURN = 25;
+const TURN_MS = 4;
+
+function pairsWith(index: FaceIndex, subjectId: string): MergeSuggestion[] {
+  return similarSubjects(index, index.subjects.get(subjectId) ?? [], likeness, MAYBE_SAME_PERSON)
+    .filter((other) => other.subjectId !== subjectId)
+    .map((other) => ({ clusterIds: [subjectId, other.subjectId], similarity: other.similarity }));
+}
 
 /**
- * A subject's looks are the same object until they change, so each is compared once. A pair is then found from the side
- * that changed last, and `other` shows whether an entry is out of date.
+ * A subject's looks are the same object until they change, so each is compared with all others once, and a pair is found
+ * from the side that changed last. Only who is near is kept: their looks and the event's scale may both move on.
  */
-const neighbours = new WeakMap<readonly Look[], (Ranked & { other: WeakRef<readonly Look[]> })[]>();
+const neighbours = new WeakMap<readonly Look[], string[]>();
 
-async function likelyPairs(index: FaceIndex, onlyWith: string | undefined): Promise<MergeSuggestion[]> {
+async function likelyPairs(index: FaceIndex): Promise<MergeSuggestion[]> {
   const pairs = new Map<string, MergeSuggestion>();
-  let compared = 0;
+  let turnBegan = performance.now();
   for (const [subjectId, looks] of index.subjects) {
-    if (!neighbours.has(looks)) {
-      const near = similarSubjects(index, looks, MAYBE_SAME_PERSON).filter((other) => other.subjectId !== subjectId);
-      neighbours.set(
-        looks,
-        near.map((ranked) => ({ ...ranked, other: new WeakRef(index.subjects.get(ranked.subjectId)!) })),
-      );
-      if (++compared % SUBJECTS_PER_TURN === 0) await setImmediate();
+    const near = neighbours.get(looks) ?? pairsWith(index, subjectId).map(({ clusterIds }) => clusterIds[1]);
+    neighbours.set(looks, near);
+    for (const otherId of near) {
+      const similarity = likeness(looks, index.subjects.get(otherId) ?? [], index.calibration);
+      if (similarity < SUGGESTION_SIMILARITY || pairs.has(`${otherId} ${subjectId}`)) continue;
+      pairs.set(`${subjectId} ${otherId}`, { clusterIds: [subjectId, otherId], similarity });
     }
-    for (const { subjectId: otherId, similarity, other } of neighbours.get(looks)!) {
-      const current = index.subjects.get(otherId);
-      if (!current || current !== other.deref()) continue;
-      const clusterIds: [string, string] = otherId === onlyWith ? [otherId, subjectId] : [subjectId, otherId];
-      const key = clusterIds.toSorted().join();
-      const isWanted = onlyWith ? clusterIds[0] === onlyWith : similarity >= LIKELY_SAME_PERSON;
-      if (isWanted && !pairs.has(key)) pairs.set(key, { clusterIds, similarity });
-    }
+    if (performance.now() - turnBegan < TURN_MS) continue;
+    await setImmediate();
+    turnBegan = performance.now();
   }
   return [...pairs.values()].sort((a, b) => b.similarity - a.similarity);
 }
@@ -53,7 +46,8 @@ export async function suggestMerges(
   eventId: string,
   onlyWith?: string,
 ): Promise<MergeSuggestion[]> {
-  const likely = (await likelyPairs(await readIndex(context, eventId), onlyWith)).slice(0, MAX_CHECKED);
+  const index = await readIndex(context, eventId);
+  const likely = (onlyWith ? pairsWith(index, onlyWith) : await likelyPairs(index)).slice(0, MAX_CHECKED);
   const pairs = likely.map(({ clusterIds }) => clusterIds);
   const possible = new Set(await pairsNotKeptApart(context.db, pairs));
   const listed = await subjectsWithPhotos(context.db, pairs.flat());
