@@ -22,5 +22,7 @@ export function normalised(vector: Float32Array): Float32Array {
 }
 
 export function added(a: Float32Array, b: Float32Array): Float32Array {
-  return a.map((value, at) => value + b[at]!);
+  const sum = new Float32Array(a.length);
+  for (let at = 0; at < a.length; at++) sum[at] = a[at]! + b[at]!;
+  return sum;
 }

@@ -46,7 +46,7 @@ function AddDomain({ eventId }: { eventId: string }): ReactElement {
   return (
     <>
       <Text variant="caption">
-        Use a subdomain. Anyone who knows it can reach the gallery, unless it has a password.
+        Use a subdomain. The gallery’s link and QR code will then use it.
       </Text>
       <PremiumLock group feature="customDomain">
         <View className="gap-2">

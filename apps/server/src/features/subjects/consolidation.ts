@@ -9,9 +9,9 @@ import {
   similarSubjects,
   withLooks,
 } from '@gallery/vision';
-import { type Draft, embedded, idsOf, relearnSubject, releaseFaces, saveLooks, startSubject } from './draft';
+import { type Draft, embedded, relearnSubject, saveLooks, startSubject } from './draft';
 import { placePhoto } from './placement';
-import { awaitsModel, findFaces, moveAllFaces, updateFaces } from './repository/faces';
+import { awaitsModel, findFaces, idsOf, listFaces, moveAllFaces, releaseFaces, updateFaces } from './repository/faces';
 import { endAccess, findSubject, pairsNotKeptApart, type SubjectPair, updateSubject } from './repository/subjects';
 import type { SubjectRow } from './tables';
 
@@ -85,7 +85,7 @@ async function undoWrongJoin(draft: Draft, subjectId: string): Promise<boolean> 
   // Nobody knows which of the two a link was given to, or which of them a poor face shows.
   await endAccess(tx, 'id', subjectId);
   const poor = faces.filter((face) => !isGoodFace(face));
-  await releaseFaces(draft, poor);
+  await releaseFaces(tx, idsOf(poor), revision);
   for (const { photoId } of poor) await placePhoto(draft, photoId);
   return true;
 }
@@ -97,7 +97,7 @@ async function adoptLooseFaces(draft: Draft, looks: readonly Look[]): Promise<vo
     if (sameness([face], looks, draft.calibration) >= POOR_FACE_JOINS) likely.push(faceId);
   }
   if (likely.length === 0) return;
-  const faces = await findFaces(draft.tx, 'id', likely);
+  const faces = await listFaces(draft.tx, 'id', likely);
   for (const { photoId, subjectId } of faces) if (!subjectId) await placePhoto(draft, photoId);
 }
 

@@ -4,20 +4,22 @@ import { HttpError, notFound } from '../../errors';
 import { inEvent } from '../events/repository';
 import { findPhoto } from '../photos/repository';
 import { consolidate } from './consolidation';
-import {
-  type Draft,
-  embedded,
-  idsOf,
-  learnFaces,
-  openDraft,
-  relearnSubject,
-  releaseFaces,
-  startSubject,
-} from './draft';
+import { type Draft, embedded, learnFaces, openDraft, relearnSubject, startSubject } from './draft';
 import type { FaceContext } from './face-index';
 import { subjectLabel } from './label';
 import { placePhoto } from './placement';
-import { deleteFaces, findFaces, forgetOwnRejections, insertFaces, rejectFaces, updateFaces } from './repository/faces';
+import {
+  deleteFaces,
+  findFaces,
+  forgetOwnRejections,
+  idsOf,
+  insertFaces,
+  type ListedFace,
+  listFaces,
+  rejectFaces,
+  releaseFaces,
+  updateFaces,
+} from './repository/faces';
 import { nextGeneration } from './repository/index-state';
 import { deleteSubject, endAccess, findCurrentSubject, updateSubject } from './repository/subjects';
 import type { FaceRow, SubjectRow } from './tables';
@@ -48,9 +50,13 @@ async function faceIn({ tx, eventId }: Draft, faceId: string): Promise<FaceRow> 
 }
 
 /** The subject's faces in those photos, and its others. */
-async function divideFaces({ tx }: Draft, subject: SubjectRow, photoIds: string[]): Promise<[FaceRow[], FaceRow[]]> {
+async function divideFaces(
+  { tx }: Draft,
+  subject: SubjectRow,
+  photoIds: string[],
+): Promise<[ListedFace[], ListedFace[]]> {
   const chosen = new Set(photoIds);
-  const faces = await findFaces(tx, 'subjectId', [subject.id]);
+  const faces = await listFaces(tx, 'subjectId', [subject.id]);
   return [faces.filter(({ photoId }) => chosen.has(photoId)), faces.filter(({ photoId }) => !chosen.has(photoId))];
 }
 
@@ -95,7 +101,7 @@ async function afterLosingFaces(draft: Draft, subjectId: string): Promise<void> 
 export async function removePhotos(draft: Draft, subject: SubjectRow, photoIds: string[]): Promise<void> {
   const [leaving] = await divideFaces(draft, subject, photoIds);
   await rejectFaces(draft.tx, idsOf(leaving), subject.id);
-  await releaseFaces(draft, leaving);
+  await releaseFaces(draft.tx, idsOf(leaving), draft.revision);
   await afterLosingFaces(draft, subject.id);
   for (const { photoId } of leaving) await placePhoto(draft, photoId);
 }
@@ -122,7 +128,7 @@ export async function addToSubject(
   if (face && face.photoId !== photoId) throw notFound('The face');
   await updateSubject(tx, subject.id, { curated: true });
 
-  const present = (await findFaces(tx, 'photoId', [photoId])).find(({ subjectId }) => subjectId === subject.id);
+  const present = (await listFaces(tx, 'photoId', [photoId])).find(({ subjectId }) => subjectId === subject.id);
   if (!face) {
     if (!present) await insertFaces(tx, [{ eventId, photoId, subjectId: subject.id, confirmed: true, revision }]);
     return;
@@ -148,7 +154,7 @@ export async function eraseSubject(draft: Draft, subject: SubjectRow): Promise<v
   const { tx, eventId, revision, subjects, loose, calibration } = draft;
   const looks = subjects.get(subject.id) ?? [];
   const probable = [...loose].filter(([, face]) => likeness([face], looks, calibration) >= MAYBE_SAME_PERSON);
-  const faces = await findFaces(tx, 'subjectId', [subject.id]);
+  const faces = await listFaces(tx, 'subjectId', [subject.id]);
   await deleteFaces(tx, idsOf(faces.filter(({ box }) => !box)));
   const blank = { subjectId: null, embedding: null, model: null, quality: 0, appeal: 0, confirmed: false };
   await updateFaces(tx, [...idsOf(faces), ...probable.map(([id]) => id)], { ...blank, erased: true, revision });

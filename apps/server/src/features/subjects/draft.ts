@@ -3,7 +3,7 @@ import { publish } from '../../bus';
 import type { Tx } from '../../db/tables';
 import { decodeVector, encodeLooks } from './codec';
 import { type FaceContext, type FaceIndex, indexAt } from './face-index';
-import { deleteFaces, findFaces, updateFaces } from './repository/faces';
+import { findFaces } from './repository/faces';
 import { nextRevision, nextSubjectNumber } from './repository/index-state';
 import { insertSubject, updateSubject } from './repository/subjects';
 import type { FaceRow, SubjectRow } from './tables';
@@ -32,8 +32,6 @@ export async function openDraft(context: FaceContext, tx: Tx, eventId: string): 
   return { tx, eventId, revision, model, calibration, loose, subjects: new Map(subjects), touched: new Set() };
 }
 
-export const idsOf = (faces: { id: string }[]): string[] => faces.map(({ id }) => id);
-
 /** Those that the current model can compare. */
 export function embedded({ model }: Draft, faces: FaceRow[]): EmbeddedFace[] {
   return faces.flatMap((face) =>
@@ -46,12 +44,6 @@ export async function startSubject(
   traits: Partial<Pick<SubjectRow, 'hidden' | 'curated'>> = {},
 ): Promise<string> {
   return insertSubject(tx, { ...traits, eventId, revision, number: await nextSubjectNumber(tx, eventId) });
-}
-
-/** Leaves them without a subject. A photo that was added without a face has nothing else to keep. */
-export async function releaseFaces({ tx, revision }: Draft, faces: Pick<FaceRow, 'id' | 'box'>[]): Promise<void> {
-  await deleteFaces(tx, idsOf(faces.filter(({ box }) => !box)));
-  await updateFaces(tx, idsOf(faces), { subjectId: null, confirmed: false, revision });
 }
 
 export async function saveLooks(draft: Draft, subjectId: string, looks: readonly Look[]): Promise<void> {

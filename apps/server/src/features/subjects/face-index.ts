@@ -3,7 +3,12 @@ import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context';
 import type { Db } from '../../db/tables';
 import { decodeLooks, decodeVector } from './codec';
-import { findIndexState, looseFacesChangedSince, subjectsChangedSince } from './repository/index-state';
+import {
+  findIndexState,
+  idsWithFaceData,
+  looseFacesChangedSince,
+  subjectsChangedSince,
+} from './repository/index-state';
 import type { IndexState } from './tables';
 
 export type FaceContext = Pick<Context, 'db' | 'embedder'>;
@@ -29,6 +34,13 @@ function patched<T>(map: ReadonlyMap<string, T> | undefined, changes: [string, T
   return next;
 }
 
+/** Erasing leaves no changed row to read, and asking what is left costs far less than reading it all again. */
+async function withoutErased(reader: Db, eventId: string, held: FaceIndex): Promise<FaceIndex> {
+  const left = await idsWithFaceData(reader, eventId);
+  const kept = <T>(map: ReadonlyMap<string, T>): Map<string, T> => new Map([...map].filter(([id]) => left.has(id)));
+  return { ...held, subjects: kept(held.subjects), loose: kept(held.loose) };
+}
+
 /** Brings this process's copy up to that version, reading through `reader` only what has changed since. */
 export async function indexAt(
   { db, embedder }: FaceContext,
@@ -40,9 +52,9 @@ export async function indexAt(
   copiesByDatabase.set(db, copies);
   const key = `${eventId} ${embedder.version}`;
   const held = copies.get(key);
-  const base = held?.generation === generation ? held : undefined;
-  if (base && base.revision >= revision) return base;
+  if (held?.generation === generation && held.revision >= revision) return held;
 
+  const base = held && (held.generation === generation ? held : await withoutErased(reader, eventId, held));
   const changed = await subjectsChangedSince(reader, eventId, base?.revision ?? 0);
   const faces = await looseFacesChangedSince(reader, eventId, base?.revision ?? 0);
   const subjects = patched(

@@ -1,17 +1,20 @@
-import { type FaceRecord, sameFaceOverlap } from '@gallery/vision';
+import { type FaceRecord, isGoodFace, lookOf, SAME_PERSON, sameFaceOverlap, sameness } from '@gallery/vision';
 import type { Updateable } from 'kysely';
 import type { Context } from '../../context';
 import type { Tx } from '../../db/tables';
 import type { EventRow } from '../events/tables';
 import { encodeVector } from './codec';
 import { consolidate } from './consolidation';
-import { type Draft, embedded, learnFaces, openDraft, relearnSubject } from './draft';
+import { type Draft, embedded, type EmbeddedFace, learnFaces, openDraft, relearnSubject } from './draft';
 import type { FaceContext } from './face-index';
 import { placePhoto } from './placement';
 import { queueReindex } from './queueing';
 import { deleteFaces, findFaces, insertFaces, updateFaces } from './repository/faces';
 import { recordScan } from './repository/scans';
 import type { FaceRow, FacesTable } from './tables';
+
+/** One face of more than this many hardly moves their centre. */
+const SETTLED_FACES = 64;
 
 function columnsOf({ box, quality, appeal, embedding, model }: FaceRecord): Updateable<FacesTable> {
   return { box: JSON.stringify(box), quality, appeal, embedding: embedding && encodeVector(embedding), model };
@@ -24,17 +27,23 @@ function takeRecordFor({ box }: FaceRow, records: FaceRecord[]): FaceRecord | un
   return best > 0 ? records.splice(overlaps.indexOf(best), 1)[0] : undefined;
 }
 
+/** Learning a subject afresh reads all of its faces, so each repeated photo of a bride would cost more than the last. */
+function swaysSubject({ subjects, calibration }: Draft, subjectId: string, face: EmbeddedFace): boolean {
+  const settled = subjects.get(subjectId)?.filter(({ count }) => count > SETTLED_FACES) ?? [];
+  return sameness([lookOf(face.embedding)], settled, calibration) < SAME_PERSON;
+}
+
 /** A face that is found again keeps its id, its subject and its corrections. An erased one stays erased. */
 async function refreshFace(draft: Draft, face: FaceRow, record: FaceRecord | undefined): Promise<void> {
-  const { tx, revision, model } = draft;
+  const { tx, revision } = draft;
   if (face.erased) return;
   if (!record && !face.confirmed) await deleteFaces(tx, [face.id]);
   const changes = record ? columnsOf(record) : { box: null, embedding: null, model: null };
-  const refreshed = await updateFaces(tx, [face.id], { ...changes, revision });
+  await updateFaces(tx, [face.id], { ...changes, revision });
   if (!face.subjectId) return;
-  const wasLearnt = face.embedding && face.model === model;
-  if (wasLearnt) await relearnSubject(draft, face.subjectId);
-  else await learnFaces(draft, face.subjectId, embedded(draft, refreshed));
+  const [learnt] = embedded(draft, [face]).filter(isGoodFace);
+  if (!learnt) await learnFaces(draft, face.subjectId, embedded(draft, await findFaces(tx, 'id', [face.id])));
+  else if (swaysSubject(draft, face.subjectId, learnt)) await relearnSubject(draft, face.subjectId);
 }
 
 /**

@@ -2,9 +2,9 @@
 import { HttpError } from '../../errors';
 import { mergeSubjects } from './consolidation';
 import { subjectIn } from './corrections';
-import { type Draft, idsOf, relearnSubject, releaseFaces } from './draft';
+import { type Draft, relearnSubject } from './draft';
 import { placePhoto } from './placement';
-import { findFaces, rejectFaces, updateFaces } from './repository/faces';
+import { idsOf, listFaces, rejectFaces, releaseFaces, updateFaces } from './repository/faces';
 import { findMergedParts, findSharedPhotoName, updateSubject } from './repository/subjects';
 import type { MergedPart, SubjectRow } from './tables';
 
@@ -23,7 +23,7 @@ export async function mergeInto(draft: Draft, subject: SubjectRow, otherIds: str
     throw new HttpError(409, 'seen_together', message);
   }
 
-  const faces = await findFaces(tx, 'subjectId', ids);
+  const faces = await listFaces(tx, 'subjectId', ids);
   const parts = [subject, ...others.values()].map(({ id, name, hidden, curated, coverPhotoId }): MergedPart => {
     const faceIds = idsOf(faces.filter(({ subjectId }) => subjectId === id));
     return { id, name, hidden, curated, coverPhotoId, faceIds };
@@ -43,15 +43,15 @@ export async function undoMerge(draft: Draft, subject: SubjectRow, otherIds: str
     throw new HttpError(409, 'changed_since_merge', message);
   }
 
-  const faces = await findFaces(tx, 'subjectId', [subject.id]);
+  const faces = await listFaces(tx, 'subjectId', [subject.id]);
   const earlier = new Set(parts.flatMap(({ faceIds }) => faceIds));
   const later = faces.filter(({ id }) => !earlier.has(id));
-  await releaseFaces(draft, later);
+  await releaseFaces(tx, idsOf(later), revision);
   const present = new Set(idsOf(faces));
   const restored = parts.map((part) => ({ ...part, faceIds: part.faceIds.filter((id) => present.has(id)) }));
   for (const { id, faceIds, ...traits } of restored) {
     await updateSubject(tx, id, { ...traits, mergedInto: null, mergedAtEpoch: null, beforeMerge: null });
-    await updateFaces(tx, faceIds, { subjectId: id, revision });
+    if (id !== subject.id) await updateFaces(tx, faceIds, { subjectId: id, revision });
     const othersFaces = restored.flatMap((other) => (other.id === id ? [] : other.faceIds));
     await rejectFaces(tx, othersFaces, id);
   }
@@ -63,6 +63,6 @@ export async function undoMerge(draft: Draft, subject: SubjectRow, otherIds: str
 export async function tellApart({ tx }: Draft, a: SubjectRow, b: SubjectRow): Promise<void> {
   if (a.id === b.id)
     throw new HttpError(409, 'same_subject', 'These two have already been merged. Split them instead.');
-  await rejectFaces(tx, idsOf(await findFaces(tx, 'subjectId', [a.id])), b.id);
-  await rejectFaces(tx, idsOf(await findFaces(tx, 'subjectId', [b.id])), a.id);
+  await rejectFaces(tx, idsOf(await listFaces(tx, 'subjectId', [a.id])), b.id);
+  await rejectFaces(tx, idsOf(await listFaces(tx, 'subjectId', [b.id])), a.id);
 }

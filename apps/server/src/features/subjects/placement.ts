@@ -1,6 +1,6 @@
 import { placeFaces } from '@gallery/vision';
-import { type Draft, embedded, idsOf, learnFaces, startSubject } from './draft';
-import { assignFaces, deleteFaces, findFaces, findRejections, updateFaces } from './repository/faces';
+import { type Draft, embedded, learnFaces, startSubject } from './draft';
+import { assignFaces, deleteFaces, findFaces, findRejections, idsOf, updateFaces } from './repository/faces';
 
 /** Gives a subject to those faces of a photo that have none and have earned one. */
 export async function placePhoto(draft: Draft, photoId: string): Promise<void> {

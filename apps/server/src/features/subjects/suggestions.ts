@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import { type MergeSuggestion, SUGGESTION_SIMILARITY } from '@gallery/contract';
 import { likeness, type Look, MAYBE_SAME_PERSON, similarSubjects } from '@gallery/vision';
 import { type FaceContext, type FaceIndex, readIndex } from './face-index';
-import { findRejections, type ShownFace, showFaces } from './repository/faces';
+import { findRejections, listFaces, type ShownFace, showFaces } from './repository/faces';
 import { pairsNotKeptApart, subjectsWithPhotos } from './repository/subjects';
 
 const MAX_SUGGESTIONS = 50;
@@ -69,7 +69,7 @@ export async function suggestFaces(context: FaceContext, eventId: string, subjec
 
   const rejections = (await findRejections(db, faceIds)).filter((rejection) => rejection.subjectId === subjectId);
   const rejected = new Set(rejections.map(({ faceId }) => faceId));
-  const alreadyIn = new Set((await showFaces(db, 'subjectId', [subjectId])).map(({ photoId }) => photoId));
+  const alreadyIn = new Set((await listFaces(db, 'subjectId', [subjectId])).map(({ photoId }) => photoId));
   return (await showFaces(db, 'id', faceIds))
     .filter((face) => !face.deleted && !rejected.has(face.id) && !alreadyIn.has(face.photoId))
     .sort((a, b) => faceIds.indexOf(a.id) - faceIds.indexOf(b.id))

@@ -7,7 +7,7 @@ export interface FaceIndexesTable {
   eventId: string;
   /** Raised by every change, and stamped on the subjects and faces that it touched. */
   revision: Generated<number>;
-  /** Raised when face data is erased: older copies must be thrown away. */
+  /** Raised when face data is erased: older copies must drop what is gone. */
   generation: Generated<number>;
   lastNumber: Generated<number>;
 }

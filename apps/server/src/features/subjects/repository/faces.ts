@@ -6,22 +6,41 @@ import type { FaceRow, FacesTable } from '../tables';
 
 type FaceKey = 'id' | 'photoId' | 'subjectId';
 
+export type ListedFace = Pick<FaceRow, 'id' | 'photoId' | 'subjectId' | 'box'>;
+
+export const idsOf = (faces: { id: string }[]): string[] => faces.map(({ id }) => id);
+
 /** Oldest first. */
 export function findFaces(db: Db, column: FaceKey, values: string[]): Promise<FaceRow[]> {
   return db.selectFrom('faces').selectAll().where(column, '=', anyOf(values)).orderBy('revision').execute();
 }
 
-export async function insertFaces(tx: Tx, faces: Insertable<FacesTable>[]): Promise<FaceRow[]> {
-  return faces.length === 0 ? [] : tx.insertInto('faces').values(faces).returningAll().execute();
+/** Without their embeddings, which come to megabytes for a bride. */
+export function listFaces(db: Db, column: FaceKey, values: string[]): Promise<ListedFace[]> {
+  return db
+    .selectFrom('faces')
+    .select(['id', 'photoId', 'subjectId', 'box'])
+    .where(column, '=', anyOf(values))
+    .execute();
 }
 
-export async function updateFaces(tx: Tx, ids: string[], changes: Updateable<FacesTable>): Promise<FaceRow[]> {
-  if (ids.length === 0) return [];
-  return tx.updateTable('faces').set(changes).where('id', '=', anyOf(ids)).returningAll().execute();
+export async function insertFaces(tx: Tx, faces: Insertable<FacesTable>[]): Promise<void> {
+  if (faces.length > 0) await tx.insertInto('faces').values(faces).execute();
+}
+
+export async function updateFaces(tx: Tx, ids: string[], changes: Updateable<FacesTable>): Promise<void> {
+  if (ids.length > 0) await tx.updateTable('faces').set(changes).where('id', '=', anyOf(ids)).execute();
 }
 
 export async function deleteFaces(tx: Tx, ids: string[]): Promise<void> {
   if (ids.length > 0) await tx.deleteFrom('faces').where('id', '=', anyOf(ids)).execute();
+}
+
+/** Leaves them without a subject. A photo that was added without a face has nothing else to keep. */
+export async function releaseFaces(tx: Tx, ids: string[], revision: number): Promise<void> {
+  if (ids.length === 0) return;
+  await tx.deleteFrom('faces').where('id', '=', anyOf(ids)).where('box', 'is', null).execute();
+  await updateFaces(tx, ids, { subjectId: null, confirmed: false, revision });
 }
 
 export async function assignFaces(tx: Tx, subjectOfFace: Map<string, string>, revision: number): Promise<void> {
@@ -34,22 +53,10 @@ export async function assignFaces(tx: Tx, subjectOfFace: Map<string, string>, re
 
 /** Where both are in one photo, the better face stays and the other is let go. Rejections follow the merge. */
 export async function moveAllFaces(tx: Tx, fromId: string, intoId: string, revision: number): Promise<void> {
-  const both = [fromId, intoId];
-  const isOutranked = sql<boolean>`exists (
-    select from faces other where other.photo_id = faces.photo_id and other.subject_id = ${anyOf(both)}
-    and (other.box is not null, other.quality, other.id) > (faces.box is not null, faces.quality, faces.id))`;
-  await tx
-    .deleteFrom('faces')
-    .where('subjectId', '=', anyOf(both))
-    .where('box', 'is', null)
-    .where(isOutranked)
-    .execute();
-  await tx
-    .updateTable('faces')
-    .set({ subjectId: null, confirmed: false, revision })
-    .where('subjectId', '=', anyOf(both))
-    .where(isOutranked)
-    .execute();
+  const { rows: outranked } = await sql<{ id: string }>`
+    select case when (a.box is not null, a.quality, a.id) < (b.box is not null, b.quality, b.id) then a.id else b.id end as id
+    from faces a join faces b using (photo_id) where a.subject_id = ${fromId} and b.subject_id = ${intoId}`.execute(tx);
+  await releaseFaces(tx, idsOf(outranked), revision);
   await tx.updateTable('faces').set({ subjectId: intoId }).where('subjectId', '=', fromId).execute();
   await sql`
     insert into face_rejections select face_id, ${intoId}::uuid from face_rejections where subject_id = ${fromId}

@@ -60,3 +60,11 @@ export function looseFacesChangedSince(
     .$if(revision === 0, (query) => query.where('subjectId', 'is', null))
     .execute();
 }
+
+/** Of the subjects that have looks, and of the faces that have an embedding but no subject. */
+export async function idsWithFaceData(db: Db, eventId: string): Promise<Set<string>> {
+  const { rows } = await sql<{ id: string }>`
+    select id from subjects where event_id = ${eventId} and looks is not null union all
+    select id from faces where event_id = ${eventId} and subject_id is null and embedding is not null`.execute(db);
+  return new Set(rows.map(({ id }) => id));
+}

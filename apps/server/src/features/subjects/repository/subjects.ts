@@ -90,7 +90,7 @@ export async function summariseSubjects(db: Db, eventId: string, subjectId?: str
     select s.id, s.event_id, s.number, s.name, s.hidden, s.model, own.*,
       (select photo_id from faces where id = own.cover_face_id) as cover_photo_id
     from subjects s, lateral (
-      select coalesce(array_agg(p.id order by p.captured_at, p.id), '{}') as photo_ids,
+      select coalesce(json_agg(p.id order by p.captured_at, p.id), '[]') as photo_ids,
         count(*) filter (where p.cull_state = 'kept') as kept_count,
         (array_agg(f.id order by
           p.id is not distinct from s.cover_photo_id desc, f.box is null, p.cull_state = 'kept' desc, f.appeal desc, f.id
