@@ -89,6 +89,17 @@ it('asks more of a match among many guests, where a stranger has more chances', 
   expect(await large.find(near(guest, 0.65))).toEqual(expect.any(String));
 });
 
+it('asks more of a selfie that resembles many of the guests', async () => {
+  const selfie = person();
+  const lookAlike = near(selfie, 0.66);
+  const [apart, among] = [await newEvent(), await newEvent()];
+  await apart.add(lookAlike, ...Array.from({ length: 10 }, person));
+  await among.add(lookAlike, ...Array.from({ length: 10 }, () => near(selfie, 0.48)));
+
+  expect([await apart.find(selfie), await among.find(selfie)]).toEqual([expect.any(String), null]);
+  expect(await among.find(near(lookAlike))).toEqual(expect.any(String));
+});
+
 it('only suggests two lone faces at a likeness that lets a face join a gallery', async () => {
   const one = person();
   const lookAlike = near(one, 0.58);

@@ -1,5 +1,5 @@
 import type { Calibration } from '../models/manifest';
-import { calibrate, PEER_CAUTION, SAME_PERSON } from './similarity';
+import { calibrate, CAUTION, SAME_PERSON } from './similarity';
 import { added, dot } from './vectors';
 
 /**
@@ -42,26 +42,28 @@ function linkage(a: Look, b: Look): number {
 /** Of the nearest pair of looks, on the calibrated scale. Below every threshold when either side has no look. */
 export type Measure = (a: readonly Look[], b: readonly Look[], calibration: Calibration) => number;
 
-function nearestPair(peerCaution: number): Measure {
+function nearestPair(caution: (a: Look, b: Look) => number): Measure {
   return (a, b, calibration) => {
     let best = -1;
     for (const left of a) {
       for (const right of b) {
-        const arePeers = (left.count === 1) === (right.count === 1);
-        best = Math.max(best, calibrate(linkage(left, right), calibration) - (arePeers ? peerCaution : 0));
+        best = Math.max(best, calibrate(linkage(left, right), calibration) - caution(left, right));
       }
     }
     return best;
   };
 }
 
-export const likeness = nearestPair(0);
+export const likeness = nearestPair(() => 0);
 
 /**
  * Likeness as a ground for joining unasked. Two lone faces can wait for a third to settle it. Two groups of one person
  * score far higher than a lone face does, and a mistake would mix two whole galleries.
  */
-export const sameness = nearestPair(PEER_CAUTION);
+export const sameness = nearestPair((a, b) => {
+  if (a.count > 1 && b.count > 1) return CAUTION.groups;
+  return a.count === 1 && b.count === 1 ? CAUTION.loneFaces : 0;
+});
 
 /** The calibrated cosine between a selfie and the centre of the nearest look. */
 export function selfieSimilarity(embedding: Float32Array, looks: readonly Look[], calibration: Calibration): number {
