@@ -76,19 +76,17 @@ export interface SelfieMatch extends Ranked {
  * The model tells some kinds of face apart less well than others, and a selfie of such a kind resembles many subjects.
  * Its best likeness then loses `weight` of the amount by which the next ones' mean exceeds `usual`.
  */
-const RUNNERS_UP = { atLeast: 10, share: 0.05, usual: 0.41, weight: 0.4 };
+const RUNNERS_UP = { count: 10, usual: 0.41, weight: 0.4 };
 
-function commonness({ subjects }: Roster, others: Ranked[]): number {
-  // A share, since the scale already allows for the event's size.
-  const count = Math.max(RUNNERS_UP.atLeast, Math.floor(RUNNERS_UP.share * subjects.size));
-  const total = others.slice(0, count).reduce((sum, { similarity }) => sum + similarity, 0);
-  return RUNNERS_UP.weight * Math.max(total / count - RUNNERS_UP.usual, 0);
+function commonness(others: Ranked[]): number {
+  const total = others.slice(0, RUNNERS_UP.count).reduce((sum, { similarity }) => sum + similarity, 0);
+  return RUNNERS_UP.weight * Math.max(total / RUNNERS_UP.count - RUNNERS_UP.usual, 0);
 }
 
 /** The likeliest subject, if it reaches `MATCH_SIMILARITY` and stands out from the rest. */
 export function bestForSelfie(roster: Roster, embedding: Float32Array): SelfieMatch | null {
   const [best, ...others] = rank(roster, 0, (looks) => selfieSimilarity(embedding, looks, roster.calibration));
-  if (!best || best.similarity - commonness(roster, others) < MATCH_SIMILARITY) return null;
+  if (!best || best.similarity - commonness(others) < MATCH_SIMILARITY) return null;
   const rivals = others.filter(({ similarity }) => best.similarity - similarity < CLEAR_LEAD);
   return { ...best, rivals: rivals.map(({ subjectId }) => subjectId) };
 }
