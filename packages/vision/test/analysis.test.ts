@@ -109,19 +109,21 @@ describe('blink', () => {
     expect([scores.blink, evidence.faces[0].eyes]).toEqual([0, 'unclear']);
   });
 
-  test('closed eyes in a kiss or a laugh are rejected by High alone', async () => {
+  test('closed eyes in a kiss, a laugh or a turned head are rejected by High alone', async () => {
     const image = await withEyesShut(await head(6, 3, 300), [0, 1]);
     const [face] = await findFaces(image);
     const half = face.box.width * 0.6;
     const partner = { ...face, presence: 0, mesh: face.mesh.map(({ x, y }) => ({ x: x + half, y })) };
     // The lower lip drops.
     const laughing = { ...face, mesh: face.mesh.with(14, { ...face.mesh[14], y: face.mesh[14].y + half / 2 }) };
-    for (const [faces, allowance] of [
-      [[face, partner], 'kiss'],
-      [[laughing], 'laugh'],
+    const turned = { ...face, pose: { ...face.pose, pitch: 0, yaw: 40 } };
+    for (const [faces, eyes, allowance] of [
+      [[face, partner], 'closed', 'kiss'],
+      [[laughing], 'closed', 'laugh'],
+      [[turned], 'unclear', null],
     ] as const) {
       const { scores, evidence } = await assess(image, [...faces]);
-      expect(evidence.faces).toMatchObject([{ eyes: 'closed', allowance }]);
+      expect(evidence.faces).toMatchObject([{ eyes, allowance }]);
       expect([judgeScores(scores, 'medium').cullReason, judgeScores(scores, 'high').cullReason]).toEqual([
         null,
         'blink',

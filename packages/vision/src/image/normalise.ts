@@ -1,0 +1,60 @@
+import { MAX_PIXELS, type FileKind } from '@gallery/contract/rules';
+import sharp, { type Metadata } from 'sharp';
+import { VisionError } from '../errors';
+import { adobeRgbProfile } from './colour-profiles';
+import { readScreenCopy, type PhotoMetadata } from './exif';
+import { heifToJpeg } from './heif';
+import { largestEmbeddedJpeg, withOrientation, withProfile } from './jpeg-segments';
+import { isPlainSrgb } from './plain-srgb';
+
+/** Anything smaller is a camera's index thumbnail, or one tile of the sensor data. */
+const MIN_PREVIEW_EDGE = 600;
+/** Cameras round a copy's sides to whole blocks, which changes its shape by up to this share. */
+const SAME_SHAPE = 0.015;
+
+/** A file from which sharp alone gets the right orientation and colour. */
+export interface Readable {
+  bytes: Buffer;
+  /** Null when the pixels are sRGB as they stand. */
+  profile: Buffer | null;
+}
+
+export interface Normalised extends Readable {
+  header: Metadata;
+}
+
+async function readHeader(bytes: Buffer): Promise<Metadata> {
+  const header = await sharp(bytes, { limitInputPixels: false, failOn: 'error' }).metadata();
+  if (header.width * header.height > MAX_PIXELS) throw new VisionError('too-many-pixels');
+  return header;
+}
+
+function rawPreview(raw: Buffer, orientation: number): Buffer {
+  const preview = largestEmbeddedJpeg(raw);
+  if (!preview || Math.max(preview.width, preview.height) < MIN_PREVIEW_EDGE) throw new VisionError('no-preview');
+  return withOrientation(preview.bytes, orientation);
+}
+
+export async function normalise(file: Buffer, kind: FileKind, metadata: PhotoMetadata): Promise<Normalised> {
+  let bytes = file;
+  if (kind === 'raw') bytes = rawPreview(file, metadata.orientation);
+  if (kind === 'heif') bytes = await heifToJpeg(file);
+  const header = await readHeader(bytes);
+  if (header.icc) {
+    const isPlain = header.space === 'srgb' && (await isPlainSrgb(header.icc));
+    return { bytes, header, profile: isPlain ? null : header.icc };
+  }
+  const needsProfile = metadata.isAdobeRgb && (kind === 'jpeg' || kind === 'raw') && header.channels === 3;
+  const profile = needsProfile ? adobeRgbProfile() : null;
+  return { bytes: profile ? withProfile(bytes, profile) : bytes, header, profile };
+}
+
+/** The copy states no orientation or profile of its own. One of another shape is letterboxed, or out of date. */
+export function screenCopyOf(jpeg: Buffer, { header, profile }: Normalised): Readable | null {
+  const bytes = readScreenCopy(jpeg);
+  const copy = bytes && largestEmbeddedJpeg(bytes);
+  if (!copy || Math.max(copy.width, copy.height) < MIN_PREVIEW_EDGE) return null;
+  if (Math.abs((copy.width * header.height) / (copy.height * header.width) - 1) > SAME_SHAPE) return null;
+  const upright = withOrientation(copy.bytes, header.orientation ?? 1);
+  return { bytes: profile ? withProfile(upright, profile) : upright, profile };
+}
