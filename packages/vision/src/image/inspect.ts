@@ -6,6 +6,9 @@ import sharp from 'sharp';
 import { isRawTiff } from './exif';
 import { asBuffer, type ImageSource } from './source';
 
+// Each time it opens a camera's JPEG, libvips would search the whole file for an HDR gain map, which we never use.
+sharp.block({ operation: ['VipsForeignLoadUhdr'] });
+
 const KINDS: Record<string, FileKind> = {
   jpg: 'jpeg',
   png: 'png',

@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
 
 /**
- * A HEIF takes six times as long to decode as to analyse, so its thumbnail's job leaves the converted photo here, under
+ * A HEIF takes several times as long to decode as to analyse, so its thumbnail's job leaves the converted photo here, under
  * the original's key. An analysis that runs much later, or in another process, decodes it again.
  */
 const converted = new LRUCache<string, Uint8Array>({
