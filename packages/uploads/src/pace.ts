@@ -7,18 +7,23 @@ const MAX_PIECE = 32 * 1024 * KIB;
 /** A dropped link wastes about this much work. */
 const PIECE_MS = 10_000;
 const MAX_GROWTH = 8;
-const RATE_WINDOW_MS = 15_000;
-const SAMPLE_MS = 500;
+/** Of time spent sending, so that the rate outlasts a drop or a pause as it was. */
+const RATE_WINDOW_MS = 30_000;
+/** A gap this short between two pieces is the next file's preparation, and a longer one is a break. */
+const BREAK_MS = 2000;
 
 /** Measures the link: pieces are small on one bar of signal, and a whole file on a fast network. */
 export class Pace {
   pieceBytes = FIRST_PIECE;
   private ceiling = MAX_PIECE;
-  private samples: { at: number; bytes: number }[] = [];
+  private readonly samples: { ms: number; bytes: number }[] = [];
+  private readonly total = { ms: 0, bytes: 0 };
+  private confirmedAt = -Infinity;
 
   constructor(private readonly clock: Clock) {}
 
   confirmed(bytes: number, tookMs: number): void {
+    this.measure(bytes, tookMs);
     const fitting = (bytes / Math.max(tookMs, 1)) * PIECE_MS;
     // The short last piece of a file takes mostly latency, and says little about the link.
     if (fitting < this.pieceBytes && tookMs < PIECE_MS) return;
@@ -34,24 +39,25 @@ export class Pace {
     this.resize(this.pieceBytes);
   }
 
-  moved(bytes: number): void {
-    const now = this.clock.now();
-    const last = this.samples.at(-1);
-    if (last && now - last.at < SAMPLE_MS) last.bytes += bytes;
-    else this.samples = [...this.recent(), { at: now, bytes }];
-  }
-
-  /** Over all running uploads; 0 when nothing has moved lately. */
+  /** Over all running uploads; 0 until a piece has arrived. */
   bytesPerSecond(): number {
-    const recent = this.recent();
-    if (!recent[0]) return 0;
-    const bytes = recent.reduce((sum, sample) => sum + sample.bytes, 0);
-    return (bytes * 1000) / Math.max(this.clock.now() - recent[0].at, SAMPLE_MS);
+    return (this.total.bytes * 1000) / Math.max(this.total.ms, 1);
   }
 
-  private recent(): { at: number; bytes: number }[] {
-    const since = this.clock.now() - RATE_WINDOW_MS;
-    return this.samples.filter((sample) => sample.at > since);
+  /** Only confirmed pieces count: progress leaps while a socket's buffer fills, and is void after a drop. */
+  private measure(bytes: number, tookMs: number): void {
+    const { samples, total } = this;
+    const sinceLast = this.clock.now() - this.confirmedAt;
+    const ms = sinceLast >= 0 && sinceLast <= tookMs + BREAK_MS ? sinceLast : tookMs;
+    this.confirmedAt = this.clock.now();
+    samples.push({ ms, bytes });
+    total.ms += ms;
+    total.bytes += bytes;
+    while (total.ms - samples[0]!.ms >= RATE_WINDOW_MS) {
+      const oldest = samples.shift()!;
+      total.ms -= oldest.ms;
+      total.bytes -= oldest.bytes;
+    }
   }
 
   private resize(bytes: number): void {

@@ -94,7 +94,6 @@ async function sendPiece(
       onProgress(bytes) {
         if (inner.aborted || bytes <= reported) return;
         alive();
-        pace.moved(bytes - reported);
         reported = bytes;
         ledger.show(id, { sentBytes: start + bytes });
       },

@@ -147,3 +147,19 @@ test.each([
   const found = await reasonToSkip({ name, byteSize, readStart: async () => Buffer.from(start, 'latin1') });
   expect(found).toEqual(reason && expect.stringMatching(reason));
 });
+
+test.each([8000, 120_000])('the measured rate holds steady through a drop of %i ms', async (dropMs) => {
+  const { world, queue, clock } = started();
+  world.bytesPerMs = 1000;
+  for (let n = 0; n < 90; n++) void world.shoot(`${n}.JPG`, n, (3 + (n % 5)) * MB);
+  await clock.advance(40_000);
+  world.online = false;
+  await clock.advance(dropMs);
+  world.online = true;
+
+  const threeAtOnce = 3 * world.bytesPerMs * 1000;
+  for (let second = 0; second < 40; second++) {
+    expect(Math.abs(queue.bytesPerSecond() / threeAtOnce - 1)).toBeLessThan(0.25);
+    await clock.advance(1000);
+  }
+});
