@@ -1,6 +1,7 @@
 import { ApiError, type JobProgress } from '@gallery/contract';
-import { skipToken, type UseQueryOptions } from '@tanstack/react-query';
+import { QueryObserver, skipToken, type UseQueryOptions } from '@tanstack/react-query';
 import { api } from '@/services/api';
+import { queryClient } from '@/services/query-client';
 
 const POLL_MS = 600;
 
@@ -17,4 +18,16 @@ export function jobQuery(jobId: string | null | undefined): UseQueryOptions<JobP
     refetchInterval: ({ state }) => (state.data?.state === 'running' && !isGone(state.error) ? POLL_MS : false),
     refetchIntervalInBackground: true,
   };
+}
+
+/** For work that outlasts its screen. Rejects when the server refuses to tell. */
+export function jobEnd(jobId: string): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const stop = new QueryObserver(queryClient, jobQuery(jobId)).subscribe(({ data, error }) => {
+      if (error) reject(error);
+      else if (data && data.state !== 'running') resolve();
+      else return;
+      stop();
+    });
+  });
 }

@@ -3,15 +3,14 @@ import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } fr
 import { toast } from '@/components/ui';
 import { eventKeys } from '@/features/events/hooks/use-events';
 import { useEventStream } from '@/features/stream/hooks/use-event-photos';
+import { jobEnd } from '@/hooks/job-query';
 import { useRefetchOnReturn } from '@/hooks/use-refetch-on-return';
 import { api } from '@/services/api';
 import { notifier } from '@/services/notifier';
 import { PERSISTED, queryClient } from '@/services/query-client';
-import { sleep } from '@/utils/sleep';
 
 /** Shots keep arriving while the screen is open. */
 const SUMMARY_REFRESH_MS = 4000;
-const RUN_POLL_MS = 500;
 
 const summaryQuery = (id: string) => ({
   queryKey: [...eventKeys.root(id), 'culling'],
@@ -35,11 +34,7 @@ export function useCullSummary(eventId: string): UseQueryResult<CullSummary> {
 
 /** Goes on after the screen has closed, and waits out any time offline. */
 async function announceWhenFinished(eventId: string, id: string): Promise<void> {
-  const progress = { queryKey: [...eventKeys.root(eventId), 'job', id], staleTime: 0 };
-  const queryFn = () => api('GET /jobs/:id', { params: { id } });
-  while ((await queryClient.fetchQuery({ ...progress, queryFn })).state === 'running') {
-    await sleep(RUN_POLL_MS);
-  }
+  await jobEnd(id);
   await queryClient.cancelQueries(summaryQuery(eventId));
   const { kept, rejected } = await queryClient.fetchQuery(summaryQuery(eventId));
   toast.success(`Culling finished: ${kept} kept, ${rejected} rejected`);
