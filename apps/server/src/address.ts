@@ -1,9 +1,5 @@
 import { networkInterfaces } from 'node:os';
 
-export function isLoopback(host: string): boolean {
-  return /^(localhost|127(\.\d+){3}|\[?::1\]?)$/i.test(host);
-}
-
 /** The address at which other devices can reach a server that listens on `host`. */
 export function reachableUrl(host: string, port: number): string {
   if (host === '0.0.0.0' || host === '::') {

@@ -1,4 +1,3 @@
-export { isLoopback } from './address';
 export { runAdmin } from './admin/run-admin';
 export { adminTasks } from './admin/tasks';
 export { backUp } from './backup/backup';

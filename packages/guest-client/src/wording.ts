@@ -25,10 +25,6 @@ export function describeFailure(error: Error): string {
   return hasStatus(error, 0) ? "You're offline, or the gallery cannot be reached. Try again." : error.message;
 }
 
-export function countPhotos(count: number): string {
-  return `${count.toLocaleString()} ${count === 1 ? 'photo' : 'photos'}`;
-}
-
 /** An event's date is a day, not an instant: it must not slip in the guest's time zone. */
 export function formatEventDate(date: string): string {
   return new Date(`${date}T00:00:00Z`).toLocaleDateString(undefined, { dateStyle: 'long', timeZone: 'UTC' });

@@ -32,10 +32,6 @@ export function formatAddress({ host, port }: CameraAddress): string {
   return port === undefined ? host : `${host}:${port}`;
 }
 
-export function isLoopback(host: string): boolean {
-  return host === 'localhost' || parseIpv4(host)?.[0] === 127;
-}
-
 /** The `Name: value` lines of SSDP and of Fujifilm's announcements, by lower-case name. */
 export function parseHeaders(text: string): Map<string, string> {
   const headers = new Map<string, string>();

@@ -1,4 +1,4 @@
-export { type CameraAddress, formatAddress, isLoopback, parseAddress } from './address';
+export { type CameraAddress, formatAddress, parseAddress } from './address';
 export { BRAND_NAMES, describeProblem, SETUP_STEPS } from './advice';
 export type * from './camera-link';
 export { discoverCameras, type FoundCamera, LOCAL_NETWORK, USUAL_HOSTS } from './discovery';

@@ -1,3 +1,4 @@
+import { isLoopback } from '@gallery/contract/loopback';
 import type { Command } from 'commander';
 import { toString as drawQrCode } from 'qrcode';
 import { untilStopped } from '../until-stopped';
@@ -14,7 +15,7 @@ All of them are listed in docs/operating.md.`;
 
 // The server is imported on use, so that the camera commands start quickly.
 async function serve(): Promise<void> {
-  const { isLoopback, readConfig, startServer } = await import('@gallery/server');
+  const { readConfig, startServer } = await import('@gallery/server');
   const config = readConfig(process.env);
   const stopped = untilStopped();
   const server = await startServer(config);

@@ -1,4 +1,5 @@
-import { countPhotos, guestText, type PhotoList } from '@gallery/guest-client';
+import { plural } from '@gallery/contract/plural';
+import { guestText, type PhotoList } from '@gallery/guest-client';
 import { CloudOff, Images } from 'lucide-react';
 import type { ReactElement, ReactNode } from 'react';
 import { Notice, Waiting } from './notice';
@@ -17,7 +18,7 @@ export function PhotoSection({ list, empty, children }: PhotoSectionProps): Reac
   return (
     <>
       <div className="flex flex-wrap items-center gap-2 px-5 py-3">
-        <p className="mr-auto text-sm font-medium text-muted">{countPhotos(count)}</p>
+        <p className="mr-auto text-sm font-medium text-muted">{plural(count, 'photo')}</p>
         {children}
       </div>
       {count === 0 ? <Notice icon={Images} text={empty} /> : <PhotoRows photos={photos} loadMore={loadMore} />}

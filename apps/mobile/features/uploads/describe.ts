@@ -1,7 +1,7 @@
 import { UPLOAD_RETRY_DELAYS_MS } from '@gallery/contract/rules';
 import type { Hold, UploadItem } from '@gallery/uploads';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
-import { formatBytes } from '@/utils/format';
+import { formatBytes, plural } from '@/utils/format';
 
 /** The first that applies is shown: what the user can change comes before what they cannot. */
 const HOLD_TEXTS: Record<Hold, string> = {
@@ -30,7 +30,7 @@ const TRIES = UPLOAD_RETRY_DELAYS_MS.length + 1;
 export function describeUpload({ state, attempts, retryAt, byteSize }: UploadItem, sentBytes: number): string {
   const size = formatBytes(byteSize);
   if (state === 'uploaded') return `Uploaded · ${size}`;
-  if (state === 'failed') return `Failed after ${attempts === 1 ? '1 attempt' : `${attempts} attempts`}`;
+  if (state === 'failed') return `Failed after ${plural(attempts, 'attempt')}`;
   const attempt = attempts > 0 ? ` · attempt ${attempts + 1} of ${TRIES}` : '';
   if (state === 'uploading') return `${formatBytes(sentBytes)} of ${size}${attempt}`;
   return `${retryAt ? 'Retrying soon' : 'Queued'} · ${size}${attempt}`;

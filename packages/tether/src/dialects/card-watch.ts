@@ -1,4 +1,5 @@
 // Canon and Nikon write each shot to the card and let us browse it, so nothing is lost in a drop.
+import { plural } from '@gallery/contract/plural';
 import { type Brand, kindOfName } from '@gallery/contract/rules';
 import { wrongMode } from '../advice';
 import type { Notice, SaveFile } from '../camera-link';
@@ -7,7 +8,7 @@ import { Format, Op, Prop, Status } from '../ptp/codes';
 import { type ObjectInfo, parseDate } from '../ptp/datasets';
 import { Ledger } from '../session/ledger';
 import { every } from '../waiting';
-import { cameraFile, counted, type DialectContext, isPhoto, skippedNotices, unreadableNotices } from './dialect';
+import { cameraFile, type DialectContext, isPhoto, skippedNotices, unreadableNotices } from './dialect';
 import { Retries } from './retries';
 
 /** A safety net for announcements that never arrive. */
@@ -218,7 +219,7 @@ export class CardWatch {
     const notices = [...unreadableNotices(this.brand, this.retries.stuck), ...skippedNotices(this.skipped)];
     if (this.older.size === 0) return notices;
     const message =
-      `Left out ${counted(this.older.size, 'file')} dated before this camera joined the event. ` +
+      `Left out ${plural(this.older.size, 'file')} dated before this camera joined the event. ` +
       'If they belong here, import them from the card and check the camera’s date.';
     return [...notices, { kind: 'older', message }];
   }

@@ -1,3 +1,4 @@
+import { plural } from '@gallery/contract/plural';
 import { type Brand, kindOfName, MAX_FILE_BYTES } from '@gallery/contract/rules';
 import { CARD_ADVICE, MODE_ADVICE } from '../advice';
 import type { Attempt, Camera, CameraFile, LinkKind, Notice } from '../camera-link';
@@ -51,10 +52,6 @@ export function cameraFile(info: ObjectInfo, read: CameraFile['read']): CameraFi
   return { name, size: info.size, capturedAt: parseDate(info.captureDate), read };
 }
 
-export function counted(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
-}
-
 export function cardNotices(brand: Brand, savesToCard: boolean): Notice[] {
   if (savesToCard) return [];
   return [{ kind: 'card-off', message: `Shots may not be reaching the camera’s card. ${CARD_ADVICE[brand]}` }];
@@ -62,7 +59,7 @@ export function cardNotices(brand: Brand, savesToCard: boolean): Notice[] {
 
 export function unreadableNotices(brand: Brand, count: number): Notice[] {
   if (count === 0) return [];
-  const message = `The camera will not hand over ${counted(count, 'file')}. Still trying. ${MODE_ADVICE[brand]}`;
+  const message = `The camera will not hand over ${plural(count, 'file')}. Still trying. ${MODE_ADVICE[brand]}`;
   return [{ kind: 'unreadable', message }];
 }
 

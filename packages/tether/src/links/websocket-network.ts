@@ -1,4 +1,5 @@
-import { formatAddress, isLoopback } from '../address';
+import { isLoopback } from '@gallery/contract/loopback';
+import { formatAddress } from '../address';
 import { TetherError } from '../errors';
 import type { ByteStream, Network } from '../platform';
 import { Mailbox } from '../waiting';

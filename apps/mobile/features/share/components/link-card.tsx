@@ -1,3 +1,4 @@
+import { isLoopback } from '@gallery/contract/loopback';
 import Copy from 'lucide-react-native/icons/copy';
 import Download from 'lucide-react-native/icons/download';
 import Send from 'lucide-react-native/icons/send';
@@ -14,7 +15,6 @@ const QR_SIZE = 216;
 const QR_QUIET_ZONE = 26;
 /** Large enough to print. A phone saves at its own screen's density. */
 const SAVED_SIZE = Platform.select({ web: { width: 1200, height: 1200 } });
-const LOOPBACK = /^https?:\/\/(localhost|127(\.\d+){3}|\[::1\])[:/]/i;
 
 /** A link with its QR code. `name` is what the saved picture is called. */
 export function LinkCard({ url, name }: { url: string; name: string }): ReactElement {
@@ -44,7 +44,7 @@ export function LinkCard({ url, name }: { url: string; name: string }): ReactEle
           <IconButton variant="secondary" icon={Send} label="Send link" onPress={send} />
         </View>
       </Card>
-      {LOOPBACK.test(url) && (
+      {isLoopback(new URL(url).hostname) && (
         <Notice
           tone="warning"
           message="This link and its QR code work only on the server's own computer. For guests' phones, start the server with HOST=0.0.0.0 or set PUBLIC_URL."

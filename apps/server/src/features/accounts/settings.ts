@@ -1,6 +1,6 @@
 import { createPrivateKey } from 'node:crypto';
 import { z } from 'zod';
-import { isLoopback } from '../../address';
+import { isLoopback } from '@gallery/contract/loopback';
 
 const optional = z.string().optional();
 

@@ -1,4 +1,4 @@
-import { isLoopback } from '../../address';
+import { isLoopback } from '@gallery/contract/loopback';
 import type { Config } from '../../config';
 import type { Context } from '../../context';
 import { HttpError } from '../../errors';
