@@ -29,6 +29,26 @@ test("a provider's refusal is explained, and its consent signs in", async ({ pag
   await expect(page.getByRole('button', { name: /Ana Lens.*ana@example.com/ })).toBeVisible();
 });
 
+test('a link opened while signed out is followed after sign-in, and only once', async ({ page }) => {
+  const { email, password, createEvent } = await server.signUp();
+  const { id } = await createEvent();
+  const press = (name: string) => page.getByRole('button', { name, exact: true }).click();
+  async function signIn() {
+    await page.getByLabel('Email').fill(email);
+    await page.getByLabel('Password', { exact: true }).fill(password);
+    await press('Sign in');
+  }
+  await page.goto(`${server.url}/app/event/${id}?filter=rejected`);
+  await signIn();
+  await expect(page.getByText('Nothing rejected')).toBeVisible();
+
+  await press('Back');
+  await page.getByRole('tab', { name: 'Me' }).click();
+  await press('Sign out');
+  await signIn();
+  await expect(page.getByRole('button', { name: 'New event' })).toBeVisible();
+});
+
 test('a forgotten password is reset by an emailed link', async ({ page }) => {
   const { email } = await server.signUp();
   await page.goto(server.url);

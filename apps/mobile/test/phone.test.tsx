@@ -3,9 +3,11 @@ import { copyFileSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import { palette } from '@gallery/contract/palette';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import * as ImagePicker from 'expo-image-picker';
+import * as Linking from 'expo-linking';
 import { saveToLibraryAsync } from 'expo-media-library';
 import { getLastNotificationResponse } from 'expo-notifications';
 import * as Sharing from 'expo-sharing';
@@ -36,6 +38,8 @@ jest.mock('@/features/me/hooks/use-me', () => ({
   useMe: jest.fn(jest.requireActual('@/features/me/hooks/use-me').useMe),
 }));
 
+/** The app's own listener, which is there before the router's. */
+const openLink = jest.mocked(Linking.addEventListener).mock.calls[0]![1];
 const newAddress = () => `${randomUUID()}@example.com`;
 const plainStorage = async () => JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 
@@ -181,6 +185,26 @@ test('the tap that starts the app opens its event', async () => {
   openApp('/');
   await shown('Import');
   expect(currentPath()).toBe(`/event/${world.eventId}`);
+});
+
+test('a link that arrives on the Sign In screen is followed after sign-in', async () => {
+  openApp('/');
+  await shown('Server address');
+  for (const url of [`tetheredgallery://event/${world.eventId}/share`, 'tetheredgallery://oauth?code=1']) {
+    openLink({ url });
+  }
+  await signIn();
+  await shown('Copy link');
+});
+
+test("a guest's picture that failed is asked for again", async () => {
+  await signIn();
+  openApp(`/g/${world.slug}`);
+  await shown(/^Photo taken/);
+  const first = () => within(screen.getAllByLabelText(/^Photo taken/)[0]!).UNSAFE_getByType(Image);
+  const failed = first().instance;
+  fireEvent(first(), 'error');
+  await waitFor(() => expect(first().instance === failed).toBe(false));
 });
 
 test("signing in keeps no cookie, and a guest's link cannot lead to plain HTTP on the internet", async () => {

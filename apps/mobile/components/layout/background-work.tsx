@@ -1,10 +1,12 @@
 import { useBatchNotices } from '@/features/batch/hooks/use-batch-notices';
 import { useUploadQueue } from '@/features/uploads';
 import { useNotificationTaps } from '@/hooks/use-notification-taps';
+import { useReturnToLink } from '@/hooks/use-return-to-link';
 
 /** Work that runs on every screen for as long as one account is signed in: one hook a line. */
 export function BackgroundWork(): null {
   useNotificationTaps();
+  useReturnToLink();
   useUploadQueue();
   useBatchNotices();
   return null;

@@ -13,6 +13,7 @@ export { Field, FormError, Input } from './input';
 export { Layer } from './layer';
 export { ListRow } from './list-row';
 export { Notice } from './notice';
+export { Picture } from './picture';
 export { ProgressBar } from './progress-bar';
 export { SegmentedControl } from './segmented-control';
 export { Sheet } from './sheet';

@@ -58,6 +58,8 @@ jest.mock('expo', () => {
 
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
+  addEventListener: jest.fn(() => ({ remove() {} })),
+  getLinkingURL: () => null,
   createURL: (path: string) => `tetheredgallery://${path}`,
 }));
 

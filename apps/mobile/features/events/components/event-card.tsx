@@ -1,5 +1,4 @@
 import type { GalleryEvent } from '@gallery/contract';
-import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -8,8 +7,8 @@ import { useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { ActionMenu, confirm, Icon, StatusDot, Text, toast } from '@/components/ui';
 import { clearCachedPhotos } from '@/features/stream';
+import { ServerPicture } from '@/features/stream/components/server-picture';
 import { discardUploads, useUnsafeCount } from '@/features/uploads';
-import { mediaUrl } from '@/services/api';
 import { formatDay, plural } from '@/utils/format';
 import { useDeleteEvent } from '../hooks/use-events';
 import { EventSheet } from './event-sheet';
@@ -45,9 +44,7 @@ export function EventCard({ event }: { event: GalleryEvent }): ReactElement {
       >
         <View className="h-[72px] w-[72px] items-center justify-center overflow-hidden rounded-lg bg-canvas">
           <Icon as={Camera} color="faint" size={24} />
-          {event.coverUrl && (
-            <Image source={mediaUrl(event.coverUrl)} accessibilityLabel="" style={StyleSheet.absoluteFill} />
-          )}
+          {event.coverUrl && <ServerPicture url={event.coverUrl} style={StyleSheet.absoluteFill} />}
         </View>
         <View className="flex-1 gap-0.5">
           <Text variant="strong" numberOfLines={2}>

@@ -1,12 +1,12 @@
 import type { GuestPhoto } from '@gallery/contract';
-import { countPhotos, guestText, useGuestSession, type PhotoList } from '@gallery/guest-client';
+import { plural } from '@gallery/contract/plural';
+import { guestText, useGuestSession, type PhotoList } from '@gallery/guest-client';
 import { FlashList } from '@shopify/flash-list';
-import { Image } from 'expo-image';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Images from 'lucide-react-native/icons/images';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
-import { EmptyState, Notice, Text } from '@/components/ui';
+import { EmptyState, Notice, Picture, Text } from '@/components/ui';
 import { Waiting } from './guest-frame';
 import { GuestViewer } from './guest-viewer';
 
@@ -37,10 +37,10 @@ export function GuestPhotos({ list, header, actions, empty }: GuestPhotosProps):
       className="p-0.5 active:opacity-70"
     >
       <View className="overflow-hidden rounded bg-card">
-        <Image
+        <Picture
           source={url(item.thumbUrl)}
           recyclingKey={item.id}
-          accessibilityLabel=""
+
           style={{ aspectRatio: item.width / item.height }}
         />
       </View>
@@ -66,7 +66,7 @@ export function GuestPhotos({ list, header, actions, empty }: GuestPhotosProps):
             {count !== undefined && (
               <View className="flex-row flex-wrap items-center gap-2">
                 <Text variant="label" tone="muted" className="grow">
-                  {countPhotos(count)}
+                  {plural(count, 'photo')}
                 </Text>
                 {actions}
               </View>

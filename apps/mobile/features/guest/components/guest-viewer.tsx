@@ -1,12 +1,11 @@
 import type { GuestPhoto } from '@gallery/contract';
-import { Image } from 'expo-image';
 import Download from 'lucide-react-native/icons/download';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton, Layer } from '@/components/ui';
+import { IconButton, Layer, Picture } from '@/components/ui';
 import { PhotoPager } from '@/features/viewer/components/photo-pager';
 import { savePhoto } from '@/services/save-file';
 import { useDownload } from '../hooks/use-download';
@@ -40,7 +39,7 @@ export function GuestViewer({ photos, photoId, resolve, loadMore, onChange }: Gu
   }
 
   const renderItem = ({ previewUrl, thumbUrl }: GuestPhoto): ReactElement => (
-    <Image
+    <Picture
       source={resolve(previewUrl)}
       placeholder={{ uri: resolve(thumbUrl) }}
       placeholderContentFit="contain"

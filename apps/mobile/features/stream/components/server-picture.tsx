@@ -1,14 +1,11 @@
-import { Image, type ImageProps, type ImageSource } from 'expo-image';
-import { type ReactElement, useEffect, useState } from 'react';
+import type { ImageProps } from 'expo-image';
+import type { ReactElement } from 'react';
+import { Picture } from '@/components/ui';
 import { mediaUrl } from '@/services/api';
 import { isOnline } from '@/services/connectivity';
 import { cacheKeyOf } from '../feed/links';
 
-const RETRY_MS = 3000;
-
-function serverPicture(url: string | null | undefined): ImageSource | null {
-  return url ? { uri: mediaUrl(url), cacheKey: cacheKeyOf(url) } : null;
-}
+const never = (): boolean => false;
 
 interface ServerPictureProps extends Omit<ImageProps, 'source'> {
   url: string | null | undefined;
@@ -16,24 +13,8 @@ interface ServerPictureProps extends Omit<ImageProps, 'source'> {
   localUri?: string | null;
 }
 
-/** An image view never asks twice by itself, so one that failed on a dropped link would stay blank. */
+/** A picture from the account's server, cached under a name that outlasts its signed link. */
 export function ServerPicture({ url, localUri, ...image }: ServerPictureProps): ReactElement {
-  const [{ attempt, failed }, setState] = useState({ attempt: 0, failed: false });
-  useEffect(() => {
-    if (!failed) return;
-    const timer = setInterval(() => isOnline() && setState({ attempt: attempt + 1, failed: false }), RETRY_MS);
-    return () => clearInterval(timer);
-  }, [attempt, failed]);
-
-  const local = localUri ? { uri: localUri } : null;
-  return (
-    <Image
-      key={attempt}
-      accessibilityLabel=""
-      draggable={false}
-      {...image}
-      source={serverPicture(url) ?? local}
-      onError={() => url && setState({ attempt, failed: true })}
-    />
-  );
+  const source = url ? { uri: mediaUrl(url), cacheKey: cacheKeyOf(url) } : localUri;
+  return <Picture {...image} source={source} mayRetry={url ? isOnline : never} />;
 }
