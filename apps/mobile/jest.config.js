@@ -35,6 +35,4 @@ module.exports = {
   globalTeardown: '<rootDir>/test/support/tear-down.js',
   testTimeout: 180_000,
   maxWorkers: 2,
-  // The app is built to keep probing and caching for as long as it runs.
-  forceExit: true,
 };

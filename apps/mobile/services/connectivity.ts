@@ -1,7 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
-import { timeoutSignal } from '@/utils/timeout-signal';
+import { within } from '@/utils/within';
 import { hasNetwork, onNetworkChange } from './radio';
 import { serverUrl } from './server-address';
 
@@ -21,7 +21,9 @@ let started = 0;
 let settled = 0;
 
 async function probe(): Promise<Connection> {
-  const reply = await fetch(`${serverUrl()}/health`, { signal: timeoutSignal(PROBE_TIMEOUT_MS) }).catch(() => null);
+  const reply = await within(PROBE_TIMEOUT_MS, (signal) => fetch(`${serverUrl()}/health`, { signal })).catch(
+    () => null,
+  );
   // A hotel's sign-in page also answers 200, but not in JSON.
   if (reply?.ok && reply.headers.get('content-type')?.includes('json')) return 'online';
   return (await hasNetwork()) ? 'unreachable' : 'offline';

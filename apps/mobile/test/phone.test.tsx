@@ -18,6 +18,7 @@ import { api } from '@/services/api';
 import { cacheStorage } from '@/services/cache-storage';
 import { checkConnection } from '@/services/connectivity';
 import { notifier } from '@/services/notifier';
+import '@/services/opened-link';
 import { queryClient } from '@/services/query-client';
 import { readRefreshToken } from '@/services/refresh-token';
 import { savePhoto, saveUrl } from '@/services/save-file';

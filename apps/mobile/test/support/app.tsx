@@ -1,14 +1,24 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { configure, fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { store } from 'expo-router/build/global-state/router-store';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 import { saveServerUrl } from '@/services/server-address';
-import { publicApi, startSession } from '@/services/session';
+import { endSession, publicApi, startSession } from '@/services/session';
 
 /** What serve.mts has put on the server. */
 export const world: Record<string, string> = JSON.parse(process.env.TEST_WORLD!);
 
 configure({ asyncUtilTimeout: 100_000 });
+
+// A cached query holds a timer for weeks, and an open event its socket. Either would keep Jest from exiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, ms) => (setTimeout(callback, ms) as any).unref(),
+  setInterval: (callback, ms) => (setInterval(callback, ms) as any).unref(),
+  clearTimeout,
+  clearInterval,
+});
+afterAll(() => endSession('signed-out'));
 
 /** The router's own `renderRouter` installs fake timers, and the server runs in real time. */
 export function openApp(url: string) {

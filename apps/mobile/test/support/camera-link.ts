@@ -9,7 +9,8 @@ export const cameraLink = {
   sleep: (id: number, ms: number) =>
     new Promise<void>((resolve) => {
       sleepers.set(id, resolve);
-      setTimeout(resolve, ms);
+      // A native sleep is no timer of the app's, and must not keep Jest from exiting.
+      (setTimeout(resolve, ms) as any).unref();
     }),
   wake: async (id: number) => sleepers.get(id)?.(),
   keepRunning: async () => {},

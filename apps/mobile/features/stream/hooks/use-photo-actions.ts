@@ -4,7 +4,7 @@ import { toast } from '@/components/ui';
 import { api } from '@/services/api';
 import { isOnline } from '@/services/connectivity';
 import { haptics } from '@/services/haptics';
-import { timeoutSignal } from '@/utils/timeout-signal';
+import { within } from '@/utils/within';
 import type { EventFeed } from '../feed/event-feed';
 import { applyPatch, type Change, describePatch, inverseOf } from '../feed/patches';
 import { feedOf } from '../services/feeds';
@@ -32,12 +32,9 @@ function createActions(eventId: string, feed: EventFeed): PhotoActions {
   function send({ photoIds, patch }: Change): Promise<void> {
     if (!isOnline()) return Promise.reject(new Error("You're offline"));
     const reply = history.lastRequest.then(async () => {
-      const input = {
-        params: { id: eventId },
-        body: { ...patch, photoIds },
-        signal: timeoutSignal(REQUEST_TIMEOUT_MS),
-      };
-      return (await api('PATCH /events/:id/photos', input)).photos;
+      const input = { params: { id: eventId }, body: { ...patch, photoIds } };
+      return (await within(REQUEST_TIMEOUT_MS, (signal) => api('PATCH /events/:id/photos', { ...input, signal })))
+        .photos;
     });
     history.lastRequest = reply.catch(() => {});
     return feed.change(photoIds, (photo) => applyPatch(photo, patch), reply);

@@ -6,7 +6,7 @@ import { api, mediaUrl } from '@/services/api';
 import { isOnline, useConnectivity } from '@/services/connectivity';
 import { queryClient } from '@/services/query-client';
 import { onSessionEnd, useSession } from '@/services/session';
-import { timeoutSignal } from '@/utils/timeout-signal';
+import { within } from '@/utils/within';
 import { EventFeed, FIRST_SCREEN_PHOTOS } from '../feed/event-feed';
 import { cacheOf, clearCachedPhotos } from './photo-cache';
 
@@ -25,18 +25,20 @@ interface OpenFeed {
 const open = new Map<string, OpenFeed>();
 
 function createFeed(id: string): EventFeed {
-  const request = (): { params: { id: string }; signal: AbortSignal } => ({
-    params: { id },
-    signal: timeoutSignal(REQUEST_TIMEOUT_MS),
-  });
+  const params = { id };
   const feed = new EventFeed({
     cache: cacheOf(id),
-    fetchNewest: () => api('GET /events/:id/photos/newest', { ...request(), query: { limit: FIRST_SCREEN_PHOTOS } }),
+    fetchNewest: () =>
+      within(REQUEST_TIMEOUT_MS, (signal) =>
+        api('GET /events/:id/photos/newest', { params, signal, query: { limit: FIRST_SCREEN_PHOTOS } }),
+      ),
     fetchChanges: (since) =>
-      api('GET /events/:id/photos', { ...request(), query: { since: since || undefined, limit: PAGE_PHOTOS } }),
+      within(REQUEST_TIMEOUT_MS, (signal) =>
+        api('GET /events/:id/photos', { params, signal, query: { since: since || undefined, limit: PAGE_PHOTOS } }),
+      ),
     openSocket(since) {
       const path = pathOf('/events/:id/stream', {
-        params: { id },
+        params,
         query: { since, token: useSession.getState().token },
       });
       return new WebSocket(mediaUrl(path).replace(/^http/, 'ws'));
