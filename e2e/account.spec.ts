@@ -39,6 +39,13 @@ test('acceptance check 1: a new user sees the empty state, and a new event appea
   await expect(card).toBeVisible();
 });
 
+test('many events can be searched by name and date', async ({ app, account }) => {
+  for (let n = 1; n <= 8; n++) await account.createEvent({ name: `Fête ${n}`, date: `2027-0${n}-10` });
+  await app.goto('/app/');
+  await app.getByLabel('Search events').fill('MAR fete');
+  await expect(app.getByRole('link')).toHaveText([/Fête 3/]);
+});
+
 test('acceptance check 12: deleting the account signs out, and a new sign-in shows no events', async ({
   app,
   account,
@@ -146,6 +153,7 @@ test('signing out warns about unsent shots, and leaves nothing for the next acco
 
   await app.goto(`/app/event/${event.id}`);
   await enter(app, (await server.signUp()).email);
+  await button(app, 'Back to events').click();
   await expect(emptyEvents(app)).toBeVisible();
 });
 

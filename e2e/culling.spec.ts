@@ -40,6 +40,10 @@ test('acceptance check 4: culling on Medium rejects the blurred photo and keeps 
   await button(app, /^Blur\s*1$/).click();
   await expect(tile(app, 'blurred.jpg')).toHaveAccessibleName(/rejected.*blur/);
   await expect(tile(app, 'sharp.jpg')).toBeHidden();
+  await button(app, 'Blink 0').click();
+  await expect(app.getByText('Nothing rejected for blink')).toBeVisible();
+  await button(app, 'Blink 0').click();
+  await expect(tile(app, 'blurred.jpg')).toBeVisible();
   await button(app, /^Kept/).click();
   await expect(tile(app, 'sharp.jpg')).toHaveAccessibleName(/kept/);
 });

@@ -134,9 +134,17 @@ test('new shots do not move a scrolled view, and arrive by polling when sockets 
   await expect(button(app, '2 new')).toBeVisible();
   expect(await oldest.boundingBox()).toEqual(place);
 
-  await button(app, '2 new').click();
+  // A covered grid once measured its rows as empty, and drew every tile of the event.
+  await button(app, 'Tether').click();
+  await announce(133);
+  await expect(app.getByText('3 new')).toBeAttached();
+  expect(await tiles(app).count()).toBeLessThan(40);
+  await button(app, 'Back').click();
+  expect(await oldest.boundingBox()).toEqual(place);
+
+  await button(app, '3 new').click();
   await expect(tiles(app, /^132.JPG/)).toBeInViewport();
-  await expect(button(app, '2 new')).toBeHidden();
+  await expect(button(app, '3 new')).toBeHidden();
 });
 
 test('offline, an event opens from its cache, refuses changes, and catches up afterwards', async ({

@@ -1,7 +1,7 @@
 import { ApiError } from '@gallery/contract';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
-import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import type { Persister, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 import { cacheStorage } from './cache-storage';
 
 /** Under the 24.8 days that a timer can hold. */
@@ -24,7 +24,21 @@ export const queryClient = new QueryClient({
 });
 queryClient.setQueryDefaults(ME_KEY, { meta: PERSISTED });
 
-const persister = createAsyncStoragePersister({ storage: cacheStorage, key: 'queries' });
+const stored = createAsyncStoragePersister({ storage: cacheStorage, key: 'queries' });
+let storedStamp = '';
+
+/** Any query's activity asks for a save, and a large event's subjects are megabytes. Only new data is written. */
+const persister: Persister = {
+  ...stored,
+  persistClient(client) {
+    const stamp = client.clientState.queries
+      .map(({ queryHash, state }) => [queryHash, state.dataUpdatedAt, state.dataUpdateCount])
+      .join();
+    if (stamp === storedStamp) return;
+    storedStamp = stamp;
+    return stored.persistClient(client);
+  },
+};
 
 export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
   persister,

@@ -1,2 +1,2 @@
-export { goBack, Header } from './header';
+export { goBack, Header, HeaderButton } from './header';
 export { Screen } from './screen';

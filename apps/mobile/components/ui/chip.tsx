@@ -38,7 +38,7 @@ export function Chip({ label, count, icon, selected, disabled, onPress }: ChipPr
         </Text>
         {count !== undefined && (
           <Text variant="caption" tone={selected ? tone : 'muted'} className="tabular-nums">
-            {count}
+            {count.toLocaleString('en')}
           </Text>
         )}
       </View>

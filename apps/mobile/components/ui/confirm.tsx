@@ -48,10 +48,10 @@ export function ConfirmHost(): ReactElement | null {
         <View className="w-full max-w-sm gap-2 rounded-2xl bg-sheet p-5">
           <Text variant="heading">{question.title}</Text>
           <Text tone="muted">{question.message}</Text>
-          <View className="mt-3 flex-row gap-3">
-            <Button className="flex-1" variant="secondary" label={question.cancelLabel ?? 'Cancel'} onPress={cancel} />
+          <View className="mt-3 flex-row flex-wrap gap-3">
+            <Button className="grow" variant="secondary" label={question.cancelLabel ?? 'Cancel'} onPress={cancel} />
             <Button
-              className="flex-1"
+              className="grow"
               variant={question.destructive ? 'danger' : 'primary'}
               label={question.confirmLabel}
               onPress={() => answer(true)}

@@ -13,7 +13,18 @@ interface IconProps {
   strokeWidth?: number;
 }
 
+/** A browser would otherwise squeeze it beside long text. */
+const RIGID = { flexShrink: 0 };
+
 export function Icon({ as: Glyph, color = 'ink', size = 20, strokeWidth = 1.8 }: IconProps): ReactElement {
   const colors = useColors();
-  return <Glyph aria-hidden size={size} strokeWidth={strokeWidth} color={color === 'white' ? color : colors[color]} />;
+  return (
+    <Glyph
+      aria-hidden
+      style={RIGID}
+      size={size}
+      strokeWidth={strokeWidth}
+      color={color === 'white' ? color : colors[color]}
+    />
+  );
 }

@@ -4,6 +4,7 @@ export { Button, IconButton } from './button';
 export { Card, Section } from './card';
 export { Checkbox } from './checkbox';
 export { Chip } from './chip';
+export { ChipRow } from './chip-row';
 export { cn } from './cn';
 export { confirm, confirmDiscard } from './confirm';
 export { DateInput } from './date-input';

@@ -1,9 +1,12 @@
-import { useEffect, useRef, type ReactElement } from 'react';
-import { useColors } from '@/hooks/use-theme';
+import { useEffect, useRef, type CSSProperties, type ReactElement } from 'react';
 import type { SliderTrackProps } from './slider';
 
-/** The browser's own slider, which the keyboard and screen readers can work. */
+/** The browser's own slider, which the keyboard and screen readers can work. public/index.html styles it. */
 export function SliderTrack({ label, onChange, onCommit, ...props }: SliderTrackProps): ReactElement {
+  const { min, max, value } = props;
+  // The track is filled from zero, which is the middle of a slider that goes both ways.
+  const rest = Math.max(min, 0);
+  const share = (at: number): string => `${(100 * (at - min)) / (max - min)}%`;
   const input = useRef<HTMLInputElement>(null);
 
   // React's onChange fires on every move; the DOM's own event fires on release.
@@ -20,7 +23,7 @@ export function SliderTrack({ label, onChange, onCommit, ...props }: SliderTrack
       type="range"
       aria-label={label}
       onChange={(event) => onChange(event.target.valueAsNumber)}
-      style={{ height: 44, margin: 0, cursor: 'pointer', accentColor: useColors().primary }}
+      style={{ '--from': share(Math.min(rest, value)), '--to': share(Math.max(rest, value)) } as CSSProperties}
       {...props}
     />
   );

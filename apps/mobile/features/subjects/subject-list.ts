@@ -1,5 +1,6 @@
 import { FEW_KEPT_PHOTOS, type Subject } from '@gallery/contract';
 import { plural } from '@/utils/format';
+import { fold, search } from '@/utils/search';
 
 export const SUBJECT_FILTERS = {
   all: { label: 'All', shows: ({ hidden }) => !hidden },
@@ -23,20 +24,13 @@ export function sortSubjects(subjects: Subject[], order: SubjectOrder): Subject[
   return [...subjects].sort((a, b) => SUBJECT_ORDERS[order].compare(a, b) || a.number - b.number);
 }
 
-const fold = (text: string): string => text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
-
 export function isSameName(a: string, b: string): boolean {
   return fold(a).trim() === fold(b).trim();
 }
 
-/** Every word must appear, in any order, letter case or accent. A renamed subject is still found by its number. */
+/** A renamed subject is still found by its number. */
 export function searchSubjects(subjects: Subject[], query: string): Subject[] {
-  const words = fold(query).split(/\s+/).filter(Boolean);
-  if (words.length === 0) return subjects;
-  return subjects.filter(({ label, number }) => {
-    const text = `${fold(label)} ${number}`;
-    return words.every((word) => text.includes(word));
-  });
+  return search(subjects, query, ({ label, number }) => `${label} ${number}`);
 }
 
 /** "12 photos", or "9 of 12 kept". */

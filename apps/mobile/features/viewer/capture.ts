@@ -17,6 +17,10 @@ export function describeExposure({ focalLength, aperture, exposureSeconds: secon
 }
 
 /** As the clocks at the event showed it, wherever the reader is. */
-export function describeTime(iso: string, timeZone: string | undefined): string {
-  return new Date(iso).toLocaleString('en-GB', { dateStyle: 'medium', timeStyle: 'medium', timeZone });
+export function describeTime(iso: string, timeZone: string | undefined, withDay = true): string {
+  return new Date(iso).toLocaleString('en-GB', {
+    ...(withDay && { dateStyle: 'medium' }),
+    timeStyle: 'medium',
+    timeZone,
+  });
 }

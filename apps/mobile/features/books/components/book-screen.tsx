@@ -1,8 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
-import { Screen } from '@/components/layout';
-import { confirm, IconButton, QueryState } from '@/components/ui';
+import { HeaderButton, Screen } from '@/components/layout';
+import { confirm, QueryState } from '@/components/ui';
 import { useEvent, useEventId } from '@/features/events/hooks/use-events';
 import { useLiveSubjects } from '@/features/subjects/hooks/use-live-subjects';
 import { useSubjectsById } from '@/features/subjects/hooks/use-subjects';
@@ -34,7 +34,7 @@ export function BookScreen(): ReactElement {
       scroll={false}
       title="Book"
       subtitle={people.length > 0 ? joinLabels(people) : event?.name}
-      actions={<IconButton label="Start over" icon={RotateCcw} onPress={startOver} />}
+      actions={<HeaderButton label="Start over" icon={RotateCcw} onPress={startOver} />}
       controls={
         byId.size > 0 && (
           <BookPeople

@@ -17,8 +17,8 @@ interface DayStripProps {
 
 /** When the photos were shot, and which of those moments the picks cover. */
 export function DayStrip({ photos, pickedIds, span }: DayStripProps): ReactElement {
+  const times = useMemo(() => photos.map(({ capturedAt }) => Date.parse(capturedAt)), [photos]);
   const bars = useMemo(() => {
-    const times = photos.map(({ capturedAt }) => Date.parse(capturedAt));
     const [start = 0, end = 0] = [times[0], times.at(-1)];
     const counted = Array.from({ length: BARS }, () => ({ count: 0, picked: false }));
     photos.forEach(({ id }, index) => {
@@ -28,7 +28,7 @@ export function DayStrip({ photos, pickedIds, span }: DayStripProps): ReactEleme
       bar.picked ||= pickedIds.has(id);
     });
     return counted;
-  }, [photos, pickedIds]);
+  }, [photos, times, pickedIds]);
   const tallest = Math.max(1, ...bars.map(({ count }) => count));
   const moments = bars.filter(({ count }) => count > 0).length;
   const covered = bars.filter(({ picked }) => picked).length;

@@ -31,7 +31,7 @@ export function PickCount({ picked, available, busy, onCount }: PickCountProps):
 
   return (
     <Field label="Photos in the book" error={error}>
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row flex-wrap items-center gap-2">
         <IconButton
           label="One fewer"
           variant="secondary"
@@ -40,7 +40,7 @@ export function PickCount({ picked, available, busy, onCount }: PickCountProps):
           onPress={() => step(-1)}
         />
         <Input
-          className="w-16"
+          className="w-16 grow"
           label="Photos in the book"
           hideLabel
           inputMode="numeric"
@@ -60,7 +60,7 @@ export function PickCount({ picked, available, busy, onCount }: PickCountProps):
           onPress={() => step(1)}
         />
         <Button
-          className="flex-1 px-2"
+          className="grow-[4] px-2"
           label="Pick best"
           loading={busy}
           disabled={wanted < 1 || wanted === picked}

@@ -5,9 +5,8 @@ import Download from 'lucide-react-native/icons/download';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button, Card, Chip, EmptyState, LoadingState, toast } from '@/components/ui';
+import { Button, Card, Chip, ChipRow, EmptyState, LoadingState, toast } from '@/components/ui';
 import { CardGrid } from '@/features/subjects/components/card-grid';
-import { ChipRow } from '@/features/subjects/components/chip-row';
 import { useEventClock } from '@/features/subjects/hooks/use-event-clock';
 import { usePhotosOf } from '@/features/subjects/hooks/use-photos-of';
 import { useSubjectsById } from '@/features/subjects/hooks/use-subjects';
@@ -27,6 +26,11 @@ const MIN_BOTTOM = 12;
 
 /** Which photos the grid shows. A subject stands for that person's kept photos. */
 type Shelf = 'picks' | 'kept' | 'alone' | Subject;
+
+function among(photos: Photo[], ids: Iterable<string>): Photo[] {
+  const wanted = new Set(ids);
+  return photos.filter(({ id }) => wanted.has(id));
+}
 
 interface WorkbenchProps {
   eventId: string;
@@ -49,12 +53,10 @@ export function Workbench({ eventId, book, data, isWholeEvent, title }: Workbenc
   const [viewing, setViewing] = useState<string | null>(null);
 
   const kept = useMemo(() => photos.filter(({ cullState }) => cullState === 'kept'), [photos]);
-  const among = (ids: Iterable<string>): Photo[] => {
-    const wanted = new Set(ids);
-    return kept.filter(({ id }) => wanted.has(id));
-  };
-  const shelves = { picks: among(pickedIds), kept, alone: among(data.aloneIds) };
-  const shown = typeof shelf === 'string' ? shelves[shelf] : among(shelf.photoIds);
+  const picks = useMemo(() => among(kept, pickedIds), [kept, pickedIds]);
+  const alone = useMemo(() => among(kept, data.aloneIds), [kept, data.aloneIds]);
+  const shelves = { picks, kept, alone };
+  const shown = typeof shelf === 'string' ? shelves[shelf] : among(kept, shelf.photoIds);
   const pickCount = shelves.picks.length;
   const isMissing = ({ hidden, keptCount, photoIds }: Subject): boolean =>
     !hidden && keptCount > 0 && !photoIds.some((id) => pickedIds.has(id));

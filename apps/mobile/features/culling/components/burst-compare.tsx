@@ -59,7 +59,7 @@ function FrameCard({ frame, closeUp, isSaving, onPick }: FrameCardProps): ReactE
         url={frame.previewUrl}
         style={{ width: '100%', aspectRatio: frame.width / frame.height, borderRadius: 6 }}
       />
-      <View className="min-h-6 flex-row items-center justify-between gap-1">
+      <View className="min-h-6 flex-row flex-wrap items-center justify-between gap-1">
         <Text variant="tiny" tone="muted" numberOfLines={1} ellipsizeMode="head" className="shrink">
           {frame.cameraFileName.replace(EXTENSION, '')}
         </Text>

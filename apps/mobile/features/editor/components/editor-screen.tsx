@@ -57,7 +57,7 @@ export function EditorScreen(): ReactElement {
     <>
       <IconButton label="Reset sliders" icon={Undo} disabled={isNeutral} onPress={() => draft.change(NEUTRAL_EDIT)} />
       <IconButton label="Save as preset" icon={BookmarkPlus} disabled={isNeutral} onPress={() => setSheet('preset')} />
-      <IconButton label="Versions" icon={History} className="-mr-2.5" onPress={() => setSheet('versions')} />
+      <IconButton label="Versions" icon={History} onPress={() => setSheet('versions')} />
     </>
   );
 

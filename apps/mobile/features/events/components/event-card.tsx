@@ -40,9 +40,9 @@ export function EventCard({ event }: { event: GalleryEvent }): ReactElement {
       <Pressable
         role="link"
         onPress={() => router.push(`/event/${event.id}`)}
-        className="flex-1 flex-row items-center gap-3.5 p-3 active:opacity-60"
+        className="flex-1 flex-row items-center gap-3 py-3 pl-3 active:opacity-60"
       >
-        <View className="h-[72px] w-[72px] items-center justify-center overflow-hidden rounded-lg bg-canvas">
+        <View className="h-16 w-16 items-center justify-center overflow-hidden rounded-lg bg-canvas">
           <Icon as={Camera} color="faint" size={24} />
           {event.coverUrl && <ServerPicture url={event.coverUrl} style={StyleSheet.absoluteFill} />}
         </View>
@@ -51,9 +51,9 @@ export function EventCard({ event }: { event: GalleryEvent }): ReactElement {
             {event.name}
           </Text>
           <Text variant="caption">
-            {formatDay(event.date)} · {plural(event.photoCount, 'photo')}
+            {formatDay(event.date)} · {plural(event.photoCount, 'photo').replace(' ', '\u00a0')}
           </Text>
-          <View className="flex-row items-center gap-1.5">
+          <View className="flex-row flex-wrap items-center gap-x-1.5">
             <StatusDot tone={isPublished ? 'success' : 'muted'} />
             <Text variant="caption">{isPublished ? 'Published' : 'Draft'}</Text>
             {unsent > 0 && (

@@ -5,8 +5,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState, type ReactElement } from 'react';
 import { Screen } from '@/components/layout';
-import { Card, confirm, ListRow, Notice, QueryState, Section, SegmentedControl, Text, toast } from '@/components/ui';
-import { useBranding } from '@/features/branding/hooks/use-branding';
+import { Card, confirm, ListRow, QueryState, Section, SegmentedControl, Text, toast } from '@/components/ui';
 import { useEvent, useEventId, useUpdateEvent } from '@/features/events/hooks/use-events';
 import { SubjectsPreview } from '@/features/subjects/components/subjects-preview';
 import { useNewLink } from '../hooks/use-links';
@@ -49,8 +48,6 @@ const ask = (question: keyof typeof QUESTIONS): Promise<boolean> =>
 function ShareSettings({ event }: { event: GalleryEvent }): ReactElement {
   const update = useUpdateEvent(event.id);
   const newLink = useNewLink(event.id);
-  const domain = useBranding(event.id).data?.customDomain;
-  const isOnDomain = event.shareUrl.startsWith(`https://${domain}/`);
   const [settingPassword, setSettingPassword] = useState(false);
   const save = (patch: EventPatch): void => update.mutate(patch, { onError: toast.error });
 
@@ -89,18 +86,11 @@ function ShareSettings({ event }: { event: GalleryEvent }): ReactElement {
           onChange={changePrivacy}
           disabled={update.isPending}
         />
-        {isOnDomain && !event.hasPassword ? (
-          <Notice
-            tone="warning"
-            message={`Anyone who knows ${domain} gets in, even after a new link. Set a password to keep the gallery private.`}
-          />
-        ) : (
-          <Text variant="caption">
-            {event.hasPassword
-              ? 'Guests need the link and the password.'
-              : 'Anyone with the link gets in. It cannot be guessed.'}
-          </Text>
-        )}
+        <Text variant="caption">
+          {event.hasPassword
+            ? 'Guests need the link and the password.'
+            : 'Anyone with the link gets in. It cannot be guessed.'}
+        </Text>
       </Section>
       <Section title="Link">
         <LinkCard url={event.shareUrl} name={event.name} />

@@ -33,7 +33,7 @@ function CameraClock({ eventId, camera }: { eventId: string; camera: EventCamera
     <View className="gap-2 border-t border-line pt-4">
       <Input
         label={`${name} · ${plural(photoCount, 'photo')}`}
-        placeholder="+1h 5m"
+        placeholder="No correction"
         autoCapitalize="none"
         autoCorrect={false}
         value={text}
@@ -90,8 +90,8 @@ export function ClocksSheet({
   return (
     <Sheet open={open} onClose={onClose} title="Camera clocks">
       <Text variant="caption">
-        Add time to a camera whose clock is slow, or take it from one that is fast. Its past and future photos move into
-        order, and the files are not changed.
+        Add time to a camera whose clock is slow (+1h 5m), or take it from one that is fast (-30s). Its past and future
+        photos move into order, and the files are not changed.
       </Text>
       <Cameras eventId={eventId} />
     </Sheet>

@@ -1,10 +1,10 @@
-import type { PhotoCounts } from '@gallery/contract';
-import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
-import { Chip } from '@/components/ui';
-import { type Filter, FILTERS } from '../feed/tiles';
-import type { StreamFilter } from '../hooks/use-stream-filter';
+import { CULL_REASONS, type CullReason, type PhotoCounts } from '@gallery/contract';
+import { type ReactElement, useMemo } from 'react';
+import { View } from 'react-native';
+import { Chip, ChipRow } from '@/components/ui';
+import { REASONS } from '@/features/culling/wording';
+import type { PhotoView } from '../feed/photo-set';
+import { type Filter, FILTERS, reasonOf } from '../feed/tiles';
 
 const LABELS: Record<Filter, string> = {
   all: 'All',
@@ -14,24 +14,51 @@ const LABELS: Record<Filter, string> = {
   deleted: 'Deleted',
 };
 
-export function FilterChips({ filter, reason, show, counts }: StreamFilter & { counts: PhotoCounts }): ReactElement {
+interface FilterChipsProps {
+  filter: Filter;
+  /** Absent until the server has told them. */
+  counts: PhotoCounts | undefined;
+  show: (filter: Filter) => void;
+}
+
+export function FilterChips({ filter, show, counts }: FilterChipsProps): ReactElement {
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      className="-mx-5 grow-0"
-      contentContainerClassName="gap-1.5 px-5"
-    >
-      {reason && <Chip selected icon={X} label={`Only ${reason}`} onPress={() => show('rejected')} />}
+    <ChipRow>
       {FILTERS.map((name) => (
         <Chip
           key={name}
           label={LABELS[name]}
-          count={counts[name]}
+          count={counts?.[name]}
           selected={name === filter}
           onPress={() => show(name)}
         />
       ))}
-    </ScrollView>
+    </ChipRow>
+  );
+}
+
+interface ReasonChipsProps {
+  feed: PhotoView;
+  reason: CullReason | undefined;
+  show: (reason: CullReason | undefined) => void;
+}
+
+/** Narrows Rejected to one reason, and a second press widens it again. */
+export function ReasonChips({ feed: { photos, complete }, reason, show }: ReasonChipsProps): ReactElement {
+  const found = useMemo(() => photos.flatMap((photo) => reasonOf(photo) ?? []), [photos]);
+  return (
+    <View role="group" aria-label="Reason" className="-mt-1 px-5 pb-1">
+      <ChipRow>
+        {CULL_REASONS.map((name) => (
+          <Chip
+            key={name}
+            {...REASONS[name]}
+            count={complete ? found.filter((each) => each === name).length : undefined}
+            selected={name === reason}
+            onPress={() => show(name === reason ? undefined : name)}
+          />
+        ))}
+      </ChipRow>
+    </View>
   );
 }

@@ -1,57 +1,40 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { ActionMenu, Button, IconButton, type MenuAction } from '@/components/ui';
-import { useIsWide } from '@/hooks/use-is-wide';
+import { HeaderButton } from '@/components/layout';
+import { ActionMenu, type MenuAction } from '@/components/ui';
+import { openBook } from '@/features/subjects/navigation';
 import { HAS_KEYBOARD } from '@/hooks/use-shortcuts';
-import type { Tile } from '../feed/tiles';
-import type { Selection } from '../hooks/use-selection';
 
 export type StreamSheet = 'import' | 'clocks' | 'shortcuts';
 
 interface BrowsingActionsProps {
+  eventId: string;
   title: string;
   canSelect: boolean;
   onSelect: () => void;
   onOpen: (sheet: StreamSheet) => void;
 }
 
-export function BrowsingActions({ title, canSelect, onSelect, onOpen }: BrowsingActionsProps): ReactElement {
-  const Action = useIsWide() ? Button : IconButton;
+export function BrowsingActions({ eventId, title, canSelect, onSelect, onOpen }: BrowsingActionsProps): ReactElement {
   const more: MenuAction[] = [
+    {
+      label: 'Make a book',
+      hint: 'The best photos of the day, with everyone in',
+      icon: BookOpen,
+      onPress: () => openBook(eventId),
+    },
     { label: 'Camera clocks', hint: "Correct a second camera's time", icon: Clock, onPress: () => onOpen('clocks') },
   ];
   if (HAS_KEYBOARD) more.push({ label: 'Keyboard shortcuts', icon: Keyboard, onPress: () => onOpen('shortcuts') });
   return (
-    <View className="-mr-2.5 flex-row items-center">
-      <Action variant="ghost" label="Import" icon={ImagePlus} onPress={() => onOpen('import')} />
-      <Action variant="ghost" label="Select" icon={CircleCheck} disabled={!canSelect} onPress={onSelect} />
-      <ActionMenu label="More" title={title} actions={more} />
-    </View>
-  );
-}
-
-interface SelectingActionsProps {
-  selection: Selection<Tile>;
-  tiles: readonly Tile[];
-  /** Until the whole event is loaded, "all" would mean only its newest photos. */
-  complete: boolean;
-}
-
-export function SelectingActions({ selection, tiles, complete }: SelectingActionsProps): ReactElement {
-  const hasAll = tiles.length > 0 && selection.items.length === tiles.length;
-  return (
     <>
-      <Button
-        variant="ghost"
-        label={hasAll ? 'Select none' : 'Select all'}
-        disabled={!complete}
-        onPress={() => selection.set(hasAll ? [] : tiles)}
-      />
-      <Button variant="ghost" label="Done" className="-mr-4" onPress={selection.end} />
+      <HeaderButton label="Import" icon={ImagePlus} onPress={() => onOpen('import')} />
+      <HeaderButton label="Select" icon={CircleCheck} disabled={!canSelect} onPress={onSelect} />
+      <ActionMenu label="More" title={title} actions={more} />
     </>
   );
 }

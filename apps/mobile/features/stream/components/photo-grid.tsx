@@ -3,7 +3,7 @@ import { type ReactElement, useMemo } from 'react';
 import { tileOf } from '../feed/tiles';
 import { TileGrid, type TileGridProps } from './tile-grid';
 
-interface PhotoGridProps extends Pick<TileGridProps, 'selected' | 'header' | 'footer' | 'empty'> {
+interface PhotoGridProps extends Pick<TileGridProps, 'selected' | 'dimRejects' | 'header' | 'footer' | 'empty'> {
   photos: readonly Photo[];
   onOpen: (photo: Photo) => void;
   /** A long press, or any press while `selected` is set. */

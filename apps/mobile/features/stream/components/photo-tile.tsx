@@ -12,11 +12,14 @@ import { TilePicture } from './tile-picture';
 export type TilePress = 'plain' | 'toggle' | 'range';
 
 const SELECTED_INSET = 5;
+/** A smaller tile has no room for both an icon and a word in one badge. */
+const ROOMY_FROM = 120;
 
 interface PhotoTileProps {
   tile: Tile;
   height: number;
   gap: number;
+  dimRejects: boolean;
   /** Undefined outside select mode. */
   selected: boolean | undefined;
   onPress: (tile: Tile, press: TilePress) => void;
@@ -49,9 +52,9 @@ function SelectionMark({ selected }: { selected: boolean }): ReactElement {
   );
 }
 
-function TileView({ tile, height, gap, selected, onPress }: PhotoTileProps): ReactElement {
+function TileView({ tile, height, gap, dimRejects, selected, onPress }: PhotoTileProps): ReactElement {
   const { photo, uploads, cameraFileName } = tile;
-  const dimmed = photo?.cullState === 'rejected' && photo.thumbUrl !== null && !photo.deleted;
+  const dimmed = dimRejects && photo?.cullState === 'rejected' && photo.thumbUrl !== null && !photo.deleted;
   const failed = uploads.filter((item) => item.state === 'failed');
   return (
     <View style={{ height, padding: gap / 2 + (selected ? SELECTED_INSET : 0) }}>
@@ -73,7 +76,7 @@ function TileView({ tile, height, gap, selected, onPress }: PhotoTileProps): Rea
           </Text>
         )}
         <TilePicture tile={tile} dimmed={dimmed} />
-        <TileBadges tile={tile} />
+        <TileBadges tile={tile} narrow={height < ROOMY_FROM} />
         {selected !== undefined && <SelectionMark selected={selected} />}
       </Pressable>
       {failed.length > 0 && selected === undefined && (

@@ -81,7 +81,7 @@ export function SafetyStatus({ eventId, tally, known }: SafetyStatusProps): Reac
           >
             {title}
           </Text>
-          <Text variant="tiny" tone="ink" numberOfLines={1} className="tabular-nums">
+          <Text variant="tiny" tone="ink" numberOfLines={2} className="tabular-nums">
             {detail}
           </Text>
         </View>

@@ -1,3 +1,4 @@
+import type { CullReason } from '@gallery/contract';
 import { router } from 'expo-router';
 import Cable from 'lucide-react-native/icons/cable';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
@@ -22,11 +23,12 @@ interface StreamEmptyProps {
   eventId: string;
   feed: EventPhotos;
   filter: Filter;
+  reason: CullReason | undefined;
   onImport: () => void;
   onShowAll: () => void;
 }
 
-export function StreamEmpty({ eventId, feed, filter, onImport, onShowAll }: StreamEmptyProps): ReactElement {
+export function StreamEmpty({ eventId, feed, filter, reason, onImport, onShowAll }: StreamEmptyProps): ReactElement {
   const online = useOnline();
   const { status, complete, counts, error, retry } = feed;
   if (status === 'gone') {
@@ -40,7 +42,9 @@ export function StreamEmpty({ eventId, feed, filter, onImport, onShowAll }: Stre
   if (filter !== 'all') {
     const [title, message] = NOTHING[filter];
     const action = { label: 'Show all', variant: 'secondary', onPress: onShowAll } as const;
-    return <EmptyState icon={Images} title={title} message={message} action={action} />;
+    return (
+      <EmptyState icon={Images} title={reason ? `${title} for ${reason}` : title} message={message} action={action} />
+    );
   }
   return (
     <EmptyState

@@ -1,4 +1,4 @@
-import type { PhotoPatch } from '@gallery/contract';
+import type { CullReason, PhotoPatch } from '@gallery/contract';
 import { useFocusEffect } from 'expo-router';
 import { type ReactElement, useCallback, useRef, useState } from 'react';
 import { View } from 'react-native';
@@ -19,11 +19,12 @@ import { useStreamFilter } from '../hooks/use-stream-filter';
 import { useStreamTiles } from '../hooks/use-stream-tiles';
 import { ClocksSheet } from './clocks-sheet';
 import { EventActions } from './event-actions';
-import { FilterChips } from './filter-chips';
-import { BrowsingActions, SelectingActions, type StreamSheet } from './header-actions';
+import { FilterChips, ReasonChips } from './filter-chips';
+import { BrowsingActions, type StreamSheet } from './header-actions';
 import { NewShotsPill } from './new-shots-pill';
 import type { TilePress } from './photo-tile';
 import { SafetyStatus } from './safety-status';
+import { selectModeHeader } from './select-mode';
 import { SelectionActions } from './selection-actions';
 import { ShortcutsSheet } from './shortcuts-sheet';
 import { StreamEmpty } from './stream-empty';
@@ -71,9 +72,9 @@ export function StreamScreen(): ReactElement {
     if (!(await changeSelected(patch))) selection.set(selection.items);
   }
 
-  function showFilter(next: Filter): void {
+  function showFilter(next: Filter, nextReason?: CullReason): void {
     if (selecting) selection.set([]);
-    show(next);
+    show(next, nextReason);
   }
 
   function onPress(tile: Tile, press: TilePress): void {
@@ -86,15 +87,17 @@ export function StreamScreen(): ReactElement {
     <Screen
       wide
       scroll={false}
-      title={selecting ? `${selection.items.length.toLocaleString('en')} selected` : name}
-      back={selecting ? selection.end : true}
+      title={name}
       actions={
-        selecting ? (
-          <SelectingActions selection={selection} tiles={shown} complete={feed.complete} />
-        ) : (
-          <BrowsingActions title={name} canSelect={shown.length > 0} onSelect={startSelecting} onOpen={setSheet} />
-        )
+        <BrowsingActions
+          eventId={eventId}
+          title={name}
+          canSelect={shown.length > 0}
+          onSelect={startSelecting}
+          onOpen={setSheet}
+        />
       }
+      {...selectModeHeader(selection, shown, feed.complete)}
       controls={
         <View
           className={
@@ -107,20 +110,23 @@ export function StreamScreen(): ReactElement {
           </View>
           <FilterChips
             filter={filter}
-            reason={reason}
             show={showFilter}
-            counts={{ ...feed.counts, all: tally.received }}
+            counts={feed.status === 'ready' ? { ...feed.counts, all: tally.received } : undefined}
           />
         </View>
       }
     >
       <UploadNotices eventId={eventId} />
+      {filter === 'rejected' && feed.counts.rejected > 0 && (
+        <ReasonChips feed={feed} reason={reason} show={(next) => showFilter('rejected', next)} />
+      )}
       <View className="flex-1">
         <TileGrid
           key={`${filter} ${reason}`}
           ref={grid}
           tiles={shown}
           selected={selection.ids}
+          dimRejects={filter !== 'rejected'}
           onPress={onPress}
           onScrolledAway={setHeld}
           footer={feed.status === 'loading' || (feed.status === 'ready' && !feed.complete) ? <LoadingState /> : null}
@@ -129,6 +135,7 @@ export function StreamScreen(): ReactElement {
               eventId={eventId}
               feed={feed}
               filter={filter}
+              reason={reason}
               onImport={() => setSheet('import')}
               onShowAll={() => show('all')}
             />

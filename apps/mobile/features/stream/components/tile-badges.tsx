@@ -1,4 +1,3 @@
-import type { Photo } from '@gallery/contract';
 import { palette } from '@gallery/contract/palette';
 import type { LucideIcon } from 'lucide-react-native';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
@@ -30,14 +29,21 @@ interface MarkProps {
   color?: string;
   /** Shown on a solid ground, for what the photographer must act on. */
   urgent?: boolean;
+  /** A word then takes its icon's place and colour. */
+  narrow?: boolean;
 }
 
-function Mark({ icon: Glyph, label, color = ink, urgent }: MarkProps): ReactElement {
+function Mark({ icon: Glyph, label, color = ink, urgent, narrow }: MarkProps): ReactElement {
+  const isWordOnly = narrow && label;
   return (
     <View style={[styles.mark, label ? styles.labelled : null, urgent && styles.urgent]}>
-      {Glyph && <Glyph size={13} strokeWidth={2.4} color={color} />}
+      {Glyph && !isWordOnly && <Glyph size={13} strokeWidth={2.4} color={color} />}
       {label ? (
-        <Text numberOfLines={1} maxFontSizeMultiplier={MAX_TEXT_SCALE} style={styles.label}>
+        <Text
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          style={[styles.label, isWordOnly ? { color } : null]}
+        >
           {label}
         </Text>
       ) : null}
@@ -45,9 +51,16 @@ function Mark({ icon: Glyph, label, color = ink, urgent }: MarkProps): ReactElem
   );
 }
 
-function CullMark({ photo, brief }: { photo: Photo | null; brief: boolean }): ReactElement {
+interface BadgeProps {
+  tile: Tile;
+  narrow: boolean;
+}
+
+function CullMark({ tile, narrow }: BadgeProps): ReactElement {
+  const { photo } = tile;
+  const brief = uploadStateOf(tile) !== 'uploaded';
   const mark = (icon: LucideIcon, color: string, label?: string): ReactElement => (
-    <Mark icon={icon} color={color} label={brief ? undefined : label} />
+    <Mark icon={icon} color={color} label={brief ? undefined : label} narrow={narrow} />
   );
   if (photo?.userOverride) {
     return photo.cullState === 'kept' ? mark(UserCheck, success, 'Kept') : mark(UserX, danger, 'Rejected');
@@ -71,17 +84,17 @@ function ProgressMark({ uploads }: Pick<Tile, 'uploads'>): ReactElement {
   return <Mark icon={ArrowUp} color={warning} label={percent === null ? 'Uploading' : `${percent}%`} />;
 }
 
-function UploadMark({ tile }: { tile: Tile }): ReactElement {
+function UploadMark({ tile, narrow }: BadgeProps): ReactElement {
   const state = uploadStateOf(tile);
   if (state === 'uploaded') return <Mark icon={CloudCheck} />;
   if (state === 'uploading') return <ProgressMark uploads={tile.uploads} />;
-  if (state === 'queued') return <Mark icon={Clock} color={warning} label="Queued" />;
+  if (state === 'queued') return <Mark icon={Clock} color={warning} label="Queued" narrow={narrow} />;
   const canRetry = tile.uploads.some((item) => item.state === 'failed');
   return <Mark urgent icon={canRetry ? RotateCw : TriangleAlert} label={canRetry ? 'Retry' : 'Failed'} />;
 }
 
 /** For the eye only: the tile's own label says the same. */
-export function TileBadges({ tile }: { tile: Tile }): ReactElement {
+export function TileBadges({ tile, narrow }: BadgeProps): ReactElement {
   const { photo } = tile;
   return (
     <View aria-hidden style={styles.overlay}>
@@ -92,8 +105,8 @@ export function TileBadges({ tile }: { tile: Tile }): ReactElement {
         {photo?.hidden && <Mark icon={EyeOff} />}
       </View>
       <View style={[styles.row, styles.apart]}>
-        <CullMark photo={photo} brief={uploadStateOf(tile) !== 'uploaded'} />
-        <UploadMark tile={tile} />
+        <CullMark tile={tile} narrow={narrow} />
+        <UploadMark tile={tile} narrow={narrow} />
       </View>
     </View>
   );
@@ -111,7 +124,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 3,
     borderRadius: 11,
-    backgroundColor: 'rgba(0, 0, 0, 0.7)',
+    backgroundColor: 'rgba(0, 0, 0, 0.8)',
   },
   labelled: { paddingHorizontal: 6, flexShrink: 1 },
   urgent: { backgroundColor: palette.light.danger },

@@ -7,6 +7,7 @@ import { PhotoTile, type TilePress } from './photo-tile';
 
 const PHONE = { tileWidth: 115, gap: 3, margin: 3 };
 const DESK = { tileWidth: 190, gap: 6, margin: 20 };
+const SCREEN_MARGIN = 20;
 const DESK_FROM = 700;
 const MIN_COLUMNS = 3;
 /** Within this much of the top, the reader is taken to be watching for new shots. */
@@ -22,6 +23,8 @@ export interface TileGridProps {
   tiles: readonly Tile[];
   /** Set in select mode. */
   selected?: ReadonlySet<string>;
+  /** False where rejects are what is being judged. */
+  dimRejects?: boolean;
   onPress: (tile: Tile, press: TilePress) => void;
   onScrolledAway?: (away: boolean) => void;
   header?: ReactElement | null;
@@ -37,6 +40,7 @@ const NO_ANCHORING = { disabled: true };
 export function TileGrid({
   tiles,
   selected,
+  dimRejects = true,
   onPress,
   onScrolledAway,
   header,
@@ -55,8 +59,17 @@ export function TileGrid({
   const press = useStableCallback(onPress);
 
   const renderTile = useCallback<ListRenderItem<Tile>>(
-    ({ item }) => <PhotoTile tile={item} height={height} gap={gap} selected={selected?.has(item.id)} onPress={press} />,
-    [height, gap, selected, press],
+    ({ item }) => (
+      <PhotoTile
+        tile={item}
+        height={height}
+        gap={gap}
+        dimRejects={dimRejects}
+        selected={selected?.has(item.id)}
+        onPress={press}
+      />
+    ),
+    [height, gap, dimRejects, selected, press],
   );
 
   useImperativeHandle(ref, () => ({
@@ -72,8 +85,7 @@ export function TileGrid({
   }));
 
   return (
-    // A screen beneath another is laid out at zero width, and must keep its list and its place.
-    <View className="flex-1" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}>
+    <View className="flex-1" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       {tiles.length === 0 ? (
         <>
           {header}
@@ -92,6 +104,7 @@ export function TileGrid({
             onScroll={({ nativeEvent }) => onScrolledAway?.(nativeEvent.contentOffset.y > AT_TOP_PX)}
             contentContainerStyle={{ paddingHorizontal: padding, paddingBottom: margin }}
             ListHeaderComponent={header}
+            ListHeaderComponentStyle={{ paddingHorizontal: SCREEN_MARGIN - padding }}
             ListFooterComponent={footer}
           />
         )

@@ -1,4 +1,4 @@
-import type { Photo, UploadState } from '@gallery/contract';
+import type { CullReason, Photo, UploadState } from '@gallery/contract';
 import { kindOfName, PAIR_WINDOW_MS, splitFileName } from '@gallery/contract/rules';
 import type { UploadItem } from '@gallery/uploads';
 import { mergeSorted, type Placed } from './order';
@@ -104,6 +104,11 @@ export function matchesFilter({ photo }: Tile, filter: Filter): boolean {
   if (photo?.deleted || filter === 'deleted') return filter === 'deleted' && Boolean(photo?.deleted);
   if (filter === 'edited') return Boolean(photo?.currentEditId);
   return filter === 'all' || photo?.cullState === filter;
+}
+
+/** Why culling rejected a photo. One that the photographer rejected has no reason. */
+export function reasonOf(photo: Photo | null): CullReason | null {
+  return photo?.cullState === 'rejected' && !photo.userOverride && !photo.deleted ? photo.cullReason : null;
 }
 
 export interface Tally {

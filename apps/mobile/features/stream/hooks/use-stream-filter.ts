@@ -6,7 +6,7 @@ export interface StreamFilter {
   filter: Filter;
   /** Narrows Rejected. */
   reason: CullReason | undefined;
-  show(filter: Filter): void;
+  show(filter: Filter, reason?: CullReason): void;
 }
 
 /** Kept in the address, so that other screens can link to a filter and a reload keeps it. */
@@ -16,6 +16,6 @@ export function useStreamFilter(): StreamFilter {
   return {
     filter,
     reason: filter === 'rejected' ? CULL_REASONS.find((name) => name === params.reason) : undefined,
-    show: (next) => router.setParams({ filter: next === 'all' ? undefined : next, reason: undefined }),
+    show: (next, reason) => router.setParams({ filter: next === 'all' ? undefined : next, reason }),
   };
 }

@@ -1,7 +1,7 @@
 import type { CullReason } from '@gallery/contract/rules';
 import { useMemo } from 'react';
 import { useUploads } from '@/features/uploads/stores/upload-store';
-import { buildTiles, type Filter, matchesFilter, type Tally, tallyShots, type Tile } from '../feed/tiles';
+import { buildTiles, type Filter, matchesFilter, reasonOf, type Tally, tallyShots, type Tile } from '../feed/tiles';
 import { type EventPhotos, useEventPhotos } from './use-event-photos';
 
 interface StreamTiles {
@@ -24,7 +24,7 @@ export function useStreamTiles(eventId: string, filter: Filter, reason: CullReas
   );
   const tally = useMemo(() => tallyShots(all, feed), [all, feed]);
   const tiles = useMemo(() => {
-    const hasReason = ({ photo }: Tile): boolean => !reason || (photo?.cullReason === reason && !photo.userOverride);
+    const hasReason = ({ photo }: Tile): boolean => !reason || reasonOf(photo) === reason;
     return all.filter((tile) => matchesFilter(tile, filter) && hasReason(tile));
   }, [all, filter, reason]);
   return { feed, tiles, tally };

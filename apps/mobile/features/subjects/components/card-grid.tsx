@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import Check from 'lucide-react-native/icons/check';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { cn, Icon } from '@/components/ui';
@@ -13,21 +13,25 @@ interface CardGridProps<Item> {
   items: Item[];
   minCardWidth: number;
   renderCard(item: Item): ReactElement;
+  /** Names what is listed. When it changes, the grid goes back to its top. */
+  listName?: string;
   header?: ReactNode;
   empty?: ReactElement;
 }
 
 /** A virtualised grid with as many columns as fit. It fills its parent. */
 export function CardGrid<Item extends { id: string }>(props: CardGridProps<Item>): ReactElement {
-  const { items, minCardWidth, renderCard, header, empty } = props;
+  const { items, minCardWidth, renderCard, listName, header, empty } = props;
+  const list = useRef<FlashListRef<Item>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [listName]);
   const [width, setWidth] = useState(0);
   const { bottom } = useSafeAreaInsets();
   const columns = Math.max(MIN_COLUMNS, Math.floor((width - 2 * MARGIN + GAP) / (minCardWidth + GAP)));
   return (
-    // A screen that another one covers reports no width, and should keep its place.
-    <View className="flex-1" onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}>
+    <View className="flex-1" onLayout={({ nativeEvent: { layout } }) => setWidth(layout.width)}>
       {width > 0 && (
         <FlashList
+          ref={list}
           data={items}
           numColumns={columns}
           keyExtractor={({ id }) => id}

@@ -29,7 +29,7 @@ function Portrait({ subject }: { subject: Subject }): ReactElement {
       <FaceImage url={subject.coverUrl} className="rounded-xl" />
       <View className="flex-row gap-1.5">
         {Array.from({ length: MORE_FACES }, (_, index) => (
-          <View key={index} className="aspect-square flex-1">
+          <View key={index} className="aspect-square flex-1 rounded-lg bg-card">
             {others[index] && <FaceImage url={others[index].cropUrl} className="rounded-lg" />}
           </View>
         ))}

@@ -4,9 +4,8 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { ActionMenu, Chip, Input } from '@/components/ui';
+import { ActionMenu, Chip, ChipRow, Input } from '@/components/ui';
 import { SUBJECT_FILTERS, SUBJECT_ORDERS, type SubjectFilter, type SubjectOrder } from '../subject-list';
-import { ChipRow } from './chip-row';
 
 export interface SubjectView {
   query: string;

@@ -5,13 +5,17 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Pencil from 'lucide-react-native/icons/pencil';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import { useState, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Button, Icon, Notice, Text } from '@/components/ui';
 import { SubjectLinkSheet } from '@/features/share/components/subject-link-sheet';
 import { useSubjectActions } from '../hooks/use-subject-actions';
 import { openBook } from '../navigation';
+import { describeCounts } from '../subject-list';
 import { FaceImage } from './face-image';
 import { SamePerson } from './same-person';
+
+/** On a smaller phone the three buttons share a row only without their icons. */
+const ICONS_FROM = 360;
 
 interface SubjectProfileProps {
   subject: Subject;
@@ -24,6 +28,7 @@ interface SubjectProfileProps {
 export function SubjectProfile({ subject, span, onRename, onExport }: SubjectProfileProps): ReactElement {
   const { id, eventId, name, hidden, keptCount } = subject;
   const { setHidden } = useSubjectActions(eventId);
+  const hasRoom = useWindowDimensions().width >= ICONS_FROM;
   const [isSharing, setSharing] = useState(false);
   return (
     <View className="gap-3">
@@ -36,27 +41,26 @@ export function SubjectProfile({ subject, span, onRename, onExport }: SubjectPro
         >
           <FaceImage url={subject.coverUrl} size={72} />
           <View className="flex-1">
-            <View className="flex-row items-center gap-2">
-              <Text variant="strong" numberOfLines={2} className="shrink text-lg">
-                {name ?? 'Add a name'}
-              </Text>
-              <Icon as={Pencil} color="muted" size={16} />
-            </View>
+            <Text variant="strong">{describeCounts(subject)}</Text>
             <Text variant="caption">{span}</Text>
+            <View className="mt-0.5 flex-row items-center gap-1.5">
+              <Icon as={Pencil} size={14} />
+              <Text variant="label">{name ? 'Rename' : 'Add a name'}</Text>
+            </View>
           </View>
         </Pressable>
         <View className="flex-row flex-wrap gap-2">
           <Button
             className="grow px-2.5 md:px-4"
             label="Best photos"
-            icon={BookOpen}
+            icon={hasRoom ? BookOpen : undefined}
             onPress={() => openBook(eventId, [id])}
           />
           <Button
             className="grow px-2.5 md:px-4"
             variant="secondary"
             label="Link"
-            icon={QrCode}
+            icon={hasRoom ? QrCode : undefined}
             disabled={hidden}
             onPress={() => setSharing(true)}
           />
@@ -64,7 +68,7 @@ export function SubjectProfile({ subject, span, onRename, onExport }: SubjectPro
             className="grow px-2.5 md:px-4"
             variant="secondary"
             label="Export"
-            icon={Download}
+            icon={hasRoom ? Download : undefined}
             disabled={keptCount === 0}
             onPress={onExport}
           />

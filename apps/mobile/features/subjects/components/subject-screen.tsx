@@ -5,23 +5,21 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { goBack, Screen } from '@/components/layout';
-import { Chip, EmptyState, IconButton, LoadingState, QueryState, Text } from '@/components/ui';
+import { goBack, HeaderButton, Screen } from '@/components/layout';
+import { Chip, ChipRow, EmptyState, LoadingState, QueryState, Text } from '@/components/ui';
 import { useExport } from '@/features/books/hooks/use-export';
-import { useEventId } from '@/features/events/hooks/use-events';
+import { useEvent, useEventId } from '@/features/events/hooks/use-events';
 import { PhotoGrid } from '@/features/stream/components/photo-grid';
 import { PhotoViewer } from '@/features/viewer';
 import { useEventClock } from '../hooks/use-event-clock';
 import { useLiveSubjects } from '../hooks/use-live-subjects';
 import { usePhotosOf } from '../hooks/use-photos-of';
+import { selectModeHeader } from '@/features/stream/components/select-mode';
 import { useSelection } from '@/features/stream/hooks/use-selection';
 import { useSubject } from '../hooks/use-subjects';
-import { describeCounts } from '../subject-list';
 import { CardGrid } from './card-grid';
-import { ChipRow } from './chip-row';
 import { FaceCard } from './face-card';
 import { RenameSheet } from './rename-sheet';
-import { selectModeHeader } from './select-mode';
 import { SubjectMenu } from './subject-menu';
 import { SubjectPhotoActions } from './subject-photo-actions';
 import { SubjectProfile } from './subject-profile';
@@ -39,6 +37,7 @@ type Tab = keyof typeof TABS;
 function Gallery({ subject }: { subject: SubjectDetails }): ReactElement {
   const { eventId } = subject;
   const { photos, isLoading } = usePhotosOf(eventId, subject.photoIds);
+  const eventName = useEvent(eventId).data?.name;
   const clock = useEventClock(eventId);
   const [tab, setTab] = useState<Tab>('all');
   const [viewing, setViewing] = useState<string | null>(null);
@@ -75,7 +74,7 @@ function Gallery({ subject }: { subject: SubjectDetails }): ReactElement {
 
   const actions = (
     <>
-      <IconButton label="Select" icon={CircleCheck} disabled={shown.length === 0} onPress={() => selection.set([])} />
+      <HeaderButton label="Select" icon={CircleCheck} disabled={shown.length === 0} onPress={() => selection.set([])} />
       <SubjectMenu subject={subject} onRename={rename} />
     </>
   );
@@ -85,7 +84,7 @@ function Gallery({ subject }: { subject: SubjectDetails }): ReactElement {
       wide
       scroll={false}
       title={subject.label}
-      subtitle={describeCounts(subject)}
+      subtitle={eventName}
       actions={actions}
       {...selectModeHeader(selection, shown)}
     >
@@ -106,15 +105,14 @@ function Gallery({ subject }: { subject: SubjectDetails }): ReactElement {
           )}
         />
       ) : (
-        <View className="flex-1 px-[18px] md:px-0">
-          <PhotoGrid
-            photos={shown}
-            header={header}
-            selected={selection.ids}
-            onOpen={({ id }) => setViewing(id)}
-            onToggle={selection.toggle}
-          />
-        </View>
+        <PhotoGrid
+          dimRejects={tab !== 'rejected'}
+          photos={shown}
+          header={header}
+          selected={selection.ids}
+          onOpen={({ id }) => setViewing(id)}
+          onToggle={selection.toggle}
+        />
       )}
       {selection.ids && (
         <SubjectPhotoActions

@@ -11,12 +11,13 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Users from 'lucide-react-native/icons/users';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Screen } from '@/components/layout';
-import { ActionMenu, EmptyState, IconButton, Notice, QueryState, Sheet } from '@/components/ui';
+import { HeaderButton, Screen } from '@/components/layout';
+import { ActionMenu, EmptyState, Notice, QueryState, Sheet } from '@/components/ui';
 import { useExport } from '@/features/books/hooks/use-export';
 import { useEvent, useEventId } from '@/features/events/hooks/use-events';
 import { plural } from '@/utils/format';
 import { useLiveSubjects } from '../hooks/use-live-subjects';
+import { selectModeHeader } from '@/features/stream/components/select-mode';
 import { useSelection, type Selection } from '@/features/stream/hooks/use-selection';
 import { useSubjectActions } from '../hooks/use-subject-actions';
 import { useSubjects } from '../hooks/use-subjects';
@@ -27,7 +28,6 @@ import { CardGrid } from './card-grid';
 import { FaceMatchingSwitch } from './face-matching-switch';
 import { NameEachSheet } from './rename-sheet';
 import { SamePerson } from './same-person';
-import { selectModeHeader } from './select-mode';
 import { SubjectCard } from './subject-card';
 import { SubjectFinder, type SubjectView } from './subject-finder';
 
@@ -124,8 +124,13 @@ export function SubjectsScreen(): ReactElement {
 
   const actions = (
     <>
-      <IconButton label="Book of the whole event" icon={BookOpen} onPress={() => openBook(eventId)} />
-      <IconButton
+      <HeaderButton
+        label="Book"
+        aria-label="Book of the whole event"
+        icon={BookOpen}
+        onPress={() => openBook(eventId)}
+      />
+      <HeaderButton
         label="Select"
         icon={CircleCheck}
         disabled={subjects.length === 0}
@@ -181,7 +186,7 @@ export function SubjectsScreen(): ReactElement {
             renderNobody()
           ) : (
             <CardGrid
-              key={`${view.filter} ${view.order}`}
+              listName={`${view.filter} ${view.order} ${view.query}`}
               items={shown}
               minCardWidth={CARD_WIDTH}
               header={notices}

@@ -1,13 +1,14 @@
 import type { UploadItem } from '@gallery/uploads';
+import { Image } from 'expo-image';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Clock from 'lucide-react-native/icons/clock';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import FileImage from 'lucide-react-native/icons/file-image';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import X from 'lucide-react-native/icons/x';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon, IconButton, ProgressBar, Text } from '@/components/ui';
 import { describeUpload } from '../describe';
+import { useLocalPicture } from '../hooks/use-local-picture';
 import { currentUploads } from '../services/queue';
 import { removeUploads } from '../services/removal';
 import { useUploads } from '../stores/upload-store';
@@ -22,32 +23,39 @@ export const QueueRow = memo(function QueueRow({ item, otherEvent }: QueueRowPro
   const { id, name, state, error } = item;
   const sentBytes = useUploads(({ sent }) => sent[id] ?? 0);
   const failed = state === 'failed';
+  const tone = failed ? 'danger' : 'warning';
+  const picture = useLocalPicture([item], 'tile');
   return (
-    <View role="listitem" className="min-h-14 flex-row items-center gap-3 rounded-xl bg-card py-2.5 pl-4 pr-1">
-      <Icon
-        as={failed ? CircleAlert : state === 'uploading' ? CloudUpload : Clock}
-        color={failed ? 'danger' : 'muted'}
-      />
-      <View className="flex-1 gap-0.5">
-        <Text variant="label" numberOfLines={1}>
-          {otherEvent ? `${name} · ${otherEvent}` : name}
-        </Text>
-        <Text variant="caption" className="tabular-nums">
-          {describeUpload(item, sentBytes)}
-        </Text>
-        {error && state !== 'uploading' ? (
-          <Text variant="caption" tone={failed ? 'danger' : 'warning'}>
+    <View role="listitem" className="gap-1.5 rounded-xl bg-card py-2 pl-2 pr-1">
+      <View className="flex-row items-center gap-3">
+        <View className="h-11 w-11 items-center justify-center overflow-hidden rounded-lg bg-control">
+          <Icon as={FileImage} color="muted" />
+          {picture ? <Image source={picture} accessibilityLabel="" style={StyleSheet.absoluteFill} /> : null}
+        </View>
+        <View className="flex-1">
+          <Text variant="label" numberOfLines={1}>
+            {otherEvent ? `${name} · ${otherEvent}` : name}
+          </Text>
+          <Text variant="caption" className="tabular-nums">
+            {describeUpload(item, sentBytes)}
+          </Text>
+          {state === 'uploading' && <ProgressBar className="mt-1" label={name} value={sentBytes / item.byteSize} />}
+        </View>
+        <View className="flex-row">
+          {(failed || item.retryAt !== null) && (
+            <IconButton label={`Retry ${name}`} icon={RotateCw} onPress={() => currentUploads()?.queue.retry(id)} />
+          )}
+          <IconButton label={`Remove ${name}`} icon={X} color="muted" onPress={() => void removeUploads([item])} />
+        </View>
+      </View>
+      {error && state !== 'uploading' ? (
+        <View className="flex-row items-center gap-2 px-1">
+          <Icon as={CircleAlert} color={tone} size={16} />
+          <Text variant="caption" tone={tone} className="flex-1">
             {error}
           </Text>
-        ) : null}
-        {state === 'uploading' && <ProgressBar className="mt-1" label={name} value={sentBytes / item.byteSize} />}
-      </View>
-      <View className="flex-row">
-        {(failed || item.retryAt !== null) && (
-          <IconButton label={`Retry ${name}`} icon={RotateCw} onPress={() => currentUploads()?.queue.retry(id)} />
-        )}
-        <IconButton label={`Remove ${name}`} icon={X} color="muted" onPress={() => void removeUploads([item])} />
-      </View>
+        </View>
+      ) : null}
     </View>
   );
 });

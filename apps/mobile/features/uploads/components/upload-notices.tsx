@@ -49,11 +49,11 @@ export function UploadNotices({ eventId }: { eventId: string }): ReactElement {
           message={`Only ${littleLeft} is free on this device. Make room, or get online so that uploads free it.`}
         />
       )}
-      {done < total && (total >= SHOW_PROGRESS_FROM || waitingForRoom) && (
+      {done < total && (total >= SHOW_PROGRESS_FROM || waitingForRoom > 0) && (
         <View className="mx-5 mb-2 flex-row items-center gap-2 rounded-xl bg-card py-1 pl-4 pr-1">
           <View className="flex-1 gap-1.5 py-1.5">
             <Text variant="caption" tone="ink" className="tabular-nums">
-              {`Importing ${done + 1} of ${total}${waitingForRoom ? ' · waiting for uploads to make room' : ''}`}
+              {`Importing ${(done + 1).toLocaleString('en')} of ${total.toLocaleString('en')}${waitingForRoom ? ' · waiting for uploads to make room' : ''}`}
             </Text>
             <ProgressBar label="Import" value={done / total} />
           </View>

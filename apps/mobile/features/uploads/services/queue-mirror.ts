@@ -5,6 +5,8 @@ import type { Uploads } from './queue';
 
 /** A flood of changes is drawn this often. The first change is drawn at once. */
 const DRAW_EVERY_MS = 100;
+/** A long queue costs more to draw, and would leave no time for the work that it shows. */
+const DRAW_MS_PER_FILE = 0.3;
 const MEASURE_EVERY_MS = 2000;
 
 const SHOWN_FIELDS = ['state', 'photoId', 'attempts', 'retryAt'] as const;
@@ -21,7 +23,7 @@ export function mirrorQueue({ queue, storage }: Uploads): () => void {
 
   function draw(): void {
     // The store also decides when Android may let the app sleep, so it must keep up in the background.
-    cancelDraw = undrawn ? nativeClock.after(DRAW_EVERY_MS, draw) : null;
+    cancelDraw = undrawn ? nativeClock.after(Math.max(DRAW_EVERY_MS, DRAW_MS_PER_FILE * items.size), draw) : null;
     if (!undrawn) return;
     const list = listChanged ? { items: [...items.values()] } : null;
     undrawn = listChanged = false;

@@ -3,7 +3,7 @@ import { createStore, del, get, promisifyRequest, type UseStore, values } from '
 import { sha256File } from '@/modules/camera-link';
 import { mediaUrl } from '@/services/api';
 import type { UploadStorage } from '../types';
-import { thumbnailOf } from './web-thumbnails';
+import { beginThumbnail, thumbnailOf } from './web-thumbnails';
 
 // IndexedDB and BroadcastChannel, unlike OPFS and Web Locks, also exist on a page served over plain HTTP.
 
@@ -58,13 +58,20 @@ export function openUploadStorage(ownerId: string): UploadStorage {
     async create(id) {
       const parts: Blob[] = [];
       const draft = draftOf(id, parts);
+      const thumbnail = beginThumbnail(id);
       return {
         ...draft,
-        write: async (bytes) => void parts.push(new Blob([bytes as BlobPart])),
+        async write(bytes) {
+          parts.push(new Blob([bytes as BlobPart]));
+          thumbnail.write(bytes);
+        },
         commit() {
-          // A camera's shot is about to be looked at, so its picture is made while it is being saved.
-          void thumbnailOf(id, async () => new Blob(parts));
+          thumbnail.end(new Blob(parts));
           return draft.commit();
+        },
+        discard() {
+          thumbnail.end();
+          return draft.discard();
         },
       };
     },

@@ -8,8 +8,7 @@ const KEPT = 200;
 
 type Picture = { source: ImageBitmap | VideoFrame; width: number; height: number };
 
-async function decodeReduced(file: Blob): Promise<Picture> {
-  const data = await file.arrayBuffer();
+async function decodeReduced(data: ArrayBuffer | ReadableStream<Uint8Array>): Promise<Picture> {
   const decoder = new ImageDecoder({ data, type: 'image/jpeg', ...DECODE_SIZE });
   const { image } = await decoder.decode().finally(() => decoder.close());
   return { source: image, width: image.displayWidth, height: image.displayHeight };
@@ -21,8 +20,7 @@ async function decodeWhole(file: Blob): Promise<Picture> {
   return { source, width: source.width, height: source.height };
 }
 
-async function draw(file: Blob): Promise<string> {
-  const { source, width, height } = await decodeReduced(file).catch(() => decodeWhole(file));
+function draw({ source, width, height }: Picture): string {
   const scale = Math.min(1, EDGE / Math.min(width, height));
   const canvas = Object.assign(document.createElement('canvas'), { width: width * scale, height: height * scale });
   canvas.getContext('2d', { willReadFrequently: true })!.drawImage(source, 0, 0, canvas.width, canvas.height);
@@ -30,26 +28,63 @@ async function draw(file: Blob): Promise<string> {
   return canvas.toDataURL('image/jpeg', QUALITY);
 }
 
-const made = new Map<string, string | null>();
+const made = new Map<string, Promise<string | null>>();
 let line: Promise<string | null> = Promise.resolve(null);
+
+function keep(id: string, picture: Promise<Picture>): Promise<string | null> {
+  const uri = picture.then(draw).catch(() => null);
+  made.set(id, uri);
+  if (made.size > KEPT) made.delete(made.keys().next().value!);
+  return uri;
+}
 
 /** One at a time. Null for a file that the browser cannot decode, and for a tile that has scrolled away meanwhile. */
 export function thumbnailOf(
   id: string,
   read: () => Promise<Blob | undefined>,
-  signal?: AbortSignal,
+  signal: AbortSignal,
 ): Promise<string | null> {
   async function make(): Promise<string | null> {
-    if (!made.has(id) && !signal?.aborted) {
-      made.set(
+    const file = signal.aborted ? undefined : await read().catch(() => undefined);
+    if (!file) return null;
+    return (
+      made.get(id) ??
+      keep(
         id,
-        await read()
-          .then((file) => (file ? draw(file) : null))
-          .catch(() => null),
-      );
-      if (made.size > KEPT) made.delete(made.keys().next().value!);
-    }
-    return made.get(id) ?? null;
+        file
+          .arrayBuffer()
+          .then(decodeReduced)
+          .catch(() => decodeWhole(file)),
+      )
+    );
   }
-  return made.has(id) ? make() : (line = line.then(make));
+  return made.get(id) ?? (line = line.then(make));
+}
+
+export interface ArrivingThumbnail {
+  write(bytes: Uint8Array): void;
+  /** With no file when the shot was given up. */
+  end(file?: Blob): void;
+}
+
+/** A camera's shot is about to be looked at, so it is decoded while its bytes arrive. */
+export function beginThumbnail(id: string): ArrivingThumbnail {
+  const { readable, writable } = new TransformStream<Uint8Array, Uint8Array>();
+  const writer = writable.getWriter();
+  // The decoder stops reading a file that is no JPEG.
+  const ignore = (): void => {};
+  const reduced = decodeReduced(readable);
+  reduced.catch(ignore);
+  return {
+    write: (bytes) => void writer.write(bytes).catch(ignore),
+    end(file) {
+      writer.close().catch(ignore);
+      if (file)
+        void keep(
+          id,
+          reduced.catch(() => decodeWhole(file)),
+        );
+      else reduced.then(({ source }) => source.close(), ignore);
+    },
+  };
 }

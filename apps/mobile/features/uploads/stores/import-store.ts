@@ -5,11 +5,12 @@ export interface ImportProgress {
   total: number;
   /** Copied into the queue, or skipped. */
   done: number;
-  waitingForRoom: boolean;
+  /** How many files. */
+  waitingForRoom: number;
   skipped: readonly SkippedFile[];
 }
 
-export const NO_IMPORT: ImportProgress = { total: 0, done: 0, waitingForRoom: false, skipped: [] };
+export const NO_IMPORT: ImportProgress = { total: 0, done: 0, waitingForRoom: 0, skipped: [] };
 
 /** By event. */
 export const useImports = create<Record<string, ImportProgress>>(() => ({}));

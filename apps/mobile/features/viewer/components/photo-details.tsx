@@ -3,10 +3,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card, Notice, Section, Text } from '@/components/ui';
 import { VerdictDetails } from '@/features/culling/components/verdict-details';
+import { useEventTimeZone } from '@/features/events/hooks/use-event-time-zone';
 import type { Tile } from '@/features/stream/feed/tiles';
 import { PeopleInPhoto } from '@/features/subjects/components/people-in-photo';
 import { formatBytes } from '@/utils/format';
-import { describeExposure } from '../capture';
+import { describeExposure, describeTime } from '../capture';
 import { usePhotoRecord } from '../hooks/use-photo-record';
 
 const STATES = {
@@ -28,22 +29,25 @@ function filesOf({ photo, uploads }: Tile): FileLine[] {
   return [...elsewhere.map((file) => ({ ...file, state: file.uploadState })), ...uploads];
 }
 
-function Capture({ photo }: { photo: Photo }): ReactElement | null {
+function Capture({ photo }: { photo: Photo }): ReactElement {
   const details = usePhotoRecord(photo).data?.details;
+  const timeZone = useEventTimeZone(photo.eventId);
   const facts = [
+    ['Taken', describeTime(photo.capturedAt, timeZone)],
     ['Camera', details?.camera],
     ['Lens', details?.lens],
     ['Exposure', details && describeExposure(details)],
     ['Size', photo.width > 0 && `${photo.width} × ${photo.height}`],
     ['Copyright', details?.copyright],
   ].filter((fact): fact is [string, string] => Boolean(fact[1]));
-  if (facts.length === 0) return null;
   return (
     <Section title="Capture">
       <Card className="gap-2">
         {facts.map(([label, value]) => (
           <View key={label} className="flex-row justify-between gap-4">
-            <Text variant="caption">{label}</Text>
+            <Text variant="caption" className="min-w-[72px]">
+              {label}
+            </Text>
             <Text variant="label" selectable className="shrink text-right">
               {value}
             </Text>

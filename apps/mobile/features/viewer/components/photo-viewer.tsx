@@ -13,6 +13,6 @@ interface PhotoViewerProps {
 
 /** The stream's viewer, for any list of an event's photos. */
 export function PhotoViewer({ photos, photoId, ...viewer }: PhotoViewerProps): ReactElement | null {
-  const tiles = useMemo(() => photos.map(tileOf), [photos]);
+  const tiles = useMemo(() => (photoId ? photos.map(tileOf) : []), [photos, photoId]);
   return photoId ? <TileViewer key={photoId} {...viewer} tiles={tiles} firstId={photoId} /> : null;
 }

@@ -113,7 +113,7 @@ export function TileViewer({ eventId, tiles: listed, firstId, onClose }: TileVie
                 {tile.cameraFileName}
               </Text>
               <Text variant="caption" numberOfLines={1} className="tabular-nums">
-                {`${index + 1} of ${tiles.length} · ${describeTime(tile.capturedAt, timeZone)}`}
+                {`${(index + 1).toLocaleString('en')} of ${tiles.length.toLocaleString('en')} · ${describeTime(tile.capturedAt, timeZone, isWide)}`}
               </Text>
             </View>
             <IconButton label="Details" icon={Info} color="white" onPress={toggleDetails} />
