@@ -4,7 +4,7 @@ import { expect, sample, signInPage, startTestServer, test, type Account } from 
 import { button, expectAccessible } from './support/page';
 
 const slider = (page: Page, name: string) => page.getByRole('slider', { name });
-const picture = (page: Page, name = 'The photo with these settings') => page.getByRole('img', { name });
+const picture = (page: Page, name = 'The photo with these settings') => page.getByRole('img', { name }).last();
 
 async function openEditor(page: Page, account: Account) {
   const { id: eventId } = await account.createEvent();
