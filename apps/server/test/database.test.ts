@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { PGlite } from '@electric-sql/pglite';
 import fc from 'fast-check';
 import { sql } from 'kysely';
 import { afterAll, expect, test, vi } from 'vitest';
@@ -63,6 +64,16 @@ test('every caller gets its own answer among failing statements and transactions
     { seed: 11, numRuns: 50 },
   );
   await engine.close();
+});
+
+test('an engine that throws fails one query and not the process, and a closed one stays closed', async () => {
+  const { db, engine } = await open();
+  const secrets = () => db.selectFrom('secrets').select('name').execute();
+  vi.spyOn(PGlite.prototype, 'execProtocolRawStream').mockRejectedValueOnce(new Error('out of bounds'));
+  await expect(secrets()).rejects.toThrow('out of bounds');
+  expect(await secrets()).toEqual([{ name: 'a' }]);
+  await engine.close();
+  await expect(secrets()).rejects.toThrow('The database is closed.');
 });
 
 test('an upload does not wait behind a crowd of guests, nor a guest behind an import', async () => {
