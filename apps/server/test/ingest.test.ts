@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { fakeNef } from '../../../packages/vision/test/patches';
+import { withSecondImage } from '../../../packages/vision/test/support/derive';
 import { sha256, startTestServer, tinyJpeg, type Account, type TestServer } from './support';
 
 let server: TestServer;
@@ -23,6 +24,17 @@ const raw = async () =>
       .jpeg()
       .toBuffer(),
   );
+
+/** Its scan breaks off at a second start of frame, and its screen copy is whole. */
+async function damagedWithin() {
+  const whole = await sharp(await tinyJpeg())
+    .resize(800)
+    .jpeg({ progressive: true })
+    .toBuffer();
+  const broken = Buffer.from(whole);
+  broken[broken.lastIndexOf(Buffer.from([0xff, 0xda])) + 1] = 0xc2;
+  return withSecondImage(broken, whole);
+}
 
 async function settled(eventId: string) {
   await server.idle();
@@ -122,15 +134,18 @@ describe('RAW and JPEG of one shot', () => {
   });
 
   test.each([
-    ['RAW', 'good', 'done'],
-    ['JPEG', 'good', 'done'],
-    ['RAW', 'damaged', 'failed'],
-    ['JPEG', 'damaged', 'failed'],
-  ])('%s first, a damaged JPEG beside a %s RAW ends as %s', async (first, state, analysis) => {
+    ['RAW', 'cut off', 'good', 'done'],
+    ['JPEG', 'cut off', 'good', 'done'],
+    ['RAW', 'cut off', 'damaged', 'failed'],
+    ['JPEG', 'cut off', 'damaged', 'failed'],
+    ['RAW', 'damaged within', 'good', 'done'],
+    ['JPEG', 'damaged within', 'good', 'done'],
+    ['RAW', 'damaged within', 'damaged', 'failed'],
+  ])('%s first, a JPEG that is %s beside a %s RAW ends as %s', async (first, damage, state, analysis) => {
     const { id } = await owner.createEvent();
     const files = [
       { name: 'DSC_1.NEF', bytes: state === 'good' ? await raw() : fakeNef(1) },
-      { name: 'DSC_1.JPG', bytes: (await tinyJpeg()).subarray(0, 100) },
+      { name: 'DSC_1.JPG', bytes: damage === 'cut off' ? (await tinyJpeg()).subarray(0, 100) : await damagedWithin() },
     ];
     for (const { name, bytes } of first === 'RAW' ? files : files.toReversed()) {
       await owner.upload(id, bytes, { name, capturedAt: AT });
@@ -138,7 +153,7 @@ describe('RAW and JPEG of one shot', () => {
     }
     const photos = await owner.photos(id);
     expect(photos).toMatchObject([{ analysis, files: [{ error: expect.any(String) }, { kind: 'raw' }] }]);
-    if (state === 'damaged') return;
+    if (state === 'damaged') return expect(photos[0].thumbUrl).toBeNull();
     expect(photos[0].storageKey).toContain(sha256(files[0].bytes));
     const { jobId } = await owner.api('POST /edits', { body: { photoId: photos[0].id, params: { exposure: 1 } } });
     await server.idle();

@@ -1,4 +1,4 @@
-import type { Analysis, ImageSource } from '@gallery/vision';
+import { isFileFault, type Analysis, type ImageSource } from '@gallery/vision';
 import type { Context } from '../../context';
 import type { JobRun } from '../../jobs/definition';
 import { finalReason } from '../../jobs/final-reason';
@@ -8,6 +8,7 @@ import { findPhoto, updatePhoto } from '../photos/repository';
 import type { PhotoRow } from '../photos/tables';
 import { indexPhoto } from '../subjects/indexing';
 import { takeConverted } from './converted';
+import { setAsideDamaged } from './damaged';
 import { renditionKey } from './renditions';
 
 const awaitsAnalysis = (photo: PhotoRow | undefined): photo is PhotoRow =>
@@ -26,7 +27,10 @@ export async function analysePhoto(context: Context, photoId: string, run: JobRu
     vision.run('analyse', { source, embedder }, 'analysis', run.signal);
   const converted = takeConverted(photo.storageKey);
   const analysing = converted ? analyse(converted) : store.withLocalFile(photo.storageKey, analyse);
-  const outcome = await analysing.catch((error: unknown) => ({ reason: finalReason(error, run.attempt) }));
+  const outcome = await analysing.catch((error: unknown) => ({
+    reason: finalReason(error, run.attempt),
+    isDamaged: isFileFault(error),
+  }));
   stopTimer();
   const previewKey = renditionKey(event.id, photo.storageKey, 'preview');
   if ('preview' in outcome) await store.put(previewKey, outcome.preview);
@@ -36,7 +40,8 @@ export async function analysePhoto(context: Context, photoId: string, run: JobRu
     // The JPEG of this RAW may have arrived meanwhile, and brought its own job.
     if (!awaitsAnalysis(current) || current.storageKey !== photo.storageKey) return;
     if ('reason' in outcome) {
-      await updatePhoto(tx, photoId, { analysis: 'failed', analysisError: outcome.reason });
+      if (outcome.isDamaged) await setAsideDamaged(context.jobs, tx, current, outcome.reason);
+      else await updatePhoto(tx, photoId, { analysis: 'failed', analysisError: outcome.reason });
       return;
     }
     await updatePhoto(tx, photoId, { analysis: 'done', analysisError: null, previewKey });
