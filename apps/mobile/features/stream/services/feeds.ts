@@ -86,7 +86,10 @@ onQueueEvent((event) => {
 });
 
 onSessionEnd(() => {
-  for (const { feed } of open.values()) feed.close({ save: false });
+  for (const { feed, closeTimer } of open.values()) {
+    clearTimeout(closeTimer);
+    feed.close({ save: false });
+  }
   open.clear();
   return clearCachedPhotos();
 });
