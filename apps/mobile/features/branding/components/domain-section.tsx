@@ -45,9 +45,7 @@ function AddDomain({ eventId }: { eventId: string }): ReactElement {
   const submit = form.handleSubmit(({ hostname }) => domain.mutate(hostname));
   return (
     <>
-      <Text variant="caption">
-        Use a subdomain. The gallery’s link and QR code will then use it.
-      </Text>
+      <Text variant="caption">Use a subdomain. The gallery’s link and QR code will then use it.</Text>
       <PremiumLock group feature="customDomain">
         <View className="gap-2">
           <FormField

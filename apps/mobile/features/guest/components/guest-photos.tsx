@@ -40,7 +40,6 @@ export function GuestPhotos({ list, header, actions, empty }: GuestPhotosProps):
         <Picture
           source={url(item.thumbUrl)}
           recyclingKey={item.id}
-
           style={{ aspectRatio: item.width / item.height }}
         />
       </View>
