@@ -53,7 +53,8 @@ export const guests: Feature = {
       await forgetMatch(context, gallery, query.matchId);
       return { ok: true };
     });
-    addFindMeRoute(route, context);
+    // Selfies are rate-limited, and share the face index that the jobs keep up to date.
+    addFindMeRoute(route, shared);
     addFileRoutes(route, context);
 
     route('GET /events/:id/clusters/:clusterId/link', ({ event, params }) =>
