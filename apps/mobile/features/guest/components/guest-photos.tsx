@@ -37,11 +37,7 @@ export function GuestPhotos({ list, header, actions, empty }: GuestPhotosProps):
       className="p-0.5 active:opacity-70"
     >
       <View className="overflow-hidden rounded bg-card">
-        <Picture
-          source={url(item.thumbUrl)}
-          recyclingKey={item.id}
-          style={{ aspectRatio: item.width / item.height }}
-        />
+        <Picture source={url(item.thumbUrl)} recyclingKey={item.id} style={{ aspectRatio: item.width / item.height }} />
       </View>
     </Pressable>
   );
