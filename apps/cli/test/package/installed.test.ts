@@ -13,7 +13,9 @@ const scratch = mkdtempSync(join(tmpdir(), 'gallery-package-'));
 /** As a user's shell has it: nothing of this checkout's npm run. */
 const env = {
   ...Object.fromEntries(
-    Object.entries(process.env).filter(([name]) => !/^(npm_(package|lifecycle|config_local)|NODE_|VITEST)/.test(name)),
+    Object.entries(process.env).filter(
+      ([name]) => !/^(npm_(package|lifecycle|config_local)|NODE_(?!EXTRA_CA_CERTS)|VITEST)/.test(name),
+    ),
   ),
   PATH: process.env
     .PATH!.split(':')
