@@ -1,3 +1,4 @@
+import type { FastifyRequest } from 'fastify';
 import { forGuests } from '../../context';
 import type { Feature } from '../../feature';
 import { describeGallery, listPage } from './browse';
@@ -13,14 +14,18 @@ import { awaitUpdates } from './updates';
 
 const PRIVATE_HEADERS = { 'x-robots-tag': 'noindex, nofollow, noimageindex', 'cache-control': 'no-store' };
 
+const isForGuests = ({ routeOptions }: FastifyRequest): boolean => Boolean(routeOptions.url?.startsWith('/g/'));
+
 export const guests: Feature = {
   routes(route, shared, app) {
     const context = forGuests(shared);
     const { db } = context;
     app.addHook('onRequest', async (request, reply) => {
-      if (request.routeOptions.url?.startsWith('/g/')) reply.headers(PRIVATE_HEADERS);
+      if (isForGuests(request)) reply.headers(PRIVATE_HEADERS);
     });
-    app.addHook('onRequest', (request, reply) => guardCustomHost(shared, request, reply));
+    app.addHook('onRequest', (request, reply) =>
+      guardCustomHost(isForGuests(request) ? context : shared, request, reply),
+    );
 
     route('GET /g/:slug', async ({ params, reply }) => {
       const gallery = await findGallery(db, params.slug);
