@@ -2,7 +2,7 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { ZodError } from 'zod';
 import { diskFull, errorCode, HttpError, notFound } from '../errors';
-import { MissingFileError } from '../store/media-store';
+import { MissingFileError, storeVerdict } from '../store/media-store';
 
 const FOREIGN_KEY_VIOLATION = '23503';
 const DISK_FULL = ['ENOSPC', 'EDQUOT', '53100'];
@@ -31,7 +31,7 @@ function explain(error: FastifyError): HttpError {
   // The record was deleted while this request was at work on it.
   if (code === FOREIGN_KEY_VIOLATION) return notFound('That');
   if (DISK_FULL.includes(code)) return diskFull();
-  if (BACKEND_AWAY.test(code) || CONNECTION_LOST.test(message))
+  if (BACKEND_AWAY.test(code) || CONNECTION_LOST.test(message) || storeVerdict(error) === 'busy')
     return new HttpError(503, 'unavailable', 'The server is busy. Try again shortly.');
   return new HttpError(500, 'internal', 'Something went wrong on the server. Try again.');
 }

@@ -6,6 +6,13 @@ export class MissingFileError extends Error {
   }
 }
 
+/** Null unless an S3-compatible store answered with this error. */
+export function storeVerdict(error: unknown): 'busy' | 'refused' | null {
+  const status = (error as { $metadata?: { httpStatusCode?: number } }).$metadata?.httpStatusCode;
+  if (!status) return null;
+  return status === 429 || status >= 500 ? 'busy' : 'refused';
+}
+
 export interface StoredFile {
   key: string;
   size: number;

@@ -4,9 +4,11 @@ import type { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import { NoSuchKey, NotFound, paginateListObjectsV2, S3, S3Client } from '@aws-sdk/client-s3';
+import pRetry from 'p-retry';
+import { pino } from 'pino';
 import type { Config } from '../config';
 import { errorCode, SetupError } from '../errors';
-import { MissingFileError, type MediaStore } from './media-store';
+import { MissingFileError, storeVerdict, type MediaStore } from './media-store';
 import type { Scratch } from './scratch';
 
 export async function openS3Store(config: Config, Bucket: string, scratch: Scratch): Promise<MediaStore> {
@@ -24,6 +26,8 @@ export async function openS3Store(config: Config, Bucket: string, scratch: Scrat
     // Many compatible stores do not read the trailing checksums that the SDK sends by default.
     requestChecksumCalculation: 'WHEN_REQUIRED',
     responseChecksumValidation: 'WHEN_REQUIRED',
+    // Its errors reach our log. Its warnings would go to the console, between the lines of JSON.
+    logger: pino({ enabled: false }),
     requestHandler: {
       connectionTimeout: 10_000,
       socketTimeout: 120_000,
@@ -49,8 +53,17 @@ export async function openS3Store(config: Config, Bucket: string, scratch: Scrat
     put: async (Key, Body) => void (await s3.putObject({ Bucket, Key, Body })),
     async putFile(Key, path) {
       const { size } = await stat(path);
-      const Body = createReadStream(path);
-      await s3.putObject({ Bucket, Key, Body, ContentLength: size }).finally(() => Body.destroy());
+      const send = (): Promise<unknown> => {
+        const Body = createReadStream(path);
+        return s3.putObject({ Bucket, Key, Body, ContentLength: size }).finally(() => Body.destroy());
+      };
+      // The SDK repeats every other call itself, but it cannot rewind a stream.
+      await pRetry(send, {
+        retries: 3,
+        minTimeout: 100,
+        randomize: true,
+        shouldRetry: ({ error }) => storeVerdict(error) !== 'refused',
+      });
     },
     read: async (key) => buffer((await open(key)).stream),
     withLocalFile: (key, use) =>
