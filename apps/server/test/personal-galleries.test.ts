@@ -165,6 +165,26 @@ describe("a subject's link", () => {
     expect(links).not.toContain(await linkFor(ann));
   });
 
+  it.each(['ann', 'bea'] as const)(
+    "handed out during a wrong merge is not %s's earlier one, and shows nobody once that is undone",
+    async (person) => {
+      const event = await party();
+      const earlier = await linkFor(event[person]);
+      const merge = { params: event.ann, body: { clusterIds: [event.bea.clusterId] } };
+      await owner.api('POST /events/:id/clusters/:clusterId/merge', merge);
+      const { url } = await owner.api('GET /events/:id/clusters/:clusterId/link', { params: event.ann });
+      const meanwhile = url!.split('/').at(-1)!;
+      expect([await linkFor(event.ann), await linkFor(event.bea)]).toEqual([meanwhile, meanwhile]);
+      expect(idsOf(await (await visit(server.url, meanwhile)).personal())).toEqual(event.ids);
+
+      await owner.api('POST /events/:id/clusters/:clusterId/unmerge', merge);
+      await expect(visit(server.url, meanwhile)).rejects.toMatchObject({ status: 404 });
+      expect(await linkFor(event[person])).toBe(earlier);
+      const own = person === 'ann' ? event.annIds : event.ids.slice(2);
+      expect(idsOf(await (await visit(server.url, earlier)).personal())).toEqual(own);
+    },
+  );
+
   it.each([
     [
       'a split',

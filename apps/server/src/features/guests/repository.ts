@@ -77,12 +77,15 @@ export function findSubjectLinks(db: Db, eventId: string, subjectId: string): Pr
     .execute();
 }
 
-export async function insertSubjectLink(db: Db, link: SubjectLinkRow): Promise<void> {
-  await db
+/** A grant has one link. Returns its slug, which is the given one only if it had none. */
+export async function keepSubjectLink(db: Db, link: SubjectLinkRow): Promise<string> {
+  const { slug } = await db
     .insertInto('subjectLinks')
     .values(link)
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+    .onConflict((conflict) => conflict.columns(['subjectId', 'accessEpoch']).doUpdateSet({ eventId: link.eventId }))
+    .returning('slug')
+    .executeTakeFirstOrThrow();
+  return slug;
 }
 
 export async function deleteSubjectLinks(db: Db, slugs: string[]): Promise<void> {

@@ -1,5 +1,5 @@
 import type { Db } from '../../db/tables';
-import { findCurrentSubject, findSubject } from './repository/subjects';
+import { findCurrentSubject, findMergedParts, findSubject } from './repository/subjects';
 
 /** What a subject link or a remembered match holds. */
 export interface SubjectGrant {
@@ -11,6 +11,12 @@ export interface SubjectGrant {
 export async function grantAccess(db: Db, eventId: string, subjectId: string): Promise<SubjectGrant | null> {
   const subject = await findCurrentSubject(db, eventId, subjectId);
   return subject && !subject.hidden ? { subjectId: subject.id, accessEpoch: subject.accessEpoch } : null;
+}
+
+/** Null unless the subject's latest merge can still be undone, which would end this grant and no earlier one. */
+export async function grantDuringMerge(db: Db, eventId: string, subjectId: string): Promise<SubjectGrant | null> {
+  const grant = await grantAccess(db, eventId, subjectId);
+  return grant && (await findMergedParts(db, grant.subjectId)) && grant;
 }
 
 /** The subject that a grant now leads to. It follows merges, and ends for good with a split, hiding or erasing. */
