@@ -41,6 +41,19 @@ async function settled(eventId: string) {
   return owner.photos(eventId);
 }
 
+test('a screen copy from before an edit does not stay as the thumbnail', async () => {
+  const flat = (background: string) =>
+    sharp({ create: { width: 1200, height: 800, channels: 3, background } })
+      .jpeg()
+      .toBuffer();
+  const { id } = await owner.createEvent();
+  await owner.upload(id, withSecondImage(await flat('blue'), await flat('red')));
+  const [{ thumbUrl }] = await settled(id);
+  const thumb = sharp(await (await fetch(server.url + thumbUrl)).arrayBuffer());
+  expect(await thumb.metadata()).toMatchObject({ width: 480, height: 320 });
+  expect((await thumb.stats()).dominant).toEqual({ r: 8, g: 8, b: 248 });
+});
+
 describe('capture time', () => {
   test.each([
     ['EXIF with an offset', { OffsetTimeOriginal: '-05:00', SubSecTimeOriginal: '25' }, '2027-06-19T19:00:00.250Z'],

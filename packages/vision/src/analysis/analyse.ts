@@ -1,6 +1,6 @@
 import { describeFaces, type FaceRecord } from '../faces/describe';
 import { findFaces } from '../faces/find-faces';
-import { encodePreview } from '../image/encode';
+import { encodePreview, encodeThumbnail } from '../image/encode';
 import { openImage } from '../image/open';
 import { smallCopy } from '../image/small-copy';
 import type { ImageSource } from '../image/source';
@@ -24,6 +24,8 @@ export interface Analysis extends Assessment {
   height: number;
   /** A JPEG. */
   preview: Uint8Array;
+  /** Replaces one that came from the file's screen copy, which an editor may have left as it was. */
+  thumb: Uint8Array | null;
   faces: FaceRecord[];
 }
 
@@ -38,6 +40,7 @@ export async function analyse({ source, embedder }: AnalyseInput): Promise<Analy
     width: opened.width,
     height: opened.height,
     preview: await encodePreview(image),
+    thumb: opened.screenCopy() && (await encodeThumbnail(small)),
     ...(await assess(image, faces, small)),
     faces: embedder ? await describeFaces(image, faces, embedder) : [],
   };

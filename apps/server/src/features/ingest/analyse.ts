@@ -34,6 +34,7 @@ export async function analysePhoto(context: Context, photoId: string, run: JobRu
   stopTimer();
   const previewKey = renditionKey(event.id, photo.storageKey, 'preview');
   if ('preview' in outcome) await store.put(previewKey, outcome.preview);
+  if ('thumb' in outcome && outcome.thumb) await store.put(photo.thumbKey!, outcome.thumb);
 
   await inEvent(db, event.id, async (tx, lockedEvent) => {
     const current = await findPhoto(tx, photoId);
