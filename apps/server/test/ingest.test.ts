@@ -3,6 +3,8 @@ import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { fakeNef } from '../../../packages/vision/test/patches';
 import { withSecondImage } from '../../../packages/vision/test/support/derive';
+import { describeJob } from '../src/features/ingest/queueing';
+import { filesOfPhoto } from '../src/features/uploads/repository';
 import { sha256, startTestServer, tinyJpeg, type Account, type TestServer } from './support';
 
 let server: TestServer;
@@ -47,11 +49,23 @@ test('a screen copy from before an edit does not stay as the thumbnail', async (
       .jpeg()
       .toBuffer();
   const { id } = await owner.createEvent();
-  await owner.upload(id, withSecondImage(await flat('blue'), await flat('red')));
+  const { db, jobs, store } = server.context;
+  const put = vi.spyOn(store, 'put');
+  onTestFinished(() => put.mockRestore());
+  const photoId = await owner.upload(id, withSecondImage(await flat('blue'), await flat('red')));
   const [{ thumbUrl }] = await settled(id);
-  const thumb = sharp(await (await fetch(server.url + thumbUrl)).arrayBuffer());
-  expect(await thumb.metadata()).toMatchObject({ width: 480, height: 320 });
-  expect((await thumb.stats()).dominant).toEqual({ r: 8, g: 8, b: 248 });
+  // Under the first thumbnail's key, caches would keep the old picture.
+  const keys = put.mock.calls.map(([key]) => key).filter((key) => key.includes(id) && key.includes('thumbs/'));
+  expect(new Set(keys).size).toBe(2);
+
+  const [file] = await filesOfPhoto(db, photoId);
+  await jobs.send(db, describeJob, { fileId: file.id });
+  const [afterRepeat] = await settled(id);
+  for (const url of [thumbUrl, afterRepeat.thumbUrl]) {
+    const thumb = sharp(await (await fetch(server.url + url)).arrayBuffer());
+    expect(await thumb.metadata()).toMatchObject({ width: 480, height: 320 });
+    expect((await thumb.stats()).dominant).toEqual({ r: 8, g: 8, b: 248 });
+  }
 });
 
 describe('capture time', () => {

@@ -34,7 +34,9 @@ export async function analysePhoto(context: Context, photoId: string, run: JobRu
   stopTimer();
   const previewKey = renditionKey(event.id, photo.storageKey, 'preview');
   if ('preview' in outcome) await store.put(previewKey, outcome.preview);
-  if ('thumb' in outcome && outcome.thumb) await store.put(photo.thumbKey!, outcome.thumb);
+  const thumb = 'thumb' in outcome && outcome.thumb;
+  const thumbKey = renditionKey(event.id, photo.storageKey, thumb ? 'final-thumb' : 'thumb');
+  if (thumb) await store.put(thumbKey, thumb);
 
   await inEvent(db, event.id, async (tx, lockedEvent) => {
     const current = await findPhoto(tx, photoId);
@@ -45,7 +47,7 @@ export async function analysePhoto(context: Context, photoId: string, run: JobRu
       else await updatePhoto(tx, photoId, { analysis: 'failed', analysisError: outcome.reason });
       return;
     }
-    await updatePhoto(tx, photoId, { analysis: 'done', analysisError: null, previewKey });
+    await updatePhoto(tx, photoId, { analysis: 'done', analysisError: null, thumbKey, previewKey });
     await storeAssessment(tx, lockedEvent, photoId, outcome);
     await indexPhoto(context, tx, lockedEvent, photoId, embedder && outcome.faces);
   });

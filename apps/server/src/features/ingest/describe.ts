@@ -50,8 +50,9 @@ export async function describeUpload({ db, jobs, store, vision }: Deps, fileId: 
     const file = await regroup(jobs, tx, lockedEvent, read);
     const photo = await summariseFiles(tx, file.photoId);
     const hasPicture = photo.files.some((half) => half.uploadState === 'uploaded' && !half.error);
-    // The pair is shown through its other half, or this job is a repeat.
-    if ((hasPicture && photo.storageKey !== key) || photo.thumbKey === thumbKey) return;
+    const isRepeat = photo.thumbKey === thumbKey || photo.thumbKey === renditionKey(event.id, key, 'final-thumb');
+    const isShownByOtherHalf = hasPicture && photo.storageKey !== key;
+    if (isRepeat || isShownByOtherHalf) return;
 
     const cameraTime = file.exifTime ?? file.reportedAt;
     await updatePhoto(tx, photo.id, {
