@@ -149,8 +149,9 @@ describe("a subject's link", () => {
     await expect(holder.list()).rejects.toMatchObject({ status: 404 });
   });
 
-  it('follows a merge, and is revoked with every other link to the merged subject', async () => {
-    const { guest, ids, ann, bea } = await party();
+  it.each(['ann', 'bea'] as const)("follows a merge, and all of them are revoked through %s's id", async (person) => {
+    const event = await party();
+    const { guest, ids, ann, bea } = event;
     const links = [await linkFor(ann), await linkFor(bea)];
     const { matchId } = await guest.findMe(await portrait('bea'));
     await owner.api('POST /events/:id/clusters/:clusterId/merge', {
@@ -160,7 +161,8 @@ describe("a subject's link", () => {
     for (const link of links) expect(idsOf(await (await visit(server.url, link)).personal())).toEqual(ids);
     expect(idsOf(await guest.personal(matchId!))).toEqual(ids);
 
-    await owner.api('DELETE /events/:id/clusters/:clusterId/link', { params: ann });
+    links.push(await linkFor(event[person]));
+    await owner.api('DELETE /events/:id/clusters/:clusterId/link', { params: event[person] });
     for (const link of links) await expect(visit(server.url, link)).rejects.toMatchObject({ status: 404 });
     expect(links).not.toContain(await linkFor(ann));
   });

@@ -7,6 +7,11 @@ export interface SubjectGrant {
   accessEpoch: number;
 }
 
+/** A device may still hold the id of a subject that has since been merged into another. */
+export async function currentSubjectId(db: Db, eventId: string, subjectId: string): Promise<string> {
+  return (await findCurrentSubject(db, eventId, subjectId))?.id ?? subjectId;
+}
+
 /** Null for a subject that is hidden or unknown. */
 export async function grantAccess(db: Db, eventId: string, subjectId: string): Promise<SubjectGrant | null> {
   const subject = await findCurrentSubject(db, eventId, subjectId);
