@@ -6,8 +6,8 @@ import { MissingFileError, storeVerdict } from '../store/media-store';
 
 const FOREIGN_KEY_VIOLATION = '23503';
 const DISK_FULL = ['ENOSPC', 'EDQUOT', '53100'];
-/** Socket failures, and PostgreSQL's classes for a lost connection and a shutdown. */
-const BACKEND_AWAY = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|08...|57P0.)$/;
+/** Socket and name failures, and PostgreSQL's classes for a lost connection and a shutdown. */
+const BACKEND_AWAY = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN|08...|57P0.)$/;
 /** The PostgreSQL driver gives these no code. */
 const CONNECTION_LOST = /^(Connection terminated|Client has encountered a connection error|timeout exceeded)/;
 

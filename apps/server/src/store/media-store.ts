@@ -6,11 +6,14 @@ export class MissingFileError extends Error {
   }
 }
 
-/** Null unless an S3-compatible store answered with this error. */
-export function storeVerdict(error: unknown): 'busy' | 'refused' | null {
-  const status = (error as { $metadata?: { httpStatusCode?: number } }).$metadata?.httpStatusCode;
-  if (!status) return null;
-  return status === 429 || status >= 500 ? 'busy' : 'refused';
+/** What the SDK calls a connection that fell silent, and what S3 calls one. The latter comes with a 400. */
+const STORE_TIMEOUTS = ['TimeoutError', 'RequestTimeout'];
+
+/** Null unless this is an S3-compatible store's answer, or its silence. */
+export function storeVerdict(error: Error & { $metadata?: { httpStatusCode?: number } }): 'busy' | 'refused' | null {
+  const status = error.$metadata?.httpStatusCode ?? 0;
+  if (status === 429 || status >= 500 || STORE_TIMEOUTS.includes(error.name)) return 'busy';
+  return status ? 'refused' : null;
 }
 
 export interface StoredFile {

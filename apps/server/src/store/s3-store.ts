@@ -11,6 +11,9 @@ import { errorCode, SetupError } from '../errors';
 import { MissingFileError, storeVerdict, type MediaStore } from './media-store';
 import type { Scratch } from './scratch';
 
+/** A phone waits half a minute for its answer, and then sends the photo again itself. */
+const RETRY_FOR_MS = 20_000;
+
 export async function openS3Store(config: Config, Bucket: string, scratch: Scratch): Promise<MediaStore> {
   const { S3_ACCESS_KEY_ID: accessKeyId, S3_SECRET_ACCESS_KEY: secretAccessKey } = config;
   if (!accessKeyId || !secretAccessKey) {
@@ -60,6 +63,7 @@ export async function openS3Store(config: Config, Bucket: string, scratch: Scrat
       // The SDK repeats every other call itself, but it cannot rewind a stream.
       await pRetry(send, {
         retries: 3,
+        maxRetryTime: RETRY_FOR_MS,
         minTimeout: 100,
         randomize: true,
         shouldRetry: ({ error }) => storeVerdict(error) !== 'refused',

@@ -5,7 +5,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { sample, sha256, startTestServer } from '../support';
 import { scaleBackends } from '../support/backends';
 
-const STATUS = { InternalError: 500, SlowDown: 503, AccessDenied: 403 };
+const STATUS = { InternalError: 500, SlowDown: 503, RequestTimeout: 400, AccessDenied: 403 };
 
 /** The real store, behind a proxy that answers the next writes of originals with the errors in `ahead`. */
 async function withFailingStore(...ahead: (keyof typeof STATUS)[]) {
@@ -39,13 +39,13 @@ async function withFailingStore(...ahead: (keyof typeof STATUS)[]) {
 }
 
 test('a passing error of the store does not make the phone send its photo again', async () => {
-  const { ahead, upload, storedHash } = await withFailingStore('InternalError', 'SlowDown');
+  const { ahead, upload, storedHash } = await withFailingStore('InternalError', 'RequestTimeout');
   expect(await storedHash(await upload())).toBe(sha256(sample(3)));
   expect(ahead).toEqual([]);
 });
 
 test('a store that keeps failing gives a 503, and the photo can be sent later', async () => {
-  const { ahead, upload, storedHash } = await withFailingStore(...Array(10).fill('InternalError'));
+  const { ahead, upload, storedHash } = await withFailingStore(...Array(10).fill('SlowDown'));
   await expect(upload()).rejects.toMatchObject({ status: 503, code: 'unavailable' });
   ahead.length = 0;
   expect(await storedHash(await upload())).toBe(sha256(sample(3)));
