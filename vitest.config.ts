@@ -15,6 +15,7 @@ export default defineConfig(({ mode }) => ({
     retry: process.env.CI ? 1 : 0,
     testTimeout: 120_000,
     hookTimeout: 120_000,
+    expect: { poll: { timeout: 20_000 } },
     // Each server under test runs its own vision threads.
     maxWorkers: '50%',
     globalSetup: mode === 'scale' ? ['apps/server/test/support/scale-setup.ts'] : [],
