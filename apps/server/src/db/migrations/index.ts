@@ -29,6 +29,6 @@ export const migrations: Record<string, string[]> = {
   '010-branding': branding,
   '011-tether': tether,
   '013-books': books,
-  '016-undo': undo,
   '015-undo-merge': undoMerge,
+  '016-undo': undo,
 };
