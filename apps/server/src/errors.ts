@@ -1,22 +1,44 @@
+export type RefusalKind =
+  | 'invalid'
+  | 'unauthenticated'
+  | 'needs-plan'
+  | 'forbidden'
+  | 'missing'
+  | 'conflict'
+  | 'ended'
+  | 'too-large'
+  | 'wrong-type'
+  | 'unusable'
+  | 'too-often'
+  | 'unavailable'
+  | 'full';
+
 /** A refusal that the caller is meant to read. Any other error is logged and hidden behind a general message. */
-export class HttpError extends Error {
+export class Refusal extends Error {
   constructor(
-    readonly status: number,
+    readonly kind: RefusalKind,
     readonly code: string,
     message: string,
-    readonly headers: Record<string, string> = {},
+    readonly retryAfterSeconds?: number,
   ) {
     super(message);
   }
 }
 
 /** Also the answer for another account's record, so that ids cannot be probed. */
-export function notFound(what: string): HttpError {
-  return new HttpError(404, 'not_found', `${what} was not found.`);
+export function notFound(what: string): Refusal {
+  return new Refusal('missing', 'not_found', `${what} was not found.`);
 }
 
-export function diskFull(): HttpError {
-  return new HttpError(507, 'disk_full', "The server's disk is full.");
+/** The event or account was deleted while work on it was under way. A job that meets this has nothing left to do. */
+export class OwnerDeleted extends Refusal {
+  constructor(what: 'The event' | 'The account') {
+    super('missing', 'not_found', `${what} was not found.`);
+  }
+}
+
+export function diskFull(): Refusal {
+  return new Refusal('full', 'disk_full', "The server's disk is full.");
 }
 
 /** Something that the operator can put right. The command prints it as one line. */

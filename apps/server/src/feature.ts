@@ -9,7 +9,7 @@ export interface AdminTask {
   /** As the help shows them, such as `['<email>', '[until]']`. */
   args: string[];
   summary: string;
-  /** Returns what to print. Throws `SetupError` or `HttpError` for the operator's mistakes. */
+  /** Returns what to print. Throws `SetupError` or `Refusal` for the operator's mistakes. */
   run(context: Context, args: string[]): Promise<string>;
 }
 

@@ -4,5 +4,5 @@ export { backUp } from './backup/backup';
 export { restore } from './backup/restore';
 export { readConfig, usesPostgres, type Config } from './config';
 export type { Context } from './context';
-export { HttpError, SetupError } from './errors';
+export { Refusal, SetupError } from './errors';
 export { startServer, startWorker, type Running, type RunningServer } from './server';

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { sql } from 'kysely';
 import type { Db } from './db/tables';
-import { HttpError } from './errors';
+import { Refusal } from './errors';
 
 export interface RateRule {
   name: string;
@@ -44,7 +44,7 @@ export function createRateLimits(db: Db, scale: number): RateLimits {
         .executeTakeFirstOrThrow();
       if (hits <= Math.ceil(rule.max * scale)) return;
       const seconds = Math.max(1, Math.ceil((resetsAt.getTime() - Date.now()) / 1000));
-      throw new HttpError(429, 'rate_limited', rule.message, { 'retry-after': String(seconds) });
+      throw new Refusal('too-often', 'rate_limited', rule.message, seconds);
     },
     async giveBack(rule, key) {
       await db

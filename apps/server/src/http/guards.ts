@@ -1,7 +1,7 @@
 import { id, type Access } from '@gallery/contract';
 import type { FastifyRequest } from 'fastify';
 import { forGuests, type Context } from '../context';
-import { HttpError, notFound } from '../errors';
+import { Refusal, notFound } from '../errors';
 import { authenticate } from '../features/accounts/sessions';
 import type { UserRow } from '../features/accounts/tables';
 import { findOwnedEvent } from '../features/events/repository';
@@ -55,7 +55,7 @@ export async function ownedPhoto(
 export const guards: Guards = {
   public: async () => ({}),
   async signed({ signer }, request) {
-    if (!signer.isSigned(request.url)) throw new HttpError(403, 'link_expired', 'This link has expired.');
+    if (!signer.isSigned(request.url)) throw new Refusal('forbidden', 'link_expired', 'This link has expired.');
     return {};
   },
   user: async (context, request) => ({ user: await authenticate(context, bearerToken(request)) }),

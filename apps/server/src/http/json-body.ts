@@ -1,5 +1,5 @@
 import type { FastifyInstance } from 'fastify';
-import { HttpError } from '../errors';
+import { Refusal } from '../errors';
 
 export const MAX_JSON_BYTES = 1024 * 1024;
 const MAX_JSON_DEPTH = 16;
@@ -12,7 +12,7 @@ function isTooDeep(value: unknown, depth: number): boolean {
 export function acceptJson(app: FastifyInstance): void {
   // What `fetch` declares when nobody sets a type. Reading it as JSON would let other sites' forms post here.
   app.addContentTypeParser('text/plain', { parseAs: 'string' }, (_request, text, done) =>
-    done(text ? new HttpError(415, 'not_json', 'Send JSON, with Content-Type: application/json.') : null),
+    done(text ? new Refusal('wrong-type', 'not_json', 'Send JSON, with Content-Type: application/json.') : null),
   );
   const parse = app.getDefaultJsonParser('error', 'error');
   app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, text: string, done) => {
@@ -20,7 +20,7 @@ export function acceptJson(app: FastifyInstance): void {
     if (text === '') return done(null, undefined);
     void parse(request, text, (error, body) => {
       if (!isTooDeep(body, 0)) return done(error, body);
-      done(new HttpError(400, 'too_deep', `JSON can nest at most ${MAX_JSON_DEPTH} levels.`));
+      done(new Refusal('invalid', 'too_deep', `JSON can nest at most ${MAX_JSON_DEPTH} levels.`));
     });
   });
 }

@@ -1,5 +1,5 @@
 import type { FastifyRequest } from 'fastify';
-import { errorCode, HttpError } from '../errors';
+import { errorCode, Refusal } from '../errors';
 
 export interface Form {
   fields: Map<string, unknown>;
@@ -17,9 +17,9 @@ export async function readForm(request: FastifyRequest, fileField: string, maxBy
     }
   } catch (error) {
     if (errorCode(error) === 'FST_REQ_FILE_TOO_LARGE') {
-      throw new HttpError(413, 'too_large', `The picture is larger than ${maxBytes / 2 ** 20} MB.`);
+      throw new Refusal('too-large', 'too_large', `The picture is larger than ${maxBytes / 2 ** 20} MB.`);
     }
-    throw new HttpError(400, 'invalid', `Send a multipart form with one file, named ${fileField}.`);
+    throw new Refusal('invalid', 'invalid', `Send a multipart form with one file, named ${fileField}.`);
   }
   return form;
 }

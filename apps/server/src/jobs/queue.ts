@@ -3,7 +3,7 @@ import { fromKysely, PgBoss } from 'pg-boss';
 import type { Logger } from 'pino';
 import type { Engine } from '../db/engine';
 import type { Db } from '../db/tables';
-import { HttpError } from '../errors';
+import { OwnerDeleted } from '../errors';
 import { definedJobs, type Job, type JobHandler } from './definition';
 
 const WAKE_CHANNEL = 'job_sent';
@@ -80,8 +80,7 @@ export async function openJobQueue(db: Db, engine: Engine, log: Logger): Promise
         try {
           await run(fetched!.data, { attempt: fetched!.retryCount + 1, signal });
         } catch (err) {
-          // The job's event or account has been deleted, so nothing is left to do.
-          if (err instanceof HttpError && err.status === 404) return;
+          if (err instanceof OwnerDeleted) return;
           if (!signal.aborted) log.warn({ err, job: job.name }, 'job failed and will be retried');
           throw err;
         } finally {

@@ -1,5 +1,5 @@
 import type { Db } from '../db/tables';
-import { notFound } from '../errors';
+import { OwnerDeleted } from '../errors';
 import { defineJob } from '../jobs/definition';
 import type { JobQueue } from '../jobs/queue';
 import type { MediaStore } from './media-store';
@@ -24,7 +24,7 @@ export function withoutOrphans(store: MediaStore, db: Db): MediaStore {
     const [table, id] = key.split('/') as ['events' | 'users', string];
     if (await db.selectFrom(table).select('id').where('id', '=', id).executeTakeFirst()) return;
     await store.removeFolder(`${table}/${id}/`);
-    throw notFound(table === 'events' ? 'The event' : 'The account');
+    throw new OwnerDeleted(table === 'events' ? 'The event' : 'The account');
   }
   return {
     ...store,

@@ -1,6 +1,6 @@
 import type { EmailSignIn } from '@gallery/contract';
 import type { Context } from '../../context';
-import { HttpError } from '../../errors';
+import { Refusal } from '../../errors';
 import { hashPassword, isPassword } from '../../passwords';
 import type { RateRule } from '../../rate-limits';
 import { findUserByEmail } from './repository';
@@ -50,5 +50,7 @@ export async function signInByEmail(
   if (create && !user) return createAccount(deps, caller, { email, passwordHash: await hashPassword(password) });
   // Signing up again with the right password signs in, since the first reply may have been lost.
   if ((await checkPassword(deps, caller, user ?? { email, passwordHash: null }, password)) && user) return user;
-  throw create ? emailTaken() : new HttpError(401, 'wrong_password', 'The address or the password is wrong.');
+  throw create
+    ? emailTaken()
+    : new Refusal('unauthenticated', 'wrong_password', 'The address or the password is wrong.');
 }

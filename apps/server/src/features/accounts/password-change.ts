@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { createTransport } from 'nodemailer';
 import type { Context } from '../../context';
 import type { Db } from '../../db/tables';
-import { HttpError } from '../../errors';
+import { Refusal } from '../../errors';
 import { defineJob } from '../../jobs/definition';
 import { hashPassword } from '../../passwords';
 import type { RateRule } from '../../rate-limits';
@@ -29,8 +29,8 @@ const stampOf = ({ passwordHash }: UserRow): string =>
     .update(passwordHash ?? '')
     .digest('base64url');
 
-const staleLink = (): HttpError =>
-  new HttpError(403, 'link_expired', 'This link has expired or was used. Ask for a new one.');
+const staleLink = (): Refusal =>
+  new Refusal('forbidden', 'link_expired', 'This link has expired or was used. Ask for a new one.');
 
 /** Signs out every device but `keepSession`. Refuses if the password has changed since `user` was read. */
 export async function replacePassword(
@@ -42,7 +42,7 @@ export async function replacePassword(
   const passwordHash = await hashPassword(password);
   return db.transaction().execute(async (tx) => {
     if ((await lockUser(tx, user.id))?.passwordHash !== user.passwordHash) {
-      throw new HttpError(409, 'password_changed', 'The password has just been changed elsewhere.');
+      throw new Refusal('conflict', 'password_changed', 'The password has just been changed elsewhere.');
     }
     await deleteUserSessions(tx, user.id, keepSession);
     return updateUser(tx, user.id, { passwordHash, emailVerified });
@@ -56,7 +56,7 @@ export async function changePassword(
   { currentPassword = '', password, keepSession }: { currentPassword?: string; password: string; keepSession?: string },
 ): Promise<UserRow> {
   if (user.passwordHash && !(await checkPassword(deps, caller, user, currentPassword))) {
-    throw new HttpError(403, 'wrong_password', 'The current password is wrong.');
+    throw new Refusal('forbidden', 'wrong_password', 'The current password is wrong.');
   }
   return replacePassword(deps.db, user, password, { keepSession });
 }
@@ -68,7 +68,7 @@ export async function requestReset(
   email: string,
 ): Promise<void> {
   if (!config.SMTP_URL)
-    throw new HttpError(409, 'no_email', 'This server sends no email. Ask whoever runs it for a new password.');
+    throw new Refusal('conflict', 'no_email', 'This server sends no email. Ask whoever runs it for a new password.');
   await limits.take(LINKS_BY_CALLER, ip);
   await limits.take(LINKS_BY_ADDRESS, email);
   const user = await findUserByEmail(db, email);

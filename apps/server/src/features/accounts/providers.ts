@@ -4,7 +4,7 @@ import { LRUCache } from 'lru-cache';
 import * as oidc from 'openid-client';
 import type { Config } from '../../config';
 import type { Context } from '../../context';
-import { HttpError } from '../../errors';
+import { Refusal } from '../../errors';
 
 const APPLE = 'https://appleid.apple.com';
 const TIMEOUT_SECONDS = 10;
@@ -141,11 +141,12 @@ export function createProviders({ config, log, site }: Pick<Context, 'config' | 
 
     async exchange(signIn) {
       const provider = providers.find(({ id }) => id === signIn.provider);
-      if (!provider) throw new HttpError(400, 'unknown_provider', 'This server does not offer that way to sign in.');
+      if (!provider)
+        throw new Refusal('invalid', 'unknown_provider', 'This server does not offer that way to sign in.');
       return claimsFrom(provider, signIn).catch((error) => {
         report(provider, error);
-        throw new HttpError(
-          401,
+        throw new Refusal(
+          'unauthenticated',
           'social_refused',
           `The sign-in with ${provider.name} could not be confirmed. Try again.`,
         );

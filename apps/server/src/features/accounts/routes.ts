@@ -1,6 +1,6 @@
 import type { Session } from '@gallery/contract';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { HttpError } from '../../errors';
+import { Refusal } from '../../errors';
 import type { Feature } from '../../feature';
 import { bearerToken } from '../../http/guards';
 import { defineJob, handle } from '../../jobs/definition';
@@ -54,7 +54,8 @@ export const accounts: Feature = {
       { parseAs: 'string' },
       (request, text: string, done) => {
         if (request.routeOptions.url === '/auth/callback') done(null, Object.fromEntries(new URLSearchParams(text)));
-        else done(new HttpError(415, 'bad_request', 'Send JSON, with the header Content-Type: application/json.'));
+        else
+          done(new Refusal('wrong-type', 'bad_request', 'Send JSON, with the header Content-Type: application/json.'));
       },
     );
 

@@ -1,6 +1,6 @@
 import type { Session } from '@gallery/contract';
 import type { Context } from '../../context';
-import { HttpError } from '../../errors';
+import { Refusal } from '../../errors';
 import {
   advanceSession,
   deleteSession,
@@ -24,7 +24,7 @@ export const SESSION_SECONDS = 90 * 24 * 3600;
 /** Two tabs of one browser can send the same cookie at nearly the same time. */
 const RACE_MS = 30_000;
 
-const signedOut = (): HttpError => new HttpError(401, 'unauthorized', 'Sign in again.');
+const signedOut = (): Refusal => new Refusal('unauthenticated', 'unauthorized', 'Sign in again.');
 
 /** Looks the session up each time, so that signing out or deleting the account takes effect at once. */
 export async function authenticate({ db, signer }: Deps, token: string | undefined): Promise<UserRow> {

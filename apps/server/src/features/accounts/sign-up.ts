@@ -1,7 +1,7 @@
 import { isLoopback } from '@gallery/contract/loopback';
 import type { Config } from '../../config';
 import type { Context } from '../../context';
-import { HttpError } from '../../errors';
+import { Refusal } from '../../errors';
 import type { RateRule } from '../../rate-limits';
 import { insertInvitation, insertUser, isInvited, isUnclaimed, type NewUser } from './repository';
 import type { UserRow } from './tables';
@@ -25,8 +25,8 @@ function isOnlyLocal({ HOST, PUBLIC_URL, TRUST_PROXY }: Config, { isForwarded }:
   return isLoopback(HOST) && (!PUBLIC_URL || isLoopback(new URL(PUBLIC_URL).hostname)) && !TRUST_PROXY && !isForwarded;
 }
 
-export const emailTaken = (): HttpError =>
-  new HttpError(409, 'email_taken', 'This address already has an account. Sign in with its password.');
+export const emailTaken = (): Refusal =>
+  new Refusal('conflict', 'email_taken', 'This address already has an account. Sign in with its password.');
 
 export async function createAccount(
   { db, config, limits }: SignUpDeps,
@@ -41,8 +41,8 @@ export async function createAccount(
       // Recorded, so that deleting the only account lets its owner back in and nobody else.
       if (await isUnclaimed(tx)) await insertInvitation(tx, user.email, true);
       if (!(await isInvited(tx, user.email))) {
-        throw new HttpError(
-          403,
+        throw new Refusal(
+          'forbidden',
           'invitation_needed',
           'New accounts need an invitation here. Ask whoever runs this server.',
         );

@@ -1,5 +1,5 @@
 import { APP_SCHEME, email, profile, type ProviderAnswer, type SocialSignIn } from '@gallery/contract';
-import { HttpError } from '../../errors';
+import { Refusal } from '../../errors';
 import type { RateRule } from '../../rate-limits';
 import type { Providers } from './providers';
 import { findIdentityUser, findUserByEmail, insertIdentity } from './repository';
@@ -28,8 +28,8 @@ export async function signInSocially(
   const address = email.safeParse(claims.email).data;
   // Apple spells it as a string.
   if (!address || String(claims.email_verified) !== 'true') {
-    throw new HttpError(
-      403,
+    throw new Refusal(
+      'forbidden',
       'email_unverified',
       'That account has no verified email address. Verify it there, or sign up by email.',
     );

@@ -6,13 +6,13 @@ import {
   type EditRuling,
   type PlanHolder,
 } from '@gallery/contract';
-import { HttpError } from '../../errors';
+import { Refusal } from '../../errors';
 
 export type AllowedEdit = Extract<EditRuling, { allowed: true }>;
 
 /** What the plan lets through of these settings. Throws a 402 if it forbids any. */
 export function gateEdit(user: PlanHolder, params: EditParams): AllowedEdit {
   const ruling = ruleOnEdit(user, params);
-  if (!ruling.allowed) throw new HttpError(402, PREMIUM_REQUIRED, premiumRequiredMessage(ruling.forbidden));
+  if (!ruling.allowed) throw new Refusal('needs-plan', PREMIUM_REQUIRED, premiumRequiredMessage(ruling.forbidden));
   return ruling;
 }

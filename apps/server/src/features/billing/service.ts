@@ -1,7 +1,7 @@
 import { hasPremium, type Offer } from '@gallery/contract';
 import type { Context } from '../../context';
 import type { Db } from '../../db/tables';
-import { HttpError } from '../../errors';
+import { Refusal } from '../../errors';
 import type { UserRow } from '../accounts/tables';
 import { setPlan } from './repository';
 
@@ -15,7 +15,7 @@ export function offerOf({ BILLING }: Context['config']): Offer {
 /** Safe to repeat, and never shortens what the account already has. */
 export async function purchase({ db, config }: Pick<Context, 'db' | 'config'>, user: UserRow): Promise<UserRow> {
   if (!offerOf(config).provider) {
-    throw new HttpError(403, 'billing_off', 'This server does not sell Premium. Ask the person who runs it.');
+    throw new Refusal('forbidden', 'billing_off', 'This server does not sell Premium. Ask the person who runs it.');
   }
   const premiumUntil = new Date(Date.now() + PERIOD_DAYS * DAY_MS);
   return hasPremium(user, premiumUntil.getTime()) ? user : setPlan(db, user.id, { plan: 'premium', premiumUntil });

@@ -4,7 +4,7 @@ import type { Context } from '../../context';
 import type { Db } from '../../db/tables';
 import { safeName } from '../../downloads/file-names';
 import { streamZip, type ZipEntry } from '../../downloads/zip';
-import { HttpError, notFound } from '../../errors';
+import { Refusal, notFound } from '../../errors';
 import { findEvent } from '../events/repository';
 import type { EventRow } from '../events/tables';
 import { readInSteps } from '../photos/steps';
@@ -31,7 +31,8 @@ async function foldersOf(db: Db, eventId: string, scope: ExportScope): Promise<{
     return { title: scope.title, folders: [{ label: null, photos }] };
   }
   const subjects = await subjectFolders(db, eventId, scope.subjectIds);
-  if (subjects.length === 0) throw new HttpError(422, 'nothing_kept', 'There are no kept photos of these people yet.');
+  if (subjects.length === 0)
+    throw new Refusal('unusable', 'nothing_kept', 'There are no kept photos of these people yet.');
   const photos = await read(subjects.flatMap(({ photoIds }) => photoIds));
   const byId = new Map(photos.map((photo) => [photo.id, photo]));
   const isOne = scope.subjectIds?.length === 1;

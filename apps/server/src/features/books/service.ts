@@ -1,6 +1,6 @@
 import { MAX_BOOK_PICKS, type BookPhotos, type BookPicks, type PicksChange } from '@gallery/contract';
 import type { Db } from '../../db/tables';
-import { HttpError, notFound } from '../../errors';
+import { Refusal, notFound } from '../../errors';
 import { adjustPicks, NO_PICKS, type Picks } from './picks';
 import {
   bookKeys,
@@ -71,11 +71,11 @@ export async function changePicks(
   const { key, keptIds, picks, subjectIds } = await openBook(db, eventId, askedIds);
   const usable = new Set(keptIds);
   if (change.add?.some((id) => !usable.has(id))) {
-    throw new HttpError(422, 'not_pickable', 'Only a kept photo that shows these people can be picked.');
+    throw new Refusal('unusable', 'not_pickable', 'Only a kept photo that shows these people can be picked.');
   }
   const adjusted = await adjustPicks(picks, change, usable, suggestFrom(db, eventId, keptIds, subjectIds));
   if (adjusted.picked.length > MAX_BOOK_PICKS) {
-    throw new HttpError(422, 'too_many_picks', `A book can have at most ${MAX_BOOK_PICKS} photos.`);
+    throw new Refusal('unusable', 'too_many_picks', `A book can have at most ${MAX_BOOK_PICKS} photos.`);
   }
   const isStored = await replacePicks(db, eventId, key, picks, adjusted);
   return isStored ? picksView(keptIds, adjusted) : changePicks(db, eventId, askedIds, change);

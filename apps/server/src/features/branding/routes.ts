@@ -1,5 +1,5 @@
 import { BRAND_IMAGES, MAX_BRAND_IMAGE_BYTES, type BrandImage } from '@gallery/contract';
-import { HttpError, notFound } from '../../errors';
+import { Refusal, notFound } from '../../errors';
 import type { Feature } from '../../feature';
 import { readForm } from '../../http/read-form';
 import { describeBranding, patchBranding, removePicture, requirePlanFor, setPicture } from './service';
@@ -23,7 +23,7 @@ export const branding: Feature = {
       const kind = kindOf(params.image);
       requirePlanFor(user, { [`${kind}Key`]: true });
       const { file } = await readForm(request, 'image', MAX_BRAND_IMAGE_BYTES);
-      if (!file) throw new HttpError(400, 'invalid', 'Choose a picture.');
+      if (!file) throw new Refusal('invalid', 'invalid', 'Choose a picture.');
       await setPicture(context, event.id, kind, file);
       return describeBranding(context, event);
     });

@@ -11,7 +11,7 @@ import {
 import { isFileFault } from '@gallery/vision';
 import { publish } from '../../bus';
 import type { Context } from '../../context';
-import { HttpError } from '../../errors';
+import { Refusal } from '../../errors';
 import { eventFolder } from '../../store/media-store';
 import { ownerImageUrl } from '../../store/media-urls';
 import { purgeFolder } from '../../store/purge';
@@ -25,7 +25,7 @@ const EXTENSIONS: Record<BrandImage, string> = { watermark: 'png', banner: 'webp
 
 export function requirePlanFor(owner: PlanHolder, changes: object): void {
   const lacking = forbiddenBranding(owner, changes);
-  if (lacking.length > 0) throw new HttpError(402, PREMIUM_REQUIRED, premiumRequiredMessage(lacking));
+  if (lacking.length > 0) throw new Refusal('needs-plan', PREMIUM_REQUIRED, premiumRequiredMessage(lacking));
 }
 
 export async function describeBranding(context: Context, event: EventRow): Promise<Branding> {
@@ -85,7 +85,11 @@ export async function setPicture(context: Context, eventId: string, kind: BrandI
     .catch((error: unknown) => {
       if (!isFileFault(error)) throw error;
       const isUnknown = error.code === 'not-a-photo';
-      throw new HttpError(422, 'bad_image', isUnknown ? 'Choose a PNG, JPEG, WebP or HEIC picture.' : error.message);
+      throw new Refusal(
+        'unusable',
+        'bad_image',
+        isUnknown ? 'Choose a PNG, JPEG, WebP or HEIC picture.' : error.message,
+      );
     });
   const key = `${eventFolder(eventId)}branding/${randomUUID()}/${kind}.${EXTENSIONS[kind]}`;
   await context.store.put(key, bytes);

@@ -1,7 +1,7 @@
 import { basename } from 'node:path/posix';
 import type { Analysis } from '@gallery/vision';
 import type { Db, Tx } from '../../db/tables';
-import { HttpError } from '../../errors';
+import { Refusal } from '../../errors';
 import { inEvent } from '../events/repository';
 import type { EventRow } from '../events/tables';
 import { updatePhoto, updatePhotos } from '../photos/repository';
@@ -61,7 +61,7 @@ export function pickFrame(db: Db, photo: PhotoRow): Promise<void> {
     const leadIds = await leadsOf(tx, [photo.id]);
     const members = await findMembers(tx, leadIds);
     if (!members.some(({ id, deleted }) => id === photo.id && !deleted)) {
-      throw new HttpError(409, 'not-pickable', 'Only an analysed photo that is not deleted can be picked.');
+      throw new Refusal('conflict', 'not-pickable', 'Only an analysed photo that is not deleted can be picked.');
     }
     const earlier = members.filter(({ picked }) => picked).map(({ id }) => id);
     await updatePhotos(tx, event.id, earlier, { userOverride: false });

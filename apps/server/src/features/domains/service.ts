@@ -2,7 +2,7 @@ import { DOMAIN_CHECK_FOR_MS, type Branding } from '@gallery/contract';
 import { publish } from '../../bus';
 import type { Context } from '../../context';
 import type { Tx } from '../../db/tables';
-import { HttpError, notFound } from '../../errors';
+import { Refusal, notFound } from '../../errors';
 import type { EventRow } from '../events/tables';
 import { cnameTarget, lookForProof, serverName, type Finding } from './proof';
 import { deleteClaim, findClaims, lockHostname, saveClaim, updateClaim, type Claim } from './repository';
@@ -49,7 +49,7 @@ async function record(tx: Tx, hostname: string, eventId: string, { proven, probl
 export async function claimDomain(context: Context, event: EventRow, hostname: string): Promise<void> {
   const own = serverName(context);
   if (own && `.${hostname}`.endsWith(`.${own}`)) {
-    throw new HttpError(400, 'invalid', "That name is this server's own. Enter a domain of yours.");
+    throw new Refusal('invalid', 'invalid', "That name is this server's own. Enter a domain of yours.");
   }
   const claimant = { ownerId: event.ownerId, hostname };
   const finding = await lookForProof(context, claimant);
@@ -59,14 +59,14 @@ export async function claimDomain(context: Context, event: EventRow, hostname: s
     const others = claims.filter((claim) => claim.eventId !== event.id);
     const mine = others.find((claim) => claim.ownerId === event.ownerId);
     if (mine)
-      throw new HttpError(
-        409,
+      throw new Refusal(
+        'conflict',
         'domain_taken',
         `Your event “${mine.eventName}” uses this domain. Remove it there first.`,
       );
     if (!finding.proven && others.some((claim) => claim.state === 'verified')) {
       const advice = `If it is yours now, point its CNAME record at ${cnameTarget(context, claimant)} and add it again.`;
-      throw new HttpError(409, 'domain_taken', `Another account uses this domain. ${advice}`);
+      throw new Refusal('conflict', 'domain_taken', `Another account uses this domain. ${advice}`);
     }
     const state = claims.find((claim) => claim.eventId === event.id)?.state ?? 'pending';
     await saveClaim(tx, {

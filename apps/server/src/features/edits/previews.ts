@@ -1,7 +1,7 @@
 import { PREVIEW_REPLACED, type EditParams, type EditPreview } from '@gallery/contract';
 import { asBuffer, isFileFault } from '@gallery/vision';
 import type { Context } from '../../context';
-import { HttpError } from '../../errors';
+import { Refusal } from '../../errors';
 import type { RateRule } from '../../rate-limits';
 import type { UserRow } from '../accounts/tables';
 import { gateEdit } from '../billing/gate';
@@ -27,7 +27,7 @@ export function createPreviewer({ store, vision, limits }: Pick<Context, 'store'
     requireSource(photo);
     await limits.take(PREVIEWS, user.id);
     const turn = new AbortController();
-    newest.get(photo.id)?.abort(new HttpError(409, PREVIEW_REPLACED, 'A newer preview has replaced this one.'));
+    newest.get(photo.id)?.abort(new Refusal('conflict', PREVIEW_REPLACED, 'A newer preview has replaced this one.'));
     newest.set(photo.id, turn);
 
     const key = photo.storageKey;
@@ -37,7 +37,7 @@ export function createPreviewer({ store, vision, limits }: Pick<Context, 'store'
       const { preview, idle } = (await render()) ?? (await store.withLocalFile(key, render))!;
       return { image: `data:image/jpeg;base64,${asBuffer(preview).toString('base64')}`, skipped, notes: notesOn(idle) };
     } catch (error) {
-      throw isFileFault(error) ? new HttpError(422, error.code, error.message) : error;
+      throw isFileFault(error) ? new Refusal('unusable', error.code, error.message) : error;
     } finally {
       if (newest.get(photo.id) === turn) newest.delete(photo.id);
     }

@@ -2,7 +2,7 @@ import { VisionError, type Lane } from '@gallery/vision';
 import type { Updateable } from 'kysely';
 import type { Context } from '../../context';
 import type { Tx } from '../../db/tables';
-import { HttpError } from '../../errors';
+import { OwnerDeleted } from '../../errors';
 import { MissingFileError } from '../../store/media-store';
 import { inEvent } from '../events/repository';
 import { findPhoto } from '../photos/repository';
@@ -54,7 +54,8 @@ export async function renderEdit(parts: RenderParts, editId: string, lane: Lane,
   const source = edit?.state === 'pending' && (await findPhoto(db, edit.photoId));
   if (!source) return;
   const outcome = await renderFiles(parts, edit, source.storageKey, lane, signal).catch((err: unknown): Outcome => {
-    if (signal.aborted || err instanceof HttpError || (err instanceof VisionError && err.code === 'closed')) throw err;
+    if (signal.aborted || err instanceof OwnerDeleted || (err instanceof VisionError && err.code === 'closed'))
+      throw err;
     if (err instanceof VisionError || err instanceof MissingFileError) return { state: 'failed', error: err.message };
     log.error({ err, editId }, 'an edit failed');
     return { state: 'failed', error: 'The server could not make or store this version.' };

@@ -1,7 +1,7 @@
 import type { EditParams } from '@gallery/contract';
 import type { Context } from '../../context';
 import type { Db } from '../../db/tables';
-import { HttpError, notFound } from '../../errors';
+import { Refusal, notFound } from '../../errors';
 import type { RateRule } from '../../rate-limits';
 import type { UserRow } from '../accounts/tables';
 import { gateEdit, type AllowedEdit } from '../billing/gate';
@@ -24,7 +24,7 @@ export function settingColumns({ params, skipped }: AllowedEdit): { params: stri
 /** A pair is edited from its JPEG, which is listed first. */
 export function requireSource(photo: PhotoRow): void {
   if (photo.files[0]?.uploadState === 'uploaded') return;
-  throw new HttpError(409, 'not_uploaded', 'This photo has not finished uploading.');
+  throw new Refusal('conflict', 'not_uploaded', 'This photo has not finished uploading.');
 }
 
 export async function saveEdit(

@@ -1,6 +1,6 @@
 import { sql, type Insertable, type Updateable } from 'kysely';
 import type { Db, Tx } from '../../db/tables';
-import { notFound } from '../../errors';
+import { OwnerDeleted } from '../../errors';
 import type { EventRow, EventsTable } from './tables';
 
 export function findEvent(db: Db, id: string): Promise<EventRow | undefined> {
@@ -23,7 +23,7 @@ export function inEvent<T>(db: Db, eventId: string, work: (tx: Tx, event: EventR
       .where('id', '=', eventId)
       .forNoKeyUpdate()
       .executeTakeFirst();
-    if (!event) throw notFound('The event');
+    if (!event) throw new OwnerDeleted('The event');
     return work(tx, event);
   });
 }

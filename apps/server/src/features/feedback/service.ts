@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { inspectFile } from '@gallery/vision';
 import type { Context } from '../../context';
-import { HttpError } from '../../errors';
+import { Refusal } from '../../errors';
 import { userFolder } from '../../store/media-store';
 import { ownerImageUrl } from '../../store/media-urls';
 import { insertFeedback, listFeedback } from './repository';
@@ -9,7 +9,7 @@ import { insertFeedback, listFeedback } from './repository';
 async function extensionOf(screenshot: Buffer): Promise<string> {
   const { kind, pixels } = await inspectFile(screenshot);
   if (kind && pixels) return kind;
-  throw new HttpError(415, 'not_an_image', 'The screenshot must be a PNG, JPEG, WebP or HEIC picture.');
+  throw new Refusal('wrong-type', 'not_an_image', 'The screenshot must be a PNG, JPEG, WebP or HEIC picture.');
 }
 
 export async function sendFeedback(

@@ -7,7 +7,7 @@ import {
 } from '@gallery/contract';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context';
-import { HttpError } from '../../errors';
+import { Refusal } from '../../errors';
 import { digest } from '../branding/mark';
 import type { StoredPicture } from '../branding/tables';
 import { latestVersion } from '../photos/repository';
@@ -34,7 +34,7 @@ export function sinceMark(gallery: Gallery, version: number, count: number): str
 }
 
 export function requireWholeGallery(gallery: Gallery): void {
-  if (gallery.subjectId) throw new HttpError(403, 'personal_link', "This link shows one person's photos only.");
+  if (gallery.subjectId) throw new Refusal('forbidden', 'personal_link', "This link shows one person's photos only.");
 }
 
 export function bannerPicture({ owner, branding }: Gallery): StoredPicture | null {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../../context';
-import { HttpError } from '../../errors';
+import { Refusal } from '../../errors';
 import { openGallery, type Gallery } from './gallery';
 import { createTogether } from './together';
 
@@ -38,8 +38,8 @@ export async function readTicket(
   return claims?.slug === gallery.slug && claims.epoch === gallery.event.guestEpoch ? claims.visitor : undefined;
 }
 
-export function tokenRefused(): HttpError {
-  return new HttpError(401, 'locked', 'Open the gallery again.');
+export function tokenRefused(): Refusal {
+  return new Refusal('unauthenticated', 'locked', 'Open the gallery again.');
 }
 
 const together = createTogether<Gallery>();
@@ -58,7 +58,7 @@ export async function authenticateGuest(
 
 /** For a file's link, whose signature has been checked already. */
 export function requireEpoch({ event }: Gallery, epoch: number): void {
-  if (epoch !== event.guestEpoch) throw new HttpError(403, 'link_expired', 'This link has expired.');
+  if (epoch !== event.guestEpoch) throw new Refusal('forbidden', 'link_expired', 'This link has expired.');
 }
 
 export async function openLinkedGallery({ db }: Context, slug: string, epoch: number): Promise<Gallery> {

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { GUEST_OPENING_ID, GUEST_PAGE_SIZE, type GuestOpening } from '@gallery/contract';
 import type { FastifyReply } from 'fastify';
 import type { Context } from '../../context';
-import { errorCode, HttpError } from '../../errors';
+import { errorCode, Refusal } from '../../errors';
 import { GUEST_APP_DIR } from '../../http/web-apps';
 import { describeGallery, listPage } from './browse';
 import type { Gallery } from './gallery';
@@ -21,7 +21,9 @@ const PAGE_POLICY = [
 
 async function sendPage(reply: FastifyReply, head = ''): Promise<FastifyReply> {
   const html = await readFile(join(GUEST_APP_DIR, 'index.html'), 'utf8').catch((error: unknown) => {
-    throw errorCode(error) === 'ENOENT' ? new HttpError(503, 'not_built', 'The guest page has not been built.') : error;
+    throw errorCode(error) === 'ENOENT'
+      ? new Refusal('unavailable', 'not_built', 'The guest page has not been built.')
+      : error;
   });
   return reply
     .type('text/html; charset=utf-8')

@@ -1,6 +1,6 @@
 import type { GuestPhoto, PersonalGallery } from '@gallery/contract';
 import type { Context } from '../../context';
-import { HttpError } from '../../errors';
+import { Refusal } from '../../errors';
 import { digest } from '../branding/mark';
 import { resolveAccess } from '../subjects/access';
 import { matchSelfie } from '../subjects/selfie';
@@ -11,15 +11,15 @@ import { deleteMatch, findMatch, insertMatch } from './repository';
 import { listInTimeOrder } from './visible-photos';
 
 const REFUSALS = {
-  'no-face': [422, 'no_face', 'No face was found in that picture. Face the camera, in good light.'],
-  'several-faces': [422, 'several_faces', 'That picture shows more than one person. Take a selfie on your own.'],
-  unreadable: [422, 'unreadable', 'That file cannot be read as a photo. Choose another, or take a selfie.'],
-  'matching-off': [403, 'matching_off', 'Find Me is switched off for this gallery.'],
+  'no-face': ['unusable', 'no_face', 'No face was found in that picture. Face the camera, in good light.'],
+  'several-faces': ['unusable', 'several_faces', 'That picture shows more than one person. Take a selfie on your own.'],
+  unreadable: ['unusable', 'unreadable', 'That file cannot be read as a photo. Choose another, or take a selfie.'],
+  'matching-off': ['forbidden', 'matching_off', 'Find Me is switched off for this gallery.'],
 } as const;
 
-function refusal(outcome: keyof typeof REFUSALS): HttpError {
-  const [status, code, message] = REFUSALS[outcome];
-  return new HttpError(status, code, message);
+function refusal(outcome: keyof typeof REFUSALS): Refusal {
+  const [kind, code, message] = REFUSALS[outcome];
+  return new Refusal(kind, code, message);
 }
 
 export function requireFindMe(gallery: Gallery): void {
@@ -54,7 +54,7 @@ export async function personalScope(
   if (gallery.subjectId) return { ...gallery, subjectId: gallery.subjectId };
   const grant = matchId && (await findMatch(db, gallery.event.id, matchId));
   const subjectId = grant && (await resolveAccess(db, gallery.event.id, grant));
-  if (!subjectId) throw new HttpError(410, 'match_ended', 'This match has ended. Take a new selfie.');
+  if (!subjectId) throw new Refusal('ended', 'match_ended', 'This match has ended. Take a new selfie.');
   return { ...gallery, subjectId };
 }
 

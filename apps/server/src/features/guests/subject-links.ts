@@ -1,7 +1,7 @@
 import type { SubjectLink } from '@gallery/contract';
 import type { Context } from '../../context';
 import type { Tx } from '../../db/tables';
-import { HttpError } from '../../errors';
+import { Refusal } from '../../errors';
 import { inEvent } from '../events/repository';
 import { newSlug } from '../events/service';
 import { grantFor, resolveAccess } from '../subjects/access';
@@ -51,7 +51,7 @@ export async function ensureSubjectLink(context: Context, eventId: string, subje
     subjectId,
     async (tx, subject) => (await slugToOffer(tx, subject)) ?? presentSlug(tx, subject),
   );
-  if (!link.url) throw new HttpError(409, 'no_link', 'A subject who is hidden or erased cannot have a link.');
+  if (!link.url) throw new Refusal('conflict', 'no_link', 'A subject who is hidden or erased cannot have a link.');
   return link;
 }
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Unlock } from '@gallery/contract';
 import pLimit from 'p-limit';
 import type { Context } from '../../context';
-import { HttpError } from '../../errors';
+import { Refusal } from '../../errors';
 import { isPassword } from '../../passwords';
 import type { RateRule } from '../../rate-limits';
 import type { Gallery } from './gallery';
@@ -20,7 +20,7 @@ async function checkPassword(
 ): Promise<void> {
   const { passwordHash } = event;
   if (passwordHash === null) return;
-  if (!password) throw new HttpError(403, 'password_required', 'This gallery needs its password.');
+  if (!password) throw new Refusal('forbidden', 'password_required', 'This gallery needs its password.');
   const place = `${event.id} ${address}`;
   const allowances: [RateRule, string][] = [
     device ? [WRONG_PASSWORDS_PER_DEVICE, `${place} ${device}`] : [WRONG_PASSWORDS_WITHOUT_DEVICE, place],
@@ -29,7 +29,7 @@ async function checkPassword(
   await inTurn(async () => {
     for (const [rule, key] of allowances) await limits.take(rule, key);
     if (!(await isPassword(passwordHash, password))) {
-      throw new HttpError(403, 'wrong_password', 'That password is not right. Check it and try again.');
+      throw new Refusal('forbidden', 'wrong_password', 'That password is not right. Check it and try again.');
     }
     for (const [rule, key] of allowances) await limits.giveBack(rule, key);
   });

@@ -1,6 +1,6 @@
 import { MAX_PRESETS, type EditParams, type Preset } from '@gallery/contract';
 import type { Db } from '../../db/tables';
-import { HttpError, notFound } from '../../errors';
+import { Refusal, notFound } from '../../errors';
 import type { UserRow } from '../accounts/tables';
 import { gateEdit } from '../billing/gate';
 import { BUILT_IN_PRESETS } from './built-in';
@@ -18,12 +18,12 @@ export async function usablePreset(db: Db, userId: string, id: string): Promise<
 
 function refuseTakenName(others: Preset[], name: string): void {
   const taken = others.find((other) => other.name.localeCompare(name, 'en', { sensitivity: 'accent' }) === 0);
-  if (taken) throw new HttpError(409, 'name_taken', `A preset named “${taken.name}” already exists.`);
+  if (taken) throw new Refusal('conflict', 'name_taken', `A preset named “${taken.name}” already exists.`);
 }
 
 function refuseBuiltIn(id: string): void {
   if (!BUILT_IN_PRESETS.some((preset) => preset.id === id)) return;
-  throw new HttpError(403, 'built_in', 'A built-in preset cannot be changed.');
+  throw new Refusal('forbidden', 'built_in', 'A built-in preset cannot be changed.');
 }
 
 /** A lapsed account keeps the Premium settings that it saves; they apply again once it renews. */
@@ -33,7 +33,7 @@ export function createPreset(db: Db, user: UserRow, name: string, params: EditPa
     const presets = await listPresets(tx, user.id);
     refuseTakenName(presets, name);
     if (presets.length - BUILT_IN_PRESETS.length >= MAX_PRESETS) {
-      throw new HttpError(409, 'too_many', `An account can have ${MAX_PRESETS} presets. Delete one first.`);
+      throw new Refusal('conflict', 'too_many', `An account can have ${MAX_PRESETS} presets. Delete one first.`);
     }
     return insertPreset(tx, user.id, name, params);
   });

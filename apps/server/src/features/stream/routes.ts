@@ -1,7 +1,7 @@
 import { id } from '@gallery/contract';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { HttpError } from '../../errors';
+import { Refusal } from '../../errors';
 import type { Feature } from '../../feature';
 import { bearerToken, ownedEvent } from '../../http/guards';
 import { findSessionUser } from '../accounts/repository';
@@ -34,7 +34,7 @@ export const stream: Feature = {
       const token = bearerToken(request) ?? request.query.token;
       const event = await ownedEvent(context, await authenticate(context, token), request.params.id);
       if ((openStreams.get(event.ownerId) ?? 0) >= MAX_STREAMS_PER_ACCOUNT) {
-        throw new HttpError(429, 'rate_limited', 'This account has too many live streams open.');
+        throw new Refusal('too-often', 'rate_limited', 'This account has too many live streams open.');
       }
       const { sid } = (await signer.readToken<{ sid: string }>('user', token))!;
       admitted.set(request, {

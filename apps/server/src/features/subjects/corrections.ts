@@ -1,6 +1,6 @@
 import type { SubjectPatch } from '@gallery/contract';
 import { countFaces, likeness, MAYBE_SAME_PERSON, SAME_PERSON } from '@gallery/vision';
-import { HttpError, notFound } from '../../errors';
+import { Refusal, notFound } from '../../errors';
 import { inEvent } from '../events/repository';
 import { findPhoto } from '../photos/repository';
 import { consolidate } from './consolidation';
@@ -63,7 +63,7 @@ async function divideFaces(
 export async function changeSubject(draft: Draft, subject: SubjectRow, patch: SubjectPatch): Promise<void> {
   const { label, hidden = subject.hidden, coverPhotoId } = patch;
   if (coverPhotoId && (await divideFaces(draft, subject, [coverPhotoId]))[0].length === 0) {
-    throw new HttpError(400, 'not_in_subject', 'The cover must be one of the photos of this person.');
+    throw new Refusal('invalid', 'not_in_subject', 'The cover must be one of the photos of this person.');
   }
   // A form that sends "Subject 3" back unchanged has not named anybody.
   const isNameless = label === '' || label === subjectLabel({ ...subject, name: null });
@@ -76,7 +76,7 @@ export async function splitOff(draft: Draft, subject: SubjectRow, photoIds: stri
   const { tx, revision } = draft;
   const [leaving, staying] = await divideFaces(draft, subject, photoIds);
   if (leaving.length === 0 || staying.length === 0) {
-    throw new HttpError(400, 'nothing_to_split', 'Choose some of the photos of this person, but not all of them.');
+    throw new Refusal('invalid', 'nothing_to_split', 'Choose some of the photos of this person, but not all of them.');
   }
   const newId = await startSubject(draft, { hidden: subject.hidden, curated: true });
   await updateFaces(tx, idsOf(leaving), { subjectId: newId, confirmed: true, revision });
@@ -135,7 +135,7 @@ export async function addToSubject(
   }
   if (present && present.id !== face.id) {
     const message = `Another face in this photo is already ${subjectLabel(subject)}. Mark it "Not this person" first.`;
-    if (present.box) throw new HttpError(409, 'already_in_photo', message);
+    if (present.box) throw new Refusal('conflict', 'already_in_photo', message);
     await deleteFaces(tx, [present.id]);
   }
   await giveFace(draft, subject.id, face);

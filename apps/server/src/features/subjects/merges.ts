@@ -1,5 +1,5 @@
 // The photographer's word on whether subjects are one person.
-import { HttpError } from '../../errors';
+import { Refusal } from '../../errors';
 import { mergeSubjects } from './consolidation';
 import { subjectIn } from './corrections';
 import { type Draft, relearnSubject } from './draft';
@@ -20,7 +20,7 @@ export async function mergeInto(draft: Draft, subject: SubjectRow, otherIds: str
   const shared = await findSharedPhotoName(tx, ids);
   if (shared) {
     const message = `They are both in ${shared}, so they are different people. If that is wrong, take that photo out of one of them with "Not this person".`;
-    throw new HttpError(409, 'seen_together', message);
+    throw new Refusal('conflict', 'seen_together', message);
   }
 
   const faces = await listFaces(tx, 'subjectId', ids);
@@ -40,7 +40,7 @@ export async function undoMerge(draft: Draft, subject: SubjectRow, otherIds: str
   const parts = await findMergedParts(tx, subject.id);
   if (!parts || !parts.slice(1).every(({ id }) => otherIds.includes(id))) {
     const message = 'This subject has changed since that merge. Select one person’s photos and split them off.';
-    throw new HttpError(409, 'changed_since_merge', message);
+    throw new Refusal('conflict', 'changed_since_merge', message);
   }
 
   const faces = await listFaces(tx, 'subjectId', [subject.id]);
@@ -62,7 +62,7 @@ export async function undoMerge(draft: Draft, subject: SubjectRow, otherIds: str
 
 export async function tellApart({ tx }: Draft, a: SubjectRow, b: SubjectRow): Promise<void> {
   if (a.id === b.id)
-    throw new HttpError(409, 'same_subject', 'These two have already been merged. Split them instead.');
+    throw new Refusal('conflict', 'same_subject', 'These two have already been merged. Split them instead.');
   await rejectFaces(tx, idsOf(await listFaces(tx, 'subjectId', [a.id])), b.id);
   await rejectFaces(tx, idsOf(await listFaces(tx, 'subjectId', [b.id])), a.id);
 }

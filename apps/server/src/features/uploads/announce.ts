@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { kindOfName, MAX_FILE_BYTES, splitFileName, type NewPhoto } from '@gallery/contract';
 import type { Db, Tx } from '../../db/tables';
-import { HttpError } from '../../errors';
+import { Refusal } from '../../errors';
 import { inEvent } from '../events/repository';
 import { insertPhoto } from '../photos/repository';
 import type { PhotoRow } from '../photos/tables';
@@ -57,7 +57,7 @@ async function addFile(
 /** Within an event, bytes are a file's identity: announcing them again changes nothing, even for a deleted photo. */
 export function announceFile(db: Db, announced: NewPhoto): Promise<{ photo: PhotoRow; file: FileRow }> {
   if (announced.byteSize > MAX_FILE_BYTES) {
-    throw new HttpError(413, 'too_large', `This file is larger than ${MAX_FILE_BYTES / 2 ** 20} MB.`);
+    throw new Refusal('too-large', 'too_large', `This file is larger than ${MAX_FILE_BYTES / 2 ** 20} MB.`);
   }
   return inEvent(db, announced.eventId, async (tx) => {
     let file = (await findFileByHash(tx, announced.eventId, announced.sha256)) ?? (await addFile(tx, announced));

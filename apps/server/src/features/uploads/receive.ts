@@ -4,7 +4,7 @@ import { inspectFile } from '@gallery/vision';
 import type { Updateable } from 'kysely';
 import type { Context } from '../../context';
 import type { Db, Tx } from '../../db/tables';
-import { HttpError, notFound } from '../../errors';
+import { Refusal, notFound } from '../../errors';
 import { MissingFileError } from '../../store/media-store';
 import { inEvent } from '../events/repository';
 import { queueDescribe } from '../ingest/queueing';
@@ -29,8 +29,12 @@ const progressOf = (file: FileRow): UploadProgress => ({
   uploaded: file.uploadState === 'uploaded',
 });
 
-const wrongOffset = (): HttpError =>
-  new HttpError(409, 'wrong_offset', 'This piece does not start where the last one ended. Announce the file again.');
+const wrongOffset = (): Refusal =>
+  new Refusal(
+    'conflict',
+    'wrong_offset',
+    'This piece does not start where the last one ended. Announce the file again.',
+  );
 
 /** Two uploads of one file can race. Once either has finished, the other changes nothing. */
 function changeUnfinished(
@@ -52,14 +56,18 @@ function changeUnfinished(
 async function acceptedKind(path: string, name: string): Promise<FileKind> {
   const { kind, otherType, pixels } = await inspectFile(path);
   if (pixels && pixels > MAX_PIXELS) {
-    throw new HttpError(413, 'too_many_pixels', `This photo has more than ${MAX_PIXELS / 1e6} megapixels.`);
+    throw new Refusal('too-large', 'too_many_pixels', `This photo has more than ${MAX_PIXELS / 1e6} megapixels.`);
   }
   // A RAW whose header is damaged looks like any TIFF.
   const named = kindOfName(name);
   const accepted = kind ?? (!otherType || (named === 'raw' && otherType === 'image/tiff') ? named : null);
   if (accepted) return accepted;
   const known = `JPEG, PNG, WebP, HEIF or RAW (${FILE_EXTENSIONS.raw.join(', ').toUpperCase()})`;
-  throw new HttpError(415, 'not_a_photo', `This file is ${otherType ? `${otherType}, not` : 'not'} a ${known} photo.`);
+  throw new Refusal(
+    'wrong-type',
+    'not_a_photo',
+    `This file is ${otherType ? `${otherType}, not` : 'not'} a ${known} photo.`,
+  );
 }
 
 /** The row says `uploaded` only after the store holds the verified bytes, and the first job commits with it. */
@@ -68,7 +76,7 @@ function storeWhole(deps: Deps, file: FileRow, bytes: Body): Promise<FileRow> {
   return scratch.withPath(async (path) => {
     const { size, sha256 } = await spool(bytes, path, file.byteSize);
     if (size !== file.byteSize || sha256 !== file.sha256) {
-      throw new HttpError(422, 'hash_mismatch', 'The bytes that arrived do not match the announced hash.');
+      throw new Refusal('unusable', 'hash_mismatch', 'The bytes that arrived do not match the announced hash.');
     }
     const kind = await acceptedKind(path, file.name);
     await store.putFile(originalKey(file.eventId, sha256), path);
@@ -88,7 +96,8 @@ async function* joined({ store }: Deps, pieces: Piece[], last: Body): Body {
 
 async function storePiece(deps: Deps, file: FileRow, body: Body): Promise<FileRow> {
   const offset = receivedBytes(file);
-  if (file.pieces.length >= MAX_PIECES) throw new HttpError(422, 'too_many_pieces', 'Send the file in larger pieces.');
+  if (file.pieces.length >= MAX_PIECES)
+    throw new Refusal('unusable', 'too_many_pieces', 'Send the file in larger pieces.');
   const key = piecesFolder(file.eventId, file.id) + randomUUID();
   const { size } = await deps.scratch.withPath(async (path) => {
     const spooled = await spool(body, path, file.byteSize - offset - 1);
@@ -119,11 +128,11 @@ async function attempt(deps: Deps, file: FileRow, send: () => Promise<FileRow>):
     }
     return progressOf(await send());
   } catch (error) {
-    if (error instanceof HttpError && error.status === 409) throw error;
-    const refused = error instanceof HttpError && error.status !== 404;
+    if (error instanceof Refusal && error.kind === 'conflict') throw error;
+    const refused = error instanceof Refusal && error.kind !== 'missing';
     const startOver = refused || error instanceof MissingFileError;
     const after = await changeUnfinished(deps.db, file, () => ({
-      uploadState: refused && error.status !== 422 ? 'failed' : 'queued',
+      uploadState: refused && error.kind !== 'unusable' ? 'failed' : 'queued',
       error: refused ? error.message : null,
       ...(startOver && { pieces: '[]' }),
     }));

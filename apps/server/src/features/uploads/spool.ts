@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
-import { HttpError } from '../../errors';
+import { Refusal } from '../../errors';
 
 const WRITE_BUFFER_BYTES = 1024 * 1024;
 
@@ -10,8 +10,8 @@ export interface Spooled {
   sha256: string;
 }
 
-export function tooManyBytes(): HttpError {
-  return new HttpError(413, 'too_large', 'More bytes were sent than were announced.');
+export function tooManyBytes(): Refusal {
+  return new Refusal('too-large', 'too_large', 'More bytes were sent than were announced.');
 }
 
 /** Streams to a file in flat memory, hashing on the way. */
