@@ -1,7 +1,7 @@
 import { ApiError, type Photo } from '@gallery/contract';
 import fc from 'fast-check';
-import { EventFeed, type FeedCache, type Newest, type Saved } from '@/features/stream/feed/event-feed';
-import { countPhotos, newestFirst } from '@/features/stream/feed/order';
+import { EventFeed, type FeedCache, type Newest, type Saved } from '@/features/photos/feed/event-feed';
+import { countPhotos, newestFirst } from '@/features/photos/feed/order';
 import { photoAt } from './support/stream';
 
 /** The server's side of the feed, with pages of three and a first screen of four. */

@@ -1,1 +1,1 @@
-export { EventsScreen as default } from '@/features/events/components/events-screen';
+export { EventsScreen as default } from '@/features/home/components/events-screen';

@@ -1,5 +1,5 @@
 import { plural } from '@/utils/format';
-import type { Tally } from './feed/tiles';
+import type { Tally } from '@/features/photos/feed/tiles';
 
 interface QueueFacts {
   waiting: number;

@@ -16,15 +16,15 @@ import {
 } from '@/components/ui';
 import { EditControls } from '@/features/editor/components/edit-controls';
 import { useEvent, useEventId } from '@/features/events/hooks/use-events';
-import { useEventPhotos } from '@/features/stream';
+import { useEventPhotos } from '@/features/photos';
 import { jobQuery } from '@/hooks/job-query';
 import { useOnline } from '@/services/connectivity';
 import { plural } from '@/utils/format';
 import { useLatestBatch, useStartBatch } from '../hooks/use-batch';
-import { usePresets } from '../hooks/use-presets';
+import { usePresets } from '@/features/editor/hooks/use-presets';
 import { BatchProgress } from './batch-progress';
 import { PresetList } from './preset-list';
-import { PresetNameSheet } from './preset-name-sheet';
+import { PresetNameSheet } from '@/features/editor/components/preset-name-sheet';
 
 const SCOPES = [
   { value: 'kept', label: 'Kept photos' },

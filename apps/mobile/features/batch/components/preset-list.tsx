@@ -6,9 +6,9 @@ import { ActionMenu, Card, confirm, toast } from '@/components/ui';
 import { describeEdit } from '@/features/editor/describe-edit';
 import { PremiumBadge } from '@/features/premium/components/premium-badge';
 import { usePremium } from '@/features/premium/hooks/use-premium';
-import { useDeletePreset } from '../hooks/use-presets';
+import { useDeletePreset } from '@/features/editor/hooks/use-presets';
 import { ChoiceRow } from './choice-row';
-import { PresetNameSheet } from './preset-name-sheet';
+import { PresetNameSheet } from '@/features/editor/components/preset-name-sheet';
 
 interface PresetListProps {
   presets: Preset[];

@@ -4,7 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { Badge, cn, IconButton, Text } from '@/components/ui';
-import { ServerPicture } from '@/features/stream/components/server-picture';
+import { ServerPicture } from '@/features/photos/components/server-picture';
 import { CheckMark } from '@/features/subjects/components/card-grid';
 
 interface BookCardProps {

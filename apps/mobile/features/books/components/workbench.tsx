@@ -15,7 +15,7 @@ import { PhotoViewer } from '@/features/viewer';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { plural } from '@/utils/format';
 import type { Book } from '../hooks/use-book';
-import { useExport } from '../hooks/use-export';
+import { useExport } from '@/features/exports/hooks/use-export';
 import { BookCard } from './book-card';
 import { MissingPeople } from './book-people';
 import { DayStrip } from './day-strip';

@@ -7,10 +7,10 @@ import { FlashList } from '@shopify/flash-list';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '@/components/layout';
 import { Badge, cn, Layer, Spinner, Text } from '@/components/ui';
-import { ServerPicture } from '@/features/stream/components/server-picture';
+import { ServerPicture } from '@/features/photos/components/server-picture';
 import { plural } from '@/utils/format';
 import { usePickFrame } from '../hooks/use-verdict';
-import { REASONS } from '../wording';
+import { REASONS } from '@/features/photos/reasons';
 import { FaceCloseUps } from './face-close-ups';
 
 type Frame = PhotoVerdict['burst'][number];

@@ -2,8 +2,9 @@ import type { JudgedFace, Photo } from '@gallery/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, Text } from '@/components/ui';
-import { ServerPicture } from '@/features/stream/components/server-picture';
-import { eyesLabel, REASONS } from '../wording';
+import { ServerPicture } from '@/features/photos/components/server-picture';
+import { REASONS } from '@/features/photos/reasons';
+import { eyesLabel } from '../wording';
 
 /** Room for hair and chin around the detector's box. */
 const CROP_SCALE = 1.35;

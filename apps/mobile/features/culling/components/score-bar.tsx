@@ -2,7 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { View, type DimensionValue } from 'react-native';
 import { cn, Icon, Text } from '@/components/ui';
-import { REASONS } from '../wording';
+import { REASONS } from '@/features/photos/reasons';
 
 interface ScoreBarProps {
   fault: 'blink' | 'blur' | 'exposure';

@@ -6,7 +6,7 @@ import FileX from 'lucide-react-native/icons/file-x';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { Card, ListRow, Section } from '@/components/ui';
-import { REASONS } from '../wording';
+import { REASONS } from '@/features/photos/reasons';
 
 const byYou = (count: number): string | undefined => (count > 0 ? `${count} by you` : undefined);
 

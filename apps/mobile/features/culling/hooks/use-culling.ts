@@ -2,7 +2,7 @@ import type { CullRequest, CullSummary } from '@gallery/contract';
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { toast } from '@/components/ui';
 import { eventKeys } from '@/features/events/hooks/use-events';
-import { useEventStream } from '@/features/stream/hooks/use-event-photos';
+import { useEventStream } from '@/features/photos/hooks/use-event-photos';
 import { jobEnd } from '@/hooks/job-query';
 import { useRefetchOnReturn } from '@/hooks/use-refetch-on-return';
 import { api } from '@/services/api';

@@ -7,7 +7,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Screen } from '@/components/layout';
 import { cn, IconButton, Notice, OfflineState, QueryState, toast } from '@/components/ui';
-import { PresetNameSheet } from '@/features/batch/components/preset-name-sheet';
+import { PresetNameSheet } from './preset-name-sheet';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { useOnline } from '@/services/connectivity';
 import { useDraft, type Draft } from '../hooks/use-draft';

@@ -8,8 +8,8 @@ import { Screen } from '@/components/layout';
 import { Card, confirm, ListRow, QueryState, Section, SegmentedControl, Text, toast } from '@/components/ui';
 import { useEvent, useEventId, useUpdateEvent } from '@/features/events/hooks/use-events';
 import { SubjectsPreview } from '@/features/subjects/components/subjects-preview';
-import { useNewLink } from '../hooks/use-links';
-import { LinkCard } from './link-card';
+import { useNewLink } from '../hooks/use-new-link';
+import { LinkCard } from '@/components/ui/link-card';
 import { PasswordSheet } from './password-sheet';
 
 const STATES = [

@@ -6,7 +6,7 @@ import Stamp from 'lucide-react-native/icons/stamp';
 import Users from 'lucide-react-native/icons/users';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { memo, type ReactElement } from 'react';
-import { ActionBar } from './action-bar';
+import { ActionBar } from '@/features/photos/components/action-bar';
 
 const SCREENS = [
   { path: 'tether', label: 'Tether', icon: Cable },

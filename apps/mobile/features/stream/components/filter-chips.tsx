@@ -2,9 +2,9 @@ import { CULL_REASONS, type CullReason, type PhotoCounts } from '@gallery/contra
 import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 import { Chip, ChipRow } from '@/components/ui';
-import { REASONS } from '@/features/culling/wording';
-import type { PhotoView } from '../feed/photo-set';
-import { type Filter, FILTERS, reasonOf } from '../feed/tiles';
+import { REASONS } from '@/features/photos/reasons';
+import type { PhotoView } from '@/features/photos/feed/photo-set';
+import { type Filter, FILTERS, reasonOf } from '@/features/photos/feed/tiles';
 
 const LABELS: Record<Filter, string> = {
   all: 'All',

@@ -10,9 +10,9 @@ import { QueueSheet } from '@/features/uploads/components/queue-sheet';
 import { useQueueSummary } from '@/features/uploads/hooks/use-queue-summary';
 import { NO_IMPORT, useImports } from '@/features/uploads/stores/import-store';
 import { useUploadSettings } from '@/features/uploads/stores/upload-store';
-import type { Tally } from '../feed/tiles';
+import type { Tally } from '@/features/photos/feed/tiles';
 import { describeSafety } from '../safety';
-import { GLANCE_FILLS } from './glance-card';
+import { GLANCE_FILLS } from '@/features/photos/components/glance-card';
 
 const LOOKS = {
   empty: { icon: Cloud, tone: 'muted' },

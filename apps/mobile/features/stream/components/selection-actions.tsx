@@ -8,9 +8,9 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import Animated, { SlideInDown } from 'react-native-reanimated';
-import { useExport } from '@/features/books/hooks/use-export';
-import type { Tile } from '../feed/tiles';
-import { ActionBar, type BarAction } from './action-bar';
+import { useExport } from '@/features/exports/hooks/use-export';
+import type { Tile } from '@/features/photos/feed/tiles';
+import { ActionBar, type BarAction } from '@/features/photos/components/action-bar';
 
 const SLIDE_MS = 180;
 

@@ -9,8 +9,8 @@ import type { ReactElement } from 'react';
 import { Button, EmptyState, ErrorState, LoadingState, OfflineState } from '@/components/ui';
 import { CAN_DROP_FILES } from '@/features/uploads/services/pickers';
 import { useOnline } from '@/services/connectivity';
-import type { Filter } from '../feed/tiles';
-import type { EventPhotos } from '../hooks/use-event-photos';
+import type { Filter } from '@/features/photos/feed/tiles';
+import type { EventPhotos } from '@/features/photos/hooks/use-event-photos';
 
 const NOTHING: Record<Exclude<Filter, 'all'>, [title: string, message: string]> = {
   kept: ['Nothing kept yet', 'Photos that pass culling show here, and guests see these.'],

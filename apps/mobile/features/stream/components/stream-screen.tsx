@@ -11,10 +11,10 @@ import { ImportSheet } from '@/features/uploads/components/import-sheet';
 import { UploadNotices } from '@/features/uploads/components/upload-notices';
 import { TileViewer } from '@/features/viewer/components/tile-viewer';
 import { useIsWide } from '@/hooks/use-is-wide';
-import type { Filter, Tile } from '../feed/tiles';
+import type { Filter, Tile } from '@/features/photos/feed/tiles';
 import { useHeldView } from '../hooks/use-held-view';
-import { usePhotoActions } from '../hooks/use-photo-actions';
-import { useSelection } from '../hooks/use-selection';
+import { usePhotoActions } from '@/features/photos/hooks/use-photo-actions';
+import { useSelection } from '@/features/photos/hooks/use-selection';
 import { useStreamFilter } from '../hooks/use-stream-filter';
 import { useStreamTiles } from '../hooks/use-stream-tiles';
 import { ClocksSheet } from './clocks-sheet';
@@ -22,14 +22,14 @@ import { EventActions } from './event-actions';
 import { FilterChips, ReasonChips } from './filter-chips';
 import { BrowsingActions, type StreamSheet } from './header-actions';
 import { NewShotsPill } from './new-shots-pill';
-import type { TilePress } from './photo-tile';
+import type { TilePress } from '@/features/photos/components/photo-tile';
 import { SafetyStatus } from './safety-status';
-import { selectModeHeader } from './select-mode';
+import { selectModeHeader } from '@/features/photos/components/select-mode';
 import { SelectionActions } from './selection-actions';
 import { ShortcutsSheet } from './shortcuts-sheet';
 import { StreamEmpty } from './stream-empty';
 import { StreamShortcuts } from './stream-shortcuts';
-import { TileGrid, type TileGridHandle } from './tile-grid';
+import { TileGrid, type TileGridHandle } from '@/features/photos/components/tile-grid';
 
 /** The stream stays mounted beneath an event's other screens, and must leave them their keys. */
 function useIsInFront(): boolean {

@@ -2,10 +2,10 @@ import type { PhotoPatch } from '@gallery/contract';
 import type { RefObject } from 'react';
 import { toast } from '@/components/ui';
 import { useShortcuts } from '@/hooks/use-shortcuts';
-import { type Filter, FILTERS, type Tile } from '../feed/tiles';
-import type { Selection } from '../hooks/use-selection';
+import { type Filter, FILTERS, type Tile } from '@/features/photos/feed/tiles';
+import type { Selection } from '@/features/photos/hooks/use-selection';
 import { areAllHidden } from './selection-actions';
-import type { TileGridHandle } from './tile-grid';
+import type { TileGridHandle } from '@/features/photos/components/tile-grid';
 
 interface StreamShortcutsProps {
   tiles: readonly Tile[];

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { holdBack, type Tile } from '../feed/tiles';
+import { holdBack, type Tile } from '@/features/photos/feed/tiles';
 
 interface HeldView {
   shown: readonly Tile[];

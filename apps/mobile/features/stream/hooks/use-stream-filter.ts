@@ -1,6 +1,6 @@
 import { CULL_REASONS, type CullReason } from '@gallery/contract/rules';
 import { router, useLocalSearchParams } from 'expo-router';
-import { type Filter, FILTERS } from '../feed/tiles';
+import { type Filter, FILTERS } from '@/features/photos/feed/tiles';
 
 export interface StreamFilter {
   filter: Filter;

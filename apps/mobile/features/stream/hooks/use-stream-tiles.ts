@@ -1,8 +1,16 @@
 import type { CullReason } from '@gallery/contract/rules';
 import { useMemo } from 'react';
 import { useUploads } from '@/features/uploads/stores/upload-store';
-import { buildTiles, type Filter, matchesFilter, reasonOf, type Tally, tallyShots, type Tile } from '../feed/tiles';
-import { type EventPhotos, useEventPhotos } from './use-event-photos';
+import {
+  buildTiles,
+  type Filter,
+  matchesFilter,
+  reasonOf,
+  type Tally,
+  tallyShots,
+  type Tile,
+} from '@/features/photos/feed/tiles';
+import { type EventPhotos, useEventPhotos } from '@/features/photos/hooks/use-event-photos';
 
 interface StreamTiles {
   feed: EventPhotos;

@@ -2,8 +2,8 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { cn, Icon } from '@/components/ui';
-import { ServerPicture } from '@/features/stream/components/server-picture';
-import { cacheKeyOf } from '@/features/stream/feed/links';
+import { ServerPicture } from '@/features/photos/components/server-picture';
+import { cacheKeyOf } from '@/features/photos/feed/links';
 
 const FADE_MS = 150;
 const PLACEHOLDER_SIZE = 40;

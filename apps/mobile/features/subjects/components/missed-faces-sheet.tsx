@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button, EmptyState, QueryState, Sheet, Text } from '@/components/ui';
 import { plural } from '@/utils/format';
-import { useSelection } from '@/features/stream/hooks/use-selection';
+import { useSelection } from '@/features/photos/hooks/use-selection';
 import { useSubjectActions } from '../hooks/use-subject-actions';
 import { useMissedFaces } from '../hooks/use-subjects';
 import { FaceCard } from './face-card';

@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { useEventPhotos, useEventStream } from '@/features/stream/hooks/use-event-photos';
+import { useEventPhotos, useEventStream } from '@/features/photos/hooks/use-event-photos';
 import { sleep } from '@/utils/sleep';
 import { refreshSubjects } from './use-subjects';
 

@@ -1,6 +1,6 @@
 import type { Photo } from '@gallery/contract';
 import { useMemo } from 'react';
-import { useEventPhotos } from '@/features/stream/hooks/use-event-photos';
+import { useEventPhotos } from '@/features/photos/hooks/use-event-photos';
 
 /** The live records of these photos, in the order given. A large event's arrive page by page. */
 export function usePhotosOf(

@@ -2,7 +2,7 @@ import { isActive, type NoticeKind } from '@gallery/tether';
 import { router } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { CameraGlance } from '@/features/stream/components/glance-card';
+import { CameraGlance } from '@/features/photos/components/glance-card';
 import { useTether } from '../hooks/use-tether';
 import { reconnect } from '../services/tethering';
 import { STATES } from '../wording';

@@ -2,7 +2,7 @@ import type { TetherSessionRecord } from '@gallery/contract';
 import { TETHER_REPORT_MS } from '@gallery/contract/rules';
 import { isActive, type TetherSnapshot } from '@gallery/tether';
 import { useQuery } from '@tanstack/react-query';
-import { useEventStream } from '@/features/stream/hooks/use-event-photos';
+import { useEventStream } from '@/features/photos/hooks/use-event-photos';
 import { api } from '@/services/api';
 import { useTetherStore } from '../stores/tether-store';
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Card, Notice, Section, Text } from '@/components/ui';
 import { VerdictDetails } from '@/features/culling/components/verdict-details';
 import { useEventTimeZone } from '@/features/events/hooks/use-event-time-zone';
-import type { Tile } from '@/features/stream/feed/tiles';
+import type { Tile } from '@/features/photos/feed/tiles';
 import { PeopleInPhoto } from '@/features/subjects/components/people-in-photo';
 import { formatBytes } from '@/utils/format';
 import { describeExposure, describeTime } from '../capture';

@@ -1,6 +1,6 @@
 import type { Photo } from '@gallery/contract';
 import { type ReactElement, useMemo } from 'react';
-import { tileOf } from '@/features/stream/feed/tiles';
+import { tileOf } from '@/features/photos/feed/tiles';
 import { TileViewer } from './tile-viewer';
 
 interface PhotoViewerProps {

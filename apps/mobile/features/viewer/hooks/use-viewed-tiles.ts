@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import type { PhotoView } from '@/features/stream/feed/photo-set';
-import { type Tile, tileOf } from '@/features/stream/feed/tiles';
+import type { PhotoView } from '@/features/photos/feed/photo-set';
+import { type Tile, tileOf } from '@/features/photos/feed/tiles';
 
 /** The list, plus the tiles that have left it since: rejecting a photo under Kept must not snatch it from view. */
 export function useViewedTiles(tiles: readonly Tile[], byId: PhotoView['byId']): readonly Tile[] {

@@ -1,1 +1,1 @@
-export { SubjectScreen as default } from '@/features/subjects/components/subject-screen';
+export { SubjectScreen as default } from '@/features/subject-gallery/components/subject-screen';

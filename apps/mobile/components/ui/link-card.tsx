@@ -6,7 +6,11 @@ import { useRef, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import type Svg from 'react-native-svg';
-import { Button, Card, IconButton, Notice, Text, toast } from '@/components/ui';
+import { Button, IconButton } from './button';
+import { Card } from './card';
+import { Notice } from './notice';
+import { Text } from './text';
+import { toast } from './toast';
 import { copyText } from '@/services/clipboard';
 import { saveFile, shareLink } from '@/services/save-file';
 

@@ -6,11 +6,11 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { ActionMenu, confirm, Icon, StatusDot, Text, toast } from '@/components/ui';
-import { clearCachedPhotos } from '@/features/stream';
-import { ServerPicture } from '@/features/stream/components/server-picture';
+import { clearCachedPhotos } from '@/features/photos';
+import { ServerPicture } from '@/features/photos/components/server-picture';
 import { discardUploads, useUnsafeCount } from '@/features/uploads';
 import { formatDay, plural } from '@/utils/format';
-import { useDeleteEvent } from '../hooks/use-events';
+import { useDeleteEvent } from '@/features/events/hooks/use-events';
 import { EventSheet } from './event-sheet';
 
 export function EventCard({ event }: { event: GalleryEvent }): ReactElement {

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { Button, DateInput, Field, FormError, FormField, SegmentedControl, Sheet, useZodForm } from '@/components/ui';
 import { SENSITIVITY_HINTS, SENSITIVITY_OPTIONS } from '@/constants/sensitivity';
-import { useCreateEvent, useUpdateEvent } from '../hooks/use-events';
+import { useCreateEvent, useUpdateEvent } from '@/features/events/hooks/use-events';
 
 /** Creates an event, or with `event` changes its name and date. */
 export function EventSheet({ event, onClose }: { event?: GalleryEvent; onClose: () => void }): ReactElement {

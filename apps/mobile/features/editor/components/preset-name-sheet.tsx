@@ -1,7 +1,7 @@
 import { presetNaming, type EditParams, type Preset } from '@gallery/contract';
 import type { ReactElement } from 'react';
 import { Button, FormError, FormField, Sheet, toast, useZodForm } from '@/components/ui';
-import { describeEdit } from '@/features/editor/describe-edit';
+import { describeEdit } from '../describe-edit';
 import { useSavePreset } from '../hooks/use-presets';
 
 interface PresetNameSheetProps {

@@ -1,14 +1,10 @@
-import type { GalleryEvent, SubjectLink } from '@gallery/contract';
+import type { SubjectLink } from '@gallery/contract';
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
-import { eventKeys, storeEvent } from '@/features/events/hooks/use-events';
+import { eventKeys } from '@/features/events/hooks/use-events';
 import { api } from '@/services/api';
 import { queryClient } from '@/services/query-client';
 
 const linkKey = (eventId: string, clusterId: string): string[] => [...eventKeys.root(eventId), 'link', clusterId];
-
-export function useNewLink(id: string): UseMutationResult<GalleryEvent, Error, void> {
-  return useMutation({ mutationFn: () => api('POST /events/:id/new-link', { params: { id } }), onSuccess: storeEvent });
-}
 
 export function useSubjectLink(id: string, clusterId: string): UseQueryResult<SubjectLink> {
   return useQuery({

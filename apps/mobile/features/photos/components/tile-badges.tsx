@@ -14,7 +14,7 @@ import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { REASONS } from '@/features/culling/wording';
+import { REASONS } from '../reasons';
 import { useUploads } from '@/features/uploads/stores/upload-store';
 import { hasRaw, isSmallRaw } from '../describe';
 import { type Tile, uploadStateOf } from '../feed/tiles';

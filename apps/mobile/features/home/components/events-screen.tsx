@@ -8,7 +8,7 @@ import { Button, EmptyState, Input, QueryState } from '@/components/ui';
 import { useRefetchOnReturn } from '@/hooks/use-refetch-on-return';
 import { formatDay } from '@/utils/format';
 import { search } from '@/utils/search';
-import { useEvents } from '../hooks/use-events';
+import { useEvents } from '@/features/events/hooks/use-events';
 import { EventCard } from './event-card';
 import { EventSheet } from './event-sheet';
 

@@ -7,12 +7,12 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import { useState, type ReactElement } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Button, Icon, Notice, Text } from '@/components/ui';
-import { SubjectLinkSheet } from '@/features/share/components/subject-link-sheet';
-import { useSubjectActions } from '../hooks/use-subject-actions';
-import { openBook } from '../navigation';
-import { describeCounts } from '../subject-list';
-import { FaceImage } from './face-image';
-import { SamePerson } from './same-person';
+import { SubjectLinkSheet } from '@/features/subjects/components/subject-link-sheet';
+import { useSubjectActions } from '@/features/subjects/hooks/use-subject-actions';
+import { openBook } from '@/features/subjects/navigation';
+import { describeCounts } from '@/features/subjects/subject-list';
+import { FaceImage } from '@/features/subjects/components/face-image';
+import { SamePerson } from '@/features/subjects/components/same-person';
 
 /** On a smaller phone the three buttons share a row only without their icons. */
 const ICONS_FROM = 360;

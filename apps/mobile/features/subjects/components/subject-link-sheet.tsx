@@ -2,8 +2,8 @@ import Link from 'lucide-react-native/icons/link';
 import type { ReactElement } from 'react';
 import { Button, confirm, FormError, Notice, QueryState, Sheet, Text } from '@/components/ui';
 import { useEvent } from '@/features/events/hooks/use-events';
-import { useChangeSubjectLink, useSubjectLink } from '../hooks/use-links';
-import { LinkCard } from './link-card';
+import { useChangeSubjectLink, useSubjectLink } from '../hooks/use-subject-link';
+import { LinkCard } from '@/components/ui/link-card';
 
 interface SubjectLinkProps {
   eventId: string;

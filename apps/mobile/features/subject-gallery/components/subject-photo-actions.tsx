@@ -5,10 +5,10 @@ import Split from 'lucide-react-native/icons/split';
 import SquareUserRound from 'lucide-react-native/icons/square-user-round';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactElement } from 'react';
-import { usePhotoActions } from '@/features/stream/hooks/use-photo-actions';
-import type { Selection } from '@/features/stream/hooks/use-selection';
-import { useSubjectActions } from '../hooks/use-subject-actions';
-import { ActionBar } from '@/features/stream/components/action-bar';
+import { usePhotoActions } from '@/features/photos/hooks/use-photo-actions';
+import type { Selection } from '@/features/photos/hooks/use-selection';
+import { useSubjectActions } from '@/features/subjects/hooks/use-subject-actions';
+import { ActionBar } from '@/features/photos/components/action-bar';
 
 interface SubjectPhotoActionsProps {
   subject: SubjectDetails;
