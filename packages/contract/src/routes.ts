@@ -2,12 +2,14 @@ import { accountRoutes } from './api/accounts';
 import { billingRoutes } from './api/billing';
 import { bookRoutes } from './api/books';
 import { brandingRoutes } from './api/branding';
+import { clientRoutes } from './api/clients';
 import { cullingRoutes } from './api/culling';
 import { editRoutes } from './api/edits';
 import { eventRoutes } from './api/events';
 import { feedbackRoutes } from './api/feedback';
 import { guestRoutes } from './api/guests';
 import { jobRoutes } from './api/jobs';
+import { keyRoutes } from './api/keys';
 import { photoRoutes } from './api/photos';
 import { subjectRoutes } from './api/subjects';
 import { systemRoutes } from './api/system';
@@ -20,6 +22,7 @@ export const routes = {
   ...accountRoutes,
   ...feedbackRoutes,
   ...eventRoutes,
+  ...keyRoutes,
   ...uploadRoutes,
   ...photoRoutes,
   ...tetherRoutes,
@@ -31,6 +34,7 @@ export const routes = {
   ...billingRoutes,
   ...brandingRoutes,
   ...guestRoutes,
+  ...clientRoutes,
 };
 
 export type Routes = typeof routes;

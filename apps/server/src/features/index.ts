@@ -2,14 +2,17 @@ import type { Feature } from '../feature';
 import { accounts } from './accounts/routes';
 import { billing } from './billing/routes';
 import { books } from './books/routes';
+import { clients } from './clients/routes';
 import { culling } from './culling/routes';
 import { edits } from './edits/routes';
 import { branding } from './branding/routes';
 import { domains } from './domains/routes';
-import { events } from './events/routes';
+import { eventSettings } from './event-settings/routes';
 import { feedback } from './feedback/routes';
+import { ftp } from './ftp/routes';
 import { guests } from './guests/routes';
 import { ingest } from './ingest/jobs';
+import { keys } from './keys/routes';
 import { photos } from './photos/routes';
 import { presets } from './presets/routes';
 import { progress } from './progress/routes';
@@ -23,7 +26,7 @@ export const features: Feature[] = [
   system,
   accounts,
   feedback,
-  events,
+  eventSettings,
   uploads,
   ingest,
   photos,
@@ -39,5 +42,7 @@ export const features: Feature[] = [
   branding,
   domains,
   books,
-  // Keeps one feature to a line.
+  keys,
+  ftp,
+  clients,
 ];

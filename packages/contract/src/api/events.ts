@@ -5,6 +5,8 @@ import { isKnownTimeZone, SENSITIVITIES } from '../rules';
 
 export const sensitivity = z.enum(SENSITIVITIES);
 const galleryState = z.enum(['draft', 'published']);
+const guestsSee = z.enum(['all', 'own', 'link']);
+const downloads = z.enum(['off', 'web', 'full']);
 const eventName = text('The name', 1, 80);
 
 const eventDate = z
@@ -34,6 +36,11 @@ export const event = z.object({
   sensitivity,
   autoCull: z.boolean(),
   faceMatching: z.boolean(),
+  holdForReview: z.boolean(),
+  arrivalPresetId: id.nullable(),
+  guestsSee,
+  downloads,
+  finishedOnly: z.boolean(),
   galleryState,
   shareSlug: z.string(),
   shareUrl: z.string(),
@@ -61,6 +68,12 @@ export const eventPatch = z
     password: galleryPassword.nullable().describe('Null makes the gallery a private link again'),
     autoCull: z.boolean(),
     faceMatching: z.boolean(),
+    timeZone,
+    holdForReview: z.boolean().describe('New photos reach guests only once they are released'),
+    arrivalPresetId: id.nullable().describe('Applied to each new photo before guests see it'),
+    guestsSee: guestsSee.describe('Everything, their own photos by selfie, or only by a private link'),
+    downloads: downloads.describe('The largest size that guests can download'),
+    finishedOnly: z.boolean().describe('Guests see only photos that have come back finished'),
   })
   .partial();
 export type EventPatch = z.infer<typeof eventPatch>;

@@ -21,7 +21,7 @@ export function webSocketNetwork(Socket: typeof WebSocket): Network {
         socket.onopen = () =>
           resolve({
             read: () => incoming.take(),
-            write: async (bytes) => socket.send(bytes),
+            write: async (bytes) => socket.send(bytes as Uint8Array<ArrayBuffer>),
             close: () => socket.close(),
           });
         socket.onclose = socket.onerror = () => {

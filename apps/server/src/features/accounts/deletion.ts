@@ -1,7 +1,7 @@
 import type { Context } from '../../context';
 import { userFolder } from '../../store/media-store';
 import { purgeFolder } from '../../store/purge';
-import { deleteEvent } from '../events/service';
+import { deleteEvent } from '../events/deletion';
 import { deleteUserRows, lockUser, ownedEventIds } from './repository';
 
 /**

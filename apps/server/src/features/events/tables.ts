@@ -10,6 +10,11 @@ export interface EventsTable {
   sensitivity: Sensitivity;
   autoCull: Generated<boolean>;
   faceMatching: Generated<boolean>;
+  holdForReview: Generated<boolean>;
+  arrivalPresetId: string | null;
+  guestsSee: Generated<GalleryEvent['guestsSee']>;
+  downloads: Generated<GalleryEvent['downloads']>;
+  finishedOnly: Generated<boolean>;
   galleryState: Generated<GalleryEvent['galleryState']>;
   shareSlug: string;
   passwordHash: string | null;

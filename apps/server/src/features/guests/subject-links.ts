@@ -3,7 +3,7 @@ import type { Context } from '../../context';
 import type { Tx } from '../../db/tables';
 import { Refusal } from '../../errors';
 import { inEvent } from '../events/repository';
-import { newSlug } from '../events/service';
+import { newSlug } from '../events/slug';
 import { grantFor, resolveAccess } from '../subjects/access';
 import { findCurrentSubject, findMergedParts } from '../subjects/repository/subjects';
 import type { SubjectRow } from '../subjects/tables';

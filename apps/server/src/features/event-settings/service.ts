@@ -1,17 +1,12 @@
-import { randomBytes } from 'node:crypto';
 import type { EventPatch, NewEvent } from '@gallery/contract';
 import { publish } from '../../bus';
 import type { Context } from '../../context';
-import type { Db, Tx } from '../../db/tables';
+import type { Db } from '../../db/tables';
 import { hashPassword } from '../../passwords';
-import { eventFolder } from '../../store/media-store';
-import { purgeFolder } from '../../store/purge';
 import { switchFaceMatching } from '../subjects/retention';
-import { deleteEventRows, inEvent, insertEvent, updateEvent } from './repository';
-import type { EventRow } from './tables';
-
-/** 96 random bits: the slug is all that guards a gallery without a password. */
-export const newSlug = (): string => randomBytes(12).toString('hex');
+import { inEvent, insertEvent, updateEvent } from '../events/repository';
+import { newSlug } from '../events/slug';
+import type { EventRow } from '../events/tables';
 
 export function createEvent(db: Db, ownerId: string, event: NewEvent): Promise<EventRow> {
   return insertEvent(db, { ...event, ownerId, shareSlug: newSlug() });
@@ -37,11 +32,4 @@ export function replaceLink(db: Db, eventId: string): Promise<void> {
     await updateEvent(tx, eventId, { shareSlug: newSlug(), guestEpoch: guestEpoch + 1 });
     await publish(tx, eventId, { type: 'changed', topic: 'event' });
   });
-}
-
-/** The rows go at once, which ends every link. A job that survives restarts removes the files. */
-export async function deleteEvent({ jobs }: Pick<Context, 'jobs'>, tx: Tx, eventId: string): Promise<void> {
-  await deleteEventRows(tx, eventId);
-  await purgeFolder(jobs, tx, eventFolder(eventId));
-  await publish(tx, eventId, { type: 'changed', topic: 'event' });
 }

@@ -1,7 +1,8 @@
 import type { Feature } from '../../feature';
 import type { RateRule } from '../../rate-limits';
-import { inEvent } from './repository';
-import { changeEvent, createEvent, deleteEvent, replaceLink } from './service';
+import { deleteEvent } from '../events/deletion';
+import { inEvent } from '../events/repository';
+import { changeEvent, createEvent, replaceLink } from './service';
 import { eventView, eventViews } from './view';
 
 const NEW_EVENTS: RateRule = {
@@ -11,7 +12,7 @@ const NEW_EVENTS: RateRule = {
   message: 'Too many new events. Try again later.',
 };
 
-export const events: Feature = {
+export const eventSettings: Feature = {
   routes(route, context) {
     const { db } = context;
     route('GET /events', async ({ user }) => ({ events: await eventViews(context, user.id) }));

@@ -3,8 +3,8 @@ import type { Context } from '../../context';
 import { notFound } from '../../errors';
 import { ownerImageUrl } from '../../store/media-urls';
 import { shareOrigins } from '../domains/share-origin';
-import { summariseEvents, type EventSummary } from './repository';
-import { totalsOf } from './totals';
+import { summariseEvents, type EventSummary } from '../events/repository';
+import { totalsOf } from '../events/totals';
 
 type Deps = Pick<Context, 'db' | 'signer' | 'site'>;
 

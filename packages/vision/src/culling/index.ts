@@ -1,0 +1,4 @@
+export type { Analysis } from '../analysis/analyse';
+export * from './bursts';
+export { isNearIdentical } from './signature';
+export * from './verdicts';

@@ -1,0 +1,2 @@
+export { describeFile as describe } from './describe';
+export { renderForPrint } from './print';
