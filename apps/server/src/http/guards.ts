@@ -1,14 +1,19 @@
-import { id, type Access } from '@gallery/contract';
+import { id, KEY_PREFIX, type Access } from '@gallery/contract';
 import type { FastifyRequest } from 'fastify';
 import { forGuests, type Context } from '../context';
 import { Refusal, notFound } from '../errors';
 import { authenticate } from '../features/accounts/sessions';
 import type { UserRow } from '../features/accounts/tables';
-import { findOwnedEvent } from '../features/events/repository';
+import { findEvent, findOwnedEvent } from '../features/events/repository';
 import type { EventRow } from '../features/events/tables';
 import { authenticateGuest, type Guest } from '../features/guests/guard';
+import { authenticateKey } from '../features/keys/service';
+import type { KeyRow } from '../features/keys/tables';
 import { findPhoto } from '../features/photos/repository';
 import type { PhotoRow } from '../features/photos/tables';
+
+/** Whoever may add photos: an account, to its own events, or a key, to its one event. */
+export type Shooter = { user: UserRow; key: null } | { user: null; key: KeyRow };
 
 /** What a handler is given once its route's access has been checked. */
 export interface Granted {
@@ -17,6 +22,9 @@ export interface Granted {
   user: { user: UserRow };
   event: { user: UserRow; event: EventRow };
   photo: { user: UserRow; event: EventRow; photo: PhotoRow };
+  key: { key: KeyRow; event: EventRow };
+  shooter: { shooter: Shooter };
+  'event-shooter': { shooter: Shooter; event: EventRow };
   guest: Guest;
 }
 
@@ -34,6 +42,17 @@ function idParam(request: FastifyRequest, what: string): string {
 
 export async function ownedEvent({ db }: Pick<Context, 'db'>, user: UserRow, eventId: string): Promise<EventRow> {
   const event = await findOwnedEvent(db, user.id, eventId);
+  if (!event) throw notFound('The event');
+  return event;
+}
+
+export async function shooterEvent(
+  deps: Pick<Context, 'db'>,
+  { user, key }: Shooter,
+  eventId: string,
+): Promise<EventRow> {
+  if (user) return ownedEvent(deps, user, eventId);
+  const event = key.eventId === eventId && (await findEvent(deps.db, eventId));
   if (!event) throw notFound('The event');
   return event;
 }
@@ -66,6 +85,22 @@ export const guards: Guards = {
   async photo(context, request) {
     const { user } = await guards.user(context, request);
     return { user, ...(await ownedPhoto(context, user, idParam(request, 'The photo'))) };
+  },
+  async key(context, request) {
+    const key = await authenticateKey(context, bearerToken(request), request.ip);
+    return { key, event: await shooterEvent(context, { user: null, key }, key.eventId) };
+  },
+  async shooter(context, request) {
+    const token = bearerToken(request);
+    return {
+      shooter: token?.startsWith(KEY_PREFIX)
+        ? { user: null, key: await authenticateKey(context, token, request.ip) }
+        : { user: await authenticate(context, token), key: null },
+    };
+  },
+  async 'event-shooter'(context, request) {
+    const { shooter } = await guards.shooter(context, request);
+    return { shooter, event: await shooterEvent(context, shooter, idParam(request, 'The event')) };
   },
   guest: (context, request) => authenticateGuest(forGuests(context), request, bearerToken(request)),
 };

@@ -20,7 +20,7 @@ export type TetherSessionRecord = z.infer<typeof tetherSession>;
 export const tetherRoutes = {
   'PUT /events/:id/tether': {
     summary: "Report a tether session's state. One that is not reported for 90 s counts as closed",
-    access: 'event',
+    access: 'event-shooter',
     body: tetherReport,
     reply: done,
   },
