@@ -1,6 +1,6 @@
 import type { Api } from '@gallery/contract/client';
-import type { Clock, Hold } from './types';
-import { watched } from './watchdog';
+import type { Hold } from './types';
+import { type Clock, watched } from '@gallery/contract/clock';
 
 const PROBE_TIMEOUT_MS = 10_000;
 const PROBE_INTERVAL_MS = 2000;

@@ -1,4 +1,4 @@
-export { systemClock } from './clock';
+export { type Clock, systemClock } from '@gallery/contract/clock';
 export { type QueueOptions, UploadQueue } from './queue';
 export * from './screening';
 export * from './summary';

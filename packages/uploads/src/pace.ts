@@ -1,4 +1,4 @@
-import type { Clock } from './types';
+import type { Clock } from '@gallery/contract/clock';
 
 const KIB = 1024;
 const MIN_PIECE = 256 * KIB;

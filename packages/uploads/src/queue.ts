@@ -1,11 +1,11 @@
 import type { Api } from '@gallery/contract/client';
-import { systemClock } from './clock';
+import { type Clock, systemClock } from '@gallery/contract/clock';
 import { Gate } from './gate';
 import { Ledger } from './ledger';
 import { Pace } from './pace';
 import { Scheduler } from './scheduler';
 import { isUnfinished } from './summary';
-import type { Clock, DraftFile, FileStore, Hold, Journal, QueueEvent } from './types';
+import type { DraftFile, FileStore, Hold, Journal, QueueEvent } from './types';
 import type { Send, Shot, ShotWriter, UploadItem, UploadRecord } from './types';
 
 export interface QueueOptions {

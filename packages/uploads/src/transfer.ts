@@ -3,8 +3,8 @@ import { type Api, ApiError, errorFromReply } from '@gallery/contract/client';
 import { isFromServer, RefusedError } from './failure';
 import type { Ledger } from './ledger';
 import type { Pace } from './pace';
-import type { Clock, FileStore, Send, SendRequest, UploadItem } from './types';
-import { StalledError, watched } from './watchdog';
+import type { FileStore, Send, SendRequest, UploadItem } from './types';
+import { type Clock, StalledError, watched } from '@gallery/contract/clock';
 
 const STALL_MS = 30_000;
 /** An older ticket is asked for again: meanwhile the same bytes may have arrived from elsewhere. */

@@ -17,6 +17,10 @@ export interface UploadRecord extends Required<Shot> {
   /** The server's photo, once announced. It differs from `id` for known bytes and for the second file of a pair. */
   photoId: string | null;
   state: UploadState;
+  /** Guests can have the shot: the server holds a picture of it, if not yet this file. */
+  live?: boolean;
+  /** It failed because its event was deleted, and can be moved to another. */
+  eventGone?: boolean;
   /** Failed tries that count towards giving up. */
   attempts: number;
   error: string | null;
@@ -87,12 +91,6 @@ export interface SendRequest {
 
 /** Sends part of a local file. Resolves with any HTTP reply, and rejects when there is none. */
 export type Send = (request: SendRequest) => Promise<{ status: number; body: string }>;
-
-export interface Clock {
-  now(): number;
-  /** Returns a function that cancels the call. */
-  after(ms: number, callback: () => void): () => void;
-}
 
 export interface ShotWriter {
   /** Await each piece before writing the next. */

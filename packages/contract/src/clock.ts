@@ -1,21 +1,34 @@
-import type { Clock } from './types';
+/** Passed in, so that tests can run hours in milliseconds and Android can keep time in the background. */
+export interface Clock {
+  now(): number;
+  /** Returns a function that cancels the call. */
+  after(ms: number, callback: () => void): () => void;
+}
+
+export const systemClock: Clock = {
+  now: () => Date.now(),
+  after(ms, callback) {
+    const timer = setTimeout(callback, ms);
+    return () => clearTimeout(timer);
+  },
+};
 
 /**
  * Silence is counted in ticks, not read from the clock: a suspended app wakes to a single late tick, and so does not
- * abort a background upload that went on without it.
+ * abort a transfer that went on without it.
  */
 const TICKS = 6;
 
 export class StalledError extends Error {
   constructor() {
-    super('The upload stalled.');
+    super('The connection stalled.');
   }
 }
 
 interface Watch {
   clock: Clock;
   silenceMs: number;
-  signal: AbortSignal;
+  signal?: AbortSignal;
 }
 
 /** Runs `work`, and gives up on it after a silence or an abort, even if it never settles. */
@@ -37,13 +50,13 @@ export function watched<T>(
       if (silentTicks++ >= TICKS) giveUp(new StalledError());
       else cancelTick = clock.after(silenceMs / TICKS, tick);
     };
-    onAbort = () => giveUp(new Error('The upload was stopped.'));
-    if (signal.aborted) return onAbort();
-    signal.addEventListener('abort', onAbort);
+    onAbort = () => giveUp(new Error('It was stopped.'));
+    if (signal?.aborted) return onAbort();
+    signal?.addEventListener('abort', onAbort);
     tick();
     work(controller.signal, () => (silentTicks = 0)).then(resolve, reject);
   }).finally(() => {
     cancelTick();
-    signal.removeEventListener('abort', onAbort);
+    signal?.removeEventListener('abort', onAbort);
   });
 }
