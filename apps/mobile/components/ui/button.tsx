@@ -2,6 +2,7 @@ import { createButton } from '@gluestack-ui/core/button/creator';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable, View, type PressableProps } from 'react-native';
+import { useOnce } from '@/hooks/use-once';
 import { cn } from './cn';
 import { Icon, type IconColor } from './icon';
 import { Spinner } from './spinner';
@@ -23,7 +24,18 @@ export interface ButtonProps extends Omit<PressableProps, 'children' | 'disabled
   icon?: LucideIcon;
   variant?: keyof typeof VARIANTS;
   disabled?: boolean;
+  /** Given on a button that submits, which a double tap then presses only once. */
   loading?: boolean;
+}
+
+function usePress({ loading, onPress }: Pick<ButtonProps, 'loading' | 'onPress'>): ButtonProps['onPress'] {
+  const once = useOnce();
+  if (loading === undefined) return onPress;
+  return (event) => {
+    // A near server can answer between the clicks of a double click.
+    const { detail = 1 } = (event?.nativeEvent ?? {}) as Partial<Pick<MouseEvent, 'detail'>>;
+    if (detail !== 2) void once(async () => void onPress?.(event));
+  };
 }
 
 export function Button({
@@ -33,14 +45,17 @@ export function Button({
   disabled,
   loading,
   className,
+  onPress,
   ...props
 }: ButtonProps): ReactElement {
   const { fill, tone } = VARIANTS[variant];
+  const press = usePress({ loading, onPress });
   return (
     <Base
       aria-label={label}
       aria-busy={loading}
       isDisabled={disabled || loading}
+      onPress={press}
       className={cn(
         'min-h-11 flex-row items-center justify-center gap-2 rounded-xl px-4 py-2',
         fill,
@@ -72,13 +87,16 @@ export function IconButton({
   disabled,
   loading,
   className,
+  onPress,
   ...props
 }: IconButtonProps): ReactElement {
   const { fill, tone } = VARIANTS[variant];
+  const press = usePress({ loading, onPress });
   return (
     <Base
       aria-label={label}
       isDisabled={disabled || loading}
+      onPress={press}
       className={cn(
         'h-11 w-11 items-center justify-center rounded-xl',
         fill,

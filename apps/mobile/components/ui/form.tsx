@@ -10,14 +10,17 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type { z } from 'zod';
+import { useOnce } from '@/hooks/use-once';
 import { Input, type InputProps } from './input';
 
-/** A form checked by one of the contract's schemas, so that it refuses exactly what the server would. */
+/** A form checked by one of the contract's schemas, so that it refuses exactly what the server would. It submits once. */
 export function useZodForm<In extends FieldValues, Out extends FieldValues>(
   schema: z.ZodType<Out, In>,
   defaultValues: NoInfer<DefaultValues<In>>,
 ): UseFormReturn<In, unknown, Out> {
-  return useForm<In, unknown, Out>({ resolver: zodResolver(schema), defaultValues });
+  const form = useForm<In, unknown, Out>({ resolver: zodResolver(schema), defaultValues });
+  const once = useOnce();
+  return { ...form, handleSubmit: (onValid, onInvalid) => () => once(form.handleSubmit(onValid, onInvalid)) };
 }
 
 interface FormFieldProps<In extends FieldValues, Out> extends InputProps {

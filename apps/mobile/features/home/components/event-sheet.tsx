@@ -19,7 +19,6 @@ export function EventSheet({ event, onClose }: { event?: GalleryEvent; onClose: 
   });
 
   const submit = handleSubmit((values) => {
-    if (isPending) return;
     if (event) update.mutate({ name: values.name, date: values.date }, { onSuccess: onClose });
     else create.mutate(values, { onSuccess: onClose });
   });
