@@ -1,5 +1,7 @@
 // The product's numbers and plan rules. Nothing here imports zod, so the guest page can use it.
 
+export * from './photo-files';
+
 export const SENSITIVITIES = ['low', 'medium', 'high'] as const;
 export type Sensitivity = (typeof SENSITIVITIES)[number];
 
@@ -19,8 +21,7 @@ export const PARALLEL_UPLOADS = 3;
 export const UPLOAD_RETRY_DELAYS_MS = [2000, 4000, 8000, 16_000, 32_000] as const;
 export const MAX_FILE_BYTES = 300 * 1024 * 1024;
 export const MAX_PIXELS = 200_000_000;
-/** The RAW and the JPEG of one shot are stamped at most this far apart. */
-export const PAIR_WINDOW_MS = 2000;
+export const MAX_PREVIEW_BYTES = 2 * 1024 * 1024;
 /** The long edge of the picture that viewers show and analysis reads. */
 export const PREVIEW_EDGE = 2048;
 /** An A4 page at about 200 dots an inch. */
@@ -35,30 +36,6 @@ export const TETHER_RETRY_MS = 5000;
 export const TETHER_GIVE_UP_MS = 60_000;
 /** A tethering device reports at least this often; after three missed reports its session counts as closed. */
 export const TETHER_REPORT_MS = 30_000;
-
-export const FILE_KINDS = ['jpeg', 'png', 'webp', 'heif', 'raw'] as const;
-export type FileKind = (typeof FILE_KINDS)[number];
-
-export const FILE_EXTENSIONS: Record<FileKind, readonly string[]> = {
-  jpeg: ['jpg', 'jpeg', 'jpe', 'jfif'],
-  png: ['png'],
-  webp: ['webp'],
-  heif: ['heic', 'heif', 'hif'],
-  raw: ['cr2', 'cr3', 'nef', 'arw', 'raf', 'dng'],
-};
-
-export function splitFileName(name: string): { stem: string; extension: string } {
-  const trimmed = name.trim();
-  const dot = trimmed.lastIndexOf('.');
-  if (dot <= 0) return { stem: trimmed, extension: '' };
-  return { stem: trimmed.slice(0, dot), extension: trimmed.slice(dot + 1).toLowerCase() };
-}
-
-/** A first guess only: the server decides by the file's bytes. */
-export function kindOfName(name: string): FileKind | null {
-  const { extension } = splitFileName(name);
-  return FILE_KINDS.find((kind) => FILE_EXTENSIONS[kind].includes(extension)) ?? null;
-}
 
 export type Plan = 'free' | 'premium';
 

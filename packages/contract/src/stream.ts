@@ -1,7 +1,7 @@
 import type { Photo } from './api/photos';
 
 /** Something of the event other than a photo has changed, and should be fetched again. */
-export type StreamTopic = 'event' | 'subjects' | 'branding' | 'tether';
+export type StreamTopic = 'event' | 'subjects' | 'branding' | 'tether' | 'clients';
 
 export type StreamNotice =
   { type: 'cull.progress'; jobId: string; done: number; total: number } | { type: 'changed'; topic: StreamTopic };

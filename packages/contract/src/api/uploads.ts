@@ -1,17 +1,14 @@
 import { z } from 'zod';
-import { id, text } from '../fields';
+import { done, id, text } from '../fields';
 import type { RouteTable } from '../route';
-import { photo } from './photos';
+import { photo, sha256 } from './photos';
 
 export const newPhoto = z.object({
   id,
   eventId: id,
   cameraFileName: text('The file name', 1, 255),
   byteSize: z.int().min(1, 'The file is empty.'),
-  sha256: z
-    .string()
-    .toLowerCase()
-    .regex(/^[0-9a-f]{64}$/, 'The hash must be 64 hexadecimal digits.'),
+  sha256,
   capturedAt: z.iso
     .datetime({ offset: true, error: 'Give capturedAt with its offset, such as 2027-06-19T14:00:00Z.' })
     .nullish(),
@@ -31,6 +28,7 @@ export const uploadRoutes = {
     reply: z.object({
       photo,
       uploadUrl: z.string().nullable().describe('Null when the event already holds these bytes'),
+      previewUploadUrl: z.string().nullable().describe('Null when the shot has a picture already'),
       received: z.int().describe('Bytes confirmed so far: where the next piece starts'),
     }),
   },
@@ -44,6 +42,12 @@ export const uploadRoutes = {
     access: 'signed',
     body: 'bytes',
     reply: uploadProgress,
+  },
+  'PUT /uploads/:id/preview': {
+    summary: 'Send an upright JPEG of about 2048 px with the file’s metadata. It makes the shot live, not safe',
+    access: 'signed',
+    body: 'bytes',
+    reply: done,
   },
   'PATCH /uploads/:id': {
     summary: 'Send the piece that starts at the `Upload-Offset` header. The file is safe once `uploaded` is true',

@@ -20,3 +20,9 @@ export function currentLook(photo: LookColumns): Look {
     fullKey: photo.editOutputKey ?? photo.storageKey,
   };
 }
+
+/** False while the photo, or its edit, is made from a preview: never hand that out as the full-size picture. */
+export function isFullSize(photo: Pick<PhotoRow, 'shown' | 'storageKey' | 'editOutputKey' | 'editSourceKey'>): boolean {
+  if (!photo.shown || photo.shown === 'preview') return false;
+  return !photo.editOutputKey || (photo.editSourceKey ?? photo.storageKey) === photo.storageKey;
+}

@@ -1,7 +1,8 @@
-import type { PhotoCounts } from '@gallery/contract';
+import type { EventCounts } from '@gallery/contract';
 import { sql, type Insertable, type Updateable } from 'kysely';
 import { anyOf } from '../../db/any-of';
 import type { Db, Tx } from '../../db/tables';
+import { captureOrder } from './order';
 import type { PhotoRow, PhotosTable } from './tables';
 
 export function findPhoto(db: Db, id: string): Promise<PhotoRow | undefined> {
@@ -68,13 +69,19 @@ export function newestPhotos(db: Db, eventId: string, limit: number): Promise<Ph
     .selectAll()
     .where('eventId', '=', eventId)
     .where('deleted', '=', false)
-    .orderBy('capturedAt', 'desc')
-    .orderBy('id', 'desc')
+    .orderBy(captureOrder('desc'))
     .limit(limit)
     .execute();
 }
 
-export function countPhotos(db: Db, eventId: string): Promise<PhotoCounts> {
+const HELD = `stage = 'edited' and cull_state = 'kept' and not hidden and not deleted`;
+
+export async function heldPhotoIds(db: Db, eventId: string): Promise<string[]> {
+  const query = db.selectFrom('photos').select('id').where('eventId', '=', eventId);
+  return (await query.where(sql.raw<boolean>(HELD)).execute()).map(({ id }) => id);
+}
+
+export function countPhotos(db: Db, eventId: string): Promise<EventCounts> {
   const live = (condition: string) => sql<number>`count(*) filter (where not deleted and ${sql.raw(condition)})`;
   return db
     .selectFrom('photos')
@@ -84,11 +91,18 @@ export function countPhotos(db: Db, eventId: string): Promise<PhotoCounts> {
       live(`cull_state = 'rejected'`).as('rejected'),
       live('current_edit_id is not null').as('edited'),
       live(`upload_state = 'uploaded'`).as('uploaded'),
+      live('shown is not null').as('live'),
+      live(HELD).as('held'),
+      live(`shown = 'finished'`).as('finished'),
+      live(`candidates <> '[]'`).as('toCheck'),
       sql<number>`count(*) filter (where deleted and merged_into is null)`.as('deleted'),
     ])
     .where('eventId', '=', eventId)
     .executeTakeFirstOrThrow();
 }
+
+/** The server has a picture of it, or a file that gave none. */
+export const HAS_ARRIVED = sql<boolean>`(thumb_key is not null or upload_state = 'uploaded')`;
 
 /** A pair counts from its first file. An index has this condition, word for word. */
 export const AWAITS_ANALYSIS = sql<boolean>`analysis = 'pending' and files @> '[{"uploadState": "uploaded"}]'`;

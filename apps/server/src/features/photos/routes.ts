@@ -2,10 +2,10 @@ import { splitFileName, type Photo } from '@gallery/contract';
 import { notFound } from '../../errors';
 import type { Feature } from '../../feature';
 import { sendStored } from '../../http/send-file';
-import { ownerDownloadUrl } from '../../store/media-urls';
-import { originalKey } from '../uploads/keys';
+import { ownerDownloadUrl, ownerImageUrl } from '../../store/media-urls';
+import { originalKey } from './keys';
 import { listCameras } from './clocks';
-import { currentLook } from './look';
+import { currentLook, isFullSize } from './look';
 import { changedSince, countPhotos, latestVersion, newestPhotos } from './repository';
 import { changePhotos, correctClock } from './service';
 import type { PhotoRow } from './tables';
@@ -13,6 +13,11 @@ import { photoView } from './view';
 
 const storedFiles = (photo: PhotoRow): PhotoRow['files'] =>
   photo.files.filter((file) => file.uploadState === 'uploaded');
+
+function opensInBrowser(photo: PhotoRow): boolean {
+  const kind = photo.editOutputKey ? 'jpeg' : photo.files.find(({ sha256 }) => photo.storageKey.endsWith(sha256))?.kind;
+  return isFullSize(photo) && ['jpeg', 'png', 'webp', 'avif'].includes(kind ?? '');
+}
 
 export const photos: Feature = {
   routes(route, { db, signer, store }) {
@@ -57,6 +62,7 @@ export const photos: Feature = {
       return {
         ...view(photo),
         details: photo.details,
+        fullUrl: opensInBrowser(photo) ? ownerImageUrl(signer, currentLook(photo).fullKey) : null,
         downloads: downloads.map(({ name, key }) => ({ name, url: ownerDownloadUrl(signer, key, name) })),
       };
     });

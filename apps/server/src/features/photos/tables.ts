@@ -1,4 +1,14 @@
-import type { CaptureDetails, CullReason, CullState, Photo, PhotoFile, Scores, UploadState } from '@gallery/contract';
+import type {
+  CaptureDetails,
+  CullReason,
+  CullState,
+  FileRole,
+  Photo,
+  PhotoFile,
+  Scores,
+  Stage,
+  UploadState,
+} from '@gallery/contract';
 import type { Generated, Selectable } from 'kysely';
 import type { OptionalJson } from '../../db/tables';
 
@@ -16,8 +26,23 @@ export interface PhotosTable {
   details: OptionalJson<CaptureDetails | null>;
   width: Generated<number>;
   height: Generated<number>;
-  /** The original that renditions and edits are made from: a pair's JPEG, once it has been read. */
+  /** The file that is shown, which renditions and edits are made from, and its role. Null until there is a picture. */
   storageKey: string;
+  shown: Generated<FileRole | null>;
+  /** The full-size picture. Null while there is only a preview. */
+  exportKey: string | null;
+  /** The finished version that the photographer is showing. */
+  finishedSha256: string | null;
+  /** The shots that it may be a finished version of. */
+  candidates: OptionalJson<string[]>;
+  stage: Generated<Stage>;
+  analysedVersion: Generated<number>;
+  /** The name of the key that sent it. */
+  shooter: string | null;
+  /** The photographer's own marks, from the file. */
+  rating: number | null;
+  label: string | null;
+  flaggedReject: Generated<boolean>;
   /** These three summarise `photoFiles`, so that a list reads one table. */
   files: OptionalJson<PhotoFile[]>;
   uploadState: Generated<UploadState>;
@@ -36,6 +61,9 @@ export interface PhotosTable {
   editThumbKey: string | null;
   editPreviewKey: string | null;
   editOutputKey: string | null;
+  /** The file that the shown edit was rendered from. Null for edits of older releases. */
+  editSourceKey: string | null;
+  editError: string | null;
   hidden: Generated<boolean>;
   deleted: Generated<boolean>;
   /** Its own id when its only file was withdrawn. */

@@ -1,7 +1,4 @@
 import { eventFolder } from '../../store/media-store';
 
-export const originalKey = (eventId: string, sha256: string): string => `${eventFolder(eventId)}originals/${sha256}`;
+export { hashInKey, originalKey } from '../photos/keys';
 export const piecesFolder = (eventId: string, fileId: string): string => `${eventFolder(eventId)}pieces/${fileId}/`;
-
-/** Null for a key that is not an original's. */
-export const hashInKey = (key: string): string | null => /\/originals\/(\w{64})$/.exec(key)?.[1] ?? null;

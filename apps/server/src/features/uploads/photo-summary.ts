@@ -24,6 +24,8 @@ export async function summariseFiles(tx: Tx, photoId: string): Promise<PhotoRow>
   const files = (await filesOfPhoto(tx, photoId)).sort(rawLast);
   const source = sourceAmong(files);
   const views = files.map(({ kind, name, byteSize, sha256, uploadState, error }): PhotoFile => ({
+    role: kind === 'raw' ? 'raw' : 'camera',
+    hasPreview: false,
     kind,
     name,
     byteSize,

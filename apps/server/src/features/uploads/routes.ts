@@ -44,6 +44,7 @@ export const uploads: Feature = {
       return {
         photo: photoView(context.signer, photo),
         uploadUrl: isHeld ? null : context.signer.signUrl(`/uploads/${file.id}`, {}, UPLOAD_LINK_SECONDS),
+        previewUploadUrl: null,
         received: receivedBytes(file),
       };
     });
@@ -51,6 +52,14 @@ export const uploads: Feature = {
     route('DELETE /photos/:id/files/:sha256', async ({ photo, params }) =>
       photoView(context.signer, await withdrawFile(context, photo, params.sha256.toLowerCase())),
     );
+
+    const soon = (): Promise<never> => Promise.reject(notFound('The route'));
+    route('PUT /uploads/:id/preview', soon);
+    route('POST /events/:id/release', soon);
+    route('GET /events/:id/redo', soon);
+    route('GET /photos/:id/files', soon);
+    route('PUT /photos/:id/shown', soon);
+    route('POST /photos/:id/place', soon);
 
     route('PUT /uploads/:id', async ({ params, request }) =>
       receiveWhole(context, await targetOf(params.id, request), bodyOf(request)),
