@@ -31,32 +31,59 @@ interface Watch {
   signal?: AbortSignal;
 }
 
+export interface Watchdog {
+  /** Starts the count of silence, or starts it again. */
+  alive(): void;
+  stop(): void;
+}
+
+export function watchdog(clock: Clock, silenceMs: number, onSilent: () => void): Watchdog {
+  let silentTicks = 0;
+  let cancelTick: (() => void) | null = null;
+
+  function tick(): void {
+    cancelTick = silentTicks++ < TICKS ? clock.after(silenceMs / TICKS, tick) : null;
+    if (!cancelTick) onSilent();
+  }
+
+  return {
+    alive() {
+      silentTicks = 0;
+      if (!cancelTick) tick();
+    },
+    stop() {
+      cancelTick?.();
+      cancelTick = null;
+    },
+  };
+}
+
 /** Runs `work`, and gives up on it after a silence or an abort, even if it never settles. */
 export function watched<T>(
   { clock, silenceMs, signal }: Watch,
   work: (signal: AbortSignal, alive: () => void) => Promise<T>,
 ): Promise<T> {
   const controller = new AbortController();
-  let silentTicks = 0;
-  let cancelTick = (): void => {};
-  let onAbort = (): void => {};
+  let isOver = false;
+  let cleanUp = (): void => {};
 
   return new Promise<T>((resolve, reject) => {
     const giveUp = (error: Error): void => {
       reject(error);
       controller.abort();
     };
-    const tick = (): void => {
-      if (silentTicks++ >= TICKS) giveUp(new StalledError());
-      else cancelTick = clock.after(silenceMs / TICKS, tick);
-    };
-    onAbort = () => giveUp(new Error('It was stopped.'));
+    const onAbort = (): void => giveUp(new Error('It was stopped.'));
     if (signal?.aborted) return onAbort();
+    const silence = watchdog(clock, silenceMs, () => giveUp(new StalledError()));
     signal?.addEventListener('abort', onAbort);
-    tick();
-    work(controller.signal, () => (silentTicks = 0)).then(resolve, reject);
+    cleanUp = () => {
+      silence.stop();
+      signal?.removeEventListener('abort', onAbort);
+    };
+    silence.alive();
+    work(controller.signal, () => isOver || silence.alive()).then(resolve, reject);
   }).finally(() => {
-    cancelTick();
-    signal?.removeEventListener('abort', onAbort);
+    isOver = true;
+    cleanUp();
   });
 }
