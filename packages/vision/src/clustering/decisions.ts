@@ -83,10 +83,13 @@ function commonness(others: Ranked[]): number {
   return RUNNERS_UP.weight * Math.max(total / RUNNERS_UP.count - RUNNERS_UP.usual, 0);
 }
 
+/** A selfie that is tried all evening meets every subject at every stage of its growth, so it needs this much more. */
+const REPEATED_CAUTION = 0.03;
+
 /** The likeliest subject, if it reaches `MATCH_SIMILARITY` and stands out from the rest. */
-export function bestForSelfie(roster: Roster, embedding: Float32Array): SelfieMatch | null {
+export function bestForSelfie(roster: Roster, embedding: Float32Array, { repeated = false } = {}): SelfieMatch | null {
   const [best, ...others] = rank(roster, 0, (looks) => selfieSimilarity(embedding, looks, roster.calibration));
-  if (!best || best.similarity - commonness(others) < MATCH_SIMILARITY) return null;
+  if (!best || best.similarity - commonness(others) < MATCH_SIMILARITY + (repeated ? REPEATED_CAUTION : 0)) return null;
   const rivals = others.filter(({ similarity }) => best.similarity - similarity < CLEAR_LEAD);
   return { ...best, rivals: rivals.map(({ subjectId }) => subjectId) };
 }

@@ -3,3 +3,6 @@ export * from './looks';
 export * from './similarity';
 export * from './regroup';
 export * from './resemblance';
+export * from './event-face';
+export * from './settle';
+export * from './suggest';

@@ -8,19 +8,9 @@ import type { Embedder } from '../models/manifest';
 import { embedFace, embedFaceCarefully, qualityAsRead } from './embed';
 import { type Face, findFaces } from './find-faces';
 import type { Box } from './geometry';
+import type { FaceRecord } from './record';
 
-/** What the server keeps of a face. */
-export interface FaceRecord {
-  /** From 0 to 1 across the upright photo. */
-  box: Box;
-  quality: number;
-  /** How well the face would serve as a subject's cover, from 0 to 1. */
-  appeal: number;
-  /** Shorter than 1 for a weak face. Null for a face too small to recognise. */
-  embedding: Float32Array | null;
-  /** The embedder's version. */
-  model: string;
-}
+export type { FaceRecord };
 
 /** Extra care goes to the largest faces of a photo of a few people. In a crowd, nobody stands out to deserve it. */
 const CAREFUL_FACES = 2;

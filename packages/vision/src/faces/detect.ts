@@ -21,6 +21,10 @@ export interface Detection {
   score: number;
   /** The eye on the image's left first. */
   eyes: [Point, Point];
+  nose: Point;
+  mouth: Point;
+  /** In profile, the far eye and the far ear are where they would be seen through the head. */
+  ears: [Point, Point];
 }
 
 /** The detector sees faces of about 12 to 120 pixels, so it looks at each photo at these long edges. */
@@ -94,7 +98,15 @@ async function scan(level: RgbImage, toImage: number): Promise<Detection[]> {
     const isInside = centre.x < level.width * toImage && centre.y < level.height * toImage;
     if (!isInside || Math.min(centre.x, centre.y, width, height) <= 0) continue;
     const box = { x: centre.x - width / 2, y: centre.y - height / 2, width, height };
-    found.push({ box, score: sigmoid(logits[cell]!), eyes: [point(4), point(6)] });
+    const score = sigmoid(logits[cell]!);
+    found.push({
+      box,
+      score,
+      eyes: [point(4), point(6)],
+      nose: point(8),
+      mouth: point(10),
+      ears: [point(12), point(14)],
+    });
   }
   return found;
 }

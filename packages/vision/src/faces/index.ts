@@ -1,3 +1,3 @@
 export { BUNDLED_EMBEDDER, type Calibration, type Embedder, readEmbedder } from '../models/manifest';
-export type { FaceRecord } from './describe';
+export * from './record';
 export { sameFaceOverlap } from './geometry';
