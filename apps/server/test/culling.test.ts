@@ -88,6 +88,22 @@ describe('bursts', () => {
     await expect(event.pick('soft')).rejects.toMatchObject({ status: 409 });
   });
 
+  test('undoing the rejection of a pick restores the pick, and a rejection outlasts the next pick', async () => {
+    const event = await shoot();
+    for (const [seconds, name] of (['sharp', 'soft', 'softer'] as const).entries()) await event.add(name, seconds);
+    await event.verdicts();
+    await event.pick('soft');
+    await event.change('soft', { cullState: 'rejected' });
+    expect(await event.verdicts()).toEqual({ sharp: 'kept', soft: 'rejected', softer: 'duplicate' });
+    await event.change('soft', { cullState: 'kept' });
+    expect(await event.verdicts()).toEqual({ sharp: 'duplicate', soft: 'kept', softer: 'duplicate' });
+
+    expect((await event.pick('softer')).burst.map(({ picked }) => picked)).toEqual([false, false, true]);
+    await event.change('softer', { cullState: 'rejected' });
+    await event.pick('soft');
+    expect(await event.verdicts()).toEqual({ sharp: 'duplicate', soft: 'kept', softer: 'rejected' });
+  });
+
   test('two cameras that shoot the same moment each keep their frame', async () => {
     const event = await shoot();
     const image = await decodeImage(files.sharp);

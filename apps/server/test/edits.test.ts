@@ -24,8 +24,8 @@ const revert = (id: string, editId: string | null) =>
   owner.api('POST /photos/:id/revert', { params: { id }, body: { editId } });
 const preview = (id: string, params: object) =>
   owner.api('POST /photos/:id/edit-preview', { params: { id }, body: { params } });
-const batch = (id: string, scope: 'kept' | 'all' = 'kept') =>
-  owner.api('POST /events/:id/batch', { params: { id }, body: { params: { exposure: 1 }, scope } });
+const batch = (id: string, scope: 'kept' | 'all' = 'kept', more = {}) =>
+  owner.api('POST /events/:id/batch', { params: { id }, body: { params: { exposure: 1 }, scope, ...more } });
 const retry = (id: string) => owner.api('POST /jobs/:id/retry', { params: { id } });
 const end = (how: 'stop' | 'undo', id: string) => owner.api(`POST /jobs/:id/${how}`, { params: { id } });
 const endingOf = async (id: string) => (await owner.api('GET /events/:id/batch', { params: { id } })).batch!.ending;
@@ -129,6 +129,18 @@ describe('an edit', () => {
     },
   );
 
+  it('that fails says so on its photo until it is retried', async () => {
+    const [id] = (await keptPhotos(owner, 1)).photoIds as [string];
+    const errorOf = async () => (await owner.api('GET /photos/:id', { params: { id } })).editError;
+    const putBack = await loseOriginal(server, owner, id);
+    const { jobId } = await saveEdit(owner, id, { exposure: 1 });
+    expect(await errorOf()).toBe('The stored file is missing.');
+    await putBack();
+    await retry(jobId);
+    await finished(owner, jobId);
+    expect([await errorOf(), await thumbLevel(id)]).toEqual([null, BRIGHTER]);
+  });
+
   it("refuses bad settings, a file that has not arrived, and other people's records", async () => {
     const { eventId, photoIds } = await keptPhotos(owner, 2);
     const [id, other] = photoIds as [string, string];
@@ -186,6 +198,28 @@ describe('a batch', () => {
     expect(await versionCounts(photoIds)).toEqual([2, 1, 0]);
     const { id: empty } = await owner.createEvent();
     expect(await finished(owner, (await batch(empty)).jobId)).toMatchObject({ total: 0, done: 0 });
+  });
+
+  it('leaves hand edits alone unless asked, and says how many there are', async () => {
+    const { eventId, photoIds } = await keptPhotos(owner, 2);
+    await saveEdit(owner, photoIds[0]!, { exposure: -1 });
+    const { ownWork } = await owner.api('GET /events/:id/batch', { params: { id: eventId } });
+    const { jobId, leftAlone } = await batch(eventId);
+    expect([ownWork.kept, leftAlone]).toEqual(Array(2).fill({ handEdited: 1, finished: 0 }));
+    await finished(owner, jobId);
+    expect(await Promise.all(photoIds.map(thumbLevel))).toEqual([DARKER, BRIGHTER]);
+    await finished(owner, (await batch(eventId, 'kept', { includeHandEdited: true })).jobId);
+    expect(await thumbLevel(photoIds[0]!)).toBe(BRIGHTER);
+  });
+
+  it('skips a photo that it can do nothing to, and is refused without a usable setting', async () => {
+    const { eventId, photoIds } = await keptPhotos(owner, 1);
+    await finished(owner, (await batch(eventId)).jobId);
+    const { jobId } = await batch(eventId, 'kept', { params: { smooth: 50, bgClean: true } });
+    expect(await finished(owner, jobId)).toMatchObject({ total: 1, done: 0, failures: [] });
+    expect((await owner.api('GET /events/:id/batch', { params: { id: eventId } })).batch!.untouched).toBe(1);
+    expect([await thumbLevel(photoIds[0]!), await versionCounts(photoIds)]).toEqual([BRIGHTER, [1]]);
+    await expect(batch(eventId, 'kept', { params: {} })).rejects.toMatchObject({ status: 400, code: 'no_settings' });
   });
 
   it('carries on past a failure and a restart, and a retry does no photo twice', async () => {
@@ -250,7 +284,7 @@ describe('a batch', () => {
     for (const id of [edited, reverted]) await saveEdit(owner, id, { exposure: -1 });
     await revert(reverted, null);
     const putBack = await loseOriginal(server, owner, lost);
-    const { jobId } = await batch(eventId);
+    const { jobId } = await batch(eventId, 'kept', { includeHandEdited: true });
     await finished(owner, jobId);
     await putBack();
     const since = await saveEdit(owner, editedSince, { exposure: -1 });

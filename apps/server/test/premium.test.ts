@@ -78,8 +78,10 @@ describe('the Premium gates', () => {
       expect(await versionsOf(account, id)).toMatchObject({ currentEditId: made.id, edits: [{ params }] });
       const started = await account.api('POST /events/:id/batch', {
         params: { id: eventId },
-        body: { presetId: preset.id, scope: 'all' },
+        body: { presetId: preset.id, scope: 'all', includeHandEdited: true },
       });
+      const skinOnly = { params: { id: eventId }, body: { params: { smooth: 50 }, scope: 'all' } };
+      await expect(account.api('POST /events/:id/batch', skinOnly)).rejects.toMatchObject({ status: 402 });
       expect(started.skipped).toEqual(['smooth']);
       await finished(account, started.jobId);
       expect((await versionsOf(account, id)).edits[0]).toMatchObject({

@@ -5,6 +5,9 @@ import { hasPremium, type Plan } from './rules';
 export const PREMIUM_EDIT_SETTINGS = ['smooth', 'wrinkle', 'bgClean'] as const;
 export type PremiumEditSetting = (typeof PREMIUM_EDIT_SETTINGS)[number];
 
+/** A step that found no face, or a cleanup that could not tell the people from the background. */
+export type IdleStep = PremiumEditSetting | 'unsureOutline';
+
 export type PremiumFeature = PremiumEditSetting | 'watermark' | 'customBanner' | 'customDomain';
 
 export const PREMIUM_FEATURE_NAMES: Record<PremiumFeature, string> = {
@@ -90,6 +93,10 @@ export function skippedMessage(skipped: readonly PremiumEditSetting[]): string {
   return `${listFeatures(skipped)} ${skipped.length > 1 ? 'are' : 'is'} left out, because Premium has ended.`;
 }
 
-export function noFaceMessage(steps: readonly PremiumEditSetting[]): string {
-  return `${listFeatures(steps)} did nothing, because no clear face was found.`;
+export function idleMessages(idle: readonly IdleStep[]): string[] {
+  const faceless = idle.filter((step) => step !== 'unsureOutline');
+  const messages =
+    faceless.length > 0 ? [`${listFeatures(faceless)} did nothing, because no clear face was found.`] : [];
+  if (!idle.includes('unsureOutline')) return messages;
+  return [...messages, 'Background cleanup did nothing, because it could have damaged someone in this photo.'];
 }

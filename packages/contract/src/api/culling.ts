@@ -6,10 +6,14 @@ import { sensitivity } from './events';
 import { jobStarted } from './jobs';
 import { photo } from './photos';
 
+const region = z
+  .object({ x: z.number(), y: z.number(), width: z.number(), height: z.number() })
+  .describe('From 0 to 1 across the upright photo');
+
 export const judgedFace = z.object({
-  box: z
-    .object({ x: z.number(), y: z.number(), width: z.number(), height: z.number() })
-    .describe('From 0 to 1 across the upright photo'),
+  box: region,
+  eyeBand: region.optional(),
+  focus: z.enum(['sharp', 'soft']).optional().describe("Of the eyes at 100%, once the camera's own file is there"),
   eyes: z.enum(['open', 'closed', 'unclear']),
   allowance: z
     .enum(['laugh', 'kiss', 'glance', 'group'])
@@ -44,7 +48,7 @@ export type CullRequest = z.infer<typeof cullRequest>;
 export const photoVerdict = z.object({
   sensitivity: sensitivity.describe("The level that decided it, or the event's while it is unculled"),
   evidence: cullEvidence.nullable(),
-  burst: z.array(photo.extend({ evidence: cullEvidence })),
+  burst: z.array(photo.extend({ evidence: cullEvidence, picked: z.boolean() })),
 });
 export type PhotoVerdict = z.infer<typeof photoVerdict>;
 

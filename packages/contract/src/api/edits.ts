@@ -60,7 +60,9 @@ export const edit = z.object({
   becomesCurrent: z.boolean().describe('False once a later save or revert has taken its place'),
   skipped,
   notes,
+  jobId: id.describe('Retry it if the edit has failed'),
   thumbUrl: z.string().nullable(),
+  fullUrl: z.string().nullable(),
   createdAt: timestamp,
 });
 export type Edit = z.infer<typeof edit>;
@@ -86,9 +88,19 @@ export const batchScope = z.enum(['kept', 'all']);
 export type BatchScope = z.infer<typeof batchScope>;
 
 export const newBatch = z
-  .object({ params: editParams.optional(), presetId: id.optional(), scope: batchScope })
+  .strictObject({
+    params: editParams.optional(),
+    presetId: id.optional(),
+    scope: batchScope,
+    includeHandEdited: z.boolean().optional().describe('Also replace versions that were saved in the Editor'),
+    includeFinished: z.boolean().optional().describe('Also retouch photos that were finished in another program'),
+  })
   .refine(({ params, presetId }) => !params !== !presetId, 'Give either params or presetId.');
 export type NewBatch = z.infer<typeof newBatch>;
+
+/** The photos that a batch leaves as they are, unless it is asked for them. */
+export const ownWork = z.object({ handEdited: z.int(), finished: z.int() });
+export type OwnWork = z.infer<typeof ownWork>;
 
 export const batch = z.object({
   jobId: id,
@@ -96,7 +108,10 @@ export const batch = z.object({
   scope: batchScope,
   skipped,
   ending: z.enum(['stopped', 'undone']).nullable().describe('Null for one that was left to run'),
-  withoutFace: z.int().describe('Photos in which the portrait steps found nobody to work on'),
+  leftAlone: ownWork,
+  untouched: z.int().describe('Skipped, because the settings could do nothing to them'),
+  withoutFace: z.int().describe('Retouched photos in which the portrait steps found nobody to work on'),
+  withoutCleanup: z.int().describe('Retouched photos whose background could not be cleaned safely'),
   createdAt: timestamp,
 });
 export type Batch = z.infer<typeof batch>;
@@ -109,7 +124,7 @@ export const editRoutes = {
     reply: z.object({ edit, jobId: id }),
   },
   'GET /photos/:id/edits': {
-    summary: "A photo's versions, newest first",
+    summary: 'The versions of the picture that a photo shows, newest first',
     access: 'photo',
     reply: z.object({
       edits: z.array(edit),
@@ -152,12 +167,12 @@ export const editRoutes = {
     summary: 'Give every photo in the scope a new version',
     access: 'event',
     body: newBatch,
-    reply: jobStarted.extend({ skipped }),
+    reply: jobStarted.extend({ skipped, leftAlone: ownWork }),
   },
   'GET /events/:id/batch': {
-    summary: "The event's latest batch",
+    summary: "The event's latest batch, and what a new one would leave alone",
     access: 'event',
-    reply: z.object({ batch: batch.nullable() }),
+    reply: z.object({ batch: batch.nullable(), ownWork: z.record(batchScope, ownWork) }),
   },
   'POST /jobs/:id/retry': {
     summary: 'Try the failed photos of a batch or an edit again, as the same job',

@@ -6,10 +6,8 @@ import { smallCopy } from '../image/small-copy';
 import type { ImageSource } from '../image/source';
 import type { Embedder } from '../models/manifest';
 import { assess, type Assessment } from './assess';
+import { ANALYSIS_VERSION } from './version';
 import { workingCopy } from './working-copy';
-
-/** Raise it when scores or signatures change meaning. */
-const PIPELINE_VERSION = 1;
 
 export interface AnalyseInput {
   source: ImageSource;
@@ -36,7 +34,7 @@ export async function analyse({ source, embedder }: AnalyseInput): Promise<Analy
   const small = await smallCopy(image);
   const faces = await findFaces(image, small);
   return {
-    version: PIPELINE_VERSION,
+    version: ANALYSIS_VERSION,
     width: opened.width,
     height: opened.height,
     preview: await encodePreview(image),

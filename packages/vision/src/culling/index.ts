@@ -1,4 +1,6 @@
 export type { Analysis } from '../analysis/analyse';
+export { ANALYSIS_VERSION } from '../analysis/version';
 export * from './bursts';
+export { hasMissedFocus } from './focus';
 export { isNearIdentical } from './signature';
 export * from './verdicts';

@@ -1,5 +1,6 @@
 import type { Scores } from '@gallery/contract';
 import { CULL_THRESHOLDS, type CullReason, SENSITIVITIES, type Sensitivity } from '@gallery/contract/rules';
+import { focusScore, isPlainlySofter } from './focus';
 
 export interface Verdict {
   cullState: 'kept' | 'rejected';
@@ -15,6 +16,8 @@ export interface Contender {
   override: Verdict['cullState'] | null;
   /** The photographer chose this frame to stand for its burst. */
   picked: boolean;
+  /** The width of the sharpest main face's eye edges at 100%, once that is known. */
+  softness?: number | null;
 }
 
 const FAULTS = ['blur', 'exposure', 'blink'] as const;
@@ -42,29 +45,37 @@ function flaws({ scores: { blink, blur, exposure } }: Contender): number {
  * Frames that pass a stricter level come first. The same frame then wins at every level that it passes,
  * so raising the sensitivity never brings back a frame that a lower one rejected.
  */
-function byMerit(a: Contender, b: Contender): number {
-  return levelsFailed(a) - levelsFailed(b) || flaws(a) - flaws(b);
+function bestOf(frames: Contender[]): Contender | undefined {
+  const fewest = Math.min(...frames.map(levelsFailed));
+  const leading = frames.filter((frame) => levelsFailed(frame) === fewest);
+  const sharpest = Math.min(...leading.map(({ softness }) => softness ?? Infinity));
+  const inFocus = leading.filter(({ softness }) => !softness || !isPlainlySofter(softness, sharpest));
+  return inFocus.sort((a, b) => flaws(a) - flaws(b))[0];
 }
 
 function winnerOf(frames: Contender[]): Contender | undefined {
   return (
     frames.find(({ picked, override }) => picked && override === 'kept') ??
-    frames
-      .filter(({ scores, sensitivity, override }) => override !== 'rejected' && passes(scores, sensitivity))
-      .sort(byMerit)[0]
+    bestOf(frames.filter(({ scores, sensitivity, override }) => override !== 'rejected' && passes(scores, sensitivity)))
   );
+}
+
+function withFocus(frame: Contender): Contender {
+  const { scores, softness } = frame;
+  return softness ? { ...frame, scores: { ...scores, blur: Math.max(scores.blur, focusScore(softness)) } } : frame;
 }
 
 /**
  * The verdicts of one burst's frames in capture order, or of a lone photo, leaving out those with an override.
- * Keeping an extra frame by override does not cost the best frame its place.
+ * Each comes with the scores that it rests on. Keeping an extra frame by override does not cost the best frame its place.
  */
-export function decideBurst(frames: Contender[]): Map<string, Verdict> {
+export function decideBurst(measured: Contender[]): Map<string, Verdict & { scores: Scores }> {
+  const frames = measured.map(withFocus);
   const winner = winnerOf(frames);
-  const verdicts = new Map<string, Verdict>();
+  const verdicts = new Map<string, Verdict & { scores: Scores }>();
   for (const frame of frames) {
     if (frame.override) continue;
-    const alone = judgeScores(frame.scores, frame.sensitivity);
+    const alone = { ...judgeScores(frame.scores, frame.sensitivity), scores: frame.scores };
     const isDuplicate = alone.cullState === 'kept' && frame !== winner;
     verdicts.set(frame.id, isDuplicate ? { ...alone, cullState: 'rejected', cullReason: 'duplicate' } : alone);
   }

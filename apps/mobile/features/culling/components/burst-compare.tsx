@@ -29,7 +29,13 @@ const EXTENSION = /\.\w+$/;
 function FrameBadge({ frame }: { frame: Frame }): ReactElement {
   if (frame.cullState === 'pending') return <Badge label="Not culled" />;
   if (frame.cullState === 'kept') {
-    return <Badge label={frame.userOverride ? 'Your pick' : 'Kept'} tone="success" icon={Check} />;
+    return (
+      <Badge
+        label={frame.picked ? 'Your pick' : frame.userOverride ? 'Kept by you' : 'Kept'}
+        tone="success"
+        icon={Check}
+      />
+    );
   }
   return <Badge tone="danger" {...(frame.cullReason ? REASONS[frame.cullReason] : { label: 'Rejected', icon: X })} />;
 }

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Sensitivity } from '@gallery/contract';
 import { decideBurst, type Contender } from '@gallery/vision';
 import type { MemberRow, VerdictRow } from './repository';
@@ -14,25 +15,32 @@ export const isKeptByHand = ({ userOverride, cullState }: MemberRow): boolean =>
 
 function toContenders(member: MemberRow, sensitivity: Sensitivity | null): Contender[] {
   if (member.deleted || !sensitivity) return [];
-  const override = member.userOverride ? (isKeptByHand(member) ? 'kept' : 'rejected') : null;
-  return [{ id: member.id, scores: member.scores, sensitivity, override, picked: member.picked ?? false }];
+  const { id, measured: scores, softness, picked } = member;
+  const override = isKeptByHand(member) ? 'kept' : member.userOverride ? 'rejected' : null;
+  return [{ id, scores, softness, sensitivity, override, picked: picked ?? false }];
 }
 
 /** How a burst's frames should stand, each at its own sensitivity unless one is given for all. */
 export function settleBurst(burst: MemberRow[], sensitivity?: Sensitivity): VerdictRow[] {
   const verdicts = decideBurst(burst.flatMap((member) => toContenders(member, sensitivity ?? member.sensitivity)));
   const isBurst = burst.filter(({ deleted }) => !deleted).length > 1;
-  return burst.map(({ id, cullState, cullReason, cullScore, leadId, deleted }) => ({
-    id,
-    burstId: isBurst && !deleted ? leadId : null,
-    ...(verdicts.get(id) ?? { cullState, cullReason, cullScore }),
-  }));
+  return burst.map((member) => {
+    const { id, cullState, cullReason, cullScore, scores, leadId, deleted } = member;
+    return {
+      id,
+      burstId: isBurst && !deleted ? leadId : null,
+      ...(verdicts.get(id) ?? { cullState, cullReason, cullScore, scores }),
+      ...(member.spared && verdicts.has(id) && { cullState: 'kept', cullReason: null }),
+    };
+  });
 }
 
-const COLUMNS = ['cullState', 'cullReason', 'cullScore', 'burstId'] as const;
+const COLUMNS = ['cullState', 'cullReason', 'cullScore', 'burstId', 'scores'] as const;
 
 export function changedVerdicts(members: MemberRow[]): VerdictRow[] {
   return intoBursts(members).flatMap((burst) =>
-    settleBurst(burst).filter((verdict, index) => COLUMNS.some((column) => verdict[column] !== burst[index]![column])),
+    settleBurst(burst).filter((verdict, index) =>
+      COLUMNS.some((column) => !isDeepStrictEqual(verdict[column], burst[index]![column])),
+    ),
   );
 }

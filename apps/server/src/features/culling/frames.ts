@@ -1,16 +1,35 @@
 import { BURST_WINDOW_MS, type CullEvidence } from '@gallery/contract';
 import { MAX_BURST_FRAMES } from '@gallery/vision';
-import { sql, type Insertable } from 'kysely';
+import { sql, type Insertable, type Selectable, type Updateable } from 'kysely';
 import { anyOf } from '../../db/any-of';
 import type { Db, Tx } from '../../db/tables';
 import type { PhotoRow } from '../photos/tables';
-import type { CullFramesTable, Place } from './tables';
+import type { CullFramesTable, Place, Reading } from './tables';
 
 const FRAME = ['photoId', 'eventId', 'cameraId', 'cameraTime', 'tieBreak', 'leadId', 'signature'] as const;
 export type FrameRow = Pick<CullFramesTable, (typeof FRAME)[number]>;
 
 export async function insertFrame(tx: Tx, frame: Insertable<CullFramesTable>): Promise<void> {
   await tx.insertInto('cullFrames').values(frame).execute();
+}
+
+export function findFrame(db: Db, photoId: string): Promise<Selectable<CullFramesTable> | undefined> {
+  return db.selectFrom('cullFrames').selectAll().where('photoId', '=', photoId).executeTakeFirst();
+}
+
+export async function updateFrame(tx: Tx, photoId: string, changes: Updateable<CullFramesTable>): Promise<void> {
+  await tx.updateTable('cullFrames').set(changes).where('photoId', '=', photoId).execute();
+}
+
+export async function shelvedReadings(db: Db, photoIds: string[]): Promise<Map<string, Reading>> {
+  const query = db.selectFrom('cullFrames').select(['photoId', 'shelved']).where('photoId', '=', anyOf(photoIds));
+  const rows = await query.where('shelved', 'is not', null).execute();
+  return new Map(
+    rows.map(({ photoId, shelved }) => [
+      photoId,
+      { ...shelved!, signature: Buffer.from(shelved!.signature, 'base64') },
+    ]),
+  );
 }
 
 export function removeFrame(tx: Tx, photoId: string): Promise<FrameRow | undefined> {
@@ -55,12 +74,16 @@ export async function leadsOfEvent(db: Db, eventId: string): Promise<string[]> {
 }
 
 /** The analysed photo and the rest of its burst, in capture order. */
-export async function burstOf(db: Db, photoId: string): Promise<(PhotoRow & { evidence: CullEvidence })[]> {
+export async function burstOf(
+  db: Db,
+  photoId: string,
+): Promise<(PhotoRow & { evidence: CullEvidence; picked: boolean | null })[]> {
   return db
     .selectFrom('cullFrames')
-    .innerJoin('photos', 'photos.id', 'photoId')
+    .innerJoin('photos', 'photos.id', 'cullFrames.photoId')
+    .leftJoin('cullSettings', 'cullSettings.photoId', 'cullFrames.photoId')
     .selectAll('photos')
-    .select('evidence')
+    .select(['evidence', 'picked'])
     .where('leadId', '=', anyOf(await leadsOf(db, [photoId])))
     .orderBy('cullFrames.cameraTime')
     .orderBy('tieBreak')

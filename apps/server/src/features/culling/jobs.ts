@@ -8,9 +8,10 @@ import { defineJob, handle, type JobHandler } from '../../jobs/definition';
 import { inEvent, updateEvent } from '../events/repository';
 import { inSteps } from '../photos/steps';
 import { startProgress, updateProgress } from '../progress/repository';
-import { leadsOf } from './frames';
+import { focusHandler, queueFocus } from './focus';
+import { leadsOf, shelvedReadings } from './frames';
 import { analysedInRun, enrolInRun, unfinishedInRun } from './repository';
-import { decideBursts } from './service';
+import { decideBursts, storeAssessment } from './service';
 
 type Deps = Pick<Context, 'db' | 'jobs'>;
 
@@ -56,8 +57,12 @@ function finishOrWait({ db, jobs }: Deps, run: Run): Promise<void> {
 async function decideAll(deps: Deps, run: Run, signal: AbortSignal): Promise<void> {
   const photoIds = await analysedInRun(deps.db, run.eventId, run.jobId);
   let done = 0;
-  await inSteps(deps.db, run.eventId, photoIds, async (tx, some) => {
+  await inSteps(deps.db, run.eventId, photoIds, async (tx, some, event) => {
     signal.throwIfAborted();
+    for (const [photoId, reading] of await shelvedReadings(tx, some)) {
+      await storeAssessment(tx, event, photoId, reading);
+      await queueFocus(deps.jobs, tx, photoId);
+    }
     await decideBursts(tx, await leadsOf(tx, some));
     done += some.length;
     if (done < photoIds.length) await reportProgress(tx, run, Math.min(done, run.total));
@@ -65,8 +70,9 @@ async function decideAll(deps: Deps, run: Run, signal: AbortSignal): Promise<voi
   await finishOrWait(deps, run);
 }
 
-export function cullingJobs(deps: Deps): JobHandler[] {
+export function cullingJobs(deps: Context): JobHandler[] {
   return [
+    focusHandler(deps),
     handle(decideJob, (run, { signal }) => decideAll(deps, run, signal)),
     handle(awaitJob, async (run, { signal }) => {
       await setTimeout(AWAIT_MS, undefined, { signal });

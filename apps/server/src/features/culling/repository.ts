@@ -1,24 +1,28 @@
 import type { CullRequest, JobProgress, Scores, Sensitivity } from '@gallery/contract';
-import { sql } from 'kysely';
+import { sql, type Updateable } from 'kysely';
 import { anyOf } from '../../db/any-of';
 import type { Db, Tx } from '../../db/tables';
 import type { EventRow } from '../events/tables';
 import type { ProgressRow } from '../progress/tables';
+import { captureOrder } from '../photos/order';
+import { HAS_ARRIVED } from '../photos/repository';
 import type { PhotoRow } from '../photos/tables';
+import type { CullSettingsTable } from './tables';
 
-export type VerdictRow = Pick<PhotoRow, 'id' | 'cullState' | 'cullReason' | 'cullScore' | 'burstId'>;
+export type VerdictRow = Pick<PhotoRow, 'id' | 'cullState' | 'cullReason' | 'cullScore' | 'burstId'> & {
+  scores: Scores;
+};
 
 export interface MemberRow extends VerdictRow {
   leadId: string;
-  scores: Scores;
+  measured: Scores;
+  softness: number | null;
+  spared: boolean | null;
   userOverride: boolean;
   deleted: boolean;
   sensitivity: Sensitivity | null;
   picked: boolean | null;
 }
-
-/** The server holds a file of it. A pair counts from its first file. */
-const HAS_ARRIVED = sql<boolean>`(upload_state = 'uploaded' or thumb_key is not null)`;
 
 /** The photos of these bursts, in capture order. */
 export function findMembers(db: Db, leadIds: string[]): Promise<MemberRow[]> {
@@ -27,7 +31,8 @@ export function findMembers(db: Db, leadIds: string[]): Promise<MemberRow[]> {
     .innerJoin('photos', 'photos.id', 'cullFrames.photoId')
     .leftJoin('cullSettings', 'cullSettings.photoId', 'cullFrames.photoId')
     .select(['id', 'cullState', 'cullReason', 'cullScore', 'burstId', 'scores', 'userOverride', 'deleted'])
-    .select(['leadId', 'sensitivity', 'picked'])
+    .select(['leadId', 'softness', 'sensitivity', 'picked', 'spared'])
+    .select(sql<Scores>`coalesce(measured, scores)`.as('measured'))
     .where('leadId', '=', anyOf(leadIds))
     .orderBy('cullFrames.cameraTime')
     .orderBy('tieBreak')
@@ -39,9 +44,9 @@ export async function storeVerdicts(tx: Tx, verdicts: VerdictRow[]): Promise<voi
   if (verdicts.length === 0) return;
   await sql`
     update photos set cull_state = new."cullState", cull_reason = new."cullReason",
-      cull_score = new."cullScore", burst_id = new."burstId"
+      cull_score = new."cullScore", burst_id = new."burstId", scores = new.scores
     from json_to_recordset(${JSON.stringify(verdicts)}::text::json)
-      as new(id uuid, "cullState" text, "cullReason" text, "cullScore" float8, "burstId" uuid)
+      as new(id uuid, "cullState" text, "cullReason" text, "cullScore" float8, "burstId" uuid, scores jsonb)
     where photos.id = new.id and photos.id = ${anyOf(verdicts.map(({ id }) => id))}`.execute(tx);
 }
 
@@ -62,7 +67,7 @@ export async function enrolInRun(tx: Tx, eventId: string, runId: string, request
     ), enrolled as (
       insert into cull_settings (photo_id, event_id, sensitivity, run_id)
       select id, ${eventId}, ${request.sensitivity}, ${runId} from covered
-      on conflict (photo_id) do update set sensitivity = excluded.sensitivity, run_id = excluded.run_id
+      on conflict (photo_id) do update set sensitivity = excluded.sensitivity, run_id = excluded.run_id, spared = false
     )
     select count(*) from covered where not deleted`.execute(tx);
   return rows[0]!.count;
@@ -111,9 +116,13 @@ export async function sensitivityOf(db: Db, photoId: string): Promise<Sensitivit
   return (await query.executeTakeFirst())?.sensitivity;
 }
 
-export async function setPicked(tx: Tx, photoIds: string[], picked: boolean): Promise<void> {
+export async function updateSettings(
+  tx: Tx,
+  photoIds: string[],
+  changes: Updateable<CullSettingsTable>,
+): Promise<void> {
   if (photoIds.length === 0) return;
-  await tx.updateTable('cullSettings').set({ picked }).where('photoId', '=', anyOf(photoIds)).execute();
+  await tx.updateTable('cullSettings').set(changes).where('photoId', '=', anyOf(photoIds)).execute();
 }
 
 export interface VerdictCount extends Pick<PhotoRow, 'cullState' | 'cullReason' | 'userOverride' | 'analysis'> {

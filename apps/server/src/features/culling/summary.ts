@@ -18,7 +18,12 @@ import {
 
 /** The very rule of a run, with nothing stored. */
 function preview(bursts: MemberRow[][], level: Sensitivity): CullSummary['levels'][Sensitivity] {
-  const verdicts = bursts.flatMap((burst) => settleBurst(burst, level));
+  const verdicts = bursts.flatMap((burst) =>
+    settleBurst(
+      burst.map((member) => ({ ...member, spared: false })),
+      level,
+    ),
+  );
   const kept = verdicts.filter(({ cullState }) => cullState === 'kept').length;
   return { kept, rejected: verdicts.length - kept };
 }
@@ -66,6 +71,10 @@ export async function explain(
   return {
     sensitivity: (await sensitivityOf(db, photoId)) ?? event.sensitivity,
     evidence: own?.evidence ?? null,
-    burst: burst.map((frame) => ({ ...photoView(signer, frame), evidence: frame.evidence })),
+    burst: burst.map((frame) => ({
+      ...photoView(signer, frame),
+      evidence: frame.evidence,
+      picked: frame.picked ?? false,
+    })),
   };
 }

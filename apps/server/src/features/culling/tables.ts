@@ -1,6 +1,6 @@
-import type { CullEvidence, Sensitivity } from '@gallery/contract';
+import type { CullEvidence, Scores, Sensitivity } from '@gallery/contract';
 import type { Generated } from 'kysely';
-import type { Json } from '../../db/tables';
+import type { Json, OptionalJson } from '../../db/tables';
 
 /** Where a frame stands among its camera's. The camera's own clock is used, so a correction moves no burst. */
 export interface Place {
@@ -12,6 +12,13 @@ export interface Place {
   tieBreak: string;
 }
 
+export interface Reading {
+  version: number;
+  scores: Scores;
+  evidence: CullEvidence;
+  signature: Uint8Array;
+}
+
 /** What analysis found. */
 export interface CullFramesTable extends Place {
   photoId: string;
@@ -20,6 +27,11 @@ export interface CullFramesTable extends Place {
   pipelineVersion: number;
   signature: Uint8Array;
   evidence: Json<CullEvidence>;
+  /** The photo's own scores may add what its burst and its focus show. Null where they are the same. */
+  measured: OptionalJson<Scores | null>;
+  softness: number | null;
+  /** What a newer version of the analysis found, which waits for a re-run. The signature is in base64. */
+  shelved: OptionalJson<(Omit<Reading, 'signature'> & { signature: string }) | null>;
 }
 
 /** What the photographer asked for. A photo without a row is unculled. The rows are narrow, as a run rewrites all. */
@@ -29,6 +41,8 @@ export interface CullSettingsTable {
   sensitivity: Sensitivity;
   runId: string | null;
   picked: Generated<boolean>;
+  /** Guests had it when its focus was found wanting, so it stays until a re-run or a pick. */
+  spared: Generated<boolean>;
 }
 
 declare module '../../db/tables' {

@@ -1,18 +1,41 @@
-import type { BatchScope } from '@gallery/contract';
-import { sql, type Insertable, type Updateable } from 'kysely';
+import type { Batch, BatchScope, NewBatch, OwnWork } from '@gallery/contract';
+import { sql, type Insertable, type RawBuilder, type Updateable } from 'kysely';
 import { anyOf } from '../../db/any-of';
 import type { Db, Tx } from '../../db/tables';
+import { captureOrder } from '../photos/order';
 import type { NewEdit, Showing } from './repository';
 import type { BatchesTable, BatchRow, EditRow } from './tables';
 
-/** One edit for each photo in the scope whose source file has arrived, oldest first. Returns how many. */
-export async function insertBatchEdits(tx: Tx, edit: NewEdit, scope: BatchScope): Promise<number> {
+const IS_FINISHED = sql<boolean>`(shown = 'finished')`;
+/** It shows a version that was saved in the Editor, or is about to. */
+const IS_HAND_EDITED = sql<boolean>`exists (
+  select from edits where photo_id = photos.id and origin = 'hand'
+    and (edits.id = photos.current_edit_id or (state = 'pending' and becomes_current)))`;
+
+/** Those that have a picture. */
+function photosInScope(eventId: string, scope: BatchScope): RawBuilder<unknown> {
+  return sql`photos where event_id = ${eventId} and not deleted and shown is not null
+    and (${scope === 'all'} or cull_state = 'kept')`;
+}
+
+/** A finished photo counts as that alone, even with an edit on top. */
+export async function countOwnWork(db: Db, eventId: string, scope: BatchScope): Promise<OwnWork> {
+  const { rows } = await sql<OwnWork>`
+    select count(*) filter (where ${IS_FINISHED}) as finished,
+      count(*) filter (where not ${IS_FINISHED} and ${IS_HAND_EDITED}) as hand_edited
+    from ${photosInScope(eventId, scope)}`.execute(db);
+  return rows[0]!;
+}
+
+/** One edit for each photo that the batch covers, oldest first. Returns how many. */
+export async function insertBatchEdits(tx: Tx, edit: Omit<NewEdit, 'origin'>, asked: NewBatch): Promise<number> {
+  const { scope, includeFinished = false, includeHandEdited = false } = asked;
   const { numAffectedRows } = await sql`
-    insert into edits (event_id, photo_id, job_id, params, skipped)
-    select event_id, id, ${edit.jobId}::uuid, ${edit.params}::jsonb, ${edit.skipped}::jsonb from photos
-    where event_id = ${edit.eventId} and not deleted and files -> 0 ->> 'uploadState' = 'uploaded'
-      and (${scope === 'all'} or cull_state = 'kept')
-    order by captured_at, id`.execute(tx);
+    insert into edits (event_id, photo_id, job_id, params, skipped, origin)
+    select event_id, id, ${edit.jobId}::uuid, ${edit.params}::jsonb, ${edit.skipped}::jsonb, 'batch'
+    from ${photosInScope(edit.eventId, scope)}
+      and case when ${IS_FINISHED} then ${includeFinished} else ${includeHandEdited} or not ${IS_HAND_EDITED} end
+    order by ${captureOrder()}`.execute(tx);
   return Number(numAffectedRows);
 }
 
@@ -24,11 +47,16 @@ export async function updateBatch(tx: Tx, jobId: string, changes: Updateable<Bat
   await tx.updateTable('batches').set(changes).where('jobId', '=', jobId).execute();
 }
 
-export function latestBatch(db: Db, eventId: string): Promise<(BatchRow & { withoutFace: number }) | undefined> {
+type Remarks = Pick<Batch, 'withoutFace' | 'withoutCleanup'>;
+
+export function latestBatch(db: Db, eventId: string): Promise<(BatchRow & Remarks) | undefined> {
+  const count = (idle: RawBuilder<boolean>) =>
+    sql<number>`(select count(*) from edits where job_id = batches.job_id and ${idle})`;
   return db
     .selectFrom('batches')
     .selectAll()
-    .select(sql<number>`(select count(*) from edits where job_id = batches.job_id and idle <> '[]')`.as('withoutFace'))
+    .select(count(sql`idle - 'unsureOutline' <> '[]'`).as('withoutFace'))
+    .select(count(sql`idle @> '["unsureOutline"]'`).as('withoutCleanup'))
     .where('eventId', '=', eventId)
     .orderBy('createdAt', 'desc')
     .limit(1)
@@ -52,7 +80,7 @@ export async function replacedBy(tx: Tx, jobId: string, photoIds: string[]): Pro
     .selectFrom('photos')
     .innerJoin('edits', 'edits.id', 'photos.currentEditId')
     .leftJoin('edits as earlier', 'earlier.id', 'edits.replacedEditId')
-    .select(['edits.photoId', 'edits.eventId', 'earlier.id', 'earlier.remadeFrom'])
+    .select(['edits.photoId', 'edits.eventId', 'earlier.id', 'earlier.remadeFrom', 'earlier.sourceKey'])
     .where('photos.id', '=', anyOf(photoIds))
     .where('edits.photoId', '=', anyOf(photoIds))
     .where('edits.jobId', '=', jobId)

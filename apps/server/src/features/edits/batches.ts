@@ -1,7 +1,15 @@
-import type { NewBatch } from '@gallery/contract';
+import {
+  NEUTRAL_EDIT,
+  PREMIUM_REQUIRED,
+  premiumRequiredMessage,
+  sameEdit,
+  type EditParams,
+  type NewBatch,
+  type OwnWork,
+} from '@gallery/contract';
 import type { Context } from '../../context';
 import type { Db } from '../../db/tables';
-import { notFound } from '../../errors';
+import { notFound, Refusal } from '../../errors';
 import type { RateRule } from '../../rate-limits';
 import type { UserRow } from '../accounts/tables';
 import { gateEdit, type AllowedEdit } from '../billing/gate';
@@ -12,6 +20,7 @@ import { startProgress, updateProgress } from '../progress/repository';
 import type { ProgressRow } from '../progress/tables';
 import {
   bypassBatch,
+  countOwnWork,
   dropEdits,
   insertBatch,
   insertBatchEdits,
@@ -33,23 +42,44 @@ const BATCHES: RateRule = {
   message: 'Too many batches. Try again later.',
 };
 
+function usableSettings(user: UserRow, params: EditParams): AllowedEdit {
+  const allowed = gateEdit(user, params);
+  if (!sameEdit(allowed.params, NEUTRAL_EDIT)) return allowed;
+  if (allowed.skipped.length > 0)
+    throw new Refusal('needs-plan', PREMIUM_REQUIRED, premiumRequiredMessage(allowed.skipped));
+  throw new Refusal('invalid', 'no_settings', 'These settings would change nothing.');
+}
+
 export async function startBatch(
   { db, jobs, limits }: Parts,
   user: UserRow,
   eventId: string,
-  { params, presetId, scope }: NewBatch,
-): Promise<{ jobId: string; skipped: AllowedEdit['skipped'] }> {
+  asked: NewBatch,
+): Promise<{ jobId: string; skipped: AllowedEdit['skipped']; leftAlone: OwnWork }> {
+  const { params, presetId, scope } = asked;
   const preset = presetId ? await usablePreset(db, user.id, presetId) : null;
-  const allowed = gateEdit(user, preset?.params ?? params!);
+  const allowed = usableSettings(user, preset?.params ?? params!);
   const settings = settingColumns(allowed);
   await limits.take(BATCHES, user.id);
   return inEvent(db, eventId, async (tx) => {
     const job = await startProgress(tx, { eventId, kind: 'batch', total: 0 });
-    const total = await insertBatchEdits(tx, { eventId, jobId: job.id, ...settings }, scope);
+    const { handEdited, finished } = await countOwnWork(tx, eventId, scope);
+    const leftAlone = {
+      handEdited: asked.includeHandEdited ? 0 : handEdited,
+      finished: asked.includeFinished ? 0 : finished,
+    };
+    const total = await insertBatchEdits(tx, { eventId, jobId: job.id, ...settings }, asked);
     await updateProgress(tx, job.id, { total, state: total > 0 ? 'running' : 'done' });
-    await insertBatch(tx, { jobId: job.id, eventId, presetName: preset?.name, scope, skipped: settings.skipped });
+    await insertBatch(tx, {
+      jobId: job.id,
+      eventId,
+      presetName: preset?.name,
+      scope,
+      skipped: settings.skipped,
+      leftAlone: JSON.stringify(leftAlone),
+    });
     await queueRenders(jobs, tx, job);
-    return { jobId: job.id, skipped: allowed.skipped };
+    return { jobId: job.id, skipped: allowed.skipped, leftAlone };
   });
 }
 
@@ -58,7 +88,7 @@ export function retryFailures({ db, jobs }: Parts, user: UserRow, job: ProgressR
   return inEvent(db, job.eventId, async (tx) => {
     const [failed] = await editsOfJob(tx, job.id, 'failed', 1);
     if (!failed) return;
-    const allowed = gateEdit(user, failed.params);
+    const allowed = usableSettings(user, failed.params);
     const lapsed = allowed.skipped.length > 0 ? settingColumns(allowed) : null;
     if (lapsed) await updateBatch(tx, job.id, { skipped: lapsed.skipped });
     await reopenFailedEdits(tx, job.id, lapsed ?? {});

@@ -1,4 +1,4 @@
-import { PREVIEW_REPLACED, type EditParams, type EditPreview } from '@gallery/contract';
+import { idleMessages, PREVIEW_REPLACED, type EditParams, type EditPreview } from '@gallery/contract';
 import { asBuffer, isFileFault } from '@gallery/vision';
 import type { Context } from '../../context';
 import { Refusal } from '../../errors';
@@ -7,7 +7,6 @@ import type { UserRow } from '../accounts/tables';
 import { gateEdit } from '../billing/gate';
 import type { PhotoRow } from '../photos/tables';
 import { requireSource } from './service';
-import { notesOn } from './view';
 
 const PREVIEWS: RateRule = {
   name: 'previews',
@@ -35,7 +34,11 @@ export function createPreviewer({ store, vision, limits }: Pick<Context, 'store'
     try {
       // The original is fetched only when the thread does not hold its smaller copy.
       const { preview, idle } = (await render()) ?? (await store.withLocalFile(key, render))!;
-      return { image: `data:image/jpeg;base64,${asBuffer(preview).toString('base64')}`, skipped, notes: notesOn(idle) };
+      return {
+        image: `data:image/jpeg;base64,${asBuffer(preview).toString('base64')}`,
+        skipped,
+        notes: idleMessages(idle),
+      };
     } catch (error) {
       throw isFileFault(error) ? new Refusal('unusable', error.code, error.message) : error;
     } finally {

@@ -6,7 +6,7 @@ import { AWAITS_ANALYSIS } from '../photos/repository';
 import { editKeys, type KeyedEdit } from './keys';
 import type { EditRow, EditsTable } from './tables';
 
-export type NewEdit = Pick<Insertable<EditsTable>, 'eventId' | 'jobId' | 'params' | 'skipped'>;
+export type NewEdit = Pick<Insertable<EditsTable>, 'eventId' | 'jobId' | 'params' | 'skipped' | 'origin'>;
 
 export function insertEdit(tx: Tx, edit: NewEdit & { photoId: string }): Promise<EditRow> {
   return tx.insertInto('edits').values(edit).returningAll().executeTakeFirstOrThrow();
@@ -16,7 +16,7 @@ export function findEdit(db: Db, id: string): Promise<EditRow | undefined> {
   return db.selectFrom('edits').selectAll().where('id', '=', id).executeTakeFirst();
 }
 
-/** One query, so that an edit is never seen finished beside the version that it replaced. */
+/** Those of the picture that it shows. One query, so that an edit is never seen done beside the one that it replaced. */
 export async function editsOfPhoto(
   db: Db,
   photoId: string,
@@ -27,6 +27,7 @@ export async function editsOfPhoto(
     .selectAll('edits')
     .select('photos.currentEditId')
     .where('photoId', '=', photoId)
+    .where(sql<boolean>`(state <> 'done' or edits.finished_sha256 is not distinct from photos.finished_sha256)`)
     .orderBy('position', 'desc')
     .execute();
   return { rows, currentEditId: rows[0]?.currentEditId ?? null };
@@ -49,17 +50,37 @@ export async function updateEdit(tx: Tx, id: string, changes: Updateable<EditsTa
 export interface Showing {
   photoId: string;
   /** Null for the original. */
-  edit: KeyedEdit | null;
+  edit: (KeyedEdit & Pick<EditRow, 'sourceKey'>) | null;
 }
 
 export async function showEdits(tx: Tx, showings: Showing[]): Promise<void> {
-  const looks = showings.map(({ photoId, edit }) => ({ photoId, editId: edit?.id, ...(edit && editKeys(edit)) }));
+  const looks = showings.map(({ photoId, edit }) => ({
+    photoId,
+    editId: edit?.id,
+    sourceKey: edit?.sourceKey,
+    ...(edit && editKeys(edit)),
+  }));
   await sql`
     update photos set current_edit_id = "editId", edit_output_key = "editOutputKey",
-      edit_preview_key = "editPreviewKey", edit_thumb_key = "editThumbKey"
+      edit_preview_key = "editPreviewKey", edit_thumb_key = "editThumbKey",
+      edit_source_key = "sourceKey"
     from json_to_recordset(${JSON.stringify(looks)}::text::json)
-      as look("photoId" uuid, "editId" uuid, "editOutputKey" text, "editPreviewKey" text, "editThumbKey" text)
+      as look("photoId" uuid, "editId" uuid, "sourceKey" text,
+        "editOutputKey" text, "editPreviewKey" text, "editThumbKey" text)
     where id = "photoId" and id = ${anyOf(showings.map(({ photoId }) => photoId))}`.execute(tx);
+}
+
+export async function showEditError(tx: Tx, photoId: string, editError: string | null): Promise<void> {
+  await tx.updateTable('photos').set({ editError }).where('id', '=', photoId).execute();
+}
+
+export async function skipEdit(tx: Tx, { id, jobId }: EditRow): Promise<void> {
+  await tx.deleteFrom('edits').where('id', '=', id).execute();
+  await tx
+    .updateTable('batches')
+    .set({ untouched: sql`untouched + 1` })
+    .where('jobId', '=', jobId)
+    .execute();
 }
 
 export async function reopenFailedEdits(tx: Tx, jobId: string, changes: Updateable<EditsTable>): Promise<void> {

@@ -3,7 +3,7 @@ import { ownedPhoto } from '../../http/guards';
 import { ownerImageUrl } from '../../store/media-urls';
 import { photoView } from '../photos/view';
 import { ownedJob } from '../progress/service';
-import { latestBatch } from './batch-repository';
+import { countOwnWork, latestBatch } from './batch-repository';
 import { retryFailures, startBatch, stopBatch, undoBatch } from './batches';
 import { editJobs } from './jobs';
 import { createPreviewer } from './previews';
@@ -37,14 +37,17 @@ export const edits: Feature = {
     route('POST /photos/:id/edit-preview', ({ user, photo, body }) => preview(user, photo, body.params));
 
     route('POST /photos/:id/revert', async ({ photo, body }) =>
-      photoView(signer, await revert(db, photo, body.editId)),
+      photoView(signer, await revert(context, photo, body.editId)),
     );
 
     route('POST /events/:id/batch', ({ user, event, body }) => startBatch(context, user, event.id, body));
 
     route('GET /events/:id/batch', async ({ event }) => {
       const batch = await latestBatch(db, event.id);
-      return { batch: batch ? { ...batch, createdAt: batch.createdAt.toISOString() } : null };
+      return {
+        batch: batch ? { ...batch, createdAt: batch.createdAt.toISOString() } : null,
+        ownWork: { kept: await countOwnWork(db, event.id, 'kept'), all: await countOwnWork(db, event.id, 'all') },
+      };
     });
 
     route('POST /jobs/:id/retry', async ({ user, params }) => {

@@ -1,6 +1,6 @@
 import type { EditParams } from '@gallery/contract';
 import type { Context } from '../../context';
-import type { Db } from '../../db/tables';
+import type { Tx } from '../../db/tables';
 import { Refusal, notFound } from '../../errors';
 import type { RateRule } from '../../rate-limits';
 import type { UserRow } from '../accounts/tables';
@@ -9,8 +9,8 @@ import { inEvent } from '../events/repository';
 import { findPhoto } from '../photos/repository';
 import type { PhotoRow } from '../photos/tables';
 import { startProgress } from '../progress/repository';
-import { queueRenders } from './queueing';
-import { findEdit, insertEdit, outrankEdits, showEdits } from './repository';
+import { queueRemake, queueRenders } from './queueing';
+import { editsOfPhoto, insertEdit, outrankEdits, showEditError, showEdits } from './repository';
 import type { EditRow } from './tables';
 
 type Parts = Pick<Context, 'db' | 'jobs' | 'limits'>;
@@ -21,9 +21,8 @@ export function settingColumns({ params, skipped }: AllowedEdit): { params: stri
   return { params: JSON.stringify(params), skipped: JSON.stringify(skipped) };
 }
 
-/** A pair is edited from its JPEG, which is listed first. */
 export function requireSource(photo: PhotoRow): void {
-  if (photo.files[0]?.uploadState === 'uploaded') return;
+  if (photo.shown || photo.uploadState === 'uploaded') return;
   throw new Refusal('conflict', 'not_uploaded', 'This photo has not finished uploading.');
 }
 
@@ -40,17 +39,27 @@ export async function saveEdit(
   return inEvent(db, eventId, async (tx) => {
     const job = await startProgress(tx, { eventId, kind: 'edit', total: 1 });
     await queueRenders(jobs, tx, job);
-    return insertEdit(tx, { eventId, photoId, jobId: job.id, ...settingColumns(allowed) });
+    return insertEdit(tx, { eventId, photoId, jobId: job.id, origin: 'hand', ...settingColumns(allowed) });
   });
 }
 
-/** Renders nothing, so a version made under Premium can be shown again after a lapse. */
-export function revert(db: Db, photo: PhotoRow, editId: string | null): Promise<PhotoRow> {
+/** Whatever was still being rendered, or had failed, gives way to this choice. */
+export async function chooseVersion(tx: Tx, photoId: string, edit: EditRow | null): Promise<void> {
+  await outrankEdits(tx, photoId);
+  await showEdits(tx, [{ photoId, edit }]);
+  await showEditError(tx, photoId, null);
+}
+
+/** No plan is checked, so a version made under Premium can be shown again after a lapse. */
+export function revert({ db, jobs }: Parts, photo: PhotoRow, editId: string | null): Promise<PhotoRow> {
   return inEvent(db, photo.eventId, async (tx) => {
-    const edit = editId === null ? null : await findEdit(tx, editId);
-    if (edit !== null && (edit?.photoId !== photo.id || edit.state !== 'done')) throw notFound('The version');
-    await outrankEdits(tx, photo.id);
-    await showEdits(tx, [{ photoId: photo.id, edit }]);
-    return (await findPhoto(tx, photo.id))!;
+    const { rows } = await editsOfPhoto(tx, photo.id);
+    const edit = editId === null ? null : rows.find(({ id, state }) => id === editId && state === 'done');
+    if (edit === undefined) throw notFound('The version');
+    await chooseVersion(tx, photo.id, edit);
+    const shown = (await findPhoto(tx, photo.id))!;
+    // The camera's file may have come while a finished picture was shown.
+    if (edit?.sourceKey && edit.sourceKey !== shown.storageKey) await queueRemake(jobs, tx, photo.id);
+    return shown;
   });
 }

@@ -1,4 +1,4 @@
-import type { Batch, BatchScope, Edit, EditParams, PremiumEditSetting } from '@gallery/contract';
+import type { Batch, BatchScope, Edit, EditParams, IdleStep, OwnWork, PremiumEditSetting } from '@gallery/contract';
 import type { Generated, Selectable } from 'kysely';
 import type { Json, OptionalJson } from '../../db/tables';
 
@@ -11,8 +11,8 @@ export interface EditsTable {
   jobId: string;
   params: Json<EditParams>;
   skipped: Json<PremiumEditSetting[]>;
-  /** The steps that found no face. */
-  idle: OptionalJson<PremiumEditSetting[]>;
+  origin: 'hand' | 'batch' | 'arrival';
+  idle: OptionalJson<IdleStep[]>;
   state: Generated<Edit['state']>;
   error: string | null;
   /** Of the full-size file, for the account's storage figure. */
@@ -21,7 +21,11 @@ export interface EditsTable {
   becomesCurrent: Generated<boolean>;
   /** What the photo showed until this took its place, for undoing a batch. Null for the original. */
   replacedEditId: string | null;
-  /** The key of the original that it was rendered from again, after its photo's had changed. */
+  /** The finished picture that it was made on. Null for the camera's. */
+  finishedSha256: string | null;
+  /** The file that it was last rendered from. Null before that, and where that was not recorded. */
+  sourceKey: string | null;
+  /** The same, once it has been rendered again: it then names the edit's files. */
   remadeFrom: string | null;
   createdAt: Generated<Date>;
 }
@@ -33,6 +37,8 @@ export interface BatchesTable {
   scope: BatchScope;
   ending: Batch['ending'];
   skipped: Json<PremiumEditSetting[]>;
+  leftAlone: Json<OwnWork>;
+  untouched: Generated<number>;
   createdAt: Generated<Date>;
 }
 

@@ -37,3 +37,8 @@ export function deletePresetRow(db: Db, ownerId: string, id: string): Promise<{ 
     .returning('id')
     .executeTakeFirst();
 }
+
+export async function stopApplyingOnArrival(tx: Tx, ownerId: string, id: string): Promise<void> {
+  const update = tx.updateTable('events').set({ arrivalPresetId: null });
+  await update.where('ownerId', '=', ownerId).where('arrivalPresetId', '=', id).execute();
+}

@@ -4,7 +4,14 @@ import { Refusal, notFound } from '../../errors';
 import type { UserRow } from '../accounts/tables';
 import { gateEdit } from '../billing/gate';
 import { BUILT_IN_PRESETS } from './built-in';
-import { changingPresets, deletePresetRow, insertPreset, ownPresets, updatePresetName } from './repository';
+import {
+  changingPresets,
+  deletePresetRow,
+  insertPreset,
+  ownPresets,
+  stopApplyingOnArrival,
+  updatePresetName,
+} from './repository';
 
 export async function listPresets(db: Db, userId: string): Promise<Preset[]> {
   return [...BUILT_IN_PRESETS, ...(await ownPresets(db, userId))];
@@ -14,6 +21,11 @@ export async function usablePreset(db: Db, userId: string, id: string): Promise<
   const preset = (await listPresets(db, userId)).find((candidate) => candidate.id === id);
   if (!preset) throw notFound('The preset');
   return preset;
+}
+
+/** For "Apply to new photos": throws unless the preset is the account's, and its plan allows it. */
+export async function requireArrivalPreset(db: Db, user: UserRow, id: string): Promise<void> {
+  gateEdit(user, (await usablePreset(db, user.id, id)).params);
 }
 
 function refuseTakenName(others: Preset[], name: string): void {
@@ -52,5 +64,8 @@ export function renamePreset(db: Db, userId: string, id: string, name: string): 
 
 export async function deletePreset(db: Db, userId: string, id: string): Promise<void> {
   refuseBuiltIn(id);
-  if (!(await deletePresetRow(db, userId, id))) throw notFound('The preset');
+  await changingPresets(db, userId, async (tx) => {
+    if (!(await deletePresetRow(tx, userId, id))) throw notFound('The preset');
+    await stopApplyingOnArrival(tx, userId, id);
+  });
 }

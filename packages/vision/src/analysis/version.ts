@@ -1,0 +1,2 @@
+/** Raise it when scores or signatures change meaning. */
+export const ANALYSIS_VERSION = 1;
