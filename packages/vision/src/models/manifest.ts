@@ -1,7 +1,13 @@
 import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { dirname, resolve } from 'node:path';
+import { fileURLToPath } from 'node:url';
 import { z } from 'zod';
+
+/** Where the build puts the models: in the package's `dist`, or beside the bundled command. */
+export const MODELS_FOLDER = fileURLToPath(
+  new URL(import.meta.url.endsWith('.ts') ? '../../dist/models' : './models', import.meta.url),
+);
 
 /** A model's input is (pixel − mean) × scale, as square planes of red, green and blue. */
 export interface ModelInput {
