@@ -1,0 +1,2 @@
+export * from './kinship';
+export * from './match';

@@ -1,0 +1,64 @@
+import { looksEdited, NAME_TIES, type Kinship, type Traits } from './kinship';
+
+export interface Likeness {
+  /** How well the detail of one picture fits the other's, at the best crop: up to 1. */
+  score: number;
+  /** The mean difference of the two uncropped, in grey levels. */
+  difference: number;
+}
+
+/** A file that the event holds, and that the new one may have been made from. */
+export interface Lead extends Kinship, Likeness {
+  photoId: string;
+  held: Traits;
+}
+
+/** One shot when sure. Several, or one in doubt, are for the photographer to check. None makes a new photo. */
+export interface Placing {
+  photoIds: string[];
+  isSure: boolean;
+}
+
+/** Other scenes stay below the first. The second is asked of a match that has only a name or only a time beside it. */
+const RELATED = 0.5;
+const CONVINCING = 0.8;
+/** A rival must lack this many times what the best lacks of a perfect fit, and this much more. */
+const LEAD = { times: 1.3, plus: 0.01 };
+/** In grey levels: what saving a picture again changes, and what holding a camera still does. */
+const RESAVED = 0.5;
+const STILL = 3;
+const MAX_CANDIDATES = 4;
+
+const rank = ({ name }: Lead): number => NAME_TIES.indexOf(name);
+const isNamed = ({ name }: Lead): boolean => name !== 'none' && name !== 'numbered';
+const outdoes = (a: Lead, b: Lead): boolean => 1 - b.score >= LEAD.times * (1 - a.score) + LEAD.plus;
+
+/** Without an editor's marks, a file of the same size that looks the same is a copy or the next frame. */
+function showsAnEdit(file: Traits, { held, name, difference }: Lead): boolean {
+  if (looksEdited(file) || file.width !== held.width || file.height !== held.height) return true;
+  return difference > (name === 'same' ? RESAVED : STILL);
+}
+
+/** Which shot a file is a finished version of. It never guesses between two. */
+export function placeAmong(file: Traits, leads: Lead[]): Placing {
+  const isWorthAsking = (lead: Lead): boolean => looksEdited(file) || lead.held.time !== null;
+  const ordered = leads
+    .filter((lead) => lead.score >= RELATED || (isNamed(lead) && lead.isSameTime && looksEdited(file)))
+    .sort((a, b) => rank(a) - rank(b) || b.score - a.score);
+  const shots = ordered.filter((lead) => lead === ordered.find(({ photoId }) => photoId === lead.photoId));
+  const [best, ...rivals] = shots;
+  if (!best || !showsAnEdit(file, best)) return { photoIds: [], isSure: false };
+
+  const isSure =
+    best.name !== 'numbered' &&
+    best.score >= (isNamed(best) && best.isSameTime ? RELATED : CONVINCING) &&
+    rivals.every((rival) => (rank(rival) > rank(best) ? !outdoes(rival, best) : outdoes(best, rival)));
+  const chosen = isSure ? [best] : shots.filter(isWorthAsking).slice(0, MAX_CANDIDATES);
+  return { photoIds: chosen.map(({ photoId }) => photoId), isSure };
+}
+
+/** What an original is to the preview that stood in for it. Between `same` and `other` it is judged afresh. */
+export function judgeOriginal({ score, difference }: Likeness): 'same' | 'unclear' | 'other' {
+  if (difference <= RESAVED || (difference <= STILL && score >= CONVINCING)) return 'same';
+  return score < RELATED && difference > STILL ? 'other' : 'unclear';
+}
