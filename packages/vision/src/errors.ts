@@ -1,5 +1,5 @@
 const MESSAGES = {
-  'not-a-photo': 'This file is not a JPEG, PNG, WebP, HEIF or supported RAW photo.',
+  'not-a-photo': 'This file is not a JPEG, PNG, TIFF, WebP, HEIF, AVIF or supported RAW photo.',
   'too-many-pixels': 'This photo has more than 200 megapixels.',
   undecodable: 'This photo is damaged or incomplete, and cannot be shown.',
   'no-preview': 'This RAW file holds no usable preview. Add the JPEG of the same shot to show it.',

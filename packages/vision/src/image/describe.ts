@@ -1,7 +1,7 @@
-import type { CaptureDetails } from '@gallery/contract';
 import { isFileFault } from '../errors';
+import { captureInstant, hasOffset } from './capture-time';
 import { encodeThumbnail } from './encode';
-import { captureInstant, readMetadata, type PhotoMetadata } from './exif';
+import { readMetadata, type PhotoMetadata } from './metadata';
 import { type OpenedImage, openImage } from './open';
 import { readSource } from './source';
 
@@ -11,10 +11,10 @@ export interface DescribeInput {
   timeZone: string;
 }
 
-interface Capture {
+interface Capture extends Pick<PhotoMetadata, 'cameraId' | 'details' | 'marks' | 'origin'> {
   capturedAt: number | null;
-  cameraId: string | null;
-  details: CaptureDetails;
+  /** Without one, `capturedAt` depends on the event's zone. */
+  hasOffset: boolean;
 }
 
 export type FileDescription = Capture &
@@ -33,10 +33,13 @@ function thumbnailOf({ screenCopy, pipeline }: OpenedImage): Promise<Buffer> {
 
 /** The quick first look at an upload. A file that cannot be decoded still gives its metadata, with the reason. */
 export async function describeFile({ path, timeZone }: DescribeInput): Promise<FileDescription> {
-  const captureOf = (metadata: PhotoMetadata): Capture => ({
-    capturedAt: captureInstant(metadata, timeZone),
-    cameraId: metadata.cameraId,
-    details: metadata.details,
+  const captureOf = ({ credits: { cameraTime }, cameraId, details, marks, origin }: PhotoMetadata): Capture => ({
+    capturedAt: captureInstant(cameraTime, timeZone),
+    hasOffset: hasOffset(cameraTime),
+    cameraId,
+    details,
+    marks,
+    origin,
   });
   const file = await readSource(path);
   try {
@@ -46,7 +49,7 @@ export async function describeFile({ path, timeZone }: DescribeInput): Promise<F
   } catch (error) {
     if (!isFileFault(error)) throw error;
     return {
-      ...captureOf(readMetadata(file)),
+      ...captureOf(await readMetadata(file)),
       converted: null,
       width: 0,
       height: 0,

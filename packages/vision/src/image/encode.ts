@@ -1,8 +1,8 @@
-import type { CaptureDetails } from '@gallery/contract';
 import { PREVIEW_EDGE } from '@gallery/contract/rules';
-import escapeXml from 'escape-html';
 import sharp, { type Sharp } from 'sharp';
+import { deliveryExif, deliveryXmp } from './delivery-tags';
 import { withProfile } from './jpeg-segments';
+import type { Credits, Marks } from './metadata';
 import { decoding, fitWithin, toRgbImage, toSharp, type DecodeOptions } from './open';
 import type { RgbImage } from './rgb-image';
 
@@ -15,11 +15,10 @@ const DELIVERY_QUALITY = 92;
 /** Decoded pixels, or a pipeline that yields upright sRGB. */
 export type Picture = RgbImage | Sharp;
 
-export type Credits = Pick<CaptureDetails, 'copyright' | 'artist'>;
-
 export interface DeliveryOptions extends DecodeOptions {
-  /** `metadata.details` of the opened original will do. */
-  credits: Credits | null;
+  credits: Credits;
+  /** For the photographer's own exports, and never for guests. */
+  marks?: Marks;
   quality?: number;
 }
 
@@ -49,29 +48,16 @@ function loadSrgbProfile(): Promise<Buffer | undefined> {
   return srgbProfile;
 }
 
-/** EXIF text is ASCII, so XMP carries the credits too: it keeps © and every script. */
-function creditsXmp({ copyright, artist }: Credits): string {
-  const rights = copyright && `<rdf:Alt><rdf:li xml:lang="x-default">${escapeXml(copyright)}</rdf:li></rdf:Alt>`;
-  const creator = artist && `<rdf:Seq><rdf:li>${escapeXml(artist)}</rdf:li></rdf:Seq>`;
-  return [
-    '<x:xmpmeta xmlns:x="adobe:ns:meta/"><rdf:RDF xmlns:rdf="http://www.w3.org/1999/02/22-rdf-syntax-ns#">',
-    '<rdf:Description rdf:about="" xmlns:dc="http://purl.org/dc/elements/1.1/">',
-    rights && `<dc:rights>${rights}</dc:rights>`,
-    creator && `<dc:creator>${creator}</dc:creator>`,
-    '</rdf:Description></rdf:RDF></x:xmpmeta>',
-  ].join('');
-}
-
-/** The JPEG that guests and books receive: tagged sRGB, with the credits as its only metadata. */
+/** The JPEG that guests and books receive: tagged sRGB, with no metadata but what is passed in. */
 export async function encodeDelivery(picture: Picture, options: DeliveryOptions): Promise<Buffer> {
-  const { credits, maxEdge, quality = DELIVERY_QUALITY } = options;
+  const { credits, marks, maxEdge, quality = DELIVERY_QUALITY } = options;
   let pipeline = sized(picture, maxEdge);
-  if (credits?.copyright || credits?.artist) {
+  if (Object.values(credits).flat().some(Boolean) || marks?.rating || marks?.label || marks?.rejected) {
     // Writing EXIF from a file's pipeline would bring back the camera's unedited thumbnail; bare pixels have none.
     if (!('data' in picture)) pipeline = toSharp(await decoding(toRgbImage(pipeline.removeAlpha())));
-    const { copyright, artist } = credits;
-    pipeline.withExif({ IFD0: { ...(copyright && { Copyright: copyright }), ...(artist && { Artist: artist }) } });
-    pipeline.withXmp(creditsXmp(credits));
+    const xmp = deliveryXmp(credits, marks);
+    pipeline.withExif(deliveryExif(credits));
+    if (xmp) pipeline.withXmp(xmp);
   }
   // Optimised coding holds the whole image's coefficients in memory, to save a few percent.
   const jpeg = await decoding(pipeline.jpeg({ quality, optimiseCoding: false }).toBuffer());

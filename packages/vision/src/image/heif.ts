@@ -1,5 +1,5 @@
 import { MAX_PIXELS } from '@gallery/contract/rules';
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 import { VisionError } from '../errors';
 import { codedProfile } from './colour-profiles';
 import { withProfile } from './jpeg-segments';
@@ -59,17 +59,24 @@ async function decodeHeif(heif: Buffer): Promise<{ data: Uint8ClampedArray; widt
   }
 }
 
-/**
- * sharp's build has no HEVC decoder, and the WebAssembly one returns bare upright pixels. A JPEG of top quality
- * carries them, with their profile, into the pipeline that every other photo takes.
- */
-export async function heifToJpeg(heif: Buffer): Promise<Buffer> {
-  if (isCutOff(heif)) throw new VisionError('undecodable');
-  const { data, width, height } = await decodeHeif(heif);
-  const jpeg = await sharp(data, { raw: { width, height, channels: 4 } })
+/** A JPEG of top quality carries bare upright pixels, with their profile, into the pipeline that every photo takes. */
+async function carried(pixels: Sharp, heif: Buffer): Promise<Buffer> {
+  const jpeg = await pixels
     .flatten({ background: 'white' })
     .jpeg({ quality: 100, chromaSubsampling: '4:4:4', optimiseCoding: false })
     .toBuffer();
   const profile = embeddedProfile(heif) ?? profileFromCodes(heif);
   return profile ? withProfile(jpeg, profile) : jpeg;
+}
+
+/** sharp's build has no HEVC decoder, so a WebAssembly one does it. */
+export async function heifToJpeg(heif: Buffer): Promise<Buffer> {
+  if (isCutOff(heif)) throw new VisionError('undecodable');
+  const { data, width, height } = await decodeHeif(heif);
+  return carried(sharp(data, { raw: { width, height, channels: 4 } }), heif);
+}
+
+/** sharp decodes it, but takes no notice of a colour space that is named by code, as HDR and most wide gamuts are. */
+export function avifToJpeg(avif: Buffer): Promise<Buffer> {
+  return carried(sharp(avif, { ignoreIcc: true, limitInputPixels: MAX_PIXELS }).toColourspace('srgb'), avif);
 }

@@ -2,9 +2,9 @@ import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
 import type { FileKind } from '@gallery/contract/rules';
 import { fileTypeFromBuffer, fileTypeFromFile } from 'file-type';
-import sharp from 'sharp';
-import { isRawTiff } from './exif';
+import sharp, { type Metadata } from 'sharp';
 import { asBuffer, type ImageSource } from './source';
+import { isRawTiff } from './tags';
 
 // Each time it opens a camera's JPEG, libvips would search the whole file for an HDR gain map, which we never use.
 sharp.block({ operation: ['VipsForeignLoadUhdr'] });
@@ -15,6 +15,8 @@ const KINDS: Record<string, FileKind> = {
   apng: 'png',
   webp: 'webp',
   heic: 'heif',
+  avif: 'avif',
+  tif: 'tiff',
   cr2: 'raw',
   cr3: 'raw',
   nef: 'raw',
@@ -23,6 +25,8 @@ const KINDS: Record<string, FileKind> = {
   dng: 'raw',
 };
 const TIFF_HEAD_BYTES = 64 * 1024;
+/** Above a 12 MP HEIC and a 100 MP camera JPEG. */
+const LARGE_BYTES = 320_000_000;
 
 export interface FileType {
   kind: FileKind | null;
@@ -33,6 +37,10 @@ export interface FileType {
 export interface FileInspection extends FileType {
   /** Null for a RAW, and when the header cannot be read. */
   pixels: number | null;
+  /** Roughly what a decode takes. */
+  memoryBytes: number;
+  /** Too costly to open beside live shots. */
+  isLarge: boolean;
 }
 
 export async function recogniseFile(source: ImageSource): Promise<FileType> {
@@ -43,17 +51,31 @@ export async function recogniseFile(source: ImageSource): Promise<FileType> {
   // Most Nikon bodies' files look like any TIFF until their tags are read.
   if (type.ext === 'tif') {
     const head = isPath ? await buffer(createReadStream(source, { end: TIFF_HEAD_BYTES })) : asBuffer(source);
-    if (isRawTiff(head)) kind = 'raw';
+    if (await isRawTiff(head)) kind = 'raw';
   }
   return kind ? { kind, otherType: null } : { kind: null, otherType: type.mime };
+}
+
+/** A HEIF's decoder holds its planes and two RGBA copies; a progressive JPEG's, two bytes for each coefficient. */
+function bytesPerPixel({ format, isProgressive, chromaSubsampling, channels, depth }: Metadata): number {
+  if (format === 'heif') return 18;
+  const samples = channels * (depth === 'uchar' ? 1 : 2);
+  if (!isProgressive) return samples;
+  return chromaSubsampling === '4:2:0' ? 4 : 2 * samples;
 }
 
 /** What a file is, from its headers alone: cheap enough for a request handler. */
 export async function inspectFile(source: ImageSource): Promise<FileInspection> {
   const type = await recogniseFile(source);
-  if (type.kind === null || type.kind === 'raw') return { ...type, pixels: null };
-  const header = await sharp(source, { limitInputPixels: false, failOn: 'none' })
-    .metadata()
-    .catch(() => null);
-  return { ...type, pixels: header && header.width * header.height };
+  // libvips counts the tiles of a phone's HEIC against a limit that is meant for decoding.
+  const unlimited = type.kind === 'heif';
+  const header =
+    type.kind === null || type.kind === 'raw'
+      ? null
+      : await sharp(source, { limitInputPixels: false, failOn: 'none', unlimited })
+          .metadata()
+          .catch(() => null);
+  const pixels = header && header.width * header.height;
+  const memoryBytes = header ? header.width * header.height * bytesPerPixel(header) : 0;
+  return { ...type, pixels, memoryBytes, isLarge: memoryBytes > LARGE_BYTES };
 }

@@ -46,6 +46,14 @@ export function largestEmbeddedJpeg(file: Buffer): { bytes: Buffer; width: numbe
   return { ...largest, bytes: file.subarray(largest.start, end) };
 }
 
+/** Some phones end a panorama without one. */
+export function lacksEndMarker(jpeg: Buffer): boolean {
+  const header = readJpegAt(jpeg, 0, jpeg.length);
+  return header !== null && jpeg.lastIndexOf(END_OF_IMAGE) < header.scanStart;
+}
+
+export const withEndMarker = (jpeg: Buffer): Buffer => Buffer.concat([jpeg, END_OF_IMAGE]);
+
 function segment(marker: number, ...parts: Uint8Array[]): Buffer {
   const bytes = Buffer.concat([Buffer.from([0xff, marker, 0, 0]), ...parts]);
   bytes.writeUInt16BE(bytes.length - 2, 2);

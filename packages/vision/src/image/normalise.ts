@@ -2,10 +2,11 @@ import { MAX_PIXELS, type FileKind } from '@gallery/contract/rules';
 import sharp, { type Metadata } from 'sharp';
 import { VisionError } from '../errors';
 import { adobeRgbProfile } from './colour-profiles';
-import { readScreenCopy, type PhotoMetadata } from './exif';
-import { heifToJpeg } from './heif';
-import { largestEmbeddedJpeg, withOrientation, withProfile } from './jpeg-segments';
+import { avifToJpeg, heifToJpeg } from './heif';
+import { lacksEndMarker, largestEmbeddedJpeg, withEndMarker, withOrientation, withProfile } from './jpeg-segments';
+import type { PhotoMetadata } from './metadata';
 import { isPlainSrgb } from './plain-srgb';
+import { readScreenCopy } from './tags';
 
 /** Anything smaller is a camera's index thumbnail, or one tile of the sensor data. */
 const MIN_PREVIEW_EDGE = 600;
@@ -35,11 +36,20 @@ function rawPreview(raw: Buffer, orientation: number): Buffer {
   return withOrientation(preview.bytes, orientation);
 }
 
+/** Given an end marker, the decoder only warns of missing rows, so this decode takes a warning for damage. */
+async function completed(jpeg: Buffer): Promise<Buffer> {
+  const whole = withEndMarker(jpeg);
+  await sharp(whole, { failOn: 'warning', limitInputPixels: MAX_PIXELS }).resize(8, 8, { fit: 'fill' }).raw().toBuffer();
+  return whole;
+}
+
 export async function normalise(file: Buffer, kind: FileKind, metadata: PhotoMetadata): Promise<Normalised> {
   let bytes = file;
   if (kind === 'raw') bytes = rawPreview(file, metadata.orientation);
   if (kind === 'heif') bytes = await heifToJpeg(file);
+  if (kind === 'avif') bytes = await avifToJpeg(file);
   const header = await readHeader(bytes);
+  if (kind === 'jpeg' && lacksEndMarker(file)) bytes = await completed(file);
   if (header.icc) {
     const isPlain = header.space === 'srgb' && (await isPlainSrgb(header.icc));
     return { bytes, header, profile: isPlain ? null : header.icc };
@@ -50,8 +60,8 @@ export async function normalise(file: Buffer, kind: FileKind, metadata: PhotoMet
 }
 
 /** The copy states no orientation or profile of its own. One of another shape is letterboxed, or out of date. */
-export function screenCopyOf(jpeg: Buffer, { header, profile }: Normalised): Readable | null {
-  const bytes = readScreenCopy(jpeg);
+export async function screenCopyOf(jpeg: Buffer, { header, profile }: Normalised): Promise<Readable | null> {
+  const bytes = await readScreenCopy(jpeg);
   const copy = bytes && largestEmbeddedJpeg(bytes);
   if (!copy || Math.max(copy.width, copy.height) < MIN_PREVIEW_EDGE) return null;
   if (Math.abs((copy.width * header.height) / (copy.height * header.width) - 1) > SAME_SHAPE) return null;

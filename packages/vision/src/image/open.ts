@@ -1,7 +1,7 @@
 import { MAX_PIXELS, type FileKind } from '@gallery/contract/rules';
 import sharp, { type Sharp } from 'sharp';
 import { VisionError } from '../errors';
-import { readMetadata, type PhotoMetadata } from './exif';
+import { readMetadata, type PhotoMetadata } from './metadata';
 import { recogniseFile } from './inspect';
 import { normalise, screenCopyOf, type Normalised, type Readable } from './normalise';
 import type { RgbImage } from './rgb-image';
@@ -18,7 +18,7 @@ export interface OpenedImage {
   width: number;
   height: number;
   metadata: PhotoMetadata;
-  /** For a HEIF, a JPEG that gives the very same pixels in a fraction of the time. */
+  /** For a HEIF or an AVIF, a JPEG that gives the very same pixels in a fraction of the time. */
   converted: Uint8Array | null;
   /** A fresh pipeline that yields upright 8-bit sRGB without alpha. Finish it inside `decoding`. */
   pipeline(options?: DecodeOptions): Sharp;
@@ -69,19 +69,17 @@ export async function openImage(source: ImageSource): Promise<OpenedImage> {
   const file = await readSource(source);
   const { kind } = await decoding(recogniseFile(file));
   if (kind === null) throw new VisionError('not-a-photo');
-  const metadata = readMetadata(file);
+  const metadata = await readMetadata(file);
   const normalised = await decoding(normalise(file, kind, metadata));
+  const copy = kind === 'jpeg' ? await screenCopyOf(file, normalised) : null;
   return {
     kind,
     ...normalised.header.autoOrient,
     metadata,
-    converted: kind === 'heif' ? normalised.bytes : null,
+    converted: kind === 'heif' || kind === 'avif' ? normalised.bytes : null,
     pipeline: (options) => pipelineOf(normalised, options),
     decode: (options) => decoding(decodeNormalised(normalised, options)),
-    screenCopy() {
-      const copy = kind === 'jpeg' ? screenCopyOf(file, normalised) : null;
-      return copy && pipelineOf(copy);
-    },
+    screenCopy: () => copy && pipelineOf(copy),
   };
 }
 

@@ -34,7 +34,7 @@ export async function renderEdit({
   const idle = await retouch(image, params, studied);
   const reducing = reduceImage(image, PREVIEW_EDGE);
   const [full, preview, thumb] = await Promise.all([
-    encodeDelivery(image, { credits: original.metadata.details }),
+    encodeDelivery(image, { credits: original.metadata.credits, marks: original.metadata.marks }),
     reducing.then(encodePreview),
     reducing.then(encodeThumbnail),
   ]);

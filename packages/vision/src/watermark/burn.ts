@@ -61,6 +61,6 @@ export async function renderForGuests({ source, size, mark }: GuestRender): Prom
   const opened = await openImage(source);
   const photo = await opened.decode({ maxEdge: MAX_EDGES[size] });
   const picture = mark ? toSharp(photo).composite([await overlayFor(photo, mark)]) : photo;
-  if (size === 'download') return encodeDelivery(picture, { credits: opened.metadata.details });
+  if (size === 'download') return encodeDelivery(picture, { credits: opened.metadata.credits });
   return size === 'thumb' ? encodeThumbnail(picture) : encodePreview(picture);
 }
