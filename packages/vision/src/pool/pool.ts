@@ -3,8 +3,11 @@ import { setFlagsFromString } from 'node:v8';
 import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 import { VisionError } from '../errors';
+import { inspectFile } from '../image/inspect';
 import type * as tasks from '../tasks';
+import { createBudget } from './budget';
 import type { TaskReply, TaskRequest } from './messages';
+import { runInOwnProcess } from './own-process';
 
 export type TaskName = keyof typeof tasks;
 export type TaskInput<Name extends TaskName> = Parameters<(typeof tasks)[Name]>[0];
@@ -28,7 +31,7 @@ export interface VisionPoolOptions {
 export interface VisionPool {
   /** How many tasks each lane runs at once. */
   readonly threads: Readonly<Record<Lane, number>>;
-  /** A task whose `signal` aborts while it is queued never starts. */
+  /** A task whose `signal` aborts while it is queued never starts. One on a large file takes no thread of its lane. */
   run<Name extends TaskName>(
     task: Name,
     input: TaskInput<Name>,
@@ -44,7 +47,20 @@ const TASK_TIMEOUT_MS = 180_000;
 const INITIAL_HEAP_MB = 128;
 /** Background lanes fill every core, and must yield to the thread that answers requests. */
 const NICENESS: Record<Lane, number> = { thumbnail: 0, interactive: 0, analysis: 5, bulk: 12 };
+/** For all the large files in work at once, each with what a process needs before it opens one. */
+const LARGE_BUDGET_BYTES = 1_200_000_000;
+const PROCESS_BYTES = 150_000_000;
+const LARGE_PRIORITY: Record<Lane, number> = { interactive: 2, thumbnail: 1, analysis: 1, bulk: 0 };
 const WORKER_FILE = import.meta.url.endsWith('.ts') ? './source-worker.mjs' : './vision-worker.mjs';
+
+/** What the task's picture needs if it is a large one, and otherwise 0. The task itself reports a file that is unreadable. */
+async function largeBytes(input: unknown): Promise<number> {
+  const { source, path, bytes }: Record<string, unknown> = Object(input);
+  const picture = source ?? path ?? bytes;
+  if (typeof picture !== 'string' && !(picture instanceof Uint8Array)) return 0;
+  const found = await inspectFile(picture).catch(() => null);
+  return found?.isLarge ? found.memoryBytes + PROCESS_BYTES : 0;
+}
 
 export function createVisionPool(options: VisionPoolOptions = {}): VisionPool {
   // onnxruntime reads the process's environment, which only the main thread can change.
@@ -60,6 +76,7 @@ export function createVisionPool(options: VisionPoolOptions = {}): VisionPool {
   const half = Math.ceil(analysis / 2);
   const threads = { thumbnail: half, interactive: half, analysis, bulk: half };
   const running = new Set<Promise<unknown>>();
+  const inBudget = createBudget(LARGE_BUDGET_BYTES);
   let closed = false;
 
   function openLane(lane: Lane): { workers: Piscina<TaskRequest, TaskReply>; turn: ReturnType<typeof pLimit> } {
@@ -87,9 +104,9 @@ export function createVisionPool(options: VisionPoolOptions = {}): VisionPool {
     bulk: openLane('bulk'),
   };
 
-  async function dispatch(lane: Lane, request: TaskRequest): Promise<TaskReply> {
+  async function dispatch(lane: Lane | 'large', request: TaskRequest): Promise<TaskReply> {
     const timeout = AbortSignal.timeout(taskTimeoutMs);
-    const reply = lanes[lane].workers.run(request, { signal: timeout });
+    const reply = lane === 'large' ? runInOwnProcess(workerUrl, request, timeout) : lanes[lane].workers.run(request, { signal: timeout });
     running.add(reply);
     try {
       return await reply;
@@ -109,11 +126,14 @@ export function createVisionPool(options: VisionPoolOptions = {}): VisionPool {
       lane: Lane,
       signal?: AbortSignal,
     ): Promise<TaskResult<Name>> {
-      const reply = await lanes[lane].turn(() => {
+      const start = (where: Lane | 'large'): Promise<TaskReply> => {
         if (closed) throw new VisionError('closed');
         signal?.throwIfAborted();
-        return dispatch(lane, { task, input });
-      });
+        return dispatch(where, { task, input });
+      };
+      // The header is read in the task's turn, so that tasks keep their order.
+      const outcome = await lanes[lane].turn(async () => (await largeBytes(input)) || start(lane));
+      const reply = typeof outcome === 'number' ? await inBudget(outcome, LARGE_PRIORITY[lane], () => start('large')) : outcome;
       if ('code' in reply) throw new VisionError(reply.code);
       if ('error' in reply) throw reply.error;
       return reply.result as TaskResult<Name>;

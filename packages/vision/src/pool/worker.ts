@@ -1,10 +1,15 @@
+import { getPriority, setPriority } from 'node:os';
 import sharp from 'sharp';
 import { VisionError } from '../errors';
 import * as tasks from '../tasks';
 import type { TaskReply, TaskRequest } from './messages';
+import { AS_PROCESS } from './own-process';
 
 // Each photo is read once or twice, so libvips's cache would only hold memory.
 sharp.cache(false);
+
+/** A large file yields to live shots. */
+const PROCESS_NICENESS = 10;
 
 const table = tasks as Record<string, (input: never) => unknown>;
 
@@ -16,4 +21,12 @@ export default async function runTask({ task, input }: TaskRequest): Promise<Tas
   } catch (error) {
     return error instanceof VisionError ? { code: error.code } : { error };
   }
+}
+
+if (process.argv.includes(AS_PROCESS)) {
+  setPriority(Math.max(getPriority(), PROCESS_NICENESS));
+  // The server ends this process, once its own running tasks are done.
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => {});
+  process.once('disconnect', () => process.kill(process.pid, 'SIGKILL'));
+  process.once('message', (request: TaskRequest) => void runTask(request).then((reply) => process.send?.(reply)));
 }
