@@ -3,7 +3,7 @@ import { createWriteStream } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
 import { eachAtOnce } from '../each-at-once';
 import { SetupError } from '../errors';
-import { hashInKey } from '../features/uploads/keys';
+import { hashInKey } from '../features/photos/keys';
 import { MissingFileError, type MediaStore } from '../store/media-store';
 import type { Scratch } from '../store/scratch';
 import type { OnProgress } from './format';

@@ -9,6 +9,7 @@ import { pino } from 'pino';
 import type { Config } from '../config';
 import { errorCode, SetupError } from '../errors';
 import { MissingFileError, storeVerdict, type MediaStore } from './media-store';
+import { openDeletion } from './s3-deletion';
 import type { Scratch } from './scratch';
 
 /** A phone waits half a minute for its answer, and then sends the photo again itself. */
@@ -83,17 +84,7 @@ export async function openS3Store(config: Config, Bucket: string, scratch: Scrat
         throw error;
       }
     },
-    remove: async (Key) => void (await s3.deleteObject({ Bucket, Key })),
-    async removeFolder(folder) {
-      for await (const { Contents } of pages(folder)) {
-        if (!Contents?.length) continue;
-        const { Errors } = await s3.deleteObjects({
-          Bucket,
-          Delete: { Objects: Contents.map(({ Key }) => ({ Key })) },
-        });
-        if (Errors?.length) throw new Error(`The store refused to delete ${Errors.length} files.`);
-      }
-    },
+    ...(await openDeletion(s3, Bucket)),
     async *list(folder) {
       for await (const { Contents = [] } of pages(folder)) {
         for (const { Key, Size = 0 } of Contents) if (Key) yield { key: Key, size: Size };

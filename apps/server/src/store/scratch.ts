@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, readdir, rm, statfs } from 'node:fs/promises';
+import { statfsSync } from 'node:fs';
+import { mkdir, readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { FolderLockedError, lockFolder } from '../db/folder-lock';
 import { diskFull } from '../errors';
@@ -11,9 +12,36 @@ const RESERVE_SHARE = 0.1;
 export interface Scratch {
   /** Lends a path for a temporary file, and removes whatever is there afterwards. */
   withPath<T>(use: (path: string) => Promise<T>): Promise<T>;
-  /** Throws a 507 when a file of this size would eat into the disk's reserve. */
+  /** Refuses when a file of this size would eat into the disk's reserve. */
   requireRoom(bytes: number): Promise<void>;
+  /** The same, and nobody else is promised that room until `use` has ended. */
+  withRoom<T>(bytes: number, use: () => Promise<T>): Promise<T>;
+  /** For what a shot that was already accepted needs, such as its thumbnail: this may use half of the reserve. */
+  withSpareRoom<T>(bytes: number, use: () => Promise<T>): Promise<T>;
   close(): Promise<void>;
+}
+
+type Room = Pick<Scratch, 'requireRoom' | 'withRoom' | 'withSpareRoom'>;
+
+function roomIn(dir: string): Room {
+  let promised = 0;
+  // Synchronous, so that no two writers are promised the same room.
+  function check(bytes: number, keptShare: number): void {
+    const { bavail, blocks, bsize } = statfsSync(dir);
+    if (bavail * bsize - bytes < keptShare * Math.min(RESERVE_BYTES, blocks * bsize * RESERVE_SHARE)) throw diskFull();
+  }
+  const holding =
+    (keptShare: number): Room['withRoom'] =>
+    async (bytes, use) => {
+      check(promised + bytes, keptShare);
+      promised += bytes;
+      try {
+        return await use();
+      } finally {
+        promised -= bytes;
+      }
+    };
+  return { requireRoom: async (bytes) => check(promised + bytes, 1), withRoom: holding(1), withSpareRoom: holding(0.5) };
 }
 
 /** Each process locks the first free slot, so it can clear what a crashed one left without harming a live one. */
@@ -39,10 +67,7 @@ export async function openScratch(dataDir: string): Promise<Scratch> {
           await rm(path, { recursive: true, force: true });
         }
       },
-      async requireRoom(bytes) {
-        const { bavail, blocks, bsize } = await statfs(dir);
-        if (bavail * bsize - bytes < Math.min(RESERVE_BYTES, blocks * bsize * RESERVE_SHARE)) throw diskFull();
-      },
+      ...roomIn(dir),
       close: async () => unlock(),
     };
   }
