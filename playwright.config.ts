@@ -8,8 +8,6 @@ export default defineConfig({
   // Each worker runs a server with its own vision threads.
   workers: '50%',
   forbidOnly: true,
-  // The report names a test that needed its second try as flaky.
-  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   use: { launchOptions, viewport: { width: 390, height: 844 }, screenshot: 'only-on-failure', actionTimeout: 60_000 },
 });

@@ -11,8 +11,6 @@ export default defineConfig(({ mode }) => ({
   test: {
     include: SUITES[mode] ?? ['packages/*/test/**/*.test.ts', 'apps/{server,cli,guest}/test/*.test.ts'],
     env: { ORT_DISABLE_TELEMETRY: '1', AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED: 'true' },
-    // The report marks a test that needed its second try.
-    retry: process.env.CI ? 1 : 0,
     testTimeout: 120_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 20_000 } },
