@@ -68,7 +68,15 @@ export async function install() {
   const args = ['--yes', PNPM, 'install', '--frozen-lockfile', '--prod=false', '--config.confirmModulesPurge=false'];
   await ifStale({ label: 'Installing packages', stamp: 'install' }, () => run('npx', args));
   const models = 'packages/vision/src/models';
-  await ifStale({ label: 'Converting the models', stamp: 'models', folders: [models], output: 'packages/vision/dist/models/embedder.onnx' }, () => run('tsx', [`${models}/convert/build.ts`]));
+  await ifStale(
+    {
+      label: 'Converting the models',
+      stamp: 'models',
+      folders: [models],
+      output: 'packages/vision/dist/models/embedder.onnx',
+    },
+    () => run('tsx', [`${models}/convert/build.ts`]),
+  );
 }
 
 export async function build() {

@@ -21,7 +21,7 @@ export const billing: Billing = {
 
   async restore() {
     const user = await billing.entitlement();
-    if (!hasPremium(user)) throw new Error('This account has no Premium to restore.');
+    if (!hasPremium(user)) throw new Error('This account is on the Free plan.');
     return user;
   },
 

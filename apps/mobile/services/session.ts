@@ -89,7 +89,10 @@ async function renew(): Promise<boolean> {
   } catch (error) {
     // Only the server's refusal ends a session. A poor network or a busy server does not.
     if (!(error instanceof ApiError && error.status === 401)) throw error;
-    if (isStillWanted()) await endSession('expired');
+    if (!isStillWanted()) return false;
+    // Waiting shots stay even so: a server that was restored from an older backup says the same.
+    await endSession('expired');
+    if (error.code === 'account_deleted') useSession.setState({ endedBy: 'deleted' });
     return false;
   }
 }

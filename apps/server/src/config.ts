@@ -40,6 +40,7 @@ const settings = z.object({
     .transform((list) => list.split(/[\s,]+/))
     .optional(),
   DATA_DIR: folder.prefault('data'),
+  STORAGE_LIMIT_GB: z.coerce.number('expected a number').positive('expected a number above 0').optional(),
   FACE_MODEL: z.string().optional(),
   FACE_RETENTION_DAYS: whole(1, 36_500).default(365),
   DATABASE_URL: z

@@ -9,6 +9,8 @@ export interface AdminTask {
   /** As the help shows them, such as `['<email>', '[until]']`. */
   args: string[];
   summary: string;
+  /** The last line that it prints is also drawn as a QR code. */
+  endsWithLink?: boolean;
   /** Returns what to print. Throws `SetupError` or `Refusal` for the operator's mistakes. */
   run(context: Context, args: string[]): Promise<string>;
 }

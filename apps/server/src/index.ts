@@ -6,3 +6,4 @@ export { readConfig, usesPostgres, type Config } from './config';
 export type { Context } from './context';
 export { Refusal, SetupError } from './errors';
 export { startServer, startWorker, type Running, type RunningServer } from './server';
+export { firstAccountLink } from './features/accounts/sign-up';

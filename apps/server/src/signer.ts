@@ -1,5 +1,5 @@
 import { createHmac, createSecretKey, randomBytes, timingSafeEqual } from 'node:crypto';
-import { errors, jwtVerify, SignJWT } from 'jose';
+import { EncryptJWT, errors, jwtDecrypt, jwtVerify, SignJWT } from 'jose';
 import type { Db } from './db/tables';
 
 export interface Signer {
@@ -9,6 +9,9 @@ export interface Signer {
   /** A token is read only for the audience that it was made for. */
   issueToken(audience: string, claims: object, lifetimeSeconds: number): Promise<string>;
   readToken<Claims>(audience: string, token: string | undefined): Promise<Claims | null>;
+  /** Like a token, but its holder cannot read it either. */
+  seal(audience: string, claims: object, lifetimeSeconds: number): Promise<string>;
+  unseal<Claims>(audience: string, sealed: string): Promise<Claims | null>;
 }
 
 const SIGNATURE_BYTES = 18;
@@ -25,6 +28,15 @@ async function loadSecret(db: Db, name: string): Promise<Buffer> {
   return Buffer.from(value, 'hex');
 }
 
+async function claimsIn<Claims>(opening: Promise<{ payload: Claims }>): Promise<Claims | null> {
+  try {
+    return (await opening).payload;
+  } catch (error) {
+    if (error instanceof errors.JOSEError) return null;
+    throw error;
+  }
+}
+
 export async function openSigner(db: Db): Promise<Signer> {
   const urlKey = createSecretKey(await loadSecret(db, 'urls'));
   const tokenKey = await crypto.subtle.importKey(
@@ -34,6 +46,7 @@ export async function openSigner(db: Db): Promise<Signer> {
     false,
     ['sign', 'verify'],
   );
+  const sealKey = createSecretKey(await loadSecret(db, 'seals'));
   const signatureOf = (url: string): Buffer =>
     createHmac('sha256', urlKey).update(url).digest().subarray(0, SIGNATURE_BYTES);
 
@@ -59,13 +72,17 @@ export async function openSigner(db: Db): Promise<Signer> {
         .setExpirationTime(`${lifetimeSeconds}s`)
         .sign(tokenKey),
 
-    async readToken<Claims>(audience: string, token: string | undefined) {
-      try {
-        return (await jwtVerify<Claims>(token ?? '', tokenKey, { audience, algorithms: ['HS256'] })).payload;
-      } catch (error) {
-        if (error instanceof errors.JOSEError) return null;
-        throw error;
-      }
-    },
+    readToken: <Claims>(audience: string, token = '') =>
+      claimsIn(jwtVerify<Claims>(token, tokenKey, { audience, algorithms: ['HS256'] })),
+
+    seal: (audience, claims, lifetimeSeconds) =>
+      new EncryptJWT({ ...claims })
+        .setProtectedHeader({ alg: 'dir', enc: 'A256GCM' })
+        .setAudience(audience)
+        .setExpirationTime(`${lifetimeSeconds}s`)
+        .encrypt(sealKey),
+
+    unseal: <Claims>(audience: string, sealed: string) =>
+      claimsIn(jwtDecrypt<Claims>(sealed, sealKey, { audience, keyManagementAlgorithms: ['dir'] })),
   };
 }

@@ -1,11 +1,16 @@
 import { Command } from 'commander';
+import { drawQrCode } from '../qr-code';
 
 async function admin(words: string[]): Promise<void> {
   const { adminTasks, readConfig, runAdmin } = await import('@gallery/server');
   const tasks = new Command('tethered-gallery admin').description('They work while the server runs, too.');
-  for (const { name, args, summary } of adminTasks) {
+  for (const { name, args, summary, endsWithLink } of adminTasks) {
     const command = tasks.command([name, ...args].join(' ')).description(summary);
-    command.action(async () => console.log(await runAdmin(readConfig(process.env), { name, args: command.args })));
+    command.action(async () => {
+      const output = await runAdmin(readConfig(process.env), { name, args: command.args });
+      console.log(output);
+      if (endsWithLink) console.log(await drawQrCode(output.split('\n').at(-1)!));
+    });
   }
   await tasks.parseAsync(words, { from: 'user' });
 }

@@ -1,6 +1,6 @@
 import { isLoopback } from '@gallery/contract/loopback';
 import type { Command } from 'commander';
-import { toString as drawQrCode } from 'qrcode';
+import { drawQrCode } from '../qr-code';
 import { untilStopped } from '../until-stopped';
 
 const SETTINGS_HELP = `
@@ -15,17 +15,22 @@ All of them are listed in docs/operating.md.`;
 
 // The server is imported on use, so that the camera commands start quickly.
 async function serve(): Promise<void> {
-  const { readConfig, startServer } = await import('@gallery/server');
+  const { firstAccountLink, readConfig, startServer } = await import('@gallery/server');
   const config = readConfig(process.env);
   const stopped = untilStopped();
   const server = await startServer(config);
   const { url } = server.context.site;
+  const firstLink = await firstAccountLink(server.context);
   console.log(`Tethered Photo Gallery is ready at ${url}`);
-  if (isLoopback(new URL(url).hostname)) {
-    console.log('Only this computer can reach it. For phones and guests on your network, start it with HOST=0.0.0.0.');
+  if (firstLink) {
+    console.log(
+      `Create the first account with this link. It works once:\n${firstLink}\n${await drawQrCode(firstLink)}`,
+    );
+  } else if (isLoopback(new URL(url).hostname)) {
+    console.log('Only this computer can reach it. For phones and guests, see docs/operating.md.');
   } else {
     console.log(`Scan this on the phone, or type the address into the app:\n`);
-    console.log(await drawQrCode(url, { type: 'terminal', small: true }));
+    console.log(await drawQrCode(url));
   }
   await stopped;
   await server.close();

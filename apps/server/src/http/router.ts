@@ -23,14 +23,15 @@ const isSchema = (value: unknown): value is z.ZodType => value instanceof z.ZodT
 const word = z.string().regex(/^[\w.-]{1,100}$/);
 
 /** Parameters named `id` or `…Id` are UUIDs; the rest are plain words. */
-function schemaOf(url: string, { summary, access, query, body, reply }: Route): RouteOptions['schema'] {
+function schemaOf(method: string, url: string, { summary, access, query, body, reply }: Route): RouteOptions['schema'] {
   const names = [...url.matchAll(/:(\w+)/g)].map((match) => match[1]!);
   return {
     summary,
     security: access === 'public' || access === 'signed' ? [] : [{ bearer: [] }],
     params: z.object(Object.fromEntries(names.map((name) => [name, /(^i|I)d$/.test(name) ? id : word]))),
     ...(query && { querystring: query }),
-    ...(isSchema(body) && { body }),
+    // Every field of a change is optional, so a misspelt one would otherwise pass for no change.
+    ...(isSchema(body) && { body: method === 'PATCH' && body instanceof z.ZodObject ? body.strict() : body }),
     ...(body === 'multipart' && { consumes: ['multipart/form-data'] }),
     ...(isSchema(reply) && { response: { 200: reply, '4xx': apiError } }),
   };
@@ -48,7 +49,7 @@ export function createRouter(app: FastifyInstance, context: Context): { route: A
     const options: RouteOptions = {
       method,
       url,
-      schema: schemaOf(url, definition),
+      schema: schemaOf(method, url, definition),
       onRequest: async (request, reply) => {
         // A phone's HTTP cache would otherwise keep replies on disk, past a sign-out or a deletion.
         if (isSchema(definition.reply)) reply.header('cache-control', 'no-store');

@@ -54,10 +54,12 @@ export function createFileStore(root: string, scratch: Scratch): MediaStore {
     putFile,
     list,
     put: (key, bytes) =>
-      scratch.withSpareRoom(bytes.length, () => scratch.withPath(async (path) => {
-        await fs.writeFile(path, bytes);
-        await putFile(key, path);
-      })),
+      scratch.withSpareRoom(bytes.length, () =>
+        scratch.withPath(async (path) => {
+          await fs.writeFile(path, bytes);
+          await putFile(key, path);
+        }),
+      ),
     async open(key) {
       const handle = await fs.open(pathOf(key)).catch(rethrowMissing);
       const { size } = await handle.stat();

@@ -41,7 +41,11 @@ function roomIn(dir: string): Room {
         promised -= bytes;
       }
     };
-  return { requireRoom: async (bytes) => check(promised + bytes, 1), withRoom: holding(1), withSpareRoom: holding(0.5) };
+  return {
+    requireRoom: async (bytes) => check(promised + bytes, 1),
+    withRoom: holding(1),
+    withSpareRoom: holding(0.5),
+  };
 }
 
 /** Each process locks the first free slot, so it can clear what a crashed one left without harming a live one. */

@@ -1,3 +1,4 @@
+import isEmail from 'validator/lib/isEmail';
 import { z } from 'zod';
 import { done, text, timestamp } from '../fields';
 import type { RouteTable } from '../route';
@@ -9,17 +10,32 @@ export const user = z.object({
   plan: z.enum(['free', 'premium']),
   premiumUntil: timestamp.nullable(),
   storageBytes: z.int(),
+  storageLimitBytes: z.int().nullable(),
   hasPassword: z.boolean(),
   createdAt: timestamp,
 });
 export type User = z.infer<typeof user>;
 
-export const email = z.string().trim().toLowerCase().max(254).pipe(z.email('Enter an email address.'));
-export const accountPassword = z.string().min(8, 'Use at least 8 characters.').max(200, 'Use at most 200 characters.');
+export const email = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .normalize()
+  .max(254)
+  .refine(
+    // The library throws on half of a surrogate pair.
+    (typed) => !/[\p{Cc}\p{Cs}]/u.test(typed) && isEmail(typed),
+    'Enter an email address.',
+  );
+export const accountPassword = z
+  .string()
+  .max(200, 'Use at most 200 characters.')
+  .refine((typed) => typed.trim().length >= 8, 'Use at least 8 characters.');
+const invitation = z.string().trim().max(100).optional().describe('What follows the # in an invitation link');
 
 /** A short password is a wrong one when signing in, and is refused with the rule when signing up. */
 export const emailSignIn = z
-  .object({ email, password: z.string().min(1, 'Enter your password.'), create: z.boolean().optional() })
+  .object({ email, password: z.string().min(1, 'Enter your password.'), create: z.boolean().optional(), invitation })
   .superRefine(({ password, create }, context) => {
     const issue = accountPassword.safeParse(password).error?.issues[0];
     if (issue && (create || issue.code === 'too_big'))
@@ -52,6 +68,7 @@ const socialSignIn = z.object({
   code: z.string().min(1).max(4000),
   codeVerifier: z.string().min(43).max(128).describe("The request's nonce must have been this verifier's challenge"),
   iss: z.string().max(500).optional(),
+  invitation,
 });
 export type SocialSignIn = z.infer<typeof socialSignIn>;
 
@@ -97,6 +114,12 @@ export const accountRoutes = {
     body: passwordReset,
     reply: session,
   },
+  'POST /auth/reset/check': {
+    summary: 'Refuse a reset link that no longer works',
+    access: 'public',
+    body: passwordReset.pick({ token: true }),
+    reply: done,
+  },
   'GET /me': { summary: 'The signed-in account', access: 'user', reply: user },
   'PATCH /me': { summary: 'Change the profile', access: 'user', body: profile, reply: user },
   'POST /me/password': {
@@ -105,5 +128,9 @@ export const accountRoutes = {
     body: passwordChange,
     reply: user,
   },
-  'DELETE /me': { summary: 'Delete the account and all that it holds', access: 'user', reply: done },
+  'DELETE /me': {
+    summary: 'Delete the account and all that it holds',
+    access: 'user',
+    reply: done.extend({ invitation: z.string().describe('Lets the same address open a new account') }),
+  },
 } as const satisfies RouteTable;

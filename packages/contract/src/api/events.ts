@@ -51,7 +51,7 @@ export const event = z.object({
 });
 export type GalleryEvent = z.infer<typeof event>;
 
-export const newEvent = z.object({
+export const newEvent = z.strictObject({
   name: eventName,
   date: eventDate,
   sensitivity: sensitivity.default('medium'),

@@ -40,7 +40,11 @@ export function deliveryXmp(credits: Credits, marks?: Marks): string {
     tag('dc:creator', tag('rdf:Seq', credits.creators.map((name) => text('rdf:li', name)).join(''))),
     text('photoshop:Credit', credits.credit),
     wording('xmpRights:UsageTerms', credits.usageTerms),
-    tag('Iptc4xmpCore:CreatorContactInfo', text('Iptc4xmpCore:CiUrlWork', credits.website), ' rdf:parseType="Resource"'),
+    tag(
+      'Iptc4xmpCore:CreatorContactInfo',
+      text('Iptc4xmpCore:CiUrlWork', credits.website),
+      ' rdf:parseType="Resource"',
+    ),
     text('xmp:Rating', marks?.rating ?? (marks?.rejected ? -1 : null)),
     text('xmp:Label', marks?.label),
     text('xmpDM:good', marks?.rejected ? 'False' : null),

@@ -39,7 +39,10 @@ function rawPreview(raw: Buffer, orientation: number): Buffer {
 /** Given an end marker, the decoder only warns of missing rows, so this decode takes a warning for damage. */
 async function completed(jpeg: Buffer): Promise<Buffer> {
   const whole = withEndMarker(jpeg);
-  await sharp(whole, { failOn: 'warning', limitInputPixels: MAX_PIXELS }).resize(8, 8, { fit: 'fill' }).raw().toBuffer();
+  await sharp(whole, { failOn: 'warning', limitInputPixels: MAX_PIXELS })
+    .resize(8, 8, { fit: 'fill' })
+    .raw()
+    .toBuffer();
   return whole;
 }
 

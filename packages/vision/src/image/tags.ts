@@ -44,7 +44,10 @@ function carriers(bytes: Buffer): Buffer[] {
   const head = bytes.subarray(0, HEAD_BYTES);
   const boxes = ['CMT1', 'CMT2'].filter((box) => head.includes(box));
   const packet = /<\?xpacket begin[^]*?<\/x:xmpmeta>/.exec(head.toString())?.[0];
-  return [...boxes.map((box) => head.subarray(head.indexOf(box) + box.length)), ...(packet ? [Buffer.from(packet)] : [])];
+  return [
+    ...boxes.map((box) => head.subarray(head.indexOf(box) + box.length)),
+    ...(packet ? [Buffer.from(packet)] : []),
+  ];
 }
 
 export async function readTags(bytes: Buffer): Promise<Tags> {

@@ -11,7 +11,11 @@ export const AS_PROCESS = '--vision-process';
  * Runs one task in a process that then ends. All of its memory goes back to the system, which a thread's does not, and
  * running out of memory ends this process and not the server.
  */
-export async function runInOwnProcess(workerUrl: string, request: TaskRequest, signal: AbortSignal): Promise<TaskReply> {
+export async function runInOwnProcess(
+  workerUrl: string,
+  request: TaskRequest,
+  signal: AbortSignal,
+): Promise<TaskReply> {
   const child = fork(fileURLToPath(workerUrl), [AS_PROCESS], {
     execArgv: [],
     serialization: 'advanced',

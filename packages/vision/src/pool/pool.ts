@@ -106,7 +106,10 @@ export function createVisionPool(options: VisionPoolOptions = {}): VisionPool {
 
   async function dispatch(lane: Lane | 'large', request: TaskRequest): Promise<TaskReply> {
     const timeout = AbortSignal.timeout(taskTimeoutMs);
-    const reply = lane === 'large' ? runInOwnProcess(workerUrl, request, timeout) : lanes[lane].workers.run(request, { signal: timeout });
+    const reply =
+      lane === 'large'
+        ? runInOwnProcess(workerUrl, request, timeout)
+        : lanes[lane].workers.run(request, { signal: timeout });
     running.add(reply);
     try {
       return await reply;
@@ -133,7 +136,8 @@ export function createVisionPool(options: VisionPoolOptions = {}): VisionPool {
       };
       // The header is read in the task's turn, so that tasks keep their order.
       const outcome = await lanes[lane].turn(async () => (await largeBytes(input)) || start(lane));
-      const reply = typeof outcome === 'number' ? await inBudget(outcome, LARGE_PRIORITY[lane], () => start('large')) : outcome;
+      const reply =
+        typeof outcome === 'number' ? await inBudget(outcome, LARGE_PRIORITY[lane], () => start('large')) : outcome;
       if ('code' in reply) throw new VisionError(reply.code);
       if ('error' in reply) throw reply.error;
       return reply.result as TaskResult<Name>;

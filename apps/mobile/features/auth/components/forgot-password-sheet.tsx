@@ -3,11 +3,11 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Button, FormError, FormField, Sheet, Text, useZodForm } from '@/components/ui';
 import { publicApi } from '@/services/session';
-import { chooseServer } from '../hooks/use-sign-in';
+import { chooseServer, useSignInOptions } from '../hooks/use-sign-in';
 import { EMAIL_FIELD } from './field-kinds';
 
 interface ForgotPasswordProps {
-  /** Undefined where the server sends no email. */
+  /** Undefined while no valid address is typed. */
   server?: string;
   email: string;
   onClose: () => void;
@@ -15,16 +15,20 @@ interface ForgotPasswordProps {
 
 export function ForgotPasswordSheet({ server, email, onClose }: ForgotPasswordProps): ReactElement {
   const { control, handleSubmit } = useZodForm(resetRequest, { email });
+  const options = useSignInOptions(server).data;
   const request = useMutation({
     mutationFn: async (body: { email: string }) => {
-      await chooseServer(server!);
+      if (server === undefined) throw new Error("Enter your server's address first.");
+      await chooseServer(server);
       await publicApi('POST /auth/forgot', { body });
     },
   });
   const submit = (): void => void handleSubmit((body) => request.mutate(body))();
-  const lastWord = !server
-    ? 'Ask whoever runs your server for a new password. They make one with “tethered-gallery admin password” and your email address.'
-    : request.isSuccess && `If ${request.variables.email} has an account, a link is on its way. It works for one hour.`;
+  const lastWord =
+    options?.canResetByEmail === false
+      ? 'Ask whoever runs your server for a new password. They make one with “tethered-gallery admin password” and your email address.'
+      : request.isSuccess &&
+        `If ${request.variables.email} has an account, a link is on its way. It works for one hour.`;
 
   return (
     <Sheet open title="Reset your password" onClose={onClose}>

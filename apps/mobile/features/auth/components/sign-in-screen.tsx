@@ -1,4 +1,5 @@
 import { emailSignIn } from '@gallery/contract';
+import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
@@ -7,6 +8,7 @@ import { Button, FormError, FormField, Notice, useZodForm } from '@/components/u
 import { CAN_CHOOSE_SERVER, serverUrl } from '@/services/server-address';
 import { useSession } from '@/services/session';
 import { useEmailSignIn, useSignInOptions, useSocialSignIn } from '../hooks/use-sign-in';
+import { keepInvitation } from '../invitation';
 import { serverField } from '../server-field';
 import { ADDRESS_FIELD, EMAIL_FIELD, NEW_PASSWORD_FIELD, PASSWORD_FIELD } from './field-kinds';
 import { ForgotPasswordSheet } from './forgot-password-sheet';
@@ -29,6 +31,7 @@ function useSettled<T>(value: T): T {
 
 export function SignInScreen(): ReactElement {
   const endedBy = useSession((state) => state.endedBy);
+  const invitation = useLocalSearchParams<{ '#'?: string }>()['#'];
   const { control, handleSubmit, setValue, getValues, clearErrors } = useZodForm(signInForm, {
     server: serverUrl(),
     email: '',
@@ -37,12 +40,17 @@ export function SignInScreen(): ReactElement {
   });
   const [typedServer, isNew] = useWatch({ control, name: ['server', 'create'] });
   const server = address.safeParse(useSettled(typedServer)).data;
-  const options = useSignInOptions(server);
+  const options = useSignInOptions(server).data;
   const [forgot, setForgot] = useState(false);
   const byEmail = useEmailSignIn();
   const social = useSocialSignIn();
   const { mutate: continueWith } = social;
   useEffect(() => continueWith(null), [continueWith]);
+  useEffect(() => {
+    if (!invitation) return;
+    void keepInvitation(invitation);
+    setValue('create', true);
+  }, [invitation, setValue]);
 
   function submit(): void {
     if (!byEmail.isPending) void handleSubmit((values) => byEmail.mutate(values))();
@@ -61,7 +69,7 @@ export function SignInScreen(): ReactElement {
     >
       {endedBy === 'deleted' && <Notice message="Your account has been deleted." />}
       {endedBy === 'expired' && (
-        <Notice message="Sign in again to carry on. Shots that wait for upload are still on this device." />
+        <Notice message="Sign in again to carry on. Any shots that wait for upload are still on this device." />
       )}
       {CAN_CHOOSE_SERVER && (
         <FormField
@@ -102,13 +110,7 @@ export function SignInScreen(): ReactElement {
         />
         {!isNew && <Button variant="ghost" label="Forgot password?" onPress={() => setForgot(true)} />}
       </View>
-      {forgot && (
-        <ForgotPasswordSheet
-          server={options?.canResetByEmail ? server : undefined}
-          email={getValues('email')}
-          onClose={() => setForgot(false)}
-        />
-      )}
+      {forgot && <ForgotPasswordSheet server={server} email={getValues('email')} onClose={() => setForgot(false)} />}
     </WelcomeFrame>
   );
 }

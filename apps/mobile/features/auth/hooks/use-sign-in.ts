@@ -1,12 +1,12 @@
 import { createApi, type EmailSignIn, type SignInOptions, type SocialProvider } from '@gallery/contract';
-import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { checkConnection } from '@/services/connectivity';
 import { saveServerUrl } from '@/services/server-address';
 import { publicApi, startSession } from '@/services/session';
 import { askProvider, takeReturnedAnswer } from '@/services/social-sign-in';
+import { keptInvitation } from '../invitation';
 
-/** Undefined until the server at this address has answered. */
-export function useSignInOptions(server: string | undefined): SignInOptions | undefined {
+export function useSignInOptions(server: string | undefined): UseQueryResult<SignInOptions> {
   return useQuery({
     queryKey: ['sign-in-options', server],
     queryFn: ({ signal }) => createApi({ baseUrl: () => server! })('GET /auth/options', { signal }),
@@ -15,7 +15,7 @@ export function useSignInOptions(server: string | undefined): SignInOptions | un
     networkMode: 'always',
     refetchOnReconnect: true,
     retry: false,
-  }).data;
+  });
 }
 
 export async function chooseServer(server: string): Promise<void> {
@@ -29,7 +29,9 @@ export function useEmailSignIn(): UseMutationResult<void, Error, EmailSignIn & {
     gcTime: 0,
     mutationFn: async ({ server, ...body }) => {
       await chooseServer(server);
-      await startSession(await publicApi('POST /auth/email', { body }));
+      await startSession(
+        await publicApi('POST /auth/email', { body: { ...body, invitation: await keptInvitation() } }),
+      );
     },
   });
 }
@@ -40,7 +42,10 @@ export function useSocialSignIn(): UseMutationResult<void, Error, { server: stri
     mutationFn: async (choice) => {
       if (choice) await chooseServer(choice.server);
       const body = choice ? await askProvider(choice.provider) : takeReturnedAnswer();
-      if (body) await startSession(await publicApi('POST /auth/social', { body }));
+      if (body)
+        await startSession(
+          await publicApi('POST /auth/social', { body: { ...body, invitation: await keptInvitation() } }),
+        );
     },
   });
 }

@@ -31,6 +31,7 @@ function Account({ user }: { user: User }): ReactElement {
   const term = user.premiumUntil
     ? `${isPremium ? 'Until' : 'Premium ended on'} ${formatDay(user.premiumUntil)}`
     : undefined;
+  const limit = user.storageLimitBytes ? ` of ${formatBytes(user.storageLimitBytes)}` : '';
   return (
     <Section title="Account">
       <Card className="gap-0 p-0">
@@ -47,7 +48,7 @@ function Account({ user }: { user: User }): ReactElement {
           icon={KeyRound}
           onPress={() => setSheet('password')}
         />
-        <ListRow label="Storage used" value={formatBytes(user.storageBytes)} icon={HardDrive} />
+        <ListRow label="Storage used" value={formatBytes(user.storageBytes) + limit} icon={HardDrive} />
         {CAN_CHOOSE_SERVER && <ListRow label="Server" hint={serverUrl()} icon={Server} />}
       </Card>
       {sheet === 'profile' && <ProfileSheet user={user} onClose={close} />}

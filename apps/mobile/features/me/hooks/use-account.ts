@@ -1,5 +1,6 @@
 import type { CallInput, User } from '@gallery/contract';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { keepInvitation } from '@/features/auth/invitation';
 import { api } from '@/services/api';
 import type { PickedImage } from '@/services/pick-image';
 import { ME_KEY, queryClient } from '@/services/query-client';
@@ -18,7 +19,7 @@ export function useChangePassword(): UseMutationResult<User, Error, CallInput<'P
 export function useDeleteAccount(): UseMutationResult<void, Error, void> {
   return useMutation({
     mutationFn: async () => {
-      await api('DELETE /me');
+      await keepInvitation((await api('DELETE /me')).invitation);
       await endSession('deleted');
     },
   });

@@ -3,8 +3,9 @@ import { email } from '@gallery/contract';
 import type { Context } from '../../context';
 import { SetupError } from '../../errors';
 import type { AdminTask } from '../../feature';
+import { invitationLink, invite } from './invitations';
 import { replacePassword } from './password-change';
-import { findUserByEmail, insertInvitation } from './repository';
+import { findUserByEmail } from './repository';
 
 const PASSWORD_BYTES = 12;
 
@@ -23,13 +24,20 @@ async function newPassword({ db }: Context, args: string[]): Promise<string> {
   return `New password for ${address}: ${password}`;
 }
 
-async function invite({ db, site }: Context, args: string[]): Promise<string> {
+async function newInvitation(context: Context, args: string[]): Promise<string> {
   const address = addressIn(args);
-  await insertInvitation(db, address);
-  return `${address} can now create an account at ${site.url}/app/`;
+  if (await findUserByEmail(context.db, address)) throw new SetupError(`${address} already has an account.`);
+  const link = invitationLink(context, await invite(context.db, address));
+  return `Send this link to ${address}. It creates their account, once, within seven days:\n${link}`;
 }
 
 export const accountTasks: AdminTask[] = [
   { name: 'password', args: ['<email>'], summary: 'Print a new password, and sign the account out', run: newPassword },
-  { name: 'invite', args: ['<email>'], summary: 'Let an address create an account', run: invite },
+  {
+    name: 'invite',
+    args: ['<email>'],
+    summary: 'Print a one-time link with which that address creates an account',
+    endsWithLink: true,
+    run: newInvitation,
+  },
 ];

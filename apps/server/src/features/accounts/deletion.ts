@@ -1,18 +1,26 @@
 import type { Context } from '../../context';
+import { defineJob } from '../../jobs/definition';
 import { userFolder } from '../../store/media-store';
 import { purgeFolder } from '../../store/purge';
-import { deleteEvent } from '../events/deletion';
+import { dropEvent, emptyEvent, FINISH_DELETION_SECONDS } from '../events/deletion';
 import { deleteUserRows, lockUser, ownedEventIds } from './repository';
 
-/**
- * Every row goes in one transaction, which ends all sessions and guest links and frees the address. The same
- * transaction queues the jobs that remove the files.
- */
-export function deleteAccount(deps: Pick<Context, 'db' | 'jobs'>, userId: string): Promise<void> {
-  return deps.db.transaction().execute(async (tx) => {
-    await lockUser(tx, userId);
-    for (const eventId of await ownedEventIds(tx, userId)) await deleteEvent(deps, tx, eventId);
+type Deps = Pick<Context, 'db' | 'jobs'>;
+
+export const deleteAccountJob = defineJob<{ userId: string }>('delete-account');
+
+/** The last transaction ends every link, frees the address, and queues the jobs that remove the files. */
+export async function finishDeletingAccount(deps: Deps, userId: string): Promise<void> {
+  for (const eventId of await ownedEventIds(deps.db, userId)) await emptyEvent(deps, eventId);
+  await deps.db.transaction().execute(async (tx) => {
+    if (!(await lockUser(tx, userId))) return;
+    for (const eventId of await ownedEventIds(tx, userId)) await dropEvent(deps, tx, eventId);
     await deleteUserRows(tx, userId);
     await purgeFolder(deps.jobs, tx, userFolder(userId));
   });
+}
+
+export async function deleteAccount(deps: Deps, userId: string): Promise<void> {
+  await deps.jobs.send(deps.db, deleteAccountJob, { userId }, { delaySeconds: FINISH_DELETION_SECONDS });
+  await finishDeletingAccount(deps, userId);
 }

@@ -33,8 +33,7 @@ export async function checkPassword(
       taken.push(counter);
       await limits.take(counter[0], counter[1]);
     }
-    // Without a hash it takes just as long, so that the delay does not tell which addresses have accounts.
-    isWrong = passwordHash ? !(await isPassword(passwordHash, password)) : Boolean(await hashPassword(password));
+    isWrong = !(await isPassword(passwordHash, password));
     return !isWrong;
   } finally {
     if (!isWrong) for (const [rule, key] of taken) await limits.giveBack(rule, key);
@@ -44,10 +43,11 @@ export async function checkPassword(
 export async function signInByEmail(
   deps: SignUpDeps,
   caller: Caller,
-  { email, password, create }: EmailSignIn,
+  { email, password, create, invitation }: EmailSignIn,
 ): Promise<UserRow> {
   const user = await findUserByEmail(deps.db, email);
-  if (create && !user) return createAccount(deps, caller, { email, passwordHash: await hashPassword(password) });
+  if (create && !user)
+    return createAccount(deps, caller, { email, invitation, passwordHash: await hashPassword(password) });
   // Signing up again with the right password signs in, since the first reply may have been lost.
   if ((await checkPassword(deps, caller, user ?? { email, passwordHash: null }, password)) && user) return user;
   throw create

@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto';
-import { createTransport } from 'nodemailer';
 import type { Context } from '../../context';
 import type { Db } from '../../db/tables';
 import { Refusal } from '../../errors';
 import { defineJob } from '../../jobs/definition';
+import { sendMail } from '../../mail';
 import { hashPassword } from '../../passwords';
 import type { RateRule } from '../../rate-limits';
 import { checkPassword } from './email-sign-in';
@@ -83,25 +83,31 @@ export async function sendResetEmail(
   // After a mail server's long outage, nobody is waiting for the link any more.
   if (!user || Date.now() - askedAt > LINK_SECONDS * 1000) return;
   const token = await signer.issueToken('reset', { userId, stamp: stampOf(user) } satisfies ResetClaims, LINK_SECONDS);
-  await createTransport(config.SMTP_URL).sendMail({
-    from: config.MAIL_FROM ?? { name: 'Tethered Gallery', address: `no-reply@${new URL(site.url).hostname}` },
-    to: user.email,
-    subject: 'Reset your Tethered Gallery password',
-    text: [
-      'Open this link within an hour to choose a new password:',
-      `${site.url}/app/reset-password#${token}`,
-      'If you did not ask for it, ignore this message. Your password stays as it is.',
-    ].join('\n\n'),
-  });
+  await sendMail(
+    { config, site },
+    {
+      to: user.email,
+      subject: 'Reset your Tethered Gallery password',
+      text: [
+        'Open this link within an hour to choose a new password:',
+        `${site.url}/app/reset-password#${token}`,
+        'If you did not ask for it, ignore this message. Your password stays as it is.',
+      ].join('\n\n'),
+    },
+  );
 }
 
-export async function resetPassword(
-  { db, signer }: Pick<Context, 'db' | 'signer'>,
-  token: string,
-  password: string,
-): Promise<UserRow> {
+export async function userToReset({ db, signer }: Pick<Context, 'db' | 'signer'>, token: string): Promise<UserRow> {
   const claims = await signer.readToken<ResetClaims>('reset', token);
   const user = claims && (await findUser(db, claims.userId));
   if (!user || stampOf(user) !== claims.stamp) throw staleLink();
-  return replacePassword(db, user, password, { emailVerified: true });
+  return user;
+}
+
+export async function resetPassword(
+  deps: Pick<Context, 'db' | 'signer'>,
+  token: string,
+  password: string,
+): Promise<UserRow> {
+  return replacePassword(deps.db, await userToReset(deps, token), password, { emailVerified: true });
 }

@@ -1,7 +1,7 @@
-import { createHash } from 'node:crypto';
 import { sql, type Insertable, type Updateable } from 'kysely';
 import type { Db, Tx } from '../../db/tables';
-import type { SessionRow, UserRow, UsersTable } from './tables';
+import { spellingsOf } from './email';
+import type { Invitation, SessionRow, UserRow, UsersTable } from './tables';
 
 export type NewUser = Insertable<UsersTable>;
 export interface Identity {
@@ -14,7 +14,7 @@ export function findUser(db: Db, id: string): Promise<UserRow | undefined> {
 }
 
 export function findUserByEmail(db: Db, email: string): Promise<UserRow | undefined> {
-  return db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
+  return db.selectFrom('users').selectAll().where('email', 'in', spellingsOf(email)).executeTakeFirst();
 }
 
 /** Nothing that refers to the account can be added until the transaction ends. */
@@ -69,29 +69,27 @@ export async function insertIdentity(db: Db, { issuer, subject }: Identity, user
     .execute();
 }
 
-const hashOf = (email: string): string => createHash('sha256').update(email).digest('hex');
-
-export async function insertInvitation(db: Db, email: string, isFirst = false): Promise<void> {
-  await db
-    .insertInto('invitations')
-    .values({ emailHash: hashOf(email), isFirst })
-    .onConflict((conflict) =>
-      conflict.column('emailHash').doUpdateSet({ isFirst: sql`invitations.is_first or excluded.is_first` }),
-    )
-    .execute();
+export async function hasAccounts(db: Db): Promise<boolean> {
+  return Boolean(await db.selectFrom('users').select('id').limit(1).executeTakeFirst());
 }
 
-export async function isInvited(db: Db, email: string): Promise<boolean> {
-  return Boolean(
-    await db.selectFrom('invitations').selectAll().where('emailHash', '=', hashOf(email)).executeTakeFirst(),
-  );
+export async function insertInvitation(db: Db, invitation: Invitation): Promise<void> {
+  await db.insertInto('invitations').values(invitation).execute();
 }
 
 /** Callers take turns until their transactions end, so that only one of them can be first. */
-export async function isUnclaimed(tx: Tx): Promise<boolean> {
+export async function takeInvitation(tx: Tx, tokenHash: string): Promise<Invitation | undefined> {
   await sql`lock table invitations in exclusive mode`.execute(tx);
-  const { rows } = await sql`select from users union all select from invitations where is_first limit 1`.execute(tx);
-  return rows.length === 0;
+  return tx.deleteFrom('invitations').where('tokenHash', '=', tokenHash).returningAll().executeTakeFirst();
+}
+
+/** Those for this address and for a first account. */
+export async function deleteInvitations(db: Db, emailHash: string): Promise<void> {
+  await sql`delete from invitations where email_hash is null or email_hash = ${emailHash}`.execute(db);
+}
+
+export async function deleteExpiredInvitations(db: Db): Promise<void> {
+  await db.deleteFrom('invitations').where('expiresAt', '<', new Date()).execute();
 }
 
 export function findSessionUser(

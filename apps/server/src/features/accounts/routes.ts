@@ -5,11 +5,19 @@ import type { Feature } from '../../feature';
 import { bearerToken } from '../../http/guards';
 import { defineJob, handle } from '../../jobs/definition';
 import { accountTasks } from './admin';
-import { deleteAccount } from './deletion';
+import { deleteAccount, deleteAccountJob, finishDeletingAccount } from './deletion';
 import { signInByEmail } from './email-sign-in';
-import { changePassword, requestReset, resetEmailJob, resetPassword, sendResetEmail } from './password-change';
+import { invite } from './invitations';
+import {
+  changePassword,
+  requestReset,
+  resetEmailJob,
+  resetPassword,
+  sendResetEmail,
+  userToReset,
+} from './password-change';
 import { createProviders } from './providers';
-import { deleteSessionsIdleSince, updateUser } from './repository';
+import { deleteExpiredInvitations, deleteSessionsIdleSince, updateUser } from './repository';
 import { endSession, renewSession, SESSION_SECONDS, sessionIdOf, startSession } from './sessions';
 import type { Caller } from './sign-up';
 import { returnAddress, signInSocially } from './social-sign-in';
@@ -82,25 +90,30 @@ export const accounts: Feature = {
       await requestReset(context, callerOf(request), body.email);
       return { ok: true };
     });
+    route('POST /auth/reset/check', async ({ body }) => ({ ok: Boolean(await userToReset(context, body.token)) }));
     route('POST /auth/reset', async ({ body, reply }) =>
       enter(reply, await resetPassword(context, body.token, body.password)),
     );
 
-    route('GET /me', ({ user }) => userView(db, user));
-    route('PATCH /me', async ({ user, body }) => userView(db, await updateUser(db, user.id, body)));
+    route('GET /me', ({ user }) => userView(context, user));
+    route('PATCH /me', async ({ user, body }) => userView(context, await updateUser(db, user.id, body)));
     route('POST /me/password', async ({ user, body, request }) => {
       const keepSession = await sessionIdOf(context, bearerToken(request));
-      return userView(db, await changePassword(context, callerOf(request), user, { ...body, keepSession }));
+      return userView(context, await changePassword(context, callerOf(request), user, { ...body, keepSession }));
     });
     route('DELETE /me', async ({ user, reply }) => {
       await deleteAccount(context, user.id);
-      return leave(reply);
+      return { ...leave(reply), invitation: await invite(db, user.email) };
     });
   },
 
   jobs: (context) => [
     handle(resetEmailJob, (payload) => sendResetEmail(context, payload)),
-    handle(forgetSessionsJob, () => deleteSessionsIdleSince(context.db, new Date(Date.now() - SESSION_SECONDS * 1000))),
+    handle(deleteAccountJob, ({ userId }) => finishDeletingAccount(context, userId)),
+    handle(forgetSessionsJob, async () => {
+      await deleteSessionsIdleSince(context.db, new Date(Date.now() - SESSION_SECONDS * 1000));
+      await deleteExpiredInvitations(context.db);
+    }),
   ],
 
   admin: accountTasks,

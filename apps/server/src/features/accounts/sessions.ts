@@ -14,8 +14,10 @@ import type { SessionRow, UserRow } from './tables';
 import { userView } from './view';
 
 type Deps = Pick<Context, 'db' | 'signer'>;
+type ViewDeps = Deps & Pick<Context, 'config'>;
 interface Claims {
   sid: string;
+  uid?: string;
   generation: number;
 }
 
@@ -39,18 +41,19 @@ export async function sessionIdOf({ signer }: Deps, token: string | undefined): 
   return (await signer.readToken<Claims>('user', token))?.sid;
 }
 
-async function sessionView({ db, signer }: Deps, { id, userId, generation }: SessionRow): Promise<Session> {
+async function sessionView(deps: ViewDeps, { id, userId, generation }: SessionRow): Promise<Session> {
+  const { db, signer } = deps;
   const user = await findUser(db, userId);
   if (!user) throw signedOut();
-  const claims: Claims = { sid: id, generation };
+  const claims: Claims = { sid: id, uid: userId, generation };
   return {
     token: await signer.issueToken('user', claims, TOKEN_SECONDS),
     refreshToken: await signer.issueToken('refresh', claims, SESSION_SECONDS),
-    user: await userView(db, user),
+    user: await userView(deps, user),
   };
 }
 
-export async function startSession(deps: Deps, user: UserRow): Promise<Session> {
+export async function startSession(deps: ViewDeps, user: UserRow): Promise<Session> {
   return sessionView(deps, await insertSession(deps.db, user.id));
 }
 
@@ -61,7 +64,7 @@ function mayRepeat(session: SessionRow, generation: number): boolean {
   );
 }
 
-export async function renewSession(deps: Deps, refreshToken: string | undefined): Promise<Session> {
+export async function renewSession(deps: ViewDeps, refreshToken: string | undefined): Promise<Session> {
   const claims = await deps.signer.readToken<Claims>('refresh', refreshToken);
   if (!claims) throw signedOut();
   const advanced = await advanceSession(deps.db, claims.sid, claims.generation);
@@ -69,6 +72,9 @@ export async function renewSession(deps: Deps, refreshToken: string | undefined)
 
   const session = await findSession(deps.db, claims.sid);
   if (session && mayRepeat(session, claims.generation)) return sessionView(deps, session);
+  if (claims.uid && !(await findUser(deps.db, claims.uid))) {
+    throw new Refusal('unauthenticated', 'account_deleted', 'This account has been deleted.');
+  }
   // Two parties hold this family's tokens, and nothing tells which of them is the owner.
   await deleteSession(deps.db, claims.sid);
   throw signedOut();

@@ -39,7 +39,14 @@ export async function signInSocially(
   if (existing && !existing.emailVerified) throw emailTaken();
 
   const displayName = profile.shape.displayName.safeParse(claims.name).data;
-  const user = existing ?? (await createAccount(deps, caller, { email: address, emailVerified: true, displayName }));
+  const user =
+    existing ??
+    (await createAccount(deps, caller, {
+      email: address,
+      emailVerified: true,
+      displayName,
+      invitation: signIn.invitation,
+    }));
   await insertIdentity(deps.db, identity, user.id);
   return user;
 }

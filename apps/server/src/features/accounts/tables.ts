@@ -24,13 +24,19 @@ interface SessionsTable {
   renewedAt: Generated<Date>;
 }
 
+export interface Invitation {
+  tokenHash: string;
+  /** Null for the server's first account. Hashed, because it can outlive an account. */
+  emailHash: string | null;
+  expiresAt: Date;
+}
+
 declare module '../../db/tables' {
   interface Tables {
     users: UsersTable;
     sessions: SessionsTable;
     identities: { issuer: string; subject: string; userId: string };
-    /** Hashed, because an invitation outlives its account. */
-    invitations: { emailHash: string; isFirst: boolean };
+    invitations: Invitation;
   }
 }
 

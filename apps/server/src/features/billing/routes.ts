@@ -8,6 +8,6 @@ export const billing: Feature = {
 
   routes(route, context) {
     route('GET /billing/offer', async () => offerOf(context.config));
-    route('POST /billing/purchase', async ({ user }) => userView(context.db, await purchase(context, user)));
+    route('POST /billing/purchase', async ({ user }) => userView(context, await purchase(context, user)));
   },
 };

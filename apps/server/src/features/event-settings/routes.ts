@@ -1,7 +1,8 @@
 import type { Feature } from '../../feature';
+import { handle } from '../../jobs/definition';
 import type { RateRule } from '../../rate-limits';
-import { deleteEvent } from '../events/deletion';
-import { inEvent } from '../events/repository';
+import { deleteEvent, deleteEventJob, finishDeleting } from '../events/deletion';
+import { requireArrivalPreset } from '../presets/service';
 import { changeEvent, createEvent, replaceLink } from './service';
 import { eventView, eventViews } from './view';
 
@@ -13,6 +14,8 @@ const NEW_EVENTS: RateRule = {
 };
 
 export const eventSettings: Feature = {
+  jobs: (context) => [handle(deleteEventJob, ({ eventId }) => finishDeleting(context, eventId))],
+
   routes(route, context) {
     const { db } = context;
     route('GET /events', async ({ user }) => ({ events: await eventViews(context, user.id) }));
@@ -21,7 +24,8 @@ export const eventSettings: Feature = {
       return eventView(context, (await createEvent(db, user.id, body)).id);
     });
     route('GET /events/:id', ({ event }) => eventView(context, event.id));
-    route('PATCH /events/:id', async ({ event, body }) => {
+    route('PATCH /events/:id', async ({ user, event, body }) => {
+      if (body.arrivalPresetId) await requireArrivalPreset(db, user, body.arrivalPresetId);
       await changeEvent(context, event.id, body);
       return eventView(context, event.id);
     });
@@ -30,7 +34,7 @@ export const eventSettings: Feature = {
       return eventView(context, event.id);
     });
     route('DELETE /events/:id', async ({ event }) => {
-      await inEvent(db, event.id, (tx) => deleteEvent(context, tx, event.id));
+      await deleteEvent(context, event.id);
       return { ok: true };
     });
   },

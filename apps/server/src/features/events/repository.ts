@@ -70,6 +70,12 @@ export function updateEvent(db: Db, id: string, changes: Updateable<EventsTable>
   return db.updateTable('events').set(changes).where('id', '=', id).returningAll().executeTakeFirstOrThrow();
 }
 
+/** False once none are left. */
+export async function deleteSomePhotos(tx: Tx, eventId: string, count: number): Promise<boolean> {
+  const some = tx.selectFrom('photos').select('id').where('eventId', '=', eventId).limit(count);
+  return (await tx.deleteFrom('photos').where('id', 'in', some).executeTakeFirst()).numDeletedRows > 0;
+}
+
 export async function deleteEventRows(db: Db, id: string): Promise<void> {
   await db.deleteFrom('events').where('id', '=', id).execute();
 }

@@ -1,0 +1,3 @@
+import { toString } from 'qrcode';
+
+export const drawQrCode = (link: string): Promise<string> => toString(link, { type: 'terminal', small: true });
