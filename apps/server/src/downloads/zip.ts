@@ -3,6 +3,7 @@ import { finished } from 'node:stream/promises';
 import { setImmediate } from 'node:timers/promises';
 import { VisionError } from '@gallery/vision';
 import { ZipFile } from 'yazl';
+import { Refusal } from '../errors';
 
 export const MISSING_FILES_NOTE = '_MISSING FILES.txt';
 /** A whole photo in one piece would hold the event loop while its checksum is worked out. */
@@ -90,7 +91,8 @@ export function streamZip(entries: ZipEntry[], { lookAhead = 1, leftOut = [], on
       if (upcoming) ahead.push(open(upcoming));
       const opened = await ahead.shift()!;
       if ('error' in opened) {
-        const known = opened.error instanceof VisionError ? opened.error : new VisionError('unreadable');
+        const { error } = opened;
+        const known = error instanceof VisionError || error instanceof Refusal ? error : new VisionError('unreadable');
         if (known.code === 'closed' || signal.aborted) throw known;
         const left = entry.names.map((name) => ({ name, reason: known.message }));
         missing.push(...left);

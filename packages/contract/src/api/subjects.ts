@@ -16,6 +16,8 @@ export const subject = z.object({
   photoIds: z.array(id).describe('In time order, whatever their verdict, without deleted photos'),
   keptCount: z.int(),
   hidden: z.boolean().describe('Find Me never returns this person, and their links do not work'),
+  hiddenWith: id.nullable().describe('The hidden subject who this probably is, if the server hid it for that reason'),
+  inBackground: z.boolean().describe('Seen once, and small in that photo'),
   coverPhotoId: id.nullable(),
   coverUrl: z.string().nullable().describe('A square crop of the chosen face, or else of the best one'),
   embeddingRef: z
@@ -39,7 +41,10 @@ export const photoFace = z.object({
 });
 export type PhotoFace = z.infer<typeof photoFace>;
 
-export const subjectDetails = subject.extend({ faces: z.array(photoFace).describe('One for each of `photoIds`') });
+export const subjectDetails = subject.extend({
+  faces: z.array(photoFace).describe('One for each of `photoIds`'),
+  lastMerged: z.array(subject.pick({ id: true, label: true })).describe('Those that `unmerge` would bring back'),
+});
 export type SubjectDetails = z.infer<typeof subjectDetails>;
 
 export const subjectList = z.object({
@@ -55,6 +60,7 @@ export const subjectName = text('The name', 0, MAX_SUBJECT_NAME);
 export const subjectPatch = z
   .object({
     label: subjectName.nullable().describe('Null or empty goes back to "Subject N"'),
+    ifLabel: z.string().describe('409 if the subject has been given another name than this meanwhile'),
     hidden: z.boolean().describe("Hiding ends the subject's links and remembered matches"),
     coverPhotoId: id.nullable().describe('Null goes back to the best face'),
   })
@@ -64,6 +70,12 @@ export type SubjectPatch = z.infer<typeof subjectPatch>;
 export const mergeSuggestion = z.object({ clusterIds: z.tuple([id, id]), similarity: z.number() });
 export type MergeSuggestion = z.infer<typeof mergeSuggestion>;
 
+export const linkChoice = z
+  .enum(['keep', 'end'])
+  .describe('The answer to 409 `link_in_doubt`: a link or match may belong to the person who leaves the subject');
+export type LinkChoice = z.infer<typeof linkChoice>;
+const links = linkChoice.optional();
+
 const mergedSubjects = z.object({ clusterIds: z.array(id).min(1).max(MAX_MERGED_AT_ONCE) });
 
 export const subjectRoutes = {
@@ -71,7 +83,7 @@ export const subjectRoutes = {
   'POST /events/:id/clusters': {
     summary: 'Start a subject from a face that has none',
     access: 'event',
-    body: z.object({ faceId: id }),
+    body: z.object({ faceId: id, links }),
     reply: subjectDetails,
   },
   'GET /events/:id/clusters/:clusterId': {
@@ -80,13 +92,14 @@ export const subjectRoutes = {
     reply: subjectDetails,
   },
   'PATCH /events/:id/clusters/:clusterId': {
-    summary: 'Rename or hide a subject, or choose its cover',
+    summary: 'Rename or hide a subject, or choose its cover. 409 once it has been merged into somebody else.',
     access: 'event',
     body: subjectPatch,
     reply: subjectDetails,
   },
   'DELETE /events/:id/clusters/:clusterId': {
-    summary: "Erase this person's face data and name for good. The photos stay.",
+    summary:
+      "Erase this person's face data and name for good. The photos stay, and the person is left out of later ones too.",
     access: 'event',
     reply: done,
   },
@@ -98,7 +111,7 @@ export const subjectRoutes = {
   },
   'POST /events/:id/clusters/:clusterId/unmerge': {
     summary:
-      'Undo the latest merge into this subject, given its body. Earlier links show their own subjects again; links made since end. 409 once the subject has merged again or its links have ended.',
+      'Undo the latest merge into this subject, given its body. Earlier links show their own subjects again; links made since end. 409 once the subject has been split.',
     access: 'event',
     body: mergedSubjects,
     reply: subjectDetails,
@@ -111,15 +124,15 @@ export const subjectRoutes = {
   },
   'POST /events/:id/clusters/:clusterId/remove': {
     summary:
-      'Not this person: take these photos out, and never put them back unasked. Links end if a whole person leaves.',
+      'Not this person: take these photos out, and never put them back unasked. Adding them all again restores links that this ended.',
     access: 'event',
-    body: z.object({ photoIds }),
+    body: z.object({ photoIds, links }),
     reply: subjectDetails,
   },
   'POST /events/:id/clusters/:clusterId/add': {
     summary: 'Add a missed face, or move it here from another subject. Without `faceId`, add just the photo.',
     access: 'event',
-    body: z.object({ photoId: id, faceId: id.optional() }),
+    body: z.object({ photoId: id, faceId: id.optional(), links }),
     reply: subjectDetails,
   },
   'GET /events/:id/clusters/:clusterId/candidates': {

@@ -37,7 +37,7 @@ export function useSubject(id: string, clusterId: string): UseQueryResult<Subjec
     placeholderData: () => {
       const list = queryClient.getQueryData<SubjectList>(subjectsKey(id, 'list'));
       const listed = list?.clusters.find((subject) => subject.id === clusterId);
-      return listed && { ...listed, faces: [] };
+      return listed && { ...listed, faces: [], lastMerged: [] };
     },
   });
 }

@@ -12,7 +12,14 @@ import {
 import { type Draft, embedded, relearnSubject, saveLooks, startSubject } from './draft';
 import { placePhoto } from './placement';
 import { awaitsModel, findFaces, idsOf, listFaces, moveAllFaces, releaseFaces, updateFaces } from './repository/faces';
-import { endAccess, findSubject, pairsNotKeptApart, type SubjectPair, updateSubject } from './repository/subjects';
+import {
+  endAccess,
+  findSubject,
+  moveMarks,
+  pairsNotKeptApart,
+  type SubjectPair,
+  updateSubject,
+} from './repository/subjects';
 import type { SubjectRow } from './tables';
 
 /** A young subject changes with every face. After that it is looked over only each time that it doubles. */
@@ -29,22 +36,29 @@ export async function mergeSubjects(draft: Draft, into: SubjectRow, from: Subjec
   const { tx, subjects, revision, calibration } = draft;
   await moveAllFaces(tx, from.id, into.id, revision);
   const accessEpoch = into.accessEpoch + 1;
+  // The server's guess that one of them is a hidden person does not hide somebody who was visible.
+  const isHidden = (one: SubjectRow, other: SubjectRow): boolean => one.hidden && (!one.hiddenWith || other.hidden);
+  const hidden = isHidden(into, from) || isHidden(from, into);
   await updateSubject(tx, from.id, { mergedInto: into.id, mergedAtEpoch: accessEpoch, name: null, beforeMerge: null });
   await updateSubject(tx, into.id, {
     accessEpoch,
     earlierEpochs: [...into.earlierEpochs, into.accessEpoch],
-    beforeMerge: null,
+    beforeRemoval: null,
     name: into.name ?? from.name,
     coverPhotoId: into.coverPhotoId ?? from.coverPhotoId,
-    hidden: into.hidden || from.hidden,
+    hidden,
+    hiddenWith: from.hiddenWith && into.hiddenWith,
+    takenFrom: from.takenFrom && into.takenFrom,
     curated: into.curated || from.curated,
   });
+  await moveMarks(tx, draft.eventId, from.id, into.id);
   await saveLooks(draft, into.id, withLooks(subjects.get(into.id) ?? [], subjects.get(from.id) ?? [], calibration));
   await saveLooks(draft, from.id, []);
 }
 
-/** A named subject outlasts a nameless one, and otherwise the older outlasts the younger. */
-const bySeniority = (a: SubjectRow, b: SubjectRow): number => Number(!a.name) - Number(!b.name) || a.number - b.number;
+/** A named subject outlasts a nameless one, then one that the photographer has put together, then the older. */
+const bySeniority = (a: SubjectRow, b: SubjectRow): number =>
+  Number(!a.name) - Number(!b.name) || Number(!a.curated) - Number(!b.curated) || a.number - b.number;
 
 /** Joins the subject with the likest other that is the same person. */
 async function healSplit(draft: Draft, subjectId: string, looks: readonly Look[]): Promise<string | null> {
@@ -71,11 +85,11 @@ async function undoWrongJoin(draft: Draft, subjectId: string): Promise<boolean> 
   const good = faces.filter(isGoodFace);
   const [, ...strangers] = regroup(good, calibration);
   if (strangers.length === 0) return false;
-  const { name, curated, hidden } = (await findSubject(tx, eventId, subjectId))!;
+  const { name, curated, hidden, hiddenWith } = (await findSubject(tx, eventId, subjectId))!;
   if (name || curated || (await awaitsModel(tx, [subjectId], draft.model))) return false;
 
   for (const group of strangers) {
-    const newId = await startSubject(draft, { hidden });
+    const newId = await startSubject(draft, { hidden, hiddenWith });
     await updateFaces(tx, idsOf(group), { subjectId: newId, revision });
     await relearnSubject(draft, newId);
   }

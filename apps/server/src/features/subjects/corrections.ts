@@ -1,15 +1,18 @@
-import type { SubjectPatch } from '@gallery/contract';
-import { countFaces, likeness, MAYBE_SAME_PERSON, SAME_PERSON } from '@gallery/vision';
+import type { LinkChoice, SubjectPatch } from '@gallery/contract';
+import { likeness, MAYBE_SAME_PERSON } from '@gallery/vision';
 import { Refusal, notFound } from '../../errors';
 import { inEvent } from '../events/repository';
 import { findPhoto } from '../photos/repository';
 import { consolidate } from './consolidation';
 import { type Draft, embedded, learnFaces, openDraft, relearnSubject, startSubject } from './draft';
+import { rememberErased } from './erased';
 import type { FaceContext } from './face-index';
 import { subjectLabel } from './label';
 import { placePhoto } from './placement';
+import { afterLosingFaces, afterRegainingPhotos } from './removals';
 import {
   deleteFaces,
+  ERASED,
   findFaces,
   forgetOwnRejections,
   idsOf,
@@ -20,12 +23,9 @@ import {
   releaseFaces,
   updateFaces,
 } from './repository/faces';
-import { nextGeneration } from './repository/index-state';
-import { deleteSubject, endAccess, findCurrentSubject, updateSubject } from './repository/subjects';
+import { recordErasure } from './repository/index-state';
+import { deleteSubject, endAccess, findCurrentSubject, findMarkedSubjects, updateSubject } from './repository/subjects';
 import type { FaceRow, SubjectRow } from './tables';
-
-/** Several faces that were this much of a subject may have drawn their own person's selfie to it. */
-const PARTING_SHARE = 0.25;
 
 /** Runs one of the photographer's corrections under the event's lock. */
 export function correct<T>(context: FaceContext, eventId: string, work: (draft: Draft) => Promise<T>): Promise<T> {
@@ -41,6 +41,21 @@ export async function subjectIn({ tx, eventId }: Draft, subjectId: string): Prom
   const subject = await findCurrentSubject(tx, eventId, subjectId);
   if (!subject) throw notFound('The subject');
   return subject;
+}
+
+/** For a change that was meant for one person, and must not reach another whom they have since been merged with. */
+export async function unmergedSubjectIn(draft: Draft, subjectId: string): Promise<SubjectRow> {
+  const subject = await subjectIn(draft, subjectId);
+  if (subject.id !== subjectId && (subject.name || subject.curated)) {
+    const message = `This subject has since been merged into ${subjectLabel(subject)}. Nothing was changed.`;
+    throw new Refusal('conflict', 'merged_since', message);
+  }
+  return subject;
+}
+
+/** The subjects that the server has hidden as probably this person. */
+async function hiddenWith({ tx, eventId }: Draft, subjectId: string): Promise<string[]> {
+  return idsOf((await findMarkedSubjects(tx, eventId)).filter((other) => other.hiddenWith === subjectId));
 }
 
 async function faceIn({ tx, eventId }: Draft, faceId: string): Promise<FaceRow> {
@@ -61,14 +76,20 @@ async function divideFaces(
 }
 
 export async function changeSubject(draft: Draft, subject: SubjectRow, patch: SubjectPatch): Promise<void> {
-  const { label, hidden = subject.hidden, coverPhotoId } = patch;
+  const { label, ifLabel, hidden = subject.hidden, coverPhotoId } = patch;
+  if (ifLabel !== undefined && subject.name !== null && ifLabel !== subject.name) {
+    throw new Refusal('conflict', 'renamed_since', `This subject is now called ${subject.name}. Nothing was changed.`);
+  }
   if (coverPhotoId && (await divideFaces(draft, subject, [coverPhotoId]))[0].length === 0) {
     throw new Refusal('invalid', 'not_in_subject', 'The cover must be one of the photos of this person.');
   }
   // A form that sends "Subject 3" back unchanged has not named anybody.
   const isNameless = label === '' || label === subjectLabel({ ...subject, name: null });
   await updateSubject(draft.tx, subject.id, { name: isNameless ? null : label, hidden, coverPhotoId });
-  if (hidden !== subject.hidden) await endAccess(draft.tx, 'id', subject.id);
+  if (patch.hidden !== undefined) await updateSubject(draft.tx, subject.id, { hiddenWith: null });
+  if (hidden === subject.hidden) return;
+  await endAccess(draft.tx, 'id', subject.id);
+  for (const id of await hiddenWith(draft, subject.id)) await updateSubject(draft.tx, id, { hidden, hiddenWith: null });
 }
 
 /** Returns the new subject's id. */
@@ -83,30 +104,26 @@ export async function splitOff(draft: Draft, subject: SubjectRow, photoIds: stri
   await rejectFaces(tx, idsOf(leaving), subject.id);
   await rejectFaces(tx, idsOf(staying), newId);
   await endAccess(tx, 'id', subject.id);
+  await updateSubject(tx, subject.id, { beforeMerge: null });
   for (const id of [subject.id, newId]) await relearnSubject(draft, id);
   return newId;
 }
 
-/** When a person leaves, and not just stray photos, a link may be theirs and would show them only someone else. */
-async function afterLosingFaces(draft: Draft, subjectId: string): Promise<void> {
-  const before = draft.subjects.get(subjectId) ?? [];
-  await relearnSubject(draft, subjectId);
-  const after = draft.subjects.get(subjectId) ?? [];
-  const lost = countFaces(before) - countFaces(after);
-  const lostALook = before.some((look) => likeness([look], after, draft.calibration) < SAME_PERSON);
-  if (lostALook || (lost > 1 && lost >= PARTING_SHARE * countFaces(before))) await endAccess(draft.tx, 'id', subjectId);
-}
-
 /** A good face goes on to another subject or starts its own, which then draws that person's later photos. */
-export async function removePhotos(draft: Draft, subject: SubjectRow, photoIds: string[]): Promise<void> {
+export async function removePhotos(
+  draft: Draft,
+  subject: SubjectRow,
+  photoIds: string[],
+  links?: LinkChoice,
+): Promise<void> {
   const [leaving] = await divideFaces(draft, subject, photoIds);
   await rejectFaces(draft.tx, idsOf(leaving), subject.id);
   await releaseFaces(draft.tx, idsOf(leaving), draft.revision);
-  await afterLosingFaces(draft, subject.id);
-  for (const { photoId } of leaving) await placePhoto(draft, photoId);
+  await afterLosingFaces(draft, subject.id, leaving, links);
+  for (const { photoId } of leaving) await placePhoto(draft, photoId, subject.id);
 }
 
-async function giveFace(draft: Draft, subjectId: string, face: FaceRow): Promise<void> {
+async function giveFace(draft: Draft, subjectId: string, face: FaceRow, links?: LinkChoice): Promise<void> {
   const { tx, revision } = draft;
   await updateFaces(tx, [face.id], { subjectId, confirmed: true, revision });
   if (face.subjectId === subjectId) return;
@@ -114,13 +131,13 @@ async function giveFace(draft: Draft, subjectId: string, face: FaceRow): Promise
   await learnFaces(draft, subjectId, embedded(draft, [face]));
   if (!face.subjectId) return;
   await rejectFaces(tx, [face.id], face.subjectId);
-  await afterLosingFaces(draft, face.subjectId);
+  await afterLosingFaces(draft, face.subjectId, [face], links);
 }
 
 export async function addToSubject(
   draft: Draft,
   subject: SubjectRow,
-  { photoId, faceId }: { photoId: string; faceId?: string },
+  { photoId, faceId, links }: { photoId: string; faceId?: string; links?: LinkChoice },
 ): Promise<void> {
   const { tx, eventId, revision } = draft;
   const face = faceId ? await faceIn(draft, faceId) : undefined;
@@ -131,33 +148,40 @@ export async function addToSubject(
   const present = (await listFaces(tx, 'photoId', [photoId])).find(({ subjectId }) => subjectId === subject.id);
   if (!face) {
     if (!present) await insertFaces(tx, [{ eventId, photoId, subjectId: subject.id, confirmed: true, revision }]);
-    return;
+    return afterRegainingPhotos(draft, subject.id);
   }
   if (present && present.id !== face.id) {
     const message = `Another face in this photo is already ${subjectLabel(subject)}. Mark it "Not this person" first.`;
     if (present.box) throw new Refusal('conflict', 'already_in_photo', message);
     await deleteFaces(tx, [present.id]);
   }
-  await giveFace(draft, subject.id, face);
+  await giveFace(draft, subject.id, face, links);
+  await afterRegainingPhotos(draft, subject.id);
 }
 
 /** Returns the new subject's id. */
-export async function startFromFace(draft: Draft, faceId: string): Promise<string> {
+export async function startFromFace(draft: Draft, faceId: string, links?: LinkChoice): Promise<string> {
   const face = await faceIn(draft, faceId);
   const subjectId = await startSubject(draft, { curated: true });
-  await giveFace(draft, subjectId, face);
+  await giveFace(draft, subjectId, face, links);
   return subjectId;
 }
 
-/** Also erases the faces without a subject that may be this person's. */
-export async function eraseSubject(draft: Draft, subject: SubjectRow): Promise<void> {
+/** Also erases what is probably this person: faces without a subject, and the subjects that were hidden with them. */
+export async function eraseSubject(context: FaceContext, draft: Draft, subject: SubjectRow): Promise<void> {
   const { tx, eventId, revision, subjects, loose, calibration } = draft;
-  const looks = subjects.get(subject.id) ?? [];
+  const subjectIds = [subject.id, ...(await hiddenWith(draft, subject.id))];
+  const looks = subjectIds.flatMap((id) => subjects.get(id) ?? []);
   const probable = [...loose].filter(([, face]) => likeness([face], looks, calibration) >= MAYBE_SAME_PERSON);
-  const faces = await listFaces(tx, 'subjectId', [subject.id]);
+  const faces = await listFaces(tx, 'subjectId', subjectIds);
   await deleteFaces(tx, idsOf(faces.filter(({ box }) => !box)));
-  const blank = { subjectId: null, embedding: null, model: null, quality: 0, appeal: 0, confirmed: false };
-  await updateFaces(tx, [...idsOf(faces), ...probable.map(([id]) => id)], { ...blank, erased: true, revision });
-  await deleteSubject(tx, subject.id);
-  await nextGeneration(tx, eventId);
+  await updateFaces(tx, idsOf(faces), { ...ERASED, erasure: revision, revision });
+  await updateFaces(
+    tx,
+    probable.map(([id]) => id),
+    { ...ERASED, revision },
+  );
+  for (const id of subjectIds) await deleteSubject(tx, id);
+  await recordErasure(tx, eventId, revision);
+  rememberErased(context, eventId, revision, looks);
 }

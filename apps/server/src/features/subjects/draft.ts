@@ -14,6 +14,7 @@ export interface Draft extends Roster {
   eventId: string;
   revision: number;
   model: string;
+  erasures: number[];
   subjects: Map<string, readonly Look[]>;
   /** As they were when the draft was opened. */
   loose: FaceIndex['loose'];
@@ -25,11 +26,21 @@ export type EmbeddedFace = Omit<FaceRow, 'embedding'> & { embedding: Float32Arra
 
 /** Call it once in a transaction that holds the event's lock, before anything is written to subjects or faces. */
 export async function openDraft(context: FaceContext, tx: Tx, eventId: string): Promise<Draft> {
-  const { revision, generation } = await nextRevision(tx, eventId);
+  const { revision, generation, erasures } = await nextRevision(tx, eventId, context.embedder);
   const { subjects, loose, calibration } = await indexAt(context, tx, eventId, { revision: revision - 1, generation });
   await publish(tx, eventId, { type: 'changed', topic: 'subjects' });
   const model = context.embedder.version;
-  return { tx, eventId, revision, model, calibration, loose, subjects: new Map(subjects), touched: new Set() };
+  return {
+    tx,
+    eventId,
+    revision,
+    model,
+    erasures,
+    calibration,
+    loose,
+    subjects: new Map(subjects),
+    touched: new Set(),
+  };
 }
 
 /** Those that the current model can compare. */
@@ -41,7 +52,7 @@ export function embedded({ model }: Draft, faces: FaceRow[]): EmbeddedFace[] {
 
 export async function startSubject(
   { tx, eventId, revision }: Draft,
-  traits: Partial<Pick<SubjectRow, 'hidden' | 'curated'>> = {},
+  traits: Partial<Pick<SubjectRow, 'hidden' | 'curated' | 'hiddenWith' | 'takenFrom'>> = {},
 ): Promise<string> {
   return insertSubject(tx, { ...traits, eventId, revision, number: await nextSubjectNumber(tx, eventId) });
 }

@@ -11,7 +11,7 @@ import {
 } from './repository/index-state';
 import type { IndexState } from './tables';
 
-export type FaceContext = Pick<Context, 'db' | 'embedder'>;
+export type FaceContext = Pick<Context, 'db' | 'embedder' | 'store' | 'vision'>;
 type Version = Pick<IndexState, 'revision' | 'generation'>;
 
 /** One event's face data under the current model, as committed. A copy is never changed, only replaced. */

@@ -1,4 +1,13 @@
-import { type FaceRecord, isGoodFace, lookOf, SAME_PERSON, sameFaceOverlap, sameness } from '@gallery/vision';
+import {
+  type FaceRecord,
+  isGoodFace,
+  likeness,
+  lookOf,
+  MAYBE_SAME_PERSON,
+  SAME_PERSON,
+  sameFaceOverlap,
+  sameness,
+} from '@gallery/vision';
 import type { Updateable } from 'kysely';
 import type { Context } from '../../context';
 import type { Tx } from '../../db/tables';
@@ -6,25 +15,54 @@ import type { EventRow } from '../events/tables';
 import { encodeVector } from './codec';
 import { consolidate } from './consolidation';
 import { type Draft, embedded, type EmbeddedFace, learnFaces, openDraft, relearnSubject } from './draft';
+import { asErased, type ErasedPeople, erasedPeople } from './erased';
 import type { FaceContext } from './face-index';
 import { placePhoto } from './placement';
 import { queueReindex } from './queueing';
-import { deleteFaces, findFaces, insertFaces, updateFaces } from './repository/faces';
+import { deleteFaces, ERASED, findFaces, insertFaces, leaveFraming, updateFaces } from './repository/faces';
 import { recordScan } from './repository/scans';
+import { findSubject } from './repository/subjects';
 import type { FaceRow, FacesTable } from './tables';
 
 /** One face of more than this many hardly moves their centre. */
 const SETTLED_FACES = 64;
+const FACELESS = { box: null, embedding: null, appearance: null, model: null };
+
+export interface IndexOptions {
+  /** The photo now shows another cut of the picture, so a known face is no longer where it was. */
+  reframed?: boolean;
+}
 
 function columnsOf({ box, quality, appeal, embedding, model }: FaceRecord): Updateable<FacesTable> {
   return { box: JSON.stringify(box), quality, appeal, embedding: embedding && encodeVector(embedding), model };
 }
 
-/** Takes out of `records` the one that shows the same face as the row. */
-function takeRecordFor({ box }: FaceRow, records: FaceRecord[]): FaceRecord | undefined {
-  const overlaps = records.map((record) => (box ? sameFaceOverlap(box, record.box) : 0));
-  const best = Math.max(0, ...overlaps);
-  return best > 0 ? records.splice(overlaps.indexOf(best), 1)[0] : undefined;
+/** Decided before anything is written, so that an erased person's embedding never reaches the database or its log. */
+function columnsOfUnplaced(draft: Draft, erased: ErasedPeople, record: FaceRecord): Updateable<FacesTable> {
+  const match = record.embedding && asErased(draft, erased, record.embedding);
+  return match ? { ...ERASED, ...match, box: JSON.stringify(record.box) } : columnsOf(record);
+}
+
+/** For each known face, the record that shows it: the one in its place, or in a new framing the one most like it. */
+function pairUp(draft: Draft, known: FaceRow[], records: FaceRecord[], reframed: boolean): Map<FaceRow, FaceRecord> {
+  function scoresOf(face: FaceRow): number[] {
+    if (!reframed) return records.map(({ box }) => (face.box ? sameFaceOverlap(face.box, box) : 0));
+    const looks = embedded(draft, [face]).map(({ embedding }) => lookOf(embedding));
+    return records.map(({ embedding }) =>
+      embedding ? likeness([lookOf(embedding)], looks, draft.calibration) - MAYBE_SAME_PERSON : 0,
+    );
+  }
+  const pairs = new Map<FaceRow, FaceRecord>();
+  const taken = new Set<FaceRecord>();
+  const options = known
+    .flatMap((face) => scoresOf(face).map((score, at) => ({ face, record: records[at]!, score })))
+    .filter(({ score }) => score > 0);
+  for (const { face, record } of options.sort((a, b) => b.score - a.score)) {
+    if (pairs.has(face) || taken.has(record)) continue;
+    pairs.set(face, record);
+    taken.add(record);
+  }
+  return pairs;
 }
 
 /** Learning a subject afresh reads all of its faces, so each repeated photo of a bride would cost more than the last. */
@@ -33,13 +71,25 @@ function swaysSubject({ subjects, calibration }: Draft, subjectId: string, face:
   return sameness([lookOf(face.embedding)], settled, calibration) < SAME_PERSON;
 }
 
-/** A face that is found again keeps its id, its subject and its corrections. An erased one stays erased. */
-async function refreshFace(draft: Draft, face: FaceRow, record: FaceRecord | undefined): Promise<void> {
+/** A face that is not found again takes its photo from the subject, unless it cannot be known to be gone. */
+async function outlastsItsFace(draft: Draft, face: FaceRow, reframed: boolean): Promise<boolean> {
+  if (!face.subjectId || face.confirmed || !face.box) return face.subjectId !== null;
+  if (reframed) return embedded(draft, [face]).length === 0;
+  const { name, curated, hidden } = (await findSubject(draft.tx, draft.eventId, face.subjectId))!;
+  return name !== null || curated || hidden;
+}
+
+/** A face that is found again keeps its id, its subject and its corrections. */
+async function refreshFace(
+  draft: Draft,
+  face: FaceRow,
+  changes: Updateable<FacesTable> | undefined,
+  reframed: boolean,
+): Promise<void> {
   const { tx, revision } = draft;
-  if (face.erased) return;
-  if (!record && !face.confirmed) await deleteFaces(tx, [face.id]);
-  const changes = record ? columnsOf(record) : { box: null, embedding: null, model: null };
-  await updateFaces(tx, [face.id], { ...changes, revision });
+  if (changes || (await outlastsItsFace(draft, face, reframed))) {
+    await updateFaces(tx, [face.id], { ...(changes ?? FACELESS), revision });
+  } else await deleteFaces(tx, [face.id]);
   if (!face.subjectId) return;
   const [learnt] = embedded(draft, [face]).filter(isGoodFace);
   if (!learnt) await learnFaces(draft, face.subjectId, embedded(draft, await findFaces(tx, 'id', [face.id])));
@@ -56,21 +106,33 @@ export async function indexPhoto(
   event: EventRow,
   photoId: string,
   records: FaceRecord[] | null,
+  { reframed = false }: IndexOptions = {},
 ): Promise<void> {
   // The switch may have been turned either way while the photo was being analysed.
+  const isIndexed = event.faceMatching && records !== null;
+  if (reframed) await leaveFraming(tx, photoId, { keepBoxes: isIndexed });
   if (!event.faceMatching) return;
   if (!records) return queueReindex(context.jobs, tx, event.id);
 
   await recordScan(tx, event.id, photoId, context.embedder.version);
-  const known = await findFaces(tx, 'photoId', [photoId]);
+  const known = (await findFaces(tx, 'photoId', [photoId])).filter(({ erasedFrom }) => !erasedFrom);
   if (known.length === 0 && records.length === 0) return;
 
   const draft = await openDraft(context, tx, event.id);
-  const unmatched = [...records];
-  for (const face of known) await refreshFace(draft, face, takeRecordFor(face, unmatched));
+  const erased = await erasedPeople(context, tx, event.id, draft.erasures);
+  const pairs = pairUp(draft, known, records, reframed);
+  for (const face of known.filter((each) => !each.erased)) {
+    const record = pairs.get(face);
+    const changes = record && (face.subjectId ? columnsOf(record) : columnsOfUnplaced(draft, erased, record));
+    await refreshFace(draft, face, changes, reframed);
+  }
+  const paired = new Set(pairs.values());
+  const place = { eventId: event.id, photoId, revision: draft.revision };
   await insertFaces(
     tx,
-    unmatched.map((record) => ({ ...columnsOf(record), eventId: event.id, photoId, revision: draft.revision })),
+    records
+      .filter((each) => !paired.has(each))
+      .map((each) => ({ ...columnsOfUnplaced(draft, erased, each), ...place })),
   );
   await placePhoto(draft, photoId);
   await consolidate(draft);

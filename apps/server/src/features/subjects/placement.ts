@@ -1,36 +1,73 @@
-import { placeFaces } from '@gallery/vision';
-import { type Draft, embedded, learnFaces, startSubject } from './draft';
+import {
+  likeness,
+  lookOf,
+  MAYBE_SAME_PERSON,
+  placeFaces,
+  SAME_PERSON,
+  sameness,
+  similarSubjects,
+} from '@gallery/vision';
+import { type Draft, embedded, type EmbeddedFace, learnFaces, startSubject } from './draft';
 import { assignFaces, deleteFaces, findFaces, findRejections, idsOf, updateFaces } from './repository/faces';
+import { findMarkedSubjects, type MarkedSubject } from './repository/subjects';
+import { yieldingStrays } from './strays';
 
-/** Gives a subject to those faces of a photo that have none and have earned one. */
-export async function placePhoto(draft: Draft, photoId: string): Promise<void> {
-  const { tx, revision } = draft;
+/** The hidden person who this face probably is, though it falls short of joining them. */
+function hiddenLikeness(
+  draft: Draft,
+  marked: MarkedSubject[],
+  { embedding }: EmbeddedFace,
+  ruledOut: ReadonlySet<string>,
+): string | null {
+  if (!marked.some(({ hidden }) => hidden)) return null;
+  const near = similarSubjects(draft, [lookOf(embedding)], likeness, MAYBE_SAME_PERSON);
+  for (const { subjectId } of near) {
+    const subject = marked.find(({ id, hidden }) => id === subjectId && hidden && !ruledOut.has(id));
+    if (subject) return subject.hiddenWith ?? subject.id;
+  }
+  return null;
+}
+
+/**
+ * Gives a subject to those faces of a photo that have none and have earned one. `takenFrom` is the subject that the
+ * photographer has just taken the photo out of.
+ */
+export async function placePhoto(draft: Draft, photoId: string, takenFrom: string | null = null): Promise<void> {
+  const { tx, eventId, revision } = draft;
   const all = await findFaces(tx, 'photoId', [photoId]);
   const faces = embedded(draft, all).filter(({ subjectId }) => !subjectId);
   if (faces.length === 0) return;
 
   const rejections = await findRejections(tx, idsOf(faces));
-  const placements = placeFaces(
-    draft,
-    faces.map((face) => ({
-      ...face,
-      excluded: new Set(rejections.filter(({ faceId }) => faceId === face.id).map(({ subjectId }) => subjectId)),
-    })),
-    all.flatMap(({ subjectId, box }) => (subjectId && box ? [subjectId] : [])),
-  );
+  const marked = await findMarkedSubjects(tx, eventId);
+  const hasStrays = marked.some((subject) => subject.takenFrom);
+  const toPlace = faces.map((face) => {
+    const rejected = rejections.filter(({ faceId }) => faceId === face.id).map(({ subjectId }) => subjectId);
+    const joinable = hasStrays ? similarSubjects(draft, [lookOf(face.embedding)], sameness, SAME_PERSON) : [];
+    const open = joinable.filter(({ subjectId }) => !rejected.includes(subjectId));
+    return { ...face, excluded: new Set([...rejected, ...yieldingStrays(draft, marked, open)]) };
+  });
+  const present = all.flatMap(({ subjectId, box }) => (subjectId && box ? [subjectId] : []));
+  const placements = placeFaces(draft, toPlace, present);
+  present.push(...placements.flatMap((placement) => (placement.kind === 'join' ? [placement.subjectId] : [])));
 
   const subjectOfFace = new Map<string, string>();
   for (const [index, placement] of placements.entries()) {
     if (placement.kind === 'wait') continue;
-    const face = faces[index]!;
-    const subjectId = placement.kind === 'join' ? placement.subjectId : await startSubject(draft);
+    const face = toPlace[index]!;
+    const start = (): Promise<string> => {
+      const hiddenWith = hiddenLikeness(draft, marked, face, new Set([...face.excluded, ...present]));
+      const isStray = takenFrom !== null && face.excluded.has(takenFrom);
+      return startSubject(draft, { hidden: hiddenWith !== null, hiddenWith, takenFrom: isStray ? takenFrom : null });
+    };
+    const subjectId = placement.kind === 'join' ? placement.subjectId : await start();
     subjectOfFace.set(face.id, subjectId);
     await learnFaces(draft, subjectId, [face]);
 
-    const addedByHand = all.find((other) => other.subjectId === subjectId);
-    if (!addedByHand) continue;
-    await deleteFaces(tx, [addedByHand.id]);
-    await updateFaces(tx, [face.id], { confirmed: true });
+    const faceless = all.find((other) => other.subjectId === subjectId);
+    if (!faceless) continue;
+    await deleteFaces(tx, [faceless.id]);
+    await updateFaces(tx, [face.id], { confirmed: faceless.confirmed });
   }
   await assignFaces(tx, subjectOfFace, revision);
 }

@@ -6,6 +6,7 @@ import type { JobRun } from '../../jobs/definition';
 import { finalReason } from '../../jobs/final-reason';
 import { inEvent } from '../events/repository';
 import { findPhoto } from '../photos/repository';
+import { recallErased } from './erased';
 import { indexPhoto } from './indexing';
 import { queueReindex } from './queueing';
 import { countUnscanned, findUnscanned, type PhotoToScan, recordScan } from './repository/scans';
@@ -19,6 +20,7 @@ async function reindexPhoto(context: Context, eventId: string, photo: PhotoToSca
     .withLocalFile(photo.storageKey, (source) => vision.run('readFaces', { source, embedder }, 'bulk', run.signal))
     .catch((error: unknown) => log.warn({ photoId: photo.id, reason: finalReason(error, run.attempt) }, 'not indexed'));
 
+  await recallErased(context, eventId);
   await inEvent(db, eventId, async (tx, event) => {
     // A newer file brings its own analysis.
     if (!event.faceMatching || (await findPhoto(tx, photo.id))?.storageKey !== photo.storageKey) return;

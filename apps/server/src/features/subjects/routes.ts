@@ -14,6 +14,7 @@ import {
   splitOff,
   startFromFace,
   subjectIn,
+  unmergedSubjectIn,
 } from './corrections';
 import type { Draft } from './draft';
 import { mergeInto, tellApart, undoMerge } from './merges';
@@ -74,17 +75,24 @@ function correctionRoutes(route: AddRoute, context: Context): void {
   async function correctSubject(
     { id: eventId, clusterId }: { id: string; clusterId: string },
     work: (draft: Draft, subject: SubjectRow) => Promise<string | void>,
+    find = subjectIn,
   ): Promise<SubjectDetails> {
-    const newId = await correct(context, eventId, async (draft) => work(draft, await subjectIn(draft, clusterId)));
+    const newId = await correct(context, eventId, async (draft) => work(draft, await find(draft, clusterId)));
     return showSubject(context, eventId, newId ?? clusterId);
   }
 
   route('POST /events/:id/clusters', async ({ event, body }) =>
-    showSubject(context, event.id, await correct(context, event.id, (draft) => startFromFace(draft, body.faceId))),
+    showSubject(
+      context,
+      event.id,
+      await correct(context, event.id, (draft) => startFromFace(draft, body.faceId, body.links)),
+    ),
   );
-  route('PATCH /events/:id/clusters/:clusterId', ({ params, body }) =>
-    correctSubject(params, (draft, subject) => changeSubject(draft, subject, body)),
-  );
+  route('PATCH /events/:id/clusters/:clusterId', ({ params, body }) => {
+    // Whoever asked to be hidden is in the merged subject too.
+    const find = body.hidden && body.label === undefined ? subjectIn : unmergedSubjectIn;
+    return correctSubject(params, (draft, subject) => changeSubject(draft, subject, body), find);
+  });
   route('POST /events/:id/clusters/:clusterId/merge', ({ params, body }) =>
     correctSubject(params, (draft, subject) => mergeInto(draft, subject, body.clusterIds)),
   );
@@ -95,14 +103,16 @@ function correctionRoutes(route: AddRoute, context: Context): void {
     correctSubject(params, (draft, subject) => splitOff(draft, subject, body.photoIds)),
   );
   route('POST /events/:id/clusters/:clusterId/remove', ({ params, body }) =>
-    correctSubject(params, (draft, subject) => removePhotos(draft, subject, body.photoIds)),
+    correctSubject(params, (draft, subject) => removePhotos(draft, subject, body.photoIds, body.links)),
   );
   route('POST /events/:id/clusters/:clusterId/add', ({ params, body }) =>
     correctSubject(params, (draft, subject) => addToSubject(draft, subject, body)),
   );
 
   route('DELETE /events/:id/clusters/:clusterId', async ({ event, params }) => {
-    await correct(context, event.id, async (draft) => eraseSubject(draft, await subjectIn(draft, params.clusterId)));
+    await correct(context, event.id, async (draft) =>
+      eraseSubject(context, draft, await unmergedSubjectIn(draft, params.clusterId)),
+    );
     return { ok: true };
   });
 

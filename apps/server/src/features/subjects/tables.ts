@@ -1,4 +1,5 @@
 import type { FaceBox } from '@gallery/contract';
+import type { Embedder } from '@gallery/vision';
 import type { Generated, Selectable } from 'kysely';
 import type { OptionalJson } from '../../db/tables';
 
@@ -10,11 +11,27 @@ export interface FaceIndexesTable {
   /** Raised when face data is erased: older copies must drop what is gone. */
   generation: Generated<number>;
   lastNumber: Generated<number>;
+  /** The revision at which each erased person was erased. */
+  erasures: Generated<number[]>;
+  /** Every model that has indexed the event, by version, so that Find Me can use an old one until it is replaced. */
+  embedders: OptionalJson<Record<string, Embedder>>;
 }
 
 export type MergedPart = Pick<SubjectRow, 'id' | 'name' | 'hidden' | 'curated' | 'coverPhotoId'> & {
   faceIds: string[];
+  /** The part's own earlier merge, which can be undone next. */
+  beforeMerge?: MergedPart[] | null;
 };
+
+export interface EarlierAccess {
+  id: string;
+  epochs: number[];
+}
+
+export interface Removal {
+  photoIds: string[];
+  access: EarlierAccess[];
+}
 
 export interface SubjectsTable {
   id: Generated<string>;
@@ -22,6 +39,10 @@ export interface SubjectsTable {
   number: number;
   name: string | null;
   hidden: Generated<boolean>;
+  /** The server hid it, as probably that hidden person. */
+  hiddenWith: string | null;
+  /** It began as a face that the photographer took out of that subject. */
+  takenFrom: string | null;
   /** The photographer has put faces together here, so the server never takes it apart. */
   curated: Generated<boolean>;
   coverPhotoId: string | null;
@@ -31,6 +52,8 @@ export interface SubjectsTable {
   earlierEpochs: Generated<number[]>;
   /** This subject and those that the photographer last merged into it, for as long as that can be undone. */
   beforeMerge: OptionalJson<MergedPart[] | null>;
+  /** The photos whose taking out ended links, and those links, for as long as putting them back restores them. */
+  beforeRemoval: OptionalJson<Removal | null>;
   /** The row stays after a merge, so that its id and its links lead on. */
   mergedInto: string | null;
   /** The other subject's `accessEpoch` at the merge. */
@@ -50,12 +73,33 @@ export interface FacesTable {
   quality: Generated<number>;
   appeal: Generated<number>;
   embedding: Uint8Array | null;
+  /** Clothes and hair. It is erased with the embedding. */
+  appearance: Uint8Array | null;
   model: string | null;
+  /** The subject that brought it into a merge. */
+  cameWith: string | null;
   /** Placed by hand. */
   confirmed: Generated<boolean>;
-  /** Only the box is left, so that indexing the photo again passes this face over. */
+  /** Only the box is left, by which the face is passed over and its person is worked out again in memory. */
   erased: Generated<boolean>;
+  /** Whose erased face it surely is. */
+  erasure: number | null;
+  /** The file that an erased face's box belongs to, once the photo shows another framing. */
+  erasedFrom: string | null;
   revision: number;
+}
+
+export interface FaceScansTable {
+  photoId: string;
+  eventId: string;
+  /** The model that last indexed the photo. Null once its face data has expired, which no re-indexing undoes. */
+  model: string | null;
+  /** Of the way in which faces were read. */
+  version: Generated<number>;
+  /** The file that the boxes belong to. */
+  sourceKey: string | null;
+  /** The slower pass over the original is done. */
+  refined: Generated<boolean>;
 }
 
 declare module '../../db/tables' {
@@ -65,11 +109,10 @@ declare module '../../db/tables' {
     faces: FacesTable;
     /** "Not this person". It also keeps the face's own subject from merging with that one. */
     faceRejections: { faceId: string; subjectId: string };
-    /** The model that last indexed a photo. Null once its face data has expired, which no re-indexing undoes. */
-    faceScans: { photoId: string; eventId: string; model: string | null };
+    faceScans: FaceScansTable;
   }
 }
 
 export type IndexState = Selectable<FaceIndexesTable>;
-export type SubjectRow = Selectable<Omit<SubjectsTable, 'looks' | 'beforeMerge'>>;
+export type SubjectRow = Selectable<Omit<SubjectsTable, 'looks' | 'beforeMerge' | 'beforeRemoval'>>;
 export type FaceRow = Selectable<FacesTable>;

@@ -4,7 +4,13 @@ import { notFound } from '../../errors';
 import type { Signer } from '../../signer';
 import { subjectLabel } from './label';
 import { type ShownFace, showFaces } from './repository/faces';
-import { findCurrentSubject, type SubjectSummary, summariseSubjects } from './repository/subjects';
+import {
+  findCurrentSubject,
+  findMergedParts,
+  findSubject,
+  type SubjectSummary,
+  summariseSubjects,
+} from './repository/subjects';
 
 export const CROP_LINK_SECONDS = 24 * 3600;
 
@@ -41,5 +47,10 @@ export async function showSubject(
   const [summary] = subject ? await summariseSubjects(db, eventId, subject.id) : [];
   if (!summary) throw notFound('The subject');
   const faces = (await showFaces(db, 'subjectId', [summary.id])).filter(({ deleted }) => !deleted);
-  return { ...subjectView(signer, summary), faces: faces.map((face) => faceView(signer, face)) };
+  const [, ...parts] = (await findMergedParts(db, summary.id)) ?? [];
+  const lastMerged: SubjectDetails['lastMerged'] = [];
+  for (const { id, name } of parts) {
+    lastMerged.push({ id, label: subjectLabel({ ...(await findSubject(db, eventId, id))!, name }) });
+  }
+  return { ...subjectView(signer, summary), lastMerged, faces: faces.map((face) => faceView(signer, face)) };
 }

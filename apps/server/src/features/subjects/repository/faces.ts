@@ -10,6 +10,19 @@ export type ListedFace = Pick<FaceRow, 'id' | 'photoId' | 'subjectId' | 'box'>;
 
 export const idsOf = (faces: { id: string }[]): string[] => faces.map(({ id }) => id);
 
+/** What is left of an erased face, beside its box. */
+export const ERASED = {
+  subjectId: null,
+  embedding: null,
+  appearance: null,
+  model: null,
+  cameWith: null,
+  quality: 0,
+  appeal: 0,
+  confirmed: false,
+  erased: true,
+} as const;
+
 /** Oldest first. */
 export function findFaces(db: Db, column: FaceKey, values: string[]): Promise<FaceRow[]> {
   return db.selectFrom('faces').selectAll().where(column, '=', anyOf(values)).orderBy('revision').execute();
@@ -57,7 +70,11 @@ export async function moveAllFaces(tx: Tx, fromId: string, intoId: string, revis
     select case when (a.box is not null, a.quality, a.id) < (b.box is not null, b.quality, b.id) then a.id else b.id end as id
     from faces a join faces b using (photo_id) where a.subject_id = ${fromId} and b.subject_id = ${intoId}`.execute(tx);
   await releaseFaces(tx, idsOf(outranked), revision);
-  await tx.updateTable('faces').set({ subjectId: intoId }).where('subjectId', '=', fromId).execute();
+  await tx
+    .updateTable('faces')
+    .set({ subjectId: intoId, cameWith: sql`coalesce(came_with, subject_id)` })
+    .where('subjectId', '=', fromId)
+    .execute();
   await sql`
     insert into face_rejections select face_id, ${intoId}::uuid from face_rejections where subject_id = ${fromId}
     on conflict do nothing`.execute(tx);
@@ -98,6 +115,7 @@ export function showFaces(db: Db, column: FaceKey, values: string[]): Promise<Sh
     .where(`faces.${column}`, '=', anyOf(values))
     .where('erased', '=', false)
     .orderBy('capturedAt')
+    .orderBy('cameraFileName')
     .orderBy('photoId')
     .orderBy(sql`box -> 'x'`)
     .execute();
@@ -114,6 +132,34 @@ export function findFaceToCrop(
     .where('faces.id', '=', id)
     .where('erased', '=', false)
     .executeTakeFirst();
+}
+
+export interface ErasedFace {
+  box: FaceBox;
+  sourceKey: string;
+}
+
+/** The largest first. */
+export async function findErasedFaces(db: Db, eventId: string, erasure: number, limit: number): Promise<ErasedFace[]> {
+  const { rows } = await sql<ErasedFace>`
+    select box, coalesce(erased_from, storage_key) as source_key from faces join photos on photos.id = photo_id
+    where faces.event_id = ${eventId} and erasure = ${erasure}
+    order by (box ->> 'width')::float desc, faces.id limit ${limit}`.execute(db);
+  return rows;
+}
+
+/**
+ * The photo shows another framing from now on. Erased faces stay with the file that they were found in. Without
+ * `keepBoxes` nothing is about to find the others again, so their subjects keep the photo without a face.
+ */
+export async function leaveFraming(tx: Tx, photoId: string, { keepBoxes }: { keepBoxes: boolean }): Promise<void> {
+  await sql`
+    update faces set erased_from = coalesce(
+      (select source_key from face_scans where photo_id = ${photoId}), (select storage_key from photos where id = ${photoId}))
+    where photo_id = ${photoId} and erased and erased_from is null`.execute(tx);
+  if (keepBoxes) return;
+  await sql`delete from faces where photo_id = ${photoId} and subject_id is null and not erased`.execute(tx);
+  await sql`update faces set box = null where photo_id = ${photoId} and not erased`.execute(tx);
 }
 
 /** Whether any of these subjects has a face that this model has not seen, as during a re-index. */

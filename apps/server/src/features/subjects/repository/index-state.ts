@@ -1,3 +1,4 @@
+import type { Embedder } from '@gallery/vision';
 import { sql } from 'kysely';
 import type { Db, Tx } from '../../../db/tables';
 import type { FaceRow, IndexState, SubjectRow } from '../tables';
@@ -6,11 +7,19 @@ export function findIndexState(db: Db, eventId: string): Promise<IndexState | un
   return db.selectFrom('faceIndexes').selectAll().where('eventId', '=', eventId).executeTakeFirst();
 }
 
-export function nextRevision(tx: Tx, eventId: string): Promise<IndexState> {
+export function nextRevision(tx: Tx, eventId: string, embedder: Embedder): Promise<IndexState> {
+  const embedders = JSON.stringify({ [embedder.version]: embedder });
   return tx
     .insertInto('faceIndexes')
-    .values({ eventId })
-    .onConflict((conflict) => conflict.column('eventId').doUpdateSet({ revision: sql`face_indexes.revision + 1` }))
+    .values({ eventId, embedders })
+    .onConflict((conflict) =>
+      conflict
+        .column('eventId')
+        .doUpdateSet({
+          revision: sql`face_indexes.revision + 1`,
+          embedders: sql`face_indexes.embedders || excluded.embedders`,
+        }),
+    )
     .returningAll()
     .executeTakeFirstOrThrow();
 }
@@ -21,6 +30,20 @@ export async function nextGeneration(tx: Tx, eventId: string): Promise<void> {
     .set({ generation: sql`generation + 1` })
     .where('eventId', '=', eventId)
     .execute();
+}
+
+export async function recordErasure(tx: Tx, eventId: string, erasure: number): Promise<void> {
+  await tx
+    .updateTable('faceIndexes')
+    .set({ erasures: sql`erasures || ${erasure}::integer`, generation: sql`generation + 1` })
+    .where('eventId', '=', eventId)
+    .execute();
+}
+
+/** The models of the event's subjects, other than this one. */
+export async function modelsInUse(db: Db, eventId: string, except: string): Promise<string[]> {
+  const others = db.selectFrom('subjects').where('eventId', '=', eventId).where('model', '<>', except);
+  return (await others.select('model').distinct().execute()).map(({ model }) => model!);
 }
 
 export async function nextSubjectNumber(tx: Tx, eventId: string): Promise<number> {

@@ -2,16 +2,20 @@ import { sql } from 'kysely';
 import type { Db, Tx } from '../../../db/tables';
 import { nextGeneration } from './index-state';
 
+/** In place of a model once matching was switched off: unlike an expired photo, this one is indexed again. */
+const NO_MODEL = '';
+
 export interface PhotoToScan {
   id: string;
   storageKey: string;
 }
 
 export async function recordScan(tx: Tx, eventId: string, photoId: string, model: string): Promise<void> {
+  const sourceKey = tx.selectFrom('photos').select('storageKey').where('id', '=', photoId);
   await tx
     .insertInto('faceScans')
-    .values({ eventId, photoId, model })
-    .onConflict((conflict) => conflict.column('photoId').doUpdateSet({ model }))
+    .values({ eventId, photoId, model, sourceKey })
+    .onConflict((conflict) => conflict.column('photoId').doUpdateSet({ model, sourceKey }))
     .execute();
 }
 
@@ -46,13 +50,17 @@ export function countUnscanned(db: Db, model: string, eventId?: string): Promise
 
 /** Subjects keep their names and their photos. */
 export async function eraseEmbeddings(tx: Tx, eventId: string): Promise<void> {
-  await tx.updateTable('faces').set({ embedding: null, model: null }).where('eventId', '=', eventId).execute();
+  await tx
+    .updateTable('faces')
+    .set({ embedding: null, appearance: null, model: null })
+    .where('eventId', '=', eventId)
+    .execute();
   await tx.updateTable('subjects').set({ looks: null, model: null }).where('eventId', '=', eventId).execute();
   await nextGeneration(tx, eventId);
 }
 
 export async function forgetScans(tx: Tx, eventId: string): Promise<void> {
-  await tx.deleteFrom('faceScans').where('eventId', '=', eventId).execute();
+  await tx.updateTable('faceScans').set({ model: NO_MODEL }).where('eventId', '=', eventId).execute();
 }
 
 export async function markScansExpired(tx: Tx, eventId: string): Promise<void> {
@@ -64,7 +72,7 @@ export async function findExpiredEvents(db: Db, days: number, eventId?: string):
   const events = await db
     .selectFrom('events')
     .select('id')
-    .where(sql<boolean>`exists (select from face_scans where event_id = events.id and model is not null)`)
+    .where(sql<boolean>`exists (select from face_scans where event_id = events.id and model <> ${NO_MODEL})`)
     .where(
       sql<boolean>`not exists (
         select from photo_files where event_id = events.id and updated_at > now() - make_interval(days => ${days}))`,

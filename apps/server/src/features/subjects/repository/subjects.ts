@@ -9,7 +9,7 @@ export function findSubject(db: Db, eventId: string, id: string): Promise<Subjec
   return db
     .selectFrom('subjects')
     .select(['id', 'eventId', 'number', 'name', 'hidden', 'curated', 'coverPhotoId', 'model', 'revision'])
-    .select(['accessEpoch', 'earlierEpochs', 'mergedInto', 'mergedAtEpoch'])
+    .select(['accessEpoch', 'earlierEpochs', 'mergedInto', 'mergedAtEpoch', 'hiddenWith', 'takenFrom'])
     .where((eb) => eb.and({ id, eventId }))
     .executeTakeFirst();
 }
@@ -25,6 +25,27 @@ export async function findCurrentSubject(db: Db, eventId: string, id: string): P
   return subject?.mergedInto ? findCurrentSubject(db, eventId, subject.mergedInto) : subject;
 }
 
+export type MarkedSubject = Pick<SubjectRow, 'id' | 'hidden' | 'hiddenWith' | 'takenFrom'>;
+
+/** The few that matching treats apart: hidden ones, and strays that the photographer has not since vouched for. */
+export async function findMarkedSubjects(db: Db, eventId: string): Promise<MarkedSubject[]> {
+  const { rows } = await sql<MarkedSubject>`
+    select id, hidden, hidden_with, case when name is null and not curated then taken_from end as taken_from
+    from subjects where event_id = ${eventId} and (hidden or taken_from is not null) and merged_into is null`.execute(
+    db,
+  );
+  return rows;
+}
+
+/** After a merge, what was said of one subject holds for the other. */
+export async function moveMarks(tx: Tx, eventId: string, fromId: string, intoId: string): Promise<void> {
+  await sql`
+    update subjects set
+      hidden_with = case when hidden_with = ${fromId} then nullif(${intoId}, id) else hidden_with end,
+      taken_from = case when taken_from = ${fromId} then nullif(${intoId}, id) else taken_from end
+    where event_id = ${eventId} and ${fromId} in (hidden_with, taken_from)`.execute(tx);
+}
+
 export async function insertSubject(tx: Tx, subject: Insertable<SubjectsTable>): Promise<string> {
   return (await tx.insertInto('subjects').values(subject).returning('id').executeTakeFirstOrThrow()).id;
 }
@@ -37,11 +58,11 @@ export async function deleteSubject(tx: Tx, id: string): Promise<void> {
   await tx.deleteFrom('subjects').where('id', '=', id).execute();
 }
 
-/** Ends the links and remembered matches of one subject, or of all in an event. No undoing brings them back. */
+/** Ends the links and remembered matches of one subject, or of all in an event. */
 export async function endAccess(tx: Tx, column: 'id' | 'eventId', value: string): Promise<void> {
   await tx
     .updateTable('subjects')
-    .set({ accessEpoch: sql`access_epoch + 1`, earlierEpochs: [], beforeMerge: null })
+    .set({ accessEpoch: sql`access_epoch + 1`, earlierEpochs: [], beforeRemoval: null })
     .where(column, '=', value)
     .execute();
 }
@@ -77,20 +98,33 @@ export async function findSharedPhotoName(db: Db, subjectIds: string[]): Promise
   return shared?.cameraFileName;
 }
 
-export type SubjectSummary = Pick<SubjectRow, 'id' | 'eventId' | 'number' | 'name' | 'hidden' | 'model'> & {
+export type SubjectSummary = Pick<
+  SubjectRow,
+  'id' | 'eventId' | 'number' | 'name' | 'hidden' | 'hiddenWith' | 'model'
+> & {
+  inBackground: boolean;
   photoIds: string[];
   keptCount: number;
   coverFaceId: string | null;
   coverPhotoId: string | null;
 };
 
+/** A face is in the background when it is narrower than either: of the photo's width, or of its largest face. */
+const BACKGROUND = { width: 0.025, shareOfLargest: 0.5 };
+
 /** Every subject that has a photo, or else the one asked for. */
 export async function summariseSubjects(db: Db, eventId: string, subjectId?: string): Promise<SubjectSummary[]> {
   const { rows } = await sql<SubjectSummary>`
-    select s.id, s.event_id, s.number, s.name, s.hidden, s.model, own.*,
+    select s.id, s.event_id, s.number, s.name, s.hidden, s.hidden_with, s.model, own.*,
+      case when s.name is null and not s.curated and json_array_length(own.photo_ids) = 1 then (
+        select coalesce((f.box ->> 'width')::float < greatest(
+          ${BACKGROUND.width}::float,
+          ${BACKGROUND.shareOfLargest}::float * (select max((box ->> 'width')::float) from faces where photo_id = f.photo_id)
+        ), false)
+        from faces f where f.id = own.cover_face_id) else false end as in_background,
       (select photo_id from faces where id = own.cover_face_id) as cover_photo_id
     from subjects s, lateral (
-      select coalesce(json_agg(p.id order by p.captured_at, p.id), '[]') as photo_ids,
+      select coalesce(json_agg(p.id order by p.captured_at, p.camera_file_name, p.id), '[]') as photo_ids,
         count(*) filter (where p.cull_state = 'kept') as kept_count,
         (array_agg(f.id order by
           p.id is not distinct from s.cover_photo_id desc, f.box is null, p.cull_state = 'kept' desc, f.appeal desc, f.id
