@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { BUNDLED_EMBEDDER } from '@gallery/vision';
 import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
-import { bundledEmbedderOnnx } from '../../../packages/vision/src/models/load';
+import { MODELS_FOLDER } from '../../../packages/vision/src/models/manifest';
 import { closeUp, collage, openFindMe, type Person } from './selfies';
 import {
   type Account,
@@ -159,7 +159,7 @@ describe('subjects from photos', () => {
     expect(await summary()).toEqual(expected);
 
     const manifest = { ...BUNDLED_EMBEDDER, version: 'other-1', file: 'other.onnx' };
-    await writeFile(join(server.dataDir, 'other.onnx'), await bundledEmbedderOnnx());
+    await writeFile(join(server.dataDir, 'other.onnx'), await readFile(join(MODELS_FOLDER, BUNDLED_EMBEDDER.file)));
     await writeFile(
       join(server.dataDir, 'other.json'),
       JSON.stringify({ ...manifest, input: { ...manifest.input, bgr: true } }),
