@@ -39,7 +39,7 @@ test('kept names and sidecars follow the verdicts, and a shared name never rates
   expect(repeated).toEqual(['DSC_4']);
 
   const files = await readZip(await (await fetch(server.url + sidecarsUrl)).arrayBuffer());
-  const ratings = [...files].map(([name, xmp]) => [name, /<xmp:Rating>(\d)</.exec(xmp.toString())![1]]);
+  const ratings = [...files].map(([name, xmp]) => [name, /xmp:Rating="(\d)"/.exec(xmp.toString())![1]]);
   expect(Object.fromEntries(ratings)).toEqual({
     'IMG_1.xmp': '3',
     'IMG_2.xmp': '1',

@@ -47,10 +47,21 @@ export type CullRequest = z.infer<typeof cullRequest>;
 
 export const photoVerdict = z.object({
   sensitivity: sensitivity.describe("The level that decided it, or the event's while it is unculled"),
+  spared: z.boolean().describe('Kept although its focus missed, because guests already had it'),
   evidence: cullEvidence.nullable(),
   burst: z.array(photo.extend({ evidence: cullEvidence, picked: z.boolean() })),
 });
 export type PhotoVerdict = z.infer<typeof photoVerdict>;
+
+const sidecarMarks = z.object({ rating: z.int(), label: z.string(), rejectFlag: z.boolean() });
+export type SidecarMarks = z.infer<typeof sidecarMarks>;
+
+const markedPhoto = z.object({
+  name: z.string(),
+  files: z.array(z.object({ name: z.string(), byteSize: z.int() })),
+  marks: sidecarMarks.nullable().describe('Null for a photo that is deleted or has no verdict'),
+});
+export type MarkedPhoto = z.infer<typeof markedPhoto>;
 
 export const cullingRoutes = {
   'POST /events/:id/cull': {
@@ -80,8 +91,9 @@ export const cullingRoutes = {
     reply: z.object({
       names: z.array(z.string()).describe("The kept photos' file names, in capture order"),
       repeated: z.array(z.string()).describe('Names, without extension, that several photos carry'),
+      photos: z.array(markedPhoto),
       sidecarsUrl: z.string(),
     }),
   },
-  'GET /sidecars/:eventId': { summary: 'A ZIP of XMP sidecars with ratings', access: 'signed', reply: 'bytes' },
+  'GET /sidecars/:eventId': { summary: 'A ZIP of new XMP sidecars with ratings', access: 'signed', reply: 'bytes' },
 } as const satisfies RouteTable;

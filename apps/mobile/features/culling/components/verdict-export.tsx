@@ -2,15 +2,14 @@ import type { GalleryEvent } from '@gallery/contract';
 import type { LucideIcon } from 'lucide-react-native';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import FileText from 'lucide-react-native/icons/file-text';
-import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { Card, ListRow, Section, Spinner } from '@/components/ui';
 import { useVerdictExport, type ExportKind } from '../hooks/use-verdict-export';
+import { SidecarRow } from './sidecar-row';
 
 const EXPORTS: { kind: ExportKind; label: string; hint: string; icon: LucideIcon }[] = [
   { kind: 'copy', label: 'Copy kept file names', hint: 'To paste into a file name search', icon: ClipboardList },
   { kind: 'list', label: 'Save kept file names', hint: 'A text file, one name a line', icon: FileText },
-  { kind: 'sidecars', label: 'Save XMP sidecars', hint: 'Ratings, to unzip beside your RAW files', icon: Star },
 ];
 
 export function VerdictExport({ event, disabled }: { event: GalleryEvent; disabled: boolean }): ReactElement {
@@ -27,6 +26,7 @@ export function VerdictExport({ event, disabled }: { event: GalleryEvent; disabl
             onPress={() => mutate(kind)}
           />
         ))}
+        <SidecarRow eventId={event.id} disabled={disabled} />
       </Card>
     </Section>
   );

@@ -3,19 +3,15 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { confirm, toast } from '@/components/ui';
 import { api } from '@/services/api';
 import { copyText } from '@/services/clipboard';
-import { saveFile, saveUrl } from '@/services/save-file';
+import { saveFile } from '@/services/save-file';
 import { plural } from '@/utils/format';
 
-export type ExportKind = 'copy' | 'list' | 'sidecars';
+export type ExportKind = 'copy' | 'list';
 
-function acceptsRepeats(repeated: string[], kind: ExportKind): Promise<boolean> {
-  const effect =
-    kind === 'sidecars'
-      ? 'Their sidecars are put in a folder for each photo, named by its capture time.'
-      : 'A search by name finds all of them, the rejected ones too.';
+function acceptsRepeats(repeated: string[]): Promise<boolean> {
   return confirm({
     title: 'Some photos share a name',
-    message: `${plural(repeated.length, 'name')}, such as ${repeated[0]}, came up more than once. ${effect}`,
+    message: `${plural(repeated.length, 'name')}, such as ${repeated[0]}, came up more than once. A search by name finds all of them, the rejected ones too.`,
     confirmLabel: 'Export',
   });
 }
@@ -24,9 +20,8 @@ export function useVerdictExport(event: GalleryEvent): UseMutationResult<void, E
   return useMutation({
     mutationFn: async (kind) => {
       const params = { id: event.id };
-      const { names, repeated, sidecarsUrl } = await api('GET /events/:id/culling/export', { params });
-      if (repeated.length > 0 && !(await acceptsRepeats(repeated, kind))) return;
-      if (kind === 'sidecars') return saveUrl(sidecarsUrl, `${event.name} sidecars.zip`);
+      const { names, repeated } = await api('GET /events/:id/culling/export', { params });
+      if (repeated.length > 0 && !(await acceptsRepeats(repeated))) return;
       if (kind === 'list') return saveFile(`${names.join('\n')}\n`, `${event.name} kept.txt`, 'text/plain');
       // Without extensions, a search finds the RAW files too.
       const stems = new Set(names.map((name) => splitFileName(name).stem));

@@ -1,5 +1,5 @@
 import type { CullRequest, JobProgress, Scores, Sensitivity } from '@gallery/contract';
-import { sql, type Updateable } from 'kysely';
+import { sql, type Selectable, type Updateable } from 'kysely';
 import { anyOf } from '../../db/any-of';
 import type { Db, Tx } from '../../db/tables';
 import type { EventRow } from '../events/tables';
@@ -111,9 +111,8 @@ export function runUnderWay(db: Db, eventId: string): Promise<ProgressRow | unde
     .executeTakeFirst();
 }
 
-export async function sensitivityOf(db: Db, photoId: string): Promise<Sensitivity | undefined> {
-  const query = db.selectFrom('cullSettings').select('sensitivity').where('photoId', '=', photoId);
-  return (await query.executeTakeFirst())?.sensitivity;
+export function settingsOf(db: Db, photoId: string): Promise<Selectable<CullSettingsTable> | undefined> {
+  return db.selectFrom('cullSettings').selectAll().where('photoId', '=', photoId).executeTakeFirst();
 }
 
 export async function updateSettings(
@@ -141,16 +140,17 @@ export function countVerdicts(db: Db, eventId: string): Promise<VerdictCount[]> 
     .execute();
 }
 
-export type ExportRow = Pick<PhotoRow, 'cameraFileName' | 'capturedAt' | 'userOverride' | 'cullState' | 'deleted'>;
+const EXPORTED = ['cameraFileName', 'capturedAt', 'files', 'userOverride', 'cullState', 'deleted'] as const;
+const OWN_MARKS = ['rating', 'label', 'flaggedReject'] as const;
+export type ExportRow = Pick<PhotoRow, (typeof EXPORTED | typeof OWN_MARKS)[number]>;
 
 /** Unculled and deleted photos too, since a name that they share is just as ambiguous. */
 export function findForExport(db: Db, eventId: string): Promise<ExportRow[]> {
   return db
     .selectFrom('photos')
-    .select(['cameraFileName', 'capturedAt', 'userOverride', 'cullState', 'deleted'])
+    .select([...EXPORTED, ...OWN_MARKS])
     .where('eventId', '=', eventId)
     .where('mergedInto', 'is', null)
-    .orderBy('capturedAt')
-    .orderBy('cameraFileName')
+    .orderBy(captureOrder())
     .execute();
 }

@@ -6,7 +6,7 @@ import { findEvent } from '../events/repository';
 import { cullingJobs, startRun } from './jobs';
 import { findForExport } from './repository';
 import { pickFrame } from './service';
-import { keptNames, repeatedStems, zipSidecars } from './sidecars';
+import { keptNames, markedPhotos, repeatedStems, zipSidecars } from './sidecars';
 import { explain, summarise } from './summary';
 
 const SIDECARS_LINK_SECONDS = 600;
@@ -29,7 +29,7 @@ export const culling: Feature = {
     route('GET /events/:id/culling/export', async ({ event }) => {
       const rows = await findForExport(db, event.id);
       const sidecarsUrl = signer.signUrl(`/sidecars/${event.id}`, {}, SIDECARS_LINK_SECONDS);
-      return { names: keptNames(rows), repeated: repeatedStems(rows), sidecarsUrl };
+      return { names: keptNames(rows), repeated: repeatedStems(rows), photos: markedPhotos(rows), sidecarsUrl };
     });
 
     route('GET /sidecars/:eventId', async ({ params, reply }) => {

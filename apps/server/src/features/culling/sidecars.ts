@@ -1,12 +1,13 @@
 import type { Readable } from 'node:stream';
-import { splitFileName } from '@gallery/contract';
+import { splitFileName, type MarkedPhoto, type SidecarMarks } from '@gallery/contract';
+import { mergeSidecar } from '@gallery/contract/sidecars';
 import sanitize from 'sanitize-filename';
 import { uniqueNames } from '../../downloads/file-names';
 import { streamZip } from '../../downloads/zip';
 import type { ExportRow } from './repository';
 
-/** Stars, which both programs read, and not XMP's -1 for a reject. Five are left for the photographer. */
-const STARS = { rejected: 1, kept: 3, keptByHand: 4 };
+/** Both programs read stars. XMP's -1 for a reject, and five stars, are left for the photographer. */
+const STARS = { flagged: -1, rejected: 1, kept: 3, keptByHand: 4 };
 const LABELS = { kept: 'Green', rejected: 'Red' };
 const SHARED_NAMES_FOLDER = 'Shared names';
 
@@ -31,17 +32,19 @@ export function repeatedStems(rows: ExportRow[]): string[] {
   return rows.map(stemOf).filter((stem) => repeated.delete(stem.toLowerCase()));
 }
 
-function sidecar({ cullState, userOverride }: Decided): Buffer {
+/** The photographer's own stars, label and flag come before the verdict's. */
+function marksOf({ cullState, userOverride, rating, label, flaggedReject }: Decided): SidecarMarks {
+  const rejectFlag = flaggedReject && cullState === 'rejected';
   const stars = cullState === 'kept' && userOverride ? STARS.keptByHand : STARS[cullState];
-  return Buffer.from(`<x:xmpmeta xmlns:x="adobe:ns:meta/">
- <rdf:RDF xmlns:rdf="http://www.w3.org/1999/02/22-rdf-syntax-ns#">
-  <rdf:Description rdf:about="" xmlns:xmp="http://ns.adobe.com/xap/1.0/">
-   <xmp:Rating>${stars}</xmp:Rating>
-   <xmp:Label>${LABELS[cullState]}</xmp:Label>
-  </rdf:Description>
- </rdf:RDF>
-</x:xmpmeta>
-`);
+  return { rating: rating || (rejectFlag ? STARS.flagged : stars), label: label ?? LABELS[cullState], rejectFlag };
+}
+
+export function markedPhotos(rows: ExportRow[]): MarkedPhoto[] {
+  return rows.map((row) => ({
+    name: row.cameraFileName,
+    files: row.files.map(({ name, byteSize }) => ({ name, byteSize })),
+    marks: isDecided(row) ? marksOf(row) : null,
+  }));
 }
 
 /** A sidecar is matched by name alone, so one whose name is shared is set apart rather than rating the wrong photo. */
@@ -55,7 +58,7 @@ export function zipSidecars(rows: ExportRow[]): Readable {
       const path = repeated.has(stemOf(row).toLowerCase())
         ? `${unique(`${SHARED_NAMES_FOLDER}/${time}`)}/${stem}`
         : unique(stem);
-      return { names: [`${path}.xmp`], modifiedAt: new Date(), open: async () => sidecar(row) };
+      return { names: [`${path}.xmp`], modifiedAt: new Date(), open: async () => Buffer.from(mergeSidecar(null, marksOf(row)).text) };
     }),
   );
 }

@@ -11,7 +11,7 @@ import {
   countVerdicts,
   findMembers,
   runUnderWay,
-  sensitivityOf,
+  settingsOf,
   type MemberRow,
   type VerdictCount,
 } from './repository';
@@ -68,8 +68,10 @@ export async function explain(
   const frames = await burstOf(db, photoId);
   const own = frames.find(({ id }) => id === photoId);
   const burst = own?.burstId ? frames.filter(({ deleted }) => !deleted) : [];
+  const settings = await settingsOf(db, photoId);
   return {
-    sensitivity: (await sensitivityOf(db, photoId)) ?? event.sensitivity,
+    sensitivity: settings?.sensitivity ?? event.sensitivity,
+    spared: settings?.spared ?? false,
     evidence: own?.evidence ?? null,
     burst: burst.map((frame) => ({
       ...photoView(signer, frame),
