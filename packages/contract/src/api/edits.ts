@@ -60,9 +60,8 @@ export const edit = z.object({
   becomesCurrent: z.boolean().describe('False once a later save or revert has taken its place'),
   skipped,
   notes,
-  jobId: id.describe('Retry it if the edit has failed'),
+  jobId: id,
   thumbUrl: z.string().nullable(),
-  fullUrl: z.string().nullable(),
   createdAt: timestamp,
 });
 export type Edit = z.infer<typeof edit>;
@@ -70,7 +69,13 @@ export type Edit = z.infer<typeof edit>;
 /** The `code` of the 409 for a preview that a newer request has made needless. */
 export const PREVIEW_REPLACED = 'preview_replaced';
 
-export const editPreview = z.object({ image: z.string().describe('A JPEG, as a data URL'), skipped, notes });
+export const editPreview = z.object({
+  image: z.string().describe('A JPEG, as a data URL'),
+  width: z.int(),
+  height: z.int(),
+  skipped,
+  notes,
+});
 export type EditPreview = z.infer<typeof editPreview>;
 
 export const MAX_PRESETS = 200;
@@ -129,14 +134,16 @@ export const editRoutes = {
     reply: z.object({
       edits: z.array(edit),
       currentEditId: id.nullable(),
+      editError: z.string().nullable(),
       cameraFileName: z.string(),
       originalThumbUrl: z.string().nullable(),
     }),
   },
   'POST /photos/:id/edit-preview': {
-    summary: 'Try settings on a smaller copy. Nothing is saved. 409 when a newer request has replaced this one',
+    summary:
+      'Try settings on a smaller copy, or at full size. Nothing is saved. 409 when a newer request has replaced this one',
     access: 'photo',
-    body: z.object({ params: editParams }),
+    body: z.strictObject({ params: editParams, fullSize: z.boolean().optional() }),
     reply: editPreview,
   },
   'POST /photos/:id/revert': {

@@ -30,10 +30,8 @@ interface Shot {
 }
 
 /** Lightroom replaces a photo's edits with its sidecar's when it reads one, so they must be in there first. */
-export const LIGHTROOM_STEPS = {
-  before: 'If these photos are in Lightroom already, first select them there and choose Save Metadata to Files.',
-  after: 'Then choose Read Metadata from Files to see the stars.',
-};
+export const LIGHTROOM_STEPS =
+  'If these photos are in Lightroom already, choose Save Metadata to Files there first, and Read Metadata from Files afterwards.';
 
 const keyOf = (name: string): string => splitFileName(name).stem.toLowerCase();
 const extensionOf = (name: string): string => splitFileName(name).extension;
@@ -59,12 +57,16 @@ async function photoOf(shot: Shot, namesakes: MarkedPhoto[], isOnlyShot: boolean
   const local = await Promise.all(shot.names.map(async (name) => ({ name, size: await shot.folder.sizeOf(name) })));
   const pairsOf = ({ files }: MarkedPhoto) =>
     files.flatMap(({ name, byteSize }) =>
-      local.filter((file) => extensionOf(file.name) === extensionOf(name)).map(({ size }) => ({ name, isSame: size === byteSize })),
+      local
+        .filter((file) => extensionOf(file.name) === extensionOf(name))
+        .map(({ size }) => ({ name, isSame: size === byteSize })),
     );
   const sure = namesakes.filter((photo) => pairsOf(photo).some(({ isSame }) => isSame));
   if (sure.length === 1) return sure[0];
   // Editors write into JPEGs and DNGs, but never into a camera's own RAW.
-  const isAnother = pairsOf(namesakes[0]!).some(({ name }) => kindOfName(name) === 'raw' && extensionOf(name) !== 'dng');
+  const isAnother = pairsOf(namesakes[0]!).some(
+    ({ name }) => kindOfName(name) === 'raw' && extensionOf(name) !== 'dng',
+  );
   return namesakes.length === 1 && isOnlyShot && !isAnother ? namesakes[0] : undefined;
 }
 

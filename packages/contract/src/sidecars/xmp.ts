@@ -21,9 +21,13 @@ const childrenNamed = (parent: Element, uri: string, name: string): Element[] =>
   [...parent.getElementsByTagNameNS(uri, name)].filter(({ parentNode }) => parentNode === parent);
 
 /** A property is an attribute or an element, of any of the descriptions. */
-function findProperty(descriptions: Element[], { uri }: Namespace, name: string): { textContent: string | null } | null {
-  const places = descriptions.flatMap((one) => one.getAttributeNodeNS(uri, name) ?? childrenNamed(one, uri, name));
-  return places[0] ?? null;
+function findProperty(
+  descriptions: Element[],
+  { uri }: Namespace,
+  name: string,
+): { textContent: string | null } | null {
+  const places = descriptions.map((one) => one.getAttributeNodeNS(uri, name) ?? childrenNamed(one, uri, name)[0]);
+  return places.find(Boolean) ?? null;
 }
 
 function setProperty(descriptions: Element[], namespace: Namespace, name: string, value: string): void {

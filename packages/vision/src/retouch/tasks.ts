@@ -1,13 +1,15 @@
-import type { EditParams, PremiumEditSetting } from '@gallery/contract';
+import type { EditParams, IdleStep } from '@gallery/contract';
 import { PREVIEW_EDGE } from '@gallery/contract/rules';
 import { LRUCache } from 'lru-cache';
 import { encodeDelivery, encodePreview, encodeThumbnail } from '../image/encode';
-import { decodeImage, openImage } from '../image/open';
+import { decodeImage, openImage, toSharp } from '../image/open';
 import type { ImageSource } from '../image/source';
 import { reduceImage } from './crop';
+import type { Size } from './plane';
 import { retouch } from './retouch';
 import { needsStudy, STUDY_EDGE, studyScene, type Study } from './study';
 
+const FULL_SIZE_PREVIEW = { quality: 88, optimiseCoding: false };
 const OPEN_PHOTOS = 3;
 const OPEN_FOR_MS = 10 * 60_000;
 
@@ -15,8 +17,7 @@ export interface RenderedEdit {
   full: Uint8Array;
   preview: Uint8Array;
   thumb: Uint8Array;
-  /** The steps that found no face to work on. */
-  idle: PremiumEditSetting[];
+  idle: IdleStep[];
 }
 
 export async function renderEdit({
@@ -54,21 +55,23 @@ export interface PreviewRequest {
   key: string;
   params: EditParams;
   source?: ImageSource;
+  fullSize?: boolean;
 }
 
-/** Null when the photo is not open in this thread and no `source` was given: ask again with one. */
+/** Null when this thread needs the original and no `source` was given: ask again with one. */
 export async function previewEdit({
   key,
   params,
   source,
-}: PreviewRequest): Promise<Pick<RenderedEdit, 'preview' | 'idle'> | null> {
+  fullSize,
+}: PreviewRequest): Promise<(Pick<RenderedEdit, 'preview' | 'idle'> & Size) | null> {
   let study = openPhotos.get(key);
-  if (!study) {
-    if (source === undefined) return null;
-    study = { reduced: await decodeImage(source, { maxEdge: STUDY_EDGE }) };
-    openPhotos.set(key, study);
-  }
-  const copy = { ...study.reduced, data: new Uint8Array(study.reduced.data) };
-  const idle = await retouch(copy, params, study);
-  return { preview: await encodePreview(copy), idle };
+  if ((!study || fullSize) && source === undefined) return null;
+  study ??= { reduced: await decodeImage(source!, { maxEdge: STUDY_EDGE }) };
+  openPhotos.set(key, study);
+  const image = fullSize ? await decodeImage(source!) : { ...study.reduced, data: new Uint8Array(study.reduced.data) };
+  // Skin is studied for one output size.
+  const idle = await retouch(image, params, fullSize ? { ...study, skin: undefined } : study);
+  const preview = await (fullSize ? toSharp(image).jpeg(FULL_SIZE_PREVIEW).toBuffer() : encodePreview(image));
+  return { preview, idle, width: image.width, height: image.height };
 }

@@ -15,6 +15,19 @@ interface BatchProgressProps {
   nameOf: (photoId: string) => string | undefined;
 }
 
+function remarksOn({ skipped, leftAlone, untouched, withoutFace, withoutCleanup }: Batch): string[] {
+  const photos = (count: number): string => plural(count, 'photo');
+  return [
+    skipped.length > 0 && skippedMessage(skipped),
+    untouched > 0 && `${photos(untouched)} skipped: these settings could do nothing there.`,
+    leftAlone.handEdited > 0 && `${photos(leftAlone.handEdited)} left as you edited by hand.`,
+    leftAlone.finished > 0 && `${plural(leftAlone.finished, 'finished photo')} left alone.`,
+    withoutFace > 0 && `No clear face was found in ${photos(withoutFace)}, so portrait steps were left out there.`,
+    withoutCleanup > 0 &&
+      `The background was left in ${photos(withoutCleanup)}, where cleanup could have damaged someone.`,
+  ].filter((remark) => remark !== false);
+}
+
 export function BatchProgress({ eventId, batch, job, nameOf }: BatchProgressProps): ReactElement {
   const { state, total, done, failures } = job;
   const isRunning = state === 'running';
@@ -40,13 +53,12 @@ export function BatchProgress({ eventId, batch, job, nameOf }: BatchProgressProp
           {name} · {isRunning ? 'Runs on the server, so you can leave this screen' : ending}
         </Text>
       </View>
-      {isRunning && <ProgressBar label="Batch progress" value={(done + failures.length) / total} />}
-      {batch.skipped.length > 0 && <Text variant="caption">{skippedMessage(batch.skipped)}</Text>}
-      {!isRunning && batch.withoutFace > 0 && (
-        <Text variant="caption">
-          No clear face was found in {plural(batch.withoutFace, 'photo')}, so portrait steps were left out there.
+      {isRunning && <ProgressBar label="Batch progress" value={(done + failures.length + batch.untouched) / total} />}
+      {remarksOn(batch).map((remark) => (
+        <Text key={remark} variant="caption">
+          {remark}
         </Text>
-      )}
+      ))}
       <BatchActions eventId={eventId} jobId={batch.jobId} job={job} />
       {failures.slice(0, FAILURES_SHOWN).map(({ photoId, message }) => (
         <View key={photoId} className="flex-row items-center gap-3">

@@ -6,6 +6,7 @@ import { Screen } from '@/components/layout';
 import {
   Button,
   Card,
+  Checkbox,
   confirm,
   FormError,
   OfflineState,
@@ -22,6 +23,7 @@ import { useOnline } from '@/services/connectivity';
 import { plural } from '@/utils/format';
 import { useLatestBatch, useStartBatch } from '../hooks/use-batch';
 import { usePresets } from '@/features/editor/hooks/use-presets';
+import { ArrivalPreset } from './arrival-preset';
 import { BatchProgress } from './batch-progress';
 import { PresetList } from './preset-list';
 import { PresetNameSheet } from '@/features/editor/components/preset-name-sheet';
@@ -39,40 +41,48 @@ export function BatchScreen(): ReactElement {
   const { data: event } = useEvent(eventId);
   const { byId, counts } = useEventPhotos(eventId);
   const presets = usePresets();
-  const { data: batch, refetch: reloadBatch } = useLatestBatch(eventId);
+  const { data: latest, refetch: reloadBatch } = useLatestBatch(eventId);
+  const batch = latest?.batch;
   const { data: job } = useQuery(jobQuery(batch?.jobId));
   const start = useStartBatch(eventId);
 
   const [chosenId, setChosenId] = useState<string | null>();
   const [custom, setCustom] = useState(NEUTRAL_EDIT);
   const [scope, setScope] = useState<BatchScope>('kept');
+  const [includeHandEdited, setIncludeHandEdited] = useState(false);
+  const [includeFinished, setIncludeFinished] = useState(false);
   const [isNaming, setNaming] = useState(false);
   const preset = chosenId === null ? undefined : (presets.data?.find(({ id }) => id === chosenId) ?? presets.data?.[0]);
   const hasNoSettings = !preset && sameEdit(custom, NEUTRAL_EDIT);
   const isRunning = job?.state === 'running';
+  const { handEdited = 0, finished = 0 } = latest?.ownWork[scope] ?? {};
+  const count = Math.max(counts[scope] - (includeHandEdited ? 0 : handEdited) - (includeFinished ? 0 : finished), 0);
 
   // A batch's remarks are complete only at its end.
   useEffect(() => void reloadBatch(), [isRunning, reloadBatch]);
 
   async function retouch(): Promise<void> {
     const question = {
-      title: `Retouch ${plural(counts[scope], 'photo')}?`,
+      title: `Retouch ${plural(count, 'photo')}?`,
       message: `${preset?.name ?? 'Your settings'} will replace how they look now, for guests too. You can stop the batch, and undo it.`,
       confirmLabel: 'Retouch',
     };
-    if (counts[scope] > ASK_ABOVE && !(await confirm(question))) return;
-    start.mutate({ scope, ...(preset ? { presetId: preset.id } : { params: custom }) });
+    if (count > ASK_ABOVE && !(await confirm(question))) return;
+    start.mutate({
+      scope,
+      includeHandEdited,
+      includeFinished,
+      ...(preset ? { presetId: preset.id } : { params: custom }),
+    });
   }
 
   const footer = (
     <>
       <FormError message={start.error?.message} />
       <Button
-        label={
-          job && isRunning ? `Retouching: ${job.done} of ${job.total}` : `Retouch ${plural(counts[scope], 'photo')}`
-        }
+        label={job && isRunning ? `Retouching: ${job.done} of ${job.total}` : `Retouch ${plural(count, 'photo')}`}
         loading={start.isPending || isRunning}
-        disabled={!isRunning && (counts[scope] === 0 || hasNoSettings)}
+        disabled={!isRunning && (count === 0 || hasNoSettings)}
         onPress={retouch}
       />
     </>
@@ -98,6 +108,20 @@ export function BatchScreen(): ReactElement {
             ? 'There are no such photos yet. Add or keep some in the event, then come back.'
             : 'Each gets a new version, made from its original. Earlier versions stay in the Editor.'}
         </Text>
+        {handEdited > 0 && (
+          <Checkbox
+            label={`Include ${plural(handEdited, 'photo')} that you edited by hand`}
+            value={includeHandEdited}
+            onChange={setIncludeHandEdited}
+          />
+        )}
+        {finished > 0 && (
+          <Checkbox
+            label={`Include ${plural(finished, 'finished photo')}`}
+            value={includeFinished}
+            onChange={setIncludeFinished}
+          />
+        )}
       </Section>
       <QueryState query={presets}>
         {(list) => (
@@ -118,6 +142,7 @@ export function BatchScreen(): ReactElement {
           />
         </Card>
       )}
+      {event && presets.data && <ArrivalPreset event={event} presets={presets.data} chosen={preset} />}
       {isNaming && (
         <PresetNameSheet params={custom} onSaved={({ id }) => setChosenId(id)} onClose={() => setNaming(false)} />
       )}

@@ -1,4 +1,4 @@
-import type { Batch, NewBatch } from '@gallery/contract';
+import type { NewBatch, Reply } from '@gallery/contract';
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { eventKeys } from '@/features/events/hooks/use-events';
 import { jobKey } from '@/hooks/job-query';
@@ -9,10 +9,10 @@ import { forgetBatch, watchBatch } from '../stores/started-batches';
 
 const batchKey = (eventId: string): unknown[] => [...eventKeys.root(eventId), 'batch'];
 
-export function useLatestBatch(eventId: string): UseQueryResult<Batch | null> {
+export function useLatestBatch(eventId: string): UseQueryResult<Reply<'GET /events/:id/batch'>> {
   return useQuery({
     queryKey: batchKey(eventId),
-    queryFn: async () => (await api('GET /events/:id/batch', { params: { id: eventId } })).batch,
+    queryFn: () => api('GET /events/:id/batch', { params: { id: eventId } }),
   });
 }
 

@@ -71,7 +71,12 @@ function FrameCard({ frame, closeUp, isSaving, onPick }: FrameCardProps): ReactE
         </Text>
         {isSaving ? <Spinner /> : <FrameBadge frame={frame} />}
       </View>
-      <FaceCloseUps photo={frame} faces={frame.evidence.faces} side={closeUp} limit={MAX_CLOSE_UPS} />
+      <FaceCloseUps
+        photo={frame}
+        faces={frame.shown === 'finished' ? [] : frame.evidence.faces}
+        side={closeUp}
+        limit={MAX_CLOSE_UPS}
+      />
     </Pressable>
   );
 }

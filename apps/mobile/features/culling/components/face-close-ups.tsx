@@ -1,7 +1,8 @@
 import type { JudgedFace, Photo } from '@gallery/contract';
+import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Icon, Text } from '@/components/ui';
+import { cn, Icon, Text } from '@/components/ui';
 import { ServerPicture } from '@/features/photos/components/server-picture';
 import { REASONS } from '@/features/photos/reasons';
 import { eyesLabel } from '../wording';
@@ -16,6 +17,14 @@ interface CloseUpProps {
   side: number;
 }
 
+function Mark({ icon, color }: { icon: LucideIcon; color: 'danger' | 'warning' }): ReactElement {
+  return (
+    <View className="rounded-full bg-canvas p-1">
+      <Icon as={icon} color={color} size={14} />
+    </View>
+  );
+}
+
 /** A window onto the preview, which the viewer has already loaded. */
 function CloseUp({ photo, face, side }: CloseUpProps): ReactElement {
   const { box } = face;
@@ -27,6 +36,7 @@ function CloseUp({ photo, face, side }: CloseUpProps): ReactElement {
   const left = offset(box.x + box.width / 2, width);
   const top = offset(box.y + box.height / 2, height);
   const isClosed = face.eyes === 'closed';
+  const isSoft = face.focus === 'soft';
   return (
     <View className="gap-1" style={{ width: side }}>
       <View className="overflow-hidden rounded-xl bg-control" style={{ width: side, height: side }}>
@@ -37,17 +47,28 @@ function CloseUp({ photo, face, side }: CloseUpProps): ReactElement {
             style={{ position: 'absolute', left, top, width, height }}
           />
         )}
-        {isClosed && (
-          <View className="absolute inset-0 items-end justify-end rounded-xl border-2 border-danger p-0.5">
-            <View className="rounded-full bg-canvas p-1">
-              <Icon as={REASONS.blink.icon} color="danger" size={14} />
-            </View>
+        {(isClosed || isSoft) && (
+          <View
+            className={cn(
+              'absolute inset-0 flex-row items-end justify-end gap-0.5 rounded-xl border-2 p-0.5',
+              isClosed ? 'border-danger' : 'border-warning',
+            )}
+          >
+            {isSoft && <Mark icon={REASONS.blur.icon} color="warning" />}
+            {isClosed && <Mark icon={REASONS.blink.icon} color="danger" />}
           </View>
         )}
       </View>
-      <Text variant="tiny" tone={isClosed ? 'danger' : 'muted'} className="text-center">
-        {eyesLabel(face)}
-      </Text>
+      <View>
+        <Text variant="tiny" tone={isClosed ? 'danger' : 'muted'} className="text-center">
+          {eyesLabel(face)}
+        </Text>
+        {face.focus && (
+          <Text variant="tiny" tone={isSoft ? 'warning' : 'muted'} className="text-center">
+            {isSoft ? 'Soft at 100%' : 'Sharp at 100%'}
+          </Text>
+        )}
+      </View>
     </View>
   );
 }

@@ -11,11 +11,16 @@ const PROBLEMS_SHOWN = 10;
 
 export function SidecarRow({ eventId, disabled }: { eventId: string; disabled: boolean }): ReactElement {
   const [progress, setProgress] = useState<number | null>(null);
-  const { mutate, data: report, error, isPending } = useMutation({
+  const {
+    mutate,
+    data: report,
+    error,
+    isPending,
+  } = useMutation({
     async mutationFn() {
       const isReady = await confirm({
         title: 'Choose the folder with your RAW files',
-        message: `Only stars and labels are added: your edits and your own stars stay. ${LIGHTROOM_STEPS.before} ${LIGHTROOM_STEPS.after}`,
+        message: `Only stars and labels are added: your edits and your own stars stay. ${LIGHTROOM_STEPS}`,
         confirmLabel: 'Choose folder',
       });
       const folder = isReady && (await pickFolder?.());

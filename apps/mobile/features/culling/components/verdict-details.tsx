@@ -12,14 +12,14 @@ import { FaceCloseUps } from './face-close-ups';
 import { ScoreBar } from './score-bar';
 
 const FAULTS = ['blink', 'blur', 'exposure'] as const;
-const CLOSE_UP_SIDE = 76;
-const MAX_CLOSE_UPS = 7;
+const CLOSE_UPS = { gap: 8, largest: 170, most: 23 };
 
 /** Explains a photo's badge. The scores travel with the photo, so they show offline too. */
 export function VerdictDetails({ photo }: { photo: Photo }): ReactElement {
   const verdict = useVerdict(photo);
   const event = useEvent(photo.eventId);
   const [isComparing, setComparing] = useState(false);
+  const [width, setWidth] = useState(0);
   const { scores } = photo;
   if (!scores) {
     const failure = photo.analysis === 'failed' && (photo.analysisError ?? 'This photo could not be analysed.');
@@ -29,16 +29,20 @@ export function VerdictDetails({ photo }: { photo: Photo }): ReactElement {
   const { evidence, burst = [] } = verdict.data ?? {};
   const level = verdict.data?.sensitivity ?? event.data?.sensitivity ?? 'medium';
   const threshold = CULL_THRESHOLDS[level];
+  // A finished picture may be cropped, so the faces no longer lie where they were judged.
+  const faces = photo.shown === 'finished' ? [] : (evidence?.faces ?? []);
+  const columns = faces.length > 4 ? 3 : 2;
+  const side = Math.min(Math.floor((width - (columns - 1) * CLOSE_UPS.gap) / columns), CLOSE_UPS.largest);
   return (
-    <View className="gap-3">
-      {evidence && <Text>{explainVerdict(photo, level, evidence)}</Text>}
+    <View className="gap-3" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      {side > 0 && <FaceCloseUps photo={photo} faces={faces} side={side} limit={CLOSE_UPS.most} />}
+      {verdict.data && <Text>{explainVerdict(photo, verdict.data)}</Text>}
       <View>
         {FAULTS.map((fault) => (
           <ScoreBar key={fault} fault={fault} score={scores[fault]} threshold={threshold} />
         ))}
       </View>
       <Text variant="caption">{`Lower is better. ${levelName(level)} rejects a score over ${Math.round(threshold * 100)}.`}</Text>
-      {evidence && <FaceCloseUps photo={photo} faces={evidence.faces} side={CLOSE_UP_SIDE} limit={MAX_CLOSE_UPS} />}
       {!verdict.data && verdict.isPaused && (
         <Notice message="You're offline. Close-ups and bursts need a connection." />
       )}

@@ -8,16 +8,32 @@ import { queryClient } from '@/services/query-client';
 
 const verdictsKey = (eventId: string) => [...eventKeys.root(eventId), 'verdict'] as const;
 
+/** A re-run or a change to another frame of the burst can alter the answer and leave this photo as it was. */
+const FRESH_MS = 5000;
+
+const verdictQuery = ({ id, eventId, version }: Pick<Photo, 'id' | 'eventId' | 'version'>) => ({
+  queryKey: [...verdictsKey(eventId), id, version],
+  queryFn: () => api('GET /photos/:id/verdict', { params: { id } }),
+  staleTime: FRESH_MS,
+});
+
 /** Fetched again whenever the photo changes, with its last answer shown meanwhile. */
-export function useVerdict({ id, eventId, version, scores }: Photo): UseQueryResult<PhotoVerdict> {
+export function useVerdict(photo: Photo): UseQueryResult<PhotoVerdict> {
   return useQuery({
-    queryKey: [...verdictsKey(eventId), id, version],
-    queryFn: () => api('GET /photos/:id/verdict', { params: { id } }),
-    placeholderData: (previous, query) => (query?.queryKey.includes(id) ? previous : undefined),
-    enabled: scores !== null,
-    // A re-run or a change to another frame of the burst can alter the answer and leave this photo as it was.
-    staleTime: 0,
+    ...verdictQuery(photo),
+    placeholderData: (previous, query) => (query?.queryKey.includes(photo.id) ? previous : undefined),
+    enabled: photo.scores !== null,
   });
+}
+
+export function prefetchVerdict(photo: Photo): void {
+  if (photo.scores) void queryClient.prefetchQuery(verdictQuery(photo));
+}
+
+/** From 0 to 1 across the photo; its middle where there is no face. */
+export function useMainFaceCentre(eventId: string, id: string): { x: number; y: number } {
+  const box = useQuery(verdictQuery({ id, eventId, version: 0 })).data?.evidence?.faces[0]?.box;
+  return box ? { x: box.x + box.width / 2, y: box.y + box.height / 2 } : { x: 0.5, y: 0.5 };
 }
 
 export function usePickFrame(eventId: string): UseMutationResult<unknown, Error, string> {

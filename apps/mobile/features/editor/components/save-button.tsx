@@ -4,6 +4,7 @@ import { Button, FormError, toast } from '@/components/ui';
 import { haptics } from '@/services/haptics';
 import type { Draft } from '../hooks/use-draft';
 import { useSaveEdit, type EditedPhoto, type Versions } from '../hooks/use-edits';
+import { PhotoStepper } from './photo-stepper';
 
 interface SaveButtonProps {
   photo: EditedPhoto;
@@ -16,6 +17,7 @@ export function SaveButton({ photo, versions, draft }: SaveButtonProps): ReactEl
   const saved = versions.edits.find(({ id }) => id === save.data?.id);
   const state = saved?.state;
   const isSaving = save.isPending || state === 'pending';
+  const failure = !isSaving && versions.editError ? `Not saved. ${versions.editError}` : undefined;
 
   useEffect(() => {
     if (state !== 'done') return;
@@ -25,13 +27,15 @@ export function SaveButton({ photo, versions, draft }: SaveButtonProps): ReactEl
 
   return (
     <>
-      <FormError message={save.error?.message ?? (saved?.error ? `Not saved. ${saved.error}` : undefined)} />
-      <Button
-        label={isSaving ? 'Saving at full size' : 'Save'}
-        loading={isSaving}
-        disabled={!draft.isChanged && !isSaving}
-        onPress={() => save.mutate(draft.params)}
-      />
+      <FormError message={save.error?.message ?? failure} />
+      <PhotoStepper photo={photo} isChanged={draft.isChanged}>
+        <Button
+          label={isSaving ? 'Saving at full size' : draft.hasFailed ? 'Save again' : 'Save'}
+          loading={isSaving}
+          disabled={!draft.isChanged && !draft.hasFailed && !isSaving}
+          onPress={() => save.mutate(draft.params)}
+        />
+      </PhotoStepper>
     </>
   );
 }

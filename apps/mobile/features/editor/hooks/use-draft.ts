@@ -8,17 +8,18 @@ import type { Versions } from './use-edits';
 export interface Draft {
   params: EditParams;
   isChanged: boolean;
+  hasFailed: boolean;
   /** Null returns to the photo's current version. */
   change: (params: EditParams | null) => void;
 }
 
-/** The sliders' values, which start from the photo's current version. Leaving with unsaved ones asks first. */
+/** The sliders' values, which start from the photo's last save, even a failed one. Leaving with unsaved ones asks first. */
 export function useDraft(versions: Versions | undefined): Draft {
   const { data: me } = useMe();
   const navigation = useNavigation();
   const [changed, change] = useState<EditParams | null>(null);
   const latest = versions?.edits.find(
-    ({ id, state, becomesCurrent }) => (state === 'pending' && becomesCurrent) || id === versions.currentEditId,
+    ({ id, state, becomesCurrent }) => (state !== 'done' && becomesCurrent) || id === versions.currentEditId,
   );
   const saved = latest?.params ?? NEUTRAL_EDIT;
   const applied = (params: EditParams): EditParams => {
@@ -37,5 +38,5 @@ export function useDraft(versions: Versions | undefined): Draft {
     });
   }, [isChanged, navigation]);
 
-  return { params: changed ?? saved, isChanged, change };
+  return { params: changed ?? saved, isChanged, hasFailed: latest?.state === 'failed', change };
 }

@@ -33,9 +33,28 @@ export function useSaveEdit(photo: EditedPhoto): UseMutationResult<Edit, Error, 
   });
 }
 
-export function useRevert(photo: EditedPhoto): UseMutationResult<Photo, Error, string | null> {
+/** The camera's picture, and those that were finished in another program. */
+export function useFileVersions(photo: EditedPhoto): UseQueryResult<Reply<'GET /photos/:id/files'>> {
+  return useQuery({
+    queryKey: [...versionsKey(photo), 'files'],
+    queryFn: () => api('GET /photos/:id/files', { params: { id: photo.photoId } }),
+    gcTime: 0,
+  });
+}
+
+/** An edit of the picture that is shown, that picture without one, or another of the photo's files. */
+export type VersionChoice = { editId: string | null } | { sha256: string };
+
+export function useRevert(photo: EditedPhoto): UseMutationResult<Photo, Error, VersionChoice> {
+  const params = { id: photo.photoId };
   return useMutation({
-    mutationFn: (editId) => api('POST /photos/:id/revert', { params: { id: photo.photoId }, body: { editId } }),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: versionsKey(photo) }),
+    mutationFn: (body) =>
+      'sha256' in body
+        ? api('PUT /photos/:id/shown', { params, body })
+        : api('POST /photos/:id/revert', { params, body }),
+    async onSuccess(_, choice) {
+      await queryClient.invalidateQueries({ queryKey: versionsKey(photo) });
+      if ('sha256' in choice) await queryClient.invalidateQueries({ queryKey: ['edit-preview', photo.photoId] });
+    },
   });
 }

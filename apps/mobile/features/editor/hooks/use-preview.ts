@@ -5,12 +5,16 @@ import { usePremium } from '@/features/premium/hooks/use-premium';
 import { api } from '@/services/api';
 
 /** One request runs at a time, and the next carries the newest settings: a drag shows steps, and builds no backlog. */
-export function usePreview(photoId: string, params: EditParams, enabled = true): UseQueryResult<EditPreview> {
+export function usePreview(
+  photoId: string,
+  params: EditParams,
+  { fullSize = false, enabled = true } = {},
+): UseQueryResult<EditPreview> {
   const { standing } = usePremium();
   const [asked, setAsked] = useState(params);
   const preview = useQuery({
-    queryKey: ['edit-preview', photoId, standing, asked],
-    queryFn: () => api('POST /photos/:id/edit-preview', { params: { id: photoId }, body: { params: asked } }),
+    queryKey: ['edit-preview', photoId, standing, asked, fullSize],
+    queryFn: () => api('POST /photos/:id/edit-preview', { params: { id: photoId }, body: { params: asked, fullSize } }),
     enabled,
     placeholderData: keepPreviousData,
     staleTime: Infinity,

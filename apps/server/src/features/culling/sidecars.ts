@@ -58,7 +58,11 @@ export function zipSidecars(rows: ExportRow[]): Readable {
       const path = repeated.has(stemOf(row).toLowerCase())
         ? `${unique(`${SHARED_NAMES_FOLDER}/${time}`)}/${stem}`
         : unique(stem);
-      return { names: [`${path}.xmp`], modifiedAt: new Date(), open: async () => Buffer.from(mergeSidecar(null, marksOf(row)).text) };
+      return {
+        names: [`${path}.xmp`],
+        modifiedAt: new Date(),
+        open: async () => Buffer.from(mergeSidecar(null, marksOf(row)).text),
+      };
     }),
   );
 }

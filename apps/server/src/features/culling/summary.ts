@@ -7,14 +7,7 @@ import type { PhotoRow } from '../photos/tables';
 import { photoView } from '../photos/view';
 import { intoBursts, settleBurst } from './decide';
 import { burstOf, leadsOfEvent } from './frames';
-import {
-  countVerdicts,
-  findMembers,
-  runUnderWay,
-  settingsOf,
-  type MemberRow,
-  type VerdictCount,
-} from './repository';
+import { countVerdicts, findMembers, runUnderWay, settingsOf, type MemberRow, type VerdictCount } from './repository';
 
 /** The very rule of a run, with nothing stored. */
 function preview(bursts: MemberRow[][], level: Sensitivity): CullSummary['levels'][Sensitivity] {

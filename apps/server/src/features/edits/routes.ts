@@ -1,6 +1,7 @@
 import type { Feature } from '../../feature';
 import { ownedPhoto } from '../../http/guards';
 import { ownerImageUrl } from '../../store/media-urls';
+import { findPhoto } from '../photos/repository';
 import { photoView } from '../photos/view';
 import { ownedJob } from '../progress/service';
 import { countOwnWork, latestBatch } from './batch-repository';
@@ -26,7 +27,10 @@ export const edits: Feature = {
 
     route('GET /photos/:id/edits', async ({ photo }) => {
       const { rows, currentEditId } = await editsOfPhoto(db, photo.id);
+      // Read last, so that it is as new as the edits.
+      const editError = (await findPhoto(db, photo.id))?.editError ?? null;
       return {
+        editError,
         edits: rows.map((row) => editView(signer, row)),
         currentEditId,
         cameraFileName: photo.cameraFileName,
@@ -34,7 +38,7 @@ export const edits: Feature = {
       };
     });
 
-    route('POST /photos/:id/edit-preview', ({ user, photo, body }) => preview(user, photo, body.params));
+    route('POST /photos/:id/edit-preview', ({ user, photo, body }) => preview(user, photo, body));
 
     route('POST /photos/:id/revert', async ({ photo, body }) =>
       photoView(signer, await revert(context, photo, body.editId)),

@@ -22,7 +22,7 @@ export function settingColumns({ params, skipped }: AllowedEdit): { params: stri
 }
 
 export function requireSource(photo: PhotoRow): void {
-  if (photo.shown || photo.uploadState === 'uploaded') return;
+  if (photo.thumbKey || photo.uploadState === 'uploaded') return;
   throw new Refusal('conflict', 'not_uploaded', 'This photo has not finished uploading.');
 }
 

@@ -19,7 +19,6 @@ export function editView(signer: Signer, row: EditRow): Edit {
     outputKey: editOutputKey,
     notes: idleMessages(row.idle),
     thumbUrl: state === 'done' ? ownerImageUrl(signer, editThumbKey) : null,
-    fullUrl: state === 'done' ? ownerImageUrl(signer, editOutputKey) : null,
     createdAt: row.createdAt.toISOString(),
   };
 }
