@@ -71,7 +71,7 @@ describe('a book', () => {
     expect((await bookOf(...ana)).picks.photoIds).toEqual([photos.small]);
   });
 
-  test('is not offered rejected, deleted or private photos, and loses a pick that is rejected later', async () => {
+  test('is not offered rejected, deleted or private photos, and does not show a pick that is rejected later', async () => {
     const { photos, subjects } = staged;
     const bea = [subjects.bea.id];
     await changeForThisTest(photos.group, { hidden: true });
@@ -90,7 +90,7 @@ describe('a book', () => {
     expect((await bookOf()).picks.photoIds).toEqual(ids);
   });
 
-  test('follows its subject through a merge', async () => {
+  test('keeps the picks of both subjects through a merge', async () => {
     const { params, photos, subjects } = staged;
     const at = (clusterId: string) => ({ ...params, clusterId });
     const other = await owner.api('POST /events/:id/clusters/:clusterId/split', {
@@ -98,13 +98,13 @@ describe('a book', () => {
       body: { photoIds: [photos.bea] },
     });
     await pick([other.id], { count: 1 });
-    await server.context.db.deleteFrom('bookPicks').where('subjects', '=', subjects.bea.id).execute();
+    await pick([subjects.bea.id], { reset: true, add: [photos.group] });
     await owner.api('POST /events/:id/clusters/:clusterId/merge', {
       params: at(subjects.bea.id),
       body: { clusterIds: [other.id] },
     });
-    expect((await bookOf(subjects.bea.id)).picks.photoIds).toEqual([photos.bea]);
-    expect(await pick([other.id], { add: [photos.couple] })).toEqual([photos.couple, photos.bea]);
+    expect((await bookOf(subjects.bea.id)).picks.photoIds).toEqual([photos.group, photos.bea]);
+    expect(await pick([other.id], { add: [photos.couple] })).toEqual([photos.couple, photos.group, photos.bea]);
   });
 
   test('reaches nothing of another event', async () => {
@@ -138,6 +138,19 @@ describe('an export', () => {
     const first = files.get('001_ana.jpg')!;
     expect(await sharp(first).metadata()).toMatchObject({ width: 2400, height: 1600, hasProfile: true });
     expect([first.includes('Studio'), first.includes('SECRETPLACE')]).toEqual([true, false]);
+  });
+
+  test('of a book follows its order, and counts the hidden photos that it leaves out unless asked', async () => {
+    const { params, photos } = staged;
+    const { id: bookId } = await owner.api('POST /events/:id/books', { params, body: { name: 'Album' } });
+    const order = [photos.bea, photos.couple, photos.ana];
+    await owner.api('PATCH /events/:id/books/:bookId', { params: { ...params, bookId }, body: { add: order, order } });
+    await changeForThisTest(photos.couple, { hidden: true });
+
+    const { plan, names } = await download({ of: 'book', bookId }, 'originals');
+    expect([plan.hiddenCount, names]).toEqual([1, ['001_bea.JPG', '002_ana.JPG']]);
+    const asked = await download({ of: 'book', bookId, includeHidden: true }, 'originals');
+    expect(asked.names).toEqual(['001_bea.JPG', '002_couple.JPG', '003_ana.JPG']);
   });
 
   test('of every subject has a safe folder each, namesakes apart and hidden people left out', async () => {

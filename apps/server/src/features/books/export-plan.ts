@@ -7,27 +7,34 @@ import {
 } from '@gallery/contract';
 import { numberPrefix, safeName, safeStem, uniqueNames } from '../../downloads/file-names';
 import type { MissingFile } from '../../downloads/zip';
+import { hashInKey, originalKey } from '../photos/keys';
+import { currentLook, isFullSize } from '../photos/look';
 import type { PhotoRow } from '../photos/tables';
-import { originalKey } from '../uploads/keys';
 
-export type ExportedPhoto = Pick<
-  PhotoRow,
-  | 'id'
-  | 'eventId'
-  | 'cameraFileName'
-  | 'capturedAt'
-  | 'width'
-  | 'height'
-  | 'files'
-  | 'storageKey'
-  | 'editOutputKey'
-  | 'analysisError'
->;
+export const EXPORTED_COLUMNS = [
+  'id',
+  'eventId',
+  'cameraFileName',
+  'capturedAt',
+  'width',
+  'height',
+  'files',
+  'hidden',
+  'shown',
+  'storageKey',
+  'thumbKey',
+  'previewKey',
+  'editThumbKey',
+  'editPreviewKey',
+  'editOutputKey',
+  'editSourceKey',
+  'analysisError',
+] as const;
+export type ExportedPhoto = Pick<PhotoRow, (typeof EXPORTED_COLUMNS)[number]>;
 
 export interface Folder {
   /** Null for the top of the ZIP. */
   label: string | null;
-  /** In time order. */
   photos: ExportedPhoto[];
 }
 
@@ -49,8 +56,10 @@ export interface FilePlan {
 }
 
 const TOO_SMALL_MARK = ' (small for print)';
+const FINISHED_MARK = ' (finished)';
 const PRINT_BYTES_PER_PIXEL = 0.3;
 const NOT_UPLOADED = 'It has not finished uploading.';
+const AWAITS_ORIGINAL = 'Only its preview has arrived. It still waits for its original.';
 
 const isStored = ({ uploadState }: PhotoFile): boolean => uploadState === 'uploaded';
 
@@ -65,11 +74,14 @@ type Source = Omit<PlannedFile, 'names' | 'capturedAt'> & { ending: string };
 
 function sourcesOf(photo: ExportedPhoto, format: ExportFormat): (Source | MissingFile)[] {
   if (format === 'originals') {
-    return photo.files.map((file) =>
+    const files = photo.files.filter(
+      ({ role, sha256 }) => role !== 'finished' || sha256 === hashInKey(photo.storageKey),
+    );
+    return files.map((file) =>
       isStored(file)
         ? {
             key: originalKey(photo.eventId, file.sha256),
-            ending: `.${extensionOf(file)}`,
+            ending: `${file.role === 'finished' ? FINISHED_MARK : ''}.${extensionOf(file)}`,
             needsRendering: false,
             estimatedBytes: file.byteSize,
           }
@@ -77,12 +89,14 @@ function sourcesOf(photo: ExportedPhoto, format: ExportFormat): (Source | Missin
     );
   }
   const name = photo.cameraFileName;
+  if (photo.shown === 'preview') return [{ name, reason: AWAITS_ORIGINAL }];
   if (!photo.files.some(isStored)) return [{ name, reason: NOT_UPLOADED }];
   if (photo.analysisError && photo.width === 0) return [{ name, reason: photo.analysisError }];
+  if (!isFullSize(photo)) return [{ name, reason: 'Its full-size picture is still being made.' }];
   return [
     {
       // An edit is stored as a print file already.
-      key: photo.editOutputKey ?? photo.storageKey,
+      key: currentLook(photo).fullKey,
       needsRendering: photo.editOutputKey === null,
       ending: `${isTooSmallForPrint(photo) ? TOO_SMALL_MARK : ''}.jpg`,
       estimatedBytes: Math.round(photo.width * photo.height * PRINT_BYTES_PER_PIXEL),

@@ -2,24 +2,14 @@ import type { ExportProgress } from '@gallery/contract';
 import { sql, type Insertable } from 'kysely';
 import { anyOf } from '../../db/any-of';
 import type { Db, Tables } from '../../db/tables';
-import type { ExportedPhoto } from './export-plan';
+import { captureOrder } from '../photos/order';
+import { EXPORTED_COLUMNS, type ExportedPhoto } from './export-plan';
 import type { ExportRow } from './tables';
 
 export function photosToExport(db: Db, eventId: string, ids: string[]): Promise<ExportedPhoto[]> {
   return db
     .selectFrom('photos')
-    .select([
-      'id',
-      'eventId',
-      'cameraFileName',
-      'capturedAt',
-      'width',
-      'height',
-      'files',
-      'storageKey',
-      'editOutputKey',
-      'analysisError',
-    ])
+    .select(EXPORTED_COLUMNS)
     .where('eventId', '=', eventId)
     .where('id', '=', anyOf(ids))
     .where('mergedInto', 'is', null)
@@ -41,7 +31,7 @@ export function subjectFolders(db: Db, eventId: string, ids: string[] | undefine
     .select([
       'subjects.name',
       'subjects.number',
-      sql<string[]>`json_agg(photos.id order by captured_at, photos.id)`.as('photoIds'),
+      sql<string[]>`json_agg(photos.id order by ${captureOrder()})`.as('photoIds'),
     ])
     .where('subjects.eventId', '=', eventId)
     .where((is) => (ids ? is('subjects.id', '=', anyOf(ids)) : is('subjects.hidden', '=', false)))

@@ -3,14 +3,16 @@ import type { ExportFormat, ExportPlan, ExportProgress, ExportScope } from '@gal
 import type { Context } from '../../context';
 import type { Db } from '../../db/tables';
 import { safeName } from '../../downloads/file-names';
-import { streamZip, type ZipEntry } from '../../downloads/zip';
+import { type MissingFile, streamZip, type ZipEntry } from '../../downloads/zip';
 import { Refusal, notFound } from '../../errors';
 import { findEvent } from '../events/repository';
 import type { EventRow } from '../events/tables';
 import { readInSteps } from '../photos/steps';
 import { subjectLabel } from '../subjects/label';
-import { planFiles, type ExportedPhoto, type FilePlan, type Folder, type PlannedFile } from './export-plan';
+import { planFiles, type FilePlan, type PlannedFile } from './export-plan';
 import { findExport, insertExport, photosToExport, storeProgress, subjectFolders } from './export-repository';
+import { readBook } from './open-book';
+import { listPhotos } from './repository';
 
 const LINK_SECONDS = 3600;
 /** A plan outlives its link, which is good for up to two lifetimes. */
@@ -19,29 +21,35 @@ const REPORT_EVERY_MS = 500;
 /** A running export that has been silent for this long died with its process. */
 const SILENCE_MS = 30_000;
 
-const inTimeOrder = (a: ExportedPhoto, b: ExportedPhoto): number =>
-  a.capturedAt.getTime() - b.capturedAt.getTime() || (a.id < b.id ? -1 : 1);
+const SET_ASIDE = {
+  'not-kept': 'It is in the book, but no longer kept.',
+  deleted: 'It is in the book, but was deleted.',
+};
 
-async function foldersOf(db: Db, eventId: string, scope: ExportScope): Promise<{ title?: string; folders: Folder[] }> {
-  const read = (ids: string[]): Promise<ExportedPhoto[]> =>
-    readInSteps(ids, (some) => photosToExport(db, eventId, some));
+interface Contents {
+  title?: string;
+  folders: { label: string | null; photoIds: string[] }[];
+  leftOut?: MissingFile[];
+}
+
+async function contentsOf(db: Db, eventId: string, scope: ExportScope): Promise<Contents> {
   if (scope.of === 'photos') {
-    const photos = (await read(scope.photoIds)).sort(inTimeOrder);
-    if (photos.length < new Set(scope.photoIds).size) throw notFound('A selected photo');
-    return { title: scope.title, folders: [{ label: null, photos }] };
+    const photoIds = (await listPhotos(db, eventId, null, scope.photoIds)).map(({ id }) => id);
+    if (photoIds.length < new Set(scope.photoIds).size) throw notFound('A selected photo');
+    return { title: scope.title, folders: [{ label: null, photoIds }] };
+  }
+  if (scope.of === 'book') {
+    const { name: title, photoIds, setAside } = await readBook(db, eventId, scope.bookId);
+    const leftOut = setAside.map(({ name, reason }) => ({ name, reason: SET_ASIDE[reason] }));
+    return { title, folders: [{ label: null, photoIds }], leftOut };
   }
   const subjects = await subjectFolders(db, eventId, scope.subjectIds);
   if (subjects.length === 0)
     throw new Refusal('unusable', 'nothing_kept', 'There are no kept photos of these people yet.');
-  const photos = await read(subjects.flatMap(({ photoIds }) => photoIds));
-  const byId = new Map(photos.map((photo) => [photo.id, photo]));
   const isOne = scope.subjectIds?.length === 1;
   return {
     title: isOne ? subjectLabel(subjects[0]!) : 'Subjects',
-    folders: subjects.map((subject) => ({
-      label: isOne ? null : subjectLabel(subject),
-      photos: subject.photoIds.flatMap((id) => byId.get(id) ?? []),
-    })),
+    folders: subjects.map((subject) => ({ label: isOne ? null : subjectLabel(subject), photoIds: subject.photoIds })),
   };
 }
 
@@ -49,14 +57,23 @@ interface Layout extends FilePlan {
   fileName: string;
   fileCount: number;
   folderCount: number;
+  hiddenCount: number;
 }
 
 async function layOut(db: Db, event: EventRow, scope: ExportScope, format: ExportFormat): Promise<Layout> {
-  const { title, folders } = await foldersOf(db, event.id, scope);
+  const { title, leftOut = [], ...contents } = await contentsOf(db, event.id, scope);
+  const ids = contents.folders.flatMap(({ photoIds }) => photoIds);
+  const photos = await readInSteps(ids, (some) => photosToExport(db, event.id, some));
+  const byId = new Map(photos.filter(({ hidden }) => scope.includeHidden || !hidden).map((photo) => [photo.id, photo]));
+  const folders = contents.folders
+    .map(({ label, photoIds }) => ({ label, photos: photoIds.flatMap((id) => byId.get(id) ?? []) }))
+    .filter((folder) => folder.photos.length > 0);
   const plan = planFiles(folders, format);
   const parts = [safeName(event.name, 'Photos'), safeName(title ?? '', ''), format === 'originals' && 'Originals'];
   return {
     ...plan,
+    leftOut: [...leftOut, ...plan.leftOut],
+    hiddenCount: photos.filter(({ hidden }) => hidden).length,
     fileName: `${parts.filter(Boolean).join(' - ')}.zip`,
     fileCount: plan.files.reduce((sum, { names }) => sum + names.length, 0),
     folderCount: folders.filter(({ label }) => label !== null).length,

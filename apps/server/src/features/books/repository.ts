@@ -1,8 +1,12 @@
 import { sql } from 'kysely';
 import { anyOf } from '../../db/any-of';
 import type { Db } from '../../db/tables';
+import { captureOrder } from '../photos/order';
 import type { PhotoRow } from '../photos/tables';
-import type { Picks } from './picks';
+import type { NamedPhoto } from './names';
+
+/** A face narrower than this share of another in its photo is someone in the background. */
+export const PROMINENT_SHARE = 0.5;
 
 const BOOK_COLUMNS = [
   'id',
@@ -13,11 +17,14 @@ const BOOK_COLUMNS = [
   'burstId',
   'currentEditId',
   'userOverride',
-  'hidden',
+  'shown',
 ] as const;
 
 export type BookPhoto = Pick<PhotoRow, (typeof BOOK_COLUMNS)[number]>;
-export type ListedPhoto = Pick<PhotoRow, 'id' | 'cullState'>;
+export type ListedPhoto = Pick<PhotoRow, 'id' | 'cullState' | 'deleted' | 'cameraFileName'> & {
+  /** It shows the book's people. */
+  isChoice: boolean;
+};
 
 export interface BookFace {
   photoId: string;
@@ -27,34 +34,29 @@ export interface BookFace {
   appeal: number;
 }
 
-/** The photos that show every one of these subjects, in time order. */
-export function photosShowing(db: Db, eventId: string, subjectIds: string[]): Promise<ListedPhoto[]> {
-  const showingAll = db
-    .selectFrom('faces')
-    .select('photoId')
-    .where('subjectId', '=', anyOf(subjectIds))
-    .groupBy('photoId')
-    .having(sql`count(*)`, '=', subjectIds.length);
+/** The photos that show every one of these subjects (none, for null), and those of `alsoIds`. In time order. */
+export function listPhotos(
+  db: Db,
+  eventId: string,
+  subjectIds: string[] | null,
+  alsoIds: string[],
+): Promise<ListedPhoto[]> {
+  const showingAll = sql<boolean>`id in (
+    select photo_id from faces where subject_id = ${anyOf(subjectIds ?? [])}
+    group by photo_id having count(*) = ${subjectIds?.length ?? 0})`;
+  const isChoice = sql<boolean>`(not deleted and ${subjectIds?.length ? showingAll : sql.lit(subjectIds !== null)})`;
   return db
     .selectFrom('photos')
-    .select(['id', 'cullState'])
+    .select(['id', 'cullState', 'deleted', 'cameraFileName', isChoice.as('isChoice')])
     .where('eventId', '=', eventId)
-    .where('deleted', '=', false)
-    .$if(subjectIds.length > 0, (query) => query.where('id', 'in', showingAll))
-    .orderBy('capturedAt')
-    .orderBy('id')
+    .where((is) => is.or([isChoice, is('id', '=', anyOf(alsoIds))]))
+    .orderBy(captureOrder())
     .execute();
 }
 
 /** In time order. */
 export function findBookPhotos(db: Db, ids: string[]): Promise<BookPhoto[]> {
-  return db
-    .selectFrom('photos')
-    .select(BOOK_COLUMNS)
-    .where('id', '=', anyOf(ids))
-    .orderBy('capturedAt')
-    .orderBy('id')
-    .execute();
+  return db.selectFrom('photos').select(BOOK_COLUMNS).where('id', '=', anyOf(ids)).orderBy(captureOrder()).execute();
 }
 
 export async function facesByPhoto(db: Db, photoIds: string[]): Promise<Map<string, BookFace[]>> {
@@ -62,6 +64,7 @@ export async function facesByPhoto(db: Db, photoIds: string[]): Promise<Map<stri
     .selectFrom('faces')
     .select(['photoId', 'subjectId', 'appeal', sql<number | null>`(box->>'width')::float`.as('width')])
     .where('photoId', '=', anyOf(photoIds))
+    .where('erasedFrom', 'is', null)
     .execute();
   const byPhoto = new Map(photoIds.map((id): [string, BookFace[]] => [id, []]));
   for (const face of faces) byPhoto.get(face.photoId)!.push(face);
@@ -91,47 +94,26 @@ export async function findSignature(db: Db, photoId: string): Promise<Uint8Array
     ?.signature;
 }
 
-/** The subjects of each book that has picks. */
-export async function bookKeys(db: Db, eventId: string): Promise<string[]> {
-  const rows = await db
-    .selectFrom('bookPicks')
-    .select('subjects')
-    .where('eventId', '=', eventId)
-    .orderBy('subjects')
-    .execute();
-  return rows.map(({ subjects }) => subjects);
+/**
+ * What a book takes only when asked: photos hidden from guests, and those in which a hidden or erased person is prominent,
+ * unless the book is that person's own.
+ */
+export async function withheldPhotoIds(db: Db, eventId: string, ownSubjectIds: string[]): Promise<string[]> {
+  const { rows } = await sql<{ id: string }>`
+    select id from photos where event_id = ${eventId} and hidden and not deleted
+    union
+    select photo_id from faces f
+    where event_id = ${eventId} and erased_from is null
+      and (erased or subject_id in (
+        select id from subjects where event_id = ${eventId} and hidden and not id = ${anyOf(ownSubjectIds)}))
+      and coalesce((box ->> 'width')::float >= ${PROMINENT_SHARE}::float * (
+        select max((box ->> 'width')::float) from faces where photo_id = f.photo_id), true)`.execute(db);
+  return rows.map(({ id }) => id);
 }
 
-/** For each subject of the event, the one that it was merged into, or null. */
-export async function subjectMerges(db: Db, eventId: string): Promise<Map<string, string | null>> {
-  const rows = await db.selectFrom('subjects').select(['id', 'mergedInto']).where('eventId', '=', eventId).execute();
-  return new Map(rows.map(({ id, mergedInto }) => [id, mergedInto]));
-}
-
-export async function findPicks(db: Db, eventId: string, subjects: string): Promise<Picks | undefined> {
-  const query = db.selectFrom('bookPicks').select('picks').where('eventId', '=', eventId);
-  return (await query.where('subjects', '=', subjects).executeTakeFirst())?.picks;
-}
-
-/** False when another device has changed them since `before` was read. */
-export async function replacePicks(
-  db: Db,
-  eventId: string,
-  subjects: string,
-  before: Picks,
-  after: Picks,
-): Promise<boolean> {
-  const picks = JSON.stringify(after);
-  const stored = await db
-    .insertInto('bookPicks')
-    .values({ eventId, subjects, picks })
-    .onConflict((conflict) =>
-      conflict
-        .columns(['eventId', 'subjects'])
-        .doUpdateSet({ picks })
-        .where(sql<boolean>`book_picks.picks = ${JSON.stringify(before)}::jsonb`),
-    )
-    .returning('subjects')
-    .executeTakeFirst();
-  return stored !== undefined;
+export async function findNamedPhotos(db: Db, eventId: string): Promise<NamedPhoto[]> {
+  const { rows } = await sql<NamedPhoto>`
+    select id, cull_state = 'kept' as is_kept, jsonb_path_query_array(files, '$[*].name') || to_jsonb(camera_file_name) as names
+    from photos where event_id = ${eventId} and not deleted`.execute(db);
+  return rows;
 }

@@ -1,82 +1,97 @@
-import { MAX_BOOK_PICKS, type BookPhotos, type BookPicks, type PicksChange } from '@gallery/contract';
-import type { Db } from '../../db/tables';
+import { isDeepStrictEqual } from 'node:util';
+import { type BookChange, type ChangedBook, MAX_BOOK_PICKS } from '@gallery/contract';
+import type { Db, Tx } from '../../db/tables';
 import { Refusal, notFound } from '../../errors';
-import { adjustPicks, NO_PICKS, type Picks } from './picks';
-import {
-  bookKeys,
-  facesByPhoto,
-  findPicks,
-  photosShowing,
-  replacePicks,
-  subjectMerges,
-  type BookFace,
-} from './repository';
+import { inEvent } from '../events/repository';
+import { findBook, findBooks, findPeople, insertBook, updateBook } from './book-repository';
+import { matchNames } from './names';
+import { bookIn, currentIds, inBookOrder, openShelf, type People, readBook } from './open-book';
+import { adjustPicks, NO_PICKS, type Picks, rearranged, swapPick } from './picks';
+import { findNamedPhotos } from './repository';
 import { suggestFrom } from './suggestions';
+import type { BookRow } from './tables';
 
-/** A face narrower than this share of the book's people's smallest is someone in the background. */
-const PROMINENT_SHARE = 0.5;
-
-interface Book {
-  key: string;
-  subjectIds: string[];
-  photoIds: string[];
-  keptIds: string[];
-  picks: Picks;
+export function requirePeople(people: People, subjectIds: string[]): void {
+  if (subjectIds.some((id) => !people.has(id))) throw notFound('The subject');
 }
 
-async function openBook(db: Db, eventId: string, askedIds: string[]): Promise<Book> {
-  const merges = await subjectMerges(db, eventId);
-  if (askedIds.some((id) => !merges.has(id))) throw notFound('The subject');
-  const current = (id: string): string => (merges.get(id) ? current(merges.get(id)!) : id);
-  const currentIds = (ids: string[]): string[] => [...new Set(ids.map(current))].sort();
-  const subjectIds = currentIds(askedIds);
-  const key = subjectIds.join(',');
-  // A book without picks of its own carries on with those of a subject who was merged into it.
-  const keys = await bookKeys(db, eventId);
-  const savedKey = keys.includes(key) ? key : keys.find((old) => currentIds(old.split(',')).join(',') === key);
-  const photos = await photosShowing(db, eventId, subjectIds);
-  return {
-    key,
-    subjectIds,
-    photoIds: photos.map(({ id }) => id),
-    keptIds: photos.filter(({ cullState }) => cullState === 'kept').map(({ id }) => id),
-    picks: (await findPicks(db, eventId, savedKey ?? key)) ?? NO_PICKS,
-  };
+export function requirePickable(usable: ReadonlySet<string>, ids: string[], message: string): void {
+  if (ids.some((id) => !usable.has(id))) throw new Refusal('unusable', 'not_pickable', message);
 }
 
-function picksView(keptIds: string[], { picked }: Picks): BookPicks {
-  const chosen = new Set(picked);
-  return { photoIds: keptIds.filter((id) => chosen.has(id)) };
-}
-
-function showsThemAlone(faces: BookFace[], subjectIds: string[]): boolean {
-  const isTheirs = ({ subjectId }: BookFace): boolean => subjectIds.includes(subjectId ?? '');
-  const smallest = Math.min(...faces.filter(isTheirs).map(({ width }) => width ?? 0));
-  return faces.every((face) => isTheirs(face) || (face.width ?? Infinity) < PROMINENT_SHARE * smallest);
-}
-
-export async function readBook(db: Db, eventId: string, askedIds: string[]): Promise<BookPhotos> {
-  const { photoIds, keptIds, picks, subjectIds } = await openBook(db, eventId, askedIds);
-  const faces = subjectIds.length > 0 ? [...(await facesByPhoto(db, photoIds))] : [];
-  const aloneIds = faces.filter(([, inPhoto]) => showsThemAlone(inPhoto, subjectIds)).map(([id]) => id);
-  return { photoIds, aloneIds, picks: picksView(keptIds, picks) };
-}
-
-export async function changePicks(
-  db: Db,
-  eventId: string,
-  askedIds: string[],
-  change: PicksChange,
-): Promise<BookPicks> {
-  const { key, keptIds, picks, subjectIds } = await openBook(db, eventId, askedIds);
-  const usable = new Set(keptIds);
-  if (change.add?.some((id) => !usable.has(id))) {
-    throw new Refusal('unusable', 'not_pickable', 'Only a kept photo that shows these people can be picked.');
-  }
-  const adjusted = await adjustPicks(picks, change, usable, suggestFrom(db, eventId, keptIds, subjectIds));
-  if (adjusted.picked.length > MAX_BOOK_PICKS) {
+export function requireRoom(before: Picks, after: Picks): void {
+  if (after.picked.length > Math.max(MAX_BOOK_PICKS, before.picked.length)) {
     throw new Refusal('unusable', 'too_many_picks', `A book can have at most ${MAX_BOOK_PICKS} photos.`);
   }
-  const isStored = await replacePicks(db, eventId, key, picks, adjusted);
-  return isStored ? picksView(keptIds, adjusted) : changePicks(db, eventId, askedIds, change);
+}
+
+/** The photographer's own books of just these people. One that was made for them comes before one that a merge brought. */
+export function booksOf(books: BookRow[], people: People, subjectIds: string[]): BookRow[] {
+  const [asked, current] = [[...new Set(subjectIds)].sort().join(), currentIds(people, subjectIds).join()];
+  const isExact = (book: BookRow): number => Number(book.subjectIds.toSorted().join() === asked);
+  return books
+    .filter((book) => !book.clientLinkId && currentIds(people, book.subjectIds).join() === current)
+    .sort((a, b) => isExact(b) - isExact(a));
+}
+
+/** Without a name, gives the book that these people have already, if any. Returns its id. */
+export function startBook(
+  db: Db,
+  eventId: string,
+  { name, subjectIds }: { name?: string; subjectIds: string[] },
+): Promise<string> {
+  return inEvent(db, eventId, async (tx) => {
+    const people = await findPeople(tx, eventId);
+    const [existing] = name ? [] : booksOf(await findBooks(tx, eventId), people, subjectIds);
+    if (existing) return existing.id;
+    requirePeople(people, subjectIds);
+    const stored = { subjectIds: JSON.stringify(currentIds(people, subjectIds)), picks: JSON.stringify(NO_PICKS) };
+    return (await insertBook(tx, { ...stored, eventId, name })).id;
+  });
+}
+
+/** Picking is slow, so it is done outside the event's lock. False when another device has changed a book meanwhile. */
+export function ifUnchanged(
+  db: Db,
+  eventId: string,
+  books: BookRow[],
+  write: (tx: Tx) => Promise<void>,
+): Promise<boolean> {
+  return inEvent(db, eventId, async (tx) => {
+    for (const book of books) if (!isDeepStrictEqual(await findBook(tx, eventId, book.id), book)) return false;
+    await write(tx);
+    return true;
+  });
+}
+
+export async function changeBook(db: Db, eventId: string, bookId: string, change: BookChange): Promise<ChangedBook> {
+  const book = await bookIn(db, eventId, bookId);
+  const people = await findPeople(db, eventId);
+  const { name = book.name, subjectIds = book.subjectIds, swap, order, names, includeHidden = false } = change;
+  requirePeople(people, change.subjectIds ?? []);
+
+  const pasted = names ? matchNames(names, await findNamedPhotos(db, eventId)) : { photoIds: [], unmatched: [] };
+  const add = [...(change.add ?? []), ...pasted.photoIds];
+  const wanted = [...add, ...(swap?.in ? [swap.in] : [])];
+  const shelf = await openShelf(db, eventId, people, subjectIds, [...book.picks.picked, ...wanted]);
+  const usable = new Set(shelf.keptIds);
+  requirePickable(usable, wanted, 'Only a kept photo of this event can be picked.');
+
+  const suggest = suggestFrom(db, shelf, { includeHidden });
+  const adjusted = await adjustPicks(book.picks, { ...change, add }, usable, suggest);
+  const { picks, swappedIn } = swap
+    ? await swapPick(adjusted, swap, usable, suggest)
+    : { picks: adjusted, swappedIn: null };
+  requireRoom(book.picks, picks);
+  const present = inBookOrder(shelf.photos, picks).map(({ id }) => id);
+  const arrangement = order === undefined ? picks.order && present : order && rearranged(present, order);
+
+  const changes = {
+    name,
+    subjectIds: JSON.stringify(subjectIds),
+    picks: JSON.stringify({ ...picks, order: arrangement }),
+  };
+  const isStored = await ifUnchanged(db, eventId, [book], (tx) => updateBook(tx, book, changes));
+  if (!isStored) return changeBook(db, eventId, bookId, change);
+  return { ...(await readBook(db, eventId, bookId)), swappedIn, unmatched: pasted.unmatched };
 }

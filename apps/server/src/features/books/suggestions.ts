@@ -1,13 +1,17 @@
 import { isNearIdentical } from '@gallery/vision';
 import type { Db } from '../../db/tables';
+import { notFound } from '../../errors';
 import { readInSteps } from '../photos/steps';
 import { meritOf, pickBest, type Candidate } from './best';
+import { findPeople } from './book-repository';
+import { openShelf, type Shelf } from './open-book';
 import type { Suggest } from './picks';
 import {
   facesByPhoto,
   findBookPhotos,
   findSignature,
   peopleByPhoto,
+  withheldPhotoIds,
   type BookFace,
   type BookPhoto,
 } from './repository';
@@ -19,8 +23,8 @@ function appealOf(faces: BookFace[], subjectIds: string[]): number | null {
 }
 
 function candidateOf(photo: BookPhoto, appeal: number | null, subjectIds: string[]): Candidate {
-  const { id, capturedAt, scores, width, height, currentEditId, userOverride } = photo;
-  const favoured = currentEditId !== null || userOverride;
+  const { id, capturedAt, scores, width, height, currentEditId, userOverride, shown } = photo;
+  const favoured = currentEditId !== null || userOverride || shown === 'finished';
   return { id, time: capturedAt.getTime(), merit: meritOf({ scores, appeal, width, height, favoured }), subjectIds };
 }
 
@@ -40,23 +44,36 @@ function duplicateTest(db: Db, photos: BookPhoto[]): (a: string, b: string) => P
   };
 }
 
-/** `photoIds` are in time order. */
-export function suggestFrom(db: Db, eventId: string, photoIds: string[], subjectIds: string[]): Suggest {
+export function suggestFrom(db: Db, shelf: Shelf, { includeHidden }: { includeHidden: boolean }): Suggest {
+  const { eventId, subjectIds, keptIds } = shelf;
   return async ({ picked, dropped }, count) => {
-    const photos = await readInSteps(photoIds, (some) => findBookPhotos(db, some));
+    const photos = await readInSteps(keptIds, (some) => findBookPhotos(db, some));
     // A book of chosen people should show them well, and the whole event's should show everyone.
-    const faces = subjectIds.length > 0 ? await facesByPhoto(db, photoIds) : null;
+    const faces = subjectIds.length > 0 ? await facesByPhoto(db, keptIds) : null;
     const people = faces ? null : await peopleByPhoto(db, eventId);
-    // What guests may not see goes into a book only by hand.
-    const hidden = photos.filter((photo) => photo.hidden).map(({ id }) => id);
+    const withheld = includeHidden ? [] : await withheldPhotoIds(db, eventId, subjectIds);
+    const others = shelf.photos.filter(({ isChoice }) => !isChoice).map(({ id }) => id);
     return pickBest({
       candidates: photos.map((photo) =>
         candidateOf(photo, faces && appealOf(faces.get(photo.id)!, subjectIds), people?.get(photo.id) ?? []),
       ),
       areNearDuplicates: duplicateTest(db, photos),
-      excluded: new Set([...dropped, ...hidden]),
+      excluded: new Set([...dropped, ...withheld, ...others]),
       picked,
       count,
     });
   };
+}
+
+/** A person's kept photos, the best of them first. */
+export async function rankPhotos(db: Db, eventId: string, subjectId: string): Promise<string[]> {
+  const people = await findPeople(db, eventId);
+  if (!people.has(subjectId)) throw notFound('The subject');
+  const { subjectIds, keptIds } = await openShelf(db, eventId, people, [subjectId], []);
+  const faces = await facesByPhoto(db, keptIds);
+  const photos = await readInSteps(keptIds, (some) => findBookPhotos(db, some));
+  return photos
+    .map((photo) => candidateOf(photo, appealOf(faces.get(photo.id)!, subjectIds), []))
+    .sort((a, b) => b.merit - a.merit)
+    .map(({ id }) => id);
 }

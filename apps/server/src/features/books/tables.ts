@@ -1,7 +1,22 @@
 import type { ExportFormat, ExportProgress, ExportScope } from '@gallery/contract';
 import type { Generated, Selectable } from 'kysely';
-import type { Json } from '../../db/tables';
+import type { Json, OptionalJson } from '../../db/tables';
 import type { Picks } from './picks';
+
+export interface BooksTable {
+  id: Generated<string>;
+  eventId: string;
+  /** Null for a book that goes by its people's names. */
+  name: string | null;
+  /** Whom it was made for, whatever has become of them. Empty for the whole event. */
+  subjectIds: OptionalJson<string[]>;
+  /** The book outlives the link. */
+  clientLinkId: string | null;
+  picks: Json<Picks>;
+  /** The client's, by photo. */
+  notes: OptionalJson<Record<string, string>>;
+  createdAt: Generated<Date>;
+}
 
 interface ExportsTable {
   id: Generated<string>;
@@ -14,10 +29,10 @@ interface ExportsTable {
 
 declare module '../../db/tables' {
   interface Tables {
-    /** `subjects` is the book's subject ids, sorted and joined by commas; empty for the whole event. */
-    bookPicks: { eventId: string; subjects: string; picks: Json<Picks> };
+    books: BooksTable;
     exports: ExportsTable;
   }
 }
 
+export type BookRow = Selectable<BooksTable>;
 export type ExportRow = Selectable<ExportsTable>;
