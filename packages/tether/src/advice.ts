@@ -1,6 +1,7 @@
 // What to tell the photographer. The phone and the command line show the same words.
+import { plural } from '@gallery/contract/plural';
 import type { Brand } from '@gallery/contract/rules';
-import type { LinkKind } from './camera-link';
+import type { HeldBack, LinkKind } from './camera-link';
 import { type Problem, type ProblemCode, TetherError, UNSUPPORTED_MESSAGE } from './errors';
 
 export const BRAND_NAMES: Record<Brand, string> = {
@@ -67,6 +68,24 @@ export function wrongMode(brand: Brand): TetherError {
   return new TetherError('wrong-mode', MODE_ADVICE[brand]);
 }
 
+const NAMES_SHOWN = 4;
+
+export function listShots(names: readonly string[]): string {
+  return names.length <= NAMES_SHOWN ? names.join(', ') : `${names.length} shots from ${names[0]} to ${names.at(-1)}`;
+}
+
+export function describeMissed(brand: Brand, names: readonly string[]): string {
+  const advice = `${BRAND_NAMES[brand]} cameras do not send shots taken while disconnected. Import them from the card.`;
+  return names.length === 0 ? advice : `${advice} Missing: ${listShots(names)}.`;
+}
+
+export function describeHeldBack({ files, from, to }: HeldBack): string {
+  const format = new Intl.DateTimeFormat('en-GB', { day: 'numeric', month: 'short', hour: '2-digit', minute: '2-digit' });
+  const dates = [...new Set([from, to].flatMap((time) => (time === null ? [] : format.format(time))))];
+  const when = dates.length > 0 ? ` (${dates.join(' to ')})` : '';
+  return `The card holds ${plural(files, 'file')} shot while the camera was away from this event${when}.`;
+}
+
 const PROBLEM_TITLES: Record<ProblemCode, string> = {
   permission: 'Permission denied',
   'not-found': 'Camera not found',
@@ -75,6 +94,7 @@ const PROBLEM_TITLES: Record<ProblemCode, string> = {
   unsupported: 'Unsupported camera',
   link: 'Connection failed',
   storage: 'Cannot save shots',
+  'event-gone': 'Tethering stopped',
 };
 
 export function describeProblem({ code, message }: Problem): string {

@@ -1,3 +1,4 @@
+import type { ShotGap } from '@gallery/contract/gaps';
 import type { Brand } from '@gallery/contract/rules';
 import type { PieceWriter } from './transport/transport';
 import type { Scope } from './waiting';
@@ -33,10 +34,21 @@ export interface Notice {
   message: string;
 }
 
+/** Files on the card that may belong to another job. The dates are the camera's, and null where it gives none. */
+export interface HeldBack {
+  files: number;
+  from: number | null;
+  to: number | null;
+}
+
 export interface CameraStatus {
   /** A percentage, where the camera reports one. */
   battery: number | null;
   notices: Notice[];
+  heldBack?: HeldBack | null;
+  gaps?: ShotGap[];
+  /** The shots in `gaps` that have not arrived since, by name without extension. */
+  missed?: string[];
 }
 
 export interface Camera {
@@ -45,6 +57,8 @@ export interface Camera {
   /** Whether shots taken while disconnected can be fetched afterwards. */
   readonly catchesUp: boolean;
   status(): CameraStatus;
+  /** Takes effect at the next poll. */
+  answerHeldBack?(belong: boolean): void;
   /** Saves the next file, or waits a moment if there is none. Rejects when the link is broken. */
   poll(save: SaveFile): Promise<void>;
   /** Hands the camera back politely. */

@@ -8,7 +8,9 @@ export type ProblemCode =
   /** The link broke, fell silent or carried something that is not PTP. */
   | 'link'
   /** This device could not save a shot. */
-  | 'storage';
+  | 'storage'
+  /** The event was deleted, or the shooter's key revoked. */
+  | 'event-gone';
 
 export interface Problem {
   code: ProblemCode;

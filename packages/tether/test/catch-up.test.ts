@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { describeHeldBack } from '../src';
 import { cabled, photo } from './support';
 
 const MINUTE = 60_000;
@@ -32,8 +33,8 @@ describe.each(['canon', 'nikon'] as const)('catching up with a %s', (brand) => {
     }
     await visit('wedding');
     await shoot('A_0001.JPG');
-    expect(await visit('party')).toEqual([]);
     expect(await visit('wedding')).toEqual(['A_0001.JPG']);
+    expect(await visit('party')).toEqual([]);
     expect(await visit('wedding')).toEqual([]);
 
     await shoot('B_0001.JPG');
@@ -115,6 +116,85 @@ describe.each(['canon', 'nikon'] as const)('catching up with a %s', (brand) => {
   });
 });
 
+describe.each(['canon', 'nikon'] as const)('a %s that comes back to an old event', (brand) => {
+  async function afterWedding(clockErrorMs = 0) {
+    const faults = { clockErrorMs };
+    const rig = cabled(brand, faults);
+    async function leave({ session }: Awaited<ReturnType<typeof rig.connect>>) {
+      void session.disconnect();
+      await rig.clock.advance(1000);
+    }
+    const wedding = await rig.connect('wedding');
+    await rig.shoot('A_0001.JPG');
+    await leave(wedding);
+    await rig.shoot('A_0002.JPG');
+    return { ...rig, faults, leave };
+  }
+
+  it.each([0, -400 * DAY])('asks once about what it shot after a long gap, with its clock off by %i ms', async (error) => {
+    const { clock, body, connect, shoot, leave } = await afterWedding(error);
+    await clock.advance(7 * DAY);
+    const from = body.time;
+    await shoot('B_0003.JPG', 'B_0003.NEF');
+    await shoot('B_0004.JPG');
+
+    const back = await connect('wedding');
+    await shoot('A_0005.JPG');
+    expect(back.names()).toEqual(['A_0002.JPG', 'A_0005.JPG']);
+    const asked = new Set(back.history.flatMap(({ heldBack }) => (heldBack ? JSON.stringify(heldBack) : [])));
+    expect([...asked]).toEqual([JSON.stringify({ files: 3, from, to: from + 1000 })]);
+    expect(describeHeldBack(back.session.snapshot.heldBack!)).toMatch(/3 files .*\(\d+ \w+.* \d\d:\d\d\)/);
+
+    // An unanswered question outlives a restart, though that gap is short.
+    await leave(back);
+    const again = await connect('wedding');
+    expect([again.names(), again.session.snapshot.heldBack?.files]).toEqual([[], 3]);
+    again.session.answerHeldBack(true);
+    await clock.advance(1000);
+    expect([again.names().sort(), again.session.snapshot.heldBack]).toEqual([['B_0003.JPG', 'B_0003.NEF', 'B_0004.JPG'], null]);
+  });
+
+  it('holds back what another event took minutes ago, and remembers a no', async () => {
+    const { clock, connect, shoot, leave } = await afterWedding();
+    const party = await connect('party');
+    await shoot('B_0003.JPG');
+    await leave(party);
+    await shoot('B_0004.JPG');
+
+    const back = await connect('wedding');
+    expect([back.names(), back.session.snapshot.heldBack?.files]).toEqual([['A_0002.JPG'], 2]);
+    back.session.answerHeldBack(false);
+    await clock.advance(1000);
+    await leave(back);
+    const again = await connect('wedding');
+    expect([again.names(), again.session.snapshot.heldBack]).toEqual([[], null]);
+    await leave(again);
+    expect((await connect('party')).names()).toEqual(['B_0004.JPG']);
+  });
+
+  it('is not misled by a clock that was changed meanwhile', async () => {
+    const { clock, faults, connect, shoot } = await afterWedding();
+    await clock.advance(DAY);
+    faults.clockErrorMs = 60 * MINUTE;
+    await shoot('B_0003.JPG');
+    const back = await connect('wedding');
+    expect([back.names().includes('B_0003.JPG'), back.session.snapshot.heldBack?.files]).toEqual([false, 1]);
+  });
+
+  it('holds back the other job’s card when it is put in later, and still catches up after an ordinary drop', async () => {
+    const { clock, camera, body, connect, shoot } = await afterWedding();
+    await clock.advance(7 * DAY);
+    const { names, session } = await connect('wedding');
+    camera.unplug();
+    body.insertEmptyCard();
+    body.preload(photo('B_0003.JPG'), body.time - MINUTE);
+    await shoot('A_0004.JPG');
+    camera.plugIn();
+    await clock.advance(6000);
+    expect([names(), session.snapshot.heldBack?.files]).toEqual([['A_0002.JPG', 'A_0004.JPG'], 1]);
+  });
+});
+
 describe.each(['sony', 'fujifilm'] as const)('a drop with a %s', (brand) => {
   it('says that shots taken meanwhile stay on the card, and names them', async () => {
     const { clock, camera, connect, shoot } = cabled(brand);
@@ -129,5 +209,19 @@ describe.each(['sony', 'fujifilm'] as const)('a drop with a %s', (brand) => {
     await shoot('DSC00011.JPG');
     expect(names()).toEqual(['DSC00008.JPG', 'DSC00011.JPG']);
     expect(session.snapshot.notices[0]!.message).toMatch(/Import them from the card\. Missing: DSC00009, DSC00010\./);
+  });
+
+  it('knows them after a restart too, and where the numbers start again', async () => {
+    const { clock, connect, shoot } = cabled(brand);
+    const before = await connect();
+    await shoot('DSC09998.JPG');
+    void before.session.disconnect();
+    await clock.advance(1000);
+    await shoot('DSC09999.JPG');
+    await shoot('DSC00001.JPG');
+    const { session } = await connect();
+    await shoot('DSC00002.JPG');
+    expect(session.missed).toEqual(['DSC09999', 'DSC00001']);
+    expect(session.snapshot.gaps).toEqual([{ count: 2, next: { name: 'DSC00002.JPG', byteSize: 3000 } }]);
   });
 });

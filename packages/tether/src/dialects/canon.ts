@@ -120,7 +120,9 @@ export async function startCanon(context: DialectContext): Promise<Camera> {
         ...unreadableNotices('canon', retries.stuck),
         ...watch.notices(),
       ],
+      heldBack: watch.heldBack(),
     }),
+    answerHeldBack: (belong) => watch.answerHeldBack(belong),
     async poll(save) {
       await readEvents();
       if (statusIsDue()) await refreshStatus();

@@ -2,7 +2,7 @@
 import { plural } from '@gallery/contract/plural';
 import { type Brand, kindOfName } from '@gallery/contract/rules';
 import { wrongMode } from '../advice';
-import type { Notice, SaveFile } from '../camera-link';
+import type { HeldBack, Notice, SaveFile } from '../camera-link';
 import { isRefusal, optional, Refusal } from '../ptp/client';
 import { Format, Op, Prop, Status } from '../ptp/codes';
 import { type ObjectInfo, parseDate } from '../ptp/datasets';
@@ -19,6 +19,7 @@ const SHARED_COMPARE_EVERY_MS = 2000;
 const SCAN_BATCH = 25;
 /** A file or two that appear this soon after the last look were shot, not brought in on another card. */
 const TOO_SOON_FOR_A_SWAP_MS = 3000;
+const NOTE_SEEN_EVERY_MS = 60_000;
 const FILES_PER_SHOT = 2;
 const MODE_PROBES = 5;
 const SLOT_IN_USE = 0xffff;
@@ -40,10 +41,14 @@ export class CardWatch {
   /** JPEGs go first, so that the stream shows a burst before its RAW files arrive. */
   private readonly wanted = { quick: new Map<number, ObjectInfo>(), raw: new Map<number, ObjectInfo>() };
   private readonly older = new Set<number>();
+  private readonly doubtful = new Map<number, ObjectInfo>();
+  /** What the photographer is being asked about, so that the answer covers no file found afterwards. */
+  private question: { files: Map<number, ObjectInfo>; summary: HeldBack; belong?: boolean } | null = null;
   private skipped: string | null = null;
   private mustRescan = false;
   private readonly retries: Retries;
   private readonly compareIsDue: () => boolean;
+  private readonly seenIsDue: () => boolean;
 
   private constructor(
     private readonly context: DialectContext,
@@ -52,6 +57,7 @@ export class CardWatch {
   ) {
     const { scope, client } = context;
     this.retries = new Retries(scope.clock);
+    this.seenIsDue = every(scope.clock, NOTE_SEEN_EVERY_MS);
     this.compareIsDue = every(
       scope.clock,
       client.transport.sharedWithSystem ? SHARED_COMPARE_EVERY_MS : COMPARE_EVERY_MS,
@@ -60,9 +66,9 @@ export class CardWatch {
 
   static async start(context: DialectContext, brand: Brand): Promise<CardWatch> {
     const { client, device, scope } = context;
-    const ledger = await Ledger.open(context.journal, context.eventId, device);
-    const watch = new CardWatch(context, brand, ledger);
     const listedAt = scope.clock.now();
+    const ledger = await Ledger.open(context.journal, context.eventId, device, listedAt);
+    const watch = new CardWatch(context, brand, ledger);
     const handles = await watch.list();
     watch.compareIsDue();
     await watch.checkMode(handles);
@@ -71,8 +77,11 @@ export class CardWatch {
     const cameraTime = parseDate(clock?.string() ?? '');
     if (cameraTime !== null) await ledger.learnClock(cameraTime, scope.clock.now());
 
-    if (ledger.hasJoined) watch.scan(handles);
-    else await ledger.join(await watch.readBaseline(handles), listedAt);
+    if (!ledger.hasJoined) await ledger.join(await watch.readBaseline(handles), listedAt);
+    else {
+      if (ledger.wasAbsent(listedAt)) await ledger.rejoin(await watch.readBaseline(handles), listedAt);
+      watch.scan(handles);
+    }
     watch.listed = new Set(handles);
     watch.listedAt = listedAt;
     return watch;
@@ -142,8 +151,11 @@ export class CardWatch {
     const sameCard = this.listed.size > 0 && handles.length - added.length === this.listed.size;
     const now = this.context.scope.clock.now();
     const justShot = now - this.listedAt <= TOO_SOON_FOR_A_SWAP_MS && added.length <= FILES_PER_SHOT;
-    if (this.mustRescan || !sameCard) this.scan(handles);
-    else for (const handle of added) this.unidentified[justShot ? 'live' : 'found'].set(handle, true);
+    if (this.mustRescan || !sameCard) {
+      this.doubtful.clear();
+      this.question = null;
+      this.scan(handles);
+    } else for (const handle of added) this.unidentified[justShot ? 'live' : 'found'].set(handle, true);
     this.listed = new Set(handles);
     this.listedAt = now;
     this.mustRescan = false;
@@ -162,11 +174,42 @@ export class CardWatch {
       // What looked old by our clock may be new by the camera's.
       if (!this.ledger.knowsClock) this.scan([...this.older]);
       await this.ledger.learnClock(capturedAt, scope.clock.now());
-    } else if (capturedAt !== null && this.ledger.predates(capturedAt)) {
-      this.older.add(handle);
-      return;
     }
+    const whose = isLive ? 'ours' : this.ledger.judge(info);
+    if (whose === 'older') this.older.add(handle);
+    else if (whose === 'doubtful') this.doubtful.set(handle, info);
+    else this.want(handle, info);
+  }
+
+  private want(handle: number, info: ObjectInfo): void {
     this.wanted[kindOfName(info.name) === 'raw' ? 'raw' : 'quick'].set(handle, info);
+  }
+
+  /** Asks once the whole card has been looked at, so that the question gives the true number. */
+  private async settleDoubts(): Promise<void> {
+    const { files, belong } = this.question ?? {};
+    if (files && belong !== undefined) {
+      await this.ledger.answer([...files.values()], belong);
+      for (const [handle, info] of files) {
+        this.doubtful.delete(handle);
+        if (belong) this.want(handle, info);
+      }
+      this.question = null;
+    }
+    const isScanning = firstDue(this.unidentified.found, this.retries) !== undefined;
+    if (isScanning || this.doubtful.size === (this.question?.files.size ?? 0)) return;
+    const dates = [...this.doubtful.values()].flatMap(({ captureDate }) => parseDate(captureDate) ?? []);
+    dates.sort((a, b) => a - b);
+    const summary = { files: this.doubtful.size, from: dates[0] ?? null, to: dates.at(-1) ?? null };
+    this.question = summary.files > 0 ? { files: new Map(this.doubtful), summary } : null;
+  }
+
+  heldBack(): HeldBack | null {
+    return this.question && this.question.belong === undefined ? this.question.summary : null;
+  }
+
+  answerHeldBack(belong: boolean): void {
+    if (this.question) this.question.belong ??= belong;
   }
 
   private async fetch(handle: number, listed: ObjectInfo, save: SaveFile): Promise<void> {
@@ -202,6 +245,8 @@ export class CardWatch {
   /** Does a short piece of work. False when there was none. */
   async step(save: SaveFile): Promise<boolean> {
     const { live, found } = this.unidentified;
+    if (this.seenIsDue()) await this.ledger.noteSeen(this.context.scope.clock.now());
+    await this.settleDoubts();
     let worked = false;
     while (await this.advance(live, (handle) => this.identify(handle, true))) worked = true;
     for (const files of [this.wanted.quick, this.wanted.raw]) {

@@ -2,7 +2,7 @@ import type { Camera, SaveFile } from '../camera-link';
 import { NO_BYTES, Reader, Writer } from '../ptp/bytes';
 import { isRefusal, optional } from '../ptp/client';
 import { Op, Prop, PtpEventCode, Status } from '../ptp/codes';
-import { cameraKey } from '../session/ledger';
+import { cameraKey } from '../session/entries';
 import type { Message } from '../transport/transport';
 import { Alarm, every } from '../waiting';
 import { CardWatch } from './card-watch';
@@ -128,7 +128,8 @@ export async function startNikon(context: DialectContext): Promise<Camera> {
     brand: 'nikon',
     model: device.model,
     catchesUp: true,
-    status: () => ({ battery, notices: [...cardNotices('nikon', savesToCard), ...card.notices()] }),
+    status: () => ({ battery, notices: [...cardNotices('nikon', savesToCard), ...card.notices()], heldBack: card.heldBack() }),
+    answerHeldBack: (belong) => card.answerHeldBack(belong),
     async poll(save) {
       const data = (pollOperation && (await optional(client.call(pollOperation)))) || NO_BYTES;
       for (const { code, params } of [...pushed.splice(0), ...parseNikonEvents(data, pollOperation ?? 0)]) {

@@ -5,6 +5,7 @@ import { TetherError, UNSUPPORTED_MESSAGE } from '../errors';
 import { isRefusal, PtpClient } from '../ptp/client';
 import { Op, Status } from '../ptp/codes';
 import { type DeviceInfo, parseDeviceInfo } from '../ptp/datasets';
+import { withNumbering } from '../session/numbering';
 import type { Transport } from '../transport/transport';
 import { startCanon } from './canon';
 import { CanonOp } from './canon-events';
@@ -43,7 +44,9 @@ export async function startCamera(
     if (described.length === 0) throw wrongMode(brand);
     const device = parseDeviceInfo(described);
     brand = recognise(device);
-    return await DIALECTS[brand].start({ ...context, client, device });
+    const known = { ...context, client, device };
+    const camera = await DIALECTS[brand].start(known);
+    return camera.catchesUp ? camera : await withNumbering(camera, known);
   } catch (error) {
     const isMode = isRefusal(error, Status.AccessDenied, Status.StoreUnavailable, Status.OperationNotSupported);
     throw isMode ? wrongMode(brand) : error;

@@ -1,18 +1,25 @@
 import { type Api, ApiError } from '@gallery/contract/client';
+import type { ShotGap } from '@gallery/contract/gaps';
 import { TETHER_REPORT_MS } from '@gallery/contract/rules';
+import type { Problem } from '../errors';
 import type { Clock } from '../platform';
 import { isActive, type TetherSnapshot } from './session';
 
 const MIN_GAP_MS = 2000;
 const REQUEST_LIMIT_MS = 5000;
+const GONE: Record<string, string> = {
+  not_found: 'The event has been deleted.',
+  key_ended: 'The shooter’s key no longer works.',
+};
 
 export interface ReporterOptions {
   api: Api;
   clock: Clock;
   eventId: string;
   sessionId: string;
-  /** The event was deleted, so there is nowhere for shots to go. */
-  onEventGone(): void;
+  /** The event was deleted or the shooter's key revoked, so there is nowhere for shots to go. */
+  onEventGone(problem: Problem): void;
+  onDelivered?(snapshot: TetherSnapshot): void;
 }
 
 /** Tells the server, and so the owner's other devices, how a session is doing. Tethering never waits for it. */
@@ -21,13 +28,15 @@ export class SessionReporter {
   private sentAt = -Infinity;
   private cancelNext = (): void => {};
   private sending = Promise.resolve();
+  private deliveredGaps: ShotGap[] = [];
+  private isStopped = false;
 
   constructor(private readonly options: ReporterOptions) {}
 
   update(snapshot: TetherSnapshot): void {
     const before = this.latest;
     this.latest = snapshot;
-    if (snapshot.state !== before?.state) this.send();
+    if (snapshot.state !== before?.state || snapshot.gaps.at(-1) !== before.gaps.at(-1)) this.send();
     else if (snapshot.shotsReceived !== before.shotsReceived || snapshot.battery !== before.battery) {
       this.sendIn(this.sentAt + MIN_GAP_MS - this.options.clock.now());
     }
@@ -38,9 +47,16 @@ export class SessionReporter {
     return this.sending;
   }
 
+  /** Ends the repeats of a last report that could not be delivered. */
+  stop(): Promise<void> {
+    this.isStopped = true;
+    this.cancelNext();
+    return this.sending;
+  }
+
   private sendIn(ms: number): void {
     this.cancelNext();
-    this.cancelNext = this.options.clock.after(Math.max(0, ms), () => this.send());
+    if (!this.isStopped) this.cancelNext = this.options.clock.after(Math.max(0, ms), () => this.send());
   }
 
   private send(): void {
@@ -52,16 +68,23 @@ export class SessionReporter {
   }
 
   private async put(): Promise<void> {
-    const { api, clock, eventId, sessionId, onEventGone } = this.options;
-    const { brand, link, state, shotsReceived, model, battery } = this.latest!;
+    const { api, clock, eventId, sessionId, onEventGone, onDelivered } = this.options;
+    const snapshot = this.latest!;
+    const { brand, link, state, shotsReceived, model, battery } = snapshot;
+    const gaps = snapshot.gaps.filter((gap) => !this.deliveredGaps.includes(gap));
     const request = new AbortController();
     const cancelLimit = clock.after(REQUEST_LIMIT_MS, () => request.abort());
-    const body = { id: sessionId, brand, link, state, shotsReceived, model, battery };
+    const body = { id: sessionId, brand, link, state, shotsReceived, model, battery, gaps };
     try {
       await api('PUT /events/:id/tether', { params: { id: eventId }, body, signal: request.signal });
+      this.deliveredGaps = snapshot.gaps;
+      onDelivered?.(snapshot);
     } catch (error) {
-      // Any other failure is made good by the next report. A camera's own Wi-Fi may answer 404 to anything.
-      if (error instanceof ApiError && error.status === 404 && error.code !== 'http_error') onEventGone();
+      // By code, since a camera's own Wi-Fi may answer 404 to anything.
+      const why = error instanceof ApiError && GONE[error.code];
+      if (why) onEventGone({ code: 'event-gone', message: `${why} New shots stay on the camera’s card.` });
+      // Any other failure is made good by the next report. After the last one, only missed shots still matter.
+      else if (!isActive(state) && gaps.length > 0) this.sendIn(TETHER_REPORT_MS);
     } finally {
       cancelLimit();
     }

@@ -1,6 +1,7 @@
+import type { ShotGap } from '@gallery/contract/gaps';
 import { type Brand, TETHER_GIVE_UP_MS, TETHER_RETRY_MS } from '@gallery/contract/rules';
-import { BRAND_NAMES } from '../advice';
-import type { Camera, CameraFile, CameraLink, LinkKind, Notice, Progress } from '../camera-link';
+import { describeMissed } from '../advice';
+import type { Camera, CameraFile, CameraLink, HeldBack, LinkKind, Notice, Progress } from '../camera-link';
 import { type Problem, problemOf } from '../errors';
 import type { Clock } from '../platform';
 import { Scope } from '../waiting';
@@ -27,6 +28,10 @@ export interface TetherSnapshot {
   /** Why the camera is not connected. Null after Disconnect. */
   problem: Problem | null;
   notices: Notice[];
+  /** Waits for `answerHeldBack`, while the camera is connected. */
+  heldBack: HeldBack | null;
+  /** Shots that a drop cost us. They are on the camera's card. */
+  gaps: ShotGap[];
 }
 
 export interface SessionOptions {
@@ -34,6 +39,8 @@ export interface SessionOptions {
   clock: Clock;
   beginShot: BeginShot;
   onChange(snapshot: TetherSnapshot): void;
+  /** The session as it was when the app last ran. */
+  before?: TetherSnapshot;
 }
 
 /** How long Disconnect lets a download finish. A Sony never offers the same file twice. */
@@ -43,6 +50,7 @@ interface Run {
   scope: Scope;
   isConnected: boolean;
   stopping: boolean;
+  camera?: Camera;
 }
 
 /**
@@ -53,51 +61,69 @@ export class TetherSession {
   private current: TetherSnapshot;
   private run: Run | null = null;
   private finished = Promise.resolve();
-  private readonly tally = new Tally();
+  private readonly tally: Tally;
+  private missedNames: string[] = [];
   private hadGap = false;
   private storageNotice: Notice | null = null;
 
   constructor(private readonly options: SessionOptions) {
     const { brand, kind: link } = options.link;
-    const unknown = { model: null, battery: null, receiving: null, progress: null, problem: null };
-    this.current = { state: 'idle', brand, link, shotsReceived: 0, notices: [], ...unknown };
+    const { model = null, shotsReceived = 0, gaps = [] } = options.before ?? {};
+    const unknown = { battery: null, receiving: null, progress: null, problem: null, heldBack: null };
+    const state = options.before ? 'closed' : 'idle';
+    this.current = { state, brand, link, model, shotsReceived, gaps, notices: [], ...unknown };
+    this.tally = new Tally(shotsReceived);
   }
 
   get snapshot(): TetherSnapshot {
     return this.current;
   }
 
-  /** Shots that a drop cost us, by name without extension. They are on the camera's card. */
+  /** The shots in `gaps` that have not arrived since, by name without extension. */
   get missed(): string[] {
-    return [...this.tally.missed];
+    return this.missedNames;
   }
 
   /** Also reopens a closed session, which keeps its count. `after` is another session's leaving. */
   connect(after?: Promise<void>): void {
+    this.start('connecting', after);
+  }
+
+  /** Carries on after a restart of the app as after any drop: the camera may take a while to let the old link go. */
+  resume(): void {
+    this.start('lost');
+  }
+
+  /** `belong` fetches the files that were held back. Otherwise this event never asks about them again. */
+  answerHeldBack(belong: boolean): void {
+    this.run?.camera?.answerHeldBack?.(belong);
+  }
+
+  private start(state: 'connecting' | 'lost', after?: Promise<void>): void {
     if (this.run) return;
-    const run = (this.run = { scope: new Scope(this.options.clock), isConnected: false, stopping: false });
+    const run: Run = (this.run = { scope: new Scope(this.options.clock), isConnected: false, stopping: false });
     // A camera takes one client at a time, so the last connection must have left.
     this.finished = Promise.all([this.finished, after])
-      .then(() => this.keepConnected(run))
+      .then(() => this.keepConnected(run, state === 'lost' ? this.options.clock.now() : null))
       .finally(() => run.scope.close());
-    this.update({ state: 'connecting', problem: null });
+    this.update({ state, problem: null });
   }
 
   /** The state is closed at once. Resolves when the camera has been handed back. */
-  disconnect(): Promise<void> {
+  disconnect(problem: Problem | null = null): Promise<void> {
     const { run } = this;
     if (run) {
       run.stopping = true;
       if (run.isConnected) run.scope.closeAfter(LEAVE_LIMIT_MS);
       else run.scope.close();
-      this.end({ state: 'closed', problem: null });
+      this.end({ state: 'closed', problem });
     }
     return this.finished;
   }
 
   private end(change: Pick<TetherSnapshot, 'state' | 'problem'>): void {
     this.run = null;
-    this.update({ ...change, progress: null, receiving: null, battery: null });
+    this.update({ ...change, progress: null, receiving: null, battery: null, heldBack: null });
   }
 
   private update(change: Partial<TetherSnapshot>): void {
@@ -107,9 +133,8 @@ export class TetherSession {
     this.options.onChange(next);
   }
 
-  private async keepConnected(run: Run): Promise<void> {
+  private async keepConnected(run: Run, lostAt: number | null): Promise<void> {
     const { clock } = this.options;
-    let lostAt: number | null = null;
     while (!run.stopping) {
       const startedAt = clock.now();
       const giveUpAt = lostAt === null ? null : Math.max(lostAt + TETHER_GIVE_UP_MS, startedAt + TETHER_RETRY_MS);
@@ -122,7 +147,7 @@ export class TetherSession {
       // Trying again after a refusal would only show the same prompt again.
       const isRefused = problem?.code === 'permission';
       if (isRefused || now - lostAt >= TETHER_GIVE_UP_MS) return this.end({ state: 'closed', problem });
-      this.update({ state: 'lost', problem, progress: null, receiving: null });
+      this.update({ state: 'lost', problem, progress: null, receiving: null, heldBack: null });
       const sinceLastTick = Math.max(0, now - lostAt) % TETHER_RETRY_MS;
       await Promise.allSettled([run.scope.sleep(TETHER_RETRY_MS - sinceLastTick)]);
     }
@@ -142,6 +167,7 @@ export class TetherSession {
       keepWaiting();
       if (run.stopping) return null;
       run.isConnected = true;
+      run.camera = camera;
       await this.receive(run, camera);
       return null;
     } catch (error) {
@@ -156,14 +182,15 @@ export class TetherSession {
   private async receive(run: Run, camera: Camera): Promise<void> {
     const { brand, model } = camera;
     const publish = (): void => {
-      const { battery, notices } = camera.status();
-      const shared = { shotsReceived: this.tally.shots, notices: [...this.ownNotices(brand), ...notices] };
-      this.update(run.stopping ? shared : { ...shared, battery, receiving: null });
+      const { battery, notices, heldBack = null, gaps = [], missed = [] } = camera.status();
+      this.missedNames = missed;
+      const shared = { shotsReceived: this.tally.shots, gaps, notices: [...this.ownNotices(brand), ...notices] };
+      this.update(run.stopping ? shared : { ...shared, battery, heldBack, receiving: null });
     };
     const save = async (file: CameraFile): Promise<void> => {
       if (!run.stopping) this.update({ receiving: file.name });
       await saveFile(file, this.options.beginShot);
-      this.tally.add(file, run.scope.clock.now(), this.hadGap);
+      this.tally.add(file, run.scope.clock.now());
       this.storageNotice = null;
     };
 
@@ -184,10 +211,7 @@ export class TetherSession {
 
   private ownNotices(brand: Brand): Notice[] {
     const notices = this.storageNotice ? [this.storageNotice] : [];
-    if (!this.hadGap) return notices;
-    const message =
-      `${BRAND_NAMES[brand]} cameras do not send shots taken while disconnected. Import them from the card.` +
-      this.tally.describeMissed();
-    return [...notices, { kind: 'gap', message }];
+    if (!this.hadGap && this.missed.length === 0) return notices;
+    return [...notices, { kind: 'gap', message: describeMissed(brand, this.missed) }];
   }
 }

@@ -10,4 +10,17 @@ export const keys = [
     revoked_at timestamptz
   )`,
   `create index on shooter_keys (event_id)`,
+
+  `alter table tether_sessions
+    alter column brand drop not null,
+    add column key_id uuid references shooter_keys on delete cascade`,
+  `create table shot_gaps (
+    event_id uuid not null references events on delete cascade,
+    next_name text not null,
+    next_byte_size integer not null,
+    count integer not null,
+    dismissed boolean not null default false,
+    created_at timestamptz not null default now(),
+    primary key (event_id, next_name, next_byte_size)
+  )`,
 ];
