@@ -13,7 +13,7 @@ import ts from 'typescript';
 const APP = fileURLToPath(new URL('../apps/mobile', import.meta.url));
 const MODULE = join(APP, 'modules/camera-link');
 const PLATFORMS = [
-  { language: 'kotlin', folder: 'android', extension: '.kt', interfaces: ['SharedApi'] },
+  { language: 'kotlin', folder: 'android', extension: '.kt', interfaces: ['SharedApi', 'AndroidApi'] },
   { language: 'swift', folder: 'ios', extension: '.swift', interfaces: ['SharedApi', 'IosApi'] },
 ];
 /** @type {Record<string, string>} */

@@ -47,6 +47,29 @@ export const SETUP_STEPS: Record<Brand, Record<LinkKind, readonly string[]>> = {
   },
 };
 
+export const FTP_STEPS: Record<Brand, readonly string[]> = {
+  canon: [
+    'In the network menu, choose Transfer images to FTP server, and join a network that reaches the server.',
+    'Enter the values. Leave the proxy off, choose Login Password, and keep Root folder as the target.',
+    'In FTP transfer settings, enable Automatic transfer.',
+  ],
+  sony: [
+    'Join a network that reaches the server, and open Network › FTP Transfer › FTP Transfer Func.',
+    'Under Server Setting, enter the values in Destination Settings and User Info Settings.',
+    'Turn FTP Function and Auto FTP Transfer on.',
+  ],
+  nikon: [
+    'In the network menu, choose Connect to FTP server › Network settings › Create profile.',
+    'Join a network that reaches the server, enter the values, and keep Home folder as the destination.',
+    'Under Options, turn Auto upload on, and leave Delete after upload off.',
+  ],
+  fujifilm: [
+    'In Network/USB Setting, create a connection setting with the wizard, and choose FTP Transfer.',
+    'Join a network that reaches the server, enter the values, and keep the root folder.',
+    'In FTP Optional Setting, turn Auto Image Transfer Order on.',
+  ],
+};
+
 export const MODE_ADVICE: Record<Brand, string> = {
   canon: 'Set the camera’s connection to Photo Import/Remote Control (USB) or EOS Utility (Wi-Fi).',
   sony: 'Set the camera’s USB Connection Mode to PC Remote, not Mass Storage or MTP. Over Wi-Fi, turn PC Remote on.',

@@ -15,6 +15,8 @@ export interface Attempt {
   /** Closed when the connection ends, for whatever reason. */
   scope: Scope;
   report(progress: Progress): void;
+  /** Users share the log, so it takes codes and sizes, never names or addresses. */
+  log(line: string): void;
 }
 
 export interface CameraFile {

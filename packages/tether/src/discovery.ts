@@ -1,8 +1,9 @@
+import type { Clock } from '@gallery/contract/clock';
 import type { Brand } from '@gallery/contract/rules';
 import { type CameraAddress, parseHeaders } from './address';
 import { BRAND_NAMES } from './advice';
 import { problemOf } from './errors';
-import type { Address, Clock, Network } from './platform';
+import type { Address, Network } from './platform';
 import { type AnnouncePorts, awaitCallback, FUJIFILM_PORTS } from './transport/fujifilm-wireless';
 import { Scope } from './waiting';
 

@@ -1,12 +1,5 @@
 // What the phone, the browser and Node each supply.
 
-/** JavaScript timers stop in Android's background, so every wait goes through this. */
-export interface Clock {
-  now(): number;
-  /** Returns a function that cancels the timer. */
-  after(ms: number, callback: () => void): () => void;
-}
-
 /** Bytes are pulled, so a slow disk slows the camera down instead of filling memory. */
 export interface ByteStream {
   /** Resolves to null once the other side has closed. A piece may be empty. */
@@ -55,6 +48,8 @@ export interface UsbPipes {
   bulk: ByteStream;
   interrupt: Pick<ByteStream, 'read'>;
   packetSize: number;
+  /** The USB class's reset, which ends the camera's session and whatever it was still sending. */
+  reset(): Promise<void>;
 }
 
 /** iOS runs whole transactions for us, and owns the PTP session. */

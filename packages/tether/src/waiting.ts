@@ -1,5 +1,5 @@
+import { type Clock, watchdog } from '@gallery/contract/clock';
 import { linkClosed, TetherError } from './errors';
-import type { Clock } from './platform';
 
 /** Owns what one connection opens, so that a single call ends every socket and wait. */
 export class Scope {
@@ -100,34 +100,16 @@ export function fellSilent(): TetherError {
   return new TetherError('link', 'The camera stopped answering.');
 }
 
-/** Closes the scope when one wait lasts too long. A download makes thousands of waits, so they share one timer. */
-export class SilenceWatch {
-  private waitingSince: number | null = null;
-  private cancel: (() => void) | null = null;
-
-  constructor(private readonly scope: Scope) {
-    scope.onClose(() => this.cancel?.());
-  }
-
-  async watch<T>(work: Promise<T>): Promise<T> {
-    this.waitingSince = this.scope.clock.now();
-    if (!this.cancel && !this.scope.closed) this.arm(SILENCE_LIMIT_MS);
-    try {
-      return await this.scope.guard(work);
-    } finally {
-      this.waitingSince = null;
-    }
-  }
-
-  private arm(ms: number): void {
-    this.cancel = this.scope.clock.after(ms, () => {
-      this.cancel = null;
-      if (this.waitingSince === null) return;
-      const left = this.waitingSince + SILENCE_LIMIT_MS - this.scope.clock.now();
-      if (left > 0) this.arm(left);
-      else this.scope.close(fellSilent());
-    });
-  }
+/** Returns a guard that closes the scope when one wait lasts too long. A download's thousands of waits share one timer. */
+export function silenceGuard(scope: Scope): <T>(work: Promise<T>) => Promise<T> {
+  let isWaiting = false;
+  const dog = watchdog(scope.clock, SILENCE_LIMIT_MS, () => isWaiting && scope.close(fellSilent()));
+  scope.onClose(dog.stop);
+  return (work) => {
+    isWaiting = true;
+    if (!scope.closed) dog.alive();
+    return scope.guard(work).finally(() => (isWaiting = false));
+  };
 }
 
 /** Returns a check that passes at most once per period, the first time at once. */

@@ -1,10 +1,10 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { setImmediate as tick } from 'node:timers/promises';
+import { type Clock, systemClock } from '@gallery/contract/clock';
 import type { Brand } from '@gallery/contract/rules';
 import { onTestFinished, vi } from 'vitest';
 import {
   type CameraLink,
-  type Clock,
   type Journal,
   TetherSession,
   type TetherSnapshot,
@@ -15,14 +15,6 @@ import { nodeNetwork, startSimulator } from '../src/node';
 import { contentOf, type Faults, simulatedUsb, type SimulatedUsbOptions, Simulator } from '../src/simulator';
 
 export const EVENT_ID = 'event-1';
-export const realClock: Clock = {
-  now: Date.now,
-  after(ms, callback) {
-    const timer = setTimeout(callback, ms);
-    return () => clearTimeout(timer);
-  },
-};
-
 /** Time moves only when the test says so. */
 export class TestClock implements Clock {
   private time = Date.UTC(2027, 5, 19, 12);
@@ -56,7 +48,7 @@ export class TestClock implements Clock {
 /** For real sockets: pauses of up to 5 s pass a hundred times faster, while the long time-outs keep their length. */
 const hurriedClock: Clock = {
   now: Date.now,
-  after: (ms, callback) => realClock.after(ms <= 5000 ? ms / 100 : ms, callback),
+  after: (ms, callback) => systemClock.after(ms <= 5000 ? ms / 100 : ms, callback),
 };
 
 export function seeded(seed: number) {

@@ -102,7 +102,7 @@ describe.skipIf(!folder)('real cameras’ bytes', () => {
 
   it('carry a Sony RX100 VII’s conversation over PTP/IP', async () => {
     const [greeting] = recordedAnswers('PTPFlow_Sony_Connect.json');
-    const attempt = { scope: new Scope(new TestClock()), report() {} };
+    const attempt = { scope: new Scope(new TestClock()), report() {}, log() {} };
     expect(await greet(attempt, streamOf(greeting!.packets), greeting!.request)).toEqual({ accepted: true, value: 1 });
 
     const device = parseDeviceInfo((await replay('PTPFlow_Sony_Connect.json', 0x1001)).data);

@@ -1,3 +1,4 @@
+import { systemClock } from '@gallery/contract/clock';
 import { createSocket } from 'node:dgram';
 import { once } from 'node:events';
 import { type AddressInfo, createServer } from 'node:net';
@@ -6,7 +7,7 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 import { WebSocket } from 'ws';
 import { describeProblem, discoverCameras, webSocketNetwork } from '../src';
 import { nodeNetwork, startSimulator } from '../src/node';
-import { onWifi, photo, realClock, until } from './support';
+import { onWifi, photo, until } from './support';
 
 const networks = { TCP: nodeNetwork, WebSocket: webSocketNetwork(WebSocket as any) };
 
@@ -52,7 +53,7 @@ async function announcedFujifilm() {
 
 it('learns a Fujifilm’s port from its call-back, again after a drop', async () => {
   const { camera, fujifilmPorts } = await announcedFujifilm();
-  const tether = (await onWifi('fujifilm')).connect({ address: { host: LOOPBACK }, fujifilmPorts }, realClock);
+  const tether = (await onWifi('fujifilm')).connect({ address: { host: LOOPBACK }, fujifilmPorts }, systemClock);
   await camera.connected();
   camera.drop();
   await camera.connected();
@@ -87,7 +88,7 @@ it.each([
 });
 
 describe('searching', () => {
-  const common = { network: nodeNetwork, clock: realClock, browse: async () => [] };
+  const common = { network: nodeNetwork, clock: systemClock, browse: async () => [] };
 
   it('lists a Canon that answers SSDP once, after what Bonjour found', async () => {
     const responder = createSocket('udp4', (search, { port }) => {

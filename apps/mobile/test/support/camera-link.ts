@@ -1,7 +1,10 @@
 // Stands in for the Kotlin and the Swift of modules/camera-link, on a phone with no camera in reach.
 import { createHash } from 'node:crypto';
-import { readFileSync } from 'node:fs';
+import { copyFileSync, readFileSync } from 'node:fs';
 import { pathOf } from './file-system';
+
+/** A picker's content:// address names the file of the same path. */
+const sourceOf = (uri: string) => pathOf(uri.replace(/^content:\/\/[^/]*/, 'file://'));
 
 const sleepers = new Map<number, () => void>();
 
@@ -19,6 +22,10 @@ export const cameraLink = {
       .update(readFileSync(pathOf(uri)))
       .digest('hex'),
   syncFile: async () => {},
+  readStart: async (uri: string, length: number) => new Uint8Array(readFileSync(sourceOf(uri)).subarray(0, length)),
+  copyFile: async (from: string, to: string) => copyFileSync(sourceOf(from), pathOf(to)),
+  keepOutOfBackups: async (_folder: string) => {},
+  routeUploads: async (_healthUrl: string) => false,
   usbDevices: async () => [],
   browse: async () => [],
 };

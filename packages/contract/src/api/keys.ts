@@ -28,6 +28,9 @@ const issuedKey = shooterKey.extend({
 });
 export type IssuedKey = z.infer<typeof issuedKey>;
 
+const ftpServer = z.object({ host: z.string(), port: z.int(), secure: z.boolean().describe('Explicit FTPS') });
+export type FtpServer = z.infer<typeof ftpServer>;
+
 const keyHolder = z.object({
   id,
   name: z.string(),
@@ -45,7 +48,7 @@ export const keyRoutes = {
   'GET /events/:id/keys': {
     summary: "The event's keys, oldest first. Revoked ones stay, since they name who shot what",
     access: 'event',
-    reply: z.object({ keys: z.array(shooterKey) }),
+    reply: z.object({ keys: z.array(shooterKey), ftpServer: ftpServer.nullable().describe('Null while FTP is off') }),
   },
   'DELETE /events/:id/keys/:keyId': {
     summary: 'Revoke a key. Its photos stay',

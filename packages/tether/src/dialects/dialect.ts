@@ -1,8 +1,9 @@
+import type { Clock } from '@gallery/contract/clock';
 import { plural } from '@gallery/contract/plural';
 import { type Brand, kindOfName, MAX_FILE_BYTES } from '@gallery/contract/rules';
 import { CARD_ADVICE, MODE_ADVICE } from '../advice';
 import type { Attempt, Camera, CameraFile, LinkKind, Notice } from '../camera-link';
-import type { Clock, Journal } from '../platform';
+import type { Journal } from '../platform';
 import type { PtpClient } from '../ptp/client';
 import { Format } from '../ptp/codes';
 import { type DeviceInfo, type ObjectInfo, parseDate } from '../ptp/datasets';

@@ -3,7 +3,7 @@ import { wrongMode } from '../advice';
 import type { Camera } from '../camera-link';
 import { TetherError, UNSUPPORTED_MESSAGE } from '../errors';
 import { isRefusal, PtpClient } from '../ptp/client';
-import { Op, Status } from '../ptp/codes';
+import { hex, Op, Status } from '../ptp/codes';
 import { type DeviceInfo, parseDeviceInfo } from '../ptp/datasets';
 import { withNumbering } from '../session/numbering';
 import type { Transport } from '../transport/transport';
@@ -36,13 +36,15 @@ export async function startCamera(
   expected: Brand,
   context: Omit<DialectContext, 'client' | 'device'>,
 ): Promise<Camera> {
-  const client = new PtpClient(context.scope, transport);
+  const client = new PtpClient(context.scope, transport, context.log);
   let brand = expected;
   try {
     await client.openSession();
     const described = await client.call(Op.GetDeviceInfo);
     if (described.length === 0) throw wrongMode(brand);
     const device = parseDeviceInfo(described);
+    context.log(`${device.manufacturer} ${device.model}, firmware ${device.firmware}`);
+    context.log(`operations ${device.operations.map(hex).join(' ')}`);
     brand = recognise(device);
     const known = { ...context, client, device };
     const camera = await DIALECTS[brand].start(known);

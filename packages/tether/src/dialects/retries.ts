@@ -1,4 +1,4 @@
-import type { Clock } from '../platform';
+import type { Clock } from '@gallery/contract/clock';
 
 const FIRST_PAUSE_MS = 250;
 const LONGEST_PAUSE_MS = 30_000;

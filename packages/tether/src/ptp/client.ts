@@ -12,6 +12,7 @@ const MAX_DATASET_BYTES = 4 * 1024 * 1024;
 const CHUNK_BYTES = 1024 * 1024;
 const BUSY_PAUSES_MS = [100, 200, 400, 800, 1600];
 const CANON_NOT_READY = 0xa102;
+const TIMES_LOGGED = 3;
 
 /** The camera said no, and the link is still good. */
 export class Refusal extends Error {
@@ -39,10 +40,22 @@ export async function optional<T>(work: Promise<T>): Promise<T | null> {
 }
 
 export class PtpClient {
+  private readonly timesLogged = new Map<string, number>();
+
   constructor(
     readonly scope: Scope,
     readonly transport: Transport,
+    private readonly log: (line: string) => void,
   ) {}
+
+  /** Polls repeat many times a second, so only the first few of each outcome are worth a line. */
+  private note({ code, params }: Request, outcome: string, received: number): void {
+    const isProperty = code === Op.GetPropValue || code === Op.SetPropValue;
+    const key = `${code} ${isProperty ? params[0] : ''} ${outcome}`;
+    const times = (this.timesLogged.get(key) ?? 0) + 1;
+    this.timesLogged.set(key, times);
+    if (times <= TIMES_LOGGED) this.log(`${hex(code)}(${params.map(hex).join()}) ${outcome}, ${received} bytes`);
+  }
 
   private async transact(request: Request, { limit, write }: Incoming): Promise<number> {
     for (let tries = 0; ; tries++) {
@@ -55,11 +68,13 @@ export class PtpClient {
       try {
         response = await this.transport.run(request, { limit, write: count });
       } catch (error) {
+        this.note(request, 'broke', received);
         // Half a transaction leaves the stream at an unknown place.
         this.scope.close(error as Error);
         throw error;
       }
       const { code } = response;
+      this.note(request, hex(code), received);
       if (code === Status.Ok) return received;
       if (code === Status.SessionNotOpen || code === Status.InvalidTransactionId) {
         throw new TetherError('link', 'The camera ended the session.');

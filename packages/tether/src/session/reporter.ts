@@ -1,8 +1,8 @@
+import type { Clock } from '@gallery/contract/clock';
 import { type Api, ApiError } from '@gallery/contract/client';
 import type { ShotGap } from '@gallery/contract/gaps';
 import { TETHER_REPORT_MS } from '@gallery/contract/rules';
 import type { Problem } from '../errors';
-import type { Clock } from '../platform';
 import { isActive, type TetherSnapshot } from './session';
 
 const MIN_GAP_MS = 2000;

@@ -1,10 +1,11 @@
+import type { Clock } from '@gallery/contract/clock';
 import type { ShotGap } from '@gallery/contract/gaps';
-import { type Brand, TETHER_GIVE_UP_MS, TETHER_RETRY_MS } from '@gallery/contract/rules';
+import { type Brand, kindOfName, TETHER_GIVE_UP_MS, TETHER_RETRY_MS } from '@gallery/contract/rules';
 import { describeMissed } from '../advice';
 import type { Camera, CameraFile, CameraLink, HeldBack, LinkKind, Notice, Progress } from '../camera-link';
 import { type Problem, problemOf } from '../errors';
-import type { Clock } from '../platform';
 import { Scope } from '../waiting';
+import { SessionLog } from './log';
 import { type BeginShot, saveFile } from './saving';
 import { Tally } from './tally';
 
@@ -58,6 +59,7 @@ interface Run {
  * A first connection that fails goes back to idle.
  */
 export class TetherSession {
+  readonly log: SessionLog;
   private current: TetherSnapshot;
   private run: Run | null = null;
   private finished = Promise.resolve();
@@ -73,6 +75,8 @@ export class TetherSession {
     const state = options.before ? 'closed' : 'idle';
     this.current = { state, brand, link, model, shotsReceived, gaps, notices: [], ...unknown };
     this.tally = new Tally(shotsReceived);
+    this.log = new SessionLog(options.clock);
+    this.log.add(`${brand} by ${link}`);
   }
 
   get snapshot(): TetherSnapshot {
@@ -129,6 +133,9 @@ export class TetherSession {
   private update(change: Partial<TetherSnapshot>): void {
     const next = { ...this.current, ...change };
     if (JSON.stringify(next) === JSON.stringify(this.current)) return;
+    if (next.state !== this.current.state) this.log.add(next.state);
+    const kinds = ({ notices }: TetherSnapshot): string => notices.map(({ kind }) => kind).join();
+    if (kinds(next) !== kinds(this.current)) this.log.add(`notices ${kinds(next)}`);
     this.current = next;
     this.options.onChange(next);
   }
@@ -163,7 +170,7 @@ export class TetherSession {
       if (!scope.closed) this.update({ progress });
     };
     try {
-      const camera = await scope.guard(this.options.link.open({ scope, report }));
+      const camera = await scope.guard(this.options.link.open({ scope, report, log: (line) => this.log.add(line) }));
       keepWaiting();
       if (run.stopping) return null;
       run.isConnected = true;
@@ -172,6 +179,7 @@ export class TetherSession {
       return null;
     } catch (error) {
       const problem = problemOf(error);
+      this.log.addProblem(problem);
       if (problem.code === 'storage') this.storageNotice = { kind: 'storage', message: problem.message };
       return problem;
     } finally {
@@ -189,7 +197,9 @@ export class TetherSession {
     };
     const save = async (file: CameraFile): Promise<void> => {
       if (!run.stopping) this.update({ receiving: file.name });
+      const startedAt = run.scope.clock.now();
       await saveFile(file, this.options.beginShot);
+      this.log.add(`saved ${kindOfName(file.name)} of ${file.size} bytes in ${run.scope.clock.now() - startedAt} ms`);
       this.tally.add(file, run.scope.clock.now());
       this.storageNotice = null;
     };

@@ -51,7 +51,7 @@ function plug(simulator: Simulator, packetSize: number): UsbPipes {
 
   void simulator.serve(cameraEnd, new StreamReader(cameraEnd.read), answerContainer);
   simulator.body.pushEvent = (event) => events.put(messageContainer(Container.Event, event, 0));
-  return { kind: 'pipes', bulk, interrupt: { read: () => events.take() }, packetSize };
+  return { kind: 'pipes', bulk, interrupt: { read: () => events.take() }, packetSize, reset: async () => {} };
 }
 
 async function passThrough({ bulk, interrupt }: UsbPipes, cataloguePercent: () => number): Promise<UsbPassThrough> {

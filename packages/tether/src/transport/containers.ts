@@ -3,7 +3,7 @@ import { malformed } from '../errors';
 import type { ByteStream, UsbPipes } from '../platform';
 import { concat, NO_BYTES, Reader, Writer } from '../ptp/bytes';
 import { Op } from '../ptp/codes';
-import { type Scope, SilenceWatch } from '../waiting';
+import { type Scope, silenceGuard } from '../waiting';
 import { StreamReader } from './stream-reader';
 import type { Incoming, Message, Request, Transport } from './transport';
 
@@ -63,14 +63,14 @@ export function transactionIds(): (request: Request) => number {
 
 /** `packetSize` is the USB endpoint's; a socket has none. */
 export function containerTransport(scope: Scope, stream: ByteStream, packetSize?: number): Transport {
-  const silence = new SilenceWatch(scope);
-  const reader = new StreamReader(() => silence.watch(stream.read()));
+  const watch = silenceGuard(scope);
+  const reader = new StreamReader(() => watch(stream.read()));
   const idOf = transactionIds();
 
   async function send(container: Uint8Array): Promise<void> {
-    await silence.watch(stream.write(container));
+    await watch(stream.write(container));
     // Only a short packet tells the camera that a transfer has ended.
-    if (packetSize && container.length % packetSize === 0) await silence.watch(stream.write(NO_BYTES));
+    if (packetSize && container.length % packetSize === 0) await watch(stream.write(NO_BYTES));
   }
 
   async function run(request: Request, incoming: Incoming): Promise<Message> {

@@ -1,6 +1,7 @@
 // iOS: ImageCaptureCore runs each transaction and returns its parts.
+import { watchdog } from '@gallery/contract/clock';
 import type { Attempt } from '../camera-link';
-import { malformed } from '../errors';
+import { malformed, TetherError } from '../errors';
 import type { UsbPassThrough } from '../platform';
 import { Reader } from '../ptp/bytes';
 import { fellSilent } from '../waiting';
@@ -18,6 +19,8 @@ import type { Incoming, Message, Request, Transport } from './transport';
 const ANSWER_LIMIT_MS = 90_000;
 const CATALOGUE_POLL_MS = 500;
 const CATALOGUE_DONE = 100;
+const CATALOGUE_STALL_MS = 120_000;
+const STALLED = 'iOS has stopped reading the card. Unplug the camera and plug it in again, or try an emptier card.';
 
 function isContainer(bytes: Uint8Array, type: number, code?: number): boolean {
   if (bytes.length < CONTAINER_HEADER_BYTES) return false;
@@ -47,11 +50,19 @@ export async function passThroughTransport({ scope, report }: Attempt, device: U
   const transport: Transport = { run, onEvent: () => {}, sharedWithSystem: true };
   pumpEvents(scope, transport, () => device.nextEvent());
 
-  // A full card takes minutes, so this has no time limit; unplugging or Cancel ends it.
-  for (;;) {
-    const percent = await scope.guard(device.cataloguePercent());
-    if (percent >= CATALOGUE_DONE) return transport;
-    report({ label: 'iOS is reading the card', fraction: percent / CATALOGUE_DONE });
-    await scope.sleep(CATALOGUE_POLL_MS);
+  // A full card takes minutes, so only standing still ends this.
+  const stall = watchdog(scope.clock, CATALOGUE_STALL_MS, () => scope.close(new TetherError('link', STALLED)));
+  let before = -1;
+  try {
+    for (;;) {
+      const percent = await scope.guard(device.cataloguePercent());
+      if (percent >= CATALOGUE_DONE) return transport;
+      if (percent !== before) stall.alive();
+      before = percent;
+      report({ label: 'iOS is reading the card', fraction: percent / CATALOGUE_DONE });
+      await scope.sleep(CATALOGUE_POLL_MS);
+    }
+  } finally {
+    stall.stop();
   }
 }

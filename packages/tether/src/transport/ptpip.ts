@@ -5,7 +5,7 @@ import { malformed, TetherError } from '../errors';
 import type { ByteStream } from '../platform';
 import { concat, Reader, Writer } from '../ptp/bytes';
 import type { PairingIdentity } from '../session/identity';
-import { fellSilent, type Scope, SILENCE_LIMIT_MS, SilenceWatch } from '../waiting';
+import { fellSilent, type Scope, SILENCE_LIMIT_MS, silenceGuard } from '../waiting';
 import { transactionIds } from './containers';
 import {
   DataPhase,
@@ -37,8 +37,8 @@ function requestPackets({ code, params, data }: Request, id: number): Uint8Array
 }
 
 export function ptpIpTransport(scope: Scope, command: ByteStream): Transport {
-  const silence = new SilenceWatch(scope);
-  const reader = new StreamReader(() => silence.watch(command.read()));
+  const watch = silenceGuard(scope);
+  const reader = new StreamReader(() => watch(command.read()));
   const idOf = transactionIds();
 
   async function run(request: Request, incoming: Incoming): Promise<Message> {
@@ -46,7 +46,7 @@ export function ptpIpTransport(scope: Scope, command: ByteStream): Transport {
     const expectOwnId = (body: Reader): void => {
       if (body.u32() !== id) throw malformed('an answer to another request');
     };
-    await silence.watch(command.write(requestPackets(request, id)));
+    await watch(command.write(requestPackets(request, id)));
 
     let allowance = incoming.limit;
     for (;;) {
