@@ -103,7 +103,12 @@ export function describeMissed(brand: Brand, names: readonly string[]): string {
 }
 
 export function describeHeldBack({ files, from, to }: HeldBack): string {
-  const format = new Intl.DateTimeFormat('en-GB', { day: 'numeric', month: 'short', hour: '2-digit', minute: '2-digit' });
+  const format = new Intl.DateTimeFormat('en-GB', {
+    day: 'numeric',
+    month: 'short',
+    hour: '2-digit',
+    minute: '2-digit',
+  });
   const dates = [...new Set([from, to].flatMap((time) => (time === null ? [] : format.format(time))))];
   const when = dates.length > 0 ? ` (${dates.join(' to ')})` : '';
   return `The card holds ${plural(files, 'file')} shot while the camera was away from this event${when}.`;

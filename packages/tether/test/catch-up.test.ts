@@ -131,28 +131,34 @@ describe.each(['canon', 'nikon'] as const)('a %s that comes back to an old event
     return { ...rig, faults, leave };
   }
 
-  it.each([0, -400 * DAY])('asks once about what it shot after a long gap, with its clock off by %i ms', async (error) => {
-    const { clock, body, connect, shoot, leave } = await afterWedding(error);
-    await clock.advance(7 * DAY);
-    const from = body.time;
-    await shoot('B_0003.JPG', 'B_0003.NEF');
-    await shoot('B_0004.JPG');
+  it.each([0, -400 * DAY])(
+    'asks once about what it shot after a long gap, with its clock off by %i ms',
+    async (error) => {
+      const { clock, body, connect, shoot, leave } = await afterWedding(error);
+      await clock.advance(7 * DAY);
+      const from = body.time;
+      await shoot('B_0003.JPG', 'B_0003.NEF');
+      await shoot('B_0004.JPG');
 
-    const back = await connect('wedding');
-    await shoot('A_0005.JPG');
-    expect(back.names()).toEqual(['A_0002.JPG', 'A_0005.JPG']);
-    const asked = new Set(back.history.flatMap(({ heldBack }) => (heldBack ? JSON.stringify(heldBack) : [])));
-    expect([...asked]).toEqual([JSON.stringify({ files: 3, from, to: from + 1000 })]);
-    expect(describeHeldBack(back.session.snapshot.heldBack!)).toMatch(/3 files .*\(\d+ \w+.* \d\d:\d\d\)/);
+      const back = await connect('wedding');
+      await shoot('A_0005.JPG');
+      expect(back.names()).toEqual(['A_0002.JPG', 'A_0005.JPG']);
+      const asked = new Set(back.history.flatMap(({ heldBack }) => (heldBack ? JSON.stringify(heldBack) : [])));
+      expect([...asked]).toEqual([JSON.stringify({ files: 3, from, to: from + 1000 })]);
+      expect(describeHeldBack(back.session.snapshot.heldBack!)).toMatch(/3 files .*\(\d+ \w+.* \d\d:\d\d\)/);
 
-    // An unanswered question outlives a restart, though that gap is short.
-    await leave(back);
-    const again = await connect('wedding');
-    expect([again.names(), again.session.snapshot.heldBack?.files]).toEqual([[], 3]);
-    again.session.answerHeldBack(true);
-    await clock.advance(1000);
-    expect([again.names().sort(), again.session.snapshot.heldBack]).toEqual([['B_0003.JPG', 'B_0003.NEF', 'B_0004.JPG'], null]);
-  });
+      // An unanswered question outlives a restart, though that gap is short.
+      await leave(back);
+      const again = await connect('wedding');
+      expect([again.names(), again.session.snapshot.heldBack?.files]).toEqual([[], 3]);
+      again.session.answerHeldBack(true);
+      await clock.advance(1000);
+      expect([again.names().sort(), again.session.snapshot.heldBack]).toEqual([
+        ['B_0003.JPG', 'B_0003.NEF', 'B_0004.JPG'],
+        null,
+      ]);
+    },
+  );
 
   it('holds back what another event took minutes ago, and remembers a no', async () => {
     const { clock, connect, shoot, leave } = await afterWedding();

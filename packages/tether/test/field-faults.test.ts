@@ -94,8 +94,7 @@ it('does not give up on an iPhone that catalogues again after a drop', async () 
   const { states } = await connect();
   percent = 5;
   camera.drop();
-  await clock.advance(300_000);
-  percent = 100;
+  for (; percent < 100; percent += 19) await clock.advance(60_000);
   await clock.advance(1000);
   expect(states()).toEqual(['connecting', 'connected', 'lost', 'connected']);
 });
@@ -165,6 +164,16 @@ describe('Sony', () => {
     const { states } = await connect();
     await clock.advance(1000);
     expect(states()).toEqual(['connecting', 'connected']);
+  });
+});
+
+it('does not wait for ever on an iPhone that has stopped reading the card', async () => {
+  const { clock, connect } = cabled('canon', {}, { cataloguePercent: () => 0 });
+  const { session } = await connect();
+  await clock.advance(125_000);
+  expect(session.snapshot).toMatchObject({
+    state: 'idle',
+    problem: { message: expect.stringMatching(/^iOS has stopped/) },
   });
 });
 

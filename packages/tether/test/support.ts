@@ -3,14 +3,7 @@ import { setImmediate as tick } from 'node:timers/promises';
 import { type Clock, systemClock } from '@gallery/contract/clock';
 import type { Brand } from '@gallery/contract/rules';
 import { onTestFinished, vi } from 'vitest';
-import {
-  type CameraLink,
-  type Journal,
-  TetherSession,
-  type TetherSnapshot,
-  usbLink,
-  wifiLink,
-} from '../src';
+import { type CameraLink, type Journal, TetherSession, type TetherSnapshot, usbLink, wifiLink } from '../src';
 import { nodeNetwork, startSimulator } from '../src/node';
 import { contentOf, type Faults, simulatedUsb, type SimulatedUsbOptions, Simulator } from '../src/simulator';
 

@@ -128,7 +128,11 @@ export async function startNikon(context: DialectContext): Promise<Camera> {
     brand: 'nikon',
     model: device.model,
     catchesUp: true,
-    status: () => ({ battery, notices: [...cardNotices('nikon', savesToCard), ...card.notices()], heldBack: card.heldBack() }),
+    status: () => ({
+      battery,
+      notices: [...cardNotices('nikon', savesToCard), ...card.notices()],
+      heldBack: card.heldBack(),
+    }),
     answerHeldBack: (belong) => card.answerHeldBack(belong),
     async poll(save) {
       const data = (pollOperation && (await optional(client.call(pollOperation)))) || NO_BYTES;

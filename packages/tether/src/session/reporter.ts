@@ -12,6 +12,8 @@ const GONE: Record<string, string> = {
   key_ended: 'The shooter’s key no longer works.',
 };
 
+const gapKey = ({ next }: ShotGap): string => `${next.name} ${next.byteSize}`;
+
 export interface ReporterOptions {
   api: Api;
   clock: Clock;
@@ -19,7 +21,7 @@ export interface ReporterOptions {
   sessionId: string;
   /** The event was deleted or the shooter's key revoked, so there is nowhere for shots to go. */
   onEventGone(problem: Problem): void;
-  onDelivered?(snapshot: TetherSnapshot): void;
+  onDelivered?(): void;
 }
 
 /** Tells the server, and so the owner's other devices, how a session is doing. Tethering never waits for it. */
@@ -28,7 +30,7 @@ export class SessionReporter {
   private sentAt = -Infinity;
   private cancelNext = (): void => {};
   private sending = Promise.resolve();
-  private deliveredGaps: ShotGap[] = [];
+  private readonly deliveredGaps = new Set<string>();
   private isStopped = false;
 
   constructor(private readonly options: ReporterOptions) {}
@@ -40,6 +42,11 @@ export class SessionReporter {
     else if (snapshot.shotsReceived !== before.shotsReceived || snapshot.battery !== before.battery) {
       this.sendIn(this.sentAt + MIN_GAP_MS - this.options.clock.now());
     }
+  }
+
+  /** The gaps that the server has not been told of. */
+  unreported(): ShotGap[] {
+    return this.latest?.gaps.filter((gap) => !this.deliveredGaps.has(gapKey(gap))) ?? [];
   }
 
   /** Resolves once what was due has been sent or given up. */
@@ -69,16 +76,15 @@ export class SessionReporter {
 
   private async put(): Promise<void> {
     const { api, clock, eventId, sessionId, onEventGone, onDelivered } = this.options;
-    const snapshot = this.latest!;
-    const { brand, link, state, shotsReceived, model, battery } = snapshot;
-    const gaps = snapshot.gaps.filter((gap) => !this.deliveredGaps.includes(gap));
+    const { brand, link, state, shotsReceived, model, battery } = this.latest!;
+    const gaps = this.unreported();
     const request = new AbortController();
     const cancelLimit = clock.after(REQUEST_LIMIT_MS, () => request.abort());
     const body = { id: sessionId, brand, link, state, shotsReceived, model, battery, gaps };
     try {
       await api('PUT /events/:id/tether', { params: { id: eventId }, body, signal: request.signal });
-      this.deliveredGaps = snapshot.gaps;
-      onDelivered?.(snapshot);
+      for (const gap of gaps) this.deliveredGaps.add(gapKey(gap));
+      onDelivered?.();
     } catch (error) {
       // By code, since a camera's own Wi-Fi may answer 404 to anything.
       const why = error instanceof ApiError && GONE[error.code];

@@ -1,13 +1,14 @@
-import { BRAND_NAMES, type TetherSnapshot } from '@gallery/tether';
+import type { TetherSessionRecord } from '@gallery/contract';
+import type { TetherSnapshot } from '@gallery/tether';
 import Cable from 'lucide-react-native/icons/cable';
 import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card, Icon, ProgressBar, StatusDot, Text } from '@/components/ui';
-import { LINK_NAMES, STATES } from '../wording';
+import { cameraName, LINK_NAMES, STATES } from '../wording';
 
-type Shown = Pick<TetherSnapshot, 'state' | 'brand' | 'link' | 'model' | 'battery' | 'shotsReceived'> &
-  Partial<Pick<TetherSnapshot, 'progress' | 'receiving'>>;
+type Shown = Pick<TetherSessionRecord, 'state' | 'brand' | 'link' | 'model' | 'battery' | 'shotsReceived'> &
+  Partial<Pick<TetherSnapshot, 'progress' | 'receiving'> & Pick<TetherSessionRecord, 'shooter'>>;
 
 const LOW_BATTERY = 15;
 
@@ -23,7 +24,7 @@ function Figure({ label, value, isLow }: { label: string; value: string; isLow?:
 }
 
 export function SessionCard({ session }: { session: Shown }): ReactElement {
-  const { state, brand, link, model, battery, shotsReceived, progress, receiving } = session;
+  const { state, link, model, battery, shotsReceived, progress, receiving } = session;
   const isLow = battery !== null && battery <= LOW_BATTERY;
   const activity = progress?.label ?? (receiving ? `Receiving ${receiving}` : null);
   return (
@@ -33,7 +34,7 @@ export function SessionCard({ session }: { session: Shown }): ReactElement {
           <Icon as={link === 'usb' ? Cable : Wifi} size={22} />
         </View>
         <View className="flex-1">
-          <Text variant="strong">{model ?? `${BRAND_NAMES[brand]} camera`}</Text>
+          <Text variant="strong">{cameraName(session)}</Text>
           <View aria-live="polite" className="flex-row items-center gap-2">
             <StatusDot tone={STATES[state].tone} />
             <Text variant="caption" tone="ink">
@@ -43,7 +44,7 @@ export function SessionCard({ session }: { session: Shown }): ReactElement {
           </View>
         </View>
       </View>
-      {model !== null && (
+      {(model !== null || link === 'ftp') && (
         <View className="flex-row gap-3">
           <Figure label="Shots received" value={shotsReceived.toLocaleString()} />
           {battery !== null && <Figure label={isLow ? 'Battery low' : 'Battery'} value={`${battery}%`} isLow={isLow} />}

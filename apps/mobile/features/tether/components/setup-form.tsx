@@ -1,15 +1,15 @@
-import { BRANDS } from '@gallery/contract/rules';
-import { BRAND_NAMES, SETUP_STEPS } from '@gallery/tether';
+import { SETUP_STEPS } from '@gallery/tether';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Card, Input, Notice, Section, SegmentedControl, Text } from '@/components/ui';
+import { Input, Notice, Section, SegmentedControl, Text } from '@/components/ui';
 import { hardware } from '@/modules/camera-link';
 import type { CameraSetup } from '../hooks/use-camera-setup';
 import { LINK_NAMES } from '../wording';
+import { BrandPicker } from './brand-picker';
 import { CameraSearch } from './camera-search';
+import { FtpSetup } from './ftp-setup';
+import { Steps } from './steps';
 
-const BRAND_OPTIONS = BRANDS.map((value) => ({ value, label: BRAND_NAMES[value] }));
-const LINK_OPTIONS = (['usb', 'wifi'] as const).map((value) => ({ value, label: LINK_NAMES[value] }));
 const BROWSER_NOTE =
   'A browser cannot reach a camera. Use the phone app, or run “tethered-gallery tether” on a computer. ' +
   'Here you can connect to the simulated camera.';
@@ -18,36 +18,28 @@ const FROM_CARD = 'Photos already on the card stay out of this event. Later ones
 const LIVE_ONLY = 'Only shots taken while connected arrive. Import any others from the card.';
 const CATCH_UP_NOTES = { canon: FROM_CARD, nikon: FROM_CARD, sony: LIVE_ONLY, fujifilm: LIVE_ONLY };
 
-function Steps({ steps }: { steps: readonly string[] }): ReactElement {
-  return (
-    <Card>
-      {steps.map((step, index) => (
-        <View key={step} className="flex-row gap-3">
-          <Text tone="muted">{index + 1}</Text>
-          <Text className="flex-1">{step}</Text>
-        </View>
-      ))}
-    </Card>
-  );
-}
-
-export function SetupForm({ setup }: { setup: CameraSetup }): ReactElement {
+export function SetupForm({ eventId, setup }: { eventId: string; setup: CameraSetup }): ReactElement {
   const { brand, link } = setup;
+  const options = setup.links.map((value) => ({
+    value,
+    label: value === 'wifi' && !hardware ? 'Simulator' : LINK_NAMES[value],
+  }));
   return (
     <>
-      {!hardware && <Notice message={BROWSER_NOTE} />}
-      <Section title="Camera brand">
-        <SegmentedControl label="Camera brand" options={BRAND_OPTIONS} value={brand} onChange={setup.chooseBrand} />
-      </Section>
-      {hardware && (
-        <>
-          <Section title="Connection">
-            <SegmentedControl label="Connection" options={LINK_OPTIONS} value={link} onChange={setup.chooseLink} />
-          </Section>
-          <Section title="On the camera">
-            <Steps steps={SETUP_STEPS[brand][link]} />
-          </Section>
-        </>
+      <BrandPicker brand={brand} onChange={setup.chooseBrand} />
+      {options.length > 1 && (
+        <Section title="Connection">
+          <SegmentedControl label="Connection" options={options} value={link} onChange={setup.chooseLink} />
+        </Section>
+      )}
+      {link === 'ftp' ? (
+        <FtpSetup eventId={eventId} brand={brand} />
+      ) : hardware ? (
+        <Section title="On the camera">
+          <Steps steps={SETUP_STEPS[brand][link]} />
+        </Section>
+      ) : (
+        <Notice message={BROWSER_NOTE} />
       )}
       {link === 'wifi' && (
         <View className="gap-3">
@@ -66,7 +58,7 @@ export function SetupForm({ setup }: { setup: CameraSetup }): ReactElement {
           {hardware && <CameraSearch key={brand} brand={brand} onPick={setup.submit} />}
         </View>
       )}
-      <Text variant="caption">{CATCH_UP_NOTES[brand]}</Text>
+      {link !== 'ftp' && <Text variant="caption">{CATCH_UP_NOTES[brand]}</Text>}
     </>
   );
 }

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { CameraGlance } from '@/features/photos/components/glance-card';
-import { useTether } from '../hooks/use-tether';
+import { useOtherCameras, useOwnCamera } from '../hooks/use-tether';
 import { reconnect } from '../services/tethering';
 import { STATES } from '../wording';
 
@@ -12,7 +12,9 @@ const ONGOING: NoticeKind[] = ['card-off', 'reduced', 'unreadable', 'storage'];
 
 /** The camera's state for a header. It opens the Tether screen, or reopens a session that gave up. */
 export function TetherPill({ eventId }: { eventId: string }): ReactElement {
-  const { here, elsewhere, busyWith } = useTether(eventId);
+  const { here, busyWith } = useOwnCamera(eventId);
+  const others = useOtherCameras(eventId);
+  const other = others.find(({ state }) => state === 'connected') ?? others[0];
   const open = (): void => router.push(`/event/${eventId}/tether`);
 
   if (here?.problem && here.model !== null && !isActive(here.state))
@@ -22,6 +24,7 @@ export function TetherPill({ eventId }: { eventId: string }): ReactElement {
   }
   if (here && isActive(here.state)) return <CameraGlance {...STATES[here.state]} onPress={open} />;
   if (busyWith) return <CameraGlance label="Other event" tone="warning" onPress={open} />;
-  if (elsewhere[0]) return <CameraGlance label="Other device" tone={STATES[elsewhere[0].state].tone} onPress={open} />;
+  if (other?.shooter) return <CameraGlance {...STATES[other.state]} onPress={open} />;
+  if (other) return <CameraGlance label="Other device" tone={STATES[other.state].tone} onPress={open} />;
   return <CameraGlance label="No camera" onPress={open} />;
 }

@@ -1,42 +1,16 @@
-import { TETHER_GIVE_UP_MS, TETHER_RETRY_MS } from '@gallery/contract/rules';
-import type { TetherSnapshot } from '@gallery/tether';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { type ReactElement, useState } from 'react';
 import { Screen } from '@/components/layout';
-import { Button, Notice, Section, Text } from '@/components/ui';
+import { Button, Notice, Section } from '@/components/ui';
 import { useEvent, useEventId } from '@/features/events/hooks/use-events';
 import { useCameraSetup } from '../hooks/use-camera-setup';
-import { useTether } from '../hooks/use-tether';
-import { disconnect } from '../services/tethering';
-import { ProblemNotice } from './problem-notice';
+import { useFtpServer } from '../hooks/use-shooter-keys';
+import { useOtherCameras, useOwnCamera, useShotsOnCard } from '../hooks/use-tether';
+import { KeyList } from './key-list';
+import { KeySheet, type KeyUse } from './key-sheet';
 import { SessionCard } from './session-card';
 import { SetupForm } from './setup-form';
-
-const RETRYING = `The connection dropped. Trying again every ${TETHER_RETRY_MS / 1000} s for ${TETHER_GIVE_UP_MS / 1000} s.`;
-const WHILE_CONNECTED = Platform.select({
-  ios: 'Keep this app open: iOS pauses the camera in the background. The screen stays on, and other screens are fine.',
-  android: 'Shots keep arriving on other screens, in other apps and with the screen off.',
-  default: 'Shots keep arriving on other screens while this tab stays open.',
-});
-
-function SessionStatus({ session }: { session: TetherSnapshot }): ReactElement {
-  const { state, problem, notices } = session;
-  const isExpected = state === 'lost' && (problem?.code === 'link' || problem?.code === 'not-found');
-  return (
-    <>
-      {(state !== 'idle' || session.model !== null) && <SessionCard session={session} />}
-      {state === 'lost' && <Notice tone="warning" message={RETRYING} />}
-      {problem && !isExpected && <ProblemNotice problem={problem} />}
-      {notices
-        .filter(({ message }) => message !== problem?.message)
-        .map(({ message }) => (
-          <Notice key={message} tone="warning" message={message} />
-        ))}
-      {state === 'connected' && <Text variant="caption">{WHILE_CONNECTED}</Text>}
-    </>
-  );
-}
+import { ConnectButton, SessionStatus, ShareLogButton } from './tether-panel';
 
 function OtherEventNotice({ eventId }: { eventId: string }): ReactElement {
   const name = useEvent(eventId).data?.name ?? 'another event';
@@ -53,27 +27,38 @@ function OtherEventNotice({ eventId }: { eventId: string }): ReactElement {
 export function TetherScreen(): ReactElement {
   const eventId = useEventId();
   const event = useEvent(eventId);
-  const setup = useCameraSetup(eventId);
-  const { here, elsewhere, busyWith } = useTether(eventId);
+  const setup = useCameraSetup(eventId, { offersFtp: true });
+  const { here, busyWith } = useOwnCamera(eventId);
+  const others = useOtherCameras(eventId);
+  const hasFtp = Boolean(useFtpServer(eventId).data);
+  const onCard = useShotsOnCard(eventId).count;
+  const [keyUse, setKeyUse] = useState<KeyUse | null>(null);
   const isBusyHere = busyWith === eventId;
+  const wantsFtp = setup.link === 'ftp' && !isBusyHere;
+  // Only the server knows that missed shots have since been imported or dismissed.
+  const isSettled = (kind: string): boolean => kind === 'gap' && onCard === 0 && Boolean(here?.gaps.length);
+  const session = here && { ...here, notices: here.notices.filter(({ kind }) => !isSettled(kind)) };
 
-  const footer = isBusyHere ? (
-    <Button label={here?.state === 'connecting' ? 'Cancel' : 'Disconnect'} variant="secondary" onPress={disconnect} />
+  const footer = wantsFtp ? (
+    hasFtp && <Button label="Make an FTP login" onPress={() => setKeyUse('ftp')} />
   ) : (
-    <Button label={here?.model ? 'Reconnect' : 'Connect'} onPress={() => setup.submit()} />
+    <ConnectButton eventId={eventId} setup={setup} />
   );
   return (
     <Screen title="Tether" subtitle={event.data?.name} footer={footer}>
-      {here && <SessionStatus session={here} />}
-      {busyWith && !isBusyHere ? <OtherEventNotice eventId={busyWith} /> : null}
-      {elsewhere.length > 0 && (
-        <Section title="On your other devices">
-          {elsewhere.map((session) => (
-            <SessionCard key={session.id} session={session} />
+      {session && <SessionStatus eventId={eventId} session={session} />}
+      {busyWith && !isBusyHere && !wantsFtp ? <OtherEventNotice eventId={busyWith} /> : null}
+      {others.length > 0 && (
+        <Section title="Other cameras">
+          {others.map((other) => (
+            <SessionCard key={other.id} session={other} />
           ))}
         </Section>
       )}
-      {!isBusyHere && <SetupForm setup={setup} />}
+      {!isBusyHere && <SetupForm eventId={eventId} setup={setup} />}
+      <KeyList eventId={eventId} onAdd={() => setKeyUse('app')} />
+      {here && <ShareLogButton />}
+      {keyUse && <KeySheet eventId={eventId} use={keyUse} brand={setup.brand} onClose={() => setKeyUse(null)} />}
     </Screen>
   );
 }

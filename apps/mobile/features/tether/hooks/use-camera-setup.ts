@@ -1,25 +1,27 @@
 import { type Brand, BRANDS } from '@gallery/contract/rules';
-import { type LinkKind, parseAddress, USUAL_HOSTS } from '@gallery/tether';
+import { parseAddress, USUAL_HOSTS } from '@gallery/tether';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { hardware } from '@/modules/camera-link';
 import { connect } from '../services/tethering';
 import { useCameraChoice } from '../stores/choice-store';
+import type { Link } from '../wording';
 
 export interface CameraSetup {
   brand: Brand;
-  link: LinkKind;
+  links: Link[];
+  link: Link;
   address: string;
   addressError?: string;
   chooseBrand(brand: Brand): void;
-  chooseLink(link: LinkKind): void;
+  chooseLink(link: Link): void;
   typeAddress(address: string): void;
   /** Connects to the typed address, or to one that a search found. */
   submit(address?: string): void;
 }
 
 /** The form starts from the link's `?brand=&address=`, then from what worked last, then from the brand's usual address. */
-export function useCameraSetup(eventId: string): CameraSetup {
+export function useCameraSetup(eventId: string, { offersFtp }: { offersFtp: boolean }): CameraSetup {
   const linked = useLocalSearchParams<{ brand?: string; address?: string }>();
   const remembered = useCameraChoice();
   const [picked, setPicked] = useState(BRANDS.find((brand) => brand === linked.brand));
@@ -27,7 +29,8 @@ export function useCameraSetup(eventId: string): CameraSetup {
   const [addressError, setAddressError] = useState<string>();
 
   const brand = picked ?? remembered.brand;
-  const link = hardware ? remembered.link : 'wifi';
+  const links: Link[] = [...(hardware ? ['usb' as const] : []), 'wifi', ...(offersFtp ? ['ftp' as const] : [])];
+  const link = links.includes(remembered.link) ? remembered.link : links[0]!;
   const address = typed ?? remembered.addresses[brand] ?? (hardware && USUAL_HOSTS[brand]) ?? '';
 
   function typeAddress(text: string | null): void {
@@ -37,6 +40,7 @@ export function useCameraSetup(eventId: string): CameraSetup {
 
   return {
     brand,
+    links,
     link,
     address,
     addressError,

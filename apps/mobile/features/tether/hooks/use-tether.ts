@@ -1,38 +1,89 @@
-import type { TetherSessionRecord } from '@gallery/contract';
+import type { Reply, TetherSessionRecord } from '@gallery/contract';
 import { TETHER_REPORT_MS } from '@gallery/contract/rules';
 import { isActive, type TetherSnapshot } from '@gallery/tether';
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { toast } from '@/components/ui';
+import { eventKeys } from '@/features/events/hooks/use-events';
 import { useEventStream } from '@/features/photos/hooks/use-event-photos';
 import { api } from '@/services/api';
+import { queryClient } from '@/services/query-client';
+import { resumeTethering } from '../services/tethering';
 import { useTetherStore } from '../stores/tether-store';
+import { cameraName } from '../wording';
 
-export interface TetherView {
+type Tethers = Reply<'GET /events/:id/tether'>;
+
+/** An import changes the count, and sends no notice about cameras. */
+const RECOUNT_MS = 3000;
+
+const tethersOf = (id: string) =>
+  ({
+    queryKey: [...eventKeys.root(id), 'tether'],
+    queryFn: ({ signal }: { signal: AbortSignal }) => api('GET /events/:id/tether', { params: { id }, signal }),
+  }) as const;
+
+function useTethers(eventId: string): UseQueryResult<Tethers> {
+  const query = useQuery({
+    ...tethersOf(eventId),
+    refetchInterval: ({ state: { data } }) =>
+      // A device that dies sends no notice.
+      data?.onCard.count ? RECOUNT_MS : data?.sessions.some(({ state }) => isActive(state)) && TETHER_REPORT_MS,
+  });
+  useEventStream(eventId, (notice) => {
+    if (notice.type === 'changed' && notice.topic === 'tether') void query.refetch();
+  });
+  return query;
+}
+
+export interface OwnCamera {
   /** This device's session for the event, if it has had one. */
   here: TetherSnapshot | null;
-  /** Cameras that the owner's other devices have tethered to the event. */
-  elsewhere: TetherSessionRecord[];
   /** The event that this device's camera is shooting into, which may be another. */
   busyWith: string | null;
 }
 
-export function useTether(eventId: string): TetherView {
-  const current = useTetherStore((store) => (store.current?.eventId === eventId ? store.current : null));
-  const busyWith = useTetherStore((store) =>
-    store.current && isActive(store.current.snapshot.state) ? store.current.eventId : null,
+export function useOwnCamera(eventId: string): OwnCamera {
+  const here = useTetherStore(({ current }) => (current?.eventId === eventId ? current.snapshot : null));
+  const busyWith = useTetherStore(({ current }) =>
+    current && isActive(current.snapshot.state) ? current.eventId : null,
   );
-  const { data, isError, refetch } = useQuery({
-    queryKey: ['event', eventId, 'tether'],
-    queryFn: ({ signal }) => api('GET /events/:id/tether', { params: { id: eventId }, signal }),
-    // A device that dies sends no notice.
-    refetchInterval: ({ state }) => state.data?.sessions.some((other) => isActive(other.state)) && TETHER_REPORT_MS,
+  return { here, busyWith };
+}
+
+/** Cameras that reach the event through other devices or by FTP. */
+export function useOtherCameras(eventId: string): TetherSessionRecord[] {
+  const ownId = useTetherStore(({ current, before }) => (current ?? before)?.sessionId);
+  const { data, isError } = useTethers(eventId);
+  return isError ? [] : (data?.sessions.filter(({ id, state }) => id !== ownId && isActive(state)) ?? []);
+}
+
+/** Shots that a Sony or Fujifilm took during a drop, until they are imported or dismissed. `names` are the first few. */
+export function useShotsOnCard(eventId: string): { count: number; names: string[]; dismiss: () => void } {
+  const { data, refetch } = useTethers(eventId);
+  const unreported = useTetherStore(({ current }) => (current?.eventId === eventId ? current.unreported : 0));
+  const { mutate } = useMutation({
+    mutationFn: () => api('DELETE /events/:id/tether/missed', { params: { id: eventId } }),
+    onSuccess: () => refetch(),
+    onError: toast.error,
   });
-  useEventStream(eventId, (notice) => {
-    if (notice.type === 'changed' && notice.topic === 'tether') void refetch();
-  });
-  const sessions = isError ? [] : (data?.sessions ?? []);
-  return {
-    busyWith,
-    here: current?.snapshot ?? null,
-    elsewhere: sessions.filter(({ id, state }) => id !== current?.sessionId && isActive(state)),
-  };
+  return { count: (data?.onCard.count ?? 0) + unreported, names: data?.onCard.names ?? [], dismiss: () => mutate() };
+}
+
+/** The cameras that are connected to the event now, on any device. Offline, only this device's is known. */
+export async function shootingInto(eventId: string): Promise<string[]> {
+  const { current } = useTetherStore.getState();
+  const reply = await queryClient.fetchQuery({ ...tethersOf(eventId), networkMode: 'always' }).catch(() => null);
+  const others = reply?.sessions.filter(({ id }) => id !== current?.sessionId) ?? [];
+  return [...(current?.eventId === eventId ? [current.snapshot] : []), ...others]
+    .filter(({ state }) => isActive(state))
+    .map(cameraName);
+}
+
+/** Carries on with the session that a reload or a crash cut off. */
+export function useResumeTethering(): void {
+  const before = useTetherStore((store) => store.before);
+  useEffect(() => {
+    if (before) resumeTethering();
+  }, [before]);
 }

@@ -1,12 +1,12 @@
 import type { Brand } from '@gallery/contract/rules';
-import type { LinkKind } from '@gallery/tether';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import type { Link } from '../wording';
 
 interface CameraChoice {
   brand: Brand;
-  link: LinkKind;
+  link: Link;
   /** The last address that worked, for each brand. */
   addresses: Partial<Record<Brand, string>>;
 }

@@ -6,7 +6,10 @@ export const keys: Feature = {
   routes(route, context) {
     const { db } = context;
     route('POST /events/:id/keys', ({ event, body }) => issueKey(context, event.id, body.name));
-    route('GET /events/:id/keys', async ({ event }) => ({ keys: (await keysOfEvent(db, event.id)).map(keyView), ftpServer: null }));
+    route('GET /events/:id/keys', async ({ event }) => ({
+      keys: (await keysOfEvent(db, event.id)).map(keyView),
+      ftpServer: null,
+    }));
     route('DELETE /events/:id/keys/:keyId', async ({ event, params }) => {
       await revokeKey(db, event.id, params.keyId);
       return { ok: true };

@@ -24,10 +24,17 @@ export async function storeSession(db: Db, session: TetherSessionsTable): Promis
     .insertInto('tetherSessions')
     .values(session)
     .onConflict((conflict) =>
-      conflict.columns(['eventId', 'id']).doUpdateSet(session).where('tetherSessions.keyId', 'is not distinct from', keyId),
+      conflict
+        .columns(['eventId', 'id'])
+        .doUpdateSet(session)
+        .where('tetherSessions.keyId', 'is not distinct from', keyId),
     )
     .execute();
-  const own = db.selectFrom('tetherSessions').select('id').where('eventId', '=', eventId).where('keyId', 'is not distinct from', keyId);
+  const own = db
+    .selectFrom('tetherSessions')
+    .select('id')
+    .where('eventId', '=', eventId)
+    .where('keyId', 'is not distinct from', keyId);
   await db
     .deleteFrom('tetherSessions')
     .where('eventId', '=', eventId)
@@ -46,7 +53,11 @@ export async function storeGaps(db: Db, eventId: string, gaps: readonly ShotGap[
 }
 
 /** Each with the camera that made it, as the file after the gap tells once it has been read. */
-export async function openGaps(db: Db, eventId: string, limit: number): Promise<(ShotGap & { cameraId: string | null })[]> {
+export async function openGaps(
+  db: Db,
+  eventId: string,
+  limit: number,
+): Promise<(ShotGap & { cameraId: string | null })[]> {
   const rows = await db
     .selectFrom('shotGaps')
     .select(['count', 'nextName', 'nextByteSize'])
@@ -62,10 +73,16 @@ export async function openGaps(db: Db, eventId: string, limit: number): Promise<
     .orderBy('nextName', 'desc')
     .limit(limit)
     .execute();
-  return rows.reverse().map(({ nextName: name, nextByteSize: byteSize, ...gap }) => ({ ...gap, next: { name, byteSize } }));
+  return rows
+    .reverse()
+    .map(({ nextName: name, nextByteSize: byteSize, ...gap }) => ({ ...gap, next: { name, byteSize } }));
 }
 
-export function filesWithStems(db: Db, eventId: string, stems: string[]): Promise<{ stem: string; cameraId: string | null }[]> {
+export function filesWithStems(
+  db: Db,
+  eventId: string,
+  stems: string[],
+): Promise<{ stem: string; cameraId: string | null }[]> {
   return db
     .selectFrom('photoFiles')
     .select(['stem', 'cameraId'])

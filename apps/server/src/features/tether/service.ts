@@ -10,7 +10,11 @@ const SILENT_LIMIT_MS = 3 * TETHER_REPORT_MS;
 const NAMES_LISTED = 5;
 const CHANGED = { type: 'changed', topic: 'tether' } as const;
 
-export function reportSession(db: Db, session: Omit<TetherSessionsTable, 'updatedAt'>, gaps: ShotGap[] = []): Promise<void> {
+export function reportSession(
+  db: Db,
+  session: Omit<TetherSessionsTable, 'updatedAt'>,
+  gaps: ShotGap[] = [],
+): Promise<void> {
   const { eventId } = session;
   return inEvent(db, eventId, async (tx) => {
     await storeSession(tx, { ...session, updatedAt: new Date() });
@@ -31,11 +35,16 @@ export async function listSessions(db: Db, eventId: string): Promise<TetherSessi
 /** A missed shot counts until the event has a file of its name, and not from another camera, which may share numbers. */
 export async function shotsOnCard(db: Db, eventId: string): Promise<{ count: number; names: string[] }> {
   const gaps = await openGaps(db, eventId, MAX_GAPS);
-  const missed = gaps.flatMap((gap) => namesInGap(gap).map((name) => ({ name, stem: name.toLowerCase(), from: gap.cameraId })));
-  const files = missed.length > 0 ? await filesWithStems(db, eventId, [...new Set(missed.map(({ stem }) => stem))]) : [];
+  const missed = gaps.flatMap((gap) =>
+    namesInGap(gap).map((name) => ({ name, stem: name.toLowerCase(), from: gap.cameraId })),
+  );
+  const files =
+    missed.length > 0 ? await filesWithStems(db, eventId, [...new Set(missed.map(({ stem }) => stem))]) : [];
   const camerasOf = new Map<string, (string | null)[]>();
   for (const { stem, cameraId } of files) camerasOf.set(stem, [...(camerasOf.get(stem) ?? []), cameraId]);
-  const left = missed.filter(({ stem, from }) => !camerasOf.get(stem)?.some((camera) => !camera || !from || camera === from));
+  const left = missed.filter(
+    ({ stem, from }) => !camerasOf.get(stem)?.some((camera) => !camera || !from || camera === from),
+  );
   return { count: left.length, names: left.slice(0, NAMES_LISTED).map(({ name }) => name) };
 }
 

@@ -1,0 +1,1 @@
+export { default as tabStorage } from '@react-native-async-storage/async-storage';
