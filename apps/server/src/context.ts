@@ -60,7 +60,7 @@ export async function openContext(config: Config, closers: (() => Promise<unknow
   closers.push(() => vision.close());
   const jobs = await openJobQueue(db, engine, log);
   closers.push(() => jobs.stop());
-  if (engine.exclusive) closers.push(startUpkeep(db, log));
+  if (engine.exclusive) closers.push(startUpkeep(db, log, config.DATABASE_URL ? null : config.DATA_DIR));
 
   return {
     config,

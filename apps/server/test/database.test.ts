@@ -1,32 +1,60 @@
 import fs from 'node:fs';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { PGlite } from '@electric-sql/pglite';
 import fc from 'fast-check';
-import { sql } from 'kysely';
-import { afterAll, expect, test, vi } from 'vitest';
+import { Kysely, PostgresDialect, sql } from 'kysely';
+import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
 import { readConfig } from '../src/config';
 import { openDatabase } from '../src/db/database';
+import { engineOn } from '../src/db/embedded-engine';
 import { migrate } from '../src/db/migrate';
+import { openPgliteBackend } from '../src/db/pglite-backend';
 import { tidy } from '../src/db/upkeep';
 import { createLogger } from '../src/log';
+import { newDataFolder } from './support/data-folder';
 
-const DATA_DIR = fs.mkdtempSync(join(tmpdir(), 'gallery-db-'));
-const open = () => openDatabase(readConfig({ DATA_DIR }), createLogger('silent'));
-afterAll(() => fs.rmSync(DATA_DIR, { recursive: true }));
+const log = createLogger('silent');
 
-test('a commit reaches the disk before it returns, and the folder admits one process', async () => {
-  const { db, engine } = await open();
-  await migrate(db);
+async function newFolder() {
+  const dataDir = await newDataFolder();
+  onTestFinished(() => fs.rmSync(dataDir, { recursive: true }));
+  return dataDir;
+}
+
+const open = async (DATA_DIR?: string) => openDatabase(readConfig({ DATA_DIR: DATA_DIR ?? (await newFolder()) }), log);
+
+/** The same engine without its thread, where a spy can see what it does. */
+async function openHere() {
+  const dir = join(await newFolder(), 'database');
+  const engine = await engineOn(() => openPgliteBackend(dir));
+  return { engine, db: new Kysely<any>({ dialect: new PostgresDialect({ pool: engine.pool }) }) };
+}
+
+afterEach(() => void vi.restoreAllMocks());
+
+test('a commit reaches the disk before it returns', async () => {
+  const { db, engine } = await openHere();
+  await sql`create table notes (text text)`.execute(db);
   const fsync = vi.spyOn(fs, 'fsyncSync');
-  await db.insertInto('secrets').values({ name: 'a', value: 'b' }).execute();
+  await sql`insert into notes values ('a')`.execute(db);
   expect(fsync).toHaveBeenCalled();
-  await expect(open()).rejects.toThrow(/in use by another/);
+  await engine.close();
+});
+
+test('the folder admits one process, and a long statement leaves the calling thread free', async () => {
+  const folder = await newFolder();
+  const { db, engine } = await open(folder);
+  await expect(open(folder)).rejects.toThrow(/in use by another/);
+  let turns = 0;
+  const timer = setInterval(() => turns++, 1);
+  await sql`select count(*) from generate_series(1, 3000000)`.execute(db);
+  clearInterval(timer);
+  expect(turns).toBeGreaterThan(5);
   await engine.close();
 });
 
 test("the job queue's own statements skip the disk, and change nothing for the next caller, even when they fail", async () => {
-  const { db, engine } = await open();
+  const { db, engine } = await openHere();
   const fsync = vi.spyOn(fs, 'fsyncSync');
   const boss = engine.bossOptions.db!;
   await sql`create table books as select 0 as n`.execute(db);
@@ -67,7 +95,8 @@ test('every caller gets its own answer among failing statements and transactions
 });
 
 test('an engine that throws fails one query and not the process, and a closed one stays closed', async () => {
-  const { db, engine } = await open();
+  const { db, engine } = await openHere();
+  await sql`create table secrets as select 'a' as name`.execute(db);
   const secrets = () => db.selectFrom('secrets').select('name').execute();
   vi.spyOn(PGlite.prototype, 'execProtocolRawStream').mockRejectedValueOnce(new Error('out of bounds'));
   await expect(secrets()).rejects.toThrow('out of bounds');
@@ -93,6 +122,7 @@ test('an upload does not wait behind a crowd of guests, nor a guest behind an im
 
 test('every foreign key has an index, so that deleting an event takes time in step with its size', async () => {
   const { db, engine } = await open();
+  await migrate(db);
   const { rows } = await sql`
     select conrelid::regclass::text as "table", conname from pg_constraint
     where contype = 'f' and connamespace = 'public'::regnamespace
@@ -120,6 +150,8 @@ test('upkeep reuses the space of dead rows, gathers statistics and bounds the lo
 
 test('data from a newer release is refused untouched', async () => {
   const { db, engine } = await open();
+  await migrate(db);
+  await db.insertInto('secrets').values({ name: 'a', value: 'b' }).execute();
   await sql`insert into kysely_migration values ('999-future', '2099-01-01')`.execute(db);
   await expect(migrate(db)).rejects.toThrow(/newer release/);
   expect(await db.selectFrom('secrets').selectAll().execute()).toEqual([{ name: 'a', value: 'b' }]);

@@ -1,12 +1,14 @@
 import { execFileSync } from 'node:child_process';
-import { cpSync, mkdtempSync, rmSync, statfsSync, writeFileSync } from 'node:fs';
+import { cpSync, mkdtempSync, readdirSync, rmSync, statfsSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { setImmediate } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { readConfig } from '../../src/config';
 import { openDatabase } from '../../src/db/database';
 import { createLogger } from '../../src/log';
+import { openScratch } from '../../src/store/scratch';
 import { newDataFolder, sample, sha256, signUp, spawnServer, unique } from '../support';
 
 /** A real, small file system. Mounting it needs root, on Linux. */
@@ -48,6 +50,7 @@ test(
     expect((await owner.analysed(id)).map(({ uploadState }) => uploadState).sort()).toEqual(['queued', 'uploaded']);
 
     // Filled to the last byte by another program: the database itself now fails to grow.
+    rmSync(join(disk.mount, 'ballast'), { force: true });
     disk.fill(0);
     const created: string[] = [];
     await expect(async () => {
@@ -78,13 +81,44 @@ test('a database that could not write its log recovers in place once there is ro
   );
   await sql`create table kept as select 1 as n`.execute(db);
 
+  rmSync(join(disk.mount, 'ballast'));
   disk.fill(0);
   await expect(sql`select pg_logical_emit_message(true, 'x', repeat('x', 40000000))`.execute(db)).rejects.toMatchObject(
     { severity: 'PANIC' },
   );
-  await expect(sql`select 1`.execute(db)).rejects.toMatchObject({ status: 507 });
+  await expect(sql`select 1`.execute(db)).rejects.toMatchObject({ code: 'disk_full' });
 
   disk.free();
   expect((await sql`select n, pg_notify('test', 'back') from kept`.execute(db)).rows).toMatchObject([{ n: 1 }]);
   await expect.poll(() => heard).toEqual(['gap', 'back']);
+});
+
+test('a server on a disk with no byte left starts, and its owner can hide and delete', { timeout: 400_000 }, async () => {
+  const disk = await smallDisk();
+  const env = { DATA_DIR: disk.mount, VISION_THREADS: '1' };
+  let server = await spawnServer(env);
+  onTestFinished(async () => void (await server.stop('SIGKILL')));
+  const owner = await signUp(server.url);
+  const { id } = await owner.createEvent();
+  const photoId = await owner.upload(id, sample(1));
+  await owner.analysed(id);
+  await server.stop('SIGKILL');
+
+  disk.fill(0);
+  server = await spawnServer({ ...env, PORT: new URL(server.url).port });
+  expect(await owner.api('PATCH /photos/:id', { params: { id: photoId }, body: { hidden: true } })).toMatchObject({ hidden: true });
+  await owner.api('DELETE /events/:id', { params: { id } });
+  await expect.poll(() => readdirSync(join(disk.mount, 'media/events'))).toEqual([]);
+});
+
+test('writers at work together are not promised the same room', async () => {
+  const disk = await smallDisk();
+  const scratch = await openScratch(disk.mount);
+  onTestFinished(() => scratch.close());
+  // A tenth of this disk is its reserve, which leaves 25 MB.
+  disk.fill(0.1 * 300 * 2 ** 20 + 25e6);
+  const write = () => scratch.withRoom(10e6, () => setImmediate());
+  const outcomes = await Promise.allSettled([write(), write(), write()]);
+  expect(outcomes.map(({ status }) => status)).toEqual(['fulfilled', 'fulfilled', 'rejected']);
+  await write();
 });

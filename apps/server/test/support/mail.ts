@@ -7,10 +7,14 @@ import { until } from './account';
 /** A real SMTP server on loopback that keeps what it is sent. */
 export async function startMailServer() {
   const messages: { to: string; text: string }[] = [];
+  /** What happens to the next messages instead. */
+  const troubles: ('refuse' | 'hang')[] = [];
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
-    async onData(stream: any, { envelope }: any, done: () => void) {
+    async onData(stream: any, { envelope }: any, done: (error?: Error) => void) {
+      const trouble = troubles.shift();
+      if (trouble) return void stream.resume().once('end', () => trouble === 'refuse' && done(new Error('Try later')));
       messages.push({ to: envelope.rcptTo[0].address, text: (await PostalMime.parse(await buffer(stream))).text! });
       done();
     },
@@ -19,6 +23,7 @@ export async function startMailServer() {
   return {
     url: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
     messages,
+    troubles,
     linkFor: async (email: string) =>
       /http\S+/.exec((await until(() => messages.find(({ to }) => to === email)))!.text)![0],
     close: () => new Promise<void>((resolve) => smtp.close(resolve)),
