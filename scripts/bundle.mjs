@@ -32,7 +32,11 @@ export async function bundle() {
   const { dependencies } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'));
   await build({
     absWorkingDir: ROOT,
-    entryPoints: { main: 'apps/cli/src/main.ts', 'vision-worker': 'packages/vision/src/pool/worker.ts', 'pglite-worker': 'apps/server/src/db/pglite-worker.ts' },
+    entryPoints: {
+      main: 'apps/cli/src/main.ts',
+      'vision-worker': 'packages/vision/src/pool/worker.ts',
+      'pglite-worker': 'apps/server/src/db/pglite-worker.ts',
+    },
     outdir: DIST,
     outExtension: { '.js': '.mjs' },
     bundle: true,

@@ -4,7 +4,16 @@ import { hash } from '@node-rs/argon2';
 import { createApi } from '@gallery/contract';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { firstAccountLink, readConfig } from '../src';
-import { newDataFolder, PASSWORD, spawnCli, spawnServer, startTestServer, tinyJpeg, until, type TestServer } from './support';
+import {
+  newDataFolder,
+  PASSWORD,
+  spawnCli,
+  spawnServer,
+  startTestServer,
+  tinyJpeg,
+  until,
+  type TestServer,
+} from './support';
 import { startMailServer } from './support/mail';
 
 let server: TestServer;
@@ -212,12 +221,19 @@ describe('sign-up', () => {
     const reachable = await startTestServer({ PUBLIC_URL: 'https://photos.example.com' });
     onTestFinished(() => reachable.close());
     const join = (email: string, link?: string | null) =>
-      reachable.api('POST /auth/email', { body: { email, password: PASSWORD, create: true, invitation: link?.split('#').at(-1) } });
+      reachable.api('POST /auth/email', {
+        body: { email, password: PASSWORD, create: true, invitation: link?.split('#').at(-1) },
+      });
 
     await refused(join('visitor@example.com'), 403);
     await refused(join('visitor@example.com', 'a guess'), 403);
-    const [first, printedAgain] = [await firstAccountLink(reachable.context), await firstAccountLink(reachable.context)];
-    const race = await Promise.allSettled([first, first, printedAgain].map((link, n) => join(`owner${n}@example.com`, link)));
+    const [first, printedAgain] = [
+      await firstAccountLink(reachable.context),
+      await firstAccountLink(reachable.context),
+    ];
+    const race = await Promise.allSettled(
+      [first, first, printedAgain].map((link, n) => join(`owner${n}@example.com`, link)),
+    );
     const winners = race.flatMap((result) => (result.status === 'fulfilled' ? [result.value] : []));
     expect(winners).toHaveLength(1);
     expect(await firstAccountLink(reachable.context)).toBeNull();
@@ -228,7 +244,9 @@ describe('sign-up', () => {
     const second = await join('second@example.com', invited);
 
     const { invitation } = await createApi({ baseUrl: () => reachable.url, token: () => second.token })('DELETE /me');
-    await expect(reachable.api('POST /auth/refresh', { body: { refreshToken: second.refreshToken } })).rejects.toMatchObject({ code: 'account_deleted' });
+    await expect(
+      reachable.api('POST /auth/refresh', { body: { refreshToken: second.refreshToken } }),
+    ).rejects.toMatchObject({ code: 'account_deleted' });
     for (const link of [undefined, invited, first, printedAgain]) await refused(join('second@example.com', link), 403);
     await join('second@example.com', invitation);
 

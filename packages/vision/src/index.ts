@@ -3,6 +3,7 @@ export * from './clustering';
 export * from './culling';
 export * from './errors';
 export * from './faces';
+export * from './finished';
 export * from './image';
 export * from './pool/pool';
 export type { Watermark } from './watermark/burn';

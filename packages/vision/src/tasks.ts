@@ -2,6 +2,7 @@
 // Inputs and results cross threads, so they are plain data, and a Buffer arrives as a Uint8Array.
 export * from './analysis/tasks';
 export * from './faces/tasks';
+export * from './finished/tasks';
 export * from './image/tasks';
 export { previewEdit, renderEdit } from './retouch/tasks';
 export { prepareBrandImage } from './watermark/brand-image';

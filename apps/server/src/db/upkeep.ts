@@ -36,11 +36,11 @@ export function startUpkeep(db: Db, log: Logger, dataDir: string | null): () => 
       const everything = Date.now() > nextFullMs;
       if (everything) nextFullMs = Date.now() + VACUUM_ALL_MS;
       try {
- if (dataDir) trimBallast(dataDir);
- await tidy(db, { everything });
-} catch (err) {
- log.warn({ err }, 'database upkeep failed');
-}
+        if (dataDir) trimBallast(dataDir);
+        await tidy(db, { everything });
+      } catch (err) {
+        log.warn({ err }, 'database upkeep failed');
+      }
     }
   }
   const running = loop();

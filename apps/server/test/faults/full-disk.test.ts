@@ -93,23 +93,29 @@ test('a database that could not write its log recovers in place once there is ro
   await expect.poll(() => heard).toEqual(['gap', 'back']);
 });
 
-test('a server on a disk with no byte left starts, and its owner can hide and delete', { timeout: 400_000 }, async () => {
-  const disk = await smallDisk();
-  const env = { DATA_DIR: disk.mount, VISION_THREADS: '1' };
-  let server = await spawnServer(env);
-  onTestFinished(async () => void (await server.stop('SIGKILL')));
-  const owner = await signUp(server.url);
-  const { id } = await owner.createEvent();
-  const photoId = await owner.upload(id, sample(1));
-  await owner.analysed(id);
-  await server.stop('SIGKILL');
+test(
+  'a server on a disk with no byte left starts, and its owner can hide and delete',
+  { timeout: 400_000 },
+  async () => {
+    const disk = await smallDisk();
+    const env = { DATA_DIR: disk.mount, VISION_THREADS: '1' };
+    let server = await spawnServer(env);
+    onTestFinished(async () => void (await server.stop('SIGKILL')));
+    const owner = await signUp(server.url);
+    const { id } = await owner.createEvent();
+    const photoId = await owner.upload(id, sample(1));
+    await owner.analysed(id);
+    await server.stop('SIGKILL');
 
-  disk.fill(0);
-  server = await spawnServer({ ...env, PORT: new URL(server.url).port });
-  expect(await owner.api('PATCH /photos/:id', { params: { id: photoId }, body: { hidden: true } })).toMatchObject({ hidden: true });
-  await owner.api('DELETE /events/:id', { params: { id } });
-  await expect.poll(() => readdirSync(join(disk.mount, 'media/events'))).toEqual([]);
-});
+    disk.fill(0);
+    server = await spawnServer({ ...env, PORT: new URL(server.url).port });
+    expect(await owner.api('PATCH /photos/:id', { params: { id: photoId }, body: { hidden: true } })).toMatchObject({
+      hidden: true,
+    });
+    await owner.api('DELETE /events/:id', { params: { id } });
+    await expect.poll(() => readdirSync(join(disk.mount, 'media/events'))).toEqual([]);
+  },
+);
 
 test('writers at work together are not promised the same room', async () => {
   const disk = await smallDisk();

@@ -18,14 +18,17 @@ async function strictBucket({ keepsVersions = true, listingVersions = '' }) {
   const proxy = createServer(async (incoming, reply) => {
     const { method, headers, url = '' } = incoming;
     const body = await buffer(incoming);
-    const refuse = (status: number, code: string) => void reply.writeHead(status).end(`<Error><Code>${code}</Code></Error>`);
+    const refuse = (status: number, code: string) =>
+      void reply.writeHead(status).end(`<Error><Code>${code}</Code></Error>`);
     if (/[?&]delete/.test(url) && headers['content-md5'] !== createHash('md5').update(body).digest('base64')) {
       return refuse(400, 'MissingContentMD5');
     }
     if (/[?&]versions/.test(url) && listingVersions) {
       return refuse(listingVersions === 'AccessDenied' ? 403 : 501, listingVersions);
     }
-    request(endpoint + url, { method, headers }, (answer) => answer.pipe(reply.writeHead(answer.statusCode!, answer.headers))).end(body);
+    request(endpoint + url, { method, headers }, (answer) =>
+      answer.pipe(reply.writeHead(answer.statusCode!, answer.headers)),
+    ).end(body);
   });
   await once(proxy.listen(0, '127.0.0.1').unref(), 'listening');
   return {

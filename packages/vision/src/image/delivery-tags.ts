@@ -1,6 +1,6 @@
 import escapeXml from 'escape-html';
 import { DateTime } from 'luxon';
-import type { Exif } from 'sharp';
+import type { Exif, Sharp } from 'sharp';
 import { hasOffset } from './capture-time';
 import type { Credits, Marks } from './metadata';
 
@@ -14,7 +14,7 @@ const NAMESPACES = {
 };
 
 /** Phones' libraries file a picture by its EXIF date. */
-export function deliveryExif({ copyright, creators, cameraTime }: Credits): Exif {
+function deliveryExif({ copyright, creators, cameraTime }: Credits): Exif {
   const time = cameraTime && DateTime.fromISO(cameraTime, { zone: 'utc', setZone: true });
   return {
     IFD0: { ...(copyright && { Copyright: copyright }), ...(creators[0] && { Artist: creators.join('; ') }) },
@@ -29,7 +29,7 @@ export function deliveryExif({ copyright, creators, cameraTime }: Credits): Exif
 }
 
 /** EXIF text is ASCII, so XMP carries the credits too: it keeps © and every script. */
-export function deliveryXmp(credits: Credits, marks?: Marks): string {
+function deliveryXmp(credits: Credits, marks?: Marks): string {
   const tag = (name: string, xml: string, attributes = ''): string => xml && `<${name}${attributes}>${xml}</${name}>`;
   const text = (name: string, value?: string | number | null, attributes?: string): string =>
     tag(name, escapeXml(String(value ?? '')), attributes);
@@ -53,4 +53,10 @@ export function deliveryXmp(credits: Credits, marks?: Marks): string {
   const description = tag('rdf:Description', fields, ` rdf:about=""${declared.join('')}`);
   const rdf = tag('rdf:RDF', description, ' xmlns:rdf="http://www.w3.org/1999/02/22-rdf-syntax-ns#"');
   return tag('x:xmpmeta', rdf, ' xmlns:x="adobe:ns:meta/"');
+}
+
+/** Writes these in place of all that the source said about itself. */
+export function withTags(pipeline: Sharp, credits: Credits, marks?: Marks): Sharp {
+  const xmp = deliveryXmp(credits, marks);
+  return (xmp ? pipeline.withXmp(xmp) : pipeline).withExif(deliveryExif(credits));
 }

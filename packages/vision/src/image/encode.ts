@@ -1,6 +1,6 @@
 import { PREVIEW_EDGE } from '@gallery/contract/rules';
 import sharp, { type Sharp } from 'sharp';
-import { deliveryExif, deliveryXmp } from './delivery-tags';
+import { withTags } from './delivery-tags';
 import { withProfile } from './jpeg-segments';
 import type { Credits, Marks } from './metadata';
 import { decoding, fitWithin, toRgbImage, toSharp, type DecodeOptions } from './open';
@@ -55,9 +55,7 @@ export async function encodeDelivery(picture: Picture, options: DeliveryOptions)
   if (Object.values(credits).flat().some(Boolean) || marks?.rating || marks?.label || marks?.rejected) {
     // Writing EXIF from a file's pipeline would bring back the camera's unedited thumbnail; bare pixels have none.
     if (!('data' in picture)) pipeline = toSharp(await decoding(toRgbImage(pipeline.removeAlpha())));
-    const xmp = deliveryXmp(credits, marks);
-    pipeline.withExif(deliveryExif(credits));
-    if (xmp) pipeline.withXmp(xmp);
+    pipeline = withTags(pipeline, credits, marks);
   }
   // Optimised coding holds the whole image's coefficients in memory, to save a few percent.
   const jpeg = await decoding(pipeline.jpeg({ quality, optimiseCoding: false }).toBuffer());

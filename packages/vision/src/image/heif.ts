@@ -2,7 +2,9 @@ import { MAX_PIXELS } from '@gallery/contract/rules';
 import sharp, { type Sharp } from 'sharp';
 import { VisionError } from '../errors';
 import { codedProfile } from './colour-profiles';
+import { withTags } from './delivery-tags';
 import { withProfile } from './jpeg-segments';
+import type { PhotoMetadata } from './metadata';
 
 const PROFILE_BOXES = ['colrprof', 'colrrICC'];
 const COLOUR_CODES_BOX = 'colrnclx';
@@ -59,9 +61,9 @@ async function decodeHeif(heif: Buffer): Promise<{ data: Uint8ClampedArray; widt
   }
 }
 
-/** A JPEG of top quality carries bare upright pixels, with their profile, into the pipeline that every photo takes. */
-async function carried(pixels: Sharp, heif: Buffer): Promise<Buffer> {
-  const jpeg = await pixels
+/** A JPEG of top quality carries bare upright pixels, with their profile and credits, into the pipeline that every photo takes. */
+async function carried(pixels: Sharp, heif: Buffer, { credits, marks }: PhotoMetadata): Promise<Buffer> {
+  const jpeg = await withTags(pixels, credits, marks)
     .flatten({ background: 'white' })
     .jpeg({ quality: 100, chromaSubsampling: '4:4:4', optimiseCoding: false })
     .toBuffer();
@@ -70,13 +72,13 @@ async function carried(pixels: Sharp, heif: Buffer): Promise<Buffer> {
 }
 
 /** sharp's build has no HEVC decoder, so a WebAssembly one does it. */
-export async function heifToJpeg(heif: Buffer): Promise<Buffer> {
+export async function heifToJpeg(heif: Buffer, metadata: PhotoMetadata): Promise<Buffer> {
   if (isCutOff(heif)) throw new VisionError('undecodable');
   const { data, width, height } = await decodeHeif(heif);
-  return carried(sharp(data, { raw: { width, height, channels: 4 } }), heif);
+  return carried(sharp(data, { raw: { width, height, channels: 4 } }), heif, metadata);
 }
 
 /** sharp decodes it, but takes no notice of a colour space that is named by code, as HDR and most wide gamuts are. */
-export function avifToJpeg(avif: Buffer): Promise<Buffer> {
-  return carried(sharp(avif, { ignoreIcc: true, limitInputPixels: MAX_PIXELS }).toColourspace('srgb'), avif);
+export function avifToJpeg(avif: Buffer, metadata: PhotoMetadata): Promise<Buffer> {
+  return carried(sharp(avif, { ignoreIcc: true, limitInputPixels: MAX_PIXELS }).toColourspace('srgb'), avif, metadata);
 }

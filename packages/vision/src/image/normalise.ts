@@ -49,8 +49,8 @@ async function completed(jpeg: Buffer): Promise<Buffer> {
 export async function normalise(file: Buffer, kind: FileKind, metadata: PhotoMetadata): Promise<Normalised> {
   let bytes = file;
   if (kind === 'raw') bytes = rawPreview(file, metadata.orientation);
-  if (kind === 'heif') bytes = await heifToJpeg(file);
-  if (kind === 'avif') bytes = await avifToJpeg(file);
+  if (kind === 'heif') bytes = await heifToJpeg(file, metadata);
+  if (kind === 'avif') bytes = await avifToJpeg(file, metadata);
   const header = await readHeader(bytes);
   if (kind === 'jpeg' && lacksEndMarker(file)) bytes = await completed(file);
   if (header.icc) {
