@@ -3,11 +3,17 @@ import { ApiError } from '@gallery/contract/client';
 /** Trying again cannot help. */
 export class RefusedError extends Error {}
 
+export class EventGoneError extends RefusedError {
+  constructor() {
+    super('Its event has been deleted.');
+  }
+}
+
 export type Failure = { kind: 'refused' | 'passing'; message: string } | { kind: 'session-expired' | 'server-busy' };
 
 const UNAUTHORISED = 401;
 const TOO_MANY_REQUESTS = 429;
-/** A bad request, a deleted event, a file that is too large, and one that is no photo. */
+/** A bad request, a file that is gone, one that is too large, and one that is no photo. */
 const FINAL_STATUSES = [400, 404, 413, 415];
 
 /** A proxy or a Wi-Fi sign-in page answers with the same statuses, and says nothing about the file. */

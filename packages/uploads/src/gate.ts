@@ -20,7 +20,11 @@ export class Gate {
   ) {}
 
   get isOpen(): boolean {
-    return this.reasons.size === 0 && !this.closed.signal.aborted;
+    return this.reasons.size === Number(this.originalsWait) && !this.closed.signal.aborted;
+  }
+
+  get originalsWait(): boolean {
+    return this.reasons.has('previews-only');
   }
 
   holds(): Hold[] {

@@ -1,5 +1,7 @@
 export { type Clock, systemClock } from '@gallery/contract/clock';
 export { type QueueOptions, UploadQueue } from './queue';
+export { encodeWithinBudget, fitPreview } from './preview/budget';
+export { makePreview, type Shrink } from './preview/make';
 export * from './screening';
 export * from './summary';
 export type * from './types';

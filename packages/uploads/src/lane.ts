@@ -1,36 +1,39 @@
 import { kindOfName } from '@gallery/contract/rules';
 import type { UploadItem } from './types';
 
-/** A waiting line with a limit on how many run at once. RAW files go last, since guests are waiting for the JPEGs. */
+/** A waiting line. An item keeps its place while it runs, until it is dropped. */
 export class Lane {
-  private readonly pictures = new Set<string>();
-  private readonly raws = new Set<string>();
+  /** The urgent, then pictures, then RAW files, since guests are waiting for the JPEGs. */
+  private readonly ranks = [new Set<string>(), new Set<string>(), new Set<string>(), new Set<string>()];
   readonly running = new Map<string, AbortController>();
 
-  constructor(private readonly width: number) {}
-
-  push({ id, name }: UploadItem): void {
-    (kindOfName(name) === 'raw' ? this.raws : this.pictures).add(id);
+  get size(): number {
+    return this.ranks.reduce((sum, rank) => sum + rank.size, 0);
   }
 
-  /** Takes the first in line that may start, if there is room for one. */
-  take(mayStart: (id: string) => boolean = () => true): { id: string; signal: AbortSignal } | null {
-    if (this.running.size >= this.width) return null;
-    for (const line of [this.pictures, this.raws]) {
-      for (const id of line) {
-        if (this.running.has(id) || !mayStart(id)) continue;
-        const controller = new AbortController();
-        line.delete(id);
-        this.running.set(id, controller);
-        return { id, signal: controller.signal };
-      }
-    }
+  push({ id, name }: UploadItem, isUrgent = false): void {
+    this.leave(id);
+    this.ranks[(isUrgent ? 0 : 2) + Number(kindOfName(name) === 'raw')]!.add(id);
+  }
+
+  /** The first in line that is not running and may start. */
+  next(mayStart: (id: string) => boolean = () => true): string | null {
+    for (const rank of this.ranks) for (const id of rank) if (!this.running.has(id) && mayStart(id)) return id;
     return null;
   }
 
+  start(id: string): AbortSignal {
+    const controller = new AbortController();
+    this.running.set(id, controller);
+    return controller.signal;
+  }
+
+  leave(id: string): void {
+    for (const rank of this.ranks) rank.delete(id);
+  }
+
   drop(id: string): void {
-    this.pictures.delete(id);
-    this.raws.delete(id);
+    this.leave(id);
     this.running.get(id)?.abort();
   }
 

@@ -2,7 +2,8 @@ import type { Api } from '@gallery/contract/client';
 import { type Clock, systemClock } from '@gallery/contract/clock';
 import { Gate } from './gate';
 import { Ledger } from './ledger';
-import { Pace } from './pace';
+import { Link } from './link';
+import type { Shrink } from './preview/make';
 import { Scheduler } from './scheduler';
 import { isUnfinished } from './summary';
 import type { DraftFile, FileStore, Hold, Journal, QueueEvent } from './types';
@@ -14,6 +15,8 @@ export interface QueueOptions {
   files: FileStore;
   journal: Journal;
   send: Send;
+  /** Without it, no previews are sent. */
+  shrink?: Shrink;
   /** Makes a UUID. */
   newId: () => string;
   clock?: Clock;
@@ -23,6 +26,7 @@ export interface QueueOptions {
 
 const MAX_NAME_LENGTH = 255;
 const LAST_DATE_MS = Date.UTC(9999, 0);
+const AFRESH = { state: 'queued', attempts: 0, error: null, retryAt: null, eventGone: false } as const;
 
 /** The server would refuse these names, and a shot must not fail for its name. The end holds the extension. */
 function storableName(name: string): string {
@@ -38,23 +42,21 @@ function storableName(name: string): string {
 export class UploadQueue {
   private readonly clock: Clock;
   private readonly ledger: Ledger;
-  private readonly pace: Pace;
+  private readonly link: Link;
   private readonly gate: Gate;
   private readonly scheduler: Scheduler;
-  private suspendable = false;
   private unwatch: (() => void) | undefined;
 
   constructor(private readonly options: QueueOptions) {
-    const { api, files, journal, send, clock = systemClock, lingerMs = 0 } = options;
+    const { api, files, journal, send, shrink, clock = systemClock, lingerMs = 0 } = options;
     const ledger = (this.ledger = new Ledger(journal));
-    const pace = (this.pace = new Pace(clock));
+    const link = (this.link = new Link(clock));
     this.clock = clock;
     this.gate = new Gate(api, clock, () => {
       ledger.emit({ type: 'holds', holds: this.gate.holds() });
       this.scheduler.pump();
     });
-    const wholeFiles = (): boolean => this.suspendable;
-    this.scheduler = new Scheduler({ api, files, send, clock, ledger, pace, wholeFiles }, this.gate, lingerMs);
+    this.scheduler = new Scheduler({ api, files, send, clock, ledger, link }, this.gate, { lingerMs, shrink });
   }
 
   /** Takes up whatever an earlier run left unfinished. */
@@ -99,7 +101,7 @@ export class UploadQueue {
   }
 
   bytesPerSecond(): number {
-    return this.pace.bytesPerSecond();
+    return this.link.bytesPerSecond();
   }
 
   subscribe(listener: (event: QueueEvent) => void): () => void {
@@ -122,9 +124,10 @@ export class UploadQueue {
     }
   }
 
-  hold(reason: 'paused' | 'mobile-data' | 'other-tab' | 'signed-out', on: boolean): void {
+  hold(reason: 'paused' | 'previews-only' | 'mobile-data' | 'other-tab' | 'signed-out', on: boolean): void {
+    const begins = on && !this.holds().includes(reason);
     this.gate.set(reason, on);
-    if (on) this.scheduler.interrupt();
+    if (begins) this.scheduler.interrupt();
   }
 
   /** Call when the network has changed, to learn at once whether the server answers. */
@@ -134,8 +137,8 @@ export class UploadQueue {
 
   /** iOS carries on only with requests that began before it suspends the app, so each must then be a whole file. */
   setSuspendable(suspendable: boolean): void {
-    const began = suspendable && !this.suspendable;
-    this.suspendable = suspendable;
+    const began = suspendable && !this.scheduler.wholeFiles;
+    this.scheduler.wholeFiles = suspendable;
     if (began) this.scheduler.interrupt();
   }
 
@@ -143,7 +146,13 @@ export class UploadQueue {
   retry(id: string): void {
     const item = this.ledger.get(id);
     if (!item || (item.state !== 'failed' && item.retryAt === null)) return;
-    this.scheduler.schedule(this.ledger.save(id, { state: 'queued', attempts: 0, error: null, retryAt: null })!);
+    this.scheduler.schedule(this.ledger.save(id, AFRESH)!);
+  }
+
+  /** Sends a file that is not safe to another event instead. */
+  move(id: string, eventId: string): void {
+    if ((this.ledger.get(id)?.state ?? 'uploaded') === 'uploaded') return;
+    this.scheduler.schedule(this.ledger.save(id, { ...AFRESH, eventId, photoId: null, live: false, sentBytes: 0 })!);
   }
 
   retryAll(): void {

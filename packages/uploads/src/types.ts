@@ -31,15 +31,17 @@ export interface UploadItem extends UploadRecord {
   retryAt: number | null;
 }
 
-/** A reason why nothing is being sent. No attempts are used meanwhile. */
+/** A reason why nothing, or with `previews-only` no original, is being sent. No attempts are used meanwhile. */
 export type Hold =
-  'paused' | 'mobile-data' | 'other-tab' | 'signed-out' | 'offline' | 'session-expired' | 'server-busy';
+  'paused' | 'previews-only' | 'mobile-data' | 'other-tab' | 'signed-out' | 'offline' | 'session-expired' | 'server-busy';
 
 export type QueueEvent =
   | { type: 'changed'; item: UploadItem }
   | { type: 'removed'; id: string }
   | { type: 'holds'; holds: Hold[] }
   | { type: 'announced'; photo: Photo }
+  /** Its preview has arrived. */
+  | { type: 'live'; item: UploadItem }
   /** `known` is set when the event held these bytes already, so that nothing was sent. */
   | { type: 'uploaded'; item: UploadItem; known: Photo | null }
   | { type: 'failed'; item: UploadItem };
@@ -60,6 +62,8 @@ export interface FileStore {
   create(id: string): Promise<FileWriter>;
   /** Null when the file is gone. */
   size(id: string): Promise<number | null>;
+  /** The first bytes, or all if there are fewer. */
+  readStart(id: string, length: number): Promise<Uint8Array>;
   sha256(id: string): Promise<string>;
   remove(id: string): Promise<void>;
   /** Null where the platform does not tell. */
@@ -85,6 +89,8 @@ export interface SendRequest {
   start: number;
   /** Exclusive. */
   end: number;
+  /** A preview, to be sent in place of the file. */
+  bytes?: Uint8Array;
   signal: AbortSignal;
   onProgress(bytesOfThisRequest: number): void;
 }

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import { mkdir, open, readdir, readFile, rename, rm, stat, statfs } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import type { FileStore, FileWriter, Journal, UploadRecord } from '../types';
 
@@ -60,6 +61,7 @@ export async function openFolder(folder: string): Promise<{ files: FileStore; jo
   const files: FileStore = {
     create: (id) => createDurably(at(id)),
     size: (id) => stat(at(id)).then(({ size }) => size, orNullIfMissing),
+    readStart: (id, length) => buffer(createReadStream(at(id), { end: length - 1, highWaterMark: 1024 ** 2 })),
     async sha256(id) {
       const hash = createHash('sha256');
       await pipeline(createReadStream(at(id), { highWaterMark: 1024 ** 2 }), hash);
