@@ -26,6 +26,7 @@ export interface QueueOptions {
 
 const MAX_NAME_LENGTH = 255;
 const LAST_DATE_MS = Date.UTC(9999, 0);
+const DRAFT_LASTS_MS = 10 * 60_000;
 const AFRESH = { state: 'queued', attempts: 0, error: null, retryAt: null, eventGone: false } as const;
 
 /** The server would refuse these names, and a shot must not fail for its name. The end holds the extension. */
@@ -61,10 +62,15 @@ export class UploadQueue {
 
   /** Takes up whatever an earlier run left unfinished. */
   async start(): Promise<void> {
-    const { journal } = this.options;
+    const { journal, files } = this.options;
     this.unwatch = journal.watch?.((id, record) => this.mirror(id, record));
     const records = (await journal.load()).sort((a, b) => a.queuedAt - b.queuedAt);
-    for (const record of records) if (!this.ledger.get(record.id)) this.scheduler.schedule(this.ledger.adopt(record));
+    for (const record of records) {
+      if (record.isDraft && (await files.size(record.id)) === null) {
+        // It was never saved, so its source still has it. A young one may be another tab's work in hand.
+        if (this.clock.now() - record.queuedAt > DRAFT_LASTS_MS) await journal.remove(record.id);
+      } else if (!this.ledger.get(record.id)) this.scheduler.schedule(this.ledger.adopt(record));
+    }
   }
 
   /** Stops sending. Unfinished files stay on disk for the next start, and so do shots that are committed later. */
@@ -96,6 +102,10 @@ export class UploadQueue {
     return this.ledger.all();
   }
 
+  item(id: string): UploadItem | undefined {
+    return this.ledger.get(id);
+  }
+
   holds(): Hold[] {
     return this.gate.holds();
   }
@@ -124,7 +134,7 @@ export class UploadQueue {
     }
   }
 
-  hold(reason: 'paused' | 'previews-only' | 'mobile-data' | 'other-tab' | 'signed-out', on: boolean): void {
+  hold(reason: 'paused' | 'previews-only' | 'mobile-data' | 'other-tab' | 'signed-out' | 'key-ended', on: boolean): void {
     const begins = on && !this.holds().includes(reason);
     this.gate.set(reason, on);
     if (begins) this.scheduler.interrupt();
@@ -156,7 +166,7 @@ export class UploadQueue {
   }
 
   retryAll(): void {
-    for (const { id } of this.items()) this.retry(id);
+    for (const { id, eventGone } of this.items()) if (!eventGone) this.retry(id);
   }
 
   /** Deletes the local file whether or not it is safe. Only the user may decide this. */
@@ -184,14 +194,14 @@ export class UploadQueue {
     };
     try {
       if (record.byteSize === 0) throw new Error(`${record.name} is empty.`);
-      await journal.put(record);
+      await journal.put({ ...record, isDraft: true });
       await file.commit();
     } catch (error) {
       await Promise.allSettled([file.discard(), journal.remove(id)]);
       throw error;
     }
-    journal.share?.(record);
-    const item = this.ledger.adopt(record);
+    this.ledger.adopt(record);
+    const item = this.ledger.save(id, {})!;
     this.scheduler.schedule(item);
     return item;
   }

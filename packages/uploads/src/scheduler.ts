@@ -14,7 +14,7 @@ const PARALLEL_ANNOUNCEMENTS = 2;
 const TICKET_FRESH_MS = 2000;
 /** Where a preview takes longer than this, it gets the link to itself, from the moment that it is begun. */
 const SLOW_PREVIEW_MS = 400;
-const REVIEW_MS = 100;
+const REVIEW_MS = 250;
 /** The server keeps each piece apart until the last. */
 const MAX_PIECES = 1000;
 
@@ -148,7 +148,10 @@ export class Scheduler {
     if (!this.hasFreeSlot) return false;
     // Two copies of the same bytes share one upload on the server, and would only get in each other's way.
     const running = [...this.sending.running.keys()].map((id) => ledger.get(id)?.sha256);
-    const id = this.sending.next((candidate) => !running.includes(this.item(candidate).sha256));
+    const id = this.sending.next((candidate) => {
+      const waiting = this.item(candidate);
+      return !running.includes(waiting.sha256) && (!this.gate.originalsWait || isOwnPreview(waiting));
+    });
     if (!id) return false;
     const item = this.item(id);
     const piece = Math.max(link.pieceBytes(this.sending.size), Math.ceil(item.byteSize / MAX_PIECES));
@@ -157,7 +160,7 @@ export class Scheduler {
     const ticket = this.tickets.get(id)!;
     const isFresh = ticket.isUsed || clock.now() - ticket.issuedAt < TICKET_FRESH_MS;
     const isTwinOfSent = this.sent.delete(identityOf(item));
-    const size = this.wholeFiles ? 'whole' : isOwnPreview(item) ? Math.max(piece, item.byteSize) : piece;
+    const size = this.wholeFiles ? 'whole' : isOwnPreview(item) && item.attempts === 0 ? Math.max(piece, item.byteSize) : piece;
     this.showYielded(id);
     return this.run(this.sending, id, async (signal) => {
       const current = isFresh && !isTwinOfSent ? ticket : await announce(this.parts, id, signal);
@@ -169,7 +172,6 @@ export class Scheduler {
 
   private originalsMayGo(piece: number): boolean {
     const { link } = this.parts;
-    if (this.gate.originalsWait) return false;
     if (this.wholeFiles) return true;
     const unsent = [...this.previews.ready.keys()].some((id) => !this.previewing.running.has(id));
     if (this.isLinkSlow && (this.previews.isMaking || unsent || link.carriesPreview())) return false;

@@ -21,6 +21,8 @@ export interface UploadRecord extends Required<Shot> {
   live?: boolean;
   /** It failed because its event was deleted, and can be moved to another. */
   eventGone?: boolean;
+  /** Set only until the file has been committed, and so before anyone was told that it is saved. */
+  isDraft?: boolean;
   /** Failed tries that count towards giving up. */
   attempts: number;
   error: string | null;
@@ -33,7 +35,7 @@ export interface UploadItem extends UploadRecord {
 
 /** A reason why nothing, or with `previews-only` no original, is being sent. No attempts are used meanwhile. */
 export type Hold =
-  'paused' | 'previews-only' | 'mobile-data' | 'other-tab' | 'signed-out' | 'offline' | 'session-expired' | 'server-busy';
+  'paused' | 'previews-only' | 'mobile-data' | 'other-tab' | 'signed-out' | 'key-ended' | 'offline' | 'session-expired' | 'server-busy';
 
 export type QueueEvent =
   | { type: 'changed'; item: UploadItem }

@@ -1,2 +1,2 @@
-export { useUnsafeCount, useUploadQueue } from './hooks/use-upload-queue';
-export { beginShot, discardUploads } from './services/queue';
+export { runUploads, useUnsafeCount, useUploadQueue } from './hooks/use-upload-queue';
+export { apiOfEvent, beginShot, discardUploads } from './services/queue';

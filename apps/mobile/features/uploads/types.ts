@@ -1,11 +1,11 @@
-import type { DraftFile, FileStore, Journal, Send } from '@gallery/uploads';
+import type { DraftFile, FileStore, Journal, Send, Shrink } from '@gallery/uploads';
 
 /** A file that the user picked or dropped. */
 export interface PickedFile {
   name: string;
   byteSize: number;
   modifiedAt?: number;
-  /** A `file:` URI of the picker's temporary copy on a phone; the file itself in a browser. */
+  /** A `content:` or `file:` URI on a phone; the file itself in a browser. */
   source: string | Blob;
 }
 
@@ -14,6 +14,7 @@ export interface UploadStorage {
   files: FileStore;
   journal: Journal;
   send: Send;
+  shrink: Shrink;
   readStart(file: PickedFile, length: number): Promise<Uint8Array>;
   copyIn(id: string, file: PickedFile): Promise<DraftFile>;
   /** Something that an image view can show; null when the file is gone. */

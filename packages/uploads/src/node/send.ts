@@ -17,7 +17,7 @@ export function sendFromFolder(folder: string, serverUrl: string): Send {
         headers: { ...headers, 'content-length': end - start },
         signal,
       });
-      const body = bytes
+      const body: Readable = bytes
         ? Readable.from([bytes])
         : createReadStream(join(folder, fileId), { start, end: end - 1, highWaterMark: 256 * 1024 });
       let sent = 0;

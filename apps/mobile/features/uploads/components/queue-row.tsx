@@ -9,7 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, IconButton, ProgressBar, Text } from '@/components/ui';
 import { describeUpload } from '../describe';
 import { useLocalPicture } from '../hooks/use-local-picture';
-import { currentUploads } from '../services/queue';
+import { uploadsOfItem } from '../services/queue';
 import { removeUploads } from '../services/removal';
 import { useUploads } from '../stores/upload-store';
 
@@ -42,8 +42,8 @@ export const QueueRow = memo(function QueueRow({ item, otherEvent }: QueueRowPro
           {state === 'uploading' && <ProgressBar className="mt-1" label={name} value={sentBytes / item.byteSize} />}
         </View>
         <View className="flex-row">
-          {(failed || item.retryAt !== null) && (
-            <IconButton label={`Retry ${name}`} icon={RotateCw} onPress={() => currentUploads()?.queue.retry(id)} />
+          {(failed || item.retryAt !== null) && !item.eventGone && (
+            <IconButton label={`Retry ${name}`} icon={RotateCw} onPress={() => uploadsOfItem(id)?.queue.retry(id)} />
           )}
           <IconButton label={`Remove ${name}`} icon={X} color="muted" onPress={() => void removeUploads([item])} />
         </View>

@@ -9,23 +9,29 @@ import { useEvents } from '@/features/events/hooks/use-events';
 import { formatBytes, plural } from '@/utils/format';
 import { useQueueSummary } from '../hooks/use-queue-summary';
 import { HAS_MOBILE_DATA_SWITCH } from '../services/device';
-import { currentUploads } from '../services/queue';
+import { retryAll } from '../services/queue';
 import { removeUploads } from '../services/removal';
 import { useUploads, useUploadSettings } from '../stores/upload-store';
+import { StrandedShots } from './move-shots';
 import { QueueRow } from './queue-row';
 
 const ROWS_AT_A_TIME = 30;
 const ROW_ORDER = ['failed', 'uploading', 'queued'] as const;
 
-function Overview(): ReactElement {
-  const { waiting, failed, bytesLeft, held, timeLeft, bytesPerSecond } = useQueueSummary();
-  const { paused, mobileData } = useUploadSettings();
+export function QueueOverview(): ReactElement {
+  const { waiting, live, failed, bytesLeft, held, timeLeft, bytesPerSecond } = useQueueSummary();
+  const { paused, mobileData, originalsOnWifi } = useUploadSettings();
   const pace = held ?? (timeLeft ? `${formatBytes(bytesPerSecond)}/s · ${timeLeft}` : 'Uploading');
   return (
     <View className="gap-3">
       {waiting > 0 && (
         <View>
           <Text variant="strong">{`${plural(waiting, 'file')} to go · ${formatBytes(bytesLeft)}`}</Text>
+          {live > 0 && (
+            <Text variant="caption">
+              {`${live === waiting ? 'All' : live.toLocaleString('en')} live as previews. A shot is safe once its original has arrived.`}
+            </Text>
+          )}
           <Text variant="caption" tone={held ? 'warning' : 'muted'} className="tabular-nums">
             {pace}
           </Text>
@@ -44,7 +50,7 @@ function Overview(): ReactElement {
             className="flex-1"
             icon={RotateCw}
             label="Retry all"
-            onPress={() => currentUploads()?.queue.retryAll()}
+            onPress={retryAll}
           />
         )}
       </View>
@@ -55,13 +61,26 @@ function Overview(): ReactElement {
           onChange={(value) => useUploadSettings.setState({ mobileData: value })}
         />
       )}
+      {HAS_MOBILE_DATA_SWITCH && mobileData && (
+        <Switch
+          label="Originals on Wi-Fi only"
+          hint="Guests still get each shot at once, as a preview."
+          value={originalsOnWifi}
+          onChange={(value) => useUploadSettings.setState({ originalsOnWifi: value })}
+        />
+      )}
     </View>
   );
 }
 
-function Files({ eventId }: { eventId: string }): ReactElement {
+interface FilesProps {
+  eventId: string;
+  /** For naming the files of other events. */
+  events?: readonly { id: string; name: string }[];
+}
+
+export function QueueFiles({ eventId, events }: FilesProps): ReactElement {
   const items = useUploads((state) => state.items);
-  const events = useEvents().data;
   const [limit, setLimit] = useState(ROWS_AT_A_TIME);
   const rows = useMemo(() => ROW_ORDER.flatMap((state) => items.filter((item) => item.state === state)), [items]);
   const nameOf = (id: string): string | undefined =>
@@ -104,15 +123,17 @@ interface QueueSheetProps {
 }
 
 export function QueueSheet({ eventId, elsewhere, open, onClose }: QueueSheetProps): ReactElement {
+  const events = useEvents().data;
   return (
     <Sheet open={open} onClose={onClose} title="Upload queue">
-      <Overview />
+      <QueueOverview />
+      <StrandedShots />
       {elsewhere > 0 && (
         <Notice
           message={`${plural(elsewhere, 'shot')} still to come from another device. If it is not uploading, import the same files here.`}
         />
       )}
-      <Files eventId={eventId} />
+      <QueueFiles eventId={eventId} events={events} />
     </Sheet>
   );
 }

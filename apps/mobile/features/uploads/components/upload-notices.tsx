@@ -1,11 +1,14 @@
+import type { Photo } from '@gallery/contract';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileX from 'lucide-react-native/icons/file-x';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Button, Notice, ProgressBar, Sheet, Text } from '@/components/ui';
 import { formatBytes, plural } from '@/utils/format';
+import { describeOutcome } from '../import-outcome';
 import { LOW_STORAGE_BYTES } from '../services/device';
-import { stopImport } from '../services/importer';
+import { noticeAbandonedImport, stopImport } from '../services/importer';
 import { NO_IMPORT, updateImport, useImports } from '../stores/import-store';
 import { useUploads } from '../stores/upload-store';
 import type { SkippedFile } from '../types';
@@ -26,13 +29,21 @@ function SkippedList({ skipped }: { skipped: readonly SkippedFile[] }): ReactEle
   ));
 }
 
-/** Low storage, an import's progress, and the files that it skipped. */
-export function UploadNotices({ eventId }: { eventId: string }): ReactElement {
-  const { total, done, waitingForRoom, skipped } = useImports((imports) => imports[eventId] ?? NO_IMPORT);
+interface UploadNoticesProps {
+  eventId: string;
+  /** The event's photos by id, from which an import's outcome is told. */
+  photos?: ReadonlyMap<string, Photo>;
+}
+
+/** Low storage, and an import's progress, its outcome and the files that it skipped. */
+export function UploadNotices({ eventId, photos }: UploadNoticesProps): ReactElement {
+  const { total, done, waitingForRoom, skipped, arrivals, abandoned } = useImports((imports) => imports[eventId] ?? NO_IMPORT);
   const littleLeft = useUploads(({ freeBytes }) =>
     freeBytes !== null && freeBytes < LOW_STORAGE_BYTES ? formatBytes(freeBytes) : null,
   );
   const [listing, setListing] = useState(false);
+  const outcome = useMemo(() => photos && describeOutcome(arrivals, photos), [arrivals, photos]);
+  useEffect(() => void noticeAbandonedImport(eventId).catch(() => {}), [eventId]);
 
   function dismiss(): void {
     setListing(false);
@@ -59,6 +70,23 @@ export function UploadNotices({ eventId }: { eventId: string }): ReactElement {
           </View>
           <Button variant="ghost" label="Stop" onPress={() => stopImport(eventId)} />
         </View>
+      )}
+      {abandoned && (
+        <Notice
+          className="mx-5 mb-2"
+          tone="warning"
+          message={`An import was cut short, with ${abandoned.left.toLocaleString('en')} of ${plural(abandoned.total, 'file')} left. Import them all again: those already here are skipped.`}
+          action={{ label: 'Dismiss', onPress: () => stopImport(eventId) }}
+        />
+      )}
+      {outcome && (
+        <Notice
+          className="mx-5 mb-2"
+          tone="success"
+          icon={CircleCheck}
+          message={outcome}
+          action={{ label: 'Dismiss', onPress: () => updateImport(eventId, () => ({ arrivals: [] })) }}
+        />
       )}
       {skipped.length > 0 && (
         <Notice

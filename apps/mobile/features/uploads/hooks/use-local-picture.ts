@@ -1,14 +1,14 @@
 import { kindOfName } from '@gallery/contract/rules';
 import type { UploadItem } from '@gallery/uploads';
 import { useEffect, useState } from 'react';
-import { currentUploads } from '../services/queue';
+import { uploadsOfItem } from '../services/queue';
 
 /** A picture made from a shot's local file, if it has one that this device can show. */
 export function useLocalPicture(uploads: readonly UploadItem[], size: 'tile' | 'full'): string | null {
   const id = uploads.find((item) => kindOfName(item.name) !== 'raw')?.id;
   const [found, setFound] = useState<{ id: string; uri: string | null } | null>(null);
   useEffect(() => {
-    const storage = currentUploads()?.storage;
+    const storage = id && uploadsOfItem(id)?.storage;
     if (!id || !storage) return;
     const leaving = new AbortController();
     (size === 'tile' ? storage.thumbnailOf(id, leaving.signal) : storage.uriOf(id)).then(

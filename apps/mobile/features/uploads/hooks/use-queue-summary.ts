@@ -4,7 +4,7 @@ import { describeHolds, describeTimeLeft } from '../describe';
 import { useUploads } from '../stores/upload-store';
 
 interface QueueStatus extends QueueSummary {
-  /** Why nothing is being sent. */
+  /** Why originals are not being sent. */
   held: string | null;
   timeLeft: string | null;
   bytesPerSecond: number;
@@ -14,7 +14,7 @@ interface QueueStatus extends QueueSummary {
 export function useQueueSummary(): QueueStatus {
   const { items, sent, holds, bytesPerSecond } = useUploads();
   const summary = useMemo(
-    () => summarise(items.map((item) => (item.state === 'uploading' ? { ...item, sentBytes: 0 } : item))),
+    () => summarise(items.map((item) => (item.sentBytes > 0 ? { ...item, sentBytes: 0 } : item))),
     [items],
   );
   const bytesLeft = summary.bytesLeft - Object.values(sent).reduce((sum, bytes) => sum + bytes, 0);

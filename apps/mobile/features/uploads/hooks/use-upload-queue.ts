@@ -7,7 +7,7 @@ import { haptics } from '@/services/haptics';
 import { notifier } from '@/services/notifier';
 import { useSession } from '@/services/session';
 import { type DeviceState, watchDevice } from '../services/device';
-import { uploadsOf } from '../services/queue';
+import { type Uploads, uploadsOf } from '../services/queue';
 import { mirrorQueue } from '../services/queue-mirror';
 import { useUploads, useUploadSettings } from '../stores/upload-store';
 
@@ -18,10 +18,11 @@ function followDeviceAndSettings(queue: UploadQueue): () => void {
   let device: Partial<DeviceState> = {};
 
   function apply(): void {
-    const { paused, mobileData } = useUploadSettings.getState();
+    const { paused, mobileData, originalsOnWifi } = useUploadSettings.getState();
     const isKnown = useUploadSettings.persist.hasHydrated() && device.onMobileData !== undefined;
     queue.hold('paused', paused);
     queue.hold('mobile-data', !mobileData && Boolean(device.onMobileData));
+    queue.hold('previews-only', originalsOnWifi && Boolean(device.onMobileData));
     queue.hold('other-tab', Boolean(device.standingBy));
     queue.setSuspendable(Boolean(device.suspendable));
     if (isKnown) queue.hold('signed-out', false);
@@ -78,24 +79,25 @@ function stayAliveWhileWaiting(): () => void {
   };
 }
 
+/** Lets a queue send, and shows it, until the returned function is called. */
+export function runUploads(uploads: Uploads): () => void {
+  uploads.started.catch(() => toast.error("This device's upload queue could not be read. Restart the app."));
+  const stops = [
+    stayAliveWhileWaiting(),
+    mirrorQueue(uploads),
+    followDeviceAndSettings(uploads.queue),
+    reportFailures(uploads.queue),
+  ];
+  return () => {
+    uploads.queue.hold('signed-out', true);
+    stops.forEach((stop) => stop());
+  };
+}
+
 /** Runs the signed-in account's queue. */
 export function useUploadQueue(): void {
   const userId = useSession((state) => state.userId);
-  useEffect(() => {
-    if (!userId) return;
-    const uploads = uploadsOf(userId);
-    uploads.started.catch(() => toast.error("This device's upload queue could not be read. Restart the app."));
-    const stops = [
-      stayAliveWhileWaiting(),
-      mirrorQueue(uploads),
-      followDeviceAndSettings(uploads.queue),
-      reportFailures(uploads.queue),
-    ];
-    return () => {
-      uploads.queue.hold('signed-out', true);
-      stops.forEach((stop) => stop());
-    };
-  }, [userId]);
+  useEffect(() => (userId ? runUploads(uploadsOf(userId)) : undefined), [userId]);
 }
 
 /** Files on this device that the server has not confirmed: of one event, or of the whole account. */

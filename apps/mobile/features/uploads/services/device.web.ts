@@ -1,5 +1,6 @@
 import type { DeviceState } from './device';
 
+const thisTab = String(Math.random());
 const SENDER_KEY = 'uploads:sending-tab';
 const CLAIM_EVERY_MS = 2000;
 const CLAIM_LAPSES_MS = 6000;
@@ -15,7 +16,6 @@ export const LOW_STORAGE_BYTES: number = 5e8;
  * a moment, the server still keeps one photo for the same bytes.
  */
 export function watchDevice(onChange: (change: Partial<DeviceState>) => void): () => void {
-  const thisTab = String(Math.random());
   const sender = (): string[] => (localStorage.getItem(SENDER_KEY) ?? '').split(' ');
 
   function claim(): void {

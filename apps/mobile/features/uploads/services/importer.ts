@@ -1,11 +1,14 @@
-import { reasonToSkip, SCREENING_BYTES } from '@gallery/uploads';
+import { reasonToSkip } from '@gallery/uploads';
 import { notifier } from '@/services/notifier';
 import { onSessionEnd } from '@/services/session';
 import { errorMessage } from '@/utils/error-message';
 import { sleep } from '@/utils/sleep';
+import { importOrder } from '../import-order';
+import type { Arrival } from '../import-outcome';
 import { updateImport, useImports } from '../stores/import-store';
 import { useUploads } from '../stores/upload-store';
 import type { PickedFile } from '../types';
+import { abandonedImport, recordImport } from './import-record';
 import { warnBeforeLeaving } from './pickers';
 import { onQueueEvent, type Uploads, uploadsOfEvent } from './queue';
 
@@ -21,7 +24,25 @@ const NO_ROOM = 'There is no room for it on this device.';
 const waiting = new Map<string, PickedFile[]>();
 /** Imported files of which nothing has been sent yet: the event may turn out to hold their bytes already. */
 const unsent = new Set<string>();
+/** By event: the imported files that are still on their way, and those that have arrived. */
+const batches = new Map<string, { open: Set<string>; arrivals: Arrival[] }>();
 let copying = 0;
+
+function concludeIfOver(eventId: string): void {
+  const batch = batches.get(eventId);
+  if (!batch || batch.open.size > 0 || waiting.has(eventId)) return;
+  batches.delete(eventId);
+  updateImport(eventId, () => ({ arrivals: batch.arrivals }));
+}
+
+onQueueEvent((event) => {
+  if (event.type !== 'uploaded' && event.type !== 'failed' && event.type !== 'removed') return;
+  for (const [eventId, { open, arrivals }] of batches) {
+    if (!open.delete(event.type === 'removed' ? event.id : event.item.id)) continue;
+    if (event.type === 'uploaded' && !event.known) arrivals.push({ sha256: event.item.sha256!, photoId: event.item.photoId! });
+    concludeIfOver(eventId);
+  }
+});
 
 function skip(eventId: string, name: string, reason: string): void {
   updateImport(eventId, ({ skipped }) => ({ skipped: [...skipped, { name, reason }] }));
@@ -36,7 +57,9 @@ onQueueEvent((event) => {
 
 onSessionEnd((reason) => {
   if (reason === 'expired') return;
+  for (const eventId of waiting.keys()) recordImport(eventId, null);
   waiting.clear();
+  batches.clear();
   useImports.setState({}, true);
 });
 
@@ -47,10 +70,9 @@ async function copyToQueue(uploads: Uploads, eventId: string, file: PickedFile):
   if (free !== null && free < file.byteSize + RESERVE_BYTES && roomWillCome(uploads)) return false;
   copying += 1;
   try {
-    await queue.add({ eventId, name: file.name, capturedAt: file.modifiedAt }, (id) => {
-      unsent.add(id);
-      return storage.copyIn(id, file);
-    });
+    const { id } = await queue.add({ eventId, name: file.name, capturedAt: file.modifiedAt }, (id) => storage.copyIn(id, file));
+    unsent.add(id);
+    batches.get(eventId)?.open.add(id);
     return true;
   } catch (error) {
     if ((error as Error | null)?.name === 'QuotaExceededError') return false;
@@ -67,7 +89,7 @@ const roomWillCome = ({ queue }: Uploads): boolean =>
 /** A folder larger than the free space goes through in turns, as uploads make room. Returns a reason to skip. */
 async function importOne(eventId: string, file: PickedFile, isWanted: () => boolean): Promise<string | null> {
   const uploads = uploadsOfEvent(eventId);
-  const reason = await reasonToSkip({ ...file, readStart: () => uploads.storage.readStart(file, SCREENING_BYTES) });
+  const reason = await reasonToSkip({ ...file, readStart: (length) => uploads.storage.readStart(file, length) });
   if (reason) return reason;
   while (isWanted() && !(await copyToQueue(uploads, eventId, file))) {
     if (!roomWillCome(uploads)) return NO_ROOM;
@@ -78,17 +100,30 @@ async function importOne(eventId: string, file: PickedFile, isWanted: () => bool
   return null;
 }
 
+/** A file that failed because this device lost it is replaced by the same one, imported again. */
+async function forgetLostCopies(eventId: string, files: readonly PickedFile[]): Promise<void> {
+  const { queue, storage } = uploadsOfEvent(eventId);
+  const picked = new Set(files.map(({ name, byteSize }) => `${byteSize} ${name}`));
+  for (const { id, state, name, byteSize, ...item } of queue.items()) {
+    if (state !== 'failed' || item.eventId !== eventId || !picked.has(`${byteSize} ${name}`)) continue;
+    if ((await storage.files.size(id)) !== byteSize) queue.discard(id);
+  }
+}
+
 export async function importFiles(eventId: string, files: PickedFile[]): Promise<void> {
   if (files.length === 0) return;
   const running = waiting.get(eventId);
   const line = running ?? [];
-  // Behind any files that are waiting already, and in name order, which keeps a RAW beside its JPEG.
+  // Behind any files that are waiting already.
   const earlier = line.splice(0);
-  for (const file of [...[...files].sort((a, b) => (a.name < b.name ? 1 : -1)), ...earlier]) line.push(file);
-  updateImport(eventId, ({ total }) => (running ? { total: total + files.length } : { total: files.length, done: 0 }));
+  for (const file of [...importOrder(files).reverse(), ...earlier]) line.push(file);
+  const afresh = { total: files.length, done: 0, arrivals: [], abandoned: null };
+  updateImport(eventId, ({ total }) => (running ? { total: total + files.length } : afresh));
+  forgetLostCopies(eventId, files).catch(() => {});
   if (running) return;
 
   waiting.set(eventId, line);
+  if (!batches.has(eventId)) batches.set(eventId, { open: new Set(), arrivals: [] });
   const isWanted = (): boolean => waiting.get(eventId) === line;
   const stopWarning = warnBeforeLeaving();
   notifier.register().catch(() => {});
@@ -96,12 +131,23 @@ export async function importFiles(eventId: string, files: PickedFile[]): Promise
   const report = (): void => void (isWanted() && updateImport(eventId, () => ({ done })));
   // With the queue's own updates, so that a file is drawn once, and counted once.
   const stopReporting = useUploads.subscribe(report);
+  function record(): void {
+    const total = useImports.getState()[eventId]?.total ?? 0;
+    if (isWanted()) recordImport(eventId, { left: total - done, total });
+  }
+  record();
+  // A copy must not overtake its original.
+  const ofSameSize = new Map<number, Promise<unknown>>();
   async function work(): Promise<void> {
     for (let file = line.pop(); file && isWanted(); file = line.pop()) {
-      const reason = await importOne(eventId, file, isWanted).catch(
-        (error: unknown) => `It could not be copied. ${errorMessage(error)}`,
-      );
+      const picked = file;
+      const result = Promise.resolve(ofSameSize.get(picked.byteSize))
+        .then(() => importOne(eventId, picked, isWanted))
+        .catch((error: unknown) => `It could not be copied. ${errorMessage(error)}`);
+      ofSameSize.set(picked.byteSize, result);
+      const reason = await result;
       done += 1;
+      record();
       if (reason) skip(eventId, file.name, reason);
     }
   }
@@ -111,10 +157,17 @@ export async function importFiles(eventId: string, files: PickedFile[]): Promise
   report();
   if (isWanted()) waiting.delete(eventId);
   stopWarning();
+  concludeIfOver(eventId);
 }
 
 /** Files that are in the queue already stay there. */
 export function stopImport(eventId: string): void {
   waiting.delete(eventId);
-  updateImport(eventId, ({ done }) => ({ total: done }));
+  recordImport(eventId, null);
+  updateImport(eventId, ({ done }) => ({ total: done, abandoned: null }));
+}
+
+export async function noticeAbandonedImport(eventId: string): Promise<void> {
+  const abandoned = await abandonedImport(eventId);
+  if (abandoned && !waiting.has(eventId)) updateImport(eventId, () => ({ abandoned }));
 }

@@ -1,6 +1,6 @@
-import type { UploadItem } from '@gallery/uploads';
+import { isUnfinished, type UploadItem } from '@gallery/uploads';
 import { nativeClock } from '@/modules/camera-link';
-import { NO_UPLOADS, useUploads } from '../stores/upload-store';
+import { NO_UPLOADS, type UploadStore, useUploads } from '../stores/upload-store';
 import type { Uploads } from './queue';
 
 /** A flood of changes is drawn this often. The first change is drawn at once. */
@@ -9,12 +9,34 @@ const DRAW_EVERY_MS = 100;
 const DRAW_MS_PER_FILE = 0.3;
 const MEASURE_EVERY_MS = 2000;
 
-const SHOWN_FIELDS = ['state', 'photoId', 'attempts', 'retryAt'] as const;
+const SHOWN_FIELDS = ['state', 'live', 'eventId', 'photoId', 'attempts', 'retryAt'] as const;
 const looksTheSame = (a: UploadItem | undefined, b: UploadItem): boolean =>
   SHOWN_FIELDS.every((field) => a?.[field] === b[field]);
 
+/** There are two while someone with an account also shoots for another's event. */
+const mirrors = new Map<Uploads, UploadStore>();
+
+function publish(): void {
+  const all = [...mirrors.values()];
+  if (all.length < 2) return useUploads.setState(all[0] ?? NO_UPLOADS);
+  useUploads.setState({
+    ...(all.find(({ items }) => items.some(isUnfinished)) ?? all[0]),
+    items: all.flatMap(({ items }) => items),
+    sent: Object.fromEntries(all.flatMap(({ sent }) => Object.entries(sent))),
+  });
+}
+
 /** Keeps the store in step with a queue, at a pace that screens can draw. */
-export function mirrorQueue({ queue, storage }: Uploads): () => void {
+export function mirrorQueue(uploads: Uploads): () => void {
+  const { queue, storage } = uploads;
+  mirrors.set(uploads, NO_UPLOADS);
+
+  function update(change: Partial<UploadStore>): void {
+    const before = mirrors.get(uploads);
+    if (before) mirrors.set(uploads, { ...before, ...change });
+    publish();
+  }
+
   const items = new Map(queue.items().map((item) => [item.id, item]));
   const sent = new Map<string, number>();
   let listChanged = true;
@@ -27,12 +49,12 @@ export function mirrorQueue({ queue, storage }: Uploads): () => void {
     if (!undrawn) return;
     const list = listChanged ? { items: [...items.values()] } : null;
     undrawn = listChanged = false;
-    useUploads.setState({ ...list, sent: Object.fromEntries(sent), holds: queue.holds() });
+    update({ ...list, sent: Object.fromEntries(sent), holds: queue.holds() });
   }
 
   async function measure(): Promise<void> {
     const freeBytes = await storage.files.freeBytes().catch(() => null);
-    useUploads.setState({ freeBytes, bytesPerSecond: queue.bytesPerSecond() });
+    update({ freeBytes, bytesPerSecond: queue.bytesPerSecond() });
   }
 
   const unsubscribe = queue.subscribe((event) => {
@@ -42,7 +64,7 @@ export function mirrorQueue({ queue, storage }: Uploads): () => void {
       sent.delete(event.id);
     } else if (event.type === 'changed') {
       const { item } = event;
-      if (item.state === 'uploading') sent.set(item.id, item.sentBytes);
+      if (isUnfinished(item) && item.sentBytes > 0) sent.set(item.id, item.sentBytes);
       else sent.delete(item.id);
       if (!looksTheSame(items.get(item.id), item)) {
         listChanged = true;
@@ -60,6 +82,7 @@ export function mirrorQueue({ queue, storage }: Uploads): () => void {
     unsubscribe();
     cancelDraw?.();
     clearInterval(measureTimer);
-    useUploads.setState(NO_UPLOADS);
+    mirrors.delete(uploads);
+    publish();
   };
 }

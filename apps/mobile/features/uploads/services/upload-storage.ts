@@ -1,10 +1,10 @@
-import type { DraftFile, FileStore, Journal, Send, UploadRecord } from '@gallery/uploads';
+import type { DraftFile, FileStore, Journal, Send, Shrink, UploadRecord } from '@gallery/uploads';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Directory, File, Paths } from 'expo-file-system';
-import { copyAsync, createUploadTask, FileSystemSessionType } from 'expo-file-system/legacy';
-import { nativeClock, sha256File, syncFile } from '@/modules/camera-link';
-import { mediaUrl } from '@/services/api';
+import { createUploadTask, FileSystemSessionType } from 'expo-file-system/legacy';
+import { copyFile, keepOutOfBackups, nativeClock, readStart, sha256File, syncFile } from '@/modules/camera-link';
 import type { UploadStorage } from '../types';
+import { shrinkPicture } from './shrink';
 
 const DRAFT = '.part';
 /** File handles are synchronous, so a copy goes in steps that the interface does not feel. */
@@ -27,6 +27,11 @@ function openJournal(prefix: string): Journal {
   };
 }
 
+function fill(file: File, bytes: Uint8Array): void {
+  file.create({ overwrite: true });
+  file.write(bytes);
+}
+
 /** The system's uploader takes whole files only. */
 async function copyRange(from: File, to: File, start: number, end: number): Promise<void> {
   to.create({ overwrite: true });
@@ -43,14 +48,16 @@ async function copyRange(from: File, to: File, start: number, end: number): Prom
   }
 }
 
-export function openUploadStorage(ownerId: string): UploadStorage {
+export function openUploadStorage(ownerId: string, resolveUrl: (url: string) => string): UploadStorage {
   // Not the cache folder, which the system empties when space runs short.
   const folder = new Directory(Paths.document, 'uploads', encodeURIComponent(ownerId));
   folder.create({ intermediates: true, idempotent: true });
+  keepOutOfBackups(folder.uri).catch(() => {});
   for (const entry of folder.list()) if (entry.name.endsWith(DRAFT)) entry.delete();
   const at = (name: string): File => new File(folder, name);
   const uriOf = async (id: string): Promise<string | null> => (at(id).exists ? at(id).uri : null);
   let pieces = 0;
+  const scratch = (): File => at(`piece-${pieces++}${DRAFT}`);
 
   function draftOf(id: string, close: () => void = () => {}): DraftFile {
     return {
@@ -81,20 +88,24 @@ export function openUploadStorage(ownerId: string): UploadStorage {
       return { ...draftOf(id, close), write: async (bytes) => handle!.writeBytes(bytes) };
     },
     size: async (id) => (at(id).exists ? at(id).size : null),
+    readStart: (id, length) => readStart(at(id).uri, length),
     sha256: (id) => sha256File(at(id).uri),
     remove: async (id) => removeIfPresent(at(id)),
     freeBytes: async () => Paths.availableDiskSpace,
   };
 
-  const send: Send = async ({ url, method, headers, fileId, start, end, signal, onProgress }) => {
-    const piece = method === 'PATCH' ? at(`piece-${pieces++}${DRAFT}`) : null;
+  const send: Send = async ({ url, method, headers, fileId, start, end, bytes, signal, onProgress }) => {
+    const piece = bytes || method === 'PATCH' ? scratch() : null;
     try {
-      if (piece) await copyRange(at(fileId), piece, start, end);
+      if (piece && bytes) fill(piece, bytes);
+      else if (piece) await copyRange(at(fileId), piece, start, end);
       if (signal.aborted) throw new Error('The upload was stopped.');
+      // iOS starts a background request at its leisure, and cannot carry on with the next piece by itself anyway.
+      const sessionType = piece ? FileSystemSessionType.FOREGROUND : FileSystemSessionType.BACKGROUND;
       const task = createUploadTask(
-        mediaUrl(url),
+        resolveUrl(url),
         (piece ?? at(fileId)).uri,
-        { httpMethod: method, headers, sessionType: FileSystemSessionType.BACKGROUND },
+        { httpMethod: method, headers, sessionType },
         ({ totalBytesSent }) => onProgress(totalBytesSent),
       );
       signal.addEventListener('abort', () => void task.cancelAsync());
@@ -106,26 +117,27 @@ export function openUploadStorage(ownerId: string): UploadStorage {
     }
   };
 
+  const shrink: Shrink = async (source) => {
+    if (typeof source === 'string') return shrinkPicture(at(source).uri);
+    const embedded = scratch();
+    fill(embedded, source);
+    return shrinkPicture(embedded.uri).finally(() => removeIfPresent(embedded));
+  };
+
   return {
     files,
+    shrink,
     journal: openJournal(`upload:${ownerId}:`),
     send,
     uriOf,
     // The image view decodes at its own size.
     thumbnailOf: uriOf,
-    async readStart({ source }, length) {
-      const handle = new File(source as string).open();
-      try {
-        return handle.readBytes(length);
-      } finally {
-        handle.close();
-      }
-    },
+    readStart: ({ source }, length) => readStart(source as string, length),
     async copyIn(id, { source }) {
       const from = source as string;
       // A picker's copy in our own cache is moved, so that an import does not need its space twice.
       if (from.startsWith(Paths.cache.uri)) new File(from).move(at(id + DRAFT));
-      else await copyAsync({ from, to: at(id + DRAFT).uri });
+      else await copyFile(from, at(id + DRAFT).uri);
       return draftOf(id);
     },
   };

@@ -1,8 +1,8 @@
 import type { DraftFile, FileStore, Journal, Send, UploadRecord } from '@gallery/uploads';
 import { createStore, del, get, promisifyRequest, type UseStore, values } from 'idb-keyval';
 import { sha256File } from '@/modules/camera-link';
-import { mediaUrl } from '@/services/api';
 import type { UploadStorage } from '../types';
+import { shrinkPicture } from './shrink';
 import { beginThumbnail, thumbnailOf } from './web-thumbnails';
 
 // IndexedDB and BroadcastChannel, unlike OPFS and Web Locks, also exist on a page served over plain HTTP.
@@ -15,6 +15,9 @@ function putDurably(store: UseStore, key: string, value: unknown): Promise<void>
     return promisifyRequest(write);
   });
 }
+
+const startOf = async (file: Blob, length: number): Promise<Uint8Array> =>
+  new Uint8Array(await file.slice(0, length).arrayBuffer());
 
 function openJournal(name: string): Journal {
   const store = createStore(name, 'records');
@@ -35,10 +38,16 @@ function openJournal(name: string): Journal {
   };
 }
 
-export function openUploadStorage(ownerId: string): UploadStorage {
+export function openUploadStorage(ownerId: string, resolveUrl: (url: string) => string): UploadStorage {
   const store = createStore(`upload-files:${ownerId}`, 'files');
   const uris = new Map<string, string>();
   const read = (id: string): Promise<Blob | undefined> => get<Blob>(id, store);
+
+  async function required(id: string): Promise<Blob> {
+    const blob = await read(id);
+    if (!blob) throw new Error('The file cannot be read.');
+    return blob;
+  }
 
   function draftOf(id: string, parts: Blob[]): DraftFile {
     return {
@@ -76,6 +85,7 @@ export function openUploadStorage(ownerId: string): UploadStorage {
       };
     },
     size: async (id) => (await read(id))?.size ?? null,
+    readStart: async (id, length) => startOf(await required(id), length),
     async sha256(id) {
       const uri = await uriOf(id);
       if (!uri) throw new Error('The file cannot be read.');
@@ -93,12 +103,12 @@ export function openUploadStorage(ownerId: string): UploadStorage {
   };
 
   // Not `fetch`, which reports no upload progress.
-  const send: Send = async ({ url, method, headers, fileId, start, end, signal, onProgress }) => {
-    const blob = await read(fileId);
-    if (!blob || signal.aborted) throw new Error('The file was not sent.');
+  const send: Send = async ({ url, method, headers, fileId, start, end, bytes, signal, onProgress }) => {
+    const blob = bytes ? new Blob([bytes as BlobPart]) : await required(fileId);
+    if (signal.aborted) throw new Error('The file was not sent.');
     return new Promise((resolve, reject) => {
       const request = new XMLHttpRequest();
-      request.open(method, mediaUrl(url));
+      request.open(method, resolveUrl(url));
       for (const [name, value] of Object.entries(headers)) request.setRequestHeader(name, value);
       request.upload.onprogress = ({ loaded }) => onProgress(loaded);
       request.onload = () => resolve({ status: request.status, body: request.responseText });
@@ -112,9 +122,11 @@ export function openUploadStorage(ownerId: string): UploadStorage {
     files,
     journal: openJournal(`upload-records:${ownerId}`),
     send,
+    shrink: async (source) =>
+      shrinkPicture(typeof source === 'string' ? await required(source) : new Blob([source as BlobPart])),
     uriOf,
     thumbnailOf: (id, signal) => thumbnailOf(id, () => read(id), signal),
-    readStart: async ({ source }, length) => new Uint8Array(await (source as Blob).slice(0, length).arrayBuffer()),
+    readStart: ({ source }, length) => startOf(source as Blob, length),
     copyIn: async (id, { source }) => draftOf(id, [source as Blob]),
   };
 }

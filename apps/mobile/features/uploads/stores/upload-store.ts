@@ -3,10 +3,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-interface UploadStore {
-  /** The signed-in account's files, of all events. Progress alone does not replace this list. */
+export interface UploadStore {
+  /** The signed-in account's files, of all events, and a second shooter's. Progress alone does not replace this list. */
   items: readonly UploadItem[];
-  /** Bytes sent of each file that is uploading. */
+  /** Bytes sent of each file that has been begun. */
   sent: Record<string, number>;
   holds: readonly Hold[];
   bytesPerSecond: number;
@@ -18,7 +18,7 @@ export const NO_UPLOADS: UploadStore = { items: [], sent: {}, holds: [], bytesPe
 export const useUploads = create<UploadStore>(() => NO_UPLOADS);
 
 export const useUploadSettings = create(
-  persist(() => ({ paused: false, mobileData: true }), {
+  persist(() => ({ paused: false, mobileData: true, originalsOnWifi: false }), {
     name: 'upload-settings',
     storage: createJSONStorage(() => AsyncStorage),
   }),
