@@ -4,7 +4,9 @@ import { addBackupCommands } from './commands/backup';
 import { addCameraCommand } from './commands/camera';
 import { addDemoCommand } from './commands/demo';
 import { addServeCommands } from './commands/serve';
+import { addSidecarsCommand } from './commands/sidecars';
 import { addTetherCommand } from './commands/tether';
+import { addWatchCommand } from './commands/watch';
 
 const program = new Command('tethered-gallery').description(
   'Event photo delivery: tethered upload, culling, face matching and guest galleries.',
@@ -12,6 +14,8 @@ const program = new Command('tethered-gallery').description(
 addServeCommands(program);
 addCameraCommand(program);
 addTetherCommand(program);
+addWatchCommand(program);
+addSidecarsCommand(program);
 addAdminCommand(program);
 addBackupCommands(program);
 addDemoCommand(program);

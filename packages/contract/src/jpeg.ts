@@ -37,7 +37,8 @@ function readJpegAt(file: Uint8Array, start: number, lastEnd: number): JpegHeade
   for (let count = 0; count < MAX_HEADER_SEGMENTS && at + 9 < lastEnd && file[at] === 0xff; count++) {
     const marker = file[at + 1]!;
     if (marker === START_OF_SCAN) return size && { start, scanStart: at, ...size };
-    if (VIEWABLE_FRAMES.includes(marker) && file[at + 4] === 8) size = { height: wordAt(at + 5), width: wordAt(at + 7) };
+    if (VIEWABLE_FRAMES.includes(marker) && file[at + 4] === 8)
+      size = { height: wordAt(at + 5), width: wordAt(at + 7) };
     at += 2 + wordAt(at + 2);
   }
   return null;

@@ -9,7 +9,8 @@ export class EventGoneError extends RefusedError {
   }
 }
 
-export type Failure = { kind: 'refused' | 'passing'; message: string } | { kind: 'session-expired' | 'server-busy' };
+export type Failure =
+  { kind: 'refused' | 'passing'; message: string } | { kind: 'session-expired' | 'server-busy' | 'key-ended' };
 
 const UNAUTHORISED = 401;
 const TOO_MANY_REQUESTS = 429;
@@ -23,6 +24,7 @@ export function classify(error: unknown): Failure {
   const message = error instanceof Error ? error.message : String(error);
   if (error instanceof RefusedError) return { kind: 'refused', message };
   if (error instanceof ApiError) {
+    if (error.code === 'key_ended') return { kind: 'key-ended' };
     if (error.status === UNAUTHORISED) return { kind: 'session-expired' };
     if (error.status === TOO_MANY_REQUESTS) return { kind: 'server-busy' };
     if (isFromServer(error) && FINAL_STATUSES.includes(error.status)) return { kind: 'refused', message };

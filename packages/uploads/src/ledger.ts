@@ -4,7 +4,21 @@ function toRecord(item: UploadItem): UploadRecord {
   const { id, eventId, name, capturedAt, byteSize, queuedAt, sha256, photoId, attempts, error } = item;
   const { live, eventGone } = item;
   const state = item.state === 'uploading' ? 'queued' : item.state;
-  return { id, eventId, name, capturedAt, byteSize, queuedAt, sha256, photoId, state, live, eventGone, attempts, error };
+  return {
+    id,
+    eventId,
+    name,
+    capturedAt,
+    byteSize,
+    queuedAt,
+    sha256,
+    photoId,
+    state,
+    live,
+    eventGone,
+    attempts,
+    error,
+  };
 }
 
 /** The queue's items in memory, mirrored to the journal, with their listeners. Items are replaced, never mutated. */

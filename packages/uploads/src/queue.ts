@@ -134,7 +134,10 @@ export class UploadQueue {
     }
   }
 
-  hold(reason: 'paused' | 'previews-only' | 'mobile-data' | 'other-tab' | 'signed-out' | 'key-ended', on: boolean): void {
+  hold(
+    reason: 'paused' | 'previews-only' | 'mobile-data' | 'other-tab' | 'signed-out' | 'key-ended',
+    on: boolean,
+  ): void {
     const begins = on && !this.holds().includes(reason);
     this.gate.set(reason, on);
     if (begins) this.scheduler.interrupt();

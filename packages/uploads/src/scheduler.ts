@@ -160,7 +160,11 @@ export class Scheduler {
     const ticket = this.tickets.get(id)!;
     const isFresh = ticket.isUsed || clock.now() - ticket.issuedAt < TICKET_FRESH_MS;
     const isTwinOfSent = this.sent.delete(identityOf(item));
-    const size = this.wholeFiles ? 'whole' : isOwnPreview(item) && item.attempts === 0 ? Math.max(piece, item.byteSize) : piece;
+    const size = this.wholeFiles
+      ? 'whole'
+      : isOwnPreview(item) && item.attempts === 0
+        ? Math.max(piece, item.byteSize)
+        : piece;
     this.showYielded(id);
     return this.run(this.sending, id, async (signal) => {
       const current = isFresh && !isTwinOfSent ? ticket : await announce(this.parts, id, signal);
@@ -242,6 +246,7 @@ export class Scheduler {
   private async blame(error: unknown, signal: AbortSignal): Promise<{ isFinal: boolean; message: string } | null> {
     const failure = classify(error);
     if (failure.kind === 'session-expired' || failure.kind === 'server-busy') this.gate.rest(failure.kind);
+    if (failure.kind === 'key-ended') this.gate.set(failure.kind, true);
     if (signal.aborted || !('message' in failure)) return null;
     const isFinal = failure.kind === 'refused';
     return (isFinal || (await this.gate.probe())) && !signal.aborted ? { isFinal, message: failure.message } : null;

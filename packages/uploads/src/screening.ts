@@ -1,4 +1,4 @@
-import { kindOfFile, MAX_FILE_BYTES, PHOTO_FORMATS, PHOTO_HEAD_BYTES } from '@gallery/contract/rules';
+import { kindOfFile, kindOfName, MAX_FILE_BYTES, PHOTO_FORMATS, PHOTO_HEAD_BYTES } from '@gallery/contract/rules';
 
 export interface Candidate {
   name: string;
@@ -9,6 +9,8 @@ export interface Candidate {
 /** Why the server would refuse a file, or null. */
 export async function reasonToSkip({ name, byteSize, readStart }: Candidate): Promise<string | null> {
   if (byteSize === 0) return 'The file is empty.';
-  if (!kindOfFile(name, await readStart(PHOTO_HEAD_BYTES))) return `Not a ${PHOTO_FORMATS} photo.`;
-  return byteSize > MAX_FILE_BYTES ? `Larger than ${MAX_FILE_BYTES / 1024 ** 2} MB.` : null;
+  const isTooLarge = byteSize > MAX_FILE_BYTES;
+  const isPhoto = isTooLarge ? kindOfName(name) : kindOfFile(name, await readStart(PHOTO_HEAD_BYTES));
+  if (!isPhoto) return `Not a ${PHOTO_FORMATS} photo.`;
+  return isTooLarge ? `Larger than ${MAX_FILE_BYTES / 1024 ** 2} MB.` : null;
 }

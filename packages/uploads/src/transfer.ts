@@ -138,14 +138,24 @@ export async function sendPiece(
   const end = size === 'whole' ? byteSize : Math.min(byteSize, start + size);
   const whole = end - start === byteSize;
   const headers = whole ? BYTES : { ...BYTES, 'upload-offset': String(start) };
-  const outgoing: Outgoing = { url: ticket.uploadUrl!, method: whole ? 'PUT' : 'PATCH', headers, fileId: id, start, end };
+  const outgoing: Outgoing = {
+    url: ticket.uploadUrl!,
+    method: whole ? 'PUT' : 'PATCH',
+    headers,
+    fileId: id,
+    start,
+    end,
+  };
   const onTheWay = link.begin('original', id, end - start);
   const onProgress = (bytes: number): void => void ledger.show(id, { sentBytes: start + bytes });
 
   try {
     await requireFile(files, item);
     if (!signal.aborted) ledger.show(id, { state: 'uploading', sentBytes: start });
-    const { uploaded, received = 0 } = await transmit<UploadProgress>(parts, onTheWay, outgoing, { signal, onProgress });
+    const { uploaded, received = 0 } = await transmit<UploadProgress>(parts, onTheWay, outgoing, {
+      signal,
+      onProgress,
+    });
     if (uploaded) return null;
     if (received <= start || received >= byteSize) throw new Error(UNCONFIRMED);
     return { ...ticket, received, isUsed: true, renewals: 0 };

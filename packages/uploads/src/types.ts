@@ -35,7 +35,15 @@ export interface UploadItem extends UploadRecord {
 
 /** A reason why nothing, or with `previews-only` no original, is being sent. No attempts are used meanwhile. */
 export type Hold =
-  'paused' | 'previews-only' | 'mobile-data' | 'other-tab' | 'signed-out' | 'key-ended' | 'offline' | 'session-expired' | 'server-busy';
+  | 'paused'
+  | 'previews-only'
+  | 'mobile-data'
+  | 'other-tab'
+  | 'signed-out'
+  | 'key-ended'
+  | 'offline'
+  | 'session-expired'
+  | 'server-busy';
 
 export type QueueEvent =
   | { type: 'changed'; item: UploadItem }

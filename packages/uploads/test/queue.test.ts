@@ -66,6 +66,37 @@ describe('retries', () => {
   });
 });
 
+test('the files of a deleted event fail at once, and can be moved to another', async () => {
+  const { world, queue, clock } = started();
+  world.deletedEvents.add('event');
+  void world.shoot('A.JPG', 1);
+  await clock.advance(1000);
+  queue.retryAll();
+  expect(queue.items()).toMatchObject([{ state: 'failed', attempts: 1, eventGone: true }]);
+
+  const restarted = world.boot();
+  await clock.advance(1000);
+  expect(restarted.items()).toMatchObject([{ eventGone: true }]);
+  restarted.move('id-1', 'another');
+  await clock.advance(1000);
+  expect(world.server.get('1')).toMatchObject({ eventId: 'another', uploaded: true });
+});
+
+test('a queue that was stored before previews existed is sent whole, previews first', async () => {
+  const world = new World();
+  world.bytesPerMs = 250;
+  const stored = { eventId: 'event', capturedAt: 1, byteSize: 3 * MB, queuedAt: 1, attempts: 0, error: null };
+  world.records.set('a', { ...stored, id: 'a', name: 'A.JPG', sha256: null, photoId: null, state: 'queued' });
+  world.records.set('b', { ...stored, id: 'b', name: 'B.JPG', sha256: '2', photoId: 'b', state: 'queued' });
+  world.records.set('c', { ...stored, id: 'c', name: 'C.JPG', sha256: null, photoId: null, state: 'queued' });
+  world.disk.set('a', { content: 1, size: 3 * MB }).set('b', { content: 2, size: 3 * MB });
+  const queue = world.boot();
+  await world.clock.advance(60_000);
+  expect(world.previews).toEqual(['A.JPG', 'B.JPG']);
+  expect([...world.server.values()].map((file) => file.uploaded)).toEqual([true, true]);
+  expect(queue.items()).toMatchObject([{ state: 'failed', error: expect.stringContaining('C.JPG is no longer') }]);
+});
+
 describe('order and pieces', () => {
   test('JPEGs go before RAW files that were queued earlier', async () => {
     const { world, queue, clock } = started();
@@ -73,11 +104,12 @@ describe('order and pieces', () => {
     for (const n of [1, 2, 3, 4]) void world.shoot(`${n}.CR3`, n);
     for (const n of [5, 6, 7, 8]) void world.shoot(`${n}.jpg`, n);
     await clock.advance(60_000);
-    expect(summarise(queue.items())).toEqual({ waiting: 8, failed: 0, bytesLeft: 8 * MB });
+    expect(summarise(queue.items())).toEqual({ waiting: 8, live: 0, failed: 0, bytesLeft: 8 * MB });
 
     queue.hold('paused', false);
     await clock.advance(60_000);
-    expect(world.sends.map((send) => send.name).join(' ')).toBe('5.jpg 6.jpg 7.jpg 8.jpg 1.CR3 2.CR3 3.CR3 4.CR3');
+    const begun = new Set(world.sends.map((send) => send.name));
+    expect([...begun].join(' ')).toBe('5.jpg 6.jpg 7.jpg 8.jpg 1.CR3 2.CR3 3.CR3 4.CR3');
   });
 
   test('a killed app resumes from the last confirmed piece', async () => {
@@ -101,7 +133,7 @@ describe('order and pieces', () => {
       void world.shoot(`${n}.JPG`, n, 12 * MB);
       await clock.advance(5000);
     }
-    expect(world.sends.map((send) => send.method)).toEqual(['PATCH', 'PATCH', 'PUT']);
+    expect(world.sends.map((send) => send.method)).toEqual(['PATCH', 'PATCH', 'PATCH', 'PATCH', 'PUT']);
   });
 
   test("pieces shrink to fit a proxy's limit, while the server's own refusal is final", async () => {
@@ -127,16 +159,21 @@ describe('order and pieces', () => {
   test('two copies of the same bytes are sent once', async () => {
     const { world, queue, clock } = started();
     world.bytesPerMs = 100;
+    const known: boolean[] = [];
+    queue.subscribe((event) => event.type === 'uploaded' && known.push(event.known !== null));
     void world.shoot('A.JPG', 1);
     void world.shoot('A copy.JPG', 1);
     await clock.advance(60_000);
-    expect(world.sends).toHaveLength(1);
+    expect(world.sends.reduce((sum, { start, end }) => sum + end - start, 0)).toBe(MB);
+    expect(known).toEqual([false, true]);
     expect(queue.items().map((item) => item.photoId)).toEqual(['id-1', 'id-1']);
   });
 });
 
 test.each([
-  ['IMG_1.JPG', 'anything', 10, null],
+  ['fake.jpg', 'anything', 10, /Not a JPEG/],
+  ['scan.tif', 'II*\0', 10, null],
+  ['IMG_1.avif', '\0\0\0\x1cftypavif', 10, null],
   ['no extension', '\xff\xd8\xff\xe1', 10, null],
   ['photo.txt', '\0\0\0\x18ftypheic', 10, null],
   ['clip.MOV', '\0\0\0\x14ftypqt  ', 400 * MB, /Not a JPEG/],
@@ -150,16 +187,15 @@ test.each([
 
 test.each([8000, 120_000])('the measured rate holds steady through a drop of %i ms', async (dropMs) => {
   const { world, queue, clock } = started();
-  world.bytesPerMs = 1000;
+  world.bytesPerMs = 3000;
   for (let n = 0; n < 90; n++) void world.shoot(`${n}.JPG`, n, (3 + (n % 5)) * MB);
   await clock.advance(40_000);
   world.online = false;
   await clock.advance(dropMs);
   world.online = true;
 
-  const threeAtOnce = 3 * world.bytesPerMs * 1000;
   for (let second = 0; second < 40; second++) {
-    expect(Math.abs(queue.bytesPerSecond() / threeAtOnce - 1)).toBeLessThan(0.25);
+    expect(Math.abs(queue.bytesPerSecond() / (world.bytesPerMs * 1000) - 1)).toBeLessThan(0.25);
     await clock.advance(1000);
   }
 });

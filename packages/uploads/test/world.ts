@@ -6,6 +6,11 @@ export const MB = 1024 ** 2;
 export const FAULTS = ['drop', 'lost-reply', 'stall', '500', '401', '429', '403', 'corrupt', 'portal'] as const;
 export type Fault = (typeof FAULTS)[number];
 
+const JPEG = Buffer.from('ffd8ffc0000b080fa00fa001011100ffda0008010100003f00000000ffd9', 'hex');
+const RAW = Buffer.concat([Buffer.from('\0\0\0\x18ftypcrx '), JPEG]);
+const PREVIEW = Buffer.concat([JPEG, Buffer.alloc(330_000)]);
+const stem = (name: string) => name.replace(/\..*/, '');
+
 const never = new Promise<never>(() => {});
 const settle = () => new Promise((resolve) => setImmediate(resolve));
 
@@ -35,6 +40,15 @@ class VirtualClock implements Clock {
   }
 }
 
+interface ServerFile {
+  id: string;
+  eventId: string;
+  name: string;
+  size: number;
+  received: number;
+  uploaded: boolean;
+}
+
 export class World {
   clock = new VirtualClock();
   online = true;
@@ -42,17 +56,26 @@ export class World {
   faults: (Fault | null)[] = [];
   /** Applies to every piece of the named file. */
   fileFaults = new Map<string, Fault | 415>();
-  bytesPerMs = 10_000;
+  /** Of one link, which carries what it has been handed in order and takes nothing back. */
+  bytesPerMs = 30_000;
+  roundTripMs = 20;
+  /** Null where the device can make no previews. */
+  makingMs: number | null = 300;
+  deletedEvents = new Set<string>();
   proxyLimit = Infinity;
   /** A file's content is a number, which also serves as its hash. */
   disk = new Map<string, { content: number; size: number }>();
   records = new Map<string, UploadRecord>();
-  server = new Map<string, { id: string; name: string; size: number; received: number; uploaded: boolean }>();
+  server = new Map<string, ServerFile>();
+  /** When each photo first had a picture. */
+  liveAt = new Map<string, number>();
+  previews: string[] = [];
   sends: { name: string; at: number; method: string; start: number; end: number }[] = [];
   violations: string[] = [];
   queue!: UploadQueue;
   private life = { dead: false, sending: 0 };
   private ids = 0;
+  private linkFreeAt = 0;
 
   /** Kills the running app, if any, at whatever it is doing, and starts it again. */
   boot(options: Partial<QueueOptions> = {}) {
@@ -72,6 +95,7 @@ export class World {
         create: () => never,
         size: (id) => io(() => this.disk.get(id)?.size ?? null),
         sha256: (id) => io(() => String(this.disk.get(id)!.content)),
+        readStart: (id) => io(() => (this.records.get(id)?.name.endsWith('CR3') ? RAW : JPEG)),
         freeBytes: async () => null,
         remove: (id) =>
           io(() => {
@@ -80,8 +104,13 @@ export class World {
             this.disk.delete(id);
           }),
       },
+      shrink: async () => {
+        await wait(this.makingMs ?? 0);
+        if (this.makingMs === null) throw new Error('No decoder');
+        return PREVIEW;
+      },
       api: (async (route: string, { body }: any) => {
-        await wait(20);
+        await wait(this.roundTripMs + this.carry(0));
         if (!this.online) throw new ApiError(0, 'unreachable', 'The server cannot be reached.');
         return route === 'GET /health' ? { ok: true } : this.announce(body);
       }) as any,
@@ -110,29 +139,47 @@ export class World {
     }));
   }
 
-  private async announce({ id, sha256, byteSize, cameraFileName }: any) {
+  /** How long until so many more bytes have crossed. */
+  private carry(bytes: number) {
+    this.linkFreeAt = Math.max(this.linkFreeAt, this.clock.now()) + bytes / this.bytesPerMs;
+    return this.linkFreeAt - this.clock.now();
+  }
+
+  private async announce({ id, eventId, sha256, byteSize, cameraFileName }: any) {
     const fault = this.faults.shift();
     if (fault === 'stall') await never;
     if (fault === 'portal') return new Response('<html>Sign in to the Wi-Fi</html>');
     if (fault === 'drop') throw new ApiError(0, 'unreachable', 'The server cannot be reached.');
     if (fault === '500' || fault === '401' || fault === '429') throw new ApiError(Number(fault), 'fault', fault);
-    const file = this.server.get(sha256) ?? { id, name: cameraFileName, size: byteSize, received: 0, uploaded: false };
+    if (this.deletedEvents.has(eventId)) throw new ApiError(404, 'not_found', 'The event was not found.');
+    const partner = [...this.server.values()].find(({ name }) => stem(name) === stem(cameraFileName));
+    const fresh = {
+      id: partner?.id ?? id,
+      eventId,
+      name: cameraFileName,
+      size: byteSize,
+      received: 0,
+      uploaded: false,
+    };
+    const file = this.server.get(sha256) ?? fresh;
     this.server.set(sha256, file);
     if (fault === 'lost-reply') throw new ApiError(0, 'unreachable', 'The server cannot be reached.');
     const photo = { id: file.id, files: [{ sha256, uploadState: file.uploaded ? 'uploaded' : 'queued' }] };
-    return { photo, uploadUrl: file.uploaded ? null : sha256, received: file.received };
+    const previewUploadUrl = this.liveAt.has(file.id) ? null : sha256;
+    return { photo, uploadUrl: file.uploaded ? null : sha256, previewUploadUrl, received: file.received };
   }
 
   private async receive(request: Parameters<QueueOptions['send']>[0], wait: (ms: number) => Promise<void>) {
-    const { url, method, headers, fileId, start, end, signal, onProgress } = request;
+    const { url, method, headers, fileId, start, end, bytes, signal, onProgress } = request;
     const file = this.server.get(url)!;
     const fault = this.fileFaults.get(file.name) ?? this.faults.shift();
     const reply = (status: number, body: object) => ({ status, body: JSON.stringify(body) });
     const refuse = (status: number) => reply(status, { code: 'fault', message: `Refused with ${status}.` });
-    this.sends.push({ name: file.name, at: this.clock.now(), method, start, end });
+    if (!bytes) this.sends.push({ name: file.name, at: this.clock.now(), method, start, end });
 
+    const tookMs = this.roundTripMs + this.carry(end - start);
     for (const share of [0.5, 1]) {
-      await wait((end - start) / 2 / this.bytesPerMs);
+      await wait(tookMs / 2);
       if (!this.online || signal.aborted || !this.disk.has(fileId)) throw new Error('Connection reset');
       onProgress((end - start) * share);
       if (fault === 'stall') await never;
@@ -141,7 +188,8 @@ export class World {
     if (fault === 'portal') return { status: 200, body: '<html>Sign in to the Wi-Fi</html>' };
     if (end - start > this.proxyLimit) return { status: 413, body: '<html>Request Entity Too Large</html>' };
     if (Number(fault)) return refuse(Number(fault));
-    if (!file.uploaded) {
+    if (bytes) this.previews.push(file.name);
+    else if (!file.uploaded) {
       if (method === 'PATCH' && Number(headers['upload-offset']) !== file.received) return refuse(409);
       file.received = end;
       if (end === file.size && fault === 'corrupt') {
@@ -150,6 +198,7 @@ export class World {
       }
       file.uploaded = end === file.size;
     }
+    if ((bytes || file.uploaded) && !this.liveAt.has(file.id)) this.liveAt.set(file.id, this.clock.now());
     if (fault === 'lost-reply') throw new Error('Connection reset');
     return reply(200, { received: file.received, uploaded: file.uploaded });
   }

@@ -1,20 +1,19 @@
-import { homedir } from 'node:os';
-import { join } from 'node:path';
 import type { Brand } from '@gallery/contract/rules';
 import { type CameraAddress, parseAddress } from '@gallery/tether';
 import { PTPIP_PORT } from '@gallery/tether/node';
 import { type Command, InvalidArgumentError } from 'commander';
-import { brandOption, portOption } from '../tether/options';
+import { usualStateDir } from '../tether/destination';
+import { brandOption, eventOption, portOption, serverOption, SIGNS_IN, stateDirOption } from '../tether/options';
 import { runTether } from '../tether/run';
-
-const UUID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/;
 
 interface TetherOptions {
   brand: Brand;
   host: CameraAddress;
   port?: number;
   server: string;
-  event: string;
+  event?: string;
+  includeOlder?: boolean;
+  includeStranded?: boolean;
   stateDir?: string;
 }
 
@@ -24,37 +23,22 @@ function parseHost(typed: string): CameraAddress {
   return address;
 }
 
-function parseServer(typed: string): string {
-  const text = typed.includes('://') ? typed.trim() : `http://${typed.trim()}`;
-  if (!/^https?:/i.test(text) || !URL.canParse(text)) throw new InvalidArgumentError('Give an http or https address.');
-  return new URL(text).origin;
-}
-
-/** The event's address in the web app holds its id, so that can be pasted whole. */
-function parseEvent(typed: string): string {
-  const id = UUID.exec(typed.toLowerCase())?.[0];
-  if (!id) throw new InvalidArgumentError('Give the event’s id, or its address in the web app.');
-  return id;
-}
-
-function tether({ brand, host, port = host.port, server, event, stateDir }: TetherOptions): Promise<void> {
-  const { DATA_DIR } = process.env;
-  const usualDir = DATA_DIR ? join(DATA_DIR, 'tether') : join(homedir(), '.tethered-gallery');
-  return runTether({ brand, address: { ...host, port }, server, eventId: event, stateDir: stateDir ?? usualDir });
+function tether({ host, port = host.port, event, stateDir = usualStateDir(), ...job }: TetherOptions): Promise<void> {
+  return runTether({ ...job, address: { ...host, port }, eventId: event, stateDir });
 }
 
 export function addTetherCommand(program: Command): void {
   program
     .command('tether')
-    .description('tether a Wi-Fi camera to an event; signs in with GALLERY_EMAIL and GALLERY_PASSWORD')
+    .summary('tether a Wi-Fi camera to an event')
+    .description(`Tethers a Wi-Fi camera to an event. ${SIGNS_IN}`)
     .addOption(brandOption())
     .requiredOption('--host <address>', 'the camera’s address', parseHost)
     .addOption(portOption(`the camera’s port (default: ${PTPIP_PORT}; a Fujifilm announces its own)`, 1))
-    .requiredOption('--server <url>', 'the gallery server', parseServer)
-    .requiredOption('--event <id>', 'the event’s id, or its address in the web app', parseEvent)
-    .option(
-      '--state-dir <folder>',
-      'holds the queue and the pairing (default: DATA_DIR/tether, or ~/.tethered-gallery)',
-    )
+    .addOption(serverOption())
+    .addOption(eventOption().makeOptionMandatory(false))
+    .option('--include-older', 'also send the files that were shot during a long gap, or for another event')
+    .option('--include-stranded', 'also send the queued files whose own event was deleted')
+    .addOption(stateDirOption())
     .action(tether);
 }

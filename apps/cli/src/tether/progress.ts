@@ -3,7 +3,7 @@ import { type Hold, summarise, type UploadQueue } from '@gallery/uploads';
 
 const HOLD_WORDS: Partial<Record<Hold, string>> = {
   offline: 'The server cannot be reached. Shots are kept on this computer until it can.',
-  'signed-out': 'The server refuses the sign-in. Shots are kept on this computer.',
+  'session-expired': 'The server refuses the sign-in. Shots are kept on this computer.',
   'server-busy': 'The server is busy. Uploads will carry on shortly.',
 };
 const PROGRESS_STEPS = 10;
@@ -49,10 +49,11 @@ export function printUploads(queue: UploadQueue): void {
   let uploaded = 0;
   let wasHeld = false;
   queue.subscribe((event) => {
-    if (event.type === 'uploaded') {
+    if (event.type === 'live') say(`Live ${event.item.name}`);
+    else if (event.type === 'uploaded') {
       say(`Uploaded ${event.item.name} (${++uploaded} done, ${summarise(queue.items()).waiting} waiting)`);
     } else if (event.type === 'failed') {
-      say(`Failed to upload ${event.item.name}: ${event.item.error} It is kept, and tried again at the next start.`);
+      say(`Failed to upload ${event.item.name}: ${event.item.error} It is kept for the next start.`);
     } else if (event.type === 'holds') {
       const words = event.holds.map((hold) => HOLD_WORDS[hold]).find(Boolean);
       if (words || wasHeld) say(words ?? 'Uploads have resumed.');

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
+import { systemClock as clock } from '@gallery/contract/clock';
 import { type Brand, TETHER_GIVE_UP_MS, TETHER_RETRY_MS } from '@gallery/contract/rules';
 import {
   type CameraAddress,
@@ -12,14 +12,11 @@ import {
   wifiLink,
 } from '@gallery/tether';
 import { folderJournal, nodeNetwork } from '@gallery/tether/node';
-import { summarise, systemClock as clock } from '@gallery/uploads';
-import { openFolderQueue } from '@gallery/uploads/node';
 import { untilStopped } from '../until-stopped';
 import { openDestination } from './destination';
-import { printUploads, say, sessionPrinter } from './progress';
+import { say, sessionPrinter } from './progress';
+import { startUploading } from './uploading';
 
-/** At Ctrl-C, uploads that are nearly done get this long. */
-const FINISH_UPLOADS_MS = 3000;
 /** Shorter than between retries of a lost camera: the owner is standing by, waiting for it to connect. */
 const FIRST_RETRY_MS = 1000;
 
@@ -27,20 +24,23 @@ export interface TetherJob {
   brand: Brand;
   address: CameraAddress;
   server: string;
-  eventId: string;
+  /** A shooter's key names its own. */
+  eventId?: string;
   stateDir: string;
+  includeOlder?: boolean;
+  includeStranded?: boolean;
 }
 
 /** Runs until Ctrl-C, unless the camera never appears or the event is deleted. */
-export async function runTether({ brand, address, server, eventId, stateDir }: TetherJob): Promise<void> {
+export async function runTether({ brand, address, server, stateDir, ...job }: TetherJob): Promise<void> {
   const journal = folderJournal(join(stateDir, 'cameras'));
-  const { api, key, eventName } = await openDestination(server, eventId, journal);
-  const queue = await openFolderQueue({ folder: join(stateDir, `uploads-${key}`), serverUrl: server, api });
-  printUploads(queue);
-  queue.retryAll();
-  const leftOver = summarise(queue.items()).waiting;
-  if (eventName === null) say('The server cannot be reached. Shots are kept on this computer until it can.');
-  if (leftOver > 0) say(`Files left from an earlier run: ${leftOver}. Uploading them.`);
+  const destination = await openDestination(server, job.eventId, journal);
+  const { api, key, eventId, eventName } = destination;
+  const { queue, ended, finish } = await startUploading(join(stateDir, `uploads-${key}`), server, destination);
+  const stranded = queue.items().filter((item) => item.eventGone);
+  if (job.includeStranded) for (const { id } of stranded) queue.move(id, eventId);
+  else if (stranded.length > 0)
+    say(`Files of a deleted event: ${stranded.length}. --include-stranded sends them here.`);
   say(`Connecting to ${formatAddress(address)} for ${eventName ?? 'the event'}. Ctrl-C stops.`);
 
   let fail: (error: Error) => void;
@@ -73,18 +73,11 @@ export async function runTether({ brand, address, server, eventId, stateDir }: T
   });
   session.connect();
   try {
-    await Promise.race([untilStopped(), failed]);
+    await Promise.race([untilStopped(), failed, ended]);
   } finally {
     cancelRetry();
     await session.disconnect();
-    await Promise.all([
-      reporter.flushed(),
-      Promise.race([queue.settled(), sleep(FINISH_UPLOADS_MS, null, { ref: false })]),
-    ]);
-    const { waiting, failed: refused } = summarise(queue.items());
-    await queue.stop();
+    await Promise.all([reporter.flushed(), finish()]);
     say(`Shots received: ${session.snapshot.shotsReceived}.`);
-    if (waiting + refused > 0)
-      say(`Files not yet uploaded: ${waiting + refused}. Run this command again to send them.`);
   }
 }

@@ -6,7 +6,8 @@ import type { PickedFile } from './types';
  */
 export function importOrder(files: readonly PickedFile[]): PickedFile[] {
   const shortest = new Map<number, number>();
-  for (const { name, byteSize } of files) shortest.set(byteSize, Math.min(name.length, shortest.get(byteSize) ?? Infinity));
+  for (const { name, byteSize } of files)
+    shortest.set(byteSize, Math.min(name.length, shortest.get(byteSize) ?? Infinity));
   const extra = ({ name, byteSize }: PickedFile): number => name.length - shortest.get(byteSize)!;
   return [...files].sort((a, b) => extra(a) - extra(b) || (a.name < b.name ? -1 : 1));
 }

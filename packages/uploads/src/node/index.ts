@@ -17,7 +17,13 @@ export interface FolderQueueOptions extends Partial<QueueOptions> {
 /** A started queue that has taken up whatever an earlier run left in the folder. */
 export async function openFolderQueue({ folder, serverUrl, ...options }: FolderQueueOptions): Promise<UploadQueue> {
   const send = sendFromFolder(folder, serverUrl);
-  const queue = new UploadQueue({ ...(await openFolder(folder)), send, shrink: shrinkInFolder(folder), newId: randomUUID, ...options });
+  const queue = new UploadQueue({
+    ...(await openFolder(folder)),
+    send,
+    shrink: shrinkInFolder(folder),
+    newId: randomUUID,
+    ...options,
+  });
   await queue.start();
   return queue;
 }

@@ -47,7 +47,11 @@ function readFolder(tiff: Uint8Array, inner: number[], pointerAt = 4): Tag[] {
   const end = Math.min(start + 2 + 12 * view.getUint16(start, little), tiff.length);
   const tags: Tag[] = [];
   for (let at = start + 2; at + 12 <= end; at += 12) {
-    const [id, type, count] = [view.getUint16(at, little), view.getUint16(at + 2, little), view.getUint32(at + 4, little)];
+    const [id, type, count] = [
+      view.getUint16(at, little),
+      view.getUint16(at + 2, little),
+      view.getUint32(at + 4, little),
+    ];
     if (tags.some((tag) => tag.id === id)) break;
     if (id === inner[0]) {
       tags.push({ id, type: LONG, count: 1, value: readFolder(tiff, inner.slice(1), at + 8) });
@@ -64,11 +68,16 @@ function readFolder(tiff: Uint8Array, inner: number[], pointerAt = 4): Tag[] {
 }
 
 function readTags(head: Uint8Array, kind: FileKind): { tags: Tag[]; little: boolean } | null {
-  const isTiff = (bytes: Uint8Array | null): boolean => /^(II\*\0|MM\0\*)/.test(String.fromCharCode(...(bytes?.subarray(0, 4) ?? [])));
+  const isTiff = (bytes: Uint8Array | null): boolean =>
+    /^(II\*\0|MM\0\*)/.test(String.fromCharCode(...(bytes?.subarray(0, 4) ?? [])));
   // A CR3 keeps the two folders in boxes of their own. JPEG, RAF, HEIF and WebP mark the block alike.
   const boxes = kind === 'raw' && !isTiff(head) ? [after(head, 'CMT1'), after(head, 'CMT2')] : [];
   const blocks = ['Exif\0\0II*\0', 'Exif\0\0MM\0*'].map((mark) => find(head, mark)).filter((at) => at >= 0);
-  const tiff = isTiff(head) ? head : boxes.every(isTiff) && boxes[0] ? boxes[0] : head.subarray(Math.min(...blocks) + 6);
+  const tiff = isTiff(head)
+    ? head
+    : boxes.every(isTiff) && boxes[0]
+      ? boxes[0]
+      : head.subarray(Math.min(...blocks) + 6);
   if (!isTiff(tiff)) return null;
   let tags = readFolder(tiff, [EXIF_FOLDER, INTEROP_FOLDER]).filter(({ id }) => MAIN_TAGS.includes(id));
   if (tiff === boxes[0]) {

@@ -35,7 +35,8 @@ export function ImportSheet({ eventId, open, onClose }: ImportSheetProps): React
         ))}
       </View>
       <Text variant="caption">
-        JPEG, PNG, WebP, HEIF, AVIF, TIFF and RAW. Photos that the event already has are skipped, and an edited one replaces its shot.
+        JPEG, PNG, WebP, HEIF, AVIF, TIFF and RAW. Photos that the event already has are skipped, and an edited one
+        replaces its shot.
         {CAN_DROP_FILES && ' You can also drop files or a folder on the event.'}
       </Text>
     </Sheet>

@@ -45,7 +45,9 @@ function MoveSheet({ items, open, onClose }: MoveSheetProps): ReactElement {
 /** For the screen of an event that no longer exists. */
 export function MoveShots({ eventId }: { eventId: string }): ReactElement | null {
   const [open, setOpen] = useState(false);
-  const items = useUploads((state) => state.items).filter((item) => item.eventId === eventId && item.state !== 'uploaded');
+  const items = useUploads((state) => state.items).filter(
+    (item) => item.eventId === eventId && item.state !== 'uploaded',
+  );
   if (items.length === 0) return null;
   return (
     <>

@@ -45,14 +45,7 @@ export function QueueOverview(): ReactElement {
           label={paused ? 'Resume' : 'Pause'}
           onPress={() => useUploadSettings.setState({ paused: !paused })}
         />
-        {failed > 0 && (
-          <Button
-            className="flex-1"
-            icon={RotateCw}
-            label="Retry all"
-            onPress={retryAll}
-          />
-        )}
+        {failed > 0 && <Button className="flex-1" icon={RotateCw} label="Retry all" onPress={retryAll} />}
       </View>
       {HAS_MOBILE_DATA_SWITCH && (
         <Switch

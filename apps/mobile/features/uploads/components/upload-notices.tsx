@@ -37,7 +37,9 @@ interface UploadNoticesProps {
 
 /** Low storage, and an import's progress, its outcome and the files that it skipped. */
 export function UploadNotices({ eventId, photos }: UploadNoticesProps): ReactElement {
-  const { total, done, waitingForRoom, skipped, arrivals, abandoned } = useImports((imports) => imports[eventId] ?? NO_IMPORT);
+  const { total, done, waitingForRoom, skipped, arrivals, abandoned } = useImports(
+    (imports) => imports[eventId] ?? NO_IMPORT,
+  );
   const littleLeft = useUploads(({ freeBytes }) =>
     freeBytes !== null && freeBytes < LOW_STORAGE_BYTES ? formatBytes(freeBytes) : null,
   );

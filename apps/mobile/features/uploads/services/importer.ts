@@ -39,7 +39,8 @@ onQueueEvent((event) => {
   if (event.type !== 'uploaded' && event.type !== 'failed' && event.type !== 'removed') return;
   for (const [eventId, { open, arrivals }] of batches) {
     if (!open.delete(event.type === 'removed' ? event.id : event.item.id)) continue;
-    if (event.type === 'uploaded' && !event.known) arrivals.push({ sha256: event.item.sha256!, photoId: event.item.photoId! });
+    if (event.type === 'uploaded' && !event.known)
+      arrivals.push({ sha256: event.item.sha256!, photoId: event.item.photoId! });
     concludeIfOver(eventId);
   }
 });
@@ -70,7 +71,9 @@ async function copyToQueue(uploads: Uploads, eventId: string, file: PickedFile):
   if (free !== null && free < file.byteSize + RESERVE_BYTES && roomWillCome(uploads)) return false;
   copying += 1;
   try {
-    const { id } = await queue.add({ eventId, name: file.name, capturedAt: file.modifiedAt }, (id) => storage.copyIn(id, file));
+    const { id } = await queue.add({ eventId, name: file.name, capturedAt: file.modifiedAt }, (id) =>
+      storage.copyIn(id, file),
+    );
     unsent.add(id);
     batches.get(eventId)?.open.add(id);
     return true;

@@ -16,7 +16,14 @@ export interface ImportProgress {
   abandoned: ImportRecord | null;
 }
 
-export const NO_IMPORT: ImportProgress = { total: 0, done: 0, waitingForRoom: 0, skipped: [], arrivals: [], abandoned: null };
+export const NO_IMPORT: ImportProgress = {
+  total: 0,
+  done: 0,
+  waitingForRoom: 0,
+  skipped: [],
+  arrivals: [],
+  abandoned: null,
+};
 
 /** By event. */
 export const useImports = create<Record<string, ImportProgress>>(() => ({}));
