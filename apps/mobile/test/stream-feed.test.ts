@@ -1,6 +1,7 @@
 import { ApiError, type Photo } from '@gallery/contract';
 import fc from 'fast-check';
-import { EventFeed, type FeedCache, type Newest, type Saved } from '@/features/photos/feed/event-feed';
+import { EventFeed } from '@/features/photos/feed/event-feed';
+import type { FeedCache, Newest, Saved } from '@/features/photos/feed/ports';
 import { countPhotos, newestFirst } from '@/features/photos/feed/order';
 import { photoAt } from './support/stream';
 

@@ -7,7 +7,8 @@ import { isOnline, useConnectivity } from '@/services/connectivity';
 import { queryClient } from '@/services/query-client';
 import { onSessionEnd, useSession } from '@/services/session';
 import { within } from '@/utils/within';
-import { EventFeed, FIRST_SCREEN_PHOTOS } from '../feed/event-feed';
+import { EventFeed } from '../feed/event-feed';
+import { FIRST_SCREEN_PHOTOS } from '../feed/ports';
 import { cacheOf, clearCachedPhotos } from './photo-cache';
 
 /** Small enough to arrive within the time-out on one bar of signal. */

@@ -1,5 +1,5 @@
 import { cacheStorage } from '@/services/cache-storage';
-import type { FeedCache, Newest, Saved } from '../feed/event-feed';
+import type { FeedCache, Newest, Saved } from '../feed/ports';
 
 const INDEX_KEY = 'photos-index';
 const MAX_CACHED_EVENTS = 12;
