@@ -1,1 +1,1 @@
-export { ScreenStack as default } from '@/components/layout/screen-stack';
+export { EventLayout as default } from '@/features/stream/components/event-layout';

@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import { Try } from 'expo-router/build/views/Try';
 import type { ErrorBoundaryProps } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { CrashScreen } from './crash-screen';
 import { goBack } from './header';
 
@@ -10,9 +10,10 @@ function ScreenCrash(props: ErrorBoundaryProps): ReactElement {
 }
 
 /** Each screen has its own error boundary, so that a fault in one leaves the camera and the uploads running. */
-export function ScreenStack({ children }: { children?: ReactNode }): ReactElement {
+export function ScreenStack({ children, layout }: Pick<ComponentProps<typeof Stack>, 'children' | 'layout'>): ReactElement {
   return (
     <Stack
+      layout={layout}
       screenOptions={{ headerShown: false }}
       screenLayout={(screen) => <Try catch={ScreenCrash}>{screen.children}</Try>}
     >

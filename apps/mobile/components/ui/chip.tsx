@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useContext, useEffect, useRef } from 'react';
 import { Pressable, View } from 'react-native';
+import { RevealChipContext } from './chip-row';
 import { cn } from './cn';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -16,8 +17,16 @@ interface ChipProps {
 
 export function Chip({ label, count, icon, selected, disabled, onPress }: ChipProps): ReactElement {
   const tone = selected ? 'on-primary' : 'ink';
+  const chip = useRef<View>(null);
+  const reveal = useContext(RevealChipContext);
+  useEffect(() => {
+    if (!selected) return;
+    reveal?.(chip.current);
+    return () => reveal?.(null);
+  }, [selected, reveal]);
   return (
     <Pressable
+      ref={chip}
       role="button"
       aria-label={count === undefined ? label : `${label} ${count}`}
       aria-pressed={selected}
@@ -33,7 +42,7 @@ export function Chip({ label, count, icon, selected, disabled, onPress }: ChipPr
         )}
       >
         {icon && <Icon as={icon} color={tone} size={16} />}
-        <Text variant="label" tone={tone}>
+        <Text variant="label" tone={tone} numberOfLines={1} className="max-w-56">
           {label}
         </Text>
         {count !== undefined && (

@@ -5,6 +5,7 @@ export { Card, Section } from './card';
 export { Checkbox } from './checkbox';
 export { Chip } from './chip';
 export { ChipRow } from './chip-row';
+export { ChoiceRow } from './choice-row';
 export { cn } from './cn';
 export { confirm, confirmDiscard } from './confirm';
 export { DateInput } from './date-input';

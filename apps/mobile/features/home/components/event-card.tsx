@@ -6,11 +6,12 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { ActionMenu, confirm, Icon, StatusDot, Text, toast } from '@/components/ui';
+import { useDeleteEvent } from '@/features/events/hooks/use-events';
 import { clearCachedPhotos } from '@/features/photos';
 import { ServerPicture } from '@/features/photos/components/server-picture';
-import { discardUploads, useUnsafeCount } from '@/features/uploads';
+import { shootingInto, stopTethering } from '@/features/tether';
+import { useUnsafeCount } from '@/features/uploads';
 import { formatDay, plural } from '@/utils/format';
-import { useDeleteEvent } from '@/features/events/hooks/use-events';
 import { EventSheet } from './event-sheet';
 
 export function EventCard({ event }: { event: GalleryEvent }): ReactElement {
@@ -21,16 +22,22 @@ export function EventCard({ event }: { event: GalleryEvent }): ReactElement {
 
   async function remove(): Promise<void> {
     const contents = event.photoCount ? `Its ${plural(event.photoCount, 'photo')}, edits and subjects go` : 'It goes';
-    const lost = unsent ? ` ${plural(unsent, 'file')} on this device, not uploaded yet, will be lost too.` : '';
+    const cameras = await shootingInto(event.id);
+    const warnings = [
+      cameras.length > 0 &&
+        `${cameras.join(' and ')} ${cameras.length === 1 ? 'is' : 'are'} shooting into it. Later shots will stay on the card.`,
+      `${contents} for good, and its guest links stop working.`,
+      unsent > 0 && `You can then move ${plural(unsent, 'file')} that this device has not uploaded to another event.`,
+    ];
     const sure = await confirm({
       title: `Delete ${event.name}?`,
-      message: `${contents} for good, and its guest links stop working.${lost}`,
+      message: warnings.filter(Boolean).join('\n\n'),
       confirmLabel: 'Delete event',
       destructive: true,
     });
     if (!sure) return;
     await deletion.mutateAsync();
-    discardUploads(event.id);
+    stopTethering(event.id);
     toast.success('Event deleted');
     await clearCachedPhotos(event.id);
   }
@@ -69,7 +76,7 @@ export function EventCard({ event }: { event: GalleryEvent }): ReactElement {
         title={event.name}
         color="muted"
         actions={[
-          { label: 'Edit name and date', icon: Pencil, onPress: () => setEditing(true) },
+          { label: 'Edit event', icon: Pencil, onPress: () => setEditing(true) },
           { label: 'Delete', icon: Trash2, destructive: true, onPress: () => remove().catch(toast.error) },
         ]}
       />

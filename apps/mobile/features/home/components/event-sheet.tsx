@@ -5,8 +5,9 @@ import { Controller } from 'react-hook-form';
 import { Button, DateInput, Field, FormError, FormField, SegmentedControl, Sheet, useZodForm } from '@/components/ui';
 import { SENSITIVITY_HINTS, SENSITIVITY_OPTIONS } from '@/constants/sensitivity';
 import { useCreateEvent, useUpdateEvent } from '@/features/events/hooks/use-events';
+import { TimeZoneField } from './time-zone-field';
 
-/** Creates an event, or with `event` changes its name and date. */
+/** Creates an event, or with `event` changes its name, date and time zone. */
 export function EventSheet({ event, onClose }: { event?: GalleryEvent; onClose: () => void }): ReactElement {
   const create = useCreateEvent();
   const update = useUpdateEvent(event?.id ?? '');
@@ -15,11 +16,12 @@ export function EventSheet({ event, onClose }: { event?: GalleryEvent; onClose: 
     name: event?.name ?? '',
     date: event?.date ?? format(new Date(), 'yyyy-MM-dd'),
     sensitivity: 'medium',
-    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+    timeZone: event?.timeZone ?? Intl.DateTimeFormat().resolvedOptions().timeZone,
   });
 
   const submit = handleSubmit((values) => {
-    if (event) update.mutate({ name: values.name, date: values.date }, { onSuccess: onClose });
+    const { name, date, timeZone } = values;
+    if (event) update.mutate({ name, date, ...(timeZone !== event.timeZone && { timeZone }) }, { onSuccess: onClose });
     else create.mutate(values, { onSuccess: onClose });
   });
 
@@ -38,6 +40,18 @@ export function EventSheet({ event, onClose }: { event?: GalleryEvent; onClose: 
         name="date"
         render={({ field, fieldState }) => (
           <DateInput label="Date" value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
+        )}
+      />
+      <Controller
+        control={control}
+        name="timeZone"
+        render={({ field: { value = '', onChange }, fieldState }) => (
+          <TimeZoneField
+            value={value}
+            onChange={onChange}
+            error={fieldState.error?.message}
+            hint={event && value !== event.timeZone ? 'Capture times are read again in this zone.' : undefined}
+          />
         )}
       />
       {!event && (

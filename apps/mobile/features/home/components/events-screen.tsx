@@ -5,10 +5,11 @@ import { useState, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { Screen } from '@/components/layout';
 import { Button, EmptyState, Input, QueryState } from '@/components/ui';
+import { useEvents } from '@/features/events/hooks/use-events';
+import { StrandedShots } from '@/features/uploads/components/move-shots';
 import { useRefetchOnReturn } from '@/hooks/use-refetch-on-return';
 import { formatDay } from '@/utils/format';
 import { search } from '@/utils/search';
-import { useEvents } from '@/features/events/hooks/use-events';
 import { EventCard } from './event-card';
 import { EventSheet } from './event-sheet';
 
@@ -58,6 +59,7 @@ export function EventsScreen(): ReactElement {
         )
       }
     >
+      <StrandedShots />
       <QueryState query={events}>
         {(list) => (
           <FlatList

@@ -13,11 +13,16 @@ export type TilePress = 'plain' | 'toggle' | 'range';
 
 const SELECTED_INSET = 5;
 /** A smaller tile has no room for both an icon and a word in one badge. */
-const ROOMY_FROM = 120;
+const ROOMY_FROM = 150;
+/** A thumbnail would look soft from here. */
+const LARGE_FROM = 400;
 
 interface PhotoTileProps {
   tile: Tile;
+  width: number;
   height: number;
+  /** Shows the whole picture, with its name and badges beneath. */
+  framed: boolean;
   gap: number;
   dimRejects: boolean;
   /** Undefined outside select mode. */
@@ -52,7 +57,7 @@ function SelectionMark({ selected }: { selected: boolean }): ReactElement {
   );
 }
 
-function TileView({ tile, height, gap, dimRejects, selected, onPress }: PhotoTileProps): ReactElement {
+function TileView({ tile, width, height, framed, gap, dimRejects, selected, onPress }: PhotoTileProps): ReactElement {
   const { photo, uploads, cameraFileName } = tile;
   const dimmed = dimRejects && photo?.cullState === 'rejected' && photo.thumbUrl !== null && !photo.deleted;
   const failed = uploads.filter((item) => item.state === 'failed');
@@ -67,16 +72,16 @@ function TileView({ tile, height, gap, dimRejects, selected, onPress }: PhotoTil
         onLongPress={() => onPress(tile, 'toggle')}
         className={cn(
           'flex-1 justify-center overflow-hidden rounded-md active:opacity-70',
-          dimmed ? 'bg-black' : 'bg-control',
+          framed ? 'bg-card' : dimmed ? 'bg-black' : 'bg-control',
         )}
       >
-        {!photo?.thumbUrl && (
+        {!photo?.thumbUrl && !framed && (
           <Text variant="tiny" tone="muted" numberOfLines={2} className="px-2 text-center">
             {cameraFileName}
           </Text>
         )}
-        <TilePicture tile={tile} dimmed={dimmed} />
-        <TileBadges tile={tile} narrow={height < ROOMY_FROM} />
+        <TilePicture tile={tile} dimmed={dimmed} framed={framed} large={width >= LARGE_FROM} />
+        <TileBadges tile={tile} narrow={width < ROOMY_FROM} framed={framed} />
         {selected !== undefined && <SelectionMark selected={selected} />}
       </Pressable>
       {failed.length > 0 && selected === undefined && (

@@ -1,11 +1,15 @@
 import { palette } from '@gallery/contract/palette';
+import { isHeld } from '@gallery/contract/rules';
 import type { LucideIcon } from 'lucide-react-native';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Check from 'lucide-react-native/icons/check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Radio from 'lucide-react-native/icons/radio';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import UserCheck from 'lucide-react-native/icons/user-check';
@@ -14,13 +18,14 @@ import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { REASONS } from '../reasons';
 import { useUploads } from '@/features/uploads/stores/upload-store';
 import { hasRaw, isSmallRaw } from '../describe';
-import { type Tile, uploadStateOf } from '../feed/tiles';
+import { IS } from '../feed/counts';
+import { standingOf, type Tile } from '../feed/tiles';
+import { REASONS } from '../reasons';
 
 // Marks lie on a photo, so they are light on dark in both themes. Plain styles keep a grid of them cheap to draw.
-const { success, warning, danger, ink } = palette.dark;
+const { warning, danger, ink } = palette.dark;
 const MAX_TEXT_SCALE = 1.3;
 
 interface MarkProps {
@@ -51,22 +56,33 @@ function Mark({ icon: Glyph, label, color = ink, urgent, narrow }: MarkProps): R
   );
 }
 
+/** All is well: small and without colour, so that the eye finds the tiles where it is not. */
+function QuietMark({ icon: Glyph, framed }: { icon: LucideIcon; framed: boolean }): ReactElement {
+  return (
+    <View style={[styles.quiet, !framed && styles.shaded]}>
+      <Glyph size={framed ? 14 : 11} strokeWidth={2.4} color={framed ? palette.light.faint : ink} />
+    </View>
+  );
+}
+
 interface BadgeProps {
   tile: Tile;
   narrow: boolean;
+  /** The two badges lie beneath the picture and not on it. */
+  framed: boolean;
 }
 
-function CullMark({ tile, narrow }: BadgeProps): ReactElement {
+function CullMark({ tile, narrow, framed }: BadgeProps): ReactElement {
   const { photo } = tile;
-  const brief = uploadStateOf(tile) !== 'uploaded';
+  const hasRoom = ['safe', 'live'].includes(standingOf(tile));
   const mark = (icon: LucideIcon, color: string, label?: string): ReactElement => (
-    <Mark icon={icon} color={color} label={brief ? undefined : label} narrow={narrow} />
+    <Mark icon={icon} color={color} label={hasRoom ? label : undefined} narrow={narrow} />
   );
-  if (photo?.userOverride) {
-    return photo.cullState === 'kept' ? mark(UserCheck, success, 'Kept') : mark(UserX, danger, 'Rejected');
-  }
-  if (photo?.analysis === 'failed') return mark(TriangleAlert, warning, 'Unreadable');
-  if (photo?.cullState === 'kept') return mark(Check, success);
+  if (photo && IS.toCheck(photo)) return mark(TriangleAlert, warning, 'Check');
+  if (photo?.userOverride && photo.cullState !== 'kept') return mark(UserX, danger, 'Rejected');
+  if (photo?.analysis === 'failed' && !photo.userOverride) return mark(TriangleAlert, warning, 'Unreadable');
+  if (photo && isHeld(photo)) return mark(Hourglass, warning, 'Waiting');
+  if (photo?.cullState === 'kept') return <QuietMark icon={photo.userOverride ? UserCheck : Check} framed={framed} />;
   if (photo?.cullState !== 'rejected') return mark(CircleDashed, ink);
   return mark(X, danger, photo.cullReason ? REASONS[photo.cullReason].label : 'Rejected');
 }
@@ -84,29 +100,47 @@ function ProgressMark({ uploads }: Pick<Tile, 'uploads'>): ReactElement {
   return <Mark icon={ArrowUp} color={warning} label={percent === null ? 'Uploading' : `${percent}%`} />;
 }
 
-function UploadMark({ tile, narrow }: BadgeProps): ReactElement {
-  const state = uploadStateOf(tile);
-  if (state === 'uploaded') return <Mark icon={CloudCheck} />;
-  if (state === 'uploading') return <ProgressMark uploads={tile.uploads} />;
-  if (state === 'queued') return <Mark icon={Clock} color={warning} label="Queued" narrow={narrow} />;
+function UploadMark({ tile, narrow, framed }: BadgeProps): ReactElement {
+  const standing = standingOf(tile);
+  if (standing === 'safe') return <QuietMark icon={CloudCheck} framed={framed} />;
+  if (standing === 'live') {
+    return (
+      <View>
+        <Mark icon={Radio} color={warning} label="Live" narrow={narrow} />
+      </View>
+    );
+  }
+  if (standing === 'uploading') return <ProgressMark uploads={tile.uploads} />;
+  if (standing === 'queued') return <Mark icon={Clock} color={warning} label="Queued" narrow={narrow} />;
   const canRetry = tile.uploads.some((item) => item.state === 'failed');
   return <Mark urgent icon={canRetry ? RotateCw : TriangleAlert} label={canRetry ? 'Retry' : 'Failed'} />;
 }
 
+export const BADGE_ROW_HEIGHT = 32;
+
 /** For the eye only: the tile's own label says the same. */
-export function TileBadges({ tile, narrow }: BadgeProps): ReactElement {
+export function TileBadges(props: BadgeProps): ReactElement {
+  const { tile, framed } = props;
   const { photo } = tile;
   return (
     <View aria-hidden style={styles.overlay}>
       <View style={styles.row}>
+        {photo?.editError ? <Mark urgent label="Edit failed" /> : null}
         {hasRaw(tile) && <Mark label="RAW" />}
         {photo && isSmallRaw(photo) && <Mark label="Small" />}
+        {photo && IS.finished(photo) && <Mark icon={BadgeCheck} />}
         {photo?.currentEditId ? <Mark icon={WandSparkles} /> : null}
         {photo?.hidden && <Mark icon={EyeOff} />}
+        {photo?.shooter ? <Mark label={photo.shooter} /> : null}
       </View>
       <View style={[styles.row, styles.apart]}>
-        <CullMark tile={tile} narrow={narrow} />
-        <UploadMark tile={tile} narrow={narrow} />
+        <CullMark {...props} />
+        {framed && (
+          <Text numberOfLines={1} className="flex-1 text-center text-xs text-muted">
+            {tile.cameraFileName}
+          </Text>
+        )}
+        <UploadMark {...props} />
       </View>
     </View>
   );
@@ -115,7 +149,7 @@ export function TileBadges({ tile, narrow }: BadgeProps): ReactElement {
 const styles = StyleSheet.create({
   overlay: { ...StyleSheet.absoluteFillObject, justifyContent: 'space-between', padding: 5, pointerEvents: 'none' },
   row: { flexDirection: 'row', gap: 3 },
-  apart: { justifyContent: 'space-between' },
+  apart: { minHeight: 22, alignItems: 'center', justifyContent: 'space-between' },
   mark: {
     minHeight: 22,
     minWidth: 22,
@@ -126,6 +160,8 @@ const styles = StyleSheet.create({
     borderRadius: 11,
     backgroundColor: 'rgba(0, 0, 0, 0.8)',
   },
+  quiet: { width: 18, height: 18, alignItems: 'center', justifyContent: 'center', borderRadius: 9 },
+  shaded: { backgroundColor: 'rgba(0, 0, 0, 0.5)' },
   labelled: { paddingHorizontal: 6, flexShrink: 1 },
   urgent: { backgroundColor: palette.light.danger },
   label: { flexShrink: 1, color: ink, fontSize: 11, fontWeight: '600', fontVariant: ['tabular-nums'] },

@@ -1,15 +1,19 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { type ReactElement, type Ref, useCallback, useImperativeHandle, useRef, useState } from 'react';
 import { View } from 'react-native';
+import { useIsWide } from '@/hooks/use-is-wide';
 import { useStableCallback } from '@/hooks/use-stable-callback';
 import type { Tile } from '../feed/tiles';
+import { TILE_WIDTHS, useTileSize } from '../stores/tile-size';
 import { PhotoTile, type TilePress } from './photo-tile';
+import { BADGE_ROW_HEIGHT } from './tile-badges';
 
-const PHONE = { tileWidth: 115, gap: 3, margin: 3 };
-const DESK = { tileWidth: 190, gap: 6, margin: 20 };
+const PHONE = { gap: 3, margin: 3, minColumns: 3 };
+const DESK = { gap: 8, margin: 20, minColumns: 1 };
+const PHONE_TILE_WIDTH = 115;
+/** Between a landscape and an upright photo, and nearer the commoner of the two. */
+const FRAME_SHAPE = 0.8;
 const SCREEN_MARGIN = 20;
-const DESK_FROM = 700;
-const MIN_COLUMNS = 3;
 /** Within this much of the top, the reader is taken to be watching for new shots. */
 const AT_TOP_PX = 24;
 
@@ -21,6 +25,8 @@ export interface TileGridHandle {
 
 export interface TileGridProps {
   tiles: readonly Tile[];
+  /** Another name starts from the top. */
+  listName?: string;
   /** Set in select mode. */
   selected?: ReadonlySet<string>;
   /** False where rejects are what is being judged. */
@@ -39,6 +45,7 @@ const NO_ANCHORING = { disabled: true };
 /** Fills its parent, and draws only the tiles in view. */
 export function TileGrid({
   tiles,
+  listName,
   selected,
   dimRejects = true,
   onPress,
@@ -50,10 +57,13 @@ export function TileGrid({
 }: TileGridProps): ReactElement {
   const list = useRef<FlashListRef<Tile>>(null);
   const [width, setWidth] = useState(0);
-  const { tileWidth, gap, margin } = width >= DESK_FROM ? DESK : PHONE;
+  const framed = useIsWide();
+  const least = useTileSize(({ step }) => (framed ? TILE_WIDTHS[step]! : PHONE_TILE_WIDTH));
+  const { gap, margin, minColumns } = framed ? DESK : PHONE;
   const padding = margin - gap / 2;
-  const columns = Math.max(MIN_COLUMNS, Math.floor((width - 2 * padding) / tileWidth));
-  const height = Math.round((width - 2 * padding) / columns);
+  const columns = Math.max(minColumns, Math.floor((width - 2 * padding) / least));
+  const tileWidth = Math.round((width - 2 * padding) / columns);
+  const height = framed ? Math.round(tileWidth * FRAME_SHAPE) + BADGE_ROW_HEIGHT : tileWidth;
 
   // So that a caller's new callback does not redraw every tile.
   const press = useStableCallback(onPress);
@@ -62,14 +72,16 @@ export function TileGrid({
     ({ item }) => (
       <PhotoTile
         tile={item}
+        width={tileWidth}
         height={height}
+        framed={framed}
         gap={gap}
         dimRejects={dimRejects}
         selected={selected?.has(item.id)}
         onPress={press}
       />
     ),
-    [height, gap, dimRejects, selected, press],
+    [tileWidth, height, framed, gap, dimRejects, selected, press],
   );
 
   useImperativeHandle(ref, () => ({
@@ -94,6 +106,7 @@ export function TileGrid({
       ) : (
         width > 0 && (
           <FlashList
+            key={listName}
             ref={list}
             data={tiles}
             numColumns={columns}

@@ -1,8 +1,8 @@
 import type { Photo, StreamNotice } from '@gallery/contract';
 import { ApiError } from '@gallery/contract/client';
 import { errorMessage } from '@/utils/error-message';
+import { NO_COUNTS } from './counts';
 import { FeedLoader } from './feed-loader';
-import { NO_COUNTS } from './order';
 import type { PhotoView } from './photo-set';
 import { type FeedPorts, FIRST_SCREEN_PHOTOS } from './ports';
 import { Timers } from './timers';

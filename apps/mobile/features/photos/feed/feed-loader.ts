@@ -9,7 +9,7 @@ import { Timers } from './timers';
 /** The first screen's thumbnails get the link and the processor before the rest of a large event does. */
 const REST_DELAY_MS = 800;
 const LINK_CHECK_MS = 30 * 60_000;
-const TOPICS: StreamTopic[] = ['event', 'subjects', 'branding', 'tether'];
+const TOPICS: StreamTopic[] = ['event', 'subjects', 'branding', 'tether', 'clients'];
 
 interface LoadListener {
   onChange(): void;

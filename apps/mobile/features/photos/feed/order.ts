@@ -1,5 +1,3 @@
-import type { Photo, PhotoCounts } from '@gallery/contract';
-
 export interface Placed {
   id: string;
   /** An ISO time in UTC, so that text order is time order. */
@@ -26,19 +24,4 @@ export function mergeSorted<T extends Placed>(sorted: readonly T[], unsorted: re
     merged.push(item);
   }
   return merged.concat(extra.slice(next));
-}
-
-export const NO_COUNTS: PhotoCounts = { all: 0, kept: 0, rejected: 0, edited: 0, deleted: 0, uploaded: 0 };
-
-/** `base` plus the photos' counts, or minus them. */
-export function countPhotos(photos: readonly Photo[], base = NO_COUNTS, sign: 1 | -1 = 1): PhotoCounts {
-  const counts = { ...base };
-  for (const photo of photos) {
-    counts[photo.deleted ? 'deleted' : 'all'] += sign;
-    if (photo.deleted) continue;
-    if (photo.cullState !== 'pending') counts[photo.cullState] += sign;
-    if (photo.currentEditId) counts.edited += sign;
-    if (photo.uploadState === 'uploaded') counts.uploaded += sign;
-  }
-  return counts;
 }

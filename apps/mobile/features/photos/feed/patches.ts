@@ -2,9 +2,11 @@ import type { Photo, PhotoPatch } from '@gallery/contract';
 import { plural } from '@/utils/format';
 
 /** What the server will make of a patch. Only it knows the verdict that a cleared override returns to. */
-export function applyPatch(photo: Photo, { cullState, ...flags }: PhotoPatch): Photo {
-  if (!cullState || cullState === 'pending') return { ...photo, ...flags };
-  return { ...photo, ...flags, cullState, userOverride: true };
+export function applyPatch(photo: Photo, { cullState, released, ...flags }: PhotoPatch): Photo {
+  const next = { ...photo, ...flags };
+  if (released === true && photo.stage === 'edited') next.stage = 'released';
+  if (released === false && photo.stage === 'released') next.stage = 'edited';
+  return !cullState || cullState === 'pending' ? next : { ...next, cullState, userOverride: true };
 }
 
 export interface Change {
@@ -20,6 +22,7 @@ export function inverseOf(photos: readonly Photo[], patch: PhotoPatch): Change[]
       ...('cullState' in patch && { cullState: photo.userOverride ? photo.cullState : 'pending' }),
       ...('hidden' in patch && { hidden: photo.hidden }),
       ...('deleted' in patch && { deleted: photo.deleted }),
+      ...('released' in patch && { released: photo.stage === 'released' }),
     };
     const key = JSON.stringify(inverse);
     if (!changes.has(key)) changes.set(key, { photoIds: [], patch: inverse });
@@ -28,9 +31,10 @@ export function inverseOf(photos: readonly Photo[], patch: PhotoPatch): Change[]
   return [...changes.values()];
 }
 
-export function describePatch({ cullState, hidden, deleted }: PhotoPatch, count: number): string {
+export function describePatch({ cullState, hidden, deleted, released }: PhotoPatch, count: number): string {
   const photos = plural(count, 'photo');
   if (deleted !== undefined) return `${photos} ${deleted ? 'deleted' : 'restored'}`;
+  if (released !== undefined) return `${photos} ${released ? 'released' : 'held back'}`;
   if (hidden !== undefined) return `${photos} ${hidden ? 'hidden from guests' : 'no longer hidden'}`;
   return cullState === 'pending' ? `${photos} left to culling` : `${photos} ${cullState}`;
 }

@@ -1,5 +1,6 @@
-import type { Photo, PhotoCounts } from '@gallery/contract';
-import { countPhotos, mergeSorted, NO_COUNTS } from './order';
+import type { EventCounts, Photo } from '@gallery/contract';
+import { countPhotos, NO_COUNTS } from './counts';
+import { mergeSorted } from './order';
 
 export interface PhotoView {
   /** Newest first, deleted ones included. */
@@ -7,7 +8,7 @@ export interface PhotoView {
   /** Also holds RAW files that have joined another photo. */
   byId: ReadonlyMap<string, Photo>;
   /** Of the whole event, even while only its newest photos are loaded. */
-  counts: PhotoCounts;
+  counts: EventCounts;
   complete: boolean;
 }
 
@@ -17,9 +18,9 @@ export class PhotoSet {
   private readonly changed = new Set<string>();
   private sorted: readonly Photo[] = [];
   /** While only the newest are loaded: the time at which they end, and the counts of all the others. */
-  private rest: { before: string; counts: PhotoCounts } | null = { before: '', counts: NO_COUNTS };
+  private rest: { before: string; counts: EventCounts } | null = { before: '', counts: NO_COUNTS };
 
-  showNewest(photos: Photo[], counts: PhotoCounts): void {
+  showNewest(photos: Photo[], counts: EventCounts): void {
     const listed = photos.filter((photo) => !photo.mergedInto);
     const others = countPhotos(listed, counts, -1);
     const before = others.all > 0 ? (listed.at(-1)?.capturedAt ?? '') : '';

@@ -1,4 +1,4 @@
-import type { Photo, PhotoCounts } from '@gallery/contract';
+import type { EventCounts, Photo } from '@gallery/contract';
 import type { LinkPorts, Mark } from './live-link';
 
 export const FIRST_SCREEN_PHOTOS = 100;
@@ -8,7 +8,7 @@ export interface Saved extends Mark {
 }
 
 export interface Newest extends Saved {
-  counts: PhotoCounts;
+  counts: EventCounts;
 }
 
 /** Kept in two parts, so that the first screen of a large event is read as quickly as a small one's. */

@@ -1,5 +1,5 @@
-import type { CullReason, Photo, UploadState } from '@gallery/contract';
-import { kindOfName, PAIR_WINDOW_MS, splitFileName } from '@gallery/contract/rules';
+import type { Photo, UploadState } from '@gallery/contract';
+import { isLive, isPair, kindOfName, PAIR_WINDOW_MS, type ShotHalf, stemOf, worstState } from '@gallery/contract/rules';
 import type { UploadItem } from '@gallery/uploads';
 import { mergeSorted, type Placed } from './order';
 import type { PhotoView } from './photo-set';
@@ -10,14 +10,10 @@ export interface Tile extends Placed {
   uploads: readonly UploadItem[];
 }
 
-export const FILTERS = ['all', 'kept', 'rejected', 'edited', 'deleted'] as const;
-export type Filter = (typeof FILTERS)[number];
-
 const NO_UPLOADS: readonly UploadItem[] = [];
 const plainTiles = new WeakMap<Photo, Tile>();
 
 export const isRawName = (name: string): boolean => kindOfName(name) === 'raw';
-const stemOf = (name: string): string => splitFileName(name).stem.toLowerCase();
 
 /** The same photo always gives the same tile, so that React skips it. */
 export function tileOf(photo: Photo): Tile {
@@ -30,9 +26,7 @@ export function tileOf(photo: Photo): Tile {
 }
 
 /** A file or a photo that the other half of a RAW+JPEG pair could join. */
-interface Half {
-  name: string;
-  at: number;
+interface Half extends ShotHalf {
   photoId: string;
   announced: boolean;
 }
@@ -59,9 +53,7 @@ function groupByPhoto(uploads: readonly UploadItem[], { photos, byId }: PhotoVie
   }
 
   function photoIdOf({ id, name, capturedAt }: UploadItem): string {
-    const isRaw = isRawName(name);
-    const fits = (half: Half): boolean =>
-      isRawName(half.name) !== isRaw && Math.abs(half.at - capturedAt) <= PAIR_WINDOW_MS && (isRaw || half.announced);
+    const fits = (half: Half): boolean => isPair(half, { name, at: capturedAt }) && (isRawName(name) || half.announced);
     return halves.get(stemOf(name))?.find(fits)?.photoId ?? id;
   }
 
@@ -90,51 +82,16 @@ export function buildTiles(view: PhotoView, uploads: readonly UploadItem[]): Til
   return local.length > 0 ? mergeSorted(tiles, local) : tiles;
 }
 
-const WORST_FIRST: UploadState[] = ['failed', 'uploading', 'queued', 'uploaded'];
-
-/** A shot is safe only when each of its files is. This device knows its own files better than the server does. */
+/** This device knows its own files better than the server does. */
 export function uploadStateOf({ photo, uploads }: Tile): UploadState {
   if (uploads.length === 0) return photo?.uploadState ?? 'queued';
   const elsewhere = photo?.files.filter((file) => !uploads.some((item) => item.sha256 === file.sha256)) ?? [];
-  const states = [...uploads.map((item) => item.state), ...elsewhere.map((file) => file.uploadState)];
-  return WORST_FIRST.find((state) => states.includes(state))!;
+  return worstState([...uploads.map((item) => item.state), ...elsewhere.map((file) => file.uploadState)]);
 }
 
-export function matchesFilter({ photo }: Tile, filter: Filter): boolean {
-  if (photo?.deleted || filter === 'deleted') return filter === 'deleted' && Boolean(photo?.deleted);
-  if (filter === 'edited') return Boolean(photo?.currentEditId);
-  return filter === 'all' || photo?.cullState === filter;
-}
-
-/** Why culling rejected a photo. One that the photographer rejected has no reason. */
-export function reasonOf(photo: Photo | null): CullReason | null {
-  return photo?.cullState === 'rejected' && !photo.userOverride && !photo.deleted ? photo.cullReason : null;
-}
-
-export interface Tally {
-  received: number;
-  safe: number;
-  failed: number;
-  /** Not safe, and with no file on this device. */
-  elsewhere: number;
-}
-
-/** The server's counts, corrected by what this device knows. */
-export function tallyShots(tiles: readonly Tile[], { counts }: PhotoView): Tally {
-  const tally = { received: counts.all, safe: counts.uploaded, failed: 0, elsewhere: 0 };
-  for (const tile of tiles) {
-    if (tile.photo?.deleted) continue;
-    const state = uploadStateOf(tile);
-    if (!tile.photo) tally.received += 1;
-    tally.safe += Number(state === 'uploaded') - Number(tile.photo?.uploadState === 'uploaded');
-    tally.failed += Number(state === 'failed');
-    tally.elsewhere += Number(state !== 'uploaded' && tile.uploads.every((item) => item.state === 'uploaded'));
-  }
-  return tally;
-}
-
-/** While the reader is scrolled down, tiles that would push the view are held back. Older ones may join at the end. */
-export function holdBack(tiles: readonly Tile[], seen: readonly Tile[], seenIds: ReadonlySet<string>): Tile[] {
-  const oldest = seen.at(-1)?.capturedAt ?? '';
-  return tiles.filter((tile) => seenIds.has(tile.id) || tile.capturedAt <= oldest);
+/** `live`: the server shows a picture of it, and a file of the camera's is still to come. */
+export function standingOf(tile: Tile): 'queued' | 'uploading' | 'live' | 'safe' | 'failed' {
+  const state = uploadStateOf(tile);
+  if (state === 'uploaded') return 'safe';
+  return state !== 'failed' && tile.photo && isLive(tile.photo) ? 'live' : state;
 }

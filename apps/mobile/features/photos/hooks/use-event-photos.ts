@@ -16,6 +16,13 @@ export function useEventPhotos(eventId: string): EventPhotos {
   return useMemo(() => ({ ...state, retry: feed.refresh }), [state, feed]);
 }
 
+/** True once the server says that the event has been deleted. */
+export function useIsEventGone(eventId: string): boolean {
+  const feed = feedOf(eventId);
+  useEffect(() => holdFeed(eventId), [eventId]);
+  return useSyncExternalStore(feed.subscribe, () => feed.getState().status === 'gone');
+}
+
 /** Calls back on culling progress and on changes to anything but photos. After a reconnection every topic is named. */
 export function useEventStream(eventId: string, onNotice: (notice: StreamNotice) => void): void {
   const notify = useStableCallback(onNotice);

@@ -1,12 +1,15 @@
 import type { PhotoPatch } from '@gallery/contract';
 import { useMemo } from 'react';
 import { toast } from '@/components/ui';
+import { removeUploads } from '@/features/uploads/services/removal';
 import { api } from '@/services/api';
 import { isOnline } from '@/services/connectivity';
 import { haptics } from '@/services/haptics';
+import { plural } from '@/utils/format';
 import { within } from '@/utils/within';
 import type { EventFeed } from '../feed/event-feed';
 import { applyPatch, type Change, describePatch, inverseOf } from '../feed/patches';
+import type { Tile } from '../feed/tiles';
 import { feedOf } from '../services/feeds';
 
 const REQUEST_TIMEOUT_MS = 60_000;
@@ -14,6 +17,8 @@ const REQUEST_TIMEOUT_MS = 60_000;
 export interface PhotoActions {
   /** Shows the change at once, and offers to undo it. False when it was not made; the user has then been told why. */
   change(photoIds: readonly string[], patch: PhotoPatch): Promise<boolean>;
+  /** The same for shots of which some may be only on this device. Deleting takes those out of the queue, after asking. */
+  changeTiles(tiles: readonly Tile[], patch: PhotoPatch): Promise<boolean>;
   undo(): void;
 }
 
@@ -55,25 +60,42 @@ function createActions(eventId: string, feed: EventFeed): PhotoActions {
     forget(step);
   }
 
+  async function change(ids: readonly string[], patch: PhotoPatch, removed = 0): Promise<boolean> {
+    const photos = ids.flatMap((id) => feed.getState().byId.get(id) ?? []);
+    if (photos.length === 0) {
+      if (ids.length > 0) toast.info('The server does not have this yet. Try again once it is uploaded.');
+      return false;
+    }
+    const step = inverseOf(photos, patch);
+    history.undoable.push(step);
+    haptics.tap();
+    try {
+      await send({ photoIds: photos.map((photo) => photo.id), patch });
+    } catch (error) {
+      forget(step);
+      toast.error(error);
+      return false;
+    }
+    const unsent = ids.length - photos.length;
+    const said = [
+      describePatch(patch, photos.length),
+      removed > 0 && `${plural(removed, 'shot')} removed from the queue`,
+      unsent > 0 && `${plural(unsent, 'shot')} not changed, as the server lacks ${unsent === 1 ? 'it' : 'them'}`,
+    ];
+    toast.success(said.filter(Boolean).join('; '), { label: 'Undo', onPress: () => revert(step) });
+    return true;
+  }
+
   return {
-    async change(ids, patch) {
-      const photos = ids.flatMap((id) => feed.getState().byId.get(id) ?? []);
-      if (photos.length === 0) {
-        if (ids.length > 0) toast.info('The server does not have this yet. Try again once it is uploaded.');
-        return false;
-      }
-      const step = inverseOf(photos, patch);
-      history.undoable.push(step);
-      haptics.tap();
-      try {
-        await send({ photoIds: photos.map((photo) => photo.id), patch });
-      } catch (error) {
-        forget(step);
-        toast.error(error);
-        return false;
-      }
-      toast.success(describePatch(patch, photos.length), { label: 'Undo', onPress: () => revert(step) });
-      return true;
+    change,
+    async changeTiles(tiles, patch) {
+      const local = patch.deleted ? tiles.filter(({ photo }) => !photo) : [];
+      if (local.length === 0) return change(tiles.map(({ id }) => id), patch);
+      if (!(await removeUploads(local.flatMap(({ uploads }) => uploads)))) return false;
+      // One that reached the server while the question was open is deleted there.
+      const { byId } = feed.getState();
+      const ids = tiles.map(({ id }) => id).filter((id) => byId.get(id)?.mergedInto === null);
+      return ids.length === 0 || change(ids, patch, tiles.length - ids.length);
     },
     undo() {
       const step = history.undoable.at(-1);

@@ -13,8 +13,14 @@ export interface Selection<Item> {
   end(): void;
 }
 
-export function useSelection<Item extends { id: string }>(list: readonly Item[]): Selection<Item> {
+/** Another `listName` empties it. */
+export function useSelection<Item extends { id: string }>(list: readonly Item[], listName = ''): Selection<Item> {
   const [state, setState] = useState<{ ids: ReadonlySet<string>; anchorId?: string } | null>(null);
+  const [named, setNamed] = useState(listName);
+  if (named !== listName) {
+    setNamed(listName);
+    if (state) setState({ ids: new Set() });
+  }
   const items = useMemo(() => (state ? list.filter((item) => state.ids.has(item.id)) : []), [list, state]);
   const anchor = state?.anchorId ? list.findIndex((item) => item.id === state.anchorId) : -1;
   return {

@@ -46,11 +46,15 @@ function createFeed(id: string): EventFeed {
     },
   });
   feed.onNotice((notice) => {
-    if (notice.type === 'changed' && notice.topic === 'event') {
-      void queryClient.invalidateQueries({ queryKey: eventKeys.one(id) });
-    }
+    if (notice.type !== 'changed') return;
+    if (notice.topic === 'event') void queryClient.invalidateQueries({ queryKey: eventKeys.one(id) });
+    if (notice.topic === 'clients') void queryClient.invalidateQueries({ queryKey: [...eventKeys.root(id), 'clients'] });
   });
-  feed.subscribe(() => feed.getState().status === 'gone' && void clearCachedPhotos(id));
+  feed.subscribe(() => {
+    if (feed.getState().status !== 'gone') return;
+    void clearCachedPhotos(id);
+    void queryClient.invalidateQueries({ queryKey: eventKeys.list });
+  });
   return feed;
 }
 

@@ -3,6 +3,8 @@ import type { FeedCache, Newest, Saved } from '../feed/ports';
 
 const INDEX_KEY = 'photos-index';
 const MAX_CACHED_EVENTS = 12;
+/** Raised when a photo gains fields: an older list is then fetched afresh. */
+const FORMAT = 2;
 
 const newestKey = (eventId: string): string => `photos-newest-${encodeURIComponent(eventId)}`;
 const allKey = (eventId: string): string => `photos-all-${encodeURIComponent(eventId)}`;
@@ -20,6 +22,11 @@ async function read<T>(key: string): Promise<T | null> {
   return JSON.parse((await cacheStorage.getItem(key)) ?? 'null') as T | null;
 }
 
+async function readList<T>(key: string): Promise<T | null> {
+  const list = await read<T & { format?: number }>(key);
+  return list?.format === FORMAT ? list : null;
+}
+
 /** Keeps the events that `choose` returns, and removes the others' lists. */
 async function keepOnly(choose: (eventIds: string[]) => string[]): Promise<void> {
   const before = (await read<string[]>(INDEX_KEY).catch(() => null)) ?? [];
@@ -33,13 +40,13 @@ async function keepOnly(choose: (eventIds: string[]) => string[]): Promise<void>
 
 export function cacheOf(eventId: string): FeedCache {
   return {
-    readNewest: () => read<Newest>(newestKey(eventId)),
-    readAll: () => read<Saved>(allKey(eventId)),
+    readNewest: () => readList<Newest>(newestKey(eventId)),
+    readAll: () => readList<Saved>(allKey(eventId)),
     write: (newest, photos) =>
       inTurn(async () => {
         await keepOnly((ids) => [eventId, ...ids.filter((id) => id !== eventId)].slice(0, MAX_CACHED_EVENTS));
-        await cacheStorage.setItem(allKey(eventId), JSON.stringify({ ...newest, photos }));
-        await cacheStorage.setItem(newestKey(eventId), JSON.stringify(newest));
+        await cacheStorage.setItem(allKey(eventId), JSON.stringify({ ...newest, photos, format: FORMAT }));
+        await cacheStorage.setItem(newestKey(eventId), JSON.stringify({ ...newest, format: FORMAT }));
       }),
   };
 }

@@ -1,61 +1,56 @@
-import { CULL_REASONS, type CullReason, type PhotoCounts } from '@gallery/contract';
-import { type ReactElement, useMemo } from 'react';
+import { CULL_REASONS } from '@gallery/contract/rules';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 import { Chip, ChipRow } from '@/components/ui';
 import { REASONS } from '@/features/photos/reasons';
-import type { PhotoView } from '@/features/photos/feed/photo-set';
-import { type Filter, FILTERS, reasonOf } from '@/features/photos/feed/tiles';
+import { FILTER_NAMES, FILTERS, reasonOf } from '../filters';
+import type { StreamFilter } from '../hooks/use-stream-filter';
+import type { StreamTiles } from '../hooks/use-stream-tiles';
 
-const LABELS: Record<Filter, string> = {
-  all: 'All',
-  kept: 'Kept',
-  rejected: 'Rejected',
-  edited: 'Edited',
-  deleted: 'Deleted',
-};
-
-interface FilterChipsProps {
-  filter: Filter;
-  /** Absent until the server has told them. */
-  counts: PhotoCounts | undefined;
-  show: (filter: Filter) => void;
+interface ChipsProps {
+  view: StreamFilter;
+  stream: StreamTiles;
 }
 
-export function FilterChips({ filter, show, counts }: FilterChipsProps): ReactElement {
+interface FilterChipsProps extends ChipsProps {
+  /** Waiting then keeps its place, though it empties and fills with each release. */
+  isHolding: boolean;
+  leading?: ReactNode;
+}
+
+export function FilterChips({ view, stream: { counts }, isHolding, leading }: FilterChipsProps): ReactElement {
+  const names = FILTER_NAMES.filter(
+    (name) => FILTERS[name].always || name === view.filter || counts[name] || (name === 'held' && isHolding),
+  );
   return (
     <ChipRow>
-      {FILTERS.map((name) => (
+      {leading}
+      {names.map((name) => (
         <Chip
           key={name}
-          label={LABELS[name]}
-          count={counts?.[name]}
-          selected={name === filter}
-          onPress={() => show(name)}
+          label={FILTERS[name].label}
+          count={counts[name]}
+          selected={name === view.filter}
+          onPress={() => view.show(name)}
         />
       ))}
     </ChipRow>
   );
 }
 
-interface ReasonChipsProps {
-  feed: PhotoView;
-  reason: CullReason | undefined;
-  show: (reason: CullReason | undefined) => void;
-}
-
 /** Narrows Rejected to one reason, and a second press widens it again. */
-export function ReasonChips({ feed: { photos, complete }, reason, show }: ReasonChipsProps): ReactElement {
-  const found = useMemo(() => photos.flatMap((photo) => reasonOf(photo) ?? []), [photos]);
+export function ReasonChips({ view: { reason, show }, stream: { byFilter, isPartial } }: ChipsProps): ReactElement {
+  const found = useMemo(() => byFilter.rejected.map(reasonOf), [byFilter]);
   return (
-    <View role="group" aria-label="Reason" className="-mt-1 px-5 pb-1">
+    <View role="group" aria-label="Reason">
       <ChipRow>
         {CULL_REASONS.map((name) => (
           <Chip
             key={name}
             {...REASONS[name]}
-            count={complete ? found.filter((each) => each === name).length : undefined}
+            count={isPartial ? undefined : found.filter((each) => each === name).length}
             selected={name === reason}
-            onPress={() => show(name === reason ? undefined : name)}
+            onPress={() => show('rejected', name === reason ? undefined : name)}
           />
         ))}
       </ChipRow>

@@ -1,15 +1,17 @@
-import BookOpen from 'lucide-react-native/icons/book-open';
+import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Keyboard from 'lucide-react-native/icons/keyboard';
+import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
 import { HeaderButton } from '@/components/layout';
 import { ActionMenu, type MenuAction } from '@/components/ui';
-import { openBook } from '@/features/subjects/navigation';
+import { useIsWide } from '@/hooks/use-is-wide';
 import { HAS_KEYBOARD } from '@/hooks/use-shortcuts';
+import { BOOK } from '../sections';
 
-export type StreamSheet = 'import' | 'clocks' | 'shortcuts';
+export type StreamSheet = 'import' | 'new-photos' | 'clocks' | 'shortcuts';
 
 interface BrowsingActionsProps {
   eventId: string;
@@ -21,14 +23,17 @@ interface BrowsingActionsProps {
 
 export function BrowsingActions({ eventId, title, canSelect, onSelect, onOpen }: BrowsingActionsProps): ReactElement {
   const more: MenuAction[] = [
-    {
-      label: 'Make a book',
-      hint: 'The best photos of the day, with everyone in',
-      icon: BookOpen,
-      onPress: () => openBook(eventId),
-    },
+    { label: 'New photos', hint: 'Hold them for review, or apply a preset', icon: Send, onPress: () => onOpen('new-photos') },
     { label: 'Camera clocks', hint: "Correct a second camera's time", icon: Clock, onPress: () => onOpen('clocks') },
   ];
+  if (!useIsWide()) {
+    more.unshift({
+      label: 'Make a book',
+      hint: 'The best photos of the day, with everyone in',
+      icon: BOOK.icon,
+      onPress: () => router.push(`/event/${eventId}/${BOOK.path}`),
+    });
+  }
   if (HAS_KEYBOARD) more.push({ label: 'Keyboard shortcuts', icon: Keyboard, onPress: () => onOpen('shortcuts') });
   return (
     <>

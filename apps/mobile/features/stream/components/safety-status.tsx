@@ -6,13 +6,13 @@ import Cloud from 'lucide-react-native/icons/cloud';
 import { type ReactElement, useState } from 'react';
 import { Pressable, View } from 'react-native';
 import { cn, Icon, Text } from '@/components/ui';
+import { GLANCE_FILLS } from '@/features/photos/components/glance-card';
+import { useShotsOnCard } from '@/features/tether';
 import { QueueSheet } from '@/features/uploads/components/queue-sheet';
 import { useQueueSummary } from '@/features/uploads/hooks/use-queue-summary';
 import { NO_IMPORT, useImports } from '@/features/uploads/stores/import-store';
 import { useUploadSettings } from '@/features/uploads/stores/upload-store';
-import type { Tally } from '@/features/photos/feed/tiles';
-import { describeSafety } from '../safety';
-import { GLANCE_FILLS } from '@/features/photos/components/glance-card';
+import { describeSafety, type Tally } from '../safety';
 
 const LOOKS = {
   empty: { icon: Cloud, tone: 'muted' },
@@ -38,9 +38,8 @@ export function SafetyStatus({ eventId, tally, known }: SafetyStatusProps): Reac
   const queue = useQueueSummary();
   const paused = useUploadSettings((settings) => settings.paused);
   const { total, done } = useImports((imports) => imports[eventId] ?? NO_IMPORT);
-  // Picked files that are not in the queue yet are not safe either.
-  const received = tally.received + total - done;
-  const { kind, title, detail } = describeSafety({ ...tally, received }, { ...queue, paused }, known);
+  const facts = { ...tally, known, importing: total - done, onCard: useShotsOnCard(eventId).count };
+  const { kind, title, detail } = describeSafety(facts, { ...queue, paused });
   const { icon, tone } = LOOKS[kind];
   const count = queue.waiting + queue.failed;
   return (

@@ -1,16 +1,18 @@
 import type { PhotoPatch } from '@gallery/contract';
+import { isHeld } from '@gallery/contract/rules';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Check from 'lucide-react-native/icons/check';
 import Download from 'lucide-react-native/icons/download';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import Send from 'lucide-react-native/icons/send';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import Animated, { SlideInDown } from 'react-native-reanimated';
 import { useExport } from '@/features/exports/hooks/use-export';
-import type { Tile } from '@/features/photos/feed/tiles';
 import { ActionBar, type BarAction } from '@/features/photos/components/action-bar';
+import type { Tile } from '@/features/photos/feed/tiles';
 
 const SLIDE_MS = 180;
 
@@ -41,6 +43,9 @@ export function SelectionActions({ eventId, tiles, deleted, onChange }: Selectio
         },
         { label: 'Delete', icon: Trash2, destructive: true, onPress: () => onChange({ deleted: true }) },
       ];
+  if (tiles.some(({ photo }) => photo && isHeld(photo))) {
+    actions.unshift({ label: 'Release', icon: Send, onPress: () => onChange({ released: true }) });
+  }
   return (
     <Animated.View entering={SlideInDown.duration(SLIDE_MS)}>
       <ActionBar label="Selected photos" actions={actions} disabled={tiles.length === 0} />

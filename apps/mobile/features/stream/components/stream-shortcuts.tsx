@@ -1,11 +1,13 @@
 import type { PhotoPatch } from '@gallery/contract';
 import type { RefObject } from 'react';
 import { toast } from '@/components/ui';
-import { useShortcuts } from '@/hooks/use-shortcuts';
-import { type Filter, FILTERS, type Tile } from '@/features/photos/feed/tiles';
-import type { Selection } from '@/features/photos/hooks/use-selection';
-import { areAllHidden } from './selection-actions';
 import type { TileGridHandle } from '@/features/photos/components/tile-grid';
+import type { Tile } from '@/features/photos/feed/tiles';
+import type { Selection } from '@/features/photos/hooks/use-selection';
+import { resizeTiles } from '@/features/photos/stores/tile-size';
+import { useShortcuts } from '@/hooks/use-shortcuts';
+import { type Filter, FILTER_NAMES, FILTERS } from '../filters';
+import { areAllHidden } from './selection-actions';
 
 interface StreamShortcutsProps {
   tiles: readonly Tile[];
@@ -52,11 +54,15 @@ export function StreamShortcuts({
     k: () => onChange({ cullState: 'kept' }),
     x: () => onChange({ cullState: 'rejected' }),
     u: () => onChange({ cullState: 'pending' }),
+    r: () => onChange({ released: true }),
     h: () => onChange({ hidden: !areAllHidden(selection.items) }),
     delete: () => onChange({ deleted: true }),
     backspace: () => onChange({ deleted: true }),
+    '+': () => resizeTiles(1),
+    '=': () => resizeTiles(1),
+    '-': () => resizeTiles(-1),
     '?': onHelp,
-    ...Object.fromEntries(FILTERS.map((filter, index) => [index + 1, () => onFilter(filter)])),
+    ...Object.fromEntries(FILTER_NAMES.map((filter) => [FILTERS[filter].shortcut, () => onFilter(filter)])),
   });
   return null;
 }

@@ -9,6 +9,7 @@ import { PeopleInPhoto } from '@/features/subjects/components/people-in-photo';
 import { formatBytes } from '@/utils/format';
 import { describeExposure, describeTime } from '../capture';
 import { usePhotoRecord } from '../hooks/use-photo-record';
+import { FinishedVersions } from './finished-versions';
 
 const STATES = {
   queued: { label: 'Queued', tone: 'warning' },
@@ -29,15 +30,20 @@ function filesOf({ photo, uploads }: Tile): FileLine[] {
   return [...elsewhere.map((file) => ({ ...file, state: file.uploadState })), ...uploads];
 }
 
+const hasVersions = ({ files }: Photo): boolean => files.length > 1 && files.some(({ role }) => role === 'finished');
+
 function Capture({ photo }: { photo: Photo }): ReactElement {
   const details = usePhotoRecord(photo).data?.details;
   const timeZone = useEventTimeZone(photo.eventId);
   const facts = [
     ['Taken', describeTime(photo.capturedAt, timeZone)],
-    ['Camera', details?.camera],
+    ['Shot by', photo.shooter],
+    ['Camera', photo.camera ?? details?.camera],
     ['Lens', details?.lens],
     ['Exposure', details && describeExposure(details)],
     ['Size', photo.width > 0 && `${photo.width} × ${photo.height}`],
+    ['Your stars', photo.rating !== null && photo.rating > 0 && `${photo.rating} of 5`],
+    ['Your label', photo.label],
     ['Copyright', details?.copyright],
   ].filter((fact): fact is [string, string] => Boolean(fact[1]));
   return (
@@ -63,7 +69,8 @@ export function PhotoDetails({ tile, onLeave }: { tile: Tile; onLeave: () => voi
   return (
     <View className="gap-5">
       {photo && <VerdictDetails photo={photo} />}
-      {photo && isTooSmallForPrint(photo) && <Notice tone="warning" message="Too small to print on a full page." />}
+      {photo && hasVersions(photo) && <FinishedVersions key={photo.id} photo={photo} />}
+      {photo && photo.shown !== 'preview' && isTooSmallForPrint(photo) && <Notice tone="warning" message="Too small to print on a full page." />}
       {photo && <PeopleInPhoto photo={photo} onLeave={onLeave} />}
       {photo && <Capture photo={photo} />}
       <Section title="Files">

@@ -1,8 +1,10 @@
 import { Zoomable, type ZoomableRef } from '@likashefqet/react-native-image-zoom';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { type SharedValue, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { cn, IconButton } from '@/components/ui';
@@ -14,7 +16,20 @@ const SWIPE_STARTS_PX = 12;
 const FLING_SECONDS = 0.2;
 const TURN_SHARE = 0.3;
 const EDGE_RESISTANCE = 0.3;
-const ZOOM = { step: 3, max: 8 };
+const ZOOM = { usual: 3, least: 1.5, max: 8 };
+/** Keys turn pages faster than a picture loads, and a desk can afford more of them. */
+const STEPS = HAS_KEYBOARD ? [-2, -1, 0, 1, 2, 3] : [-1, 0, 1];
+
+interface Size {
+  width: number;
+  height: number;
+}
+
+/** To where one pixel of the picture is one of the screen. A picture that nearly fits is enlarged all the same. */
+function zoomFor(picture: Size | null | undefined, frame: Size): number {
+  if (!picture?.width) return ZOOM.usual;
+  return Math.max(ZOOM.least, Math.max(picture.width / frame.width, picture.height / frame.height) / PixelRatio.get());
+}
 
 interface PageProps {
   place: number;
@@ -42,16 +57,19 @@ interface PhotoPagerProps<T extends { id: string }> {
   onChange: (item: T) => void;
   /** Must fill its parent. */
   renderItem: (item: T, zoomed: boolean) => ReactNode;
+  /** In pixels, so that zooming goes to 100%. */
+  sizeOf?: (item: T) => Size | null;
   /** The label of the layer that it is shown in, for the arrow keys and Z. */
   dialog: string;
 }
 
-/** Swipe and zoom through a list of any length, which may change meanwhile. Only three pages exist at a time. */
+/** Swipe and zoom through a list of any length, which may change meanwhile. Only a few pages exist at a time. */
 export function PhotoPager<T extends { id: string }>({
   items,
   index,
   onChange,
   renderItem,
+  sizeOf,
   dialog,
 }: PhotoPagerProps<T>): ReactElement {
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
@@ -62,20 +80,21 @@ export function PhotoPager<T extends { id: string }>({
   const position = useSharedValue(0);
   const { id } = items[index]!;
   const zoomed = zoomedId === id;
+  const zoomOf = (item: T): number => zoomFor(sizeOf?.(item), { width, height });
 
-  useEffect(() => position.set(withTiming(turns, SLIDE)), [position, turns]);
-
-  function turn(step: number): void {
+  /** Only a swipe slides. Frames of a burst are compared by changing them in place. */
+  function turn(step: number, isSwipe = false): void {
     const next = step === 0 ? undefined : items[index + step];
     if (!next) return position.set(withTiming(turns, SLIDE));
     if (zoomed) zoomable.current?.reset();
     setZoomedId(null);
     setTurns(turns + step);
+    position.set(isSwipe ? withTiming(turns + step, SLIDE) : turns + step);
     onChange(next);
   }
 
   function toggleZoom(): void {
-    zoomable.current?.zoom({ scale: zoomed ? 1 : ZOOM.step, x: width / 2, y: height / 2 });
+    zoomable.current?.zoom({ scale: zoomed ? 1 : zoomOf(items[index]!), x: width / 2, y: height / 2 });
     setZoomedId(zoomed ? null : id);
   }
 
@@ -92,7 +111,7 @@ export function PhotoPager<T extends { id: string }>({
     })
     .onEnd(({ translationX, velocityX }, completed) => {
       const reach = translationX + velocityX * FLING_SECONDS;
-      turn(completed && Math.abs(reach) > width * TURN_SHARE ? -Math.sign(reach) : 0);
+      turn(completed && Math.abs(reach) > width * TURN_SHARE ? -Math.sign(reach) : 0, true);
     });
 
   function page(step: number): ReactNode {
@@ -103,8 +122,8 @@ export function PhotoPager<T extends { id: string }>({
         <Zoomable
           ref={step === 0 ? zoomable : null}
           isDoubleTapEnabled
-          doubleTapScale={ZOOM.step}
-          maxScale={ZOOM.max}
+          doubleTapScale={zoomOf(item)}
+          maxScale={Math.max(ZOOM.max, 2 * zoomOf(item))}
           onInteractionStart={() => setZoomedId(item.id)}
           onDoubleTap={() => setZoomedId(item.id)}
           onResetAnimationEnd={(finished) => finished && setZoomedId(null)}
@@ -132,11 +151,20 @@ export function PhotoPager<T extends { id: string }>({
     <View className="flex-1 justify-center overflow-hidden" onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
       <GestureDetector gesture={swipe}>
         <View collapsable={false} style={StyleSheet.absoluteFill}>
-          {width > 0 && [-1, 0, 1].map(page)}
+          {width > 0 && STEPS.map(page)}
         </View>
       </GestureDetector>
       {arrow(-1)}
       {arrow(1)}
+      {HAS_KEYBOARD && sizeOf && (
+        <IconButton
+          label={zoomed ? 'Fit to the window' : 'Zoom to 100%'}
+          icon={zoomed ? ZoomOut : ZoomIn}
+          color="white"
+          className="absolute bottom-3 right-3 rounded-full bg-black/60"
+          onPress={toggleZoom}
+        />
+      )}
     </View>
   );
 }

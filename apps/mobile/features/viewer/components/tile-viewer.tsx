@@ -5,17 +5,20 @@ import { StatusBar } from 'expo-status-bar';
 import Download from 'lucide-react-native/icons/download';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import Info from 'lucide-react-native/icons/info';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 import { vars } from 'nativewind';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ActionMenu, IconButton, Layer, type MenuAction, Sheet, Text } from '@/components/ui';
-import { useExport } from '@/features/exports/hooks/use-export';
+import { ActionMenu, IconButton, Layer, type MenuAction, Notice, Sheet, Text } from '@/components/ui';
+import { prefetchVerdict } from '@/features/culling/hooks/use-verdict';
 import { useEventTimeZone } from '@/features/events/hooks/use-event-time-zone';
+import { useEvent } from '@/features/events/hooks/use-events';
+import { useExport } from '@/features/exports/hooks/use-export';
 import { describeStanding } from '@/features/photos/describe';
 import type { Tile } from '@/features/photos/feed/tiles';
 import { useEventPhotos } from '@/features/photos/hooks/use-event-photos';
@@ -23,6 +26,7 @@ import { usePhotoActions } from '@/features/photos/hooks/use-photo-actions';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { useShortcuts } from '@/hooks/use-shortcuts';
 import { describeTime } from '../capture';
+import { prefetchRecord } from '../hooks/use-photo-record';
 import { useViewedTiles } from '../hooks/use-viewed-tiles';
 import { PhotoDetails } from './photo-details';
 import { PhotoPager } from './photo-pager';
@@ -46,6 +50,7 @@ export function TileViewer({ eventId, tiles: listed, firstId, onClose }: TileVie
   const actions = usePhotoActions(eventId);
   const { exportPhotos, exportSheet } = useExport(eventId);
   const timeZone = useEventTimeZone(eventId);
+  const isHolding = useEvent(eventId).data?.holdForReview;
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   const [id, setId] = useState(firstId);
@@ -60,7 +65,16 @@ export function TileViewer({ eventId, tiles: listed, firstId, onClose }: TileVie
   const tile = tiles[index];
   const photo = tile?.photo ?? null;
 
-  const change = (patch: PhotoPatch): void => void actions.change([tile?.id ?? id], patch);
+  const [previous, next] = [tiles[index - 1]?.photo, tiles[index + 1]?.photo];
+  useEffect(() => {
+    for (const neighbour of [next, previous]) {
+      if (!showDetails || !neighbour) continue;
+      prefetchVerdict(neighbour);
+      prefetchRecord(neighbour);
+    }
+  }, [showDetails, previous, next]);
+
+  const change = (patch: PhotoPatch): void => void (tile && actions.changeTiles([tile], patch));
   const toggleDetails = (): void => setShowDetails(!showDetails);
   function edit(): void {
     if (!photo?.previewUrl || photo.deleted) return;
@@ -73,6 +87,7 @@ export function TileViewer({ eventId, tiles: listed, firstId, onClose }: TileVie
       k: () => change({ cullState: 'kept' }),
       x: () => change({ cullState: 'rejected' }),
       u: () => change({ cullState: 'pending' }),
+      r: () => change({ released: true }),
       h: () => change({ hidden: !photo?.hidden }),
       delete: () => change({ deleted: true }),
       backspace: () => change({ deleted: true }),
@@ -92,6 +107,11 @@ export function TileViewer({ eventId, tiles: listed, firstId, onClose }: TileVie
       label: 'Let culling decide',
       icon: Undo2,
       onPress: () => change({ cullState: 'pending' }),
+    },
+    Boolean(isHolding && photo?.stage === 'released') && {
+      label: 'Hold back for review',
+      icon: Hourglass,
+      onPress: () => change({ released: false }),
     },
     { label: 'Download', icon: Download, onPress: () => exportPhotos([tile.id]) },
     { label: 'Delete', icon: Trash2, destructive: true, onPress: () => change({ deleted: true }) },
@@ -130,9 +150,18 @@ export function TileViewer({ eventId, tiles: listed, firstId, onClose }: TileVie
             dialog={LABEL}
             items={tiles}
             index={index}
-            onChange={(next) => setId(next.id)}
+            sizeOf={(item) => item.photo}
+            onChange={(item) => setId(item.id)}
             renderItem={(item, zoomed) => <ViewerPicture tile={item} zoomed={zoomed} />}
           />
+          {photo?.editError && !photo.deleted ? (
+            <Notice
+              tone="danger"
+              className="mx-5 max-w-xl self-center"
+              message={`Not retouched: ${photo.editError}`}
+              action={{ label: 'Retry', onPress: edit }}
+            />
+          ) : null}
           <Text variant="caption" aria-live="polite" className="px-5 text-center">
             {describeStanding(tile)}
           </Text>

@@ -1,8 +1,10 @@
 import type { Photo, PhotoPatch } from '@gallery/contract';
 import { palette } from '@gallery/contract/palette';
+import { isHeld } from '@gallery/contract/rules';
 import type { LucideIcon } from 'lucide-react-native';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Check from 'lucide-react-native/icons/check';
+import Send from 'lucide-react-native/icons/send';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
@@ -14,13 +16,15 @@ interface BarButtonProps {
   icon: LucideIcon;
   /** Set on the buttons that show the verdict. */
   chosen?: boolean;
+  /** The next step, filled as a chosen one is. */
+  main?: boolean;
   disabled?: boolean;
   onPress: () => void;
 }
 
 /** The kit's buttons take their icon colour from the theme, and the viewer is dark in both. */
-function BarButton({ label, icon: Glyph, chosen, disabled, onPress }: BarButtonProps): ReactElement {
-  const tone = chosen ? 'on-primary' : 'ink';
+function BarButton({ label, icon: Glyph, chosen, main = chosen, disabled, onPress }: BarButtonProps): ReactElement {
+  const tone = main ? 'on-primary' : 'ink';
   return (
     <Pressable
       role="button"
@@ -29,7 +33,7 @@ function BarButton({ label, icon: Glyph, chosen, disabled, onPress }: BarButtonP
       onPress={onPress}
       className={cn(
         'min-h-12 flex-1 flex-row items-center justify-center gap-2 rounded-xl px-2 active:opacity-60',
-        chosen ? 'bg-primary' : 'bg-control',
+        main ? 'bg-primary' : 'bg-control',
         disabled && 'opacity-40',
       )}
     >
@@ -64,7 +68,11 @@ export function ViewerBar({ photo, onChange, onEdit }: ViewerBarProps): ReactEle
       ) : (
         <>
           {verdict('Reject', X, 'rejected')}
-          {verdict('Keep', Check, 'kept')}
+          {photo && isHeld(photo) ? (
+            <BarButton main label="Release" icon={Send} onPress={() => onChange({ released: true })} />
+          ) : (
+            verdict('Keep', Check, 'kept')
+          )}
           <BarButton label="Edit" icon={SlidersHorizontal} disabled={!photo?.previewUrl} onPress={onEdit} />
         </>
       )}

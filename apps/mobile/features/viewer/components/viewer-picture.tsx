@@ -1,5 +1,4 @@
 import type { Photo } from '@gallery/contract';
-import { kindOfName } from '@gallery/contract/rules';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -17,11 +16,11 @@ const FILL = {
   accessibilityLabel: '',
 } as const;
 
-/** Focus cannot be judged on a preview, so zooming in fetches the JPEG itself. */
+/** Focus and retouching cannot be judged on a preview, so zooming in fetches the whole picture. */
 function FullSize({ photo }: { photo: Photo }): ReactElement | null {
-  const jpeg = usePhotoRecord(photo).data?.downloads.find(({ name }) => kindOfName(name) === 'jpeg');
-  if (!jpeg) return null;
-  return <Image {...FILL} source={{ uri: mediaUrl(jpeg.url) }} allowDownscaling={false} cachePolicy="none" />;
+  const url = usePhotoRecord(photo).data?.fullUrl;
+  if (!url) return null;
+  return <Image {...FILL} source={{ uri: mediaUrl(url) }} allowDownscaling={false} cachePolicy="none" />;
 }
 
 /** Sharper layers lie over the thumbnail, which is cached and so also shows offline. */
@@ -39,7 +38,7 @@ export function ViewerPicture({ tile, zoomed }: { tile: Tile; zoomed: boolean })
       )}
       {thumb ? <ServerPicture {...FILL} url={thumb} /> : null}
       <ServerPicture {...FILL} url={preview} localUri={local} allowDownscaling={!preview} />
-      {zoomed && photo?.previewUrl && !photo.currentEditId ? <FullSize photo={photo} /> : null}
+      {zoomed && photo?.previewUrl ? <FullSize photo={photo} /> : null}
     </View>
   );
 }
