@@ -1,31 +1,6 @@
-import type { Page } from '@playwright/test';
-import { type Account, expect, sample, test, tinyJpeg } from './support/fixtures';
+import { expect, sample, test, tinyJpeg } from './support/fixtures';
 import { expectAccessible } from './support/page';
-import { button, safety, startRelay, tiles } from './support/stream';
-
-const at = (second: number) => new Date(Date.UTC(2027, 5, 19, 14, 0, second)).toISOString();
-
-/** Frames 1.JPG to N.JPG, ten seconds apart, which culling leaves alone. */
-async function eventWith(
-  account: Account,
-  count: number,
-  bytes: (n: number) => Buffer | Promise<Buffer> = () => tinyJpeg(),
-) {
-  const { id } = await account.createEvent();
-  await account.api('PATCH /events/:id', { params: { id }, body: { autoCull: false } });
-  for (let n = 1; n <= count; n++)
-    await account.upload(id, await bytes(n), { name: `${n}.JPG`, capturedAt: at(n * 10) });
-  return id;
-}
-
-/** The list reuses its elements, so their order on screen is not their order in the page. */
-const namesOnScreen = (page: Page) =>
-  tiles(page).evaluateAll((elements) =>
-    elements
-      .map((element) => ({ name: element.ariaLabel!.split(',')[0], box: element.getBoundingClientRect() }))
-      .sort((a, b) => a.box.y - b.box.y || a.box.x - b.box.x)
-      .map(({ name }) => name),
-  );
+import { at, button, eventWith, importFiles, namesOnScreen, safety, startRelay, tiles } from './support/stream';
 
 test('select mode keeps, rejects, hides, deletes and restores, with undo, and a second device agrees', async ({
   app,
@@ -64,7 +39,7 @@ test('select mode keeps, rejects, hides, deletes and restores, with undo, and a 
   await expectAccessible(second);
 });
 
-test('the viewer swipes and zooms, and the keyboard culls', async ({ app, account }) => {
+test('the viewer swipes, zooms an edit to 100%, and the keyboard culls', async ({ app, account }) => {
   const eventId = await eventWith(account, 3, sample);
   await account.analysed(eventId);
   await app.setViewportSize({ width: 1280, height: 800 });
@@ -93,11 +68,13 @@ test('the viewer swipes and zooms, and the keyboard culls', async ({ app, accoun
   await app.mouse.move(200, 400, { steps: 8 });
   await app.mouse.up();
   await expect(picture).toHaveAccessibleName(next);
-  const width = async () => Math.round((await picture.boundingBox())!.width);
-  const fitted = await width();
+  const { id: photoId, width } = (await account.photos(eventId)).find((photo) => photo.cameraFileName === next)!;
+  await account.api('POST /edits', { body: { photoId, params: { contrast: 20 } } });
+  await expect(viewer).toContainText('Edited');
   await app.keyboard.press('z');
-  await expect.poll(width).toBe(fitted * 3);
+  await expect.poll(async () => Math.round((await picture.boundingBox())!.width)).toBe(width);
   await expect(picture.locator('img')).toHaveCount(3);
+  await expect(picture.locator('img').last()).toHaveJSProperty('naturalWidth', width);
   await app.keyboard.press('ArrowLeft');
   await expect(picture).toHaveAccessibleName(first);
 
@@ -201,8 +178,59 @@ test("a second camera's wrong clock is corrected by an offset", async ({ app, ac
   await offset.fill('1:00');
   await offset.press('Enter');
   await expect(app.getByText('Write it with units')).toBeVisible();
+  await offset.fill('+99999999999999999d');
+  await offset.press('Enter');
+  await expect(app.getByRole('alert')).toHaveText('A clock can be corrected by up to 100 years.');
   await offset.fill('+1 hour');
   await expect(app.getByText('First shot: 19 Jun 2027, 14:01:00')).toBeVisible();
   await offset.press('Enter');
   await expect.poll(() => namesOnScreen(app)).toEqual(['3.JPG', '2.JPG', '1.JPG']);
+});
+
+test('deleting a selection also takes its queued shots out of the queue', async ({ app, account }) => {
+  const eventId = await eventWith(account, 2);
+  await app.goto(`/app/event/${eventId}`);
+  await safety(app).click();
+  await button(app, 'Pause').click();
+  await button(app, 'Close').click();
+  await importFiles(app, { 'A.JPG': await tinyJpeg(), 'B.JPG': await tinyJpeg() });
+  await expect(safety(app)).toContainText('2 of 4 safe');
+
+  await button(app, 'Select').click();
+  await button(app, 'Select all').click();
+  await button(app, 'Delete').click();
+  await button(app, 'Remove').click();
+  await expect(safety(app)).toContainText(/No shots yet.*paused/);
+  await safety(app).click();
+  await expect(app.getByText('Nothing waits on this device')).toBeVisible();
+
+  await app.goto(`/app/event/${eventId}?filter=deleted`);
+  await expect(button(app, 'Deleted 2')).toBeInViewport({ ratio: 1 });
+});
+
+test('an event is created once, takes another time zone, and leaves no toolbar when deleted elsewhere', async ({
+  app,
+  account,
+}) => {
+  await app.goto('/app/');
+  await button(app, 'New event').click();
+  await app.getByLabel('Name').fill('Gala');
+  // Within one task, so that no render comes between them.
+  await button(app, 'Create event').evaluate((create: HTMLElement) => [create.click(), create.click()]);
+  await button(app, 'Actions for Gala').click();
+  await app.getByText('Edit event').click();
+  await app.getByLabel('Time zone').fill('new york');
+  await button(app, 'America/New_York').click();
+  await button(app, 'Save').dblclick();
+  const events = async () => (await account.api('GET /events')).events;
+  await expect.poll(events).toMatchObject([{ name: 'Gala', timeZone: 'America/New_York' }]);
+
+  const { id } = (await events())[0];
+  await app.goto(`/app/event/${id}`);
+  await expect(safety(app)).toContainText('No shots yet');
+  await account.api('DELETE /events/:id', { params: { id } });
+  await expect(app.getByText('This event no longer exists')).toBeVisible();
+  await expect(app.getByRole('button')).toHaveText(['', 'Back to events']);
+  await button(app, 'Back to events').click();
+  await expect(app.getByText('Create your first event')).toBeVisible();
 });

@@ -1,11 +1,36 @@
 import { once } from 'node:events';
 import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
 import type { Page } from '@playwright/test';
+import { type Account, tinyJpeg } from './fixtures';
 
 export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).last();
 export const tiles = (page: Page, label?: RegExp) =>
   label ? page.getByTestId('photo-tile').and(page.getByLabel(label)) : page.getByTestId('photo-tile');
 export const safety = (page: Page) => page.getByTestId('safety-status');
+
+export const at = (second: number) => new Date(Date.UTC(2027, 5, 19, 14, 0, second)).toISOString();
+
+/** Frames 1.JPG to N.JPG, ten seconds apart, which culling leaves alone. */
+export async function eventWith(
+  account: Account,
+  count: number,
+  bytes: (n: number) => Buffer | Promise<Buffer> = () => tinyJpeg(),
+) {
+  const { id } = await account.createEvent();
+  await account.api('PATCH /events/:id', { params: { id }, body: { autoCull: false } });
+  for (let n = 1; n <= count; n++)
+    await account.upload(id, await bytes(n), { name: `${n}.JPG`, capturedAt: at(n * 10) });
+  return id;
+}
+
+/** The list reuses its elements, so their order on screen is not their order in the page. */
+export const namesOnScreen = (page: Page) =>
+  tiles(page).evaluateAll((elements) =>
+    elements
+      .map((element) => ({ name: element.ariaLabel!.split(',')[0], box: element.getBoundingClientRect() }))
+      .sort((a, b) => a.box.y - b.box.y || a.box.x - b.box.x)
+      .map(({ name }) => name),
+  );
 
 export async function importFiles(page: Page, files: Record<string, Buffer>) {
   await button(page, 'Import').click();

@@ -2,7 +2,8 @@ import { ApiError, type Photo } from '@gallery/contract';
 import fc from 'fast-check';
 import { EventFeed } from '@/features/photos/feed/event-feed';
 import type { FeedCache, Newest, Saved } from '@/features/photos/feed/ports';
-import { countPhotos, newestFirst } from '@/features/photos/feed/order';
+import { countPhotos } from '@/features/photos/feed/counts';
+import { newestFirst } from '@/features/photos/feed/order';
 import { photoAt } from './support/stream';
 
 /** The server's side of the feed, with pages of three and a first screen of four. */

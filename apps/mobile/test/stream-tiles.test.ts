@@ -4,8 +4,8 @@ import fc from 'fast-check';
 import { formatOffset, parseOffset } from '@/features/stream/clock-offset';
 import { inverseOf } from '@/features/photos/feed/patches';
 import { PhotoSet } from '@/features/photos/feed/photo-set';
-import { buildTiles, tallyShots } from '@/features/photos/feed/tiles';
-import { describeSafety } from '@/features/stream/safety';
+import { buildTiles } from '@/features/photos/feed/tiles';
+import { describeSafety, tallyShots } from '@/features/stream/safety';
 import { describeExposure } from '@/features/viewer/capture';
 import { photoAt, uploadAt } from './support/stream';
 
@@ -15,7 +15,7 @@ function stream(photos: Photo[], uploads: UploadItem[]) {
   set.markComplete();
   const view = set.view();
   const tiles = buildTiles(view, uploads);
-  return { ids: tiles.map((tile) => tile.id), ...tallyShots(tiles, view) };
+  return { ids: tiles.map((tile) => tile.id), ...tallyShots(tiles, view.counts) };
 }
 
 const file = (sha256: string, uploadState: string) => ({ sha256, uploadState }) as PhotoFile;
@@ -57,14 +57,36 @@ test('a RAW that the server has joined to another photo follows it', () => {
   });
 });
 
+const NOTHING_ELSE = { failed: 0, elsewhere: 0, pairs: 0, importing: 0, onCard: 0 };
+
 test('the header never says that all is safe while it is not, or is not known', () => {
   const queue = { waiting: 0, failed: 0, paused: false, held: null, timeLeft: null };
   const say = (tally: object, known = true) =>
-    describeSafety({ received: 5000, safe: 5000, failed: 0, elsewhere: 0, ...tally }, queue, known);
+    describeSafety({ received: 5000, live: 0, safe: 5000, ...NOTHING_ELSE, known, ...tally }, queue);
   expect(say({})).toMatchObject({ kind: 'safe', title: 'All 5,000 safe' });
   expect(say({ safe: 4998 })).toMatchObject({ kind: 'moving', title: '4,998 of 5,000 safe' });
   expect(say({ safe: 4998, failed: 1 })).toMatchObject({ kind: 'failed', detail: '1 upload failed' });
+  expect(say({ onCard: 3 })).toEqual({ kind: 'held', title: '5,000 of 5,003 safe', detail: '3 still on the card' });
+  expect(say({ importing: 2 })).toMatchObject({ kind: 'moving', detail: '2 files to import' });
   expect(say({}, false).kind).toBe('empty');
+});
+
+test('the header tells live from safe, and says why two files are one shot', () => {
+  const queue = { waiting: 67, failed: 0, paused: false, held: null, timeLeft: 'about 40 min' };
+  const say = (photos: Photo[], uploads: UploadItem[], waiting = 67) =>
+    describeSafety({ ...NOTHING_ELSE, ...stream(photos, uploads), known: true }, { ...queue, waiting });
+  const previewed = photoAt(2, { shown: 'preview', uploadState: 'queued' });
+  expect(say([photoAt(1), previewed], [uploadAt(2, 'B.JPG', { photoId: 'p2' }), uploadAt(3, 'C.JPG')])).toMatchObject({
+    title: '2 live, 1 safe',
+    detail: 'Sending originals · about 40 min · 1 not live yet',
+  });
+  const files = [{ name: 'A.JPG' }, { name: 'A.CR3' }] as PhotoFile[];
+  expect(say([photoAt(1, { files })], [], 0).detail).toBe('1 RAW+JPEG pair, counted once');
+});
+
+test('shots of one second are in the order of their names', () => {
+  const photos = ['B', 'C', 'A'].map((name, n) => photoAt(1, { id: `p${n}`, cameraFileName: `${name}.JPG` }));
+  expect(stream(photos, []).ids).toEqual(['p1', 'p0', 'p2']);
 });
 
 test("undo gives culling's verdicts back to culling, and the user's own back to the user", () => {

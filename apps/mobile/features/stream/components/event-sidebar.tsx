@@ -12,7 +12,7 @@ const STREAM_ROUTE = '[eventId]/index';
 const sectionOf = ({ name }: Route<string>): number =>
   SECTIONS.findIndex(({ path }) => name.startsWith(`[eventId]/${path.replace(/s$/, '')}`));
 
-/** `routes` is the event's stack. Its screens take each other's place, so that Back always leads to the stream. */
+/** `routes` is the event's stack. Its screens take each other's place above the stream, and do not pile up. */
 export function EventSidebar({ eventId, routes }: { eventId: string; routes: Route<string>[] }): ReactElement {
   const name = useEvent(eventId).data?.name;
   const top = routes.at(-1)!;
