@@ -13,7 +13,7 @@ test('at a desk, the stream is searched, narrowed and ordered beside the sidebar
   const shot = (Model: string) => tinyJpeg({ IFD0: { Make: 'Canon', Model } });
   const id = await eventWith(account, 3, (n) => shot(n === 2 ? 'EOS R6' : 'EOS R5'));
   const { key } = await account.api('POST /events/:id/keys', { params: { id }, body: { name: 'Second shooter' } });
-  const bytes = await sample();
+  const bytes = sample(1);
   const { uploadUrl } = await createApi({ baseUrl: () => server.url, token: () => key })('POST /photos', {
     body: { id: randomUUID(), eventId: id, cameraFileName: 'B4.JPG', byteSize: bytes.length, sha256: sha256(bytes) },
   });
@@ -64,7 +64,7 @@ test('a shot is live from its preview, and its original joins the same tile with
   server,
 }) => {
   const id = await eventWith(account, 0);
-  const original = await sample();
+  const original = sample(1);
   const { uploadUrl, previewUploadUrl } = await account.announce(id, original);
   await app.goto(`/app/event/${id}`);
   await expect(safety(app)).toContainText('0 of 1 safe');
@@ -116,7 +116,7 @@ test('held photos are released one by one or all at once', async ({ app, account
 });
 
 test('a finished file takes the place of its shot, and Versions goes back', async ({ app, account }) => {
-  const original = await sample();
+  const original = sample(1);
   const id = await eventWith(account, 1, () => original);
   await account.analysed(id);
   await account.upload(id, await sharp(original).greyscale().jpeg().toBuffer(), { name: '1-Edit.jpg' });

@@ -1,4 +1,5 @@
 import { useBatchNotices } from '@/features/batch/hooks/use-batch-notices';
+import { useResumeTethering } from '@/features/tether';
 import { useUploadQueue } from '@/features/uploads';
 import { useNotificationTaps } from '@/hooks/use-notification-taps';
 import { useReturnToLink } from '@/hooks/use-return-to-link';
@@ -8,6 +9,7 @@ export function BackgroundWork(): null {
   useNotificationTaps();
   useReturnToLink();
   useUploadQueue();
+  useResumeTethering();
   useBatchNotices();
   return null;
 }

@@ -8,9 +8,8 @@ import { SECTIONS } from '../sections';
 
 const STREAM_ROUTE = '[eventId]/index';
 
-/** A book is under Books as a subject is under Subjects. */
 const sectionOf = ({ name }: Route<string>): number =>
-  SECTIONS.findIndex(({ path }) => name.startsWith(`[eventId]/${path.replace(/s$/, '')}`));
+  SECTIONS.findIndex(({ path }) => name.startsWith(`[eventId]/${path}`));
 
 /** `routes` is the event's stack. Its screens take each other's place above the stream, and do not pile up. */
 export function EventSidebar({ eventId, routes }: { eventId: string; routes: Route<string>[] }): ReactElement {
