@@ -52,7 +52,11 @@ test('at a desk, the stream is searched, narrowed and ordered beside the sidebar
   await expect(tiles(app)).toHaveCount(4);
 
   await button(app, 'Person').click();
-  await app.getByRole('dialog').getByRole('button', { name: /Subject \d/ }).first().click();
+  await app
+    .getByRole('dialog')
+    .getByRole('button', { name: /Subject \d/ })
+    .first()
+    .click();
   await listed.toEqual(['B4.JPG']);
   await tab('Me').click();
   await expect(app.getByText('Storage used')).toBeVisible();
@@ -70,7 +74,11 @@ test('a shot is live from its preview, and its original joins the same tile with
   await expect(safety(app)).toContainText('0 of 1 safe');
   await put(new URL(previewUploadUrl!, server.url).href, await sharp(original).resize(1000).toBuffer());
   await expect(safety(app)).toContainText('1 live, 0 safe');
-  await expect(tiles(app, /live, original to come/).locator('img').first()).not.toHaveJSProperty('naturalWidth', 0);
+  await expect(
+    tiles(app, /live, original to come/)
+      .locator('img')
+      .first(),
+  ).not.toHaveJSProperty('naturalWidth', 0);
 
   await app.evaluate(() => {
     const frames = ((window as any).pictured = new Set<string>());
@@ -101,9 +109,12 @@ test('held photos are released one by one or all at once', async ({ app, account
   await button(app, 'Close').click();
 
   const photoIds: string[] = [];
-  for (const n of [1, 2, 3]) photoIds.push(await account.upload(id, await tinyJpeg(), { name: `${n}.JPG`, capturedAt: at(n * 10) }));
+  for (const n of [1, 2, 3])
+    photoIds.push(await account.upload(id, await tinyJpeg(), { name: `${n}.JPG`, capturedAt: at(n * 10) }));
   await account.api('PATCH /events/:id/photos', { params, body: { photoIds, cullState: 'kept' } });
-  const released = expect.poll(async () => (await account.photos(id)).filter(({ stage }) => stage === 'released').length);
+  const released = expect.poll(
+    async () => (await account.photos(id)).filter(({ stage }) => stage === 'released').length,
+  );
   await button(app, 'Waiting 3').click();
   await tiles(app, /^2.JPG.*waiting for review, edited/).click();
   await button(app, 'Release').click();

@@ -10,7 +10,10 @@ function ScreenCrash(props: ErrorBoundaryProps): ReactElement {
 }
 
 /** Each screen has its own error boundary, so that a fault in one leaves the camera and the uploads running. */
-export function ScreenStack({ children, layout }: Pick<ComponentProps<typeof Stack>, 'children' | 'layout'>): ReactElement {
+export function ScreenStack({
+  children,
+  layout,
+}: Pick<ComponentProps<typeof Stack>, 'children' | 'layout'>): ReactElement {
   return (
     <Stack
       layout={layout}

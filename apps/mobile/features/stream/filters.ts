@@ -15,7 +15,13 @@ interface FilterRule {
 
 /** In the order of their chips. */
 const RULES = {
-  all: { label: 'All', always: true, shortcut: '1', test: IS.all, nothing: ['Ready for the first shot', 'Each photo shows here as you take it.'] },
+  all: {
+    label: 'All',
+    always: true,
+    shortcut: '1',
+    test: IS.all,
+    nothing: ['Ready for the first shot', 'Each photo shows here as you take it.'],
+  },
   held: {
     label: 'Waiting',
     shortcut: '7',
@@ -75,7 +81,9 @@ export const FILTER_NAMES = Object.keys(RULES) as Filter[];
 export function filterTiles(tiles: readonly Tile[], filter: Filter, sensitivity: Sensitivity): Tile[] {
   const { test } = FILTERS[filter];
   const deleted = filter === 'deleted';
-  return tiles.filter(({ photo }) => (photo ? photo.deleted === deleted && test(photo, sensitivity) : filter === 'all'));
+  return tiles.filter(({ photo }) =>
+    photo ? photo.deleted === deleted && test(photo, sensitivity) : filter === 'all',
+  );
 }
 
 /** Why culling rejected a photo. One that the photographer rejected has no reason. */

@@ -8,7 +8,11 @@ export interface Source {
 }
 
 /** In the order of their first shots, so that each keeps its place and its number. */
-function gather(tiles: readonly Tile[], valueOf: (tile: Tile) => string | null | undefined, nameOf: (tile: Tile) => string): Source[] {
+function gather(
+  tiles: readonly Tile[],
+  valueOf: (tile: Tile) => string | null | undefined,
+  nameOf: (tile: Tile) => string,
+): Source[] {
   const sources = new Map<string, Source & { name: string }>();
   for (let index = tiles.length - 1; index >= 0; index--) {
     const tile = tiles[index]!;
@@ -25,7 +29,11 @@ function gather(tiles: readonly Tile[], valueOf: (tile: Tile) => string | null |
 }
 
 export function camerasOf(tiles: readonly Tile[]): Source[] {
-  return gather(tiles, ({ photo }) => photo?.cameraId, ({ photo }) => photo?.camera ?? 'Unknown camera');
+  return gather(
+    tiles,
+    ({ photo }) => photo?.cameraId,
+    ({ photo }) => photo?.camera ?? 'Unknown camera',
+  );
 }
 
 export function shootersOf(tiles: readonly Tile[]): Source[] {

@@ -59,7 +59,7 @@ export function EventsScreen(): ReactElement {
         )
       }
     >
-      <StrandedShots />
+      <StrandedShots className="mx-5 mb-3" />
       <QueryState query={events}>
         {(list) => (
           <FlatList

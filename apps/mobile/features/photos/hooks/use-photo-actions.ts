@@ -90,7 +90,11 @@ function createActions(eventId: string, feed: EventFeed): PhotoActions {
     change,
     async changeTiles(tiles, patch) {
       const local = patch.deleted ? tiles.filter(({ photo }) => !photo) : [];
-      if (local.length === 0) return change(tiles.map(({ id }) => id), patch);
+      if (local.length === 0)
+        return change(
+          tiles.map(({ id }) => id),
+          patch,
+        );
       if (!(await removeUploads(local.flatMap(({ uploads }) => uploads)))) return false;
       // One that reached the server while the question was open is deleted there.
       const { byId } = feed.getState();

@@ -15,7 +15,11 @@ function EventGone({ eventId }: { eventId: string }): ReactElement {
   const leave = (): void => router.dismissTo('/');
   return (
     <Screen title="Event" back={leave}>
-      <EmptyState icon={CalendarX} title="This event no longer exists" action={{ label: 'Back to events', onPress: leave }}>
+      <EmptyState
+        icon={CalendarX}
+        title="This event no longer exists"
+        action={{ label: 'Back to events', onPress: leave }}
+      >
         <MoveShots eventId={eventId} />
       </EmptyState>
     </Screen>

@@ -27,7 +27,9 @@ function Question({ photo }: { photo: Photo }): ReactElement {
           {photo.cameraFileName}
         </Text>
       </View>
-      <Text variant="strong">{shots.length === 1 ? 'Was it made from this shot?' : 'Which shot was it made from?'}</Text>
+      <Text variant="strong">
+        {shots.length === 1 ? 'Was it made from this shot?' : 'Which shot was it made from?'}
+      </Text>
       <View className={cn('-m-1 flex-row flex-wrap', place.isPending && 'opacity-40')}>
         {shots.map((shot) => (
           <View key={shot.id} className="w-1/2 p-1">
@@ -43,7 +45,11 @@ function Question({ photo }: { photo: Photo }): ReactElement {
                   {shot.cameraFileName}
                 </Text>
                 <Text variant="tiny" tone="muted">
-                  {[describeTime(shot.capturedAt, timeZone, false), shot.camera, shot.shown === 'finished' && 'Finished already']
+                  {[
+                    describeTime(shot.capturedAt, timeZone, false),
+                    shot.camera,
+                    shot.shown === 'finished' && 'Finished already',
+                  ]
                     .filter(Boolean)
                     .join(' · ')}
                 </Text>
@@ -53,7 +59,12 @@ function Question({ photo }: { photo: Photo }): ReactElement {
         ))}
       </View>
       <FormError message={place.error?.message} />
-      <Button variant="secondary" label="Keep as a photo of its own" loading={place.isPending} onPress={() => answer(null)} />
+      <Button
+        variant="secondary"
+        label="Keep as a photo of its own"
+        loading={place.isPending}
+        onPress={() => answer(null)}
+      />
     </>
   );
 }

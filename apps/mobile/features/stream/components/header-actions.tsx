@@ -23,7 +23,12 @@ interface BrowsingActionsProps {
 
 export function BrowsingActions({ eventId, title, canSelect, onSelect, onOpen }: BrowsingActionsProps): ReactElement {
   const more: MenuAction[] = [
-    { label: 'New photos', hint: 'Hold them for review, or apply a preset', icon: Send, onPress: () => onOpen('new-photos') },
+    {
+      label: 'New photos',
+      hint: 'Hold them for review, or apply a preset',
+      icon: Send,
+      onPress: () => onOpen('new-photos'),
+    },
     { label: 'Camera clocks', hint: "Correct a second camera's time", icon: Clock, onPress: () => onOpen('clocks') },
   ];
   if (!useIsWide()) {

@@ -48,7 +48,11 @@ function OnCard({ eventId, onImport }: NoticesProps): ReactElement | null {
       />
       <Sheet open={open} onClose={() => setOpen(false)} title={title}>
         <Text tone="muted">The camera took them while its link was down, and cannot send them now.</Text>
-        {names.length > 0 && <Text variant="label" selectable>{names.join(', ')}</Text>}
+        {names.length > 0 && (
+          <Text variant="label" selectable>
+            {names.join(', ')}
+          </Text>
+        )}
         <View className="gap-2">
           <Button label="Import from the card" onPress={closeAnd(onImport)} />
           <Button variant="secondary" label="Dismiss" onPress={closeAnd(dismiss)} />

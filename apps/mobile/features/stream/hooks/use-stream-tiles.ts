@@ -42,7 +42,14 @@ export function useStreamTiles(eventId: string, view: StreamFilter): StreamTiles
   const items = useUploads((state) => state.items);
   const { photoIds, isLoading } = usePhotosOfPerson(eventId, person);
 
-  const all = useMemo(() => buildTiles(feed, items.filter((item) => item.eventId === eventId)), [feed, items, eventId]);
+  const all = useMemo(
+    () =>
+      buildTiles(
+        feed,
+        items.filter((item) => item.eventId === eventId),
+      ),
+    [feed, items, eventId],
+  );
   const tally = useMemo(() => tallyShots(all, feed.counts), [all, feed]);
   const byFilter = useMemo(() => {
     const left = narrowTiles(all, { name, camera, shooter, photoIds });

@@ -70,7 +70,9 @@ export function PhotoDetails({ tile, onLeave }: { tile: Tile; onLeave: () => voi
     <View className="gap-5">
       {photo && <VerdictDetails photo={photo} />}
       {photo && hasVersions(photo) && <FinishedVersions key={photo.id} photo={photo} />}
-      {photo && photo.shown !== 'preview' && isTooSmallForPrint(photo) && <Notice tone="warning" message="Too small to print on a full page." />}
+      {photo && photo.shown !== 'preview' && isTooSmallForPrint(photo) && (
+        <Notice tone="warning" message="Too small to print on a full page." />
+      )}
       {photo && <PeopleInPhoto photo={photo} onLeave={onLeave} />}
       {photo && <Capture photo={photo} />}
       <Section title="Files">

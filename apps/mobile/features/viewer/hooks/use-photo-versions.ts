@@ -1,5 +1,11 @@
 import type { Photo, PhotoVersion } from '@gallery/contract';
-import { keepPreviousData, useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { eventKeys } from '@/features/events/hooks/use-events';
 import { feedOf } from '@/features/photos/services/feeds';
 import { api } from '@/services/api';
