@@ -1,7 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
 import js from '@eslint/js';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig } from 'eslint/config';
+import imports from 'eslint-plugin-import';
 import globals from 'globals';
 import ts from 'typescript-eslint';
 
@@ -86,6 +88,29 @@ const boundaries = [
   },
 ];
 
+/** A feature imports only those before it. */
+const FEATURES = {
+  'apps/server/src/features': `events accounts billing photos progress keys presets domains branding subjects culling edits
+    pipeline books guests clients event-settings tether ftp stream feedback system`,
+  'apps/mobile/features': `auth events uploads photos me premium exports tether culling subjects editor batch viewer guest
+    branding share subject-gallery books shooter home stream`,
+};
+
+function oneDirection([parent, names]) {
+  const order = names.split(/\s+/).map((name) => `${parent}/${name}`);
+  const unplaced = foldersIn(parent).find((folder) => !order.includes(folder));
+  if (unplaced) throw new Error(`Give ${unplaced} its place in FEATURES.`);
+  const message = 'Features import each other in one direction only: see FEATURES in eslint.config.mjs.';
+  const zones = order.slice(0, -1).map((target, at) => ({ target, from: order.slice(at + 1), message }));
+  const project = fileURLToPath(fromRoot(parent.includes('mobile') ? 'apps/mobile/tsconfig.json' : 'tsconfig.json'));
+  return {
+    files: [`${parent}/**`],
+    plugins: { import: imports },
+    settings: { 'import/resolver': { typescript: { project } } },
+    rules: { 'import/no-restricted-paths': ['error', { zones, basePath: fileURLToPath(fromRoot('.')) }] },
+  };
+}
+
 export default defineConfig(
   { ignores: ['**/dist/', '**/.expo/', 'data/', 'test-results/', 'apps/mobile/{ios,android}/', '**/expo-env.d.ts'] },
   { ignores: ['apps/{mobile,guest}/**'], extends: [js.configs.recommended, ts.configs.recommended] },
@@ -110,4 +135,5 @@ export default defineConfig(
   },
   { files: TESTS, rules: { '@typescript-eslint/no-explicit-any': 'off' } },
   boundaries,
+  Object.entries(FEATURES).map(oneDirection),
 );

@@ -53,6 +53,7 @@ const scripts = {
   },
   'test:scale': () => suite('scale'),
   'test:faults': () => suite('faults'),
+  'test:peers': () => suite('peers'),
   'test:package': () => suite('package'),
   async prepare() {
     await build();

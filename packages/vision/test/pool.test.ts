@@ -1,8 +1,11 @@
 import { execFile } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
+import fc from 'fast-check';
+import sharp from 'sharp';
 import { expect, onTestFinished, test } from 'vitest';
 import { createVisionPool, VisionError, type VisionPoolOptions } from '../src';
+import { createBudget } from '../src/pool/budget';
 
 function open(options: Partial<VisionPoolOptions> = {}) {
   const pool = createVisionPool({ threads: 1, ...options });
@@ -67,6 +70,45 @@ test('closing finishes the running task and refuses queued ones; an aborted one 
   release();
   await closing;
   expect(await results).toMatchObject([{ value: 'done' }, { reason: { code: 'closed' } }]);
+});
+
+test('a large picture is worked on in a process of its own, and holds no thread of its lane', async () => {
+  const pool = open();
+  const plain = (width: number) => sharp({ create: { width, height: width, channels: 3, background: 'grey' } });
+  const large = await plain(7500).jpeg({ progressive: true, chromaSubsampling: '4:4:4' }).toBuffer();
+  const thumb = (source: Buffer) => pool.run('renderForGuests', { source, size: 'thumb', mark: null }, 'analysis');
+  const small = await plain(64).jpeg().toBuffer();
+  await thumb(small);
+
+  const ended: string[] = [];
+  const [made] = await Promise.all([thumb(large).finally(() => ended.push('large')), thumb(small).finally(() => ended.push('small'))]);
+  expect(ended).toEqual(['small', 'large']);
+  expect((await sharp(made).metadata()).width).toBe(480);
+  await expect(thumb(large.subarray(0, 3000))).rejects.toMatchObject({ code: 'undecodable' });
+});
+
+test('the budget is exceeded only by work that runs alone, and all work ends', async () => {
+  const claim = fc.record({ bytes: fc.integer({ min: 1, max: 150 }), priority: fc.nat(2), fails: fc.boolean() });
+  await fc.assert(
+    fc.asyncProperty(fc.scheduler(), fc.array(claim, { maxLength: 12 }), async (scheduler, claims) => {
+      const inBudget = createBudget(100);
+      const running = new Set<{ bytes: number }>();
+      let isOver = false;
+      const all = claims.map(({ bytes, priority, fails }) =>
+        inBudget(bytes, priority, async () => {
+          const own = { bytes };
+          running.add(own);
+          isOver ||= running.size > 1 && [...running].reduce((sum, each) => sum + each.bytes, 0) > 100;
+          await scheduler.schedule(Promise.resolve());
+          running.delete(own);
+          if (fails) throw new Error('failed');
+        }),
+      );
+      await scheduler.waitFor(Promise.allSettled(all));
+      return !isOver;
+    }),
+    { seed: 23, numRuns: 200 },
+  );
 });
 
 test('importing the package does not load onnxruntime', async () => {

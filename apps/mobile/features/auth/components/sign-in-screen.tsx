@@ -69,7 +69,7 @@ export function SignInScreen(): ReactElement {
     >
       {endedBy === 'deleted' && <Notice message="Your account has been deleted." />}
       {endedBy === 'expired' && (
-        <Notice message="Sign in again to carry on. Any shots that wait for upload are still on this device." />
+        <Notice message="Sign in again to carry on." />
       )}
       {CAN_CHOOSE_SERVER && (
         <FormField
