@@ -26,5 +26,7 @@ ignoredBuiltDependencies:
   - '@ast-grep/lang-swift'
   - '@firebase/util'
   - core-js
+  - dtrace-provider
   - onnxruntime-node
   - protobufjs
+  - unrs-resolver

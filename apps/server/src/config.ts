@@ -3,6 +3,7 @@ import { resolve } from 'node:path';
 import { z } from 'zod';
 import { SetupError } from './errors';
 import { accountSettings, missingAccountSetting } from './features/accounts/settings';
+import { ftpSettings } from './features/ftp/settings';
 
 const choice = <const T extends readonly [string, ...string[]]>(...values: T) =>
   z
@@ -30,6 +31,7 @@ const proxies = z
 
 const settings = z.object({
   ...accountSettings,
+  ...ftpSettings,
   PORT: whole(0, 65_535).default(4780),
   HOST: z.string().default('127.0.0.1'),
   PUBLIC_URL: origin.optional(),

@@ -35,7 +35,11 @@ describe.each([1, 2, 3, 4, 5, 6, 7, 8])('orientation %i', (orientation) => {
   });
 
   test('a TIFF is upright', async () => {
-    expectPatches(await decodeImage(await (await storedAs(orientation)).withMetadata({ orientation }).tiff({ compression: 'lzw' }).toBuffer()));
+    expectPatches(
+      await decodeImage(
+        await (await storedAs(orientation)).withMetadata({ orientation }).tiff({ compression: 'lzw' }).toBuffer(),
+      ),
+    );
   });
 
   test("a RAW shows its largest preview, turned by the RAW's own tag", async () => {
@@ -88,7 +92,10 @@ describe('colour', () => {
     ['16-bit PNG', () => patches().toColourspace('rgb16').png()],
     ['16-bit PNG with a profile', () => patches().toColourspace('rgb16').withIccProfile('p3').png()],
     ['TIFF', () => patches().tiff({ compression: 'lzw' })],
-    ['16-bit TIFF with a profile', () => patches().toColourspace('rgb16').withIccProfile('p3').tiff({ compression: 'deflate' })],
+    [
+      '16-bit TIFF with a profile',
+      () => patches().toColourspace('rgb16').withIccProfile('p3').tiff({ compression: 'deflate' }),
+    ],
     ['AVIF with a profile', () => patches().withIccProfile('p3').avif({ quality: 90, effort: 0 })],
     ['opaque alpha', () => patches().ensureAlpha().png()],
     [
@@ -193,7 +200,11 @@ describe('capture details', () => {
 describe('refusals', () => {
   test('other files are named by type', async () => {
     expect(await inspectFile(await patches().gif().toBuffer())).toMatchObject({ kind: null, otherType: 'image/gif' });
-    expect(await inspectFile(await saved(Buffer.alloc(0)))).toMatchObject({ kind: null, otherType: null, pixels: null });
+    expect(await inspectFile(await saved(Buffer.alloc(0)))).toMatchObject({
+      kind: null,
+      otherType: null,
+      pixels: null,
+    });
     await expect(openImage(Buffer.from('<svg xmlns="http://www.w3.org/2000/svg"/>'))).rejects.toMatchObject({
       code: 'not-a-photo',
     });
@@ -208,11 +219,14 @@ describe('refusals', () => {
     await expect(openImage(jpeg)).rejects.toMatchObject({ code: 'too-many-pixels' });
   });
 
-  test.each([false, true])('a JPEG without its end marker is shown, unless it lacks rows (progressive: %s)', async (progressive) => {
-    const jpeg = await patches().jpeg({ progressive, quality: 95 }).toBuffer();
-    expectPatches(await decodeImage(jpeg.subarray(0, -2)));
-    await expect(decodeImage(jpeg.subarray(0, jpeg.length >> 1))).rejects.toMatchObject({ code: 'undecodable' });
-  });
+  test.each([false, true])(
+    'a JPEG without its end marker is shown, unless it lacks rows (progressive: %s)',
+    async (progressive) => {
+      const jpeg = await patches().jpeg({ progressive, quality: 95 }).toBuffer();
+      expectPatches(await decodeImage(jpeg.subarray(0, -2)));
+      await expect(decodeImage(jpeg.subarray(0, jpeg.length >> 1))).rejects.toMatchObject({ code: 'undecodable' });
+    },
+  );
 
   test('a cut-off HEIC is refused', async () => {
     const heic = await fixture('patches-p3-rotated.heic');

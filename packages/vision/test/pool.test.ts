@@ -17,7 +17,7 @@ const workerUrl = new URL('fixtures/unruly-worker.mjs', import.meta.url).href;
 const input = (path: string, gate?: Int32Array) => ({ path, timeZone: 'UTC', gate });
 
 function closedGate() {
-  const gate = new Int32Array(new SharedArrayBuffer(4));
+  const gate = new Int32Array(new SharedArrayBuffer(8));
   const release = () => {
     Atomics.store(gate, 0, 1);
     Atomics.notify(gate, 0);
@@ -65,7 +65,7 @@ test('closing finishes the running task and refuses queued ones; an aborted one 
 
   const { gate, release } = closedGate();
   const results = Promise.allSettled([1, 2].map(() => pool.run('describe', input('done', gate), 'bulk')));
-  await new Promise(setImmediate);
+  await expect.poll(() => Atomics.load(gate, 1)).toBe(1);
   const closing = pool.close();
   release();
   await closing;
@@ -81,7 +81,10 @@ test('a large picture is worked on in a process of its own, and holds no thread 
   await thumb(small);
 
   const ended: string[] = [];
-  const [made] = await Promise.all([thumb(large).finally(() => ended.push('large')), thumb(small).finally(() => ended.push('small'))]);
+  const [made] = await Promise.all([
+    thumb(large).finally(() => ended.push('large')),
+    thumb(small).finally(() => ended.push('small')),
+  ]);
   expect(ended).toEqual(['small', 'large']);
   expect((await sharp(made).metadata()).width).toBe(480);
   await expect(thumb(large.subarray(0, 3000))).rejects.toMatchObject({ code: 'undecodable' });

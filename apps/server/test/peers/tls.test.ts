@@ -19,7 +19,14 @@ test('behind Caddy, sign-up, uploads, the stream and verified domains work over 
   onTestFinished(() => server.close());
   const home = mkdtempSync(join(tmpdir(), 'gallery-caddy-'));
   const [port, plainPort] = await freePorts(2);
-  const local = ['local_certs', 'skip_install_trust', 'admin off', 'default_bind 127.0.0.1', `https_port ${port}`, `http_port ${plainPort}`];
+  const local = [
+    'local_certs',
+    'skip_install_trust',
+    'admin off',
+    'default_bind 127.0.0.1',
+    `https_port ${port}`,
+    `http_port ${plainPort}`,
+  ];
   const caddyfile = readFileSync(new URL('../../../../Caddyfile', import.meta.url), 'utf8');
   writeFileSync(join(home, 'Caddyfile'), caddyfile.replace(/^\{\n/, `{\n${local.join('\n')}\n`));
   const env = { PATH: process.env.PATH, HOME: home, GALLERY_DOMAIN: DOMAIN, GALLERY_SERVER: new URL(server.url).host };
@@ -52,12 +59,24 @@ test('behind Caddy, sign-up, uploads, the stream and verified domains work over 
 
   const event = (await call('POST', '/events', { name: 'Wedding', date: '2027-06-19' })).json();
   expect(event.shareUrl).toBe(`https://${DOMAIN}/g/${event.shareSlug}`);
-  const socket = new WebSocket(`wss://127.0.0.1:${port}/events/${event.id}/stream?token=${token}`, { ...via(DOMAIN), headers: { host: DOMAIN } });
+  const socket = new WebSocket(`wss://127.0.0.1:${port}/events/${event.id}/stream?token=${token}`, {
+    ...via(DOMAIN),
+    headers: { host: DOMAIN },
+  });
   onTestFinished(() => socket.terminate());
   const heard: string[] = [];
-  await once(socket.on('message', (message) => heard.push(JSON.parse(String(message)).type)), 'open');
+  await once(
+    socket.on('message', (message) => heard.push(JSON.parse(String(message)).type)),
+    'open',
+  );
   const bytes = sample(1);
-  const shot = { id: crypto.randomUUID(), eventId: event.id, cameraFileName: 'IMG_1.JPG', byteSize: bytes.length, sha256: sha256(bytes) };
+  const shot = {
+    id: crypto.randomUUID(),
+    eventId: event.id,
+    cameraFileName: 'IMG_1.JPG',
+    byteSize: bytes.length,
+    sha256: sha256(bytes),
+  };
   expect((await call('PUT', (await call('POST', '/photos', shot)).json().uploadUrl, bytes)).status).toBe(200);
   await expect.poll(() => heard).toContain('photo.added');
 

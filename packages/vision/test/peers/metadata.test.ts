@@ -21,16 +21,20 @@ function saved(bytes: Uint8Array, extension = 'jpg') {
 }
 
 async function tagged(format: string, tags: string[]) {
-  const bytes = format === 'heic'
-    ? readFileSync(new URL('../fixtures/patches-p3-coded.heic', import.meta.url))
-    : await patches(undefined, 128, 64).toFormat(format as any).toBuffer();
+  const bytes =
+    format === 'heic'
+      ? readFileSync(new URL('../fixtures/patches-p3-coded.heic', import.meta.url))
+      : await patches(undefined, 128, 64)
+          .toFormat(format as any)
+          .toBuffer();
   const path = saved(bytes, format);
   execFileSync('exiftool', ['-q', '-overwrite_original', ...tags.map((tag) => `-${tag}`), path]);
   return path;
 }
 
 const described = (path: string) => describeFile({ path, timeZone: 'Europe/Berlin' });
-const readBack = (jpeg: Uint8Array) => JSON.parse(execFileSync('exiftool', ['-json', '-G0', saved(jpeg)], { encoding: 'utf8' }))[0];
+const readBack = (jpeg: Uint8Array) =>
+  JSON.parse(execFileSync('exiftool', ['-json', '-G0', saved(jpeg)], { encoding: 'utf8' }))[0];
 
 const SHOT = 'EXIF:DateTimeOriginal=2026:06:20 15:00:00';
 
@@ -50,10 +54,17 @@ test.each([
 });
 
 test('any text as a date gives a real time or none', () => {
-  const text = fc.oneof(fc.string(), fc.stringMatching(/^\d{4}[:-]\d\d[:-]\d\d([ T]\d\d:\d\d(:\d\d)?(\.\d+)?(Z|[+-]\d\d:?\d\d)?)?$/));
+  const text = fc.oneof(
+    fc.string(),
+    fc.stringMatching(/^\d{4}[:-]\d\d[:-]\d\d([ T]\d\d:\d\d(:\d\d)?(\.\d+)?(Z|[+-]\d\d:?\d\d)?)?$/),
+  );
   fc.assert(
     fc.property(text, text, (inExif, inXmp) => {
-      const time = readCameraTime({ exif: { DateTimeOriginal: { value: [inExif] } }, xmp: { DateCreated: { value: inXmp } }, iptc: {} });
+      const time = readCameraTime({
+        exif: { DateTimeOriginal: { value: [inExif] } },
+        xmp: { DateCreated: { value: inXmp } },
+        iptc: {},
+      });
       return time === null || Number.isFinite(captureInstant(time, 'UTC'));
     }),
     { seed: 20, numRuns: 2000 },
@@ -64,9 +75,24 @@ describe.each(['jpeg', 'png', 'webp', 'tiff', 'avif', 'heic'])("an editor's %s",
   test('keeps its credits, time and marks in a print export, and loses its place and serial number', async () => {
     const path = await tagged(format, [
       ...['XMP-dc:Creator=Zoë', 'XMP-dc:Creator=山田, jr', 'XMP-dc:Rights=© Müller & Söhne <2026>'],
-      ...['XMP-photoshop:Credit=Agency', 'XMP-xmpRights:UsageTerms=Personal use', 'XMP-iptcCore:CreatorWorkURL=https://example.com'],
-      ...['XMP-xmp:Rating=5', 'XMP-xmp:Label=Blue', 'XMP-xmp:CreatorTool=Adobe Lightroom', 'XMP-crs:RawFileName=IMG_7.CR3'],
-      ...[SHOT, 'EXIF:OffsetTimeOriginal=+02:00', 'EXIF:SerialNumber=SN998877', 'EXIF:GPSLatitude=10', 'XMP-exif:GPSLongitude=10'],
+      ...[
+        'XMP-photoshop:Credit=Agency',
+        'XMP-xmpRights:UsageTerms=Personal use',
+        'XMP-iptcCore:CreatorWorkURL=https://example.com',
+      ],
+      ...[
+        'XMP-xmp:Rating=5',
+        'XMP-xmp:Label=Blue',
+        'XMP-xmp:CreatorTool=Adobe Lightroom',
+        'XMP-crs:RawFileName=IMG_7.CR3',
+      ],
+      ...[
+        SHOT,
+        'EXIF:OffsetTimeOriginal=+02:00',
+        'EXIF:SerialNumber=SN998877',
+        'EXIF:GPSLatitude=10',
+        'XMP-exif:GPSLongitude=10',
+      ],
     ]);
     const { marks, origin, converted } = await described(path);
     expect(marks).toEqual({ rating: 5, label: 'Blue', rejected: false });
@@ -89,7 +115,14 @@ describe.each(['jpeg', 'png', 'webp', 'tiff', 'avif', 'heic'])("an editor's %s",
 });
 
 test.each(['jpeg', 'tiff'])("credits in a %s's IPTC alone reach a guest, and the stars do not", async (format) => {
-  const opened = await openImage(await tagged(format, ['IPTC:By-line=Zoë', 'IPTC:CopyrightNotice=(c) Studio', 'IPTC:Credit=Agency', 'XMP-xmp:Rating=2']));
+  const opened = await openImage(
+    await tagged(format, [
+      'IPTC:By-line=Zoë',
+      'IPTC:CopyrightNotice=(c) Studio',
+      'IPTC:Credit=Agency',
+      'XMP-xmp:Rating=2',
+    ]),
+  );
   const tags = readBack(await encodeDelivery(opened.pipeline(), { credits: opened.metadata.credits }));
   expect(tags).toMatchObject({ 'XMP:Creator': 'Zoë', 'XMP:Rights': '(c) Studio', 'XMP:Credit': 'Agency' });
   expect(tags).not.toHaveProperty(['XMP:Rating']);
@@ -102,5 +135,6 @@ test.each([
   ['EXIF:Rating=4', { rating: 4, rejected: false }],
 ])('%s is read, and survives an export', async (tag, marks) => {
   const path = await tagged('jpeg', [tag]);
-  for (const file of [path, saved(await renderForPrint({ path }))]) expect((await described(file)).marks).toMatchObject(marks);
+  for (const file of [path, saved(await renderForPrint({ path }))])
+    expect((await described(file)).marks).toMatchObject(marks);
 });

@@ -68,9 +68,7 @@ export function SignInScreen(): ReactElement {
       message="From your camera to your guests, while the event is still on."
     >
       {endedBy === 'deleted' && <Notice message="Your account has been deleted." />}
-      {endedBy === 'expired' && (
-        <Notice message="Sign in again to carry on." />
-      )}
+      {endedBy === 'expired' && <Notice message="Sign in again to carry on." />}
       {CAN_CHOOSE_SERVER && (
         <FormField
           control={control}
