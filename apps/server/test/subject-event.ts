@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { inEvent } from '../src/features/events/repository';
 import { grantAccess, resolveAccess } from '../src/features/subjects/access';
-import { indexPhoto } from '../src/features/subjects/indexing';
+import { storeFaces } from '../src/features/subjects/indexing';
 import { matchEmbedding } from '../src/features/subjects/selfie';
 import { addPhotoOf, type DerivedFace, faceRecords } from './derived-faces';
 import type { Account, TestServer } from './support';
@@ -28,7 +28,7 @@ export async function subjectEvent(server: TestServer, account: Account, near: (
     },
     galleries: async () => (await list()).map(({ photoIds }) => photoIds),
     reindex: (photoId: string, ...faces: DerivedFace[]) =>
-      inEvent(context.db, id, (tx, event) => indexPhoto(context, tx, event, photoId, faceRecords(context, faces))),
+      inEvent(context.db, id, (tx, event) => storeFaces(context, tx, event, photoId, faceRecords(context, faces))),
     find: async (selfie: Float32Array) => (await matchEmbedding(context, id, selfie))?.subjectId ?? null,
     async link(subjectId: string) {
       const grant = (await grantAccess(context.db, id, subjectId))!;
@@ -44,6 +44,19 @@ export async function subjectEvent(server: TestServer, account: Account, near: (
       api('POST /events/:id/clusters/:clusterId/unmerge', { params: at(subject), body: { clusterIds } }),
     split: (subject: string, ...photoIds: string[]) =>
       api('POST /events/:id/clusters/:clusterId/split', { params: at(subject), body: { photoIds } }),
+    removeAnswering: (links: 'keep' | 'end', subject: string, ...photoIds: string[]) =>
+      api('POST /events/:id/clusters/:clusterId/remove', { params: at(subject), body: { photoIds, links } }),
+    /** A link that the photographer has made, and what it now leads to. */
+    async handOut(subject: string) {
+      const { url } = await api('PUT /events/:id/clusters/:clusterId/link', { params: at(subject) });
+      const links = context.db.selectFrom('subjectLinks').select(['subjectId', 'accessEpoch']);
+      const grant = await links.where('slug', '=', url!.split('/').at(-1)!).executeTakeFirstOrThrow();
+      return () => resolveAccess(context.db, id, grant);
+    },
+    answer: (subject: string, body: { yes?: string[]; no?: string[] }) =>
+      api('POST /events/:id/clusters/:clusterId/answers', { params: at(subject), body }),
+    reframe: (photoId: string, ...faces: DerivedFace[]) =>
+      inEvent(context.db, id, (tx, event) => storeFaces(context, tx, event, photoId, faceRecords(context, faces), { reframed: true })),
     remove: (subject: string, ...photoIds: string[]) =>
       api('POST /events/:id/clusters/:clusterId/remove', { params: at(subject), body: { photoIds } }),
     put: (subject: string, photoId: string, faceId?: string) =>

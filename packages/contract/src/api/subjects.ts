@@ -51,7 +51,7 @@ export const subjectList = z.object({
   clusters: z.array(subject).describe('By number'),
   photosToIndex: z
     .int()
-    .describe('Analysed photos whose faces are still to be indexed, as after switching matching on'),
+    .describe('Analysed photos whose faces are still to be indexed, as after an upgrade or switching matching on'),
 });
 export type SubjectList = z.infer<typeof subjectList>;
 
@@ -67,8 +67,19 @@ export const subjectPatch = z
   .partial();
 export type SubjectPatch = z.infer<typeof subjectPatch>;
 
-export const mergeSuggestion = z.object({ clusterIds: z.tuple([id, id]), similarity: z.number() });
+export const mergeSuggestion = z.object({
+  clusterIds: z.tuple([id, id]),
+  similarity: z.number().describe('Of their faces alone'),
+  likely: z.boolean().describe('Worth asking about, by faces, clothes and time'),
+});
 export type MergeSuggestion = z.infer<typeof mergeSuggestion>;
+
+export const candidateFace = photoFace.extend({ bodyUrl: z.string().describe('A 3:4 crop of the head and chest') });
+export type CandidateFace = z.infer<typeof candidateFace>;
+
+const answeredFaces = z.array(id).max(MAX_MERGED_AT_ONCE).default([]);
+export const faceAnswers = z.strictObject({ yes: answeredFaces, no: answeredFaces });
+export type FaceAnswers = z.infer<typeof faceAnswers>;
 
 export const linkChoice = z
   .enum(['keep', 'end'])
@@ -136,9 +147,15 @@ export const subjectRoutes = {
     reply: subjectDetails,
   },
   'GET /events/:id/clusters/:clusterId/candidates': {
-    summary: 'Faces without a subject that may be this person, likeliest first',
+    summary: '"Is this Ana?": unplaced faces and stray subjects that may be this person, likeliest first',
     access: 'event',
-    reply: z.object({ faces: z.array(photoFace) }),
+    reply: z.object({ faces: z.array(candidateFace) }),
+  },
+  'POST /events/:id/clusters/:clusterId/answers': {
+    summary: 'Say which faces are this person and which are not. The next candidates follow from it.',
+    access: 'event',
+    body: faceAnswers,
+    reply: subjectDetails,
   },
   'GET /events/:id/merge-suggestions': {
     summary: '"Same person?": pairs of subjects that look alike, likeliest first',
@@ -163,5 +180,10 @@ export const subjectRoutes = {
     access: 'photo',
     reply: z.object({ faces: z.array(photoFace) }),
   },
-  'GET /faces/:faceId/crop': { summary: 'A square JPEG of one face', access: 'signed', reply: 'bytes' },
+  'GET /faces/:faceId/crop': {
+    summary: 'A JPEG of one face',
+    access: 'signed',
+    query: z.object({ framing: z.literal('body').optional() }),
+    reply: 'bytes',
+  },
 } as const satisfies RouteTable;

@@ -8,6 +8,7 @@ export const subjectsKeptOut = [
     add column before_removal jsonb`,
   `alter table faces
     add column appearance bytea,
+    add column inferred boolean not null default false,
     add column came_with uuid,
     add column erasure integer,
     add column erased_from text`,
@@ -15,6 +16,7 @@ export const subjectsKeptOut = [
     add column version integer not null default 0,
     add column source_key text,
     add column refined boolean not null default false`,
+  `create index on face_scans (event_id) where not refined`,
   `create index on subjects (event_id) where hidden or taken_from is not null`,
 
   // One person's faces were erased at one revision.

@@ -60,29 +60,36 @@ export async function mergeSubjects(draft: Draft, into: SubjectRow, from: Subjec
 const bySeniority = (a: SubjectRow, b: SubjectRow): number =>
   Number(!a.name) - Number(!b.name) || Number(!a.curated) - Number(!b.curated) || a.number - b.number;
 
-/** Joins the subject with the likest other that is the same person. */
-async function healSplit(draft: Draft, subjectId: string, looks: readonly Look[]): Promise<string | null> {
+/** Merges the first of these pairs that nothing speaks against, and returns the subject that it has become. */
+export async function joinSubjects(draft: Draft, pairs: SubjectPair[], { inferred = false } = {}): Promise<string | null> {
   const { tx, eventId } = draft;
-  const pairs = similarSubjects(draft, looks, sameness, SAME_PERSON)
-    .filter((other) => other.subjectId !== subjectId)
-    .map((other): SubjectPair => [subjectId, other.subjectId]);
   for (const [a, b] of await pairsNotKeptApart(tx, pairs)) {
     // Halfway through a re-index, one chance likeness would merge two whole galleries.
     if (await awaitsModel(tx, [a, b], draft.model)) continue;
     const both = [(await findSubject(tx, eventId, a))!, (await findSubject(tx, eventId, b))!];
     const [into, from] = both.sort(bySeniority) as [SubjectRow, SubjectRow];
     if (from.name && from.name !== into.name) continue;
+    if (inferred) {
+      const [ofA, ofB] = [await listFaces(tx, 'subjectId', [a]), await listFaces(tx, 'subjectId', [b])];
+      await updateFaces(tx, idsOf(ofA.length < ofB.length ? ofA : ofB), { inferred });
+    }
     await mergeSubjects(draft, into, from);
     return into.id;
   }
   return null;
 }
 
+/** Joins the subject with the likest other that is the same person. */
+function healSplit(draft: Draft, subjectId: string, looks: readonly Look[]): Promise<string | null> {
+  const others = similarSubjects(draft, looks, sameness, SAME_PERSON).filter((other) => other.subjectId !== subjectId);
+  return joinSubjects(draft, others.map((other) => [subjectId, other.subjectId]));
+}
+
 /** Takes apart strangers who were joined on their first photos, unless the photographer has vouched for the subject. */
 async function undoWrongJoin(draft: Draft, subjectId: string): Promise<boolean> {
   const { tx, eventId, revision, calibration } = draft;
   const faces = embedded(draft, await findFaces(tx, 'subjectId', [subjectId]));
-  const good = faces.filter(isGoodFace);
+  const good = faces.filter((face) => isGoodFace(face) && !face.inferred);
   const [, ...strangers] = regroup(good, calibration);
   if (strangers.length === 0) return false;
   const { name, curated, hidden, hiddenWith } = (await findSubject(tx, eventId, subjectId))!;
@@ -96,9 +103,9 @@ async function undoWrongJoin(draft: Draft, subjectId: string): Promise<boolean> 
   await relearnSubject(draft, subjectId);
   if (strangers.every(([face, ...more]) => more.length === 0 && good.indexOf(face!) >= FOUNDING_FACES)) return true;
 
-  // Nobody knows which of the two a link was given to, or which of them a poor face shows.
+  // Nobody knows which of the two a link was given to, or which of them a poor or inferred face shows.
   await endAccess(tx, 'id', subjectId);
-  const poor = faces.filter((face) => !isGoodFace(face));
+  const poor = faces.filter((face) => !good.includes(face));
   await releaseFaces(tx, idsOf(poor), revision);
   for (const { photoId } of poor) await placePhoto(draft, photoId);
   return true;

@@ -58,7 +58,7 @@ async function hiddenWith({ tx, eventId }: Draft, subjectId: string): Promise<st
   return idsOf((await findMarkedSubjects(tx, eventId)).filter((other) => other.hiddenWith === subjectId));
 }
 
-async function faceIn({ tx, eventId }: Draft, faceId: string): Promise<FaceRow> {
+export async function faceIn({ tx, eventId }: Draft, faceId: string): Promise<FaceRow> {
   const [face] = await findFaces(tx, 'id', [faceId]);
   if (face?.eventId !== eventId || face.erased) throw notFound('The face');
   return face;

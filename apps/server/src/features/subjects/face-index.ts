@@ -21,7 +21,7 @@ export interface FaceIndex extends Roster, Version {
 }
 
 /** Copies leave memory soon after their last use, so that erased data does not linger in an idle process. */
-const KEPT = { max: 32, ttl: 10 * 60_000, ttlAutopurge: true, updateAgeOnGet: true };
+export const KEPT = { max: 32, ttl: 10 * 60_000, ttlAutopurge: true, updateAgeOnGet: true };
 const copiesByDatabase = new WeakMap<Db, LRUCache<string, FaceIndex>>();
 
 function patched<T>(map: ReadonlyMap<string, T> | undefined, changes: [string, T | null][]): ReadonlyMap<string, T> {

@@ -18,9 +18,9 @@ import { type Draft, embedded, type EmbeddedFace, learnFaces, openDraft, relearn
 import { asErased, type ErasedPeople, erasedPeople } from './erased';
 import type { FaceContext } from './face-index';
 import { placePhoto } from './placement';
-import { queueReindex } from './queueing';
+import { queueRefinement, queueReindex } from './queueing';
 import { deleteFaces, ERASED, findFaces, insertFaces, leaveFraming, updateFaces } from './repository/faces';
-import { recordScan } from './repository/scans';
+import { awaitsAnalysis, isScanned, recordScan } from './repository/scans';
 import { findSubject } from './repository/subjects';
 import type { FaceRow, FacesTable } from './tables';
 
@@ -33,8 +33,9 @@ export interface IndexOptions {
   reframed?: boolean;
 }
 
-function columnsOf({ box, quality, appeal, embedding, model }: FaceRecord): Updateable<FacesTable> {
-  return { box: JSON.stringify(box), quality, appeal, embedding: embedding && encodeVector(embedding), model };
+function columnsOf({ box, quality, appeal, embedding, appearance, model }: FaceRecord): Updateable<FacesTable> {
+  const vectors = { embedding: embedding && encodeVector(embedding), appearance: appearance ? encodeVector(appearance) : null };
+  return { box: JSON.stringify(box), quality, appeal, ...vectors, model };
 }
 
 /** Decided before anything is written, so that an erased person's embedding never reaches the database or its log. */
@@ -87,33 +88,25 @@ async function refreshFace(
   reframed: boolean,
 ): Promise<void> {
   const { tx, revision } = draft;
-  if (changes || (await outlastsItsFace(draft, face, reframed))) {
-    await updateFaces(tx, [face.id], { ...(changes ?? FACELESS), revision });
-  } else await deleteFaces(tx, [face.id]);
+  if (changes) await updateFaces(tx, [face.id], { ...changes, revision });
+  else if (!(await outlastsItsFace(draft, face, reframed))) await deleteFaces(tx, [face.id]);
+  else if (reframed || face.model !== draft.model) await updateFaces(tx, [face.id], { ...FACELESS, revision });
   if (!face.subjectId) return;
   const [learnt] = embedded(draft, [face]).filter(isGoodFace);
   if (!learnt) await learnFaces(draft, face.subjectId, embedded(draft, await findFaces(tx, 'id', [face.id])));
   else if (swaysSubject(draft, face.subjectId, learnt)) await relearnSubject(draft, face.subjectId);
 }
 
-/**
- * Stores a photo's faces and gives them their subjects. It is safe to repeat, and needs the event's lock. `records` is
- * null when the photo was analysed without an embedder.
- */
-export async function indexPhoto(
-  context: FaceContext & Pick<Context, 'jobs'>,
+/** Stores a photo's faces and gives them their subjects. It is safe to repeat, and needs the event's lock. */
+export async function storeFaces(
+  context: FaceContext,
   tx: Tx,
   event: EventRow,
   photoId: string,
-  records: FaceRecord[] | null,
+  records: FaceRecord[],
   { reframed = false }: IndexOptions = {},
 ): Promise<void> {
-  // The switch may have been turned either way while the photo was being analysed.
-  const isIndexed = event.faceMatching && records !== null;
-  if (reframed) await leaveFraming(tx, photoId, { keepBoxes: isIndexed });
   if (!event.faceMatching) return;
-  if (!records) return queueReindex(context.jobs, tx, event.id);
-
   await recordScan(tx, event.id, photoId, context.embedder.version);
   const known = (await findFaces(tx, 'photoId', [photoId])).filter(({ erasedFrom }) => !erasedFrom);
   if (known.length === 0 && records.length === 0) return;
@@ -136,4 +129,25 @@ export async function indexPhoto(
   );
   await placePhoto(draft, photoId);
   await consolidate(draft);
+}
+
+/** The photo path's step. `records` is null when the photo was analysed without an embedder. */
+export async function indexPhoto(
+  context: FaceContext & Pick<Context, 'jobs'>,
+  tx: Tx,
+  event: EventRow,
+  photoId: string,
+  records: FaceRecord[] | null,
+  { reframed = false }: IndexOptions = {},
+): Promise<void> {
+  // The switch may have been turned either way while the photo was being analysed.
+  if (reframed) await leaveFraming(tx, photoId, { keepBoxes: event.faceMatching && records !== null });
+  if (!event.faceMatching) return;
+  if (!records) return queueReindex(context.jobs, tx, event.id);
+
+  // A quick reading must not replace a careful one of the same file.
+  if (reframed || !(await isScanned(tx, photoId, context.embedder.version))) {
+    await storeFaces(context, tx, event, photoId, records, { reframed });
+  }
+  if (!(await awaitsAnalysis(tx, event.id, photoId))) await queueRefinement(context.jobs, tx, event.id);
 }

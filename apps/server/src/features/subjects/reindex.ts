@@ -7,9 +7,9 @@ import { finalReason } from '../../jobs/final-reason';
 import { inEvent } from '../events/repository';
 import { findPhoto } from '../photos/repository';
 import { recallErased } from './erased';
-import { indexPhoto } from './indexing';
-import { queueReindex } from './queueing';
-import { countUnscanned, findUnscanned, type PhotoToScan, recordScan } from './repository/scans';
+import { storeFaces } from './indexing';
+import { queueRefinement, queueReindex } from './queueing';
+import { countUnscanned, eventsToRefine, findUnscanned, type PhotoToScan, recordScan } from './repository/scans';
 
 /** One job does this many and queues the next, so that events take turns. */
 const PHOTOS_PER_JOB = 20;
@@ -26,7 +26,7 @@ async function reindexPhoto(context: Context, eventId: string, photo: PhotoToSca
     if (!event.faceMatching || (await findPhoto(tx, photo.id))?.storageKey !== photo.storageKey) return;
     // An unreadable photo keeps the subjects that it has, and must not hold up the rest.
     await (records
-      ? indexPhoto(context, tx, event, photo.id, records)
+      ? storeFaces(context, tx, event, photo.id, records)
       : recordScan(tx, eventId, photo.id, embedder.version));
   });
 }
@@ -35,17 +35,23 @@ async function reindexPhoto(context: Context, eventId: string, photo: PhotoToSca
 export async function reindexEvent(context: Context, eventId: string, run: JobRun): Promise<void> {
   const { db, jobs, embedder } = context;
   const photos = await findUnscanned(db, eventId, embedder.version, PHOTOS_PER_JOB);
-  if (photos.length === 0) return;
+  if (photos.length === 0) return queueRefinement(jobs, db, eventId, { priority: -1 });
   const inTurn = pLimit(context.vision.threads.bulk);
   await Promise.all(photos.map((photo) => inTurn(() => reindexPhoto(context, eventId, photo, run))));
   await publish(db, eventId, { type: 'changed', topic: 'subjects' });
   await queueReindex(jobs, db, eventId);
 }
 
+/** After an upgrade or a change of model, and for work that a failure has left behind. */
+export async function catchUp({ db, jobs, embedder }: Context): Promise<void> {
+  for (const { eventId } of await countUnscanned(db, embedder.version)) await queueReindex(jobs, db, eventId);
+  for (const id of await eventsToRefine(db, embedder.version)) await queueRefinement(jobs, db, id, { priority: -1 });
+}
+
 export const reindexTask: AdminTask = {
   name: 'reindex',
   args: [],
-  summary: 'Index faces again after a change of FACE_MODEL. Names and corrections are kept',
+  summary: 'Show how many photos are left to index after a change of FACE_MODEL',
   async run({ db, jobs, embedder }) {
     const events = await countUnscanned(db, embedder.version);
     for (const { eventId } of events) await queueReindex(jobs, db, eventId);

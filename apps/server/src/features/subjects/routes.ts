@@ -5,6 +5,7 @@ import { notFound } from '../../errors';
 import type { Feature } from '../../feature';
 import type { AddRoute } from '../../http/router';
 import { handle } from '../../jobs/definition';
+import { answerFaces } from './answers';
 import {
   addToSubject,
   changeSubject,
@@ -18,15 +19,16 @@ import {
 } from './corrections';
 import type { Draft } from './draft';
 import { mergeInto, tellApart, undoMerge } from './merges';
-import { expiryJob, reindexJob } from './queueing';
-import { reindexEvent, reindexTask } from './reindex';
+import { catchUpJob, expiryJob, refinementJob, reindexJob } from './queueing';
+import { refineEvent } from './refinement';
+import { catchUp, reindexEvent, reindexTask } from './reindex';
 import { findFaceToCrop, showFaces } from './repository/faces';
-import { countUnscanned } from './repository/scans';
+import { countOutdated, countUnscanned } from './repository/scans';
 import { findCurrentSubject, summariseSubjects } from './repository/subjects';
 import { expireFaceData } from './retention';
 import { suggestFaces, suggestMerges } from './suggestions';
 import type { SubjectRow } from './tables';
-import { CROP_LINK_SECONDS, faceView, showSubject, subjectView } from './view';
+import { CROP_LINK_SECONDS, cropUrl, faceView, showSubject, subjectView } from './view';
 
 const WHOLE_PHOTO = { x: 0, y: 0, width: 1, height: 1 };
 
@@ -42,14 +44,15 @@ function readingRoutes(route: AddRoute, context: Context): void {
   route('GET /events/:id/clusters', async ({ event }) => {
     const [unscanned] = await countUnscanned(db, embedder.version, event.id);
     const summaries = await summariseSubjects(db, event.id);
-    return { clusters: summaries.map((summary) => subjectView(signer, summary)), photosToIndex: unscanned?.count ?? 0 };
+    const photosToIndex = (unscanned?.count ?? 0) + (await countOutdated(db, event.id, embedder.version));
+    return { clusters: summaries.map((summary) => subjectView(signer, summary)), photosToIndex };
   });
 
   route('GET /events/:id/clusters/:clusterId', ({ event, params }) => showSubject(context, event.id, params.clusterId));
 
   route('GET /events/:id/clusters/:clusterId/candidates', async ({ event, params }) => {
     const faces = await suggestFaces(context, event.id, await currentId(event.id, params.clusterId));
-    return { faces: faces.map((face) => faceView(signer, face)) };
+    return { faces: faces.map((face) => ({ ...faceView(signer, face), bodyUrl: cropUrl(signer, face.id, { framing: 'body' }) })) };
   });
 
   route('GET /events/:id/merge-suggestions', async ({ event, query: { clusterId } }) => ({
@@ -61,10 +64,10 @@ function readingRoutes(route: AddRoute, context: Context): void {
   }));
 
   // Cut afresh each time, so that erasing a person leaves no picture of their face behind.
-  route('GET /faces/:faceId/crop', async ({ params, reply }) => {
+  route('GET /faces/:faceId/crop', async ({ params, query: { framing }, reply }) => {
     const face = await findFaceToCrop(db, params.faceId);
     if (!face?.previewKey) throw notFound('The face');
-    const input = { source: await store.read(face.previewKey), box: face.box ?? WHOLE_PHOTO };
+    const input = { source: await store.read(face.previewKey), box: face.box ?? WHOLE_PHOTO, framing };
     const jpeg = asBuffer(await vision.run('cropFace', input, 'thumbnail'));
     return reply.type('image/jpeg').header('cache-control', `private, max-age=${CROP_LINK_SECONDS}`).send(jpeg);
   });
@@ -108,6 +111,9 @@ function correctionRoutes(route: AddRoute, context: Context): void {
   route('POST /events/:id/clusters/:clusterId/add', ({ params, body }) =>
     correctSubject(params, (draft, subject) => addToSubject(draft, subject, body)),
   );
+  route('POST /events/:id/clusters/:clusterId/answers', ({ params, body }) =>
+    correctSubject(params, (draft, subject) => answerFaces(draft, subject, body), unmergedSubjectIn),
+  );
 
   route('DELETE /events/:id/clusters/:clusterId', async ({ event, params }) => {
     await correct(context, event.id, async (draft) =>
@@ -128,9 +134,12 @@ export const subjects: Feature = {
   routes(route, context) {
     readingRoutes(route, context);
     correctionRoutes(route, context);
+    context.jobs.send(context.db, catchUpJob, {}).catch((err: unknown) => context.log.warn({ err }, 'not queued'));
   },
   jobs: (context) => [
     handle(reindexJob, ({ eventId }, run) => reindexEvent(context, eventId, run)),
+    handle(refinementJob, ({ eventId }, run) => refineEvent(context, eventId, run)),
+    handle(catchUpJob, () => catchUp(context)),
     handle(expiryJob, () => expireFaceData(context)),
   ],
   admin: [reindexTask],

@@ -75,7 +75,7 @@ async function identify(
   const index = await readIndex(context, eventId);
   const { subjects, calibration } = index;
   const marked = await findMarkedSubjects(db, eventId);
-  const best = bestForSelfie(await contenders(db, index, marked, embedding), embedding);
+  const best = bestForSelfie(await contenders(db, index, marked, embedding), embedding, { repeated: options.standing });
   const bestLooks = (best && subjects.get(best.subjectId)) ?? [];
 
   function mayBe(looks: readonly Look[] = []): boolean {

@@ -1,44 +1,39 @@
-import { setImmediate } from 'node:timers/promises';
-import { type MergeSuggestion, SUGGESTION_SIMILARITY } from '@gallery/contract';
-import { likeness, type Look, MAYBE_SAME_PERSON, similarSubjects } from '@gallery/vision';
-import { type FaceContext, type FaceIndex, readIndex } from './face-index';
-import { findRejections, listFaces, type ShownFace, showFaces } from './repository/faces';
-import { pairsNotKeptApart, subjectsWithPhotos } from './repository/subjects';
+import type { MergeSuggestion } from '@gallery/contract';
+import { likeness, MAYBE_SAME_PERSON, similarSubjects, suggestFor, suggestPairs } from '@gallery/vision';
+import { LRUCache } from 'lru-cache';
+import { readEventFaces } from './event-faces';
+import { type FaceContext, type FaceIndex, KEPT, readIndex } from './face-index';
+import { listFaces, type ShownFace, showFaces } from './repository/faces';
+import { findMarkedSubjects, pairsNotKeptApart, type SubjectPair, subjectsWithPhotos } from './repository/subjects';
 
 const MAX_SUGGESTIONS = 50;
 /** More are checked than shown, since some turn out to be ruled out. */
 const MAX_CHECKED = 1000;
-/** Comparing every pair of a large event takes a while, so other requests get a turn this often. */
-const TURN_MS = 4;
+/** Comparing every pair of a large event is slow, so its answer stands for this many times as long as it took. */
+const REST_PER_WORK = 20;
+const SLOW_MS = 100;
 
-function pairsWith(index: FaceIndex, subjectId: string): MergeSuggestion[] {
-  return similarSubjects(index, index.subjects.get(subjectId) ?? [], likeness, MAYBE_SAME_PERSON)
-    .filter((other) => other.subjectId !== subjectId)
-    .map((other) => ({ clusterIds: [subjectId, other.subjectId], similarity: other.similarity }));
+const heldPairs = new LRUCache<string, { revision: number; until: number; pairs: SubjectPair[] }>(KEPT);
+
+async function likelyPairs(context: FaceContext, eventId: string, index: FaceIndex): Promise<SubjectPair[]> {
+  const held = heldPairs.get(eventId);
+  if (held && (held.revision === index.revision || Date.now() < held.until)) return held.pairs;
+  const faces = await readEventFaces(context, eventId);
+  const start = Date.now();
+  const pairs = suggestPairs(index, faces, MAX_CHECKED).map(({ subjectIds }) => subjectIds);
+  const took = Date.now() - start;
+  const until = took > SLOW_MS ? Date.now() + REST_PER_WORK * took : 0;
+  heldPairs.set(eventId, { revision: index.revision, until, pairs });
+  return pairs;
 }
 
-/**
- * A subject's looks are the same object until they change, so each is compared with all others once, and a pair is found
- * from the side that changed last. Only who is near is kept: their looks and the event's scale may both move on.
- */
-const neighbours = new WeakMap<readonly Look[], string[]>();
-
-async function likelyPairs(index: FaceIndex): Promise<MergeSuggestion[]> {
-  const pairs = new Map<string, MergeSuggestion>();
-  let turnBegan = performance.now();
-  for (const [subjectId, looks] of index.subjects) {
-    const near = neighbours.get(looks) ?? pairsWith(index, subjectId).map(({ clusterIds }) => clusterIds[1]);
-    neighbours.set(looks, near);
-    for (const otherId of near) {
-      const similarity = likeness(looks, index.subjects.get(otherId) ?? [], index.calibration);
-      if (similarity < SUGGESTION_SIMILARITY || pairs.has(`${otherId} ${subjectId}`)) continue;
-      pairs.set(`${subjectId} ${otherId}`, { clusterIds: [subjectId, otherId], similarity });
-    }
-    if (performance.now() - turnBegan < TURN_MS) continue;
-    await setImmediate();
-    turnBegan = performance.now();
-  }
-  return [...pairs.values()].sort((a, b) => b.similarity - a.similarity);
+/** The likely pairs, and after them the fainter likenesses of the one subject asked about. */
+function pairsWith(index: FaceIndex, subjectId: string, likely: SubjectPair[]): [SubjectPair, boolean][] {
+  const likelyIds = likely.filter((pair) => pair.includes(subjectId)).map(([a, b]) => (a === subjectId ? b : a));
+  const faint = similarSubjects(index, index.subjects.get(subjectId) ?? [], likeness, MAYBE_SAME_PERSON);
+  return [...new Set([...likelyIds, ...faint.map((other) => other.subjectId)])]
+    .filter((id) => id !== subjectId)
+    .map((id) => [[subjectId, id], likelyIds.includes(id)]);
 }
 
 export async function suggestMerges(
@@ -47,31 +42,33 @@ export async function suggestMerges(
   onlyWith?: string,
 ): Promise<MergeSuggestion[]> {
   const index = await readIndex(context, eventId);
-  const likely = (onlyWith ? pairsWith(index, onlyWith) : await likelyPairs(index)).slice(0, MAX_CHECKED);
-  const pairs = likely.map(({ clusterIds }) => clusterIds);
-  const possible = new Set(await pairsNotKeptApart(context.db, pairs));
+  const likely = await likelyPairs(context, eventId, index);
+  const isLikely = new Map(onlyWith ? pairsWith(index, onlyWith, likely) : likely.map((pair) => [pair, true]));
+  const pairs = await pairsNotKeptApart(context.db, [...isLikely.keys()].slice(0, MAX_CHECKED));
   const listed = await subjectsWithPhotos(context.db, pairs.flat());
-  return likely
-    .filter(({ clusterIds }) => possible.has(clusterIds) && clusterIds.every((id) => listed.has(id)))
-    .slice(0, MAX_SUGGESTIONS);
+  return pairs
+    .filter((pair) => pair.every((id) => listed.has(id)))
+    .slice(0, MAX_SUGGESTIONS)
+    .map((pair) => {
+      const [a = [], b = []] = pair.map((id) => index.subjects.get(id));
+      return { clusterIds: pair, similarity: likeness(a, b, index.calibration), likely: isLikely.get(pair)! };
+    });
 }
 
-/** Faces without a subject that may be this person, likeliest first. */
+/** Faces that may be this person, likeliest first: those without a subject, and those of nameless strays. */
 export async function suggestFaces(context: FaceContext, eventId: string, subjectId: string): Promise<ShownFace[]> {
   const { db } = context;
-  const { subjects, loose, calibration } = await readIndex(context, eventId);
-  const faceIds = [...loose]
-    .map(([id, face]) => ({ id, similarity: likeness([face], subjects.get(subjectId) ?? [], calibration) }))
-    .filter(({ similarity }) => similarity >= MAYBE_SAME_PERSON)
-    .sort((a, b) => b.similarity - a.similarity)
-    .slice(0, MAX_CHECKED)
-    .map(({ id }) => id);
+  const [index, faces] = [await readIndex(context, eventId), await readEventFaces(context, eventId)];
+  const ranks = new Map(suggestFor(index, faces, subjectId, 4 * MAX_SUGGESTIONS).map(({ faceId }, at) => [faceId, at]));
+  const shown = await showFaces(db, 'id', [...ranks.keys()]);
 
-  const rejections = (await findRejections(db, faceIds)).filter((rejection) => rejection.subjectId === subjectId);
-  const rejected = new Set(rejections.map(({ faceId }) => faceId));
+  const strayIds = new Set(shown.flatMap((face) => (face.name ? [] : (face.subjectId ?? []))));
+  for (const { id, hidden, hiddenWith } of await findMarkedSubjects(db, eventId)) {
+    if (hidden && hiddenWith !== subjectId) strayIds.delete(id);
+  }
   const alreadyIn = new Set((await listFaces(db, 'subjectId', [subjectId])).map(({ photoId }) => photoId));
-  return (await showFaces(db, 'id', faceIds))
-    .filter((face) => !face.deleted && !rejected.has(face.id) && !alreadyIn.has(face.photoId))
-    .sort((a, b) => faceIds.indexOf(a.id) - faceIds.indexOf(b.id))
+  return shown
+    .filter((face) => (!face.subjectId || strayIds.has(face.subjectId)) && !alreadyIn.has(face.photoId))
+    .sort((a, b) => ranks.get(a.id)! - ranks.get(b.id)!)
     .slice(0, MAX_SUGGESTIONS);
 }

@@ -76,6 +76,8 @@ export interface FacesTable {
   /** Clothes and hair. It is erased with the embedding. */
   appearance: Uint8Array | null;
   model: string | null;
+  /** Placed on the evidence of the whole event, so its embedding alone cannot show that to be wrong. */
+  inferred: Generated<boolean>;
   /** The subject that brought it into a merge. */
   cameWith: string | null;
   /** Placed by hand. */

@@ -14,8 +14,8 @@ import {
 
 export const CROP_LINK_SECONDS = 24 * 3600;
 
-const cropUrl = (signer: Signer, faceId: string): string =>
-  signer.signUrl(`/faces/${faceId}/crop`, {}, CROP_LINK_SECONDS);
+export const cropUrl = (signer: Signer, faceId: string, query: { framing?: 'body' } = {}): string =>
+  signer.signUrl(`/faces/${faceId}/crop`, query, CROP_LINK_SECONDS);
 
 export function subjectView(signer: Signer, { coverFaceId, model, ...subject }: SubjectSummary): Subject {
   return {

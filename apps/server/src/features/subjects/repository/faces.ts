@@ -2,7 +2,9 @@ import type { FaceBox } from '@gallery/contract';
 import { type Insertable, sql, type Updateable } from 'kysely';
 import { anyOf } from '../../../db/any-of';
 import type { Db, Tx } from '../../../db/tables';
+import { captureOrder } from '../../photos/order';
 import type { FaceRow, FacesTable } from '../tables';
+import { NO_MODEL } from './scans';
 
 type FaceKey = 'id' | 'photoId' | 'subjectId';
 
@@ -53,7 +55,7 @@ export async function deleteFaces(tx: Tx, ids: string[]): Promise<void> {
 export async function releaseFaces(tx: Tx, ids: string[], revision: number): Promise<void> {
   if (ids.length === 0) return;
   await tx.deleteFrom('faces').where('id', '=', anyOf(ids)).where('box', 'is', null).execute();
-  await updateFaces(tx, ids, { subjectId: null, confirmed: false, revision });
+  await updateFaces(tx, ids, { subjectId: null, confirmed: false, inferred: false, cameWith: null, revision });
 }
 
 export async function assignFaces(tx: Tx, subjectOfFace: Map<string, string>, revision: number): Promise<void> {
@@ -114,9 +116,7 @@ export function showFaces(db: Db, column: FaceKey, values: string[]): Promise<Sh
     .select(['faces.id', 'photoId', 'subjectId', 'box', 'confirmed', 'name', 'number', 'subjects.hidden', 'deleted'])
     .where(`faces.${column}`, '=', anyOf(values))
     .where('erased', '=', false)
-    .orderBy('capturedAt')
-    .orderBy('cameraFileName')
-    .orderBy('photoId')
+    .orderBy(captureOrder())
     .orderBy(sql`box -> 'x'`)
     .execute();
 }
@@ -158,6 +158,7 @@ export async function leaveFraming(tx: Tx, photoId: string, { keepBoxes }: { kee
       (select source_key from face_scans where photo_id = ${photoId}), (select storage_key from photos where id = ${photoId}))
     where photo_id = ${photoId} and erased and erased_from is null`.execute(tx);
   if (keepBoxes) return;
+  await sql`update face_scans set model = ${NO_MODEL} where photo_id = ${photoId} and model is not null`.execute(tx);
   await sql`delete from faces where photo_id = ${photoId} and subject_id is null and not erased`.execute(tx);
   await sql`update faces set box = null where photo_id = ${photoId} and not erased`.execute(tx);
 }

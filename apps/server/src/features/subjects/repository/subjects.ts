@@ -1,6 +1,8 @@
+import { PASSER_BY_APPEAL } from '@gallery/vision';
 import { type Insertable, sql, type Updateable } from 'kysely';
 import { anyOf } from '../../../db/any-of';
 import type { Db, Tx } from '../../../db/tables';
+import { captureOrder } from '../../photos/order';
 import type { MergedPart, SubjectRow, SubjectsTable } from '../tables';
 
 export type SubjectPair = [string, string];
@@ -109,28 +111,21 @@ export type SubjectSummary = Pick<
   coverPhotoId: string | null;
 };
 
-/** A face is in the background when it is narrower than either: of the photo's width, or of its largest face. */
-const BACKGROUND = { width: 0.025, shareOfLargest: 0.5 };
-
 /** Every subject that has a photo, or else the one asked for. */
 export async function summariseSubjects(db: Db, eventId: string, subjectId?: string): Promise<SubjectSummary[]> {
   const { rows } = await sql<SubjectSummary>`
     select s.id, s.event_id, s.number, s.name, s.hidden, s.hidden_with, s.model, own.*,
-      case when s.name is null and not s.curated and json_array_length(own.photo_ids) = 1 then (
-        select coalesce((f.box ->> 'width')::float < greatest(
-          ${BACKGROUND.width}::float,
-          ${BACKGROUND.shareOfLargest}::float * (select max((box ->> 'width')::float) from faces where photo_id = f.photo_id)
-        ), false)
-        from faces f where f.id = own.cover_face_id) else false end as in_background,
+      s.name is null and not s.curated and json_array_length(own.photo_ids) = 1
+        and (select appeal from faces where id = own.cover_face_id) < ${PASSER_BY_APPEAL}::float as in_background,
       (select photo_id from faces where id = own.cover_face_id) as cover_photo_id
     from subjects s, lateral (
-      select coalesce(json_agg(p.id order by p.captured_at, p.camera_file_name, p.id), '[]') as photo_ids,
-        count(*) filter (where p.cull_state = 'kept') as kept_count,
+      select coalesce(json_agg(photos.id order by ${captureOrder()}), '[]') as photo_ids,
+        count(*) filter (where cull_state = 'kept') as kept_count,
         (array_agg(f.id order by
-          p.id is not distinct from s.cover_photo_id desc, f.box is null, p.cull_state = 'kept' desc, f.appeal desc, f.id
+          photos.id is not distinct from s.cover_photo_id desc, f.box is null, cull_state = 'kept' desc, f.appeal desc, f.id
         ))[1] as cover_face_id
-      from faces f join photos p on p.id = f.photo_id
-      where f.subject_id = s.id and not p.deleted) own
+      from faces f join photos on photos.id = f.photo_id
+      where f.subject_id = s.id and not deleted) own
     where s.event_id = ${eventId} and ${subjectId ? sql`s.id = ${subjectId}` : sql`own.cover_face_id is not null`}
     order by s.number`.execute(db);
   return rows;

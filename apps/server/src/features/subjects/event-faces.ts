@@ -1,0 +1,32 @@
+import type { EventFace } from '@gallery/vision';
+import { LRUCache } from 'lru-cache';
+import type { Db } from '../../db/tables';
+import { readInSteps } from '../photos/steps';
+import { decodeVector } from './codec';
+import { type FaceContext, KEPT } from './face-index';
+import { findFaceReadings, findPlacedFaces } from './repository/event-faces';
+
+type Reading = Pick<EventFace, 'box' | 'quality' | 'embedding' | 'appearance'> & { revision: number };
+
+const readingsByDatabase = new WeakMap<Db, LRUCache<string, Map<string, Reading>>>();
+
+/** Every face of the event that the current model can compare. Only the vectors that have changed are read again. */
+export async function readEventFaces({ db, embedder }: FaceContext, eventId: string): Promise<EventFace[]> {
+  const copies = readingsByDatabase.get(db) ?? new LRUCache<string, Map<string, Reading>>({ ...KEPT, max: 4 });
+  readingsByDatabase.set(db, copies);
+  const key = `${eventId} ${embedder.version}`;
+  const held = copies.get(key);
+  const faces = await findPlacedFaces(db, eventId, embedder.version);
+
+  const readings = new Map<string, Reading>();
+  for (const { id, revision } of faces) if (held?.get(id)?.revision === revision) readings.set(id, held.get(id)!);
+  const unread = faces.map(({ id }) => id).filter((id) => !readings.has(id));
+  const rows = await readInSteps(unread, (some) => findFaceReadings(db, some, embedder.version));
+  for (const { id, embedding, appearance, ...rest } of rows) {
+    readings.set(id, { ...rest, embedding: decodeVector(embedding), appearance: appearance && decodeVector(appearance) });
+  }
+  copies.set(key, readings);
+  return faces.flatMap((face) =>
+    readings.has(face.id) ? { ...face, ...readings.get(face.id)!, excluded: new Set(face.excluded) } : [],
+  );
+}
