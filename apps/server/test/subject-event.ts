@@ -9,11 +9,10 @@ import type { Account, TestServer } from './support';
 /** A new event, with a short way to do each thing to its subjects. */
 export async function subjectEvent(server: TestServer, account: Account, near: (who: Float32Array) => Float32Array) {
   const { id } = await account.createEvent();
-  const { context } = server;
   const { api } = account;
   const at = (clusterId: string) => ({ id, clusterId });
   const list = async () => (await api('GET /events/:id/clusters', { params: { id } })).clusters;
-  const add = (...faces: DerivedFace[]) => addPhotoOf(context, id, faces);
+  const add = (...faces: DerivedFace[]) => addPhotoOf(server.context, id, faces);
   const facesOf = async (photoId: string) => (await api('GET /photos/:id/faces', { params: { id: photoId } })).faces;
   return {
     id,
@@ -28,11 +27,13 @@ export async function subjectEvent(server: TestServer, account: Account, near: (
     },
     galleries: async () => (await list()).map(({ photoIds }) => photoIds),
     reindex: (photoId: string, ...faces: DerivedFace[]) =>
-      inEvent(context.db, id, (tx, event) => storeFaces(context, tx, event, photoId, faceRecords(context, faces))),
-    find: async (selfie: Float32Array) => (await matchEmbedding(context, id, selfie))?.subjectId ?? null,
+      inEvent(server.context.db, id, (tx, event) =>
+        storeFaces(server.context, tx, event, photoId, faceRecords(server.context, faces)),
+      ),
+    find: async (selfie: Float32Array) => (await matchEmbedding(server.context, id, selfie))?.subjectId ?? null,
     async link(subjectId: string) {
-      const grant = (await grantAccess(context.db, id, subjectId))!;
-      return () => resolveAccess(context.db, id, grant);
+      const grant = (await grantAccess(server.context.db, id, subjectId))!;
+      return () => resolveAccess(server.context.db, id, grant);
     },
     get: (subject: string) => api('GET /events/:id/clusters/:clusterId', { params: at(subject) }),
     patch: (subject: string, body: object) =>
@@ -49,14 +50,16 @@ export async function subjectEvent(server: TestServer, account: Account, near: (
     /** A link that the photographer has made, and what it now leads to. */
     async handOut(subject: string) {
       const { url } = await api('PUT /events/:id/clusters/:clusterId/link', { params: at(subject) });
-      const links = context.db.selectFrom('subjectLinks').select(['subjectId', 'accessEpoch']);
+      const links = server.context.db.selectFrom('subjectLinks').select(['subjectId', 'accessEpoch']);
       const grant = await links.where('slug', '=', url!.split('/').at(-1)!).executeTakeFirstOrThrow();
-      return () => resolveAccess(context.db, id, grant);
+      return () => resolveAccess(server.context.db, id, grant);
     },
     answer: (subject: string, body: { yes?: string[]; no?: string[] }) =>
       api('POST /events/:id/clusters/:clusterId/answers', { params: at(subject), body }),
     reframe: (photoId: string, ...faces: DerivedFace[]) =>
-      inEvent(context.db, id, (tx, event) => storeFaces(context, tx, event, photoId, faceRecords(context, faces), { reframed: true })),
+      inEvent(server.context.db, id, (tx, event) =>
+        storeFaces(server.context, tx, event, photoId, faceRecords(server.context, faces), { reframed: true }),
+      ),
     remove: (subject: string, ...photoIds: string[]) =>
       api('POST /events/:id/clusters/:clusterId/remove', { params: at(subject), body: { photoIds } }),
     put: (subject: string, photoId: string, faceId?: string) =>
@@ -68,7 +71,7 @@ export async function subjectEvent(server: TestServer, account: Account, near: (
     async storedVectors() {
       const { rows } = await sql<{ count: number }>`select
         (select count(embedding) from faces where event_id = ${id}) +
-        (select count(looks) from subjects where event_id = ${id}) as count`.execute(context.db);
+        (select count(looks) from subjects where event_id = ${id}) as count`.execute(server.context.db);
       return rows[0].count;
     },
   };

@@ -161,7 +161,10 @@ it('still finds each of 20 people, with their later photos, after a true photo w
     const { id } = (await event.facesOf(photoIds[0]))[0].subject!;
     await event.remove(id, photoIds[2]);
     // As like the stray photo as the others.
-    const selfie = near(guest.map((value, at) => (value + faces[2][at]) / Math.sqrt(3.74)), 0.9);
+    const selfie = near(
+      guest.map((value, at) => (value + faces[2][at]) / Math.sqrt(3.74)),
+      0.9,
+    );
     expect(await event.find(selfie)).toBe(id);
     const later = await event.add(selfie);
     expect((await event.get(id)).photoIds).toEqual([photoIds[0], photoIds[1], later]);

@@ -92,12 +92,16 @@ it('reads the faces of an earlier release again at start, and keeps names, numbe
   const before = await event.patch(id, { label: 'Ana' });
   const scan = () => server.context.db.updateTable('faceScans').where('eventId', '=', event.id);
   await scan().set({ version: 0, refined: false }).execute();
-  const toIndex = async () => (await account.api('GET /events/:id/clusters', { params: { id: event.id } })).photosToIndex;
+  const toIndex = async () =>
+    (await account.api('GET /events/:id/clusters', { params: { id: event.id } })).photosToIndex;
   expect(await toIndex()).toBe(1);
 
   await server.restart();
   await until(async () => (await toIndex()) === 0);
-  expect([await event.get(id), await link()]).toMatchObject([{ label: 'Ana', number: 1, faces: [{ id: before.faces[0].id }] }, id]);
+  expect([await event.get(id), await link()]).toMatchObject([
+    { label: 'Ana', number: 1, faces: [{ id: before.faces[0].id }] },
+    id,
+  ]);
 });
 
 it('erases embeddings and ends links when matching is switched off, and stores none from an analysis under way', async () => {

@@ -15,8 +15,13 @@ async function confirmFace(draft: Draft, subjectId: string, face: FaceRow): Prom
   const isLastOfStray =
     face.subjectId && face.subjectId !== subjectId && (await listFaces(tx, 'subjectId', [face.subjectId])).length === 1;
   // As a merge, so that a link to the stray leads on to the rest of that person's photos.
-  if (isLastOfStray) await mergeSubjects(draft, await subjectIn(draft, subjectId), await subjectIn(draft, face.subjectId!));
-  await addToSubject(draft, await subjectIn(draft, subjectId), { photoId: face.photoId, faceId: face.id, links: 'keep' });
+  if (isLastOfStray)
+    await mergeSubjects(draft, await subjectIn(draft, subjectId), await subjectIn(draft, face.subjectId!));
+  await addToSubject(draft, await subjectIn(draft, subjectId), {
+    photoId: face.photoId,
+    faceId: face.id,
+    links: 'keep',
+  });
 }
 
 export async function answerFaces(draft: Draft, subject: SubjectRow, { yes, no }: FaceAnswers): Promise<void> {

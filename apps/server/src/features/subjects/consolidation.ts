@@ -61,7 +61,11 @@ const bySeniority = (a: SubjectRow, b: SubjectRow): number =>
   Number(!a.name) - Number(!b.name) || Number(!a.curated) - Number(!b.curated) || a.number - b.number;
 
 /** Merges the first of these pairs that nothing speaks against, and returns the subject that it has become. */
-export async function joinSubjects(draft: Draft, pairs: SubjectPair[], { inferred = false } = {}): Promise<string | null> {
+export async function joinSubjects(
+  draft: Draft,
+  pairs: SubjectPair[],
+  { inferred = false } = {},
+): Promise<string | null> {
   const { tx, eventId } = draft;
   for (const [a, b] of await pairsNotKeptApart(tx, pairs)) {
     // Halfway through a re-index, one chance likeness would merge two whole galleries.
@@ -82,7 +86,10 @@ export async function joinSubjects(draft: Draft, pairs: SubjectPair[], { inferre
 /** Joins the subject with the likest other that is the same person. */
 function healSplit(draft: Draft, subjectId: string, looks: readonly Look[]): Promise<string | null> {
   const others = similarSubjects(draft, looks, sameness, SAME_PERSON).filter((other) => other.subjectId !== subjectId);
-  return joinSubjects(draft, others.map((other) => [subjectId, other.subjectId]));
+  return joinSubjects(
+    draft,
+    others.map((other) => [subjectId, other.subjectId]),
+  );
 }
 
 /** Takes apart strangers who were joined on their first photos, unless the photographer has vouched for the subject. */

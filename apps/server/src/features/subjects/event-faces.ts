@@ -23,7 +23,11 @@ export async function readEventFaces({ db, embedder }: FaceContext, eventId: str
   const unread = faces.map(({ id }) => id).filter((id) => !readings.has(id));
   const rows = await readInSteps(unread, (some) => findFaceReadings(db, some, embedder.version));
   for (const { id, embedding, appearance, ...rest } of rows) {
-    readings.set(id, { ...rest, embedding: decodeVector(embedding), appearance: appearance && decodeVector(appearance) });
+    readings.set(id, {
+      ...rest,
+      embedding: decodeVector(embedding),
+      appearance: appearance && decodeVector(appearance),
+    });
   }
   copies.set(key, readings);
   return faces.flatMap((face) =>

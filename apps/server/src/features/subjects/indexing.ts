@@ -34,7 +34,10 @@ export interface IndexOptions {
 }
 
 function columnsOf({ box, quality, appeal, embedding, appearance, model }: FaceRecord): Updateable<FacesTable> {
-  const vectors = { embedding: embedding && encodeVector(embedding), appearance: appearance ? encodeVector(appearance) : null };
+  const vectors = {
+    embedding: embedding && encodeVector(embedding),
+    appearance: appearance ? encodeVector(appearance) : null,
+  };
   return { box: JSON.stringify(box), quality, appeal, ...vectors, model };
 }
 

@@ -52,7 +52,12 @@ function readingRoutes(route: AddRoute, context: Context): void {
 
   route('GET /events/:id/clusters/:clusterId/candidates', async ({ event, params }) => {
     const faces = await suggestFaces(context, event.id, await currentId(event.id, params.clusterId));
-    return { faces: faces.map((face) => ({ ...faceView(signer, face), bodyUrl: cropUrl(signer, face.id, { framing: 'body' }) })) };
+    return {
+      faces: faces.map((face) => ({
+        ...faceView(signer, face),
+        bodyUrl: cropUrl(signer, face.id, { framing: 'body' }),
+      })),
+    };
   });
 
   route('GET /events/:id/merge-suggestions', async ({ event, query: { clusterId } }) => ({

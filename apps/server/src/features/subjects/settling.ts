@@ -23,7 +23,10 @@ async function join(draft: Draft, { faceId, subjectId }: { faceId: string; subje
 }
 
 async function merge(draft: Draft, pair: [string, string]): Promise<void> {
-  const [a, b] = [await findCurrentSubject(draft.tx, draft.eventId, pair[0]), await findCurrentSubject(draft.tx, draft.eventId, pair[1])];
+  const [a, b] = [
+    await findCurrentSubject(draft.tx, draft.eventId, pair[0]),
+    await findCurrentSubject(draft.tx, draft.eventId, pair[1]),
+  ];
   if (a && b && a.id !== b.id) await joinSubjects(draft, [[a.id, b.id]], { inferred: true });
 }
 

@@ -33,19 +33,21 @@ const unscanned = (db: Db, model: string) =>
     .where((where) => where.or([where('faceScans.photoId', 'is', null), where('faceScans.model', '<>', model)]));
 
 export function findUnscanned(db: Db, eventId: string, model: string, limit: number): Promise<PhotoToScan[]> {
-  return unscanned(db, model)
-    .select(['photos.id', 'storageKey'])
-    .where('photos.eventId', '=', eventId)
-    // Those of people whom the model has yet to see come first, so that Find Me soon knows everyone.
-    .orderBy(
-      sql`exists (
+  return (
+    unscanned(db, model)
+      .select(['photos.id', 'storageKey'])
+      .where('photos.eventId', '=', eventId)
+      // Those of people whom the model has yet to see come first, so that Find Me soon knows everyone.
+      .orderBy(
+        sql`exists (
         select from faces join subjects on subjects.id = subject_id
         where photo_id = photos.id and subjects.model is distinct from ${model})`,
-      'desc',
-    )
-    .orderBy('capturedAt')
-    .limit(limit)
-    .execute();
+        'desc',
+      )
+      .orderBy('capturedAt')
+      .limit(limit)
+      .execute()
+  );
 }
 
 /** For each event that has any, or for the one asked for. */
