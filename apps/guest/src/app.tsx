@@ -2,6 +2,7 @@ import { guestText, useDoor, useGallery } from '@gallery/guest-client';
 import { Link2Off } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { Notice, Waiting } from './components/notice';
+import { Toasts } from './components/toast';
 import { Entry } from './screens/entry';
 import { Gallery } from './screens/gallery';
 
@@ -18,6 +19,7 @@ export function App(): ReactElement {
       {door?.state === 'closed' && <Notice icon={Link2Off} heading={guestText.closedTitle} text={guestText.closed} />}
       {door?.state === 'locked' && <Entry entry={door.entry} />}
       {door?.state === 'open' && <Inside />}
+      <Toasts />
     </main>
   );
 }

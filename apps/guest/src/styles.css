@@ -23,6 +23,10 @@
     @apply bg-primary text-on-primary;
   }
 
+  .button-overlay {
+    @apply bg-neutral-800 text-white;
+  }
+
   .button > svg {
     @apply size-[18px] shrink-0;
   }
@@ -31,6 +35,19 @@
   .photo-rows {
     @apply flex flex-wrap gap-1;
     --row: clamp(112px, 15vw, 220px);
+  }
+
+  .photo-rows-large {
+    --row: clamp(250px, 30vw, 420px);
+  }
+
+  /* A file name and a heart fit under each. */
+  .photo-rows-roomy {
+    --row: clamp(120px, 17vw, 240px);
+  }
+
+  .photo-rows-roomy > li {
+    min-width: 120px;
   }
 
   .photo-rows > li {

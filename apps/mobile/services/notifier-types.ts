@@ -4,6 +4,7 @@ export interface NoticePayloads {
   'camera-lost': { eventId: string; camera?: string };
   'uploads-failed': { eventId: string; count: number };
   'culling-finished': { eventId: string; kept: number; rejected: number };
+  'picks-sent': { eventId: string; client: string; event: string };
   'batch-finished': { eventId: string; done: number; failed: number };
 }
 export type NoticeKind = keyof NoticePayloads;
@@ -29,6 +30,10 @@ export const NOTICE_TEXTS: { [K in NoticeKind]: (payload: NoticePayloads[K]) => 
   'culling-finished': ({ kept, rejected }) => ({
     title: 'Culling finished',
     body: `${kept} kept, ${rejected} rejected.`,
+  }),
+  'picks-sent': ({ client, event }) => ({
+    title: `${client} sent their picks`,
+    body: `They are ready as a book in ${event}.`,
   }),
   'batch-finished': ({ done, failed }) => ({
     title: 'Batch retouch finished',

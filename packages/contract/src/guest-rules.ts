@@ -5,6 +5,11 @@ export const MAX_GUEST_PAGE_SIZE = 500;
 /** How long a request for updates may be held open. Proxies commonly give up after 30 seconds. */
 export const GUEST_WAIT_SECONDS = 25;
 export const MAX_SELFIE_BYTES = 25 * 1024 * 1024;
+/** For selfies and branding pictures: above the 108 MP that a phone's full-resolution mode commonly makes. */
+export const MAX_PICTURE_PIXELS = 120_000_000;
+export const MAX_NOTE_LENGTH = 500;
+
+export const ORIGINAL_PENDING = 'The full-size file is still on its way from the camera. Try again later.';
 
 export const GUEST_IMAGE_SIZES = ['thumb', 'preview', 'download'] as const;
 export type GuestImageSize = (typeof GUEST_IMAGE_SIZES)[number];

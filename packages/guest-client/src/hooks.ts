@@ -1,5 +1,5 @@
 import type { GuestGallery, GuestPhoto } from '@gallery/contract';
-import { GUEST_WAIT_SECONDS } from '@gallery/contract/guest-rules';
+import { removalTag } from '@gallery/contract/guest-rules';
 import { STREAM_POLL_MS } from '@gallery/contract/rules';
 import {
   useMutation,
@@ -9,7 +9,8 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useCallback, useRef } from 'react';
-import { extendFeed, loadFeed, refreshFeed, type Feed } from './feed';
+import { addUpdates, extendFeed, loadFeed, type Feed } from './feed';
+import { patiently, waitSeconds } from './long-poll';
 import { hasStatus, type Door } from './session';
 import { guestKeys, useGuestSession } from './visit';
 
@@ -56,25 +57,37 @@ export interface PhotoList {
   retry(): void;
   /** Absent once the list is complete. */
   loadMore?: () => void;
-  archiveUrl?: string;
-  /** The photographer has split, hidden or erased the matched subject. */
+  oldestFirst?: boolean;
+  archiveUrl?: string | null;
+  /** The photographer has split, hidden or erased the matched subject, or switched Find Me off. */
   ended?: boolean;
 }
 
 /** Pages and updates take turns in one query, so that a late page cannot bring back a photo that was removed. */
-export function useAllPhotos(): PhotoList {
-  const session = useGuestSession();
+export function useAllPhotos(person?: string): PhotoList {
+  const source = { ...useGuestSession(), person };
   const queries = useQueryClient();
+  const queryKey = guestKeys.feed(person);
   const wantsMore = useRef(false);
+
+  async function refresh(feed: Feed, cancelled: AbortSignal): Promise<Feed> {
+    const { api, params } = source;
+    const query = { since: feed.since, wait: waitSeconds(queries, queryKey), person };
+    const updates = await patiently((signal) => api('GET /g/:slug/updates', { params, query, signal }), cancelled);
+    const cover = queries.getQueryData<GuestGallery>(guestKeys.gallery)?.cover;
+    const coverChanged = cover ? updates.removed.includes(removalTag(cover.id)) : updates.photos.length > 0;
+    if (updates.reset || coverChanged) void queries.invalidateQueries({ queryKey: guestKeys.gallery });
+    // Reloaded to the same length, so that the guest keeps their place.
+    return updates.reset ? loadFeed(source, feed.photos.length) : addUpdates(feed, updates);
+  }
+
   const { data, error, refetch } = useQuery({
-    queryKey: guestKeys.feed,
+    queryKey,
     async queryFn({ signal }) {
-      const feed = queries.getQueryData<Feed>(guestKeys.feed);
-      if (!feed) return loadFeed(session);
-      // After a failure the answer is wanted at once, to take the offline notice away.
-      const wait = queries.getQueryState(guestKeys.feed)?.error ? 0 : GUEST_WAIT_SECONDS;
-      if (!wantsMore.current) return refreshFeed(session, feed, wait, signal);
-      const longer = await extendFeed(session, feed);
+      const feed = queries.getQueryData<Feed>(queryKey);
+      if (!feed) return loadFeed(source);
+      if (!wantsMore.current) return refresh(feed, signal);
+      const longer = await extendFeed(source, feed);
       wantsMore.current = false;
       return longer;
     },
@@ -90,16 +103,17 @@ export function useAllPhotos(): PhotoList {
   return {
     photos: data?.photos,
     count: data?.count,
+    oldestFirst: data?.oldestFirst,
     error,
     retry: () => void refetch(),
     loadMore: data?.next ? loadMore : undefined,
   };
 }
 
-interface Personal {
+export interface Personal {
   photos: GuestPhoto[];
   revision?: string;
-  archiveUrl?: string;
+  archiveUrl?: string | null;
   ended?: boolean;
 }
 
@@ -117,7 +131,10 @@ export function usePersonalPhotos(matchId?: string): PhotoList {
         return { ...reply, photos: reply.photos ?? known?.photos ?? [] };
       } catch (failure) {
         if (!hasStatus(failure, 410)) throw failure;
-        await remember({ matchId: undefined });
+        // Another tab may have found a new match meanwhile.
+        await remember((known) => (known.matchId === matchId ? { matchId: undefined } : {}));
+        // The gallery says whether a new selfie could help.
+        await queries.invalidateQueries({ queryKey: guestKeys.gallery });
         return { photos: [], ended: true };
       }
     },
@@ -125,45 +142,4 @@ export function usePersonalPhotos(matchId?: string): PhotoList {
     refetchInterval: ({ state }) => (state.data?.ended ? false : PERSONAL_POLL_MS),
   });
   return { ...data, photos: data?.photos, count: data?.photos.length, error, retry: () => void refetch() };
-}
-
-export interface Match {
-  /** Undefined while the device's memory is read. */
-  matchId: string | null | undefined;
-  forget(): void;
-}
-
-export function useMatch(): Match {
-  const { api, params, recall, remember } = useGuestSession();
-  const queries = useQueryClient();
-  const { data: matchId } = useQuery({
-    queryKey: guestKeys.match,
-    queryFn: async () => (await recall()).matchId ?? null,
-    staleTime: Infinity,
-  });
-  // The device forgets first: that must work offline too, and the server's row alone identifies nobody.
-  const { mutate } = useMutation({
-    async mutationFn(id: string) {
-      await remember({ matchId: undefined });
-      queries.setQueryData(guestKeys.match, null);
-      await api('DELETE /g/:slug/personal', { params, query: { matchId: id } });
-    },
-  });
-  return { matchId, forget: () => void (matchId && mutate(matchId)) };
-}
-
-/** Takes the form with `consent` and `selfie`, and tells whether anyone matched. */
-export function useFindMe(): UseMutationResult<boolean, Error, () => Promise<FormData>> {
-  const { api, params, remember } = useGuestSession();
-  const queries = useQueryClient();
-  return useMutation({
-    async mutationFn(prepare: () => Promise<FormData>) {
-      const { photos, matchId } = await api('POST /g/:slug/findme', { params, body: await prepare() });
-      if (!matchId) return false;
-      await remember({ matchId });
-      queries.setQueryData<Personal>(guestKeys.personal(matchId), { photos });
-      queries.setQueryData(guestKeys.match, matchId);
-      return true;
-    },
-  });
 }

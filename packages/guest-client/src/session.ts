@@ -1,11 +1,6 @@
 import type { GalleryEntry } from '@gallery/contract';
 import { ApiError, createApi, resolveUrl, type Api } from '@gallery/contract/client';
-
-/** `localStorage` and AsyncStorage both fit. */
-export interface DeviceStorage {
-  getItem(key: string): string | null | Promise<string | null>;
-  setItem(key: string, value: string): void | Promise<void>;
-}
+import { createMemory, type DeviceMemory, type DeviceStorage } from './memory';
 
 export interface SessionOptions {
   slug: string;
@@ -19,22 +14,13 @@ export interface SessionOptions {
 /** `closed` is a draft, an ended link or a wrong one: the server does not say which. */
 export type Door = { state: 'open' } | { state: 'locked'; entry: GalleryEntry } | { state: 'closed' };
 
-/** What this device keeps about one gallery. Never the password, and never the selfie. */
-interface Memory {
-  device: string;
-  pass?: string;
-  matchId?: string;
-}
-
-export interface GuestSession {
+export interface GuestSession extends DeviceMemory {
   api: Api;
   params: { slug: string };
   url(path: string): string;
   /** Gets in without asking, where that is possible. */
   enter(): Promise<Door>;
   unlock(password: string): Promise<void>;
-  recall(): Promise<Memory>;
-  remember(change: Partial<Memory>): Promise<void>;
 }
 
 export function hasStatus(error: unknown, ...statuses: number[]): boolean {
@@ -43,34 +29,11 @@ export function hasStatus(error: unknown, ...statuses: number[]): boolean {
 
 export function createGuestSession({ slug, baseUrl, storage, token: firstToken }: SessionOptions): GuestSession {
   const params = { slug };
-  const storageKey = `guest:${baseUrl}/g/${slug}`;
   let token = firstToken ?? null;
-  let memory: Promise<Memory> | undefined;
+  const { recall, remember } = createMemory(storage, `guest:${baseUrl}/g/${slug}`);
 
   const publicApi = createApi({ baseUrl: () => baseUrl });
   const api = createApi({ baseUrl: () => baseUrl, token: () => token, renew: unlockSilently });
-
-  async function readMemory(): Promise<Memory> {
-    const fresh = { device: Math.random().toString(36).slice(2) };
-    try {
-      return { ...fresh, ...(JSON.parse((await storage().getItem(storageKey)) ?? '{}') as Partial<Memory>) };
-    } catch {
-      return fresh;
-    }
-  }
-
-  function recall(): Promise<Memory> {
-    return (memory ??= readMemory());
-  }
-
-  async function remember(change: Partial<Memory>): Promise<void> {
-    const next = await (memory = recall().then((known) => ({ ...known, ...change })));
-    try {
-      await storage().setItem(storageKey, JSON.stringify(next));
-    } catch {
-      // With storage blocked, the memory lasts as long as the page.
-    }
-  }
 
   async function unlock(password?: string): Promise<void> {
     const { device, pass } = await recall();

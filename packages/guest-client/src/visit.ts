@@ -10,8 +10,11 @@ export const guestKeys = {
   door: ['door'],
   inside: ['inside'],
   gallery: ['inside', 'gallery'],
-  feed: ['inside', 'feed'],
+  feed: (person?: string) => ['inside', 'feed', person ?? 'all'],
   match: ['inside', 'match'],
+  line: ['inside', 'line'],
+  looking: (ticket?: string) => ['inside', 'looking', ticket],
+  choice: ['inside', 'choice'],
   personal: (matchId?: string) => ['inside', 'personal', matchId ?? 'link'],
 } as const;
 
@@ -47,7 +50,7 @@ export function createVisit(options: SessionOptions, opening?: GuestOpening | nu
   if (opening) {
     queries.setQueryData<Door>(guestKeys.door, { state: 'open' });
     queries.setQueryData(guestKeys.gallery, opening.gallery);
-    if (opening.page) queries.setQueryData(guestKeys.feed, startFeed(opening.page));
+    if (opening.page) queries.setQueryData(guestKeys.feed(), startFeed(opening.page));
   }
   return { session: createGuestSession({ ...options, token: opening?.token }), queries };
 }

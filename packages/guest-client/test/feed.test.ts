@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { addPage, addUpdates, newestFirst, startFeed } from '../src/feed';
+import { addPage, addUpdates, orderOf, startFeed } from '../src/feed';
 
 const PAGE = 3;
-const photoOf = (id, second) => ({ id: `p${id}`, capturedAt: new Date(second * 1000).toISOString() }) as any;
+const photoOf = (id, second) =>
+  ({ id: `p${id}`, fileName: `IMG_${id % 3}`, capturedAt: new Date(second * 1000).toISOString() }) as any;
 
 const step = fc.oneof(
   fc.record({ kind: fc.constant('show'), id: fc.nat(20), second: fc.nat(8) }),
@@ -13,15 +14,22 @@ const step = fc.oneof(
 
 it('ends as the server’s list however pages, changes and polls interleave', () => {
   fc.assert(
-    fc.property(fc.array(step, { maxLength: 80, size: 'max' }), (steps: any[]) => {
+    fc.property(fc.array(step, { maxLength: 80, size: 'max' }), fc.boolean(), (steps: any[], oldestFirst) => {
+      const order = orderOf({ oldestFirst });
       const rows = new Map<string, any>();
       let version = 0;
       const write = (photo, visible) => rows.set(photo.id, { photo, visible, version: ++version });
-      const visible = () => [...rows.values()].flatMap((row) => (row.visible ? [row.photo] : [])).sort(newestFirst);
+      const visible = () => [...rows.values()].flatMap((row) => (row.visible ? [row.photo] : [])).sort(order);
       const page = (next?) => {
-        const rest = visible().filter((photo) => !next || newestFirst(photo, JSON.parse(next)) > 0);
+        const rest = visible().filter((photo) => !next || order(photo, JSON.parse(next)) > 0);
         const cursor = rest.length > PAGE ? JSON.stringify(rest[PAGE - 1]) : null;
-        return { photos: rest.slice(0, PAGE), next: cursor, count: visible().length, since: String(version) };
+        return {
+          photos: rest.slice(0, PAGE),
+          next: cursor,
+          oldestFirst,
+          count: visible().length,
+          since: String(version),
+        };
       };
       const updates = (since) => {
         const changed = [...rows.values()].filter((row) => row.version > Number(since));

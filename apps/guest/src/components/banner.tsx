@@ -4,7 +4,8 @@ import type { ReactElement } from 'react';
 
 const OUTSIDE = { target: '_blank', rel: 'noopener noreferrer' };
 
-export function Banner({ banner: { text, link, image }, book }: Pick<GuestGallery, 'banner' | 'book'>): ReactElement {
+export function Banner({ gallery: { banner, book } }: { gallery: GuestGallery }): ReactElement {
+  const { text, link, image } = banner;
   const label = (
     <>
       <Camera className="size-[18px] shrink-0 text-muted" aria-hidden />
@@ -12,14 +13,14 @@ export function Banner({ banner: { text, link, image }, book }: Pick<GuestGaller
     </>
   );
   return (
-    <section aria-label="Photographer" className="overflow-hidden rounded-xl bg-card">
+    <section aria-label="Photographer" className="mx-5 mt-4 overflow-hidden rounded-xl bg-card">
       {image && (
         <img
           src={image.url}
           width={image.width}
           height={image.height}
           alt=""
-          className="aspect-[4/1] w-full object-cover"
+          className="max-h-44 w-full object-contain"
         />
       )}
       <div className="flex flex-wrap items-center gap-x-4 gap-y-1 p-2 pl-4 text-[15px] font-medium">

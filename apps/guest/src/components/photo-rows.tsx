@@ -1,41 +1,62 @@
 import type { GuestPhoto } from '@gallery/contract';
-import { memo, useEffect, useRef, useState, type CSSProperties, type MouseEvent, type ReactElement } from 'react';
-import type { ViewerSource } from '../viewer';
+import {
+  memo,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ComponentType,
+  type CSSProperties,
+  type MouseEvent,
+  type ReactElement,
+} from 'react';
+import type { ViewerProps } from '../viewer/viewer';
 import { Spinner } from './notice';
+import { Sharpening } from './sharpening';
 
 const LOAD_MARGIN = '1500px';
 const IMAGE_RETRY_MS = 5000;
 const IMAGE_RETRIES = 20;
 
-const Tile = memo(function Tile({ photo }: { photo: GuestPhoto }): ReactElement {
+export interface RowsLook {
+  large?: boolean;
+  /** Under each photo, and in the viewer. */
+  Caption?: ComponentType<{ photo: GuestPhoto }>;
+  Footer?: ViewerProps['Footer'];
+}
+
+const Tile = memo(function Tile({ photo, large, Caption }: { photo: GuestPhoto } & RowsLook): ReactElement {
   const [attempt, setAttempt] = useState(0);
-  const time = new Date(photo.capturedAt).toLocaleTimeString();
-  // A venue's network drops requests, and a browser never asks for an image twice.
-  const retry = (): void => void (attempt < IMAGE_RETRIES && setTimeout(() => setAttempt(attempt + 1), IMAGE_RETRY_MS));
+  const image = {
+    loading: 'lazy',
+    decoding: 'async',
+    alt: `Photo taken at ${new Date(photo.capturedAt).toLocaleTimeString()}`,
+    // A venue's network drops requests, and a browser never asks for an image twice.
+    onError: () => void (attempt < IMAGE_RETRIES && setTimeout(() => setAttempt(attempt + 1), IMAGE_RETRY_MS)),
+    className: 'aspect-[var(--ratio)] w-full rounded bg-card text-transparent',
+  } as const;
   return (
     <li style={{ '--ratio': photo.width / photo.height } as CSSProperties}>
-      <a href={photo.previewUrl} data-photo={photo.id} className="block active:opacity-75">
-        <img
-          key={attempt}
-          loading="lazy"
-          decoding="async"
-          src={photo.thumbUrl}
-          alt={`Photo taken at ${time}`}
-          onError={retry}
-          className="aspect-[var(--ratio)] w-full rounded bg-card text-transparent"
-        />
+      <a href={photo.previewUrl} data-photo={photo.id} className="relative block rounded active:opacity-75">
+        {large ? (
+          <Sharpening key={attempt} photo={photo} {...image} />
+        ) : (
+          <img key={attempt} src={photo.thumbUrl} {...image} />
+        )}
       </a>
+      {Caption && <Caption photo={photo} />}
     </li>
   );
 });
 
-export function PhotoRows({ photos, loadMore }: ViewerSource): ReactElement {
+type PhotoRowsProps = RowsLook & Pick<ViewerProps, 'photos' | 'loadMore'>;
+
+export function PhotoRows({ photos, loadMore, large, Caption, Footer }: PhotoRowsProps): ReactElement {
   const end = useRef<HTMLDivElement>(null);
-  const latest = useRef<ViewerSource>({ photos, loadMore });
-  const closeViewer = useRef<(() => void) | null>(null);
+  const [viewing, setViewing] = useState<{ Viewer: ComponentType<ViewerProps>; startId: string } | null>(null);
+  const close = useCallback(() => setViewing(null), []);
 
   useEffect(() => {
-    latest.current = { photos, loadMore };
     if (!loadMore || !end.current) return;
     const observer = new IntersectionObserver(([entry]) => entry?.isIntersecting && loadMore(), {
       rootMargin: LOAD_MARGIN,
@@ -43,17 +64,13 @@ export function PhotoRows({ photos, loadMore }: ViewerSource): ReactElement {
     observer.observe(end.current);
     return () => observer.disconnect();
   }, [photos, loadMore]);
-  useEffect(() => () => closeViewer.current?.(), []);
 
   function open(event: MouseEvent): void {
     const link = (event.target as Element).closest<HTMLAnchorElement>('[data-photo]');
     if (!link || event.metaKey || event.ctrlKey) return;
     event.preventDefault();
-    import('../viewer').then(
-      ({ openViewer }) => {
-        closeViewer.current?.();
-        closeViewer.current = openViewer(link.dataset.photo!, () => latest.current);
-      },
+    import('../viewer/viewer').then(
+      ({ Viewer }) => setViewing({ Viewer, startId: link.dataset.photo! }),
       // The viewer's script is gone after a server update; the photo itself still opens.
       () => location.assign(link.href),
     );
@@ -61,12 +78,19 @@ export function PhotoRows({ photos, loadMore }: ViewerSource): ReactElement {
 
   return (
     <div className="px-1 sm:px-5">
-      <ul aria-label="Photos" className="photo-rows" onClick={open}>
+      <ul
+        aria-label="Photos"
+        className={`photo-rows ${large ? 'photo-rows-large' : ''} ${Caption ? 'photo-rows-roomy' : ''}`}
+        onClick={open}
+      >
         {photos.map((photo) => (
-          <Tile key={photo.id} photo={photo} />
+          <Tile key={photo.id} photo={photo} large={large} Caption={Caption} />
         ))}
       </ul>
       <div ref={end}>{loadMore && <Spinner label="Loading more…" />}</div>
+      {viewing && (
+        <viewing.Viewer photos={photos} startId={viewing.startId} loadMore={loadMore} onClose={close} Footer={Footer} />
+      )}
     </div>
   );
 }

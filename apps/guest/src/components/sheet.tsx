@@ -1,5 +1,6 @@
 import { X } from 'lucide-react';
 import { useEffect, useId, useRef, type ReactElement, type ReactNode } from 'react';
+import { useBackCloses } from '../hooks/use-back-closes';
 
 interface SheetProps {
   title: string;
@@ -13,6 +14,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const titleId = useId();
   const close = (): void => dialog.current?.close();
   useEffect(() => dialog.current?.showModal(), []);
+  useBackCloses(close);
   return (
     <dialog
       ref={dialog}

@@ -1,15 +1,15 @@
 import type { GuestPhoto } from '@gallery/contract';
-import { newestFirst } from '@gallery/guest-client';
+import { newestFirst, type PhotoList } from '@gallery/guest-client';
 import { useEffect, useMemo, useState } from 'react';
 
 const SCROLLED_PX = 300;
 
 /** A new photo at the top rearranges every row, so new ones wait while the guest is further down. */
-export function useHeldBack(photos: GuestPhoto[] | undefined): { shown: GuestPhoto[] | undefined; waiting: number } {
+export function useHeldBack({ photos, oldestFirst }: PhotoList): { shown: GuestPhoto[] | undefined; waiting: number } {
   const [top, setTop] = useState<GuestPhoto | null>(null);
-  const newest = photos?.[0] ?? null;
+  const newest = oldestFirst ? null : (photos?.[0] ?? null);
   useEffect(() => {
-    const onScroll = (): void => setTop((held) => (scrollY > SCROLLED_PX ? (held ?? newest) : null));
+    const onScroll = (): void => setTop((held) => (newest && scrollY > SCROLLED_PX ? (held ?? newest) : null));
     addEventListener('scroll', onScroll, { passive: true });
     return () => removeEventListener('scroll', onScroll);
   }, [newest]);

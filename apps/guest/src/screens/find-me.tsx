@@ -1,18 +1,20 @@
 import { describeFailure, guestText, useFindMe } from '@gallery/guest-client';
-import { Camera, ImageUp, SearchX } from 'lucide-react';
+import { Camera, ImageUp } from 'lucide-react';
 import { useCallback, useRef, useState, type ChangeEvent, type ReactElement } from 'react';
+import { Consent } from '../components/consent';
 import { FieldError, Spinner } from '../components/notice';
 import { Sheet } from '../components/sheet';
 import { Webcam } from '../components/webcam';
 import { selfieForm } from '../selfie';
+import { NoMatch } from './no-match';
 
 const NO_CAMERA = 'The camera could not be opened. Allow it in your browser, or upload a photo.';
 // Phones open their own camera from a file field, even over plain HTTP. Computers need a live one, and so TLS.
 const IS_PHONE = matchMedia('(pointer: coarse)').matches;
 const HAS_WEBCAM = !IS_PHONE && 'mediaDevices' in navigator;
 
-export function FindMe({ onFound, onClose }: { onFound(): void; onClose(): void }): ReactElement {
-  const search = useFindMe();
+export function FindMe({ onDone, onClose }: { onDone(): void; onClose(): void }): ReactElement {
+  const { search, progress, keepLooking } = useFindMe();
   const cameraField = useRef<HTMLInputElement>(null);
   const uploadField = useRef<HTMLInputElement>(null);
   const [agreed, setAgreed] = useState(false);
@@ -32,7 +34,7 @@ export function FindMe({ onFound, onClose }: { onFound(): void; onClose(): void 
 
   function send(selfie: Blob): void {
     setFilming(false);
-    withConsent(() => search.mutate(() => selfieForm(selfie), { onSuccess: (found) => found && onFound() }));
+    withConsent(() => search.mutate(() => selfieForm(selfie), { onSuccess: ({ matchId }) => matchId && onDone() }));
   }
 
   function onPicked({ target }: ChangeEvent<HTMLInputElement>): void {
@@ -42,38 +44,21 @@ export function FindMe({ onFound, onClose }: { onFound(): void; onClose(): void 
   }
 
   function step(): ReactElement {
-    if (search.isPending) return <Spinner label={guestText.searching} />;
+    if (search.isPending) return <Spinner label={progress} />;
     if (filming) return <Webcam onShot={send} onFailure={onCameraFailure} />;
-    if (search.data === false) {
-      return (
-        <>
-          <div role="status" className="flex flex-col items-center gap-2 py-4 text-center">
-            <SearchX className="size-14 text-faint" strokeWidth={1.25} aria-hidden />
-            <h3 className="text-lg font-bold">{guestText.noMatchTitle}</h3>
-            <p className="text-muted">{guestText.noMatch}</p>
-          </div>
-          <button className="button button-primary h-12" onClick={search.reset} autoFocus>
-            Try again
-          </button>
-        </>
-      );
-    }
+    if (search.data?.ticket) return <NoMatch keepLooking={() => keepLooking().then(onDone)} retry={search.reset} />;
     const message = problem ?? (search.error && describeFailure(search.error));
     return (
       <>
         <p className="text-muted">{guestText.findMe}</p>
-        <label className="flex cursor-pointer gap-3 rounded-xl bg-card p-4 text-[15px]">
-          <input
-            type="checkbox"
-            checked={agreed}
-            onChange={(event) => {
-              setAgreed(event.target.checked);
-              setProblem(null);
-            }}
-            className="size-6 shrink-0 accent-primary"
-          />
-          {guestText.consent}
-        </label>
+        <Consent
+          text={guestText.consent}
+          agreed={agreed}
+          onChange={(value) => {
+            setAgreed(value);
+            setProblem(null);
+          }}
+        />
         {message && <FieldError>{message}</FieldError>}
         <div className="flex flex-col gap-2">
           {(IS_PHONE || HAS_WEBCAM) && (

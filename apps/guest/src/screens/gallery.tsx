@@ -1,8 +1,10 @@
 import type { GuestGallery } from '@gallery/contract';
-import { formatEventDate, guestText, useAllPhotos, useMatch } from '@gallery/guest-client';
-import { ArrowUp, ScanFace } from 'lucide-react';
-import { useEffect, useState, type ReactElement } from 'react';
+import { doorstepText, guestText, useAllPhotos, useMatch } from '@gallery/guest-client';
+import { ArrowUp, LockKeyhole, ScanFace } from 'lucide-react';
+import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
 import { Banner } from '../components/banner';
+import { Heading } from '../components/heading';
+import { Notice, Waiting } from '../components/notice';
 import { PhotoSection } from '../components/photo-section';
 import { useHeldBack } from '../hooks/use-held-back';
 import { FindMe } from './find-me';
@@ -10,12 +12,14 @@ import { PersonalGallery } from './personal-gallery';
 
 const TABS = { all: 'All photos', mine: 'My photos' };
 type Tab = keyof typeof TABS;
+type Props = { gallery: GuestGallery };
 
-function GlobalGallery(): ReactElement {
+function GlobalGallery({ gallery }: Props): ReactElement {
   const list = useAllPhotos();
-  const { shown, waiting } = useHeldBack(list.photos);
+  const { shown, waiting } = useHeldBack(list);
   return (
     <>
+      <Banner gallery={gallery} />
       <PhotoSection list={{ ...list, photos: shown }} empty={guestText.empty} />
       {waiting > 0 && (
         <button className="button button-primary fixed left-1/2 top-4 -translate-x-1/2" onClick={() => scrollTo(0, 0)}>
@@ -27,8 +31,8 @@ function GlobalGallery(): ReactElement {
   );
 }
 
-function WholeGallery({ findMe }: { findMe: boolean }): ReactElement | null {
-  const { matchId, forget } = useMatch();
+function SharedGallery({ gallery }: Props): ReactElement | null {
+  const { matchId, isLooking, forget } = useMatch();
   const [chosen, setChosen] = useState<Tab>('mine');
   const [finding, setFinding] = useState(false);
   if (matchId === undefined) return null;
@@ -39,10 +43,12 @@ function WholeGallery({ findMe }: { findMe: boolean }): ReactElement | null {
     scrollTo(0, 0);
   }
 
-  const findAgain = findMe ? () => setFinding(true) : undefined;
+  const find = (): void => setFinding(true);
+  const isMine = matchId !== null && (chosen === 'mine' || !gallery.browse);
   return (
     <>
-      {matchId && (
+      <Heading {...gallery} cover={matchId ? null : gallery.cover} lead={isMine ? 'Your photos' : undefined} />
+      {matchId && gallery.browse && (
         <div role="group" aria-label="Show" className="mx-5 mt-3 flex rounded-xl bg-card sm:max-w-xs">
           {(Object.keys(TABS) as Tab[]).map((tab) => (
             <button
@@ -56,40 +62,63 @@ function WholeGallery({ findMe }: { findMe: boolean }): ReactElement | null {
           ))}
         </div>
       )}
-      {matchId && chosen === 'mine' ? (
-        <PersonalGallery matchId={matchId} forget={forget} findAgain={findAgain} />
-      ) : (
-        <GlobalGallery />
+      {isLooking && (
+        <div className="mx-5 mt-3 flex items-center gap-3 rounded-xl bg-card py-2 pl-4 text-[15px]">
+          <ScanFace className="size-5 shrink-0 motion-safe:animate-pulse" aria-hidden />
+          <p role="status" className="grow">
+            {guestText.looking}
+          </p>
+          <button className="button shrink-0 bg-transparent text-muted" onClick={forget}>
+            Forget me
+          </button>
+        </div>
       )}
-      {findMe && !matchId && (
+      {isMine && <PersonalGallery gallery={gallery} match={{ id: matchId, forget, findAgain: find }} />}
+      {!isMine && gallery.browse && <GlobalGallery gallery={gallery} />}
+      {!isMine && !gallery.browse && (
+        <>
+          <Notice icon={gallery.findMe ? ScanFace : LockKeyhole} text={doorstepText(gallery)} />
+          <Banner gallery={gallery} />
+        </>
+      )}
+      {gallery.findMe && !matchId && (
         <button
-          onClick={findAgain}
+          onClick={find}
           className="button button-primary fixed inset-x-5 bottom-[max(20px,env(safe-area-inset-bottom))] mx-auto h-12 max-w-sm ring-2 ring-canvas"
         >
           <ScanFace aria-hidden />
           Find Me
         </button>
       )}
-      {finding && <FindMe onFound={showMine} onClose={() => setFinding(false)} />}
+      {finding && <FindMe onDone={showMine} onClose={() => setFinding(false)} />}
     </>
   );
 }
 
-export function Gallery({ gallery }: { gallery: GuestGallery }): ReactElement {
+/** Guests never load the code for choosing. */
+function LoadedClientGallery({ gallery }: Props): ReactElement {
+  const [loaded, setLoaded] = useState<{ ClientGallery: ComponentType<Props> } | Error | null>(null);
+  useEffect(() => {
+    import('../client/client-gallery').then(setLoaded, () => setLoaded(new Error('The page did not load whole.')));
+  }, []);
+  if (!loaded || loaded instanceof Error) return <Waiting error={loaded} retry={() => location.reload()} />;
+  return <loaded.ClientGallery gallery={gallery} />;
+}
+
+export function Gallery({ gallery }: Props): ReactElement {
   useEffect(() => void (document.title = gallery.name), [gallery.name]);
   return (
     <div className="flex grow flex-col pb-24">
-      <header className="grid gap-4 px-5 pt-6 lg:grid-cols-[1fr_560px] lg:items-end">
-        <div>
-          <h1 className="text-2xl font-bold sm:text-3xl">{gallery.name}</h1>
-          <p className="text-muted">
-            {gallery.personal && 'Your photos · '}
-            {formatEventDate(gallery.date)}
-          </p>
-        </div>
-        <Banner banner={gallery.banner} book={gallery.book} />
-      </header>
-      {gallery.personal ? <PersonalGallery /> : <WholeGallery findMe={gallery.findMe} />}
+      {gallery.client ? (
+        <LoadedClientGallery gallery={gallery} />
+      ) : gallery.personal ? (
+        <>
+          <Heading {...gallery} lead="Your photos" />
+          <PersonalGallery gallery={gallery} />
+        </>
+      ) : (
+        <SharedGallery gallery={gallery} />
+      )}
     </div>
   );
 }

@@ -1,48 +1,46 @@
-import { guestText, usePersonalPhotos } from '@gallery/guest-client';
-import { Download, ScanFace } from 'lucide-react';
+import type { GuestGallery } from '@gallery/contract';
+import { endedText, guestText, pendingText, usePersonalPhotos } from '@gallery/guest-client';
+import { ScanFace } from 'lucide-react';
 import { useState, type ReactElement } from 'react';
+import { Banner } from '../components/banner';
+import { DownloadLink } from '../components/download-link';
 import { Notice } from '../components/notice';
 import { PhotoSection } from '../components/photo-section';
 import { Sheet } from '../components/sheet';
 
-/** All are absent on a subject's own link. */
 interface PersonalGalleryProps {
-  matchId?: string;
-  forget?: () => void;
-  findAgain?: () => void;
+  gallery: GuestGallery;
+  /** Absent on a subject's own link. */
+  match?: { id: string; forget(): void; findAgain(): void };
 }
 
-export function PersonalGallery({ matchId, forget, findAgain }: PersonalGalleryProps): ReactElement {
-  const list = usePersonalPhotos(matchId);
+export function PersonalGallery({ gallery, match }: PersonalGalleryProps): ReactElement {
+  const list = usePersonalPhotos(match?.id);
   const [asking, setAsking] = useState(false);
   if (list.ended) {
     return (
-      <Notice icon={ScanFace} text={guestText.ended}>
-        <button className="button button-primary" onClick={findAgain ?? forget}>
-          {findAgain ? 'Find Me' : 'See all photos'}
+      <Notice icon={ScanFace} text={endedText(gallery)}>
+        <button className="button button-primary" onClick={gallery.findMe ? match?.findAgain : match?.forget}>
+          {gallery.findMe ? 'Find Me' : 'Back to the gallery'}
         </button>
       </Notice>
     );
   }
   return (
     <>
-      <PhotoSection list={list} empty={guestText.personalEmpty}>
-        {forget && (
+      <PhotoSection large list={list} empty={guestText.personalEmpty} note={pendingText(list.photos)}>
+        {match && (
           <button className="button bg-transparent px-2 text-muted" onClick={() => setAsking(true)}>
             Forget me
           </button>
         )}
-        {list.archiveUrl && Boolean(list.count) && (
-          <a href={list.archiveUrl} download className="button">
-            <Download aria-hidden />
-            Download all
-          </a>
-        )}
+        {list.archiveUrl && Boolean(list.count) && <DownloadLink href={list.archiveUrl}>Download all</DownloadLink>}
       </PhotoSection>
+      {list.photos && <Banner gallery={gallery} />}
       {asking && (
         <Sheet title={guestText.forgetTitle} onClose={() => setAsking(false)}>
           <p className="text-muted">{guestText.forget}</p>
-          <button className="button button-primary h-12" onClick={forget}>
+          <button className="button button-primary h-12" onClick={match?.forget}>
             Forget this match
           </button>
         </Sheet>

@@ -5,7 +5,7 @@ import Send from 'lucide-react-native/icons/send';
 import { useRef, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import type Svg from 'react-native-svg';
+import Svg, { G, Rect, Text as SvgText } from 'react-native-svg';
 import { Button, IconButton } from './button';
 import { Card } from './card';
 import { Notice } from './notice';
@@ -14,15 +14,41 @@ import { toast } from './toast';
 import { copyText } from '@/services/clipboard';
 import { saveFile, shareLink } from '@/services/save-file';
 
-const QR_SIZE = 216;
+const CARD = { width: 248, height: 310 };
+const QR = { size: 212, top: 58 };
 /** Scanners need about four modules of white around the code. */
 const QR_QUIET_ZONE = 26;
-/** Large enough to print. A phone saves at its own screen's density. */
-const SAVED_SIZE = Platform.select({ web: { width: 1200, height: 1200 } });
+/** A6 at 300 dots an inch, or so. A phone saves at its own screen's density. */
+const SAVED_SIZE = Platform.select({ web: { width: 5 * CARD.width, height: 5 * CARD.height } });
+const TYPE = {
+  x: CARD.width / 2,
+  textAnchor: 'middle',
+  fontFamily: Platform.select({ web: 'Helvetica, Arial, sans-serif' }),
+} as const;
+const TITLE = { size: 20, lineLength: 19, top: 44 };
 
-/** A link with its QR code. `name` is what the saved picture is called. */
-export function LinkCard({ url, name }: { url: string; name: string }): ReactElement {
-  const code = useRef<Svg | null>(null);
+/** Drawn text does not wrap, so a long name is parted at the space nearest its middle, and set smaller. */
+function titleLines(name: string): { lines: string[]; size: number } {
+  const space = name.length > TITLE.lineLength ? name.indexOf(' ', name.length / 2 - 4) : -1;
+  const lines = space < 0 ? [name] : [name.slice(0, space), name.slice(space + 1)];
+  const longest = Math.max(TITLE.lineLength, ...lines.map(({ length }) => length));
+  return { lines, size: (TITLE.size * TITLE.lineLength) / longest };
+}
+
+interface LinkCardProps {
+  url: string;
+  name: string;
+  instruction?: string;
+}
+
+/** A link with its QR code, on the card that is saved for printing. */
+export function LinkCard({
+  url,
+  name,
+  instruction = 'Scan with your phone to see your photos',
+}: LinkCardProps): ReactElement {
+  const code = useRef<Svg>(null);
+  const { lines, size } = titleLines(name);
 
   const copy = (): Promise<void> => copyText(url).then(() => toast.success('Link copied'), toast.error);
   const send = (): Promise<void> =>
@@ -37,7 +63,26 @@ export function LinkCard({ url, name }: { url: string; name: string }): ReactEle
     <>
       <Card>
         <View accessible role="img" aria-label="QR code of the link" className="self-center overflow-hidden rounded-xl">
-          <QRCode value={url} size={QR_SIZE} quietZone={QR_QUIET_ZONE} getRef={(svg) => (code.current = svg)} />
+          <Svg ref={code} {...CARD}>
+            <Rect {...CARD} fill="white" />
+            <G transform={`translate(${(CARD.width - QR.size) / 2} ${QR.top})`}>
+              <QRCode value={url} size={QR.size} quietZone={QR_QUIET_ZONE} />
+            </G>
+            {lines.map((line, at) => (
+              <SvgText
+                key={at}
+                {...TYPE}
+                y={TITLE.top + size * 1.2 * (at - (lines.length - 1) / 2)}
+                fontSize={size}
+                fontWeight="bold"
+              >
+                {line}
+              </SvgText>
+            ))}
+            <SvgText {...TYPE} y={QR.top + QR.size + 14} fontSize={11.5}>
+              {instruction}
+            </SvgText>
+          </Svg>
         </View>
         <Text selectable variant="caption" testID="share-url" className="text-center">
           {url}

@@ -18,9 +18,9 @@ export async function visit(url: string, slug: string, password?: string) {
     pass,
     list: () => api('GET /g/:slug/photos', { params }),
     personal: (matchId?: string) => api('GET /g/:slug/personal', { params, query: { matchId } }),
-    get: (link: string) => fetch(resolveUrl(url, link)),
-    async bytes(link: string) {
-      const response = await fetch(resolveUrl(url, link));
+    get: (link: string | null) => fetch(resolveUrl(url, link!)),
+    async bytes(link: string | null) {
+      const response = await fetch(resolveUrl(url, link!));
       if (!response.ok) throw new Error(`${response.status} ${await response.text()}`);
       return Buffer.from(await response.arrayBuffer());
     },

@@ -42,8 +42,15 @@ export type DomainState = z.infer<typeof domainState>;
 
 export const brandPicture = z.object({ url: z.string(), width: z.int(), height: z.int() });
 
+const photoOrder = z.enum(['newest', 'oldest']);
+const focus = z.number().min(0).max(1);
+
 export const branding = z.object({
   eventId: id,
+  coverPhotoId: id.nullable(),
+  coverX: focus.describe("The point that every crop of the cover keeps, from the photo's left edge"),
+  coverY: focus,
+  photoOrder,
   watermarkKey: z.string().nullable(),
   watermark: brandPicture.nullable(),
   watermarkPos,
@@ -56,13 +63,20 @@ export const branding = z.object({
   bookCtaUrl: z.string(),
   customDomain: z.string().nullable(),
   domainState,
-  domainTarget: z.string().nullable().describe("What the domain's CNAME record must point at"),
+  domainTarget: z
+    .string()
+    .nullable()
+    .describe("For the domain's CNAME record. Null until the server has a public name"),
   domainCheckedAt: timestamp.nullable(),
   domainProblem: z.string().nullable().describe('What the last check found instead'),
 });
 export type Branding = z.infer<typeof branding>;
 
 export const brandingForm = z.object({
+  coverPhotoId: id.nullable(),
+  coverX: focus,
+  coverY: focus,
+  photoOrder,
   watermarkPos,
   watermarkOpacity,
   bannerText: text('The banner text', 0, 140),

@@ -5,7 +5,9 @@ import { decoding, fitWithin, openImage } from '../image';
 
 /** A centred mark on a 24 MP photo is enlarged by less than half. */
 const MARK_EDGE = 2000;
-const BANNER = { width: 1600, height: 400 };
+const BANNER = { width: 1600, height: 600 };
+/** Of 255. Anything fainter does not show on a photo. */
+const FAINTEST_ALPHA = 8;
 const BANNER_QUALITY = 80;
 
 export interface PreparedBrandImage {
@@ -13,9 +15,10 @@ export interface PreparedBrandImage {
   bytes: Uint8Array;
   width: number;
   height: number;
+  isBlank: boolean;
 }
 
-/** Turns an uploaded logo or banner into the one upright sRGB file that is kept. */
+/** Turns an uploaded logo or banner into the one upright sRGB file that is kept. Nothing is cropped. */
 export async function prepareBrandImage(input: { kind: BrandImage; bytes: Uint8Array }): Promise<PreparedBrandImage> {
   const opened = await openImage(input.bytes);
   // A photo's pipeline flattens on white, and a logo must stay transparent.
@@ -23,11 +26,16 @@ export async function prepareBrandImage(input: { kind: BrandImage; bytes: Uint8A
     opened.kind === 'png' || opened.kind === 'webp'
       ? sharp(input.bytes, { autoOrient: true, limitInputPixels: MAX_PIXELS }).toColourspace('srgb')
       : opened.pipeline();
-  const width = Math.min(BANNER.width, opened.width);
   const encoded =
     input.kind === 'watermark'
       ? fitWithin(pipeline, MARK_EDGE).png()
-      : pipeline.resize(width, Math.ceil((width * BANNER.height) / BANNER.width)).webp({ quality: BANNER_QUALITY });
+      : pipeline.resize({ ...BANNER, fit: 'inside', withoutEnlargement: true }).webp({ quality: BANNER_QUALITY });
   const { data, info } = await decoding(encoded.toBuffer({ resolveWithObject: true }));
-  return { bytes: data, width: info.width, height: info.height };
+  const alpha = (await sharp(data).stats()).channels[3];
+  return {
+    bytes: data,
+    width: info.width,
+    height: info.height,
+    isBlank: alpha !== undefined && alpha.max < FAINTEST_ALPHA,
+  };
 }

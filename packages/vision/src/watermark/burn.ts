@@ -25,7 +25,8 @@ export interface Watermark {
 
 export interface GuestRender {
   source: ImageSource;
-  size: GuestImageSize;
+  /** `web` is a download at the preview's size. */
+  size: GuestImageSize | 'web';
   mark: Watermark | null;
 }
 
@@ -54,13 +55,13 @@ async function overlayFor(photo: RgbImage, mark: Watermark): Promise<OverlayOpti
   return overlay;
 }
 
-const MAX_EDGES = { thumb: THUMB_EDGE, preview: PREVIEW_EDGE, download: undefined };
+const MAX_EDGES = { thumb: THUMB_EDGE, preview: PREVIEW_EDGE, web: PREVIEW_EDGE, download: undefined };
 
 /** Always encoded anew, so that nothing of the source's metadata is left but its credits. */
 export async function renderForGuests({ source, size, mark }: GuestRender): Promise<Uint8Array> {
   const opened = await openImage(source);
   const photo = await opened.decode({ maxEdge: MAX_EDGES[size] });
   const picture = mark ? toSharp(photo).composite([await overlayFor(photo, mark)]) : photo;
-  if (size === 'download') return encodeDelivery(picture, { credits: opened.metadata.credits });
+  if (size === 'download' || size === 'web') return encodeDelivery(picture, { credits: opened.metadata.credits });
   return size === 'thumb' ? encodeThumbnail(picture) : encodePreview(picture);
 }

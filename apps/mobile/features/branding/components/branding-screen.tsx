@@ -26,6 +26,7 @@ import { PremiumLock } from '@/features/premium/components/premium-lock';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useBranding, useSaveBranding } from '../hooks/use-branding';
 import { BannerPreview, WatermarkPreview } from './branding-preview';
+import { CoverSection } from './cover-section';
 import { DomainSection } from './domain-section';
 import { PictureField } from './picture-field';
 
@@ -99,6 +100,7 @@ function BrandingEditor({ branding, eventName }: { branding: Branding; eventName
   );
   return (
     <Screen title="Branding" subtitle={eventName} footer={footer}>
+      <CoverSection eventId={branding.eventId} form={form} />
       <Section title="Watermark">
         <WatermarkPreview branding={branding} control={control} />
         <PictureField branding={branding} kind="watermark" />

@@ -10,7 +10,6 @@ import {
   FormError,
   FormField,
   IconButton,
-  Notice,
   Section,
   Text,
   toast,
@@ -36,6 +35,11 @@ const STATES = {
     label: 'Failed',
     tone: 'danger',
     hint: 'The hourly checks have stopped. Correct the record, then check again.',
+  },
+  paused: {
+    label: 'Paused',
+    tone: 'muted',
+    hint: 'Without Premium, the gallery uses the default address. Links that use this domain lead there.',
   },
 } as const;
 
@@ -102,41 +106,33 @@ function DomainRecord({ branding, state }: { branding: Branding; state: keyof ty
   }
 
   return (
-    <>
-      {!isPremium && <Notice message="Without Premium, the gallery is served from the default domain." />}
-      <Card>
-        <Text variant="caption">{STATES[state].hint}</Text>
-        <RecordLine label="CNAME name" value={customDomain ?? ''} />
-        <RecordLine label="CNAME target" value={domainTarget ?? ''} />
-        {domainProblem ? (
-          <Text variant="caption" tone="warning">
-            {domainProblem}
-          </Text>
-        ) : null}
-        <FormError message={(check.error ?? domain.error)?.message} />
-        <View className="flex-row gap-2">
-          <Button
-            className="flex-1"
-            variant="secondary"
-            label="Check now"
-            loading={check.isPending}
-            onPress={checkNow}
-          />
-          <Button
-            variant="danger"
-            label="Remove"
-            aria-label="Remove domain"
-            loading={domain.isPending}
-            onPress={remove}
-          />
-        </View>
-      </Card>
-    </>
+    <Card>
+      {domainTarget && <Text variant="caption">{STATES[state].hint}</Text>}
+      <RecordLine label={domainTarget ? 'CNAME name' : 'Domain'} value={customDomain ?? ''} />
+      {domainTarget && <RecordLine label="CNAME target" value={domainTarget} />}
+      {domainProblem ? (
+        <Text variant="caption" tone="warning">
+          {domainProblem}
+        </Text>
+      ) : null}
+      <FormError message={(check.error ?? domain.error)?.message} />
+      <View className="flex-row gap-2">
+        <Button className="flex-1" variant="secondary" label="Check now" loading={check.isPending} onPress={checkNow} />
+        <Button
+          variant="danger"
+          label="Remove"
+          aria-label="Remove domain"
+          loading={domain.isPending}
+          onPress={remove}
+        />
+      </View>
+    </Card>
   );
 }
 
 export function DomainSection({ branding }: { branding: Branding }): ReactElement {
-  const state = branding.domainState;
+  const { isPremium } = usePremium();
+  const state = isPremium || branding.domainState === 'none' ? branding.domainState : 'paused';
   return (
     <Section
       title="Custom domain"

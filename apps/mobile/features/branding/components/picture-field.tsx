@@ -17,7 +17,7 @@ const KINDS = {
   banner: {
     feature: 'customBanner',
     name: 'banner image',
-    hint: 'Cropped to four times as wide as high. 1600 × 400 fits exactly.',
+    hint: 'Shown whole. A wide picture, such as 1600 × 400, fits best.',
     removal: 'Guests will see the standard banner.',
   },
 } as const;

@@ -9,8 +9,26 @@ import { pickImage, type PickedImage } from '@/services/pick-image';
 import { errorMessage } from '@/utils/error-message';
 import { discardSelfie, SelfieCamera } from './selfie-camera';
 
-export function FindMeSheet({ onFound, onClose }: { onFound(): void; onClose(): void }): ReactElement {
-  const search = useFindMe();
+function NoMatch({ keepLooking, retry }: { keepLooking(): void; retry(): void }): ReactElement {
+  const [agreed, setAgreed] = useState(false);
+  const [tried, setTried] = useState(false);
+  return (
+    <>
+      <EmptyState icon={SearchX} title={guestText.noMatchTitle} message={guestText.noMatch} />
+      <Card>
+        <Checkbox label={guestText.keepLookingConsent} value={agreed} onChange={setAgreed} />
+      </Card>
+      <FormError message={tried && !agreed ? guestText.consentMissing : null} />
+      <View className="gap-2">
+        <Button label={guestText.keepLooking} onPress={agreed ? keepLooking : () => setTried(true)} />
+        <Button variant="secondary" label="Try again" onPress={retry} />
+      </View>
+    </>
+  );
+}
+
+export function FindMeSheet({ onDone, onClose }: { onDone(): void; onClose(): void }): ReactElement {
+  const { search, progress, keepLooking } = useFindMe();
   const [agreed, setAgreed] = useState(false);
   const [filming, setFilming] = useState(false);
   const [problem, setProblem] = useState<string | null>(null);
@@ -33,18 +51,15 @@ export function FindMeSheet({ onFound, onClose }: { onFound(): void; onClose(): 
     form.append('consent', 'true');
     form.append('selfie', selfie.part);
     // A failure is shown from the mutation's own state.
-    const found = await search.mutateAsync(async () => form).catch(() => false);
-    if (found) onFound();
+    const found = await search.mutateAsync(async () => form).catch(() => null);
+    if (found?.matchId) onDone();
     discardSelfie(selfie);
   }
 
   function step(): ReactElement {
-    if (search.isPending) return <LoadingState label={guestText.searching} />;
+    if (search.isPending) return <LoadingState label={progress} />;
     if (filming) return <SelfieCamera onShot={send} onFailure={fail} />;
-    if (search.data === false) {
-      const action = { label: 'Try again', onPress: search.reset };
-      return <EmptyState icon={SearchX} title={guestText.noMatchTitle} message={guestText.noMatch} action={action} />;
-    }
+    if (search.data?.ticket) return <NoMatch keepLooking={() => keepLooking().then(onDone)} retry={search.reset} />;
     return (
       <>
         <Text tone="muted">{guestText.findMe}</Text>

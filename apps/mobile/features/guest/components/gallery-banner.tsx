@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { Button, Icon, Text } from '@/components/ui';
 
-const BANNER_SHAPE = 4;
+const MAX_BANNER_HEIGHT = 176;
 
 interface GalleryBannerProps extends Pick<GuestGallery, 'banner' | 'book'> {
   resolve(url: string): string;
@@ -23,7 +23,14 @@ export function GalleryBanner({
 }: GalleryBannerProps): ReactElement {
   return (
     <View className="overflow-hidden rounded-xl bg-card">
-      {image && <Image source={resolve(image.url)} accessibilityLabel="" style={{ aspectRatio: BANNER_SHAPE }} />}
+      {image && (
+        <Image
+          source={resolve(image.url)}
+          accessibilityLabel=""
+          contentFit="contain"
+          style={{ width: '100%', aspectRatio: image.width / image.height, maxHeight: MAX_BANNER_HEIGHT }}
+        />
+      )}
       <View className="flex-row flex-wrap gap-1 p-2">
         <Pressable
           role={link ? 'link' : undefined}

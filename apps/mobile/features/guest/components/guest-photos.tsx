@@ -1,6 +1,6 @@
 import type { GuestPhoto } from '@gallery/contract';
 import { plural } from '@gallery/contract/plural';
-import { guestText, useGuestSession, type PhotoList } from '@gallery/guest-client';
+import { describeInterruption, useGuestSession, type PhotoList } from '@gallery/guest-client';
 import { FlashList } from '@shopify/flash-list';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Images from 'lucide-react-native/icons/images';
@@ -11,6 +11,7 @@ import { Waiting } from './guest-frame';
 import { GuestViewer } from './guest-viewer';
 
 const COLUMN_WIDTH = 200;
+const LARGE_COLUMN_WIDTH = 420;
 const MIN_COLUMNS = 2;
 const NEAR_THE_TOP = { autoscrollToTopThreshold: 200 };
 
@@ -19,15 +20,20 @@ interface GuestPhotosProps {
   header: ReactNode;
   /** Beside the count. */
   actions?: ReactNode;
+  footer?: ReactElement;
   empty: string;
+  large?: boolean;
 }
 
 /** Columns of whole photos: a square crop would cut off a corner watermark. */
-export function GuestPhotos({ list, header, actions, empty }: GuestPhotosProps): ReactElement {
+export function GuestPhotos({ list, header, actions, footer, empty, large }: GuestPhotosProps): ReactElement {
   const { photos, count, error, retry, loadMore } = list;
   const { url } = useGuestSession();
   const [openId, setOpenId] = useState<string | null>(null);
-  const columns = Math.max(MIN_COLUMNS, Math.floor(useWindowDimensions().width / COLUMN_WIDTH));
+  const { width } = useWindowDimensions();
+  const columns = large
+    ? Math.max(1, Math.round(width / LARGE_COLUMN_WIDTH))
+    : Math.max(MIN_COLUMNS, Math.floor(width / COLUMN_WIDTH));
 
   const renderItem = ({ item }: { item: GuestPhoto }): ReactElement => (
     <Pressable
@@ -37,14 +43,22 @@ export function GuestPhotos({ list, header, actions, empty }: GuestPhotosProps):
       className="p-0.5 active:opacity-70"
     >
       <View className="overflow-hidden rounded bg-card">
-        <Picture source={url(item.thumbUrl)} recyclingKey={item.id} style={{ aspectRatio: item.width / item.height }} />
+        <Picture
+          source={url(large ? item.previewUrl : item.thumbUrl)}
+          placeholder={large ? { uri: url(item.thumbUrl) } : undefined}
+          placeholderContentFit="cover"
+          recyclingKey={item.id}
+          style={{ aspectRatio: item.width / item.height }}
+        />
       </View>
     </Pressable>
   );
 
   return (
     <View className="flex-1">
-      {photos && error && <Notice className="mx-5 mb-3" tone="warning" icon={CloudOff} message={guestText.offline} />}
+      {photos && error && (
+        <Notice className="mx-5 mb-3" tone="warning" icon={CloudOff} message={describeInterruption(error)} />
+      )}
       <FlashList
         key={columns}
         masonry
@@ -68,6 +82,7 @@ export function GuestPhotos({ list, header, actions, empty }: GuestPhotosProps):
             )}
           </View>
         }
+        ListFooterComponent={photos && footer && <View className="px-5 py-4">{footer}</View>}
         ListEmptyComponent={
           photos ? <EmptyState icon={Images} title={empty} /> : <Waiting error={error} retry={retry} />
         }

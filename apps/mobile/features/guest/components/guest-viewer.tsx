@@ -1,13 +1,15 @@
 import type { GuestPhoto } from '@gallery/contract';
+import { jpegName } from '@gallery/guest-client';
 import Download from 'lucide-react-native/icons/download';
+import Share from 'lucide-react-native/icons/share';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Layer, Picture } from '@/components/ui';
 import { PhotoPager } from '@/features/viewer/components/photo-pager';
-import { savePhoto } from '@/services/save-file';
+import { savePhoto, saveUrl } from '@/services/save-file';
 import { useDownload } from '../hooks/use-download';
 
 const LABEL = 'Photo viewer';
@@ -26,12 +28,14 @@ interface GuestViewerProps {
 export function GuestViewer({ photos, photoId, resolve, loadMore, onChange }: GuestViewerProps): ReactElement | null {
   const { top, bottom } = useSafeAreaInsets();
   const { download, downloading } = useDownload(savePhoto);
+  const sharing = useDownload(saveUrl);
   const index = photos.findIndex(({ id }) => id === photoId);
   const photo = photos[index];
   if (!photo) return null;
 
   const close = (): void => onChange(null);
-  const save = (): void => download(resolve(photo.downloadUrl), `photo-${photo.id.slice(0, 8)}.jpg`);
+  const { downloadUrl } = photo;
+  const name = jpegName(photo.fileName);
 
   function turnTo({ id }: GuestPhoto): void {
     onChange(id);
@@ -55,7 +59,26 @@ export function GuestViewer({ photos, photoId, resolve, loadMore, onChange }: Gu
       <GestureHandlerRootView style={{ flex: 1, backgroundColor: 'black', paddingTop: top, paddingBottom: bottom }}>
         <View className="flex-row justify-between p-2">
           <IconButton label="Close" icon={X} color="white" onPress={close} />
-          <IconButton label="Download" icon={Download} color="white" loading={downloading} onPress={save} />
+          {downloadUrl && (
+            <View className="flex-row">
+              {Platform.OS !== 'web' && (
+                <IconButton
+                  label="Share"
+                  icon={Share}
+                  color="white"
+                  loading={sharing.downloading}
+                  onPress={() => sharing.download(resolve(photo.previewUrl), name)}
+                />
+              )}
+              <IconButton
+                label="Download"
+                icon={Download}
+                color="white"
+                loading={downloading}
+                onPress={() => download(resolve(downloadUrl), name)}
+              />
+            </View>
+          )}
         </View>
         <PhotoPager items={photos} index={index} onChange={turnTo} renderItem={renderItem} dialog={LABEL} />
       </GestureHandlerRootView>

@@ -10,6 +10,8 @@ import { useEvent, useEventId, useUpdateEvent } from '@/features/events/hooks/us
 import { SubjectsPreview } from '@/features/subjects/components/subjects-preview';
 import { useNewLink } from '../hooks/use-new-link';
 import { LinkCard } from '@/components/ui/link-card';
+import { ClientLinks } from './client-links';
+import { GuestRights } from './guest-rights';
 import { PasswordSheet } from './password-sheet';
 
 const STATES = [
@@ -18,7 +20,7 @@ const STATES = [
 ] as const;
 const STATE_HINTS = {
   draft: 'Only you can see it. You can print the QR code now: it starts to work when you publish.',
-  published: 'Guests see the kept photos, and new ones as they arrive.',
+  published: 'Guests can open it, and new photos reach them as they arrive.',
 };
 const PRIVACY = [
   { value: 'link', label: 'Private link' },
@@ -38,7 +40,8 @@ const QUESTIONS = {
   },
   newLink: {
     title: 'Make a new link?',
-    message: 'The current link and every printed QR code of it stop working at once.',
+    message:
+      'The current link and every printed QR code of it stop working at once. Subjects’ and clients’ own links keep working: revoke those one by one.',
     confirmLabel: 'Make new link',
   },
 };
@@ -78,20 +81,6 @@ function ShareSettings({ event }: { event: GalleryEvent }): ReactElement {
         />
         <Text variant="caption">{STATE_HINTS[event.galleryState]}</Text>
       </Section>
-      <Section title="Privacy">
-        <SegmentedControl
-          label="Privacy"
-          options={PRIVACY}
-          value={event.hasPassword ? 'password' : 'link'}
-          onChange={changePrivacy}
-          disabled={update.isPending}
-        />
-        <Text variant="caption">
-          {event.hasPassword
-            ? 'Guests need the link and the password.'
-            : 'Anyone with the link gets in. It cannot be guessed.'}
-        </Text>
-      </Section>
       <Section title="Link">
         <LinkCard url={event.shareUrl} name={event.name} />
         <Card className="gap-0 p-0">
@@ -113,6 +102,22 @@ function ShareSettings({ event }: { event: GalleryEvent }): ReactElement {
           />
         </Card>
       </Section>
+      <Section title="Privacy">
+        <SegmentedControl
+          label="Privacy"
+          options={PRIVACY}
+          value={event.hasPassword ? 'password' : 'link'}
+          onChange={changePrivacy}
+          disabled={update.isPending}
+        />
+        <Text variant="caption">
+          {event.hasPassword
+            ? 'Guests need the link and the password.'
+            : 'Anyone with the link gets in. It cannot be guessed.'}
+        </Text>
+      </Section>
+      <GuestRights event={event} save={save} disabled={update.isPending} />
+      <ClientLinks eventId={event.id} />
       <SubjectsPreview eventId={event.id} />
       {settingPassword && <PasswordSheet event={event} onClose={() => setSettingPassword(false)} />}
     </>

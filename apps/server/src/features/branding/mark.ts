@@ -21,5 +21,5 @@ export function markOf({ watermark, watermarkPos, watermarkOpacity }: BrandSetti
 
 /** Each mark has a folder of its own, so a copy made for one can never be served for another. */
 export function guestCopiesFolder(eventId: string, mark: Mark | null): string {
-  return `${eventFolder(eventId)}guest/${mark ? digest(mark.key, mark.position, mark.opacity) : 'plain'}/`;
+  return `${eventFolder(eventId)}copies/${mark ? digest(mark.key, mark.position, mark.opacity) : 'plain'}/`;
 }

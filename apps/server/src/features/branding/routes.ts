@@ -2,7 +2,16 @@ import { BRAND_IMAGES, MAX_BRAND_IMAGE_BYTES, type BrandImage } from '@gallery/c
 import { Refusal, notFound } from '../../errors';
 import type { Feature } from '../../feature';
 import { readForm } from '../../http/read-form';
+import type { RateRule } from '../../rate-limits';
+import { checkNow, claimDomain, releaseDomain } from '../domains/service';
 import { describeBranding, patchBranding, removePicture, requirePlanFor, setPicture } from './service';
+
+const DNS_CHECKS: RateRule = {
+  name: 'dns-checks',
+  max: 60,
+  windowSeconds: 600,
+  message: 'That is many checks in a short time. Wait a few minutes.',
+};
 
 function kindOf(name: string): BrandImage {
   const kind = BRAND_IMAGES.find((each) => each === name);
@@ -30,6 +39,25 @@ export const branding: Feature = {
 
     route('DELETE /events/:id/branding/:image', async ({ event, params }) => {
       await removePicture(context, event.id, kindOf(params.image));
+      return describeBranding(context, event);
+    });
+
+    route('PUT /events/:id/domain', async ({ user, event, body }) => {
+      requirePlanFor(user, { customDomain: body.hostname });
+      await context.limits.take(DNS_CHECKS, user.id);
+      await claimDomain(context, event, body.hostname);
+      return describeBranding(context, event);
+    });
+
+    route('POST /events/:id/domain/check', async ({ user, event }) => {
+      requirePlanFor(user, { customDomain: true });
+      await context.limits.take(DNS_CHECKS, user.id);
+      await checkNow(context, event);
+      return describeBranding(context, event);
+    });
+
+    route('DELETE /events/:id/domain', async ({ event }) => {
+      await releaseDomain(context, event.id);
       return describeBranding(context, event);
     });
   },

@@ -11,13 +11,15 @@ import {
 import { isFileFault } from '@gallery/vision';
 import { publish } from '../../bus';
 import type { Context } from '../../context';
-import { Refusal } from '../../errors';
+import { notFound, Refusal } from '../../errors';
 import { eventFolder } from '../../store/media-store';
 import { ownerImageUrl } from '../../store/media-urls';
 import { purgeFolder } from '../../store/purge';
 import { describeDomain } from '../domains/service';
 import type { EventRow } from '../events/tables';
+import { findPhoto } from '../photos/repository';
 import { guestCopiesFolder, markOf } from './mark';
+import { requireFewPixels } from './picture-limit';
 import { findBranding, lockBranding, saveBranding } from './repository';
 import type { BrandSettings, StoredPicture } from './tables';
 
@@ -46,7 +48,7 @@ export async function describeBranding(context: Context, event: EventRow): Promi
 const folderOf = (key: string): string => key.slice(0, key.lastIndexOf('/') + 1);
 
 /** Saves a change, and clears away the files that it leaves unused. */
-function change(
+export function changeBranding(
   { db, jobs }: Context,
   eventId: string,
   decide: (current: BrandSettings) => Partial<BrandSettings>,
@@ -66,21 +68,29 @@ function change(
 }
 
 /** A free account may send the whole form back, as long as its Premium fields are as they were. */
-export function patchBranding(
+export async function patchBranding(
   context: Context,
   owner: PlanHolder,
   eventId: string,
   patch: BrandingPatch,
 ): Promise<void> {
-  return change(context, eventId, (current) => {
+  if (patch.coverPhotoId && (await findPhoto(context.db, patch.coverPhotoId))?.eventId !== eventId) {
+    throw notFound('The photo');
+  }
+  await changeBranding(context, eventId, (current) => {
     const changed = Object.entries(patch).filter(([field, value]) => current[field as keyof BrandingPatch] !== value);
     requirePlanFor(owner, Object.fromEntries(changed));
     return patch;
   });
 }
 
+export function newPictureKey(eventId: string, kind: BrandImage): string {
+  return `${eventFolder(eventId)}branding/${randomUUID()}/${kind}.${EXTENSIONS[kind]}`;
+}
+
 export async function setPicture(context: Context, eventId: string, kind: BrandImage, upload: Buffer): Promise<void> {
-  const { bytes, width, height } = await context.vision
+  await requireFewPixels(upload);
+  const { bytes, width, height, isBlank } = await context.vision
     .run('prepareBrandImage', { kind, bytes: upload }, 'interactive')
     .catch((error: unknown) => {
       if (!isFileFault(error)) throw error;
@@ -91,11 +101,12 @@ export async function setPicture(context: Context, eventId: string, kind: BrandI
         isUnknown ? 'Choose a PNG, JPEG, WebP or HEIC picture.' : error.message,
       );
     });
-  const key = `${eventFolder(eventId)}branding/${randomUUID()}/${kind}.${EXTENSIONS[kind]}`;
+  if (isBlank) throw new Refusal('unusable', 'bad_image', 'That picture is wholly transparent, so nothing would show.');
+  const key = newPictureKey(eventId, kind);
   await context.store.put(key, bytes);
-  await change(context, eventId, () => ({ [kind]: { key, width, height } }));
+  await changeBranding(context, eventId, () => ({ [kind]: { key, width, height } }));
 }
 
 export function removePicture(context: Context, eventId: string, kind: BrandImage): Promise<void> {
-  return change(context, eventId, () => ({ [kind]: null }));
+  return changeBranding(context, eventId, () => ({ [kind]: null }));
 }

@@ -20,17 +20,21 @@ export interface Finding {
   problem: string | null;
 }
 
-/** Null while the server is known only by an IP address or as localhost. */
+export const isLocalName = (hostname: string): boolean => /\.(localhost|local)$/.test(hostname);
+
+/** Null while the server is known only by an IP address or a local name. */
 export function serverName(context: Context): string | null {
-  return hostnameSchema.safeParse(context.site.url).data ?? null;
+  const name = hostnameSchema.safeParse(context.site.url).data;
+  return name && !isLocalName(name) ? name : null;
 }
 
 /**
  * The first label stands for the account and the name together, so a record that points at this server for one
  * account proves nothing for another. It need not be secret, and stays the same for the account's next event.
  */
-export function cnameTarget(context: Context, { ownerId, hostname }: Claimant): string {
-  return `${hash('sha256', `${ownerId} ${hostname}`).slice(0, LABEL_LENGTH)}.${serverName(context) ?? 'localhost'}`;
+export function cnameTarget(context: Context, { ownerId, hostname }: Claimant): string | null {
+  const own = serverName(context);
+  return own && `${hash('sha256', `${ownerId} ${hostname}`).slice(0, LABEL_LENGTH)}.${own}`;
 }
 
 export async function lookForProof(context: Context, claimant: Claimant): Promise<Finding> {

@@ -1,10 +1,11 @@
 import { DOMAIN_CHECK_FOR_MS, type Branding } from '@gallery/contract';
+import { getSubdomain } from 'tldts';
 import { publish } from '../../bus';
 import type { Context } from '../../context';
 import type { Tx } from '../../db/tables';
 import { Refusal, notFound } from '../../errors';
 import type { EventRow } from '../events/tables';
-import { cnameTarget, lookForProof, serverName, type Finding } from './proof';
+import { cnameTarget, isLocalName, lookForProof, serverName, type Finding } from './proof';
 import { deleteClaim, findClaims, lockHostname, saveClaim, updateClaim, type Claim } from './repository';
 
 type DomainFields = Pick<
@@ -46,11 +47,20 @@ async function record(tx: Tx, hostname: string, eventId: string, { proven, probl
   await announce(tx, eventId);
 }
 
-export async function claimDomain(context: Context, event: EventRow, hostname: string): Promise<void> {
+function requireUsableName(context: Context, hostname: string): void {
   const own = serverName(context);
   if (own && `.${hostname}`.endsWith(`.${own}`)) {
     throw new Refusal('invalid', 'invalid', "That name is this server's own. Enter a domain of yours.");
   }
+  if (isLocalName(hostname))
+    throw new Refusal('invalid', 'invalid', 'Enter a name that guests can reach on the internet.');
+  if (!getSubdomain(hostname)) {
+    throw new Refusal('invalid', 'invalid', `A bare domain cannot hold a CNAME record. Use photos.${hostname}.`);
+  }
+}
+
+export async function claimDomain(context: Context, event: EventRow, hostname: string): Promise<void> {
+  requireUsableName(context, hostname);
   const claimant = { ownerId: event.ownerId, hostname };
   const finding = await lookForProof(context, claimant);
   await context.db.transaction().execute(async (tx) => {

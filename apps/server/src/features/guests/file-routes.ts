@@ -8,10 +8,11 @@ import type { AddRoute } from '../../http/router';
 import { sendStored, sendZip } from '../../http/send-file';
 import { digest } from '../branding/mark';
 import { archiveEntries } from './archive';
-import { bannerPicture } from './browse';
+import { bannerPicture } from './describe';
 import { openGallery, type Gallery } from './gallery';
 import { openLinkedGallery, requireEpoch } from './guard';
 import { openImage, planImage, readThumbnail } from './images';
+import { personalScope } from './personal';
 import { createTogether } from './together';
 import { findVisible, type VisiblePhoto } from './visible-photos';
 
@@ -19,9 +20,10 @@ export function addFileRoutes(route: AddRoute, context: Context): void {
   const together = createTogether<{ gallery: Gallery; photos: VisiblePhoto[] }, string>();
 
   route('GET /g/:slug/photos/:photoId/:size', async ({ params, query, request, reply }) => {
-    const { gallery, photos } = await together(params.slug, params.photoId, async (ids) => {
+    const { gallery, photos } = await together(`${params.slug} ${query.matchId}`, params.photoId, async (ids) => {
       const opened = await openGallery(context.db, params.slug);
-      return { gallery: opened, photos: await findVisible(context.db, opened, ids) };
+      const scope = query.matchId ? await personalScope(context, opened, query.matchId) : opened;
+      return { gallery: opened, photos: await findVisible(context.db, scope, ids) };
     });
     requireEpoch(gallery, query.epoch);
     const size = GUEST_IMAGE_SIZES.find((each) => each === params.size);

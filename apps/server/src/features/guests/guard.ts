@@ -23,7 +23,7 @@ interface Claims {
 }
 
 export function issueTicket({ signer }: Context, kind: Ticket, gallery: Gallery, visitor?: string): Promise<string> {
-  const claims: Claims = { slug: gallery.slug, epoch: gallery.event.guestEpoch, visitor: visitor ?? randomUUID() };
+  const claims: Claims = { slug: gallery.slug, epoch: gallery.epoch, visitor: visitor ?? randomUUID() };
   return signer.issueToken(kind, claims, LIFETIME_SECONDS[kind]);
 }
 
@@ -35,10 +35,10 @@ export async function readTicket(
   ticket: string | undefined,
 ): Promise<string | undefined> {
   const claims = await signer.readToken<Claims>(kind, ticket);
-  return claims?.slug === gallery.slug && claims.epoch === gallery.event.guestEpoch ? claims.visitor : undefined;
+  return claims?.slug === gallery.slug && claims.epoch === gallery.epoch ? claims.visitor : undefined;
 }
 
-export function tokenRefused(): Refusal {
+function tokenRefused(): Refusal {
   return new Refusal('unauthenticated', 'locked', 'Open the gallery again.');
 }
 
@@ -56,9 +56,16 @@ export async function authenticateGuest(
   return { gallery, visitor };
 }
 
+/** For a request that has waited: the gallery may have been locked or unpublished meanwhile. */
+export async function reopenGallery({ db }: Context, { slug, epoch }: Gallery): Promise<Gallery> {
+  const gallery = await together(slug, null, () => openGallery(db, slug));
+  if (gallery.epoch !== epoch) throw tokenRefused();
+  return gallery;
+}
+
 /** For a file's link, whose signature has been checked already. */
-export function requireEpoch({ event }: Gallery, epoch: number): void {
-  if (epoch !== event.guestEpoch) throw new Refusal('forbidden', 'link_expired', 'This link has expired.');
+export function requireEpoch(gallery: Gallery, epoch: number): void {
+  if (epoch !== gallery.epoch) throw new Refusal('forbidden', 'link_expired', 'This link has expired.');
 }
 
 export async function openLinkedGallery({ db }: Context, slug: string, epoch: number): Promise<Gallery> {

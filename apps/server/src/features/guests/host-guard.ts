@@ -27,7 +27,7 @@ export async function guardCustomHost(
 
   const { slug } = request.params as { slug: string };
   const gallery = await findGallery(context.db, slug);
-  const isItsGallery = gallery?.event.id === claim.eventId && gallery.subjectId === null;
+  const isItsGallery = gallery?.event.id === claim.eventId && gallery.kind === 'shared';
   if (isItsGallery && brandingInForce(claim, 'customDomain')) return;
   if (route !== GUEST_PAGE) throw notFound('The gallery');
   // Printed QR codes outlive a subscription.

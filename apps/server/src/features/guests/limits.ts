@@ -20,5 +20,7 @@ const selfies = {
 export const SELFIES_PER_VISITOR: RateRule = { ...selfies, name: 'selfie-visitor', max: 30 };
 export const SELFIES_PER_ADDRESS: RateRule = { ...selfies, name: 'selfie-address', max: 1000 };
 
-/** Selfies may not wait on disk, so the memory that they take while they wait is capped, in each process. */
-export const MAX_WAITING_SELFIE_BYTES = 768 * 1024 * 1024;
+/** Selfies may not wait on disk, so the bytes that have arrived are capped in each process. One gallery gets a part. */
+export const MAX_WAITING_SELFIE_BYTES = 384 * 1024 * 1024;
+export const MAX_GALLERY_SELFIE_BYTES = 128 * 1024 * 1024;
+export const SELFIE_SILENCE_MS = 20_000;

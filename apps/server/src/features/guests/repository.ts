@@ -1,35 +1,64 @@
 import type { PlanHolder } from '@gallery/contract';
+import { sql, type RawBuilder } from 'kysely';
 import type { Db, Tables } from '../../db/tables';
-import { DEFAULT_BRANDING } from '../branding/repository';
+import { withDefaults } from '../branding/repository';
 import type { BrandSettings } from '../branding/tables';
 import type { EventRow } from '../events/tables';
 import type { SubjectGrant } from '../subjects/access';
+import type { ClientLinkRow } from './tables';
 
 export type SubjectLinkRow = Tables['subjectLinks'];
 
-export interface PublishedEvent {
-  event: Pick<EventRow, 'id' | 'name' | 'date' | 'faceMatching' | 'passwordHash' | 'guestEpoch'>;
+const EVENT_COLUMNS = [
+  'events.id',
+  'events.name',
+  'events.date',
+  'events.galleryState',
+  'events.faceMatching',
+  'events.guestsSee',
+  'events.downloads',
+  'events.finishedOnly',
+  'events.passwordHash',
+  'events.guestEpoch',
+] as const;
+type Column<Name> = Name extends `events.${infer Bare}` ? Bare : never;
+
+export interface BrandedEvent {
+  event: Pick<EventRow, Column<(typeof EVENT_COLUMNS)[number]>>;
   owner: PlanHolder & { displayName: string };
   branding: BrandSettings;
 }
 
-export async function findPublished(
+export async function findBrandedEvent(
   db: Db,
   column: 'events.shareSlug' | 'events.id',
   value: string,
-): Promise<PublishedEvent | null> {
+): Promise<BrandedEvent | null> {
   const row = await db
     .selectFrom('events')
     .innerJoin('users', 'users.id', 'events.ownerId')
     .leftJoin('brandings', 'brandings.eventId', 'events.id')
-    .select(['events.id', 'events.name', 'events.date', 'events.faceMatching', 'events.passwordHash'])
-    .select(['events.guestEpoch', 'users.plan', 'users.premiumUntil', 'users.displayName', 'brandings.settings'])
+    .select([...EVENT_COLUMNS, 'users.plan', 'users.premiumUntil', 'users.displayName', 'brandings.settings'])
     .where(column, '=', value)
-    .where('events.galleryState', '=', 'published')
     .executeTakeFirst();
   if (!row) return null;
   const { plan, premiumUntil, displayName, settings, ...event } = row;
-  return { event, owner: { plan, premiumUntil, displayName }, branding: settings ?? DEFAULT_BRANDING };
+  return { event, owner: { plan, premiumUntil, displayName }, branding: withDefaults(settings) };
+}
+
+export function findClientLink(db: Db, slug: string): Promise<ClientLinkRow | undefined> {
+  return db.selectFrom('clientLinks').selectAll().where('slug', '=', slug).executeTakeFirst();
+}
+
+/** Where the faces of a photo are, on average. */
+export async function findFacesCentre(db: Db, photoId: string): Promise<{ x: number | null; y: number | null }> {
+  const centre = (start: string, length: string): RawBuilder<number | null> =>
+    sql`avg((box ->> ${start})::float + (box ->> ${length})::float / 2)`;
+  return db
+    .selectFrom('faces')
+    .select([centre('x', 'width').as('x'), centre('y', 'height').as('y')])
+    .where('photoId', '=', photoId)
+    .executeTakeFirstOrThrow();
 }
 
 export async function insertMatch(db: Db, eventId: string, grant: SubjectGrant | null): Promise<string> {

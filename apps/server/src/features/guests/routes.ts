@@ -1,18 +1,26 @@
+import type { StreamTopic } from '@gallery/contract';
 import type { FastifyRequest } from 'fastify';
 import { forGuests } from '../../context';
 import type { Feature } from '../../feature';
-import { describeGallery, listPage } from './browse';
+import { handle } from '../../jobs/definition';
+import { listPage, narrowTo } from './browse';
+import { prepareCards, renderCards } from './cards';
+import { trimCopies, trimCopiesJob } from './copies';
+import { describeGallery } from './describe';
 import { addFileRoutes } from './file-routes';
-import { addFindMeRoute } from './find-me-route';
+import { addFindMeRoutes } from './find-me-routes';
 import { findGallery, openGallery } from './gallery';
 import { guardCustomHost } from './host-guard';
+import { longPoll } from './long-poll';
 import { sendClosedPage, sendGuestPage } from './page';
-import { forgetMatch, listPersonal } from './personal';
+import { listPersonal, requireSharedLink } from './personal';
+import { deleteMatch } from './repository';
 import { describeSubjectLink, ensureSubjectLink, revokeSubjectLinks } from './subject-links';
 import { unlockGallery } from './unlock';
-import { awaitUpdates } from './updates';
+import { readUpdates } from './updates';
 
 const PRIVATE_HEADERS = { 'x-robots-tag': 'noindex, nofollow, noimageindex', 'cache-control': 'no-store' };
+const NARROWING_TOPICS: StreamTopic[] = ['subjects', 'clients'];
 
 const isForGuests = ({ routeOptions }: FastifyRequest): boolean => Boolean(routeOptions.url?.startsWith('/g/'));
 
@@ -37,29 +45,32 @@ export const guests: Feature = {
     );
 
     route('GET /g/:slug/entry', async ({ params }) => {
-      const { name, date, passwordHash } = (await openGallery(db, params.slug)).event;
-      return { name, date, hasPassword: passwordHash !== null };
+      const { event, passwordHash } = await openGallery(db, params.slug);
+      return { name: event.name, date: event.date, hasPassword: passwordHash !== null };
     });
 
     route('POST /g/:slug/unlock', async ({ params, body, request }) =>
       unlockGallery(context, await openGallery(db, params.slug), body, request.ip),
     );
 
-    route('GET /g/:slug/gallery', async ({ gallery }) => describeGallery(context, gallery));
-    route('GET /g/:slug/photos', ({ gallery, query }) => listPage(context, gallery, query.limit, query.cursor));
+    route('GET /g/:slug/gallery', ({ gallery }) => describeGallery(context, gallery));
+    route('GET /g/:slug/photos', async ({ gallery, query }) =>
+      listPage(context, await narrowTo(context, gallery, query.person), query.limit, query.cursor),
+    );
     route('GET /g/:slug/updates', ({ gallery, query, reply }) => {
-      const patience = new AbortController();
-      const timer = setTimeout(() => patience.abort(), query.wait * 1000);
-      reply.raw.once('close', () => patience.abort());
-      return awaitUpdates(context, gallery, query.since, patience.signal).finally(() => clearTimeout(timer));
+      const topics: StreamTopic[] = ['event', 'branding', ...(gallery.kind === 'shared' ? [] : NARROWING_TOPICS)];
+      return longPoll(context.bus, { eventId: gallery.event.id, topics, seconds: query.wait, reply }, () =>
+        readUpdates(context, gallery, query),
+      );
     });
     route('GET /g/:slug/personal', ({ gallery, query }) => listPersonal(context, gallery, query));
     route('DELETE /g/:slug/personal', async ({ gallery, query }) => {
-      await forgetMatch(context, gallery, query.matchId);
+      requireSharedLink(gallery);
+      await deleteMatch(db, gallery.event.id, query.matchId);
       return { ok: true };
     });
     // Selfies are rate-limited, and share the face index that the jobs keep up to date.
-    addFindMeRoute(route, shared);
+    addFindMeRoutes(route, shared);
     addFileRoutes(route, context);
 
     route('GET /events/:id/clusters/:clusterId/link', ({ event, params }) =>
@@ -71,5 +82,12 @@ export const guests: Feature = {
     route('DELETE /events/:id/clusters/:clusterId/link', ({ event, params }) =>
       revokeSubjectLinks(shared, event.id, params.clusterId),
     );
+    route('POST /events/:id/cards', ({ event }) => prepareCards(shared, event.id));
+    route('GET /cards/:eventId', async ({ params, reply }) => {
+      const html = await renderCards(shared, params.eventId);
+      return reply.type('text/html; charset=utf-8').headers(PRIVATE_HEADERS).send(html);
+    });
   },
+
+  jobs: (context) => [handle(trimCopiesJob, () => trimCopies(context))],
 };

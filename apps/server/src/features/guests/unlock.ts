@@ -14,11 +14,10 @@ const inTurn = pLimit(4);
 
 async function checkPassword(
   { limits }: Context,
-  { event }: Gallery,
+  { event, passwordHash }: Gallery,
   { password, device }: Unlock,
   address: string,
 ): Promise<void> {
-  const { passwordHash } = event;
   if (passwordHash === null) return;
   if (!password) throw new Refusal('forbidden', 'password_required', 'This gallery needs its password.');
   const place = `${event.id} ${address}`;
