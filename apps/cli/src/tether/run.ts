@@ -4,8 +4,10 @@ import { systemClock as clock } from '@gallery/contract/clock';
 import { type Brand, TETHER_GIVE_UP_MS, TETHER_RETRY_MS } from '@gallery/contract/rules';
 import {
   type CameraAddress,
+  describeHeldBack,
   describeProblem,
   formatAddress,
+  type Problem,
   SessionReporter,
   TetherSession,
   type TetherSnapshot,
@@ -45,11 +47,19 @@ export async function runTether({ brand, address, server, stateDir, ...job }: Te
 
   let fail: (error: Error) => void;
   const failed = new Promise<never>((_, reject) => (fail = reject));
-  const onEventGone = (): void => fail(new Error('The event has been deleted.'));
+  const onEventGone = (problem: Problem): void => fail(new Error(problem.message));
   const reporter = new SessionReporter({ api, clock, eventId, sessionId: randomUUID(), onEventGone });
   const print = sessionPrinter();
   const giveUpAt = clock.now() + TETHER_GIVE_UP_MS;
   let cancelRetry = (): void => {};
+
+  let leftOut = '';
+
+  /** They are never refused for good, so that a later run with the flag still finds them. */
+  function settleOlder(files: string): void {
+    if (job.includeOlder) queueMicrotask(() => session.answerHeldBack(true));
+    else if (files !== leftOut) say(`${(leftOut = files)} They were left out; --include-older sends them.`);
+  }
 
   /** Nobody is at the keyboard to reopen a closed session, so a camera that was here once is waited for. */
   function onChange(snapshot: TetherSnapshot): void {
@@ -59,6 +69,7 @@ export async function runTether({ brand, address, server, stateDir, ...job }: Te
     reporter.update(snapshot);
     if (hasEnded && model === null && !mayAppear) return fail(new Error(describeProblem(problem)));
     print(snapshot);
+    if (snapshot.heldBack) settleOlder(describeHeldBack(snapshot.heldBack));
     if (hasEnded) cancelRetry = clock.after(model === null ? FIRST_RETRY_MS : TETHER_RETRY_MS, () => session.connect());
   }
 
@@ -77,7 +88,7 @@ export async function runTether({ brand, address, server, stateDir, ...job }: Te
   } finally {
     cancelRetry();
     await session.disconnect();
-    await Promise.all([reporter.flushed(), finish()]);
+    await Promise.all([reporter.stop(), finish()]);
     say(`Shots received: ${session.snapshot.shotsReceived}.`);
   }
 }

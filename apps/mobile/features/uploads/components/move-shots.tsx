@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Button, ListRow, Notice, Sheet, Text, toast } from '@/components/ui';
 import { useEvents } from '@/features/events/hooks/use-events';
 import { plural } from '@/utils/format';
-import { uploadsOfItem } from '../services/queue';
+import { currentUploads, uploadsOfItem } from '../services/queue';
 import { removeUploads } from '../services/removal';
 import { useUploads } from '../stores/upload-store';
 
@@ -64,7 +64,15 @@ export function MoveShots({ eventId }: { eventId: string }): ReactElement | null
 /** Files whose event was deleted before they were uploaded. */
 export function StrandedShots({ className }: { className?: string }): ReactElement | null {
   const [open, setOpen] = useState(false);
-  const items = useUploads((state) => state.items).filter((item) => item.eventGone);
+  const { data: events, isFetchedAfterMount, isSuccess } = useEvents();
+  // A queue that is paused does not hear of it from the server.
+  const isUnlisted = ({ id, eventId, state }: UploadItem): boolean =>
+    isSuccess &&
+    isFetchedAfterMount &&
+    state !== 'uploaded' &&
+    !events.some((event) => event.id === eventId) &&
+    uploadsOfItem(id) === currentUploads();
+  const items = useUploads((state) => state.items).filter((item) => item.eventGone || isUnlisted(item));
   if (items.length === 0) return null;
   return (
     <>

@@ -1,0 +1,1 @@
+export { ShooterScreen as default } from '@/features/shooter/components/shooter-screen';

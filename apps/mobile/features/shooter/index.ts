@@ -1,0 +1,1 @@
+export { ShooterWork } from './components/shooter-work';

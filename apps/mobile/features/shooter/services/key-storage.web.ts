@@ -1,0 +1,1 @@
+export { default as keyStorage } from '@react-native-async-storage/async-storage';
