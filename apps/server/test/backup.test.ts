@@ -1,4 +1,4 @@
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { cpSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { sql } from 'kysely';
@@ -73,12 +73,14 @@ test('a backup of a running server restores every row, file, session and unfinis
 
 test('a backup that lacks a file, or comes from a newer release, is refused', async () => {
   const config = readConfig({ DATA_DIR: join(root, 'refused'), DATABASE_URL: 'memory:' });
-  rmSync(join(folder, 'media/events', eventId, 'originals', sha256(sample(1))));
-  await expect(restore(config, folder, () => {})).rejects.toThrow(/incomplete/);
+  const damaged = join(root, 'damaged');
+  cpSync(folder, damaged, { recursive: true });
+  rmSync(join(damaged, 'media/events', eventId, 'originals', sha256(sample(1))));
+  await expect(restore(config, damaged, () => {})).rejects.toThrow(/incomplete/);
 
   const manifest = JSON.parse(readFileSync(join(folder, 'manifest.json'), 'utf8'));
-  writeFileSync(join(folder, 'manifest.json'), JSON.stringify({ ...manifest, migrations: ['999-future'] }));
-  await expect(restore(config, folder, () => {})).rejects.toThrow(/newer release/);
+  writeFileSync(join(damaged, 'manifest.json'), JSON.stringify({ ...manifest, migrations: ['999-future'] }));
+  await expect(restore(config, damaged, () => {})).rejects.toThrow(/newer release/);
 });
 
 test('a second server is told in one line that the folder or the port is taken', async () => {

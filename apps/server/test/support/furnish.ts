@@ -19,14 +19,9 @@ export async function accountTables({ context }: TestServer) {
 
 /** Every row of every account, as "table: row". */
 export async function allRows(server: TestServer) {
-  const found: string[] = [];
-  for (const table of await accountTables(server)) {
-    const { rows } = await sql<{ row: string }>`select t::text as row from ${sql.table(table)} t`.execute(
-      server.context.db,
-    );
-    found.push(...rows.map(({ row }) => `${table}: ${row}`));
-  }
-  return found.sort();
+  const selects = (await accountTables(server)).map((table) => sql`select ${table} || ': ' || t::text as row from ${sql.table(table)} t`);
+  const { rows } = await sql<{ row: string }>`${sql.join(selects, sql` union all `)}`.execute(server.context.db);
+  return rows.map(({ row }) => row).sort();
 }
 
 function formOf(fields: Record<string, string | Uint8Array>) {
@@ -56,6 +51,9 @@ export async function furnish(server: TestServer, mark: string) {
   });
   await api('PUT /events/:id/clusters/:clusterId/link', { params: { ...params, clusterId: subjectId } });
   await api('PATCH /events/:id/book/picks', { params, body: { subjectIds: [subjectId], count: 1 } });
+  const book = await api('POST /events/:id/books', { params, body: { name: mark, subjectIds: [subjectId] } });
+  const key = await api('POST /events/:id/keys', { params, body: { name: mark } });
+  const link = await api('POST /events/:id/client-links', { params, body: { name: mark } });
   const plan = await api('POST /events/:id/exports', {
     params,
     body: { scope: { of: 'photos', photoIds: [photoId], title: mark } },
@@ -96,9 +94,12 @@ export async function furnish(server: TestServer, mark: string) {
     jobId,
     exportId: plan.id,
     tetherId,
+    bookId: book.id,
+    keyId: key.id,
+    linkId: link.id,
   };
   const ownerImageUrl = (await api('GET /photos/:id', { params: { id: photoId } })).thumbUrl!;
-  return { account, ids, slug, guestToken, links: [guestImageUrl, ownerImageUrl, plan.url, subject.coverUrl!] };
+  return { account, ids, slug, guestToken, shooterKey: key.key, links: [guestImageUrl, ownerImageUrl, plan.url, subject.coverUrl!] };
 }
 
 export type Furnished = Awaited<ReturnType<typeof furnish>>;

@@ -10,15 +10,20 @@ export interface Call {
   body?: unknown;
 }
 
+export const OWNERS_ACCESS = ['user', 'event', 'photo', 'shooter', 'event-shooter'];
+
 type Kind = keyof Furnished['ids'];
 
 /** What a field names. A bare `id` goes by the word before it in the path. */
 const KINDS: [RegExp, Kind][] = [
   [/^event/, 'eventId'],
-  [/photo|^add$|^remove$/i, 'photoId'],
+  [/photo|^(add|remove|order|in|out|shotId)$/i, 'photoId'],
   [/^(cluster|subject)/, 'subjectId'],
   [/^face/, 'faceId'],
-  [/^preset/, 'presetId'],
+  [/preset/i, 'presetId'],
+  [/^book/, 'bookId'],
+  [/^key/, 'keyId'],
+  [/^link/, 'linkId'],
   [/^edit/, 'editId'],
   [/^job/, 'jobId'],
   [/^export/, 'exportId'],
@@ -44,28 +49,34 @@ const VALUES: Record<string, unknown> = {
   password: 'long enough',
 };
 /** Fields that exclude another, which names a record and so is the one to try. */
-const LEFT_OUT: Record<string, string> = { 'POST /events/:id/batch': 'params' };
+const LEFT_OUT: Record<string, string> = { 'POST /events/:id/batch': 'body.params' };
 
-/** Every shape that the schema allows, with `idFor` asked for each id. */
-function examples(schema: any, place: string, idFor: (place: string) => string, skip?: string): unknown[] {
+interface Filling {
+  idFor(place: string): string;
+  /** Whether an optional field is sent. */
+  sends(place: string): boolean;
+}
+
+/** Every shape that the schema allows. */
+function examples(schema: any, place: string, filling: Filling): unknown[] {
   const name = place.split('.').at(-1)!;
-  if (name === skip) return [undefined];
   if (name in VALUES) return [VALUES[name]];
   const options = schema.anyOf ?? schema.oneOf;
   if (options)
-    return options.filter(({ type }: any) => type !== 'null').flatMap((option: any) => examples(option, place, idFor));
-  if (schema.format === 'uuid' || name === 'subjects') return [idFor(place)];
+    return options.filter(({ type }: any) => type !== 'null').flatMap((option: any) => examples(option, place, filling));
+  if (schema.format === 'uuid' || name === 'subjects') return [filling.idFor(place)];
   if (schema.enum || 'const' in schema) return [schema.const ?? schema.enum[0]];
   if (schema.type === 'array')
     return [
       (schema.prefixItems ?? [schema.items]).map(
-        (item: any, at: number) => examples(item, `${place}[${at}]`, idFor)[0],
+        (item: any, at: number) => examples(item, `${place}[${at}]`, filling)[0],
       ),
     ];
   if (schema.type === 'object') {
     return Object.entries(schema.properties ?? {}).reduce<object[]>(
       (shapes, [key, field]) => {
-        const values = examples(field, `${place}.${key}`, idFor, skip);
+        if (!schema.required?.includes(key) && !filling.sends(`${place}.${key}`)) return shapes;
+        const values = examples(field, `${place}.${key}`, filling);
         return shapes.flatMap((shape) => values.map((value) => ({ ...shape, [key]: value })));
       },
       [{}],
@@ -75,13 +86,14 @@ function examples(schema: any, place: string, idFor: (place: string) => string, 
   return [schema.type === 'string' ? 'x'.repeat(schema.minLength ?? 1) : 1];
 }
 
-/** `own` names only the caller's records. Each of `mixed` names one of the other account's instead, at `place`. */
+/** `own` names only the caller's records. Each of `mixed` names one of the other account's instead, at `place`:
+ * once with every field, and once with only what that place needs, since another field's refusal could hide it. */
 export function requestsFor(name: string, caller: Furnished, other: Furnished) {
   const route = (routes as Record<string, Route>)[name]!;
   const words = name.split('/').slice(1);
   const places = new Set<string>();
 
-  function build(foreign?: string): Call[] {
+  function build(foreign?: string, isLean = false): Call[] {
     function idFor(place: string) {
       places.add(place);
       const field = place
@@ -97,15 +109,12 @@ export function requestsFor(name: string, caller: Furnished, other: Furnished) {
     const shapesOf = (part: 'query' | 'body') => {
       const schema = route[part];
       if (!(schema instanceof z.ZodType)) return [undefined];
-      const shapes = examples(
-        z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any' }),
-        part,
-        idFor,
-        LEFT_OUT[name],
-      );
+      const sends = (place: string) => (isLean ? foreign!.startsWith(place) : place !== LEFT_OUT[name]);
+      const json = z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any' });
+      const shapes = examples(json, part, { idFor, sends }).map((shape) => JSON.parse(JSON.stringify(shape)));
       // A request that fails validation would prove nothing about ownership.
-      if (['user', 'event', 'photo'].includes(route.access))
-        shapes.forEach((shape) => schema.parse(JSON.parse(JSON.stringify(shape))));
+      if (isLean) return shapes.filter((shape) => schema.safeParse(shape).success);
+      if (OWNERS_ACCESS.includes(route.access)) shapes.forEach((shape) => schema.parse(shape));
       return shapes;
     };
     const keys = words.filter((word) => word.startsWith(':')).map((word) => word.slice(1));
@@ -117,10 +126,9 @@ export function requestsFor(name: string, caller: Furnished, other: Furnished) {
   }
 
   const own = build();
-  const isOwn = (call: Call) => own.some((plain) => JSON.stringify(plain) === JSON.stringify(call));
   const mixed = [...places].flatMap((place) =>
-    build(place)
-      .filter((call) => !isOwn(call))
+    [...build(place), ...build(place, true)]
+      .filter((call) => Object.values(other.ids).some((id) => JSON.stringify(call).includes(id)))
       .map((call) => ({ call, place })),
   );
   return { own: own[0]!, mixed };

@@ -1,15 +1,14 @@
+import { largestEmbeddedJpeg, MIN_EMBEDDED_EDGE } from '@gallery/contract/jpeg';
 import { MAX_PIXELS, type FileKind } from '@gallery/contract/rules';
 import sharp, { type Metadata } from 'sharp';
 import { VisionError } from '../errors';
 import { adobeRgbProfile } from './colour-profiles';
 import { avifToJpeg, heifToJpeg } from './heif';
-import { lacksEndMarker, largestEmbeddedJpeg, withEndMarker, withOrientation, withProfile } from './jpeg-segments';
+import { lacksEndMarker, withEndMarker, withOrientation, withProfile } from './jpeg-segments';
 import type { PhotoMetadata } from './metadata';
 import { isPlainSrgb } from './plain-srgb';
 import { readScreenCopy } from './tags';
 
-/** Anything smaller is a camera's index thumbnail, or one tile of the sensor data. */
-const MIN_PREVIEW_EDGE = 600;
 /** Cameras round a copy's sides to whole blocks, which changes its shape by up to this share. */
 const SAME_SHAPE = 0.015;
 
@@ -32,7 +31,7 @@ async function readHeader(bytes: Buffer): Promise<Metadata> {
 
 function rawPreview(raw: Buffer, orientation: number): Buffer {
   const preview = largestEmbeddedJpeg(raw);
-  if (!preview || Math.max(preview.width, preview.height) < MIN_PREVIEW_EDGE) throw new VisionError('no-preview');
+  if (!preview || Math.max(preview.width, preview.height) < MIN_EMBEDDED_EDGE) throw new VisionError('no-preview');
   return withOrientation(preview.bytes, orientation);
 }
 
@@ -66,7 +65,7 @@ export async function normalise(file: Buffer, kind: FileKind, metadata: PhotoMet
 export async function screenCopyOf(jpeg: Buffer, { header, profile }: Normalised): Promise<Readable | null> {
   const bytes = await readScreenCopy(jpeg);
   const copy = bytes && largestEmbeddedJpeg(bytes);
-  if (!copy || Math.max(copy.width, copy.height) < MIN_PREVIEW_EDGE) return null;
+  if (!copy || Math.max(copy.width, copy.height) < MIN_EMBEDDED_EDGE) return null;
   if (Math.abs((copy.width * header.height) / (copy.height * header.width) - 1) > SAME_SHAPE) return null;
   const upright = withOrientation(copy.bytes, header.orientation ?? 1);
   return { bytes: profile ? withProfile(upright, profile) : upright, profile };
