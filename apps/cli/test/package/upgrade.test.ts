@@ -51,7 +51,7 @@ async function allThatIsSeen(url: string, { api, photos }: Account) {
     presets: (await api('GET /presets')).presets.filter(({ ownerId }) => ownerId),
     banner: (await api('GET /events/:id/branding', { params })).bannerText,
     named: clusters.filter(({ label }) => !/^Subject \d/.test(label)).map(({ id, label, photoIds, hidden }) => ({ id, label, hidden, photoIds: photoIds.sort() })),
-    book: book.picks,
+    book: book.picks.photoIds,
     gallery: await shownAt(kept.slug),
     subjectLink: await shownAt(kept.linkSlug),
     found: (await (await visit(url, kept.slug)).findMe(await portrait('ann'))).photos.map(({ id }) => id).sort(),
