@@ -60,7 +60,8 @@ const leaks = (text: string, call: Call) =>
   secrets().filter((secret) => text.includes(secret) && !JSON.stringify(call).includes(secret));
 
 /** The victim's rows, and anyone's that point at them. */
-const victimRows = async () => (await allRows(server)).filter((row) => secrets().some((secret) => row.includes(secret)));
+const victimRows = async () =>
+  (await allRows(server)).filter((row) => secrets().some((secret) => row.includes(secret)));
 
 /** What came of naming the victim's records in each place of a route, one at a time. */
 async function breaches(name: string, token: string) {
@@ -70,7 +71,10 @@ async function breaches(name: string, token: string) {
     const { status, text } = await send(name, call, token);
     const after = await victimRows();
     const changed = [...after.filter((row) => !before.includes(row)), ...before.filter((row) => !after.includes(row))];
-    found.push(...changed.map((row) => `${place} wrote ${row}`), ...leaks(text, call).map((secret) => `${place} told ${secret}`));
+    found.push(
+      ...changed.map((row) => `${place} wrote ${row}`),
+      ...leaks(text, call).map((secret) => `${place} told ${secret}`),
+    );
     const isRefused = status === 404 || (token === intruder.shooterKey && status === 401);
     if (status >= 500 || (place === 'params.id' && !isRefused)) found.push(`${place} answered ${status} ${text}`);
   }
@@ -103,7 +107,9 @@ test.each(ownerRoutes)("%s neither tells nor changes anything for another accoun
   const { own, mixed } = requestsFor(name, intruder, victim);
   const { query, body } = routes[name as keyof typeof routes] as Route;
   const schemas = [query, body].filter((schema) => schema instanceof z.ZodType);
-  const described = JSON.stringify(schemas.map((schema) => z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any' })));
+  const described = JSON.stringify(
+    schemas.map((schema) => z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any' })),
+  );
   const inPath = name.split('/:').filter((part) => /^\w*id\b/i.test(part));
   expect(mixed.length).toBeGreaterThanOrEqual(inPath.length + described.split('"format":"uuid"').length - 1);
 
@@ -118,7 +124,9 @@ test.each(withAccess('shooter', 'event-shooter'))("%s does the same for another 
 test("these tests see a write through a body's id when the owner's check is taken out", async () => {
   vi.mocked(findOwnedEvent).mockImplementation((db, _ownerId, id) => findEvent(db, id));
   onTestFinished(() => void vi.mocked(findOwnedEvent).mockReset());
-  expect(await breaches('POST /photos', intruder.account.token)).toContainEqual(expect.stringMatching(/^body.eventId wrote photos/));
+  expect(await breaches('POST /photos', intruder.account.token)).toContainEqual(
+    expect.stringMatching(/^body.eventId wrote photos/),
+  );
 });
 
 test("the stream's socket refuses another account and nobody", async () => {

@@ -26,19 +26,34 @@ function released(args: string[], settings = {}) {
 const lasting = (value: unknown) =>
   JSON.parse(JSON.stringify(value, (key, item) => (/Url$|^url$|^version$|^storageKey$/.test(key) ? undefined : item)));
 
-const kept = { email: 'ana@example.com', eventId: '', slug: '', subjectId: '', linkSlug: '', waitingId: '', halfSent: sample(5) };
+const kept = {
+  email: 'ana@example.com',
+  eventId: '',
+  slug: '',
+  subjectId: '',
+  linkSlug: '',
+  waitingId: '',
+  halfSent: sample(5),
+};
 let before: Awaited<ReturnType<typeof allThatIsSeen>>;
 
 async function allThatIsSeen(url: string, { api, photos }: Account) {
   const params = { id: kept.eventId };
-  const all = (await photos(kept.eventId)).filter(({ id }) => id !== kept.waitingId).sort((a, b) => a.id.localeCompare(b.id));
+  const all = (await photos(kept.eventId))
+    .filter(({ id }) => id !== kept.waitingId)
+    .sort((a, b) => a.id.localeCompare(b.id));
   const hashOf = async (id: string, kind: any) =>
-    sha256(Buffer.from(await (await api('GET /photos/:id/original', { params: { id }, query: { kind } })).arrayBuffer()));
-  const stored = all.flatMap(({ id, files }) => files.filter((file) => file.uploadState === 'uploaded').map(({ kind }) => hashOf(id, kind)));
+    sha256(
+      Buffer.from(await (await api('GET /photos/:id/original', { params: { id }, query: { kind } })).arrayBuffer()),
+    );
+  const stored = all.flatMap(({ id, files }) =>
+    files.filter((file) => file.uploadState === 'uploaded').map(({ kind }) => hashOf(id, kind)),
+  );
   async function shownAt(slug: string) {
     const guest = await visit(url, slug);
     const { photos } = await guest.api('GET /g/:slug/photos', { params: { slug } });
-    for (const { thumbUrl, downloadUrl } of photos) for (const link of [thumbUrl, downloadUrl!]) await guest.bytes(link);
+    for (const { thumbUrl, downloadUrl } of photos)
+      for (const link of [thumbUrl, downloadUrl!]) await guest.bytes(link);
     return photos.map(({ id }) => id).sort();
   }
   const { clusters } = await api('GET /events/:id/clusters', { params });
@@ -50,7 +65,9 @@ async function allThatIsSeen(url: string, { api, photos }: Account) {
     edits: await Promise.all(all.map(({ id }) => api('GET /photos/:id/edits', { params: { id } }))),
     presets: (await api('GET /presets')).presets.filter(({ ownerId }) => ownerId),
     banner: (await api('GET /events/:id/branding', { params })).bannerText,
-    named: clusters.filter(({ label }) => !/^Subject \d/.test(label)).map(({ id, label, photoIds, hidden }) => ({ id, label, hidden, photoIds: photoIds.sort() })),
+    named: clusters
+      .filter(({ label }) => !/^Subject \d/.test(label))
+      .map(({ id, label, photoIds, hidden }) => ({ id, label, hidden, photoIds: photoIds.sort() })),
     book: book.picks.photoIds,
     gallery: await shownAt(kept.slug),
     subjectLink: await shownAt(kept.linkSlug),
@@ -84,7 +101,10 @@ async function workAnEvent(owner: Account) {
   kept.slug = (await api('PATCH /events/:id', { params, body: { galleryState: 'published' } })).shareSlug;
 
   const { clusters } = await api('GET /events/:id/clusters', { params });
-  const of = (photoId: string) => ({ ...params, clusterId: clusters.find(({ photoIds }) => photoIds.includes(photoId))!.id });
+  const of = (photoId: string) => ({
+    ...params,
+    clusterId: clusters.find(({ photoIds }) => photoIds.includes(photoId))!.id,
+  });
   await api('PATCH /events/:id/clusters/:clusterId', { params: of(ann), body: { label: 'Ann' } });
   await api('PATCH /events/:id/clusters/:clusterId', { params: of(bea), body: { label: 'Bea', hidden: true } });
   kept.subjectId = of(ann).clusterId;

@@ -19,7 +19,9 @@ export async function accountTables({ context }: TestServer) {
 
 /** Every row of every account, as "table: row". */
 export async function allRows(server: TestServer) {
-  const selects = (await accountTables(server)).map((table) => sql`select ${table} || ': ' || t::text as row from ${sql.table(table)} t`);
+  const selects = (await accountTables(server)).map(
+    (table) => sql`select ${table} || ': ' || t::text as row from ${sql.table(table)} t`,
+  );
   const { rows } = await sql<{ row: string }>`${sql.join(selects, sql` union all `)}`.execute(server.context.db);
   return rows.map(({ row }) => row).sort();
 }
@@ -99,7 +101,14 @@ export async function furnish(server: TestServer, mark: string) {
     linkId: link.id,
   };
   const ownerImageUrl = (await api('GET /photos/:id', { params: { id: photoId } })).thumbUrl!;
-  return { account, ids, slug, guestToken, shooterKey: key.key, links: [guestImageUrl, ownerImageUrl, plan.url, subject.coverUrl!] };
+  return {
+    account,
+    ids,
+    slug,
+    guestToken,
+    shooterKey: key.key,
+    links: [guestImageUrl, ownerImageUrl, plan.url, subject.coverUrl!],
+  };
 }
 
 export type Furnished = Awaited<ReturnType<typeof furnish>>;

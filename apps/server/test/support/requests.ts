@@ -63,7 +63,9 @@ function examples(schema: any, place: string, filling: Filling): unknown[] {
   if (name in VALUES) return [VALUES[name]];
   const options = schema.anyOf ?? schema.oneOf;
   if (options)
-    return options.filter(({ type }: any) => type !== 'null').flatMap((option: any) => examples(option, place, filling));
+    return options
+      .filter(({ type }: any) => type !== 'null')
+      .flatMap((option: any) => examples(option, place, filling));
   if (schema.format === 'uuid' || name === 'subjects') return [filling.idFor(place)];
   if (schema.enum || 'const' in schema) return [schema.const ?? schema.enum[0]];
   if (schema.type === 'array')

@@ -1,6 +1,7 @@
 import type { Feature } from '../../feature';
 import { handle } from '../../jobs/definition';
 import type { RateRule } from '../../rate-limits';
+import { copyLastBranding } from '../branding/inherit';
 import { deleteEvent, deleteEventJob, finishDeleting } from '../events/deletion';
 import { requireArrivalPreset } from '../presets/service';
 import { changeEvent, createEvent, replaceLink } from './service';
@@ -21,7 +22,9 @@ export const eventSettings: Feature = {
     route('GET /events', async ({ user }) => ({ events: await eventViews(context, user.id) }));
     route('POST /events', async ({ user, body }) => {
       await context.limits.take(NEW_EVENTS, user.id);
-      return eventView(context, (await createEvent(db, user.id, body)).id);
+      const event = await createEvent(db, user.id, body);
+      await copyLastBranding(context, event);
+      return eventView(context, event.id);
     });
     route('GET /events/:id', ({ event }) => eventView(context, event.id));
     route('PATCH /events/:id', async ({ user, event, body }) => {

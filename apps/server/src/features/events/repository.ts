@@ -38,10 +38,13 @@ export function summariseEvents(db: Db, column: 'id' | 'ownerId', value: string)
       sql<number | null>`(select version from photos where event_id = events.id order by version desc limit 1)`.as(
         'version',
       ),
-      sql<string | null>`(
+      sql<string | null>`coalesce((
+        select coalesce(edit_thumb_key, thumb_key) from brandings join photos on photos.id = (settings->>'coverPhotoId')::uuid
+        where brandings.event_id = events.id and photos.event_id = events.id and not deleted
+      ), (
         select coalesce(edit_thumb_key, thumb_key) from photos
         where event_id = events.id and not deleted and cull_state <> 'rejected' and thumb_key is not null
-        order by captured_at desc, id desc limit 1)`.as('coverKey'),
+        order by captured_at desc, id desc limit 1))`.as('coverKey'),
     ])
     .where(column, '=', value)
     .orderBy('date', 'desc')
