@@ -60,8 +60,48 @@ test('a forgotten password is reset by an emailed link', async ({ page }) => {
   await page.getByRole('button', { name: 'Forgot password?' }).click();
   await page.getByRole('button', { name: 'Email me a link' }).click();
   await expect(page.getByText('a link is on its way')).toBeVisible();
-  await page.goto(await mail.linkFor(email));
+  const link = await mail.linkFor(email);
+  await page.goto(link);
   await page.getByLabel('New password').fill('chosen by link');
   await page.getByRole('button', { name: 'Save password' }).click();
+  await expect(page.getByText('Create your first event')).toBeVisible();
+
+  await page.goto(link);
+  await expect(page.getByText('This link no longer works')).toBeVisible();
+  await expect(page.getByLabel('New password')).toBeHidden();
+});
+
+test('"Forgot password?" still emails a link when the sign-in options could not be loaded', async ({ page }) => {
+  const { email } = await server.signUp();
+  await page.route('**/auth/options', (route) => route.fulfill({ status: 500 }));
+  await page.goto(server.url);
+  await page.getByLabel('Email').fill(email);
+  await page.getByRole('button', { name: 'Forgot password?' }).click();
+  await page.getByRole('button', { name: 'Email me a link' }).click();
+  expect(await mail.linkFor(email)).toContain('/app/reset-password#');
+});
+
+test('behind a proxy, an invitation link opens sign-up, and a deleted account can start again', async ({ page }) => {
+  await page.setExtraHTTPHeaders({ 'x-forwarded-for': '127.0.0.1' });
+  const email = 'invited@example.com';
+  const press = (name: string) => page.getByRole('button', { name, exact: true }).click();
+  async function createAccount() {
+    await page.getByLabel('Email').fill(email);
+    await page.getByLabel('Password', { exact: true }).fill('a long password');
+    await press('Create account');
+  }
+  await page.goto(server.url);
+  await press('Create an account');
+  await createAccount();
+  await expect(page.getByRole('alert')).toContainText('need an invitation link');
+
+  await page.goto('about:blank');
+  await page.goto((await server.admin('invite', email)).split('\n').at(-1)!);
+  await createAccount();
+  await page.getByRole('tab', { name: 'Me' }).click();
+  await press('Delete account');
+  await press('Delete everything');
+  await press('Create an account');
+  await createAccount();
   await expect(page.getByText('Create your first event')).toBeVisible();
 });

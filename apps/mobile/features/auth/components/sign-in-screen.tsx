@@ -1,5 +1,5 @@
 import { emailSignIn } from '@gallery/contract';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
@@ -108,6 +108,7 @@ export function SignInScreen(): ReactElement {
         />
         {!isNew && <Button variant="ghost" label="Forgot password?" onPress={() => setForgot(true)} />}
       </View>
+      <Button variant="ghost" label="Second shooter? Use your key" onPress={() => router.push('/shoot')} />
       {forgot && <ForgotPasswordSheet server={server} email={getValues('email')} onClose={() => setForgot(false)} />}
     </WelcomeFrame>
   );

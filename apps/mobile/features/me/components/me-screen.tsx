@@ -1,5 +1,6 @@
 import { standingOf, type User } from '@gallery/contract';
 import { router } from 'expo-router';
+import Camera from 'lucide-react-native/icons/camera';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
@@ -72,8 +73,9 @@ export function MeScreen(): ReactElement {
           onChange={(choice) => useThemeChoice.setState({ choice })}
         />
       </Section>
-      <Section title="Support">
-        <Card className="p-0">
+      <Section title="More">
+        <Card className="gap-0 p-0">
+          <ListRow label="Shoot for another photographer" icon={Camera} onPress={() => router.push('/shoot')} />
           <ListRow label="Help & Feedback" icon={LifeBuoy} onPress={() => router.push('/help')} />
         </Card>
       </Section>
