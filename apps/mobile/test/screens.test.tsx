@@ -24,6 +24,7 @@ const SIGNED_IN: Record<string, RegExp> = {
 const SIGNED_OUT: Record<string, RegExp> = {
   '/sign-in': /Server address/,
   '/g/[slug]': /Find Me/,
+  '/shoot': /You need no account/,
   '/reset-password': /Choose a new password/,
   '/+not-found': /nothing at this address/,
 };

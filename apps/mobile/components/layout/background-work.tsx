@@ -1,4 +1,5 @@
 import { useBatchNotices } from '@/features/batch/hooks/use-batch-notices';
+import { useSentPicksNotices } from '@/features/share/hooks/use-sent-picks';
 import { useResumeTethering } from '@/features/tether';
 import { useUploadQueue } from '@/features/uploads';
 import { useNotificationTaps } from '@/hooks/use-notification-taps';
@@ -11,5 +12,6 @@ export function BackgroundWork(): null {
   useUploadQueue();
   useResumeTethering();
   useBatchNotices();
+  useSentPicksNotices();
   return null;
 }

@@ -9,6 +9,7 @@ import { LoadingState } from '@/components/ui';
 import { ConfirmHost } from '@/components/ui/confirm';
 import { LayerHost } from '@/components/ui/layer';
 import { ToastHost } from '@/components/ui/toast';
+import { ShooterWork } from '@/features/shooter';
 import { useColors, useScheme, useThemeChoice } from '@/hooks/use-theme';
 import { applyTheme } from '@/services/appearance';
 import { watchConnection } from '@/services/connectivity';
@@ -30,6 +31,7 @@ function Routes(): ReactElement {
   return (
     <>
       {userId && <BackgroundWork key={userId} />}
+      <ShooterWork />
       <ScreenStack>
         <Stack.Protected guard={status === 'signed-in'}>
           <Stack.Screen name="(tabs)" />

@@ -12,6 +12,8 @@ interface Question {
   confirmLabel: string;
   cancelLabel?: string;
   destructive?: boolean;
+  /** A third way, which answers no after it has run. */
+  alternative?: { label: string; onPress(): void };
 }
 
 const useQuestion = create<{ open: (Question & { resolve: (yes: boolean) => void }) | null }>(() => ({ open: null }));
@@ -41,6 +43,7 @@ export function ConfirmHost(): ReactElement | null {
   const question = useQuestion((state) => state.open);
   if (!question) return null;
   const cancel = (): void => answer(false);
+  const { alternative } = question;
   return (
     <Layer label={question.title} onClose={cancel}>
       <View className="flex-1 items-center justify-center p-5">
@@ -50,6 +53,17 @@ export function ConfirmHost(): ReactElement | null {
           <Text tone="muted">{question.message}</Text>
           <View className="mt-3 flex-row flex-wrap gap-3">
             <Button className="grow" variant="secondary" label={question.cancelLabel ?? 'Cancel'} onPress={cancel} />
+            {alternative && (
+              <Button
+                className="grow"
+                variant="secondary"
+                label={alternative.label}
+                onPress={() => {
+                  alternative.onPress();
+                  cancel();
+                }}
+              />
+            )}
             <Button
               className="grow"
               variant={question.destructive ? 'danger' : 'primary'}

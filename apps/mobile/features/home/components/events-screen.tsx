@@ -6,6 +6,7 @@ import { FlatList, View } from 'react-native';
 import { Screen } from '@/components/layout';
 import { Button, EmptyState, Input, QueryState } from '@/components/ui';
 import { useEvents } from '@/features/events/hooks/use-events';
+import { SentPicks } from '@/features/share/components/sent-picks';
 import { StrandedShots } from '@/features/uploads/components/move-shots';
 import { useRefetchOnReturn } from '@/hooks/use-refetch-on-return';
 import { formatDay } from '@/utils/format';
@@ -60,6 +61,7 @@ export function EventsScreen(): ReactElement {
       }
     >
       <StrandedShots className="mx-5 mb-3" />
+      <SentPicks className="mx-5 mb-3" />
       <QueryState query={events}>
         {(list) => (
           <FlatList

@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import { memo, type ReactElement } from 'react';
 import { type GestureResponderEvent, Pressable, StyleSheet, View } from 'react-native';
 import { cn, Icon, Text } from '@/components/ui';
-import { currentUploads } from '@/features/uploads/services/queue';
+import { uploadsOfItem } from '@/features/uploads/services/queue';
 import { describeTile } from '../describe';
 import type { Tile } from '../feed/tiles';
 import { TileBadges } from './tile-badges';
@@ -88,7 +88,7 @@ function TileView({ tile, width, height, framed, gap, dimRejects, selected, onPr
         <Pressable
           role="button"
           aria-label={`Retry ${cameraFileName}`}
-          onPress={() => failed.forEach(({ id }) => currentUploads()?.queue.retry(id))}
+          onPress={() => failed.forEach(({ id }) => uploadsOfItem(id)?.queue.retry(id))}
           style={styles.retry}
         />
       )}

@@ -46,10 +46,9 @@ function createFeed(id: string): EventFeed {
     },
   });
   feed.onNotice((notice) => {
-    if (notice.type !== 'changed') return;
-    if (notice.topic === 'event') void queryClient.invalidateQueries({ queryKey: eventKeys.one(id) });
-    if (notice.topic === 'clients')
-      void queryClient.invalidateQueries({ queryKey: [...eventKeys.root(id), 'clients'] });
+    if (notice.type === 'changed' && notice.topic === 'event') {
+      void queryClient.invalidateQueries({ queryKey: eventKeys.one(id) });
+    }
   });
   feed.subscribe(() => {
     if (feed.getState().status !== 'gone') return;

@@ -9,7 +9,7 @@ import { Button, Chip, ChipRow, IconButton, Input } from '@/components/ui';
 import { useEvent } from '@/features/events/hooks/use-events';
 import type { Tile } from '@/features/photos/feed/tiles';
 import { resizeTiles, TILE_WIDTHS, useTileSize } from '@/features/photos/stores/tile-size';
-import { useIsWide } from '@/hooks/use-is-wide';
+import { useIsDesk, useIsWide } from '@/hooks/use-is-wide';
 import type { StreamFilter } from '../hooks/use-stream-filter';
 import { camerasOf, shootersOf } from '../sources';
 import { PersonChip } from './person-chip';
@@ -33,7 +33,7 @@ interface FindToolsProps {
 
 /** Narrows and orders whichever filter is chosen. */
 export function FindTools({ eventId, view, all }: FindToolsProps): ReactElement {
-  const isWide = useIsWide();
+  const [isWide, isDesk] = [useIsWide(), useIsDesk()];
   const hasPeople = useEvent(eventId).data?.faceMatching;
   const [cameras, shooters] = useMemo(() => [camerasOf(all), shootersOf(all)], [all]);
   const order = {
@@ -43,10 +43,10 @@ export function FindTools({ eventId, view, all }: FindToolsProps): ReactElement 
   };
   const name = (
     <Input
-      className={isWide ? 'w-52' : undefined}
+      className={isDesk ? 'w-52' : isWide ? 'w-28' : undefined}
       label="Search by file name"
       hideLabel
-      placeholder="Search by file name"
+      placeholder={isWide && !isDesk ? 'File name' : 'Search by file name'}
       autoCapitalize="none"
       autoCorrect={false}
       returnKeyType="search"

@@ -50,7 +50,7 @@ function OnCard({ eventId, onImport }: NoticesProps): ReactElement | null {
         <Text tone="muted">The camera took them while its link was down, and cannot send them now.</Text>
         {names.length > 0 && (
           <Text variant="label" selectable>
-            {names.join(', ')}
+            {names.join(', ') + (count > names.length ? ' and others' : '')}
           </Text>
         )}
         <View className="gap-2">
@@ -126,13 +126,13 @@ function Redoing({ eventId: id }: NoticesProps): ReactElement | null {
 
 /** What needs the photographer, the most pressing first. Each is absent while it has nothing to say. */
 export function StreamNotices(props: NoticesProps): ReactElement {
-  const { photos } = props.stream.feed;
+  const { photos, byId } = props.stream.feed;
   const toCheck = useMemo(() => photos.filter((photo) => IS.toCheck(photo) && !photo.deleted), [photos]);
   return (
     <>
       <TetherNotices eventId={props.eventId} />
       <OnCard {...props} />
-      <UploadNotices eventId={props.eventId} />
+      <UploadNotices eventId={props.eventId} photos={byId} />
       <FailedEdits {...props} />
       {toCheck.length > 0 && <ToCheck photos={toCheck} />}
       <Waiting {...props} />

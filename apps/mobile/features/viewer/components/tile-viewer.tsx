@@ -14,7 +14,7 @@ import { vars } from 'nativewind';
 import { type ReactElement, useEffect, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ActionMenu, IconButton, Layer, type MenuAction, Notice, Sheet, Text } from '@/components/ui';
+import { ActionMenu, Button, IconButton, Layer, type MenuAction, Sheet, Text } from '@/components/ui';
 import { prefetchVerdict } from '@/features/culling/hooks/use-verdict';
 import { useEventTimeZone } from '@/features/events/hooks/use-event-time-zone';
 import { useEvent } from '@/features/events/hooks/use-events';
@@ -155,12 +155,12 @@ export function TileViewer({ eventId, tiles: listed, firstId, onClose }: TileVie
             renderItem={(item, zoomed) => <ViewerPicture tile={item} zoomed={zoomed} />}
           />
           {photo?.editError && !photo.deleted ? (
-            <Notice
-              tone="danger"
-              className="mx-5 max-w-xl self-center"
-              message={`Not retouched: ${photo.editError}`}
-              action={{ label: 'Retry', onPress: edit }}
-            />
+            <View className="max-w-full flex-row items-center self-center pl-5 pr-1">
+              <Text role="alert" variant="label" tone="danger" className="shrink">
+                {`Not retouched. ${photo.editError}`}
+              </Text>
+              <Button variant="ghost" label="Retry" onPress={edit} />
+            </View>
           ) : null}
           <Text variant="caption" aria-live="polite" className="px-5 text-center">
             {describeStanding(tile)}
