@@ -65,7 +65,7 @@ const number = (count: number): string => count.toLocaleString('en');
 const list = (...parts: (string | false | null)[]): string => parts.filter(Boolean).join(' · ');
 
 function describeOutstanding(facts: Facts, queue: QueueFacts): Safety {
-  const { received, live, safe, failed, elsewhere, importing, onCard, known } = facts;
+  const { received, live, safe, failed, elsewhere, pairs, importing, onCard, known } = facts;
   const unsafe = received - safe;
   const isAhead = known && live > safe;
   // Without the server's counts, only this device's shots can be spoken for.
@@ -82,6 +82,7 @@ function describeOutstanding(facts: Facts, queue: QueueFacts): Safety {
       isAhead && received > live && `${number(received - live)} not live yet`,
       onCard > 0 && `${number(onCard)} still on the card`,
       importing > 0 && `${plural(importing, 'file')} to import`,
+      pairs > 0 && plural(pairs, 'RAW+JPEG pair'),
     ),
   });
   if (failed > 0) return say('failed', `${plural(failed, 'upload')} failed`);

@@ -1,4 +1,5 @@
 import type { PhotoPatch } from '@gallery/contract';
+import { isHeld } from '@gallery/contract/rules';
 import { useMemo } from 'react';
 import { toast } from '@/components/ui';
 import { removeUploads } from '@/features/uploads/services/removal';
@@ -88,7 +89,8 @@ function createActions(eventId: string, feed: EventFeed): PhotoActions {
 
   return {
     change,
-    async changeTiles(tiles, patch) {
+    async changeTiles(chosen, patch) {
+      const tiles = patch.released ? chosen.filter(({ photo }) => photo && isHeld(photo)) : chosen;
       const local = patch.deleted ? tiles.filter(({ photo }) => !photo) : [];
       if (local.length === 0)
         return change(
