@@ -2,10 +2,14 @@ import { FEW_KEPT_PHOTOS, type Subject } from '@gallery/contract';
 import { plural } from '@/utils/format';
 import { fold, search } from '@/utils/search';
 
+/** Passers-by are listed apart, so that they do not bury the guests. */
+const isListed = ({ hidden, inBackground }: Subject): boolean => !hidden && !inBackground;
+
 export const SUBJECT_FILTERS = {
-  all: { label: 'All', shows: ({ hidden }) => !hidden },
-  unnamed: { label: 'Unnamed', shows: ({ hidden, name }) => !hidden && name === null },
-  few: { label: 'Few photos', shows: ({ hidden, keptCount }) => !hidden && keptCount < FEW_KEPT_PHOTOS },
+  all: { label: 'All', shows: isListed },
+  unnamed: { label: 'Unnamed', shows: (subject) => isListed(subject) && subject.name === null },
+  few: { label: 'Few photos', shows: (subject) => isListed(subject) && subject.keptCount < FEW_KEPT_PHOTOS },
+  background: { label: 'In the background', shows: ({ hidden, inBackground }) => !hidden && inBackground },
   hidden: { label: 'Hidden', shows: ({ hidden }) => hidden },
 } satisfies Record<string, { label: string; shows: (subject: Subject) => boolean }>;
 export type SubjectFilter = keyof typeof SUBJECT_FILTERS;

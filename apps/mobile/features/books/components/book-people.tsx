@@ -1,45 +1,26 @@
 import { MAX_SUBJECTS_TOGETHER, type Subject } from '@gallery/contract';
-import type { LucideIcon } from 'lucide-react-native';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { Chip, ChipRow, cn, Icon, Text } from '@/components/ui';
+import { Chip, Icon, Text } from '@/components/ui';
 import { FaceImage } from '@/features/subjects/components/face-image';
 import { SubjectPicker } from '@/features/subjects/components/subject-picker';
-import { plural } from '@/utils/format';
 
-const MAX_MISSING_SHOWN = 16;
-
-interface PersonChipProps {
-  subject: Subject;
-  label: string;
-  icon?: LucideIcon;
-  selected?: boolean;
-  onPress(): void;
-}
-
-function PersonChip({ subject, label, icon, selected, onPress }: PersonChipProps): ReactElement {
-  const tone = selected ? 'on-primary' : 'ink';
+function PersonChip({ subject, onRemove }: { subject: Subject; onRemove(): void }): ReactElement {
   return (
     <Pressable
       role="button"
-      aria-label={label}
-      aria-pressed={selected}
-      onPress={onPress}
+      aria-label={`Leave out ${subject.label}`}
+      onPress={onRemove}
       className="min-h-11 justify-center active:opacity-60"
     >
-      <View
-        className={cn(
-          'min-h-9 flex-row items-center gap-2 rounded-full pl-0.5 pr-3',
-          selected ? 'bg-primary' : 'bg-control',
-        )}
-      >
+      <View className="min-h-9 flex-row items-center gap-2 rounded-full bg-control pl-0.5 pr-3">
         <FaceImage url={subject.coverUrl} size={32} />
-        <Text variant="label" tone={tone} numberOfLines={1} className="max-w-40">
+        <Text variant="label" numberOfLines={1} className="max-w-40">
           {subject.label}
         </Text>
-        {icon && <Icon as={icon} color={tone} size={14} />}
+        <Icon as={X} size={14} />
       </View>
     </Pressable>
   );
@@ -48,72 +29,42 @@ function PersonChip({ subject, label, icon, selected, onPress }: PersonChipProps
 interface BookPeopleProps {
   eventId: string;
   people: Subject[];
-  photoIds: string[];
+  /** Those that show them all; null for the whole event. */
+  photoIds: string[] | null;
   onChange(subjectIds: string[]): void;
 }
 
-/** Whose book this is. Each person added narrows it to the photos that show them all. */
+/** Chips for whose book this is. Each person added narrows it to the photos that show them all. */
 export function BookPeople({ eventId, people, photoIds, onChange }: BookPeopleProps): ReactElement {
   const [isAdding, setAdding] = useState(false);
   const ids = people.map(({ id }) => id);
   const inBook = new Set(isAdding ? photoIds : []);
   return (
     <>
-      <ChipRow>
-        {people.map((subject) => (
-          <PersonChip
-            key={subject.id}
-            subject={subject}
-            label={`Leave out ${subject.label}`}
-            icon={X}
-            onPress={() => onChange(ids.filter((id) => id !== subject.id))}
-          />
-        ))}
-        <Chip
-          label={ids.length > 0 ? 'Together with…' : 'Only photos of…'}
-          icon={UserRoundPlus}
-          disabled={ids.length >= MAX_SUBJECTS_TOGETHER}
-          onPress={() => setAdding(true)}
+      {people.map((subject) => (
+        <PersonChip
+          key={subject.id}
+          subject={subject}
+          onRemove={() => onChange(ids.filter((id) => id !== subject.id))}
         />
-      </ChipRow>
+      ))}
+      <Chip
+        label={ids.length > 0 ? 'Together with…' : 'Only photos of…'}
+        icon={UserRoundPlus}
+        disabled={ids.length >= MAX_SUBJECTS_TOGETHER}
+        onPress={() => setAdding(true)}
+      />
       {isAdding && (
         <SubjectPicker
           eventId={eventId}
           title={ids.length > 0 ? 'Photographed together' : 'Whose photos?'}
-          offers={(subject) => !ids.includes(subject.id) && subject.photoIds.some((id) => inBook.has(id))}
+          offers={(subject) =>
+            !ids.includes(subject.id) && (!photoIds || subject.photoIds.some((id) => inBook.has(id)))
+          }
           onPick={({ id }) => onChange([...ids, id])}
           onClose={() => setAdding(false)}
         />
       )}
     </>
-  );
-}
-
-interface MissingPeopleProps {
-  missing: Subject[];
-  chosenId?: string;
-  onChoose(subject: Subject): void;
-}
-
-export function MissingPeople({ missing, chosenId, onChoose }: MissingPeopleProps): ReactElement | null {
-  if (missing.length === 0) return null;
-  return (
-    <View>
-      <Text variant="caption">
-        {plural(missing.length, 'person is', 'people are')} in none of the picks
-        {missing.length > MAX_MISSING_SHOWN && `. The ${MAX_MISSING_SHOWN} most photographed:`}
-      </Text>
-      <ChipRow>
-        {missing.slice(0, MAX_MISSING_SHOWN).map((subject) => (
-          <PersonChip
-            key={subject.id}
-            subject={subject}
-            label={`Photos of ${subject.label}`}
-            selected={subject.id === chosenId}
-            onPress={() => onChoose(subject)}
-          />
-        ))}
-      </ChipRow>
-    </View>
   );
 }

@@ -1,63 +1,69 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { ApiError, type BookDetails } from '@gallery/contract';
+import { useLocalSearchParams } from 'expo-router';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Download from 'lucide-react-native/icons/download';
 import type { ReactElement } from 'react';
 import { HeaderButton, Screen } from '@/components/layout';
-import { confirm, QueryState } from '@/components/ui';
-import { useEvent, useEventId } from '@/features/events/hooks/use-events';
+import { EmptyState, QueryState } from '@/components/ui';
+import { useEventId } from '@/features/events/hooks/use-events';
+import { useExport } from '@/features/exports/hooks/use-export';
 import { useLiveSubjects } from '@/features/subjects/hooks/use-live-subjects';
-import { useSubjectsById } from '@/features/subjects/hooks/use-subjects';
-import { joinLabels } from '@/features/subjects/subject-list';
-import { useBook } from '../hooks/use-book';
-import { BookPeople } from './book-people';
+import { backToBooks } from '@/features/subjects/navigation';
+import { useIsWide } from '@/hooks/use-is-wide';
+import { plural } from '@/utils/format';
+import { useBook, useBookEditor } from '../hooks/use-book';
+import { BookMenu } from './book-menu';
 import { Workbench } from './workbench';
 
-export function BookScreen(): ReactElement {
-  const eventId = useEventId();
-  const { subjects = '' } = useLocalSearchParams<{ subjects?: string }>();
-  const subjectIds = subjects.split(',').filter(Boolean);
-  useLiveSubjects(eventId);
-  const event = useEvent(eventId).data;
-  const byId = useSubjectsById(eventId);
-  const people = subjectIds.flatMap((id) => byId.get(id) ?? []);
-  const book = useBook(eventId, subjectIds);
-
-  async function startOver(): Promise<void> {
-    const message = 'The picks are forgotten, with what you added and took out by hand.';
-    if (await confirm({ title: 'Start over?', message, confirmLabel: 'Start over', destructive: true })) {
-      book.adjust({ reset: true });
-    }
-  }
-
+function OpenBook({ eventId, book }: { eventId: string; book: BookDetails }): ReactElement {
+  const editor = useBookEditor(eventId, book);
+  const { exportBook, exportSheet } = useExport(eventId);
+  const isWide = useIsWide();
+  const count = editor.pickIds.length;
+  const fromClient = book.lockedIds.length > 0 ? `, ${book.lockedIds.length} chosen by the client` : '';
   return (
     <Screen
       wide
       scroll={false}
-      title="Book"
-      subtitle={people.length > 0 ? joinLabels(people) : event?.name}
-      actions={<HeaderButton label="Start over" icon={RotateCcw} onPress={startOver} />}
-      controls={
-        byId.size > 0 && (
-          <BookPeople
-            eventId={eventId}
-            people={people}
-            photoIds={book.query.data?.photoIds ?? []}
-            onChange={(ids) => router.setParams({ subjects: ids.join(',') })}
+      title={book.name}
+      subtitle={`Book of ${plural(count, 'photo')}${fromClient}`}
+      actions={
+        <>
+          <HeaderButton
+            label={`Export ${plural(count, 'pick')}`}
+            icon={Download}
+            variant={isWide ? 'primary' : 'ghost'}
+            disabled={count === 0}
+            onPress={() => exportBook(book.id)}
           />
-        )
+          <BookMenu eventId={eventId} book={book} editor={editor} />
+        </>
       }
     >
-      <QueryState query={book.query}>
-        {(data) => (
-          <Workbench
-            key={subjects}
-            eventId={eventId}
-            book={book}
-            data={data}
-            isWholeEvent={subjectIds.length === 0}
-            title={joinLabels(people) || 'Book'}
-          />
-        )}
-      </QueryState>
+      <Workbench eventId={eventId} book={book} editor={editor} />
+      {exportSheet}
+    </Screen>
+  );
+}
+
+export function BookScreen(): ReactElement {
+  const eventId = useEventId();
+  const { bookId } = useLocalSearchParams<{ bookId: string }>();
+  useLiveSubjects(eventId);
+  const book = useBook(eventId, bookId);
+  const isGone = book.error instanceof ApiError && book.error.status === 404;
+  if (book.data && !isGone) return <OpenBook key={bookId} eventId={eventId} book={book.data} />;
+  return (
+    <Screen wide title="Book">
+      {isGone ? (
+        <EmptyState
+          icon={BookOpen}
+          title="This book is gone"
+          action={{ label: 'All books', onPress: () => backToBooks(eventId) }}
+        />
+      ) : (
+        <QueryState query={book}>{() => null}</QueryState>
+      )}
     </Screen>
   );
 }

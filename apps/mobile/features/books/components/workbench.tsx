@@ -1,173 +1,148 @@
-import type { BookPhotos, Photo, Subject } from '@gallery/contract';
+import type { BookDetails, Subject } from '@gallery/contract';
 import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import Download from 'lucide-react-native/icons/download';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button, Card, Chip, ChipRow, EmptyState, LoadingState, toast } from '@/components/ui';
-import { CardGrid } from '@/features/subjects/components/card-grid';
+import { Card, Checkbox, Chip, ChipRow, EmptyState, LoadingState, QueryState } from '@/components/ui';
 import { useEventClock } from '@/features/subjects/hooks/use-event-clock';
 import { usePhotosOf } from '@/features/subjects/hooks/use-photos-of';
 import { useSubjectsById } from '@/features/subjects/hooks/use-subjects';
-import { sortSubjects } from '@/features/subjects/subject-list';
-import { PhotoViewer } from '@/features/viewer';
-import { useIsWide } from '@/hooks/use-is-wide';
+import { openSubject } from '@/features/subjects/navigation';
 import { plural } from '@/utils/format';
-import type { Book } from '../hooks/use-book';
-import { useExport } from '@/features/exports/hooks/use-export';
-import { BookCard } from './book-card';
-import { MissingPeople } from './book-people';
+import { coverageOf } from '../coverage';
+import type { BookEditor } from '../hooks/use-book';
+import { useBestPhotos } from '../hooks/use-books';
+import { usePickActions } from '../hooks/use-pick-actions';
+import { useShelves } from '../hooks/use-shelves';
+import { BookGrid } from './book-grid';
+import { BookPeople } from './book-people';
+import { CoverageList } from './coverage-list';
 import { DayStrip } from './day-strip';
 import { PickCount } from './pick-count';
+import { SetAside } from './set-aside';
 
-const CARD_WIDTHS = { phone: 150, wide: 220 };
-const MIN_BOTTOM = 12;
+/** From this width the controls stand beside the photos, which then have the whole height. */
+const PANEL_FROM = 860;
 
-/** Which photos the grid shows. A subject stands for that person's kept photos. */
-type Shelf = 'picks' | 'kept' | 'alone' | Subject;
-
-function among(photos: Photo[], ids: Iterable<string>): Photo[] {
-  const wanted = new Set(ids);
-  return photos.filter(({ id }) => wanted.has(id));
-}
+/** What the grid shows. A subject stands for that person's best photos. */
+type Shelf = 'picks' | 'kept' | 'alone' | 'people' | Subject;
 
 interface WorkbenchProps {
   eventId: string;
-  book: Book;
-  data: BookPhotos;
-  isWholeEvent: boolean;
-  title: string;
+  book: BookDetails;
+  editor: BookEditor;
 }
 
-/** Where a book's photos are picked, swapped and exported. */
-export function Workbench({ eventId, book, data, isWholeEvent, title }: WorkbenchProps): ReactElement {
-  const { pickedIds, adjust, isSuggesting } = book;
-  const { photos, isLoading } = usePhotosOf(eventId, data.photoIds);
+/** Where a book's photos are picked, swapped and arranged. */
+export function Workbench({ eventId, book, editor }: WorkbenchProps): ReactElement {
+  const { pickIds, isSuggesting } = editor;
+  const shelves = useShelves(eventId, book, pickIds);
   const subjects = useSubjectsById(eventId);
   const clock = useEventClock(eventId);
-  const isWide = useIsWide();
-  const { bottom } = useSafeAreaInsets();
-  const { exportPhotos, exportSheet } = useExport(eventId);
-  const [shelf, setShelf] = useState<Shelf>(pickedIds.size > 0 ? 'picks' : 'kept');
-  const [viewing, setViewing] = useState<string | null>(null);
+  const [width, setWidth] = useState(0);
+  const [includeHidden, setIncludeHidden] = useState(false);
+  const actions = usePickActions(eventId, book, editor, includeHidden);
+  const [chosen, setShelf] = useState<Shelf>(pickIds.length > 0 ? 'picks' : 'kept');
 
-  const kept = useMemo(() => photos.filter(({ cullState }) => cullState === 'kept'), [photos]);
-  const picks = useMemo(() => among(kept, pickedIds), [kept, pickedIds]);
-  const alone = useMemo(() => among(kept, data.aloneIds), [kept, data.aloneIds]);
-  const shelves = { picks, kept, alone };
-  const shown = typeof shelf === 'string' ? shelves[shelf] : among(kept, shelf.photoIds);
-  const pickCount = shelves.picks.length;
-  const isMissing = ({ hidden, keptCount, photoIds }: Subject): boolean =>
-    !hidden && keptCount > 0 && !photoIds.some((id) => pickedIds.has(id));
-  const missing = isWholeEvent && pickCount > 0 ? sortSubjects([...subjects.values()].filter(isMissing), 'most') : [];
-
-  function toggle({ id, cameraFileName }: Photo): void {
-    if (!pickedIds.has(id)) return adjust({ add: [id] });
-    adjust({ remove: [id] });
-    // Among the picks its card vanishes, and cannot be ticked again.
-    if (shelf === 'picks')
-      toast.info(`${cameraFileName} taken out`, { label: 'Undo', onPress: () => adjust({ add: [id] }) });
-  }
+  const hasPanel = width >= PANEL_FROM;
+  const hasPeople = book.subjectIds.length > 0;
+  const shelf = (chosen === 'people' && hasPanel) || (chosen === 'alone' && !hasPeople) ? 'picks' : chosen;
+  const person = typeof shelf === 'string' ? undefined : shelf;
+  const best = useBestPhotos(eventId, person?.id);
+  const bestPhotos = usePhotosOf(eventId, best.data).photos;
+  const coverage = useMemo(() => coverageOf(subjects.values(), pickIds), [subjects, pickIds]);
+  const pickedIds = useMemo(() => new Set(pickIds), [pickIds]);
+  const withheldCount = useMemo(() => {
+    const withheld = new Set(book.withheldIds);
+    return shelves.kept.filter(({ id }) => withheld.has(id) && !pickedIds.has(id)).length;
+  }, [book.withheldIds, shelves.kept, pickedIds]);
 
   function suggest(count: number): void {
-    adjust({ count });
+    void actions.suggest(count);
     setShelf('picks');
   }
 
-  if (kept.length === 0) {
-    if (isLoading) return <LoadingState />;
-    return photos.length === 0 ? (
-      <EmptyState icon={BookOpen} title={isWholeEvent ? 'No photos yet' : 'No photo shows all of these people'} />
-    ) : (
-      <EmptyState
-        icon={BookOpen}
-        title={`${plural(photos.length, 'photo')}, and none kept`}
-        message="A book is made of kept photos. Run culling, or keep some by hand."
-        action={{ label: 'Open Culling', onPress: () => router.push(`/event/${eventId}/culling`) }}
-      />
+  function renderEmpty(): ReactElement {
+    const nothing = (title: string, message?: string, action?: { label: string; onPress(): void }): ReactElement => (
+      <EmptyState icon={BookOpen} {...{ title, message, action }} />
     );
+    if (shelves.isLoading) return <LoadingState />;
+    if (person) {
+      const action = { label: 'See their photos', onPress: () => openSubject(eventId, person.id) };
+      const none = nothing(`No photo of ${person.label} is kept`, 'Keep one of theirs to put it in the book.', action);
+      return <QueryState query={best}>{() => none}</QueryState>;
+    }
+    if (shelves.total === 0) return nothing(book.choiceIds ? 'No photo shows all of these people' : 'No photos yet');
+    if (shelves.kept.length === 0) {
+      const action = { label: 'Open Culling', onPress: () => router.push(`/event/${eventId}/culling`) };
+      return nothing(`${plural(shelves.total, 'photo')}, and none kept`, 'A book is made of kept photos.', action);
+    }
+    if (shelf === 'alone') return nothing('Every photo has someone else in it');
+    if (isSuggesting) return <LoadingState label="Picking the best photos" />;
+    return nothing('Nothing picked yet', 'Choose Pick best, or tick photos under All kept.');
   }
 
-  const chip = (name: keyof typeof shelves, label: string): ReactElement => (
-    <Chip label={label} count={shelves[name].length} selected={shelf === name} onPress={() => setShelf(name)} />
+  const chip = (name: Shelf, label: string, count: number): ReactElement => (
+    <Chip label={label} count={count} selected={shelf === name} onPress={() => setShelf(name)} />
   );
-  const header = (
-    <View className="gap-2 pb-1">
-      <Card className="md:flex-row md:items-end md:gap-8">
-        <View className="md:w-80">
-          <PickCount picked={pickCount} available={kept.length} busy={isSuggesting} onCount={suggest} />
-        </View>
-        <View className="md:flex-1">
-          <DayStrip photos={kept} pickedIds={pickedIds} span={clock.span(kept)} />
-        </View>
-      </Card>
-      <MissingPeople
-        missing={missing}
-        chosenId={typeof shelf === 'string' ? undefined : shelf.id}
-        onChoose={setShelf}
-      />
-      <ChipRow>
-        {chip('picks', 'Picks')}
-        {chip('kept', 'All kept')}
-        {!isWholeEvent && chip('alone', 'Nobody else')}
-        {typeof shelf !== 'string' && (
-          <Chip label={shelf.label} count={shown.length} selected onPress={() => setShelf('picks')} />
-        )}
-      </ChipRow>
-    </View>
-  );
-  const empty =
-    shelf === 'picks' ? (
-      isSuggesting ? (
-        <LoadingState label="Picking the best photos" />
-      ) : (
-        <EmptyState
-          icon={BookOpen}
-          title="Nothing picked yet"
-          message="Choose Pick best, or tick photos under All kept."
+  const controls = (
+    <Card className="gap-2">
+      <PickCount picked={pickIds.length} available={shelves.kept.length} busy={isSuggesting} onCount={suggest} />
+      {withheldCount > 0 && (
+        <Checkbox
+          label={`Also pick from ${withheldCount} left out as hidden, or showing a hidden or erased person`}
+          value={includeHidden}
+          onChange={setIncludeHidden}
         />
-      )
-    ) : (
-      <EmptyState icon={BookOpen} title="Every photo has someone else in it" />
-    );
+      )}
+      <DayStrip photos={shelves.kept} pickedIds={pickedIds} span={clock.span(shelves.kept)} />
+    </Card>
+  );
+  const people = coverage.length > 0 && <CoverageList coverage={coverage} chosenId={person?.id} onChoose={setShelf} />;
 
-  const exported = pickCount > 0 ? shelves.picks : shown;
   return (
-    <>
-      <CardGrid
-        items={shown}
-        minCardWidth={isWide ? CARD_WIDTHS.wide : CARD_WIDTHS.phone}
-        header={header}
-        empty={empty}
-        renderCard={(photo) => (
-          <BookCard
-            photo={photo}
-            caption={clock.time(photo)}
-            picked={pickedIds.has(photo.id)}
-            onOpen={() => setViewing(photo.id)}
-            onToggle={() => toggle(photo)}
-            onSwap={shelf === 'picks' ? () => book.swap(photo.id) : undefined}
+    <View className="flex-1 flex-row" onLayout={({ nativeEvent: { layout } }) => setWidth(layout.width)}>
+      <View className="flex-1">
+        <View className="px-5 pb-1">
+          <ChipRow>
+            {chip('picks', 'Picks', pickIds.length)}
+            {chip('kept', 'All kept', shelves.kept.length)}
+            {hasPeople && chip('alone', 'Nobody else', shelves.alone.length)}
+            {!hasPanel && people && chip('people', 'People', coverage.length)}
+            {person && chip(person, `Best of ${person.label}`, bestPhotos.length)}
+            {subjects.size > 0 && (
+              <BookPeople
+                eventId={eventId}
+                people={book.subjectIds.flatMap((id) => subjects.get(id) ?? [])}
+                photoIds={book.choiceIds}
+                onChange={(subjectIds) => editor.change({ subjectIds })}
+              />
+            )}
+          </ChipRow>
+        </View>
+        {shelf === 'people' ? (
+          <View className="flex-1 px-3 pt-2">{people}</View>
+        ) : (
+          <BookGrid
+            {...{ eventId, book, pickIds, actions }}
+            shelfName={typeof shelf === 'string' ? shelf : shelf.id}
+            photos={typeof shelf === 'string' ? shelves[shelf] : bestPhotos}
+            header={
+              <View className="gap-2 pb-1">
+                <SetAside eventId={eventId} book={book} editor={editor} />
+                {!hasPanel && !person && controls}
+              </View>
+            }
+            empty={renderEmpty()}
           />
         )}
-      />
-      <View className="px-5 pt-3" style={{ paddingBottom: Math.max(bottom, MIN_BOTTOM) }}>
-        <Button
-          className="w-full max-w-xl self-center"
-          label={`Export ${plural(exported.length, pickCount > 0 ? 'pick' : 'photo')}`}
-          icon={Download}
-          variant={pickCount > 0 ? 'primary' : 'secondary'}
-          disabled={exported.length === 0}
-          onPress={() =>
-            exportPhotos(
-              exported.map(({ id }) => id),
-              title,
-            )
-          }
-        />
       </View>
-      <PhotoViewer eventId={eventId} photos={shown} photoId={viewing} onClose={() => setViewing(null)} />
-      {exportSheet}
-    </>
+      {hasPanel && (
+        <View className="w-72 gap-4 pr-5">
+          {controls}
+          {people}
+        </View>
+      )}
+    </View>
   );
 }

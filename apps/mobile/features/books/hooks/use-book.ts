@@ -1,66 +1,60 @@
-import type { BookPhotos, BookPicks, PicksChange } from '@gallery/contract';
+import type { BookChange, BookDetails, ChangedBook } from '@gallery/contract';
 import { useMutation, useMutationState, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { toast } from '@/components/ui';
 import { subjectsKey } from '@/features/subjects/hooks/use-subjects';
 import { api } from '@/services/api';
 import { queryClient } from '@/services/query-client';
+import { booksKey } from './use-books';
 
-export interface Book {
-  query: UseQueryResult<BookPhotos>;
-  /** With changes that are still on their way to the server. */
-  pickedIds: ReadonlySet<string>;
+export interface BookEditor {
+  /** In the book's order, with changes that are still on their way to the server. */
+  pickIds: string[];
   isSuggesting: boolean;
-  adjust(change: PicksChange): void;
-  swap(photoId: string): void;
+  /** Null when it failed; the user has then been told why. */
+  change(change: BookChange): Promise<ChangedBook | null>;
 }
 
-export function useBook(id: string, subjectIds: string[]): Book {
-  const subjects = [...subjectIds].sort().join(',');
-  const key = subjectsKey(id, 'book', subjects);
-  const query = useQuery({
-    queryKey: key,
-    queryFn: () => api('GET /events/:id/book', { params: { id }, query: { subjects } }),
-  });
+const bookKey = (eventId: string, bookId: string): string[] => subjectsKey(eventId, 'book', bookId);
 
-  const { mutate } = useMutation<BookPicks, Error, PicksChange>({
+export function useBook(id: string, bookId: string): UseQueryResult<BookDetails> {
+  return useQuery({
+    queryKey: bookKey(id, bookId),
+    queryFn: () => api('GET /events/:id/books/:bookId', { params: { id, bookId } }),
+  });
+}
+
+export function useBookEditor(id: string, { id: bookId, photoIds }: BookDetails): BookEditor {
+  const key = bookKey(id, bookId);
+  const { mutateAsync } = useMutation<ChangedBook, Error, BookChange>({
     mutationKey: key,
     // Quick taps reach the server one at a time, in order.
-    scope: { id: key.join() },
-    mutationFn: (change) => api('PATCH /events/:id/book/picks', { params: { id }, body: { ...change, subjectIds } }),
+    scope: { id: bookId },
+    mutationFn: (body) => api('PATCH /events/:id/books/:bookId', { params: { id, bookId }, body }),
     onError: (error) => toast.error(error),
-    async onSuccess(picks, { count = 0 }) {
+    async onSuccess(book) {
       // A refresh that began earlier would bring the old picks back.
       await queryClient.cancelQueries({ queryKey: key });
-      queryClient.setQueryData<BookPhotos>(key, (book) => book && { ...book, picks });
-      if (picks.photoIds.length < count) toast.info('No more to suggest: the rest repeat a pick or were taken out.');
+      queryClient.setQueryData<BookDetails>(key, book);
+      void queryClient.invalidateQueries({ queryKey: booksKey(id), refetchType: 'none' });
     },
   });
 
   const pending = useMutationState({
     filters: { mutationKey: key, status: 'pending' },
-    select: ({ state }) => state.variables as PicksChange,
+    select: ({ state }) => state.variables as BookChange,
   });
-  const saved = query.data?.picks.photoIds;
-  const pickedIds = useMemo(() => {
-    const ids = new Set(saved);
-    for (const { add = [], remove = [] } of pending) {
-      for (const photoId of remove) ids.delete(photoId);
-      for (const photoId of add) ids.add(photoId);
+  const pickIds = useMemo(() => {
+    let ids = photoIds;
+    for (const { add = [], remove = [], order } of pending) {
+      ids = [...new Set([...(order ?? ids), ...add])].filter((photoId) => !remove.includes(photoId));
     }
     return ids;
-  }, [saved, pending]);
+  }, [photoIds, pending]);
 
-  // Until an earlier swap is answered, the book is one photo short of its size.
-  const askedCount = pending
-    .map(({ count }) => count)
-    .filter((count) => count !== undefined)
-    .at(-1);
   return {
-    query,
-    pickedIds,
-    isSuggesting: askedCount !== undefined,
-    adjust: mutate,
-    swap: (photoId) => mutate({ remove: [photoId], count: askedCount ?? pickedIds.size }),
+    pickIds,
+    isSuggesting: pending.some(({ count }) => count !== undefined),
+    change: (change) => mutateAsync(change).catch(() => null),
   };
 }

@@ -7,6 +7,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import {
   Button,
+  Checkbox,
   Field,
   FormError,
   Icon,
@@ -27,7 +28,7 @@ const FORMATS = [
   { value: 'originals', label: 'Originals' },
 ] as const;
 const FORMAT_HINTS: Record<ExportFormat, string> = {
-  print: 'Full-size sRGB JPEGs with your edits and no watermark, numbered in time order.',
+  print: 'Full-size sRGB JPEGs with your edits and no watermark, numbered in order.',
   originals: 'The files as they were uploaded, RAW included. They keep any location and serial number.',
 };
 const MAX_LISTED = 3;
@@ -100,7 +101,8 @@ interface ExportSheetProps {
 
 function ExportForm({ eventId, scope, onClose }: ExportSheetProps): ReactElement {
   const [format, setFormat] = useState<ExportFormat>('print');
-  const planned = useExportPlan(eventId, scope, format);
+  const [includeHidden, setIncludeHidden] = useState(scope.includeHidden ?? false);
+  const planned = useExportPlan(eventId, { ...scope, includeHidden }, format);
   const download = useMutation({ mutationFn: ({ url, fileName }: ExportPlan) => saveUrl(url, fileName) });
   const started = download.isPending || download.isSuccess;
   return (
@@ -112,6 +114,14 @@ function ExportForm({ eventId, scope, onClose }: ExportSheetProps): ReactElement
         {(plan) => (
           <>
             <Summary plan={plan} />
+            {plan.hiddenCount > 0 && (
+              <Checkbox
+                label={`Include ${plural(plan.hiddenCount, 'photo that is', 'photos that are')} hidden from guests`}
+                value={includeHidden}
+                onChange={setIncludeHidden}
+                disabled={started}
+              />
+            )}
             {plan.tooSmallCount > 0 && (
               <Notice
                 tone="warning"

@@ -7,6 +7,7 @@ export interface Exporter {
   exportPhotos(photoIds: string[], title?: string): void;
   /** A folder for each; without ids, for every subject that is not hidden. */
   exportSubjects(subjectIds?: string[]): void;
+  exportBook(bookId: string): void;
   /** Render it anywhere on the screen. */
   exportSheet: ReactNode;
 }
@@ -14,8 +15,11 @@ export interface Exporter {
 export function useExport(eventId: string): Exporter {
   const [scope, setScope] = useState<ExportScope | null>(null);
   return {
-    exportPhotos: (photoIds, title) => setScope({ of: 'photos', photoIds, title }),
+    // One photo by itself has been asked for, hidden or not.
+    exportPhotos: (photoIds, title) =>
+      setScope({ of: 'photos', photoIds, title, includeHidden: photoIds.length === 1 }),
     exportSubjects: (subjectIds) => setScope({ of: 'subjects', subjectIds }),
+    exportBook: (bookId) => setScope({ of: 'book', bookId }),
     exportSheet: scope && <ExportSheet eventId={eventId} scope={scope} onClose={() => setScope(null)} />,
   };
 }

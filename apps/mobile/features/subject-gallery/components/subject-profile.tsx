@@ -9,7 +9,7 @@ import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Button, Icon, Notice, Text } from '@/components/ui';
 import { SubjectLinkSheet } from '@/features/subjects/components/subject-link-sheet';
 import { useSubjectActions } from '@/features/subjects/hooks/use-subject-actions';
-import { openBook } from '@/features/subjects/navigation';
+import { openBookOf } from '@/features/subjects/navigation';
 import { describeCounts } from '@/features/subjects/subject-list';
 import { FaceImage } from '@/features/subjects/components/face-image';
 import { SamePerson } from '@/features/subjects/components/same-person';
@@ -26,7 +26,7 @@ interface SubjectProfileProps {
 }
 
 export function SubjectProfile({ subject, span, onRename, onExport }: SubjectProfileProps): ReactElement {
-  const { id, eventId, name, hidden, keptCount } = subject;
+  const { id, eventId, name, hidden, hiddenWith, keptCount } = subject;
   const { setHidden } = useSubjectActions(eventId);
   const hasRoom = useWindowDimensions().width >= ICONS_FROM;
   const [isSharing, setSharing] = useState(false);
@@ -54,7 +54,7 @@ export function SubjectProfile({ subject, span, onRename, onExport }: SubjectPro
             className="grow px-2.5 md:px-4"
             label="Best photos"
             icon={hasRoom ? BookOpen : undefined}
-            onPress={() => openBook(eventId, [id])}
+            onPress={() => openBookOf(eventId, [id])}
           />
           <Button
             className="grow px-2.5 md:px-4"
@@ -77,7 +77,11 @@ export function SubjectProfile({ subject, span, onRename, onExport }: SubjectPro
       {hidden && (
         <Notice
           icon={EyeOff}
-          message="Hidden: Find Me does not match this person, and they have no link."
+          message={
+            hiddenWith
+              ? 'Hidden, because this is probably somebody whom you have hidden.'
+              : 'Hidden: Find Me does not match this person, and they have no link.'
+          }
           action={{ label: 'Show', onPress: () => setHidden([subject], false) }}
         />
       )}

@@ -4,6 +4,7 @@ import { useEffect, useRef, useState, type ReactElement, type ReactNode } from '
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { cn, Icon } from '@/components/ui';
+import { useStableCallback } from '@/hooks/use-stable-callback';
 
 const MARGIN = 20;
 const GAP = 10;
@@ -15,15 +16,22 @@ interface CardGridProps<Item> {
   renderCard(item: Item): ReactElement;
   /** Names what is listed. When it changes, the grid goes back to its top. */
   listName?: string;
+  /** Scrolled to, when it changes. */
+  revealId?: string | null;
   header?: ReactNode;
   empty?: ReactElement;
 }
 
 /** A virtualised grid with as many columns as fit. It fills its parent. */
 export function CardGrid<Item extends { id: string }>(props: CardGridProps<Item>): ReactElement {
-  const { items, minCardWidth, renderCard, listName, header, empty } = props;
+  const { items, minCardWidth, renderCard, listName, revealId, header, empty } = props;
   const list = useRef<FlashListRef<Item>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [listName]);
+  const reveal = useStableCallback(() => {
+    const item = items.find(({ id }) => id === revealId);
+    if (item) list.current?.scrollToItem({ item, viewPosition: 0.5, animated: true });
+  });
+  useEffect(() => reveal(), [revealId, reveal]);
   const [width, setWidth] = useState(0);
   const { bottom } = useSafeAreaInsets();
   const columns = Math.max(MIN_COLUMNS, Math.floor((width - 2 * MARGIN + GAP) / (minCardWidth + GAP)));

@@ -7,6 +7,7 @@ import { FaceImage } from './face-image';
 interface FaceCardProps {
   label: string;
   url: string | null;
+  pictureClassName?: string;
   /** Undefined outside select mode. */
   checked?: boolean;
   onPress(): void;
@@ -17,7 +18,15 @@ interface FaceCardProps {
   children?: ReactNode;
 }
 
-export function FaceCard({ label, url, checked, badge, children, ...press }: FaceCardProps): ReactElement {
+export function FaceCard({
+  label,
+  url,
+  pictureClassName,
+  checked,
+  badge,
+  children,
+  ...press
+}: FaceCardProps): ReactElement {
   const selecting = checked !== undefined;
   return (
     <Pressable
@@ -28,7 +37,7 @@ export function FaceCard({ label, url, checked, badge, children, ...press }: Fac
       {...press}
     >
       <View>
-        <FaceImage url={url} />
+        <FaceImage url={url} className={pictureClassName} />
         {badge ? <View className="absolute bottom-2 left-2">{badge}</View> : null}
       </View>
       {children}

@@ -19,8 +19,10 @@ interface RenameSheetProps {
   onSkip?(): void;
 }
 
-export function RenameSheet({ subject, onClose, onSaved = onClose, onSkip }: RenameSheetProps): ReactElement {
-  const rename = useRenameSubject(subject.eventId, subject.id);
+export function RenameSheet({ subject: opened, onClose, onSaved = onClose, onSkip }: RenameSheetProps): ReactElement {
+  // After a merge on another device, the screen behind goes on to the merged subject. The name is not meant for them.
+  const [subject] = useState(opened);
+  const rename = useRenameSubject(subject);
   const { merge, busy } = useSubjectActions(subject.eventId);
   const { control, handleSubmit, formState } = useZodForm(schema, { name: subject.name ?? '' });
   const typed = useWatch({ control, name: 'name' });
@@ -49,7 +51,7 @@ export function RenameSheet({ subject, onClose, onSaved = onClose, onSkip }: Ren
         control={control}
         name="name"
         label="Name"
-        hint="Only you see names. Guests never do."
+        hint="Guests never see names. A client with a client link does."
         placeholder={`Subject ${subject.number}`}
         autoCapitalize="words"
         autoCorrect={false}

@@ -1,4 +1,4 @@
-import { type Subject, SUGGESTION_SIMILARITY } from '@gallery/contract';
+import type { Subject } from '@gallery/contract';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import GitMerge from 'lucide-react-native/icons/git-merge';
 import { useEffect, useState, type ReactElement } from 'react';
@@ -107,7 +107,7 @@ export function SamePerson({ eventId, subjectId }: { eventId: string; subjectId?
   const byId = useSubjectsById(eventId);
   const suggestions = useMergeSuggestions(eventId, subjectId).data ?? [];
   const pairs = suggestions
-    .filter(({ similarity }) => similarity >= SUGGESTION_SIMILARITY)
+    .filter(({ likely }) => likely)
     .map(({ clusterIds }) => clusterIds.map((id) => byId.get(id)))
     .filter((pair): pair is Pair => pair.every(Boolean));
   const close = (): void => setOpen(false);

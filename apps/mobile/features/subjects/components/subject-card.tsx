@@ -14,8 +14,8 @@ interface SubjectCardProps {
   onLongPress(): void;
 }
 
-function badgeOf({ hidden, keptCount }: Subject): ReactElement | null {
-  if (hidden) return <Badge label="Hidden" icon={EyeOff} />;
+function badgeOf({ hidden, hiddenWith, keptCount }: Subject): ReactElement | null {
+  if (hidden) return <Badge label={hiddenWith ? 'Like a hidden person' : 'Hidden'} icon={EyeOff} />;
   return keptCount === 0 ? <Badge label="None kept" tone="warning" icon={TriangleAlert} /> : null;
 }
 

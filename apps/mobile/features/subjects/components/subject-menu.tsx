@@ -1,4 +1,4 @@
-import type { Subject } from '@gallery/contract';
+import type { Subject, SubjectDetails } from '@gallery/contract';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import GitMerge from 'lucide-react-native/icons/git-merge';
@@ -6,24 +6,35 @@ import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trash from 'lucide-react-native/icons/trash';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import Users from 'lucide-react-native/icons/users';
 import { useMemo, useState, type ReactElement } from 'react';
 import { goBack } from '@/components/layout';
-import { ActionMenu } from '@/components/ui';
+import { ActionMenu, confirm } from '@/components/ui';
 import { useSubjectActions } from '../hooks/use-subject-actions';
 import { useMergeSuggestions } from '../hooks/use-subjects';
-import { openBook } from '../navigation';
-import { MissedFacesSheet } from './missed-faces-sheet';
+import { openBookOf } from '../navigation';
+import { joinLabels } from '../subject-list';
+import { IsThisSheet } from './is-this-sheet';
 import { SubjectPicker } from './subject-picker';
 
-export function SubjectMenu({ subject, onRename }: { subject: Subject; onRename(): void }): ReactElement {
-  const { id, eventId, label, hidden, photoIds } = subject;
-  const { merge, setCover, setHidden, erase } = useSubjectActions(eventId);
+export function SubjectMenu({ subject, onRename }: { subject: SubjectDetails; onRename(): void }): ReactElement {
+  const { id, eventId, label, hidden, photoIds, lastMerged } = subject;
+  const { merge, undoMerge, setCover, setHidden, erase } = useSubjectActions(eventId);
   const likelyIds = useMergeSuggestions(eventId, id).data?.flatMap(({ clusterIds }) => clusterIds);
   const [sheet, setSheet] = useState<'merge' | 'together' | 'missed' | null>(null);
   const close = (): void => setSheet(null);
   const own = useMemo(() => new Set(photoIds), [photoIds]);
   const sharesAPhoto = (other: Subject): boolean => other.photoIds.some((photoId) => own.has(photoId));
+  const undo = {
+    label: 'Undo merge',
+    hint: `Separate ${joinLabels(lastMerged)} again`,
+    icon: Undo2,
+    async onPress(): Promise<void> {
+      const message = 'Each gets back their name, photos and link. A link that was made since the merge stops working.';
+      if (await confirm({ title: `${undo.hint}?`, message, confirmLabel: 'Undo merge' })) await undoMerge(subject);
+    },
+  };
   return (
     <>
       <ActionMenu
@@ -32,13 +43,14 @@ export function SubjectMenu({ subject, onRename }: { subject: Subject; onRename(
         actions={[
           { label: 'Rename', icon: Pencil, onPress: onRename },
           { label: 'Photos together with…', icon: Users, onPress: () => setSheet('together') },
-          { label: 'Add missed photos', icon: ImagePlus, onPress: () => setSheet('missed') },
+          { label: 'Add missed photos', hint: `Is this ${label}?`, icon: ImagePlus, onPress: () => setSheet('missed') },
           {
             label: 'Merge with…',
             hint: 'When the same person is listed twice',
             icon: GitMerge,
             onPress: () => setSheet('merge'),
           },
+          ...(lastMerged.length > 0 ? [undo] : []),
           {
             label: 'Use the best face as cover',
             hint: 'To choose another, select a kept photo',
@@ -58,7 +70,7 @@ export function SubjectMenu({ subject, onRename }: { subject: Subject; onRename(
           },
         ]}
       />
-      {sheet === 'missed' && <MissedFacesSheet subject={subject} onClose={close} />}
+      {sheet === 'missed' && <IsThisSheet subjects={[subject]} onClose={close} />}
       {sheet === 'merge' && (
         <SubjectPicker
           eventId={eventId}
@@ -75,7 +87,7 @@ export function SubjectMenu({ subject, onRename }: { subject: Subject; onRename(
           eventId={eventId}
           title={`Photographed with ${label}`}
           offers={(other) => other.id !== id && sharesAPhoto(other)}
-          onPick={(other) => openBook(eventId, [id, other.id])}
+          onPick={(other) => openBookOf(eventId, [id, other.id])}
           onClose={close}
         />
       )}

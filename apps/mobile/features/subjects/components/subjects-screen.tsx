@@ -4,6 +4,7 @@ import Download from 'lucide-react-native/icons/download';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import GitMerge from 'lucide-react-native/icons/git-merge';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -21,11 +22,12 @@ import { selectModeHeader } from '@/features/photos/components/select-mode';
 import { useSelection, type Selection } from '@/features/photos/hooks/use-selection';
 import { useSubjectActions } from '../hooks/use-subject-actions';
 import { useSubjects } from '../hooks/use-subjects';
-import { openBook, openSubject } from '../navigation';
+import { openBookOf, openBooks, openSubject } from '../navigation';
 import { searchSubjects, sortSubjects, SUBJECT_FILTERS, type SubjectFilter } from '../subject-list';
 import { ActionBar } from '@/features/photos/components/action-bar';
 import { CardGrid } from './card-grid';
 import { FaceMatchingSwitch } from './face-matching-switch';
+import { IsThisSheet } from './is-this-sheet';
 import { NameEachSheet } from './rename-sheet';
 import { SamePerson } from './same-person';
 import { SubjectCard } from './subject-card';
@@ -34,9 +36,10 @@ import { SubjectFinder, type SubjectView } from './subject-finder';
 const CARD_WIDTH = 160;
 const NO_SUBJECTS: Subject[] = [];
 const NOBODY_IN: Record<SubjectFilter, string> = {
-  all: 'Every subject is hidden',
+  all: 'Everyone is hidden or in the background',
   unnamed: 'Everyone has a name',
   few: `Everyone has at least ${FEW_KEPT_PHOTOS} kept photos`,
+  background: 'Nobody was seen only in the background',
   hidden: 'Nobody is hidden',
 };
 
@@ -59,7 +62,7 @@ function SelectionActions({ eventId, selection: { items, end }, onExport }: Sele
           label: 'Together',
           icon: Users,
           disabled: fewerThan(2) || ids.length > MAX_SUBJECTS_TOGETHER,
-          onPress: () => openBook(eventId, ids),
+          onPress: () => openBookOf(eventId, ids),
         },
         { label: 'Merge', icon: GitMerge, disabled: fewerThan(2), onPress: async () => (await merge(items)) && end() },
         {
@@ -86,7 +89,7 @@ export function SubjectsScreen(): ReactElement {
   const list = useSubjects(eventId);
   const subjects = list.data?.clusters ?? NO_SUBJECTS;
   const [view, setView] = useState<SubjectView>({ query: '', filter: 'all', order: 'most' });
-  const [sheet, setSheet] = useState<'naming' | 'matching' | null>(null);
+  const [sheet, setSheet] = useState<'naming' | 'missed' | 'matching' | null>(null);
   const selection = useSelection(subjects);
   const { exportSubjects, exportSheet } = useExport(eventId);
 
@@ -94,6 +97,7 @@ export function SubjectsScreen(): ReactElement {
     () => sortSubjects(searchSubjects(subjects.filter(SUBJECT_FILTERS[view.filter].shows), view.query), view.order),
     [subjects, view],
   );
+  const listed = subjects.filter(SUBJECT_FILTERS.all.shows);
   const unnamed = subjects.filter(SUBJECT_FILTERS.unnamed.shows);
   const isOff = event?.faceMatching === false;
   const toIndex = list.data?.photosToIndex ?? 0;
@@ -114,6 +118,9 @@ export function SubjectsScreen(): ReactElement {
       {view.filter === 'unnamed' && unnamed.length > 0 && (
         <Notice icon={Pencil} message="Go through them one by one, the most photographed first." action={nameEach} />
       )}
+      {view.filter === 'background' && shown.length > 0 && (
+        <Notice message="Each was seen once, small or turned away. Give one a name to list them with the rest." />
+      )}
       {view.filter === 'few' && shown.length > 0 && (
         <Notice
           message={`These people have fewer than ${FEW_KEPT_PHOTOS} kept photos. Shoot them again, or open one to keep a rejected photo.`}
@@ -125,10 +132,10 @@ export function SubjectsScreen(): ReactElement {
   const actions = (
     <>
       <HeaderButton
-        label="Book"
-        aria-label="Book of the whole event"
-        icon={BookOpen}
-        onPress={() => openBook(eventId)}
+        label="Add missed photos"
+        icon={ImagePlus}
+        disabled={isOff || listed.length === 0}
+        onPress={() => setSheet('missed')}
       />
       <HeaderButton
         label="Select"
@@ -145,7 +152,7 @@ export function SubjectsScreen(): ReactElement {
             label: 'Make a book',
             hint: 'The best photos of the day, with everyone in',
             icon: BookOpen,
-            onPress: () => openBook(eventId),
+            onPress: () => openBooks(eventId),
           },
           {
             label: 'Export every subject',
@@ -219,6 +226,7 @@ export function SubjectsScreen(): ReactElement {
       </QueryState>
       {selection.ids && <SelectionActions eventId={eventId} selection={selection} onExport={exportSubjects} />}
       {sheet === 'naming' && <NameEachSheet subjects={sortSubjects(unnamed, 'most')} onClose={() => setSheet(null)} />}
+      {sheet === 'missed' && <IsThisSheet subjects={sortSubjects(listed, 'most')} onClose={() => setSheet(null)} />}
       <Sheet open={sheet === 'matching'} title="Find people by face" onClose={() => setSheet(null)}>
         <FaceMatchingSwitch eventId={eventId} />
       </Sheet>

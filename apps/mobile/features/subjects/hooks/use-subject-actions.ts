@@ -1,4 +1,11 @@
-import type { PhotoFace, Subject, SubjectDetails, SubjectPatch } from '@gallery/contract';
+import {
+  ApiError,
+  type LinkChoice,
+  type PhotoFace,
+  type Subject,
+  type SubjectDetails,
+  type SubjectPatch,
+} from '@gallery/contract';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { confirm, toast } from '@/components/ui';
 import { api } from '@/services/api';
@@ -15,25 +22,68 @@ type Placed = Pick<PhotoFace, 'photoId'> & Partial<Pick<PhotoFace, 'id' | 'box'>
 export interface SubjectActions {
   busy: boolean;
   merge(subjects: readonly Subject[], options?: { ask: boolean }): Promise<boolean>;
+  undoMerge(subject: Pick<SubjectDetails, 'id' | 'label' | 'lastMerged'>): Promise<boolean>;
   markDifferent(pair: [string, string]): Promise<boolean>;
   split(subject: Named, photoIds: string[]): Promise<boolean>;
   remove(subject: Named, faces: readonly Placed[]): Promise<boolean>;
   add(subject: Named, faces: readonly Placed[]): Promise<boolean>;
+  answer(subject: Named, yes: readonly PhotoFace[], no: readonly PhotoFace[]): Promise<boolean>;
   startFrom(face: PhotoFace): Promise<boolean>;
   setCover(subject: Named, coverPhotoId: string | null): Promise<boolean>;
   setHidden(subjects: readonly Named[], hidden: boolean): Promise<boolean>;
   erase(subject: Named): Promise<boolean>;
 }
 
+class Cancelled extends Error {}
+
 const MAX_NAMED = 3;
 const naming = (subjects: readonly Named[]): string =>
   subjects.length > MAX_NAMED ? plural(subjects.length, 'subject') : joinLabels(subjects);
 
-export function useRenameSubject(id: string, clusterId: string): UseMutationResult<SubjectDetails, Error, string> {
+/** The server refuses it when this is no longer the person, or the name, that was on the screen. */
+export function useRenameSubject({
+  eventId: id,
+  id: clusterId,
+  label: ifLabel,
+}: Subject): UseMutationResult<SubjectDetails, Error, string> {
   return useMutation({
-    mutationFn: (label) => api('PATCH /events/:id/clusters/:clusterId', { params: { id, clusterId }, body: { label } }),
+    mutationFn: (label) =>
+      api('PATCH /events/:id/clusters/:clusterId', { params: { id, clusterId }, body: { label, ifLabel } }),
     onSuccess: () => refreshSubjects(id),
   });
+}
+
+function mergeQuestion([target, ...others]: [Subject, ...Subject[]]): Parameters<typeof confirm>[0] & {
+  hides: boolean;
+} {
+  const hidden = [target, ...others].filter((each) => each.hidden && !each.hiddenWith);
+  const visible = [target, ...others].filter((each) => !each.hidden);
+  const hides = hidden.length > 0 && visible.length > 0;
+  return {
+    hides,
+    title: `Merge ${naming(others)} into ${target.label}?`,
+    message: hides
+      ? `${naming(hidden)} is hidden, so ${naming(visible)} will be hidden too: Find Me will not match them, and their private links stop working.`
+      : 'Anyone who has a link or a match to one of them will see the photos of all of them.',
+    confirmLabel: hides ? 'Merge and hide' : 'Merge',
+  };
+}
+
+/** Sends a change that takes photos from a subject, and asks what to do if that leaves a link in doubt. */
+async function askingAboutLinks(send: (links?: LinkChoice) => Promise<unknown>): Promise<LinkChoice | 'unasked'> {
+  try {
+    await send();
+    return 'unasked';
+  } catch (error) {
+    if (!(error instanceof ApiError) || error.code !== 'link_in_doubt') throw error;
+    let links: LinkChoice | undefined;
+    const alternative = { label: 'Keep the link', onPress: () => void (links = 'keep') };
+    const question = { title: 'End their link?', message: error.message, confirmLabel: 'End the link', alternative };
+    if (await confirm(question)) links = 'end';
+    if (!links) throw new Cancelled();
+    await send(links);
+    return links;
+  }
 }
 
 export function useSubjectActions(id: string): SubjectActions {
@@ -41,7 +91,7 @@ export function useSubjectActions(id: string): SubjectActions {
     mutationFn: (work: () => Promise<unknown>) => work(),
     onSuccess: () => haptics.success(),
     // A change of several steps may have failed halfway, so the screens are refreshed either way.
-    onError: (error) => toast.error(error),
+    onError: (error) => void (error instanceof Cancelled || toast.error(error)),
     onSettled: () => refreshSubjects(id),
   });
   const run = (work: () => Promise<unknown>): Promise<boolean> =>
@@ -54,40 +104,61 @@ export function useSubjectActions(id: string): SubjectActions {
   });
   const patch = (subject: Named, body: SubjectPatch): Promise<unknown> =>
     api('PATCH /events/:id/clusters/:clusterId', { ...at(subject), body });
-  const hasLink = async (subject: Named): Promise<boolean> =>
-    (await api('GET /events/:id/clusters/:clusterId/link', at(subject))).url !== null;
 
   const add: SubjectActions['add'] = (subject, faces) =>
     run(async () => {
       for (const { photoId, id: faceId, box } of faces) {
         const body = { photoId, faceId: box ? faceId : undefined };
-        await api('POST /events/:id/clusters/:clusterId/add', { ...at(subject), body });
+        await askingAboutLinks((links) =>
+          api('POST /events/:id/clusters/:clusterId/add', { ...at(subject), body: { ...body, links } }),
+        );
       }
       toast.success(`${plural(faces.length, 'photo')} added to ${subject.label}`);
     });
 
-  const unmerge = (target: Named, body: { clusterIds: string[] }): Promise<boolean> =>
+  const undoMerge: SubjectActions['undoMerge'] = (target) =>
     run(async () => {
+      const body = { clusterIds: target.lastMerged.map((part) => part.id) };
       await api('POST /events/:id/clusters/:clusterId/unmerge', { ...at(target), body });
-      toast.success('Separate again. Each keeps the private link that they had.');
+      toast.success('Separate again');
+    });
+
+  const remove: SubjectActions['remove'] = (subject, faces) =>
+    run(async () => {
+      const photoIds = faces.map(({ photoId }) => photoId);
+      const choice = await askingAboutLinks((links) =>
+        api('POST /events/:id/clusters/:clusterId/remove', { ...at(subject), body: { photoIds, links } }),
+      );
+      const ending = choice === 'end' ? ', and the link ended' : '';
+      const undo = { label: 'Undo', onPress: () => void add(subject, faces) };
+      toast.success(`${plural(faces.length, 'photo')} taken out of ${subject.label}${ending}`, undo);
     });
 
   return {
     busy: isPending,
+    remove,
     add,
+    undoMerge,
+
+    answer: (subject, yes, no) =>
+      run(async () => {
+        const body = { yes: yes.map((face) => face.id), no: no.map((face) => face.id) };
+        await api('POST /events/:id/clusters/:clusterId/answers', { ...at(subject), body });
+        const undo = { label: 'Undo', onPress: () => void remove(subject, yes) };
+        if (yes.length > 0) toast.success(`${plural(yes.length, 'photo')} added to ${subject.label}`, undo);
+      }),
 
     async merge(subjects, { ask } = { ask: true }) {
       const [target, ...others] = mergeOrder(subjects) as [Subject, ...Subject[]];
-      const question = {
-        title: `Merge ${naming(others)} into ${target.label}?`,
-        message: 'Anyone who has a link or a match to one of them will see the photos of all of them.',
-        confirmLabel: 'Merge',
-      };
-      if (ask && !(await confirm(question))) return false;
+      const { hides, ...question } = mergeQuestion([target, ...others]);
+      if ((ask || hides) && !(await confirm(question))) return false;
       return run(async () => {
         const body = { clusterIds: others.map((other) => other.id) };
         const merged = await api('POST /events/:id/clusters/:clusterId/merge', { ...at(target), body });
-        toast.success(`Merged into ${merged.label}`, { label: 'Undo', onPress: () => void unmerge(target, body) });
+        toast.success(`Merged into ${merged.label}${merged.hidden ? ', who is hidden' : ''}`, {
+          label: 'Undo',
+          onPress: () => void undoMerge(merged),
+        });
       });
     },
 
@@ -106,17 +177,6 @@ export function useSubjectActions(id: string): SubjectActions {
         toast.success(`Moved to ${made.label}`, { label: 'Open', onPress: () => openSubject(id, made.id) });
       });
     },
-
-    remove: (subject, faces) =>
-      run(async () => {
-        const body = { photoIds: faces.map(({ photoId }) => photoId) };
-        const hadLink = await hasLink(subject);
-        await api('POST /events/:id/clusters/:clusterId/remove', { ...at(subject), body });
-        // The server ends it when a person has left, and not just a stray photo.
-        const ending = hadLink && !(await hasLink(subject)) ? '. Their private link has ended: make a new one.' : '';
-        const undo = { label: 'Undo', onPress: () => void add(subject, faces) };
-        toast.success(`${plural(faces.length, 'photo')} taken out of ${subject.label}${ending}`, undo);
-      }),
 
     startFrom: (face) =>
       run(async () => {
@@ -147,9 +207,7 @@ export function useSubjectActions(id: string): SubjectActions {
       const agreed = await confirm({
         title: `Erase the face data of ${subject.label}?`,
         message:
-          'Their face data, name and private link are erased for good. The photos stay. ' +
-          'Nothing is kept to recognise them by, so photos uploaded later will list them as a new subject that Find Me can match. ' +
-          'If more are to come, use Hide for now and erase after the last upload.',
+          'Their face data, name and private link are erased for good, and they are left out of later photos too. The photos stay.',
         confirmLabel: 'Erase',
         destructive: true,
       });

@@ -1,4 +1,11 @@
-import type { MergeSuggestion, PhotoFace, Subject, SubjectDetails, SubjectList } from '@gallery/contract';
+import type {
+  CandidateFace,
+  MergeSuggestion,
+  PhotoFace,
+  Subject,
+  SubjectDetails,
+  SubjectList,
+} from '@gallery/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { eventKeys } from '@/features/events/hooks/use-events';
@@ -50,11 +57,16 @@ export function useMergeSuggestions(id: string, clusterId?: string): UseQueryRes
   });
 }
 
-export function useMissedFaces(id: string, clusterId: string): UseQueryResult<PhotoFace[]> {
+/** Asked for once in each round and never refreshed, so that no face changes place under the user's finger. */
+export function useCandidates(subject: Subject | undefined, round: number): UseQueryResult<CandidateFace[]> {
+  const { eventId: id = '', id: clusterId = '' } = subject ?? {};
   return useQuery({
-    queryKey: subjectsKey(id, 'candidates', clusterId),
+    queryKey: [...eventKeys.root(id), 'candidates', clusterId, round],
     queryFn: async () =>
       (await api('GET /events/:id/clusters/:clusterId/candidates', { params: { id, clusterId } })).faces,
+    enabled: subject !== undefined,
+    staleTime: 'static',
+    gcTime: 0,
   });
 }
 

@@ -1,0 +1,1 @@
+export { BooksScreen as default } from '@/features/books/components/books-screen';
