@@ -18,14 +18,15 @@ async function inDoubt(draft: Draft, subjectId: string, leftCount: number, lostA
   const { tx, eventId } = draft;
   if (leftCount >= (await listFaces(tx, 'subjectId', [subjectId])).length) return [subjectId];
   if (!lostALook) return [];
-  for (const grant of await findGrants(tx, [subjectId])) {
+  for (const grant of await findGrants(tx, eventId, [subjectId])) {
     if (grant.isMatch && (await resolveAccess(tx, eventId, grant))) return [subjectId];
   }
   return findPartsWithoutFaces(tx, subjectId);
 }
 
 async function isAnyHeld({ tx, eventId }: Draft, subjectIds: string[]): Promise<boolean> {
-  for (const grant of await findGrants(tx, subjectIds)) if (await resolveAccess(tx, eventId, grant)) return true;
+  for (const grant of await findGrants(tx, eventId, subjectIds))
+    if (await resolveAccess(tx, eventId, grant)) return true;
   return false;
 }
 

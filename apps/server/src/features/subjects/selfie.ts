@@ -4,6 +4,7 @@ import {
   BUNDLED_EMBEDDER,
   CLEAR_LEAD,
   countFaces,
+  type Embedder,
   isFileFault,
   likeness,
   type Look,
@@ -28,16 +29,20 @@ import {
 } from './repository/subjects';
 import { STRAY_LEAD, yieldingStrays } from './strays';
 
-type Unusable = { outcome: 'no-face' | 'several-faces' | 'unreadable' | 'matching-off' };
-export type SelfieReading = { outcome: 'face'; embedding: Float32Array; model: string } | Unusable;
-export type SelfieResult =
-  | { outcome: 'match'; grant: SubjectGrant; embedding: Float32Array }
-  | { outcome: 'no-match'; embedding: Float32Array }
-  | Unusable;
+interface ModelReading {
+  embedder: Embedder;
+  embedding: Float32Array;
+}
+
+export type SelfieReading =
+  | { outcome: 'face'; embedding: Float32Array; model: string; earlier: ModelReading[] }
+  | { outcome: 'no-face' | 'several-faces' | 'unreadable' | 'matching-off' };
 
 export interface MatchOptions {
   /** The same selfie is tried again and again, and so has more chances of a wrong match. */
   standing?: boolean;
+  /** During a change of model, the subjects that the new one has yet to reach are found with their old one. */
+  earlier?: ModelReading[];
 }
 
 /** A subject this small may be a few odd photos of somebody who is known better. */
@@ -64,7 +69,7 @@ async function contenders(db: Db, index: Roster, marked: MarkedSubject[], embedd
   return { ...index, subjects: new Map([...index.subjects].filter(([id]) => !aside.has(id))) };
 }
 
-/** `barred` is a hidden or erased person, for whom no other model may be tried. */
+/** `barred` is a hidden or erased person, whom no other model may find either. */
 async function identify(
   context: FaceContext,
   eventId: string,
@@ -109,8 +114,14 @@ export async function matchEmbedding(
   embedding: Float32Array,
   options: MatchOptions = {},
 ): Promise<SubjectGrant | null> {
-  const found = await identify(context, eventId, embedding, options);
-  return found === 'barred' ? null : found;
+  const found = [await identify(context, eventId, embedding, options)];
+  for (const { embedder, embedding: earlier } of options.earlier ?? []) {
+    found.push(await identify({ ...context, embedder }, eventId, earlier, options));
+  }
+  const grants = found.filter((each) => each !== null && each !== 'barred');
+  // Two models that name two people leave it in doubt.
+  const isClear = !found.includes('barred') && new Set(grants.map(({ subjectId }) => subjectId)).size === 1;
+  return isClear ? grants[0]! : null;
 }
 
 /** While it stays the same, so does the subject that an embedding matches. */
@@ -119,57 +130,34 @@ export async function faceRevision(db: Db, eventId: string): Promise<string> {
   return `${state?.generation ?? 0}.${state?.revision ?? 0}`;
 }
 
+async function earlierEmbedders({ db, embedder }: FaceContext, eventId: string): Promise<Embedder[]> {
+  const models = await modelsInUse(db, eventId, embedder.version);
+  if (models.length === 0) return [];
+  const known = { ...(await findIndexState(db, eventId))?.embedders, [BUNDLED_EMBEDDER.version]: BUNDLED_EMBEDDER };
+  return models.flatMap((model) => known[model] ?? []);
+}
+
 /** The selfie and its embedding reach no file, job, query or log. */
 export async function readSelfie(
-  { db, vision, embedder }: FaceContext,
+  context: FaceContext,
   eventId: string,
   bytes: Uint8Array,
   signal?: AbortSignal,
 ): Promise<SelfieReading> {
+  const { db, vision } = context;
   if (!(await findEvent(db, eventId))?.faceMatching) return { outcome: 'matching-off' };
-  const reading = await vision.run('readSelfie', { bytes, embedder }, 'interactive', signal).catch((error: unknown) => {
+  const read = (embedder: Embedder) => vision.run('readSelfie', { bytes, embedder }, 'interactive', signal);
+  const reading = await read(context.embedder).catch((error: unknown) => {
     if (isFileFault(error)) return { outcome: 'unreadable' } as const;
     throw error;
   });
   if (reading.outcome !== 'face') return { outcome: reading.outcome };
-  return { outcome: 'face', embedding: reading.embedding, model: embedder.version };
-}
 
-/** During a change of model, the subjects that the new one has yet to reach are found with their old one. */
-async function underEarlierModels(
-  context: FaceContext,
-  eventId: string,
-  bytes: Uint8Array,
-  signal?: AbortSignal,
-): Promise<(SubjectGrant | 'barred' | null)[]> {
-  const known = (await findIndexState(context.db, eventId))?.embedders ?? {};
-  const found: (SubjectGrant | 'barred' | null)[] = [];
-  for (const model of await modelsInUse(context.db, eventId, context.embedder.version)) {
-    const embedder = model === BUNDLED_EMBEDDER.version ? BUNDLED_EMBEDDER : known[model];
-    if (!embedder) continue;
-    const earlier = { ...context, embedder };
+  const earlier: ModelReading[] = [];
+  for (const embedder of await earlierEmbedders(context, eventId)) {
     // The operator may have removed the old model's file.
-    const reading = await readSelfie(earlier, eventId, bytes, signal).catch(() => signal?.throwIfAborted());
-    if (reading?.outcome === 'face') found.push(await identify(earlier, eventId, reading.embedding, {}));
+    const again = await read(embedder).catch(() => signal?.throwIfAborted());
+    if (again?.outcome === 'face') earlier.push({ embedder, embedding: again.embedding });
   }
-  return found;
-}
-
-export async function matchSelfie(
-  context: FaceContext,
-  eventId: string,
-  bytes: Uint8Array,
-  signal?: AbortSignal,
-): Promise<SelfieResult> {
-  const reading = await readSelfie(context, eventId, bytes, signal);
-  if (reading.outcome !== 'face') return reading;
-  const { embedding } = reading;
-  const found = [
-    await identify(context, eventId, embedding, {}),
-    ...(await underEarlierModels(context, eventId, bytes, signal)),
-  ];
-  const grants = found.filter((each) => each !== null && each !== 'barred');
-  // Two models that name two people leave it in doubt.
-  const isClear = !found.includes('barred') && new Set(grants.map(({ subjectId }) => subjectId)).size === 1;
-  return isClear ? { outcome: 'match', grant: grants[0]!, embedding } : { outcome: 'no-match', embedding };
+  return { outcome: 'face', embedding: reading.embedding, model: context.embedder.version, earlier };
 }

@@ -3,13 +3,20 @@ import type { Db } from '../../../db/tables';
 import type { SubjectGrant } from '../access';
 import type { Removal } from '../tables';
 
-/** The links and remembered matches of these subjects and of all that were merged into them, ended ones included. */
-export async function findGrants(db: Db, subjectIds: string[]): Promise<(SubjectGrant & { isMatch: boolean })[]> {
+/** The private links, client links and remembered matches of these subjects and of all that were merged into them, ended ones included. */
+export async function findGrants(
+  db: Db,
+  eventId: string,
+  subjectIds: string[],
+): Promise<(SubjectGrant & { isMatch: boolean })[]> {
   const { rows } = await sql<SubjectGrant & { isMatch: boolean }>`
     with recursive family as (
       select unnest(${subjectIds}::uuid[]) as id
       union select subjects.id from subjects join family on family.id = subjects.merged_into)
     select subject_id, access_epoch, false as is_match from subject_links where subject_id in (select id from family)
+    union select (held ->> 'subjectId')::uuid, (held ->> 'accessEpoch')::integer, false
+      from client_links, jsonb_array_elements(grants) held
+      where event_id = ${eventId} and jsonb_typeof(grants) = 'array' and (held ->> 'subjectId')::uuid in (select id from family)
     union select cluster_id, access_epoch, true from guest_matches where cluster_id in (select id from family)`.execute(
     db,
   );
