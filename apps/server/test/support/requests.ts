@@ -18,8 +18,8 @@ type Kind = keyof Furnished['ids'];
 const KINDS: [RegExp, Kind][] = [
   [/^event/, 'eventId'],
   [/photo|^(add|remove|order|in|out|shotId)$/i, 'photoId'],
-  [/^(cluster|subject)/, 'subjectId'],
-  [/^face/, 'faceId'],
+  [/^(cluster|subject|person)/, 'subjectId'],
+  [/^face|^(yes|no)$/, 'faceId'],
   [/preset/i, 'presetId'],
   [/^book/, 'bookId'],
   [/^key/, 'keyId'],
