@@ -26,7 +26,7 @@ const NOTICES = ['package.json', 'README.md', 'LICENSE'];
 const REQUIRE = `import { createRequire as makeRequire } from 'node:module'; const require = makeRequire(import.meta.url);`;
 
 export async function bundle() {
-  console.error('\n▸ Bundling the command');
+  console.error('▸ Bundling the command');
   rmSync(DIST, { recursive: true, force: true });
   // The root's dependencies are those with native code or files of their own, which cannot be bundled.
   const { dependencies } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'));

@@ -8,6 +8,7 @@ import { fileURLToPath } from 'node:url';
 export const ROOT = join(dirname(fileURLToPath(import.meta.url)), '..');
 
 const PNPM = 'pnpm@10.34.11';
+const TICK_MS = 3000;
 const NOT_SOURCE = new Set(['node_modules', 'dist', 'test', 'ios', 'android', 'expo-env.d.ts']);
 
 Object.assign(process.env, {
@@ -18,7 +19,7 @@ Object.assign(process.env, {
 });
 
 /**
- * Ends this process when the command fails. Its output goes to stderr unless `stdio` says otherwise.
+ * Ends this process when the command fails. Its output is shown only then, unless `stdio` says otherwise.
  * @param {string} command
  * @param {string[]} args
  * @param {import('node:child_process').SpawnOptions} [options]
@@ -26,12 +27,16 @@ Object.assign(process.env, {
 export async function run(command, args, options = {}) {
   const child = spawn(command, args, {
     cwd: ROOT,
-    stdio: ['ignore', 2, 2],
+    stdio: ['ignore', 'pipe', 'pipe'],
     shell: process.platform === 'win32',
     ...options,
   });
-  const code = await new Promise((resolve, reject) => child.once('exit', resolve).once('error', reject));
-  if (code !== 0) process.exit(code ?? 1);
+  let output = '';
+  for (const stream of [child.stdout, child.stderr]) stream?.on('data', (chunk) => (output += chunk));
+  const code = await new Promise((resolve, reject) => child.once('close', resolve).once('error', reject));
+  if (code === 0) return;
+  await new Promise((resolve) => process.stderr.write(`\n${output}`, resolve));
+  process.exit(code ?? 1);
 }
 
 /**
@@ -58,8 +63,11 @@ async function ifStale({ label, stamp, folders = [], output = '.' }, work) {
   const fingerprint = hash.digest('hex');
   const file = join(ROOT, 'node_modules/.cache/steps', stamp);
   if (existsSync(join(ROOT, output)) && existsSync(file) && readFileSync(file, 'utf8') === fingerprint) return;
-  console.error(`\n▸ ${label}`);
-  await work();
+  const startedAt = Date.now();
+  process.stderr.write(`▸ ${label} `);
+  const ticks = setInterval(() => process.stderr.write('.'), TICK_MS);
+  await work().finally(() => clearInterval(ticks));
+  console.error(` ${Math.round((Date.now() - startedAt) / 1000)} s`);
   mkdirSync(dirname(file), { recursive: true });
   writeFileSync(file, fingerprint);
 }
@@ -85,7 +93,7 @@ export async function build() {
     .map((name) => `packages/${name}`);
   for (const { app, label } of [
     { app: 'guest', label: 'Building the guest page' },
-    { app: 'mobile', label: 'Building the web app (a few minutes the first time)' },
+    { app: 'mobile', label: 'Building the web app (a minute or two the first time)' },
   ]) {
     const folder = `apps/${app}`;
     await ifStale({ label, stamp: app, folders: [folder, ...shared], output: `${folder}/dist/index.html` }, () =>
