@@ -1,10 +1,11 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { startSimulator } from '@gallery/tether/node';
+import { createApi } from '@gallery/contract';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
-import { portrait } from '../apps/server/test/support/guests';
+import { portrait, visit } from '../apps/server/test/support/guests';
 import { expect, PASSWORD, sample, spawnCli, startTestServer, test } from './support/fixtures';
 import { button, connectCamera, safety, tiles } from './support/stream';
 
@@ -58,17 +59,28 @@ test('the main job runs through the screens alone, on a plain-HTTP host name', a
   }
 });
 
-test('the demo opens signed in, fills its stream from a folder, and lets a guest find a photo', async ({ page }) => {
-  const folder = mkdtempSync(join(tmpdir(), 'gallery-card-'));
-  for (const n of [3, 6]) writeFileSync(join(folder, `${n}.jpg`), sample(n));
-  const demo = spawnCli(['demo', folder, '--interval', '50'], { PORT: '0' });
+test('the demo opens signed in at its one link, shows each culling reason, and finds its selfie', async ({ page }) => {
+  const demo = spawnCli(['demo', '--interval', '50'], { PORT: '0' });
   try {
-    const [, link, gallery] = await demo.printed(/Photographer +(\S+)\n[^]*Guests +(\S+)\n/);
+    const [, link, selfie, email, password] = await demo.printed(
+      /ready at (\S+)\n[^]*send (\S+)\n[^]*as (\S+), password (\S+)\./,
+    );
+    await page.setViewportSize({ width: 1440, height: 1400 });
     await page.goto(link!);
-    await expect(tiles(page, /uploaded.*kept/)).toHaveCount(2);
-    await expectFindMe(page, gallery!, { all: 2, mine: 1 });
+    await expect(tiles(page, /uploaded.*kept/)).toHaveCount(8);
+    for (const reason of ['blink', 'blur', 'exposure', 'duplicate'])
+      await expect(tiles(page, new RegExp(reason, 'i'))).toHaveCount(1);
+
+    const url = new URL(link!).origin;
+    const { token } = await createApi({ baseUrl: () => url })('POST /auth/email', {
+      body: { email: email!, password: password! },
+    });
+    const api = createApi({ baseUrl: () => url, token: () => token });
+    const { id, shareSlug } = (await api('GET /events')).events[0]!;
+    expect((await api('GET /events/:id/clusters', { params: { id } })).clusters.length).toBeGreaterThan(5);
+    expect((await (await visit(url, shareSlug)).findMe(readFileSync(selfie!))).photos.length).toBeGreaterThanOrEqual(2);
+    expect(demo.output().trim().split('\n').length).toBeLessThan(12);
   } finally {
-    rmSync(folder, { recursive: true });
     expect((await demo.stop()).code).toBe(0);
   }
 });

@@ -6,4 +6,5 @@ export { readConfig, usesPostgres, type Config } from './config';
 export type { Context } from './context';
 export { Refusal, SetupError } from './errors';
 export { startServer, startWorker, type Running, type RunningServer } from './server';
+export type { Feature } from './feature';
 export { firstAccountLink } from './features/accounts/sign-up';

@@ -5,6 +5,7 @@ import { openAdminPort } from './admin/admin-port';
 import type { Config } from './config';
 import { openContext, type Context } from './context';
 import { errorCode, SetupError } from './errors';
+import type { Feature } from './feature';
 import { features } from './features';
 import { warmUp } from './features/ingest/warm-up';
 import { buildApp } from './http/app';
@@ -54,9 +55,9 @@ async function listen(app: FastifyInstance, { HOST, PORT }: Config): Promise<str
   return reachableUrl(HOST, (app.server.address() as AddressInfo).port);
 }
 
-export function startServer(config: Config): Promise<RunningServer> {
+export function startServer(config: Config, more: Feature[] = []): Promise<RunningServer> {
   return openWith(config, async (context, closers) => {
-    const [app] = await Promise.all([buildApp(context, features), config.RUN_JOBS && runJobs(context)]);
+    const [app] = await Promise.all([buildApp(context, [...features, ...more]), config.RUN_JOBS && runJobs(context)]);
     closers.push(() => app.close());
     const url = await listen(app, config);
     context.site.url = config.PUBLIC_URL ?? url;

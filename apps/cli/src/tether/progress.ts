@@ -8,9 +8,16 @@ const HOLD_WORDS: Partial<Record<Hold, string>> = {
 };
 const PROGRESS_STEPS = 10;
 
+let isSilent = false;
+
+/** For the demo, whose progress shows in the browser. */
+export function silenceProgress(): void {
+  isSilent = true;
+}
+
 /** File and model names come from the camera, and must not drive the terminal. */
 export function say(text: string): void {
-  console.log(text.replace(/\p{Cc}/gu, ' '));
+  if (!isSilent) console.log(text.replace(/\p{Cc}/gu, ' '));
 }
 
 function stateLine({ state, model, battery, problem }: TetherSnapshot): string | null {
