@@ -1,6 +1,4 @@
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { readFileSync } from 'node:fs';
 import { startSimulator } from '@gallery/tether/node';
 import { createApi } from '@gallery/contract';
 import type { Page } from '@playwright/test';
