@@ -7,7 +7,7 @@ import { openContext, type Context } from './context';
 import { errorCode, SetupError } from './errors';
 import type { Feature } from './feature';
 import { features } from './features';
-import { warmUp } from './features/ingest/warm-up';
+import { warmUp } from './features/pipeline/warm-up';
 import { buildApp } from './http/app';
 
 export interface Running {

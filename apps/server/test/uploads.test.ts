@@ -6,7 +6,7 @@ import { connect } from 'node:net';
 import { MAX_FILE_BYTES } from '@gallery/contract';
 import sharp from 'sharp';
 import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
-import { abandonedUploadsJob } from '../src/features/uploads/abandoned';
+import { abandonedUploadsJob } from '../src/features/pipeline/queueing';
 import { sample, sha256, startTestServer, tinyJpeg, unique, until, type Account, type TestServer } from './support';
 
 let server: TestServer;
@@ -59,6 +59,16 @@ describe('a whole file', () => {
       uploadUrl: null,
     });
     expect(await owner.photos(eventId)).toHaveLength(2);
+  });
+
+  test.each([
+    ['IMG_3 copy.JPG', 'IMG_3.JPG'],
+    ['IMG_3.JPG', 'IMG_3 (1).JPG'],
+    ['Kopie von IMG_3.JPG', 'IMG_3.JPG'],
+  ])("%s and an identical %s keep the camera's name", async (...names) => {
+    const bytes = await tinyJpeg();
+    for (const name of names) await owner.upload(eventId, bytes, { name });
+    expect(await owner.photos(eventId)).toMatchObject([{ cameraFileName: 'IMG_3.JPG' }]);
   });
 
   test('a capture time may be null, but not without its offset', async () => {
@@ -226,6 +236,21 @@ describe('withdrawing', () => {
     expect(await owner.analysed(eventId)).toMatchObject([{ deleted: false, analysis: 'done' }]);
   });
 
+  test('a file that is withdrawn while it is being stored leaves nothing either', async () => {
+    const bytes = await tinyJpeg();
+    const { photo, uploadUrl } = await owner.announce(eventId, bytes);
+    const { store } = server.context;
+    const { putFile } = store;
+    vi.spyOn(store, 'putFile').mockImplementationOnce(async (key, path) => {
+      await withdraw(photo.id, bytes);
+      await server.idle();
+      await putFile(key, path);
+    });
+    expect((await send(uploadUrl, bytes)).status).toBe(404);
+    await server.idle();
+    expect(await server.storedKeys(`events/${eventId}/`)).toEqual([]);
+  });
+
   test("a pair's unsent RAW goes, and its uploaded JPEG cannot", async () => {
     const [jpeg, raw, capturedAt] = [await tinyJpeg(), randomBytes(9), new Date().toISOString()];
     await owner.announce(eventId, raw, { name: 'IMG_0001.CR3', capturedAt });
@@ -259,6 +284,16 @@ describe('what a file is', () => {
     expect(photos.find((photo) => photo.id === id)!.analysisError).toMatch(/photo/);
     expect(await original(id)).toEqual(damaged);
   });
+
+  test.each(['A shopping list\n', 'Grüße aus München, und bis bald! Grüße aus München'])(
+    'a text named as a photo is no safe shot',
+    async (text) => {
+      await expect(owner.upload(eventId, Buffer.from(text), { name: 'fake.jpg' })).rejects.toMatchObject({
+        status: 415,
+      });
+      expect(await owner.photos(eventId)).toMatchObject([{ uploadState: 'failed' }]);
+    },
+  );
 
   test('a document, too many bytes and too many pixels are refused with the reason', async () => {
     await expect(owner.upload(eventId, Buffer.from('%PDF-1.7\n'.repeat(9)))).rejects.toThrow(/application\/pdf/);

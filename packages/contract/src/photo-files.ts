@@ -42,6 +42,7 @@ export function kindOfName(name: string): FileKind | null {
   return FILE_KINDS.find((kind) => FILE_EXTENSIONS[kind].includes(extension)) ?? null;
 }
 
+/* eslint-disable no-control-regex -- these match bytes */
 const SIGNATURES: [FileKind, RegExp][] = [
   ['jpeg', /^\xff\xd8\xff/],
   ['png', /^\x89PNG/],
@@ -51,12 +52,17 @@ const SIGNATURES: [FileKind, RegExp][] = [
   ['heif', /^.{4}ftyp(hei[cxms]|hev[cx]|m[is]f1)/s],
   ['tiff', /^(II[*+]\0|MM\0[*+])/],
 ];
+const OTHER_FORMATS = /^(%PDF|PK|GIF8|RIFF|8BPS|BM|\xff\xfe|\0\x05\x16\x07|.{4}(ftyp|moov))/s;
+/** ASCII or UTF-8, perhaps cut in its last character. */
+const TEXT = /^([\t\n\r -~]|[\xc2-\xf4][\x80-\xbf]+)*[\xc2-\xf4]?$/;
 export const PHOTO_HEAD_BYTES = 32;
 
 /** The one rule for what is a photo, from a file's first `PHOTO_HEAD_BYTES`. Null for anything else. */
 export function kindOfFile(name: string, head: Uint8Array): FileKind | null {
   const start = String.fromCharCode(...head.subarray(0, PHOTO_HEAD_BYTES));
-  const kind = SIGNATURES.find(([, signature]) => signature.test(start))?.[0] ?? null;
+  const kind = SIGNATURES.find(([, signature]) => signature.test(start))?.[0];
+  // A photo whose header is damaged may be the only copy, so only what is plainly something else is refused.
+  if (!kind) return OTHER_FORMATS.test(start) || TEXT.test(start) ? null : kindOfName(name);
   // Most RAW formats begin like any TIFF.
   return kind === 'tiff' && kindOfName(name) === 'raw' ? 'raw' : kind;
 }

@@ -11,24 +11,22 @@ import { eventSettings } from './event-settings/routes';
 import { feedback } from './feedback/routes';
 import { ftp } from './ftp/routes';
 import { guests } from './guests/routes';
-import { ingest } from './ingest/jobs';
 import { keys } from './keys/routes';
 import { photos } from './photos/routes';
+import { pipeline } from './pipeline/routes';
 import { presets } from './presets/routes';
 import { progress } from './progress/routes';
 import { stream } from './stream/routes';
 import { subjects } from './subjects/routes';
 import { system } from './system/routes';
 import { tether } from './tether/routes';
-import { uploads } from './uploads/routes';
 
 export const features: Feature[] = [
   system,
   accounts,
   feedback,
   eventSettings,
-  uploads,
-  ingest,
+  pipeline,
   photos,
   subjects,
   stream,

@@ -3,6 +3,8 @@ export interface JobOptions {
   concurrency?: number | 'threads';
   /** Of waiting jobs with the same `key`, only one is kept. */
   coalesce?: boolean;
+  /** How often the process may die under it before it is told to give up. Default 8. */
+  maxDeaths?: number;
   /** A cron expression, in UTC, for a job that sends itself. */
   schedule?: string;
 }
@@ -16,7 +18,7 @@ export interface Job<Payload extends object> extends JobOptions {
 export interface JobRun {
   /** Counts from 1. */
   attempt: number;
-  /** Aborted when the process stops; the job then runs again later. */
+  /** Aborted when the process stops, and the job runs again later; or from the start, with a crash as its reason. */
   signal: AbortSignal;
 }
 

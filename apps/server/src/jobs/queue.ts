@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 import type { Engine } from '../db/engine';
 import type { Db } from '../db/tables';
 import { OwnerDeleted } from '../errors';
+import { watchForDeaths } from './deaths';
 import { definedJobs, type Job, type JobHandler } from './definition';
 
 const WAKE_CHANNEL = 'job_sent';
@@ -68,7 +69,7 @@ export async function openJobQueue(db: Db, engine: Engine, log: Logger): Promise
     ids.push(...ids.splice(idle, 1));
   }
 
-  async function startWorker({ job, run }: JobHandler): Promise<string> {
+  async function startWorker(job: Job<object>, run: ReturnType<typeof watchForDeaths>): Promise<string> {
     const workerId: string = await boss.work<object>(
       job.name,
       { pollingIntervalSeconds: POLL_SECONDS },
@@ -78,7 +79,7 @@ export async function openJobQueue(db: Db, engine: Engine, log: Logger): Promise
         busy.add(workerId);
         const signal = AbortSignal.any([fetched!.signal, stopping.signal]);
         try {
-          await run(fetched!.data, { attempt: fetched!.retryCount + 1, signal });
+          await run(fetched!.id, fetched!.data, { attempt: fetched!.retryCount + 1, signal });
         } catch (err) {
           if (err instanceof OwnerDeleted) return;
           if (!signal.aborted) log.warn({ err, job: job.name }, 'job failed and will be retried');
@@ -122,7 +123,8 @@ export async function openJobQueue(db: Db, engine: Engine, log: Logger): Promise
         const { name, concurrency = 1, schedule } = handler.job;
         // One more than the threads, so that a thread never idles while a result is being stored.
         const length = concurrency === 'threads' ? threads + 1 : concurrency;
-        workerIds.set(name, await Promise.all(Array.from({ length }, () => startWorker(handler))));
+        const run = watchForDeaths(db, handler);
+        workerIds.set(name, await Promise.all(Array.from({ length }, () => startWorker(handler.job, run))));
         if (schedule) await boss.schedule(name, schedule, {}, { missed: 'once' });
       }
     },

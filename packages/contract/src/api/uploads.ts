@@ -23,7 +23,7 @@ export type UploadProgress = z.infer<typeof uploadProgress>;
 export const uploadRoutes = {
   'POST /photos': {
     summary: "Announce a file. Safe to repeat; keep the reply's `photo.id`",
-    access: 'user',
+    access: 'shooter',
     body: newPhoto,
     reply: z.object({
       photo,
@@ -34,8 +34,14 @@ export const uploadRoutes = {
   },
   'DELETE /photos/:id/files/:sha256': {
     summary: 'Take back the announcement of a file that will not be sent. An uploaded file stays',
-    access: 'photo',
+    access: 'shooter',
     reply: photo,
+  },
+  'GET /events/:id/sent': {
+    summary: 'The state of the newest photos that the caller sent. A key gets no pictures, here or anywhere',
+    access: 'event-shooter',
+    query: z.object({ limit: z.coerce.number().int().min(1).max(2000).default(200) }),
+    reply: z.object({ photos: z.array(photo) }),
   },
   'PUT /uploads/:id': {
     summary: 'Send the whole file to its `uploadUrl`. A 2xx means that it is stored durably and its hash matches',

@@ -3,6 +3,7 @@ import { publish } from '../../bus';
 import type { Context } from '../../context';
 import type { Db } from '../../db/tables';
 import { hashPassword } from '../../passwords';
+import { onEventChanged } from '../pipeline/settings';
 import { switchFaceMatching } from '../subjects/retention';
 import { inEvent, insertEvent, updateEvent } from '../events/repository';
 import { newSlug } from '../events/slug';
@@ -21,6 +22,7 @@ export async function changeEvent(
   await inEvent(context.db, eventId, async (tx, before) => {
     const endsGuests = Boolean(password) || (before.galleryState === 'published' && patch.galleryState === 'draft');
     await updateEvent(tx, eventId, { ...patch, passwordHash, guestEpoch: before.guestEpoch + Number(endsGuests) });
+    await onEventChanged(tx, before, patch);
     const { faceMatching = before.faceMatching } = patch;
     if (faceMatching !== before.faceMatching) await switchFaceMatching(context, tx, eventId, faceMatching);
     await publish(tx, eventId, { type: 'changed', topic: 'event' });

@@ -13,15 +13,13 @@ export function findPhotos(db: Db, eventId: string, ids: string[]): Promise<Phot
   return db.selectFrom('photos').selectAll().where('eventId', '=', eventId).where('id', '=', anyOf(ids)).execute();
 }
 
-/** False when the id is taken. */
-export async function insertPhoto(tx: Tx, photo: Insertable<PhotosTable>): Promise<boolean> {
-  const insert = tx.insertInto('photos').values(photo);
-  return Boolean(
-    await insert
-      .onConflict((conflict) => conflict.column('id').doNothing())
-      .returning('id')
-      .executeTakeFirst(),
-  );
+/** Undefined when the id is taken. */
+export function insertPhoto(tx: Tx, photo: Insertable<PhotosTable>): Promise<PhotoRow | undefined> {
+  const insert = tx
+    .insertInto('photos')
+    .values(photo)
+    .onConflict((conflict) => conflict.column('id').doNothing());
+  return insert.returningAll().executeTakeFirst();
 }
 
 export function updatePhoto(tx: Tx, id: string, changes: Updateable<PhotosTable>): Promise<PhotoRow> {
@@ -105,7 +103,7 @@ export function countPhotos(db: Db, eventId: string): Promise<EventCounts> {
 export const HAS_ARRIVED = sql<boolean>`(thumb_key is not null or upload_state = 'uploaded')`;
 
 /** A pair counts from its first file. An index has this condition, word for word. */
-export const AWAITS_ANALYSIS = sql<boolean>`analysis = 'pending' and files @> '[{"uploadState": "uploaded"}]'`;
+export const AWAITS_ANALYSIS = sql<boolean>`analysis = 'pending' and (shown is not null or files @> '[{"uploadState": "uploaded"}]')`;
 
 export async function countPendingAnalysis(db: Db, eventId: string, atMost: number): Promise<number> {
   const { rows } = await sql<{ count: number }>`

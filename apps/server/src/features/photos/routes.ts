@@ -7,7 +7,6 @@ import { originalKey } from './keys';
 import { listCameras } from './clocks';
 import { currentLook, isFullSize } from './look';
 import { changedSince, countPhotos, latestVersion, newestPhotos } from './repository';
-import { changePhotos, correctClock } from './service';
 import type { PhotoRow } from './tables';
 import { photoView } from './view';
 
@@ -43,14 +42,6 @@ export const photos: Feature = {
       return { cursor, restoredAt: event.restoredAt?.toISOString(), photos: rows.map(view), counts };
     });
 
-    route('PATCH /events/:id/photos', async ({ event, body: { photoIds, ...patch } }) => ({
-      photos: (await changePhotos(db, event.id, photoIds, patch)).map(view),
-    }));
-
-    route('PATCH /photos/:id', async ({ photo, body }) =>
-      view((await changePhotos(db, photo.eventId, [photo.id], body))[0]!),
-    );
-
     route('GET /photos/:id', async ({ photo }) => {
       const downloads = storedFiles(photo).map(({ name, sha256 }) => ({
         name,
@@ -83,10 +74,5 @@ export const photos: Feature = {
     });
 
     route('GET /events/:id/cameras', async ({ event }) => ({ cameras: await listCameras(db, event.id) }));
-
-    route('PUT /events/:id/clock-offset', async ({ event, body }) => {
-      await correctClock(db, { eventId: event.id, ...body });
-      return { ok: true };
-    });
   },
 };

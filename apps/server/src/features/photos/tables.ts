@@ -29,14 +29,12 @@ export interface PhotosTable {
   /** The file that is shown, which renditions and edits are made from, and its role. Null until there is a picture. */
   storageKey: string;
   shown: Generated<FileRole | null>;
-  /** The full-size picture. Null while there is only a preview. */
-  exportKey: string | null;
   /** The finished version that the photographer is showing. */
   finishedSha256: string | null;
   /** The shots that it may be a finished version of. */
   candidates: OptionalJson<string[]>;
   stage: Generated<Stage>;
-  analysedVersion: Generated<number>;
+  analysedVersion: number | null;
   /** The name of the key that sent it. */
   shooter: string | null;
   /** The photographer's own marks, from the file. */

@@ -1,3 +1,4 @@
+import type { JobProgress } from '@gallery/contract';
 import { sql, type Insertable, type UpdateObject } from 'kysely';
 import type { Db, Tables } from '../../db/tables';
 import type { JobProgressTable, ProgressRow } from './tables';
@@ -16,4 +17,9 @@ export function advanceProgress(db: Db, id: string, by: number, state: ProgressR
 
 export function findProgress(db: Db, id: string): Promise<ProgressRow | undefined> {
   return db.selectFrom('jobProgress').selectAll().where('id', '=', id).executeTakeFirst();
+}
+
+export function failedEdits(db: Db, jobId: string): Promise<JobProgress['failures']> {
+  const failed = db.selectFrom('edits').where('jobId', '=', jobId).where('state', '=', 'failed').orderBy('position');
+  return failed.select(['photoId', 'error as message']).$narrowType<{ message: string }>().execute();
 }

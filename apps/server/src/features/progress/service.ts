@@ -1,9 +1,8 @@
 import type { JobProgress } from '@gallery/contract';
 import type { Db } from '../../db/tables';
 import { notFound } from '../../errors';
-import { failuresOfJob } from '../edits/repository';
 import { findOwnedEvent } from '../events/repository';
-import { findProgress } from './repository';
+import { failedEdits, findProgress } from './repository';
 import type { ProgressRow } from './tables';
 
 export async function ownedJob(db: Db, userId: string, jobId: string): Promise<ProgressRow> {
@@ -13,5 +12,5 @@ export async function ownedJob(db: Db, userId: string, jobId: string): Promise<P
 }
 
 export async function progressOf(db: Db, job: ProgressRow): Promise<JobProgress> {
-  return job.kind === 'cull' ? job : { ...job, failures: await failuresOfJob(db, job.id) };
+  return job.kind === 'cull' ? job : { ...job, failures: await failedEdits(db, job.id) };
 }

@@ -5,6 +5,8 @@ import { Refusal } from '../../errors';
 
 const WRITE_BUFFER_BYTES = 1024 * 1024;
 
+export type Bytes = AsyncIterable<Buffer>;
+
 export interface Spooled {
   size: number;
   sha256: string;
@@ -15,13 +17,13 @@ export function tooManyBytes(): Refusal {
 }
 
 /** Streams to a file in flat memory, hashing on the way. */
-export async function spool(source: AsyncIterable<Buffer>, path: string, maxBytes: number): Promise<Spooled> {
+export async function spool(source: Bytes, path: string, maxBytes: number, refusal = tooManyBytes): Promise<Spooled> {
   const hash = createHash('sha256');
   let size = 0;
   async function* measured(): AsyncGenerator<Buffer, void> {
     for await (const chunk of source) {
       size += chunk.length;
-      if (size > maxBytes) throw tooManyBytes();
+      if (size > maxBytes) throw refusal();
       hash.update(chunk);
       yield chunk;
     }

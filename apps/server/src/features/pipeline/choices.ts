@@ -1,12 +1,14 @@
+// What the photographer decides about photos.
 import type { PhotoPatch } from '@gallery/contract';
 import type { Updateable } from 'kysely';
 import type { Db } from '../../db/tables';
 import { decideAgain } from '../culling/service';
 import { inEvent } from '../events/repository';
-import { moveToClock, photosOffClock, storeClockOffset, type Clock } from './clocks';
-import { findPhotos, updatePhotos } from './repository';
-import { inSteps, readInSteps } from './steps';
-import type { PhotoRow, PhotosTable } from './tables';
+import { moveToClock, photosOffClock, storeClockOffset, type Clock } from '../photos/clocks';
+import { findPhotos, heldPhotoIds, updatePhotos } from '../photos/repository';
+import { inSteps, readInSteps } from '../photos/steps';
+import type { PhotoRow, PhotosTable } from '../photos/tables';
+import { moveStage } from './repository';
 
 function verdictColumns(cullState: PhotoPatch['cullState']): Updateable<PhotosTable> {
   if (cullState === undefined) return {};
@@ -14,15 +16,31 @@ function verdictColumns(cullState: PhotoPatch['cullState']): Updateable<PhotosTa
 }
 
 export async function changePhotos(db: Db, eventId: string, ids: string[], patch: PhotoPatch): Promise<PhotoRow[]> {
-  const { cullState, hidden, deleted } = patch;
+  const { cullState, hidden, deleted, released } = patch;
   if (Object.keys(patch).length > 0) {
     await inSteps(db, eventId, ids, async (tx, some, event) => {
+      const photos = await findPhotos(tx, eventId, some);
+      const own = photos.map(({ id }) => id);
+      if (released !== undefined)
+        await moveStage(tx, own, released ? 'edited' : 'released', released ? 'released' : 'edited');
+      if ([cullState, hidden, deleted].every((value) => value === undefined)) return;
       const changed = await updatePhotos(tx, eventId, some, { hidden, deleted, ...verdictColumns(cullState) });
+      // A finished photo is never left to culling.
+      if (cullState === 'pending') {
+        const finished = photos.filter(({ shown }) => shown === 'finished').map(({ id }) => id);
+        await updatePhotos(tx, eventId, finished, verdictColumns('kept'));
+      }
       // Deleting or overriding one frame can change which frame of its burst is kept.
       if (cullState !== undefined || deleted !== undefined) await decideAgain(tx, event, changed);
     });
   }
   return readInSteps(ids, (some) => findPhotos(db, eventId, some));
+}
+
+export async function releaseHeld(db: Db, eventId: string): Promise<string[]> {
+  const held = await heldPhotoIds(db, eventId);
+  await inSteps(db, eventId, held, (tx, some) => moveStage(tx, some, 'edited', 'released'));
+  return held;
 }
 
 /** A camera's photos all move together, so its bursts stay as they are. */
