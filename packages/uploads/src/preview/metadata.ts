@@ -12,8 +12,10 @@ const MAIN_TAGS = [0x010f, 0x0110, ORIENTATION, 0x0131, 0x0132, 0x013b, 0x4746, 
 const LEFT_OUT = [0x927c, 0xa002, 0xa003];
 const TYPE_BYTES = [0, 1, 1, 2, 4, 8, 1, 1, 2, 4, 8, 4, 8];
 const LONG = 4;
+const MAX_TAGS = 200;
 const MAX_VALUE_BYTES = 1024;
 const MAX_SEGMENT_BYTES = 65_533;
+const IPTC_MARKER = 0xffed;
 const XMP_SIGNATURE = 'http://ns.adobe.com/xap/1.0/\0';
 
 interface Tag {
@@ -44,7 +46,7 @@ function readFolder(tiff: Uint8Array, inner: number[], pointerAt = 4): Tag[] {
   const [view, little] = [viewOf(tiff), isLittleEndian(tiff)];
   const start = pointerAt + 4 <= tiff.length ? view.getUint32(pointerAt, little) : Infinity;
   if (start + 2 > tiff.length) return [];
-  const end = Math.min(start + 2 + 12 * view.getUint16(start, little), tiff.length);
+  const end = Math.min(start + 2 + 12 * Math.min(view.getUint16(start, little), MAX_TAGS), tiff.length);
   const tags: Tag[] = [];
   for (let at = start + 2; at + 12 <= end; at += 12) {
     const [id, type, count] = [
@@ -52,7 +54,7 @@ function readFolder(tiff: Uint8Array, inner: number[], pointerAt = 4): Tag[] {
       view.getUint16(at + 2, little),
       view.getUint32(at + 4, little),
     ];
-    if (tags.some((tag) => tag.id === id)) break;
+    if (tags.some((tag) => tag.id === id)) continue;
     if (id === inner[0]) {
       tags.push({ id, type: LONG, count: 1, value: readFolder(tiff, inner.slice(1), at + 8) });
       continue;
@@ -132,6 +134,13 @@ function xmpSegments(head: Uint8Array): Uint8Array[] {
   return end < 0 || packet.length + XMP_SIGNATURE.length > MAX_SEGMENT_BYTES ? [] : [segment(XMP_SIGNATURE, packet)];
 }
 
+function iptcSegments(head: Uint8Array): Uint8Array[] {
+  const start = find(head, 'Photoshop 3.0\0') - 4;
+  if (start < 0 || viewOf(head).getUint16(start) !== IPTC_MARKER) return [];
+  const end = start + 2 + viewOf(head).getUint16(start + 2);
+  return end <= head.length ? [head.subarray(start, end)] : [];
+}
+
 /** JPEG segments: for the picture as the camera stored it, and for the same once it has been turned and reduced. */
 export function captureSegments(head: Uint8Array, kind: FileKind): { asShot: Uint8Array[]; upright: Uint8Array[] } {
   const found = readTags(head, kind);
@@ -140,5 +149,5 @@ export function captureSegments(head: Uint8Array, kind: FileKind): { asShot: Uin
   // A decoder applies a profile, but not the tags by which cameras mark Adobe RGB. Those are left for the server.
   const keepsColours = kind === 'raw' || (kind === 'jpeg' && find(head, 'ICC_PROFILE\0') < 0);
   const applied = keepsColours ? [ORIENTATION] : [ORIENTATION, COLOUR_SPACE, INTEROP_FOLDER];
-  return { asShot: exif([]), upright: [...exif(applied), ...xmpSegments(head)] };
+  return { asShot: exif([]), upright: [...exif(applied), ...xmpSegments(head), ...iptcSegments(head)] };
 }
