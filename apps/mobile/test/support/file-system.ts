@@ -39,6 +39,9 @@ class FileSystemFile extends Entry {
   write(content: string | Uint8Array, { append = false } = {}) {
     fs.writeFileSync(this.path, content, { flag: append ? 'a' : 'w' });
   }
+  async bytes() {
+    return new Uint8Array(fs.readFileSync(this.path));
+  }
   async text() {
     return fs.readFileSync(this.path, 'utf8');
   }

@@ -25,6 +25,8 @@ interface Tag {
   value: Uint8Array | Tag[];
 }
 
+/** Some editors move these from the EXIF folder to the main one. */
+const isCaptureTag = (id: number): boolean => id >= 0x9000 && id < 0xb000;
 const bytesOf = (text: string): Uint8Array => Uint8Array.from(text, (letter) => letter.charCodeAt(0));
 const viewOf = (bytes: Uint8Array): DataView => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 const isLittleEndian = (tiff: Uint8Array): boolean => tiff[0] === 0x49;
@@ -81,7 +83,7 @@ function readTags(head: Uint8Array, kind: FileKind): { tags: Tag[]; little: bool
       ? boxes[0]
       : head.subarray(Math.min(...blocks) + 6);
   if (!isTiff(tiff)) return null;
-  let tags = readFolder(tiff, [EXIF_FOLDER, INTEROP_FOLDER]).filter(({ id }) => MAIN_TAGS.includes(id));
+  let tags = readFolder(tiff, [EXIF_FOLDER, INTEROP_FOLDER]).filter(({ id }) => MAIN_TAGS.includes(id) || isCaptureTag(id));
   if (tiff === boxes[0]) {
     const value = readFolder(boxes[1]!, [INTEROP_FOLDER]);
     tags = [...tags.filter(({ id }) => id !== EXIF_FOLDER), { id: EXIF_FOLDER, type: LONG, count: 1, value }];
