@@ -261,14 +261,18 @@ test('with originals on Wi-Fi only, a shot goes live from a preview, and is safe
   await safety(app).click();
   await expect(app.getByRole('listitem')).toContainText('Live · original queued');
 
-  await app.evaluate(() => Object.assign((navigator as any).connection, { type: 'wifi' }).dispatchEvent(new Event('change')));
+  await app.evaluate(() =>
+    Object.assign((navigator as any).connection, { type: 'wifi' }).dispatchEvent(new Event('change')),
+  );
   await expect(safety(app)).toContainText('1 shot safe');
   expect(await account.photos(event.id)).toMatchObject([{ files: [{ sha256: sha256(sideways) }] }]);
 });
 
 test('a reload in mid-import says what was left, and importing again doubles nothing', async ({ app, account }) => {
   const event = await account.createEvent();
-  const files = Object.fromEntries(await Promise.all([1, 2, 3, 4, 5, 6].map(async (n) => [`${n}.JPG`, await tinyJpeg()])));
+  const files = Object.fromEntries(
+    await Promise.all([1, 2, 3, 4, 5, 6].map(async (n) => [`${n}.JPG`, await tinyJpeg()])),
+  );
   await app.goto(`/app/event/${event.id}`);
   // From the third file on, the record is written and the file never is.
   await app.evaluate(() => {
@@ -316,7 +320,10 @@ test('an import of edited files ends by saying what became of them', async ({ ap
   const event = await account.createEvent();
   await account.upload(event.id, sample(1), { name: 'IMG_1.JPG' });
   await account.analysed(event.id);
-  const edited = await sharp(sample(1)).modulate({ brightness: 1.1 }).withExif({ IFD0: { Software: 'Adobe Lightroom 9.0' } }).toBuffer();
+  const edited = await sharp(sample(1))
+    .modulate({ brightness: 1.1 })
+    .withExif({ IFD0: { Software: 'Adobe Lightroom 9.0' } })
+    .toBuffer();
   await app.goto(`/app/event/${event.id}`);
   await importFiles(app, { 'IMG_1-Edit.jpg': edited, 'IMG_2.JPG': sample(2) });
   await expect(app.getByText('1 finished, 1 new')).toBeVisible();

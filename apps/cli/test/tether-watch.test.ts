@@ -2,7 +2,15 @@ import { mkdir, mkdtemp, open, readdir, readFile, rename, rm, writeFile } from '
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
-import { type Account, sample, sha256, spawnCli, startTestServer, type TestServer, tinyJpeg } from '../../server/test/support';
+import {
+  type Account,
+  sample,
+  sha256,
+  spawnCli,
+  startTestServer,
+  type TestServer,
+  tinyJpeg,
+} from '../../server/test/support';
 
 let server: TestServer;
 let account: Account;
@@ -40,7 +48,8 @@ test('watch sends each photo once it is whole, carries on after a kill, and chan
   const writer = await open(join(folder, 'SLOW.JPG'), 'w');
   await writer.write(slow.subarray(0, slow.length >> 1));
 
-  const start = () => watch(folder, { GALLERY_EMAIL: account.email, GALLERY_PASSWORD: account.password }, '--event', id);
+  const start = () =>
+    watch(folder, { GALLERY_EMAIL: account.email, GALLERY_PASSWORD: account.password }, '--event', id);
   const first = start();
   await first.printed(/Uploaded THERE\.JPG/);
   // By now the half-written JPEG has been still for longer than any other kind of file needs.
@@ -76,7 +85,10 @@ test("a shooter's key names its own event, and a new key sends what a revoked on
 
   await account.api('DELETE /events/:id/keys/:keyId', { params: { ...params, keyId: key.id } });
   await writeFile(join(folder, 'B.JPG'), after);
-  expect(await first.exited).toEqual({ code: 1, output: expect.stringMatching(/not yet uploaded: 1[^]*key has ended/) });
+  expect(await first.exited).toEqual({
+    code: 1,
+    output: expect.stringMatching(/not yet uploaded: 1[^]*key has ended/),
+  });
 
   await rm(join(folder, 'B.JPG'));
   await watch(folder, { GALLERY_KEY: (await newKey()).key }).printed(/Uploaded B\.JPG/);

@@ -24,7 +24,10 @@ jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
   ImageManipulator: {
     manipulate(uri: string) {
-      const [sharp, { pathOf, nativeModule }] = [jest.requireActual('sharp'), jest.requireActual('./support/file-system')];
+      const [sharp, { pathOf, nativeModule }] = [
+        jest.requireActual('sharp'),
+        jest.requireActual('./support/file-system'),
+      ];
       let width: number | undefined;
       const context = {
         release() {},
@@ -44,6 +47,8 @@ jest.mock('expo-image-manipulator', () => ({
     },
   },
 }));
+
+afterEach(() => useUploadSettings.setState(useUploadSettings.getInitialState()));
 
 function Runner() {
   useUploadQueue();
@@ -90,7 +95,10 @@ test('with originals on Wi-Fi only, a shot goes live from a preview that leaves 
   useUploadSettings.setState({ originalsOnWifi: true });
   const { queue, shoot, photos, onDisk } = await start();
   await waitFor(() => expect(queue.holds()).toEqual(['previews-only']));
-  const { id } = await shoot('IMG_3.JPG', await sharp(world.photoPath!).resize(4500, 3000).jpeg({ quality: 98 }).toBuffer());
+  const { id } = await shoot(
+    'IMG_3.JPG',
+    await sharp(world.photoPath!).resize(4500, 3000).jpeg({ quality: 98 }).toBuffer(),
+  );
   await waitFor(async () => expect(await photos()).toMatchObject([{ id, shown: 'preview', width: 2048 }]));
   await waitFor(() => expect(onDisk()).toEqual([id]));
   expect(readdirSync(pathOf(Paths.cache.uri))).toEqual([]);
@@ -104,7 +112,11 @@ test('with originals on Wi-Fi only, a shot goes live from a preview that leaves 
 test("Android imports from content addresses, under the files' own names", async () => {
   const { eventId, queue, photos } = await start();
   const android = jest.replaceProperty(Platform, 'OS', 'android');
-  const asset = { name: 'IMG_4.JPG', size: readFileSync(world.photoPath!).length, uri: `content://media${world.photoPath}` };
+  const asset = {
+    name: 'IMG_4.JPG',
+    size: readFileSync(world.photoPath!).length,
+    uri: `content://media${world.photoPath}`,
+  };
   jest.mocked(getDocumentAsync).mockResolvedValue({ assets: [asset] } as any);
   await importFiles(eventId, await pickFiles('library'));
   android.restore();

@@ -20,13 +20,24 @@ afterAll(() => server.close());
 
 const EXIF = {
   IFD0: { Make: 'Canon', Model: 'Canon EOS R6', Artist: 'Studio' },
-  IFD2: { DateTimeOriginal: '2027:06:19 14:00:05', SubSecTimeOriginal: '25', OffsetTimeOriginal: '+02:00', BodySerialNumber: '42' },
+  IFD2: {
+    DateTimeOriginal: '2027:06:19 14:00:05',
+    SubSecTimeOriginal: '25',
+    OffsetTimeOriginal: '+02:00',
+    BodySerialNumber: '42',
+  },
   IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 0/1' },
 };
 
 /** Stored on its side, as a camera stores an upright shot. */
 const cameraJpeg = (width: number) =>
-  sharp(sample(1)).rotate(270).resize(width, (width * 2) / 3, { fit: 'fill' }).withMetadata({ orientation: 6 }).withExifMerge(EXIF).jpeg({ quality: 98 }).toBuffer();
+  sharp(sample(1))
+    .rotate(270)
+    .resize(width, (width * 2) / 3, { fit: 'fill' })
+    .withMetadata({ orientation: 6 })
+    .withExifMerge(EXIF)
+    .jpeg({ quality: 98 })
+    .toBuffer();
 
 /** The tags in a TIFF header of its own, then a picture with no metadata, then the sensor's data. */
 async function cameraRaw() {
@@ -59,13 +70,16 @@ test.each([
 
   queue.hold('previews-only', false);
   await until(async () => (await photos())[0]!.shown !== 'preview');
-  expect(await photos()).toMatchObject([{ ...same, uploadState: 'uploaded', height: 3000, files: [{ sha256: sha256(bytes) }] }]);
+  expect(await photos()).toMatchObject([
+    { ...same, uploadState: 'uploaded', height: 3000, files: [{ sha256: sha256(bytes) }] },
+  ]);
 });
 
 test('damaged metadata costs a preview at most its capture details, and the location never travels', async () => {
   const jpeg = await cameraJpeg(300);
   const small = await sharp(jpeg).jpeg().toBuffer();
-  const previewOf = (file: Buffer) => makePreview({ id: 'a', name: 'a.jpg' }, { readStart: async () => file }, async () => small);
+  const previewOf = (file: Buffer) =>
+    makePreview({ id: 'a', name: 'a.jpg' }, { readStart: async () => file }, async () => small);
   const latitude = Buffer.from([51, 0, 0, 0, 1, 0, 0, 0, 30]);
   expect([jpeg, Buffer.from((await previewOf(jpeg))!)].map((file) => file.includes(latitude))).toEqual([true, false]);
 

@@ -83,7 +83,9 @@ function readTags(head: Uint8Array, kind: FileKind): { tags: Tag[]; little: bool
       ? boxes[0]
       : head.subarray(Math.min(...blocks) + 6);
   if (!isTiff(tiff)) return null;
-  let tags = readFolder(tiff, [EXIF_FOLDER, INTEROP_FOLDER]).filter(({ id }) => MAIN_TAGS.includes(id) || isCaptureTag(id));
+  let tags = readFolder(tiff, [EXIF_FOLDER, INTEROP_FOLDER]).filter(
+    ({ id }) => MAIN_TAGS.includes(id) || isCaptureTag(id),
+  );
   if (tiff === boxes[0]) {
     const value = readFolder(boxes[1]!, [INTEROP_FOLDER]);
     tags = [...tags.filter(({ id }) => id !== EXIF_FOLDER), { id: EXIF_FOLDER, type: LONG, count: 1, value }];

@@ -13,10 +13,9 @@ import { openUploadStorage } from './upload-storage';
 /** A tile shows the local file until the server has made a thumbnail, which takes well under this. */
 const LINGER_MS = 10_000;
 
-export interface Uploads {
+export interface Uploads extends Destination {
   queue: UploadQueue;
   storage: UploadStorage;
-  api: Api;
   started: Promise<void>;
 }
 
@@ -38,7 +37,7 @@ export function uploadsOf(ownerId: string, to: Destination = { api, serverUrl })
     const queue = new UploadQueue({ ...storage, api: to.api, newId, clock: nativeClock, lingerMs: LINGER_MS });
     queue.hold('signed-out', true);
     queue.subscribe((event) => listeners.forEach((listener) => listener(event)));
-    byOwner.set(ownerId, (uploads = { queue, storage, api: to.api, started: queue.start() }));
+    byOwner.set(ownerId, (uploads = { ...to, queue, storage, started: queue.start() }));
   }
   return uploads;
 }
