@@ -1,28 +1,10 @@
 import { gzipSync } from 'node:zlib';
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { readZip } from '../apps/server/test/read-zip';
 import { addKeptPhoto, clonePhoto, flatJpeg, portrait, publishPhotos } from '../apps/server/test/support/guests';
 import { expect, sample, test } from './support/fixtures';
-
-const shownIds = (page: Page) =>
-  page.locator('[data-photo]').evaluateAll((links) => links.map((link) => link.getAttribute('data-photo')));
-const expectShown = (page: Page, ids: string[]) =>
-  expect.poll(async () => (await shownIds(page)).sort()).toEqual(ids.toSorted());
-const firstPhotoLoaded = (page: Page) =>
-  expect(page.locator('[data-photo] img').first()).not.toHaveJSProperty('naturalWidth', 0);
-
-async function expectAccessible(page: Page) {
-  for (const colorScheme of ['light', 'dark'] as const) {
-    await page.emulateMedia({ colorScheme });
-    await page.evaluate(() =>
-      document.getAnimations().forEach((animation) => animation instanceof CSSTransition && animation.finish()),
-    );
-    const { violations } = await new AxeBuilder({ page }).analyze();
-    expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual([]);
-  }
-}
+import { expectAccessible, expectShown, firstPhotoLoaded, shownIds } from './support/guest-page';
 
 async function uploadSelfie(page: Page, buffer: Buffer) {
   const chooser = page.waitForEvent('filechooser');
@@ -224,4 +206,78 @@ test("Find Me takes a selfie with a computer's camera, and then switches it off"
   await page.getByRole('button', { name: 'Use this picture' }).click();
   await expectShown(page, [ids[1]!]);
   expect(await page.evaluate(() => (window as any).camera.active)).toBe(false);
+});
+
+test('an early guest is found later, after the page was closed, and sees nobody else', async ({ account, context }) => {
+  const { slug, params } = await publishPhotos(account, [await portrait('bea', 1)]);
+  await account.api('PATCH /events/:id', { params, body: { guestsSee: 'own' } });
+  const stored = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
+
+  async function askToKeepLooking(page: Page) {
+    await page.getByRole('button', { name: 'Find Me' }).click();
+    await page.getByRole('checkbox').check();
+    await uploadSelfie(page, await portrait('ann'));
+    await page.getByRole('button', { name: 'Keep looking for me' }).click();
+    await expect(page.getByRole('alert')).toContainText('agree');
+    expect(await stored(page)).not.toContain('ticket');
+    await page.getByRole('checkbox').check();
+    await page.getByRole('button', { name: 'Keep looking for me' }).click();
+    await expect(page.getByText('Looking for you. Your photos')).toBeVisible();
+  }
+
+  const early = await context.newPage();
+  await early.goto(`/g/${slug}`);
+  await expect(early.getByText('only their own photos')).toBeVisible();
+  await askToKeepLooking(early);
+  await early.getByRole('button', { name: 'Forget me' }).click();
+  await expect.poll(() => stored(early)).not.toContain('ticket');
+  await askToKeepLooking(early);
+  await early.close();
+
+  const later = await context.newPage();
+  await later.goto(`/g/${slug}`);
+  await expect(later.getByText('Looking for you. Your photos')).toBeVisible();
+  await expectShown(later, [await addKeptPhoto(account, params.id, await portrait('ann', 1))]);
+  await firstPhotoLoaded(later);
+  expect(await stored(later)).not.toContain('ticket');
+
+  await account.api('PATCH /events/:id', { params, body: { faceMatching: false } });
+  await later.reload();
+  await expect(later.getByText('has switched Find Me off')).toBeVisible();
+});
+
+test('the viewer shares, drops a hidden photo, and never saves a refusal', async ({ page, account }) => {
+  const { slug, ids } = await publishPhotos(account, [await flatJpeg(600, 400), await flatJpeg(600, 400, 'teal')]);
+  await page.addInitScript(() => {
+    navigator.canShare = () => true;
+    navigator.share = async (data) => void ((window as any).shared = data!.files!.map(({ type, size }) => [type, size > 0]));
+  });
+  await page.goto(`/g/${slug}`);
+  await test.step('Back closes a sheet and stays in the gallery', async () => {
+    await page.getByRole('button', { name: 'Find Me' }).click();
+    await expect(page.getByRole('dialog')).toBeVisible();
+    await page.goBack();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+  });
+
+  await page.locator(`[data-photo="${ids[1]}"]`).click();
+  const viewer = page.getByRole('dialog', { name: 'Photo viewer' });
+  await viewer.getByRole('button', { name: 'Share' }).click();
+  await expect.poll(() => page.evaluate(() => (window as any).shared)).toEqual([['image/jpeg', true]]);
+
+  await page.route(/download/, (route) => route.fulfill({ status: 409 }), { times: 1 });
+  await viewer.getByRole('link', { name: 'Download' }).click();
+  await expect(page.getByText('still on its way')).toBeVisible();
+
+  const hide = (id: string) => account.api('PATCH /photos/:id', { params: { id }, body: { hidden: true } });
+  await hide(ids[1]!);
+  await expect(viewer.getByRole('link', { name: 'Download' })).toHaveAttribute('href', new RegExp(ids[0]!));
+  await expect(page.locator(`img[src*="${ids[1]}"]`)).toHaveCount(0);
+  await hide(ids[0]!);
+  await expect(viewer).toHaveCount(0);
+  await expect(page.locator('img')).toHaveCount(0);
+
+  await page.route(/updates/, (route) => route.fulfill({ status: 500 }));
+  await page.reload();
+  await expect(page.getByText('server has a problem')).toBeVisible();
 });

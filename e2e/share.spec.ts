@@ -10,6 +10,11 @@ async function chooseFile(page: Page, button: string, name: string, buffer: Buff
   await (await chooser).setFiles({ name, mimeType: name.endsWith('png') ? 'image/png' : 'image/jpeg', buffer });
 }
 
+async function scan(picture: Buffer | string) {
+  const { data, info } = await sharp(picture).ensureAlpha().raw().toBuffer({ resolveWithObject: true });
+  return jsQR(new Uint8ClampedArray(data), info.width, info.height)?.data;
+}
+
 test('acceptance check 11: a watermark set bottom-right at 50% is on each photo that guests see', async ({
   app,
   account,
@@ -43,10 +48,9 @@ test('acceptance check 11: a watermark set bottom-right at 50% is on each photo 
     const link = app.getByRole('dialog').getByRole('link', { name: 'Download' });
     const urls = [await tile.locator('..').getAttribute('href'), await link.getAttribute('href')];
     for (const url of urls) await expectMarked(await (await app.request.get(url!)).body());
-    await expect(async () => {
-      await app.keyboard.press('Escape');
-      expect(await app.getByRole('dialog').count()).toBe(0);
-    }).toPass();
+    await app.keyboard.press('Escape');
+    await expect(app.getByRole('dialog')).toHaveCount(0);
+    await app.waitForFunction(() => history.state === null);
   }
 });
 
@@ -101,13 +105,10 @@ test('Share publishes, sets a password, saves a QR code that scans, and replaces
 
   const download = app.waitForEvent('download');
   await app.getByRole('button', { name: 'Save QR' }).click();
-  const { data, info } = await sharp(await (await download).path())
-    .ensureAlpha()
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  expect(jsQR(new Uint8ClampedArray(data), info.width, info.height)?.data).toBe(event.shareUrl);
+  expect(await scan(await (await download).path())).toBe(event.shareUrl);
 
   await app.getByRole('button', { name: 'New link' }).click();
+  await expect(app.getByText('own links keep working')).toBeVisible();
   await app.getByRole('button', { name: 'Make new link' }).click();
   await expect(app.getByTestId('share-url')).not.toHaveText(event.shareUrl);
   expect((await entry(event.shareUrl)).status()).toBe(404);
@@ -155,4 +156,42 @@ test("a subject's private link shows that subject alone, until it is revoked", a
   await guest.reload();
   await expect(guest.getByRole('heading', { name: 'This gallery is not open' })).toBeVisible();
   await guest.close();
+});
+
+test('Share limits what guests see and download, and prints cards that scan', async ({ app, account, context }) => {
+  const { params, ids } = await publishPhotos(account, [await portrait('ann', 1)]);
+  await app.goto(`/app/event/${params.id}/share`);
+  for (const name of ['Web size', 'Own link only']) {
+    await app.getByRole('radio', { name }).click();
+    await expect(app.getByRole('radio', { name })).toBeChecked();
+  }
+  expect(await account.api('GET /events/:id', { params })).toMatchObject({ guestsSee: 'link', downloads: 'web' });
+
+  const opening = context.waitForEvent('page');
+  await app.getByRole('button', { name: 'Print cards' }).click();
+  const sheet = await opening;
+  await expect(sheet.locator('img')).not.toHaveJSProperty('naturalWidth', 0);
+  await sheet.goto((await scan(await sheet.locator('section').screenshot()))!);
+  await expect(sheet.locator('[data-photo]')).toHaveAttribute('data-photo', ids[0]!);
+});
+
+test('Branding chooses the cover, its focal point and the order', async ({ app, account }) => {
+  const { params, ids, slug } = await publishPhotos(account, [await flatJpeg(600, 400), await flatJpeg(600, 400, 'teal')]);
+  const { cameraFileName } = await account.api('GET /photos/:id', { params: { id: ids[1]! } });
+  await app.goto(`/app/event/${params.id}/branding`);
+  await app.getByRole('button', { name: 'Choose cover' }).click();
+  await app.getByRole('dialog').getByRole('button', { name: cameraFileName }).click();
+  await app.getByLabel('Focal point').click({ position: { x: 60, y: 40 } });
+  await app.getByRole('radio', { name: 'Oldest first' }).click();
+  await app.getByRole('button', { name: 'Save', exact: true }).click();
+  await expect(app.getByText('Branding saved')).toBeVisible();
+
+  await app.goto(`/g/${slug}`);
+  await expect(app.locator(`[data-cover="${ids[1]}"]`)).toHaveCSS('object-position', /^2[45][\d.]*% 2[45][\d.]*%$/);
+  await expect(app.locator('[data-photo]').first()).toHaveAttribute('data-photo', ids[0]!);
+  await expect(app.locator('[property="og:image"]')).toHaveAttribute('content', new RegExp(ids[1]!));
+  await account.api('PATCH /events/:id', { params, body: { password: 'confetti' } });
+  await app.reload();
+  await expect(app.locator('[property="og:title"]')).toHaveAttribute('content', 'Smith Wedding');
+  await expect(app.locator('[property="og:image"]')).toHaveCount(0);
 });

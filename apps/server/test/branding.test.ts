@@ -1,7 +1,9 @@
 import sharp from 'sharp';
-import { afterAll, beforeAll, expect, it } from 'vitest';
+import { afterAll, beforeAll, expect, it, vi } from 'vitest';
+import { diskFull } from '../src/errors';
+import { trimCopies } from '../src/features/guests/copies';
 import { startTestServer, type TestServer } from './support';
-import { cornerLevels, flatJpeg, publishPhotos, setBrandImage, visit, whiteLogo } from './support/guests';
+import { claimingPixels, cornerLevels, flatJpeg, publishPhotos, setBrandImage, visit, whiteLogo } from './support/guests';
 
 let server: TestServer;
 beforeAll(async () => void (server = await startTestServer()));
@@ -115,9 +117,70 @@ it('refuses a file that is no picture, or too large, and keeps the old logo', as
     [Buffer.from('<svg xmlns="http://www.w3.org/2000/svg"/>'), 422],
     [logo.subarray(0, 200), 422],
     [Buffer.alloc(0), 422],
+    [await sharp(logo).removeAlpha().ensureAlpha(0).png().toBuffer(), 422],
+    [await sharp(logo).greyscale().removeAlpha().ensureAlpha(0).png().toBuffer(), 422],
+    [await claimingPixels(12_000, 11_000), 413],
     [Buffer.alloc(25 * 2 ** 20 + 1), 413],
   ] as const) {
     await expect(setBrandImage(owner, params.id, 'watermark', bytes)).rejects.toMatchObject({ status });
   }
   expect(await owner.api('GET /events/:id/branding', { params })).toMatchObject({ watermarkKey });
+});
+
+it('keeps only the latest marked copies, and none on a disk that is filling up', async () => {
+  const { owner, params, linksNow, marksOn } = await premiumGallery([await flatJpeg(300, 200)]);
+  await setBrandImage(owner, params.id, 'watermark', await whiteLogo());
+  await server.idle();
+  const { scratch, store } = server.context;
+  const copies = () => server.storedKeys(`events/${params.id}/copies/`);
+  const [, preview, download] = await linksNow();
+  const disk = vi.spyOn(scratch, 'requireRoom').mockResolvedValue();
+  await marksOn([preview!]);
+  await marksOn([download!]);
+  const latest = (await copies()).find((key) => key.endsWith('download.jpg'))!;
+  expect(await copies()).toHaveLength(2);
+
+  await trimCopies(server.context, (await store.read(latest)).length);
+  expect(await copies()).toEqual([latest]);
+
+  disk.mockRejectedValue(diskFull());
+  await trimCopies(server.context);
+  expect(await marksOn([preview!, download!])).toEqual(['br 50%', 'br 50%']);
+  expect(await copies()).toEqual([]);
+  disk.mockRestore();
+});
+
+it('opens on the chosen cover while guests may see it, and otherwise on the earliest photo', async () => {
+  const { owner, guest, ids, patch } = await premiumGallery([await flatJpeg(30, 20), await flatJpeg(20, 30)]);
+  const cover = async () => (await guest.api('GET /g/:slug/gallery', { params: guest.params })).cover;
+  expect(await cover()).toMatchObject({ id: ids[0] });
+  await patch({ coverPhotoId: ids[1], coverX: 0.2, coverY: 0.1 });
+  expect(await cover()).toMatchObject({ id: ids[1], x: 0.2, y: 0.1 });
+  await owner.api('PATCH /photos/:id', { params: { id: ids[1]! }, body: { hidden: true } });
+  expect(await cover()).toMatchObject({ id: ids[0] });
+});
+
+it("starts a new event from the last one's branding, which outlives that event", async () => {
+  const { owner, params, ids, patch } = await premiumGallery([await flatJpeg(30, 20)]);
+  await setBrandImage(owner, params.id, 'watermark', await whiteLogo());
+  await patch({ bannerText: 'Lee Studio', watermarkPos: 'tl', coverPhotoId: ids[0], photoOrder: 'oldest' });
+  await owner.api('PUT /events/:id/domain', { params, body: { hostname: 'photos.lee.test' } });
+  const brandingOfNew = async () => owner.api('GET /events/:id/branding', { params: await owner.createEvent() });
+  const next = await brandingOfNew();
+  expect(next).toMatchObject({ bannerText: 'Lee Studio', watermarkPos: 'tl', photoOrder: 'oldest' });
+  expect(next).toMatchObject({ coverPhotoId: null, customDomain: null });
+
+  await owner.api('DELETE /events/:id', { params });
+  await server.idle();
+  expect((await fetch(server.url + next.watermark!.url)).status).toBe(200);
+  await server.admin('plan', owner.email, 'free');
+  expect(await brandingOfNew()).toMatchObject({ bannerText: 'Lee Studio', watermark: null });
+});
+
+it('offers no record while the server has no public name', async () => {
+  const { owner, params } = await premiumGallery([]);
+  expect(await owner.api('PUT /events/:id/domain', { params, body: { hostname: 'photos.ann.test' } })).toMatchObject({
+    domainTarget: null,
+    domainProblem: expect.stringContaining('no public name'),
+  });
 });

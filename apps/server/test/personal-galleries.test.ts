@@ -3,7 +3,7 @@ import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { readZip } from './read-zip';
 import { sample, startTestServer, type Account, type TestServer } from './support';
-import { addKeptPhoto, flatJpeg, portrait, publishPhotos, setBrandImage, visit, whiteLogo } from './support/guests';
+import { addKeptPhoto, flatJpeg, portrait, publishParty, publishPhotos, setBrandImage, visit, whiteLogo } from './support/guests';
 
 let server: TestServer;
 let owner: Account;
@@ -18,22 +18,9 @@ afterAll(() => server.close());
 const NO_MATCH = { photos: [], matchId: null, ticket: expect.any(String) };
 const idsOf = ({ photos }) => photos.map((photo) => photo.id);
 
-/** Two photos of Ann and one of Bea. */
 async function party(password?: string) {
-  const pictures = await Promise.all([portrait('ann', 1), portrait('ann', 2), portrait('bea', 1)]);
-  const gallery = await publishPhotos(owner, pictures, password);
-  const { clusters } = await owner.api('GET /events/:id/clusters', { params: gallery.params });
-  const subjectIn = (photoId) => ({
-    ...gallery.params,
-    clusterId: clusters.find((each) => each.photoIds.includes(photoId))!.id,
-  });
-  return {
-    ...gallery,
-    guest: await visit(server.url, gallery.slug, password),
-    annIds: gallery.ids.slice(0, 2),
-    ann: subjectIn(gallery.ids[0]),
-    bea: subjectIn(gallery.ids[2]),
-  };
+  const gallery = await publishParty(owner, password);
+  return { ...gallery, guest: await visit(server.url, gallery.slug, password) };
 }
 
 async function linkFor(params) {
@@ -140,7 +127,7 @@ describe("a subject's link", () => {
     await expect(holder.findMe(await portrait('bea'))).rejects.toMatchObject({ status: 403 });
     expect((await holder.get(mine.photos![0]!.thumbUrl.replace(annIds[0]!, ids[2]!))).status).toBe(403);
 
-    await owner.api('POST /events/:id/clusters/:clusterId/remove', { params: ann, body: { photoIds: [annIds[0]!] } });
+    await owner.api('POST /events/:id/clusters/:clusterId/remove', { params: ann, body: { photoIds: [annIds[0]!], links: 'keep' } });
     expect((await holder.get(mine.photos![0]!.thumbUrl)).status).toBe(404);
     await holder.bytes(mine.photos![1]!.thumbUrl);
     await owner.api('PATCH /events/:id', { params, body: { galleryState: 'draft' } });

@@ -24,11 +24,11 @@ export async function visit(url: string, slug: string, password?: string) {
       if (!response.ok) throw new Error(`${response.status} ${await response.text()}`);
       return Buffer.from(await response.arrayBuffer());
     },
-    findMe(selfie: Uint8Array, consent = 'true') {
+    findMe(selfie: Uint8Array, consent = 'true', signal?: AbortSignal) {
       const body = new FormData();
       body.set('selfie', new Blob([selfie as BlobPart]), 'selfie.jpg');
       body.set('consent', consent);
-      return api('POST /g/:slug/findme', { params, body });
+      return api('POST /g/:slug/findme', { params, body, signal });
     },
   };
 }
@@ -44,6 +44,20 @@ export async function publishPhotos(account: Account, pictures: Uint8Array[], pa
   for (const picture of pictures) ids.push(await addKeptPhoto(account, id, picture));
   return { event, ids, params: { id }, slug: event.shareSlug };
 }
+
+/** Two photos of Ann and one of Bea. */
+export async function publishParty(account: Account, password?: string) {
+  const pictures = await Promise.all([portrait('ann', 1), portrait('ann', 2), portrait('bea', 1)]);
+  const gallery = await publishPhotos(account, pictures, password);
+  const { clusters } = await account.api('GET /events/:id/clusters', { params: gallery.params });
+  const subjectIn = (photoId?: string) => ({
+    ...gallery.params,
+    clusterId: clusters.find((each) => each.photoIds.includes(photoId!))!.id,
+  });
+  return { ...gallery, annIds: gallery.ids.slice(0, 2), ann: subjectIn(gallery.ids[0]), bea: subjectIn(gallery.ids[2]) };
+}
+
+export const slugOf = ({ url }: { url: string | null }) => url!.split('/').at(-1)!;
 
 let minute = 0;
 
@@ -115,4 +129,13 @@ export async function clonePhoto(db: Db, id: string, copies: number) {
     capturedAt: new Date(photo.capturedAt.getTime() - 5000 * (at + 1)),
   }));
   while (rows.length > 0) await db.insertInto('photos').values(rows.splice(0, 1000)).execute();
+}
+
+/** A small JPEG whose header says that it is this large. */
+export async function claimingPixels(width: number, height: number) {
+  const jpeg = await flatJpeg(64, 64);
+  const frame = jpeg.indexOf(Buffer.from([0xff, 0xc0]));
+  jpeg.writeUInt16BE(height, frame + 5);
+  jpeg.writeUInt16BE(width, frame + 7);
+  return jpeg;
 }

@@ -5,6 +5,8 @@ import { defineJob } from '../../jobs/definition';
 import { copiesPast, forgetCopy, listCopy } from './copies-repository';
 
 const MAX_COPIES_BYTES = 2 * 1024 ** 3;
+/** Beyond the disk's reserve. Copies stop here and all go at half of it, well before an upload would be refused. */
+const HEADROOM_BYTES = 1024 ** 3;
 const TRIM_DELAY_SECONDS = 10;
 const TRIM_EVERY_BYTES = 32 * 1024 ** 2;
 
@@ -16,7 +18,7 @@ let bytesSinceTrim = 0;
 export async function keepCopy(context: Context, eventId: string, key: string, bytes: Uint8Array): Promise<void> {
   const { db, jobs, log, scratch, store } = context;
   try {
-    await scratch.requireRoom(bytes.length);
+    await scratch.requireRoom(HEADROOM_BYTES);
     // Listed first, so that a crash leaves no file that nothing would remove.
     await listCopy(db, { key, eventId, bytes: bytes.length });
     await store.put(key, bytes);
@@ -29,9 +31,8 @@ export async function keepCopy(context: Context, eventId: string, key: string, b
   }
 }
 
-/** All of them go once the disk is down to its reserve. */
 export async function trimCopies({ db, scratch, store }: Context, maxBytes = MAX_COPIES_BYTES): Promise<void> {
-  const allowed = await scratch.requireRoom(TRIM_EVERY_BYTES).then(
+  const allowed = await scratch.requireRoom(HEADROOM_BYTES / 2).then(
     () => maxBytes,
     () => 0,
   );

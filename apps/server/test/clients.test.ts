@@ -1,0 +1,136 @@
+import sharp from 'sharp';
+import { afterAll, beforeAll, expect, it } from 'vitest';
+import { readZip } from './read-zip';
+import { startTestServer, until, type Account, type TestServer } from './support';
+import { cornerLevels, flatJpeg, publishParty, publishPhotos, setBrandImage, slugOf, visit, whiteLogo } from './support/guests';
+import { startMailServer } from './support/mail';
+
+let server: TestServer;
+let mail: Awaited<ReturnType<typeof startMailServer>>;
+let owner: Account;
+let party: Awaited<ReturnType<typeof publishParty>>;
+
+beforeAll(async () => {
+  mail = await startMailServer();
+  server = await startTestServer({ SMTP_URL: mail.url });
+  owner = await server.signUp();
+  await server.admin('plan', owner.email, 'premium');
+  party = await publishParty(owner, 'confetti');
+  await owner.api('PATCH /events/:id', { params: party.params, body: { galleryState: 'draft', guestsSee: 'link' } });
+});
+afterAll(async () => {
+  await server.close();
+  await mail.close();
+});
+
+async function client(settings: object = {}, event = party.params) {
+  const link = await owner.api('POST /events/:id/client-links', { params: event, body: { name: 'Jo', ...settings } });
+  const phone = await visit(server.url, slugOf(link));
+  const { api, params } = phone;
+  return {
+    ...phone,
+    link: { ...event, linkId: link.id },
+    choice: (query = {}) => api('GET /g/:slug/picks', { params, query }),
+    pick: (photoId) => api('PUT /g/:slug/picks/:photoId', { params: { ...params, photoId } }),
+    unpick: (photoId) => api('DELETE /g/:slug/picks/:photoId', { params: { ...params, photoId } }),
+    note: (photoId, note) => api('PUT /g/:slug/notes/:photoId', { params: { ...params, photoId }, body: { note } }),
+    send: () => api('POST /g/:slug/picks/send', { params }),
+  };
+}
+
+it('opens a locked draft, outlives a new password and a new link, and ends when it is revoked', async () => {
+  const jo = await client();
+  await owner.api('PATCH /events/:id', { params: party.params, body: { password: 'bouquet' } });
+  await owner.api('POST /events/:id/new-link', { params: party.params });
+  const { photos } = await jo.list();
+  expect(photos.map(({ id }) => id)).toEqual(party.ids);
+  expect(photos[0]!.fileName).toMatch(/^IMG_\d+\.JPG$/);
+
+  const cutOff = expect(jo.choice({ revision: (await jo.choice()).revision, wait: 25 })).rejects.toMatchObject({ status: 404 });
+  await owner.api('DELETE /events/:id/client-links/:linkId', { params: jo.link });
+  await cutOff;
+  expect((await jo.get(photos[0]!.thumbUrl)).status).toBe(404);
+});
+
+it('holds the limit when phones race, and tells a waiting phone at once', async () => {
+  const jo = await client({ pickLimit: 2 });
+  const waiting = jo.choice({ revision: (await jo.choice()).revision, wait: 25 });
+  const tries = await Promise.all(party.ids.map((id) => jo.pick(id).then(() => 200, ({ status }) => status)));
+  expect(tries.toSorted()).toEqual([200, 200, 409]);
+  expect((await waiting).photoIds.length).toBeGreaterThan(0);
+
+  const [first, second] = (await jo.choice()).photoIds;
+  await jo.pick(first);
+  await jo.unpick(first);
+  expect((await jo.unpick(first)).photoIds).toEqual([second]);
+
+  const hide = (hidden: boolean) => owner.api('PATCH /photos/:id', { params: { id: second! }, body: { hidden } });
+  await hide(true);
+  expect((await jo.choice()).photoIds).toEqual([]);
+  await hide(false);
+  expect((await jo.choice()).photoIds).toEqual([second]);
+});
+
+it('names only those whom the photographer has named, and narrows to them', async () => {
+  const { ann, bea, ids, annIds } = party;
+  await owner.api('PATCH /events/:id/clusters/:clusterId', { params: ann, body: { label: 'Ann' } });
+  const jo = await client();
+  const photosOf = ({ clusterId: person }) => jo.api('GET /g/:slug/photos', { params: jo.params, query: { person } });
+  expect((await jo.pick(ids[2])).people).toEqual([{ id: ann.clusterId, name: 'Ann', pickCount: 0 }]);
+  expect((await jo.pick(ids[0])).people).toMatchObject([{ pickCount: 1 }]);
+  expect((await photosOf(ann)).photos.map(({ id }) => id)).toEqual(annIds);
+  await expect(photosOf(bea)).rejects.toMatchObject({ status: 404 });
+  expect((await (await client({ clusterIds: [bea.clusterId] })).choice()).people).toEqual([]);
+});
+
+it('sends once, as a book with its notes, tells the photographer, and can be reopened', async () => {
+  const { params, ids } = party;
+  const jo = await client({ name: 'Jo and Sam' });
+  const books = async () =>
+    (await owner.api('GET /events/:id/books', { params })).books.filter((book) => book.clientLinkId === jo.link.linkId);
+  await expect(jo.send()).rejects.toMatchObject({ status: 409 });
+  await jo.pick(ids[2]);
+  await jo.pick(ids[0]);
+  await jo.note(ids[0], ' For the cover ');
+  await Promise.all([jo.send(), jo.send()]);
+  await expect(jo.unpick(ids[0])).rejects.toMatchObject({ status: 409, code: 'picks_sent' });
+
+  const [book, ...others] = await books();
+  expect([book, others]).toMatchObject([{ name: 'Jo and Sam', photoIds: [ids[0], ids[2]] }, []]);
+  expect((await owner.api('GET /events/:id/books/:bookId', { params: { ...params, bookId: book!.id } })).notes).toEqual([
+    { photoId: ids[0], note: 'For the cover' },
+  ]);
+  expect((await owner.api('GET /sent-picks')).sent).toMatchObject([{ name: 'Jo and Sam', bookId: book!.id }]);
+  await until(() => mail.messages.length);
+  await server.idle();
+  expect(mail.messages).toEqual([{ to: owner.email, text: expect.stringContaining('Jo and Sam sent 2 picks') }]);
+  await owner.api('POST /events/:id/client-links/:linkId/seen', { params: jo.link });
+  expect((await owner.api('GET /sent-picks')).sent).toEqual([]);
+
+  await owner.api('POST /events/:id/client-links/:linkId/reopen', { params: jo.link });
+  await jo.unpick(ids[0]);
+  await jo.send();
+  await owner.api('DELETE /events/:id/client-links/:linkId', { params: jo.link });
+  expect(await books()).toMatchObject([{ id: book!.id, photoIds: [ids[2]] }]);
+});
+
+it('gives clean full-size files and Download all only where the photographer allows it', async () => {
+  const { params, slug, ids } = await publishPhotos(owner, [await flatJpeg(3000, 2000)]);
+  await setBrandImage(owner, params.id, 'watermark', await whiteLogo());
+  const jo = await client({}, params);
+  const look = async (file: Buffer) => [(await sharp(file).metadata()).width, (await cornerLevels(file)).br > 64];
+  const archiveUrl = async () => (await jo.api('GET /g/:slug/gallery', { params: jo.params })).client!.archiveUrl;
+  const allow = (fullSize: boolean) => owner.api('PATCH /events/:id/client-links/:linkId', { params: jo.link, body: { fullSize } });
+  const { downloadUrl } = (await jo.list()).photos[0]!;
+  expect([await look(await jo.bytes(downloadUrl)), await archiveUrl()]).toEqual([[2048, true], null]);
+
+  await allow(true);
+  const all = await archiveUrl();
+  const [zipped] = (await readZip(await jo.bytes(all))).values();
+  for (const file of [zipped!, await jo.bytes(downloadUrl)]) expect(await look(file)).toEqual([3000, false]);
+  await allow(false);
+  expect((await jo.get(all)).status).toBe(403);
+
+  const guest = await visit(server.url, slug);
+  await expect(guest.api('PUT /g/:slug/picks/:photoId', { params: { slug, photoId: ids[0]! } })).rejects.toMatchObject({ status: 403 });
+});
