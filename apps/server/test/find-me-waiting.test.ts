@@ -73,6 +73,22 @@ it('is not held up by uploads that declare 25 MB and send three bytes', async ()
   for (const upload of stalled) upload.destroy();
 });
 
+it("cuts off uploads past a gallery's share of memory, and gets their room back", async () => {
+  const guest = await visit(server.url, (await publishPhotos(owner, [])).slug);
+  const headers = { authorization: `Bearer ${guest.token}`, 'content-type': 'multipart/form-data; boundary=x' };
+  const uploads = Array.from({ length: 6 }, () => {
+    const upload = request(`${server.url}/g/${guest.params.slug}/findme`, { method: 'POST', headers }).on('error', () => {});
+    upload.write('--x\r\ncontent-disposition: form-data; name="selfie"; filename="s"\r\n\r\n');
+    upload.write(Buffer.alloc(24 * 2 ** 20));
+    return upload;
+  });
+  await until(() => uploads.some((upload) => upload.destroyed));
+  for (const upload of uploads) upload.destroy();
+  const large = Buffer.concat([await portrait('ann'), Buffer.alloc(24 * 2 ** 20)]);
+  const searches = await Promise.all([1, 2, 3, 4, 5].map(() => guest.findMe(large)));
+  expect(searches.map(({ photos }) => photos)).toEqual(Array(5).fill([]));
+});
+
 it('tells a guest their place in line, and skips a sender who has left', async () => {
   const { slug } = await publishPhotos(owner, []);
   const [first, leaver, last] = await Promise.all([1, 2, 3].map(() => visit(server.url, slug)));

@@ -30,6 +30,7 @@ export function ClientGallery({ gallery }: { gallery: GuestGallery }): ReactElem
   const state = useChoice(showRefusal);
   const { choice, add } = state;
   const [wanted, setWanted] = useState('all');
+  const [listsAll, setListsAll] = useState(false);
 
   const choosing = useMemo((): Choosing => {
     const picked = new Set(choice?.photoIds);
@@ -66,10 +67,14 @@ export function ClientGallery({ gallery }: { gallery: GuestGallery }): ReactElem
         ))}
       </div>
       {choice?.people.length ? (
-        // Always one line high, so that a heart never shifts the photos under the client's thumb.
-        <p className="h-5 truncate px-5 text-sm text-muted">
+        // One line high until it is tapped, so that a heart never shifts the photos under the client's thumb.
+        <button
+          aria-expanded={listsAll}
+          onClick={() => setListsAll(!listsAll)}
+          className={`px-5 py-1 text-left text-sm text-muted ${listsAll ? '' : 'truncate'}`}
+        >
           {missing || (choice.photoIds.length > 0 ? 'Everyone is in your picks.' : 'Tap a name to see their photos.')}
-        </p>
+        </button>
       ) : null}
       {filter === 'picks' ? (
         <Picks revision={choice?.revision} />

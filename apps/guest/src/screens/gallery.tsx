@@ -62,7 +62,7 @@ function SharedGallery({ gallery }: Props): ReactElement | null {
           ))}
         </div>
       )}
-      {isLooking && (
+      {isLooking && gallery.browse && (
         <div className="mx-5 mt-3 flex items-center gap-3 rounded-xl bg-card py-2 pl-4 text-[15px]">
           <ScanFace className="size-5 shrink-0 motion-safe:animate-pulse" aria-hidden />
           <p role="status" className="grow">
@@ -77,7 +77,9 @@ function SharedGallery({ gallery }: Props): ReactElement | null {
       {!isMine && gallery.browse && <GlobalGallery gallery={gallery} />}
       {!isMine && !gallery.browse && (
         <>
-          <Notice icon={gallery.findMe ? ScanFace : LockKeyhole} text={doorstepText(gallery)} />
+          <Notice icon={gallery.findMe ? ScanFace : LockKeyhole} text={isLooking ? guestText.looking : doorstepText(gallery)}>
+            {isLooking && <button className="button" onClick={forget}>Forget me</button>}
+          </Notice>
           <Banner gallery={gallery} />
         </>
       )}

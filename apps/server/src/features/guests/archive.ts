@@ -5,7 +5,7 @@ import { Refusal } from '../../errors';
 import { findGallery, type Gallery } from './gallery';
 import { openImage, planImage, requireDownloads } from './images';
 import { personalScope } from './personal';
-import { findVisible, listInTimeOrder, type Scope } from './visible-photos';
+import { findVisible, listNames, type Scope } from './visible-photos';
 
 const ACCESS_ENDED = "The gallery's link or password changed during the download. Open it and download again.";
 
@@ -31,7 +31,7 @@ export async function archiveEntries(
     return (await openImage(context, planImage(current, photo, 'download'), { keep: !gallery.client })).content;
   }
 
-  const photos = await listInTimeOrder(context.db, await archiveScope(context, gallery, matchId));
+  const photos = await listNames(context.db, await archiveScope(context, gallery, matchId));
   return photos.map(({ id, cameraFileName, capturedAt }, index) => ({
     names: [`${numberedStem(index, photos.length, cameraFileName)}.jpg`],
     modifiedAt: capturedAt,

@@ -2,13 +2,11 @@
 import escapeHtml from 'escape-html';
 import { renderSVG } from 'uqr';
 import type { Context } from '../../context';
-import type { Tx } from '../../db/tables';
-import { Refusal } from '../../errors';
-import { inEvent } from '../events/repository';
-import { findCurrentSubject, summariseSubjects } from '../subjects/repository/subjects';
-import type { SubjectRow } from '../subjects/tables';
+import { notFound, Refusal } from '../../errors';
+import { findEvent } from '../events/repository';
+import { summariseSubjects } from '../subjects/repository/subjects';
 import { subjectView } from '../subjects/view';
-import { ensureSlug, slugToOffer } from './subject-links';
+import { describeSubjectLink, ensureSubjectLink } from './subject-links';
 
 /** The page holds everyone's link, so its own lasts only long enough to print. */
 const SHEET_SECONDS = 900;
@@ -27,32 +25,28 @@ interface Card {
   url: string;
 }
 
-function readCards(
-  { db, signer, site }: Context,
-  eventId: string,
-  slugOf: (tx: Tx, subject: SubjectRow) => Promise<string | null>,
-): Promise<{ eventName: string; cards: Card[] }> {
-  return inEvent(db, eventId, async (tx, event) => {
-    const cards: Card[] = [];
-    for (const summary of await summariseSubjects(tx, eventId)) {
-      const subject = summary.keptCount > 0 && (await findCurrentSubject(tx, eventId, summary.id));
-      const slug = subject && (await slugOf(tx, subject));
-      const { label, coverUrl } = subjectView(signer, summary);
-      if (slug) cards.push({ label, faceUrl: coverUrl, url: `${site.url}/g/${slug}` });
-    }
-    return { eventName: event.name, cards };
-  });
+async function readCards(context: Context, eventId: string, linkOf: typeof describeSubjectLink): Promise<Card[]> {
+  const cards: Card[] = [];
+  for (const subject of await summariseSubjects(context.db, eventId)) {
+    if (subject.hidden || subject.keptCount === 0) continue;
+    const { url } = await linkOf(context, eventId, subject.id);
+    const { label, coverUrl } = subjectView(context.signer, subject);
+    if (url) cards.push({ label, faceUrl: coverUrl, url });
+  }
+  return cards;
 }
 
 export async function prepareCards(context: Context, eventId: string): Promise<{ url: string; count: number }> {
-  const { cards } = await readCards(context, eventId, ensureSlug);
+  const cards = await readCards(context, eventId, ensureSubjectLink);
   if (cards.length === 0) throw new Refusal('conflict', 'no_subjects', 'Nobody has been found in the kept photos yet.');
   return { url: context.signer.signUrl(`/cards/${eventId}`, {}, SHEET_SECONDS), count: cards.length };
 }
 
 export async function renderCards(context: Context, eventId: string): Promise<string> {
-  const { eventName, cards } = await readCards(context, eventId, slugToOffer);
-  const name = escapeHtml(eventName);
+  const event = await findEvent(context.db, eventId);
+  if (!event) throw notFound('The event');
+  const cards = await readCards(context, eventId, describeSubjectLink);
+  const name = escapeHtml(event.name);
   const sections = cards
     .toSorted((a, b) => a.label.localeCompare(b.label, 'en', { numeric: true }))
     .map(

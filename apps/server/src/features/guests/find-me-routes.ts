@@ -1,3 +1,4 @@
+import { finished } from 'node:stream';
 import type { Context } from '../../context';
 import { Refusal } from '../../errors';
 import type { AddRoute } from '../../http/router';
@@ -16,10 +17,10 @@ export function addFindMeRoutes(route: AddRoute, context: Context): void {
   route('POST /g/:slug/findme', async ({ gallery, visitor, request, reply }) => {
     requireFindMe(gallery);
     const left = new AbortController();
-    reply.raw.once('close', () => left.abort(new Refusal('ended', 'left', 'The search was cancelled.')));
+    finished(reply.raw, () => left.abort(new Refusal('ended', 'left', 'The search was cancelled.')));
     await context.limits.take(SELFIES_PER_VISITOR, visitor);
     await context.limits.take(SELFIES_PER_ADDRESS, `${gallery.event.id} ${request.ip}`);
-    return withSelfie(request, gallery.event.id, async (selfie) => {
+    return withSelfie(request, gallery.event.id, left.signal, async (selfie) => {
       await requireFewPixels(selfie);
       return line.join(visitor, left.signal, () => findMe(context, gallery, selfie, left.signal));
     });

@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { MAX_SELFIE_BYTES } from '@gallery/contract';
 import type { FastifyRequest } from 'fastify';
 import { Refusal } from '../../errors';
@@ -7,6 +8,7 @@ import { MAX_GALLERY_SELFIE_BYTES, MAX_WAITING_SELFIE_BYTES, SELFIE_SILENCE_MS }
 type WithSelfie = <Result>(
   request: FastifyRequest,
   eventId: string,
+  left: AbortSignal,
   use: (selfie: Buffer) => Promise<Result>,
 ) => Promise<Result>;
 
@@ -23,10 +25,11 @@ export function createSelfieUploads(): WithSelfie {
     return all <= MAX_WAITING_SELFIE_BYTES && own <= MAX_GALLERY_SELFIE_BYTES;
   }
 
-  return async (request, eventId, use) => {
+  return async (request, eventId, left, use) => {
     if (!hasRoom(eventId)) {
       throw new Refusal('too-often', 'busy', 'Many guests are searching just now. Try again in a moment.');
     }
+    left.throwIfAborted();
     const { raw } = request;
     const upload = { eventId, bytes: 0 };
     held.add(upload);
@@ -38,7 +41,8 @@ export function createSelfieUploads(): WithSelfie {
         upload.bytes = Math.min(upload.bytes + length, MAX_SELFIE_BYTES);
         if (!hasRoom(eventId)) raw.destroy();
       });
-      const { fields, file } = await reading;
+      // The form's reader never notices a connection that was cut from this side.
+      const { fields, file } = await Promise.race([reading, once(left, 'abort').then(() => Promise.reject(left.reason))]);
       clearTimeout(silence);
       if (String(fields.get('consent')).trim().toLowerCase() !== 'true') {
         throw new Refusal('invalid', 'consent_required', 'Find Me needs your consent.');

@@ -31,7 +31,7 @@ async function presentSlug(tx: Tx, subject: SubjectRow): Promise<string | null> 
   return grant && keepSubjectLink(tx, { slug: newSlug(), eventId: subject.eventId, ...grant });
 }
 
-export async function slugToOffer(tx: Tx, subject: SubjectRow): Promise<string | null> {
+async function slugToOffer(tx: Tx, subject: SubjectRow): Promise<string | null> {
   for (const link of await findSubjectLinks(tx, subject.eventId, subject.id)) {
     if (!(await resolveAccess(tx, subject.eventId, link))) continue;
     // An earlier link outlives the undoing of a merge, and would then show one person's photos to the other.
@@ -40,16 +40,17 @@ export async function slugToOffer(tx: Tx, subject: SubjectRow): Promise<string |
   return null;
 }
 
-export async function ensureSlug(tx: Tx, subject: SubjectRow): Promise<string | null> {
-  return (await slugToOffer(tx, subject)) ?? presentSlug(tx, subject);
-}
-
 export function describeSubjectLink(context: Context, eventId: string, subjectId: string): Promise<SubjectLink> {
   return withSubject(context, eventId, subjectId, slugToOffer);
 }
 
 export async function ensureSubjectLink(context: Context, eventId: string, subjectId: string): Promise<SubjectLink> {
-  const link = await withSubject(context, eventId, subjectId, ensureSlug);
+  const link = await withSubject(
+    context,
+    eventId,
+    subjectId,
+    async (tx, subject) => (await slugToOffer(tx, subject)) ?? presentSlug(tx, subject),
+  );
   if (!link.url) throw new Refusal('conflict', 'no_link', 'A subject who is hidden or erased cannot have a link.');
   return link;
 }

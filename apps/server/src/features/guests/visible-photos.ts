@@ -68,6 +68,11 @@ export function listInTimeOrder(db: Db, scope: Scope): Promise<VisiblePhoto[]> {
   return inOrder(visible(db, scope), 'asc').execute();
 }
 
+/** All that a ZIP of thousands needs before it starts. */
+export function listNames(db: Db, scope: Scope): Promise<Pick<VisiblePhoto, 'id' | 'cameraFileName' | 'capturedAt'>[]> {
+  return visible(db, scope).select(['id', 'cameraFileName', 'capturedAt']).orderBy(captureOrder()).execute();
+}
+
 export function listVisible(
   db: Db,
   scope: Scope & Pick<Gallery, 'oldestFirst'>,
