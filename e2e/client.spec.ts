@@ -57,7 +57,9 @@ test('a client picks on two phones, through a dropped connection, and the photog
   await one.getByRole('button', { name: 'Send to the photographer' }).click();
   await expect(one.getByText('2 picks sent')).toBeVisible();
   await expect(app.getByText('Jo sent their picks')).toBeVisible();
-  expect((await account.api('GET /events/:id/books', { params })).books).toMatchObject([{ name: 'Jo', photoIds: annIds }]);
+  expect((await account.api('GET /events/:id/books', { params })).books).toMatchObject([
+    { name: 'Jo', photoIds: annIds },
+  ]);
 
   await sheet.getByRole('button', { name: 'Reopen choice' }).click();
   await expect(one.getByRole('button', { name: 'Send' })).toBeVisible();

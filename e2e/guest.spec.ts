@@ -250,7 +250,8 @@ test('the viewer shares, drops a hidden photo, and never saves a refusal', async
   const { slug, ids } = await publishPhotos(account, [await flatJpeg(600, 400), await flatJpeg(600, 400, 'teal')]);
   await page.addInitScript(() => {
     navigator.canShare = () => true;
-    navigator.share = async (data) => void ((window as any).shared = data!.files!.map(({ type, size }) => [type, size > 0]));
+    navigator.share = async (data) =>
+      void ((window as any).shared = data!.files!.map(({ type, size }) => [type, size > 0]));
   });
   await page.goto(`/g/${slug}`);
   await test.step('Back closes a sheet and stays in the gallery', async () => {

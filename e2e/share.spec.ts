@@ -176,7 +176,10 @@ test('Share limits what guests see and download, and prints cards that scan', as
 });
 
 test('Branding chooses the cover, its focal point and the order', async ({ app, account }) => {
-  const { params, ids, slug } = await publishPhotos(account, [await flatJpeg(600, 400), await flatJpeg(600, 400, 'teal')]);
+  const { params, ids, slug } = await publishPhotos(account, [
+    await flatJpeg(600, 400),
+    await flatJpeg(600, 400, 'teal'),
+  ]);
   const { cameraFileName } = await account.api('GET /photos/:id', { params: { id: ids[1]! } });
   await app.goto(`/app/event/${params.id}/branding`);
   await app.getByRole('button', { name: 'Choose cover' }).click();

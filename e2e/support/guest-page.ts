@@ -18,4 +18,3 @@ export async function expectAccessible(page: Page) {
     expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual([]);
   }
 }
-

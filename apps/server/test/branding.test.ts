@@ -3,7 +3,15 @@ import { afterAll, beforeAll, expect, it, vi } from 'vitest';
 import { diskFull } from '../src/errors';
 import { trimCopies } from '../src/features/guests/copies';
 import { startTestServer, type TestServer } from './support';
-import { claimingPixels, cornerLevels, flatJpeg, publishPhotos, setBrandImage, visit, whiteLogo } from './support/guests';
+import {
+  claimingPixels,
+  cornerLevels,
+  flatJpeg,
+  publishPhotos,
+  setBrandImage,
+  visit,
+  whiteLogo,
+} from './support/guests';
 
 let server: TestServer;
 beforeAll(async () => void (server = await startTestServer()));

@@ -2,7 +2,16 @@ import sharp from 'sharp';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { readZip } from './read-zip';
 import { startTestServer, until, type Account, type TestServer } from './support';
-import { cornerLevels, flatJpeg, publishParty, publishPhotos, setBrandImage, slugOf, visit, whiteLogo } from './support/guests';
+import {
+  cornerLevels,
+  flatJpeg,
+  publishParty,
+  publishPhotos,
+  setBrandImage,
+  slugOf,
+  visit,
+  whiteLogo,
+} from './support/guests';
 import { startMailServer } from './support/mail';
 
 let server: TestServer;
@@ -46,7 +55,9 @@ it('opens a locked draft, outlives a new password and a new link, and ends when 
   expect(photos.map(({ id }) => id)).toEqual(party.ids);
   expect(photos[0]!.fileName).toMatch(/^IMG_\d+\.JPG$/);
 
-  const cutOff = expect(jo.choice({ revision: (await jo.choice()).revision, wait: 25 })).rejects.toMatchObject({ status: 404 });
+  const cutOff = expect(jo.choice({ revision: (await jo.choice()).revision, wait: 25 })).rejects.toMatchObject({
+    status: 404,
+  });
   await owner.api('DELETE /events/:id/client-links/:linkId', { params: jo.link });
   await cutOff;
   expect((await jo.get(photos[0]!.thumbUrl)).status).toBe(404);
@@ -55,7 +66,14 @@ it('opens a locked draft, outlives a new password and a new link, and ends when 
 it('holds the limit when phones race, and tells a waiting phone at once', async () => {
   const jo = await client({ pickLimit: 2 });
   const waiting = jo.choice({ revision: (await jo.choice()).revision, wait: 25 });
-  const tries = await Promise.all(party.ids.map((id) => jo.pick(id).then(() => 200, ({ status }) => status)));
+  const tries = await Promise.all(
+    party.ids.map((id) =>
+      jo.pick(id).then(
+        () => 200,
+        ({ status }) => status,
+      ),
+    ),
+  );
   expect(tries.toSorted()).toEqual([200, 200, 409]);
   expect((await waiting).photoIds.length).toBeGreaterThan(0);
 
@@ -97,9 +115,9 @@ it('sends once, as a book with its notes, tells the photographer, and can be reo
 
   const [book, ...others] = await books();
   expect([book, others]).toMatchObject([{ name: 'Jo and Sam', photoIds: [ids[0], ids[2]] }, []]);
-  expect((await owner.api('GET /events/:id/books/:bookId', { params: { ...params, bookId: book!.id } })).notes).toEqual([
-    { photoId: ids[0], note: 'For the cover' },
-  ]);
+  expect((await owner.api('GET /events/:id/books/:bookId', { params: { ...params, bookId: book!.id } })).notes).toEqual(
+    [{ photoId: ids[0], note: 'For the cover' }],
+  );
   expect((await owner.api('GET /sent-picks')).sent).toMatchObject([{ name: 'Jo and Sam', bookId: book!.id }]);
   await until(() => mail.messages.length);
   await server.idle();
@@ -120,7 +138,8 @@ it('gives clean full-size files and Download all only where the photographer all
   const jo = await client({}, params);
   const look = async (file: Buffer) => [(await sharp(file).metadata()).width, (await cornerLevels(file)).br > 64];
   const archiveUrl = async () => (await jo.api('GET /g/:slug/gallery', { params: jo.params })).client!.archiveUrl;
-  const allow = (fullSize: boolean) => owner.api('PATCH /events/:id/client-links/:linkId', { params: jo.link, body: { fullSize } });
+  const allow = (fullSize: boolean) =>
+    owner.api('PATCH /events/:id/client-links/:linkId', { params: jo.link, body: { fullSize } });
   const { downloadUrl } = (await jo.list()).photos[0]!;
   expect([await look(await jo.bytes(downloadUrl)), await archiveUrl()]).toEqual([[2048, true], null]);
 
@@ -132,5 +151,7 @@ it('gives clean full-size files and Download all only where the photographer all
   expect((await jo.get(all)).status).toBe(403);
 
   const guest = await visit(server.url, slug);
-  await expect(guest.api('PUT /g/:slug/picks/:photoId', { params: { slug, photoId: ids[0]! } })).rejects.toMatchObject({ status: 403 });
+  await expect(guest.api('PUT /g/:slug/picks/:photoId', { params: { slug, photoId: ids[0]! } })).rejects.toMatchObject({
+    status: 403,
+  });
 });

@@ -91,9 +91,12 @@ it('takes a name as it is typed, and verifies it once the record is there', asyn
   await expect(claim('www.gallery.test')).rejects.toMatchObject({ status: 400 });
 });
 
-it.each(['studio.com', 'https://Studio.co.uk/', 'photos.localhost'])('refuses %s, which can hold no record', async (name) => {
-  await expect((await studio()).claim(name)).rejects.toMatchObject({ status: 400 });
-});
+it.each(['studio.com', 'https://Studio.co.uk/', 'photos.localhost'])(
+  'refuses %s, which can hold no record',
+  async (name) => {
+    await expect((await studio()).claim(name)).rejects.toMatchObject({ status: 400 });
+  },
+);
 
 it('gives up after 72 hours, and starts again on "check now"', async () => {
   const { claim, check, state, params } = await studio();

@@ -21,7 +21,8 @@ it('finds an early guest from their sealed ticket, with no decoding and nothing 
   const guest = await visit(server.url, slug);
   const ticket = (await guest.findMe(await portrait('ann'))).ticket!;
   const strangers = (await guest.findMe(await portrait('stranger'))).ticket!;
-  const again = (body, wait = 0, who = guest) => who.api('POST /g/:slug/findme/again', { params: who.params, query: { wait }, body });
+  const again = (body, wait = 0, who = guest) =>
+    who.api('POST /g/:slug/findme/again', { params: who.params, query: { wait }, body });
   await server.idle();
 
   const rows = await allRows(server);
@@ -77,7 +78,10 @@ it("cuts off uploads past a gallery's share of memory, and gets their room back"
   const guest = await visit(server.url, (await publishPhotos(owner, [])).slug);
   const headers = { authorization: `Bearer ${guest.token}`, 'content-type': 'multipart/form-data; boundary=x' };
   const uploads = Array.from({ length: 6 }, () => {
-    const upload = request(`${server.url}/g/${guest.params.slug}/findme`, { method: 'POST', headers }).on('error', () => {});
+    const upload = request(`${server.url}/g/${guest.params.slug}/findme`, { method: 'POST', headers }).on(
+      'error',
+      () => {},
+    );
     upload.write('--x\r\ncontent-disposition: form-data; name="selfie"; filename="s"\r\n\r\n');
     upload.write(Buffer.alloc(24 * 2 ** 20));
     return upload;
@@ -96,7 +100,9 @@ it('tells a guest their place in line, and skips a sender who has left', async (
   const selfie = await portrait('ann');
   let resume = () => {};
   const paused = new Promise<void>((resolve) => (resume = resolve));
-  const vision = vi.spyOn(server.context.vision, 'run').mockImplementation(() => paused.then(() => ({ outcome: 'no-face' }) as any));
+  const vision = vi
+    .spyOn(server.context.vision, 'run')
+    .mockImplementation(() => paused.then(() => ({ outcome: 'no-face' }) as any));
 
   const searches = [first!.findMe(selfie).catch(({ code }) => code)];
   await until(() => vision.mock.calls.length);

@@ -26,12 +26,17 @@ beforeAll(async () => {
   await owner.api('PATCH /events/:id/branding', { params, body: { coverPhotoId: ids[2] } });
   const selfie = await portrait('ann');
   const client = async (body: object) => ({
-    slug: slugOf(await owner.api('POST /events/:id/client-links', { params, body: { name: 'C', fullSize: true, ...body } })),
+    slug: slugOf(
+      await owner.api('POST /events/:id/client-links', { params, body: { name: 'C', fullSize: true, ...body } }),
+    ),
   });
   visitors = {
     'a stranger': { slug, selfie: await portrait('stranger') },
     'Ann by selfie': { slug, selfie, matchId: (await (await visit(server.url, slug)).findMe(selfie)).matchId! },
-    'Ann by her link': { slug: slugOf(await owner.api('PUT /events/:id/clusters/:clusterId/link', { params: ann })), selfie: await portrait('bea') },
+    'Ann by her link': {
+      slug: slugOf(await owner.api('PUT /events/:id/clusters/:clusterId/link', { params: ann })),
+      selfie: await portrait('bea'),
+    },
     'the client': await client({}),
     "Ann's client": await client({ clusterIds: [ann.clusterId] }),
   };
@@ -58,7 +63,9 @@ async function reachOf({ slug, matchId, selfie }: (typeof visitors)[string]) {
     const photoIds = name.includes(':photoId') ? photos.map(({ id }) => id) : [''];
     const sizes = name.includes(':size') ? ['thumb', 'preview', 'download'] : [''];
     const queries = [{}, ...(matchId ? [{ matchId }] : []), { person: party.bea.clusterId }];
-    for (const [photoId, size, extra] of photoIds.flatMap((id) => sizes.flatMap((s) => queries.map((q) => [id, s, q] as const)))) {
+    for (const [photoId, size, extra] of photoIds.flatMap((id) =>
+      sizes.flatMap((s) => queries.map((q) => [id, s, q] as const)),
+    )) {
       const params = { slug, photoId, size };
       const link =
         route.access === 'signed'
@@ -84,7 +91,13 @@ async function reachOf({ slug, matchId, selfie }: (typeof visitors)[string]) {
       }
     }
   }
-  return { ids: photos.map(({ id }) => id).filter((id) => reached.has(id)).sort(), count: Math.max(...counts) };
+  return {
+    ids: photos
+      .map(({ id }) => id)
+      .filter((id) => reached.has(id))
+      .sort(),
+    count: Math.max(...counts),
+  };
 }
 
 describe.each([
@@ -103,7 +116,7 @@ describe.each([
   });
 });
 
-it("empties an open page, and gives a match links that carry their own right", async () => {
+it('empties an open page, and gives a match links that carry their own right', async () => {
   await set({ guestsSee: 'all' });
   const guest = await visit(server.url, party.slug);
   const { since, photos } = await guest.list();
@@ -164,7 +177,11 @@ describe('downloads', () => {
     expect((await holder.get(archiveUrl)).status).toBe(403);
     await set({ downloads: 'full' });
 
-    const entries = await archiveEntries(server.context, await openGallery(server.context.db, slug), visitors['Ann by selfie']!.matchId);
+    const entries = await archiveEntries(
+      server.context,
+      await openGallery(server.context.db, slug),
+      visitors['Ann by selfie']!.matchId,
+    );
     await set({ password: 'confetti' }, params);
     await expect(entries[1]!.open(new AbortController().signal)).rejects.toThrow('password changed');
   });

@@ -174,24 +174,27 @@ describe('photos', () => {
     expect(await (await visit(server.url, slug)).list()).toMatchObject({ count: 0, photos: [], next: null });
   });
 
-  it.each(['newest', 'oldest'] as const)('orders shots of one instant by name across pages, %s first', async (photoOrder) => {
-    const { slug, params, ids } = await publishPhotos(owner, await tiny(1));
-    await clonePhoto(server.context.db, ids[0]!, 4);
-    const names = ['A.JPG', 'B.JPG', 'IMG_1.JPG', 'IMG_2.JPG', 'a.JPG'];
-    for (const [at, { id }] of (await owner.photos(params.id)).entries()) {
-      const shot = { cameraFileName: names[(at * 2) % 5], capturedAt: new Date(0) };
-      await server.context.db.updateTable('photos').set(shot).where('id', '=', id).execute();
-    }
-    await owner.api('PATCH /events/:id/branding', { params, body: { photoOrder } });
-    const guest = await visit(server.url, slug);
-    const seen: string[] = [];
-    for (let cursor: string | null = ''; cursor !== null; ) {
-      const page = await guest.api('GET /g/:slug/photos', { params: { slug }, query: { limit: 2, cursor } });
-      seen.push(...page.photos.map(({ fileName }) => fileName));
-      cursor = page.next;
-    }
-    expect(seen).toEqual(photoOrder === 'oldest' ? names : names.toReversed());
-  });
+  it.each(['newest', 'oldest'] as const)(
+    'orders shots of one instant by name across pages, %s first',
+    async (photoOrder) => {
+      const { slug, params, ids } = await publishPhotos(owner, await tiny(1));
+      await clonePhoto(server.context.db, ids[0]!, 4);
+      const names = ['A.JPG', 'B.JPG', 'IMG_1.JPG', 'IMG_2.JPG', 'a.JPG'];
+      for (const [at, { id }] of (await owner.photos(params.id)).entries()) {
+        const shot = { cameraFileName: names[(at * 2) % 5], capturedAt: new Date(0) };
+        await server.context.db.updateTable('photos').set(shot).where('id', '=', id).execute();
+      }
+      await owner.api('PATCH /events/:id/branding', { params, body: { photoOrder } });
+      const guest = await visit(server.url, slug);
+      const seen: string[] = [];
+      for (let cursor: string | null = ''; cursor !== null;) {
+        const page = await guest.api('GET /g/:slug/photos', { params: { slug }, query: { limit: 2, cursor } });
+        seen.push(...page.photos.map(({ fileName }) => fileName));
+        cursor = page.next;
+      }
+      expect(seen).toEqual(photoOrder === 'oldest' ? names : names.toReversed());
+    },
+  );
 
   it('pages without gaps while photos arrive, and reports the new ones', async () => {
     const { slug, ids, params } = await publishPhotos(owner, await tiny(4));

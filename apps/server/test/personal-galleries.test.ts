@@ -3,7 +3,16 @@ import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { readZip } from './read-zip';
 import { sample, startTestServer, type Account, type TestServer } from './support';
-import { addKeptPhoto, flatJpeg, portrait, publishParty, publishPhotos, setBrandImage, visit, whiteLogo } from './support/guests';
+import {
+  addKeptPhoto,
+  flatJpeg,
+  portrait,
+  publishParty,
+  publishPhotos,
+  setBrandImage,
+  visit,
+  whiteLogo,
+} from './support/guests';
 
 let server: TestServer;
 let owner: Account;
@@ -127,7 +136,10 @@ describe("a subject's link", () => {
     await expect(holder.findMe(await portrait('bea'))).rejects.toMatchObject({ status: 403 });
     expect((await holder.get(mine.photos![0]!.thumbUrl.replace(annIds[0]!, ids[2]!))).status).toBe(403);
 
-    await owner.api('POST /events/:id/clusters/:clusterId/remove', { params: ann, body: { photoIds: [annIds[0]!], links: 'keep' } });
+    await owner.api('POST /events/:id/clusters/:clusterId/remove', {
+      params: ann,
+      body: { photoIds: [annIds[0]!], links: 'keep' },
+    });
     expect((await holder.get(mine.photos![0]!.thumbUrl)).status).toBe(404);
     await holder.bytes(mine.photos![1]!.thumbUrl);
     await owner.api('PATCH /events/:id', { params, body: { galleryState: 'draft' } });

@@ -20,7 +20,9 @@ it("keeps one tab's match when another tab saves its pass", async () => {
 });
 
 it('remembers for as long as the page where storage is blocked', async () => {
-  const memory = createMemory(() => { throw new Error('blocked'); }, 'g');
+  const memory = createMemory(() => {
+    throw new Error('blocked');
+  }, 'g');
   await memory.remember({ matchId: 'match' });
   await memory.remember({ pass: 'pass' });
   expect(await memory.recall()).toMatchObject({ pass: 'pass', matchId: 'match' });
@@ -44,7 +46,8 @@ it('loses no heart to dropped requests, dropped replies or a reload', async () =
         async function api(name: string, { params }) {
           if (!isOpen) return new Promise(() => {});
           const fate = fates.shift() ?? 'arrives';
-          if (fate === 'arrives' || fate === 'reply lost') saved[name.startsWith('PUT') ? 'add' : 'delete'](params.photoId);
+          if (fate === 'arrives' || fate === 'reply lost')
+            saved[name.startsWith('PUT') ? 'add' : 'delete'](params.photoId);
           if (fate !== 'arrives') throw new ApiError(fate === 'server error' ? 500 : 0, 'failed', fate);
         }
         const session: any = { ...memory, api, params: {} };
@@ -61,7 +64,10 @@ it('loses no heart to dropped requests, dropped replies or a reload', async () =
           await page.memory.recall();
         }
       }
-      await vi.waitFor(async () => expect((await page.memory.recall()).unsent ?? []).toEqual([]), { interval: 2, timeout: 20_000 });
+      await vi.waitFor(async () => expect((await page.memory.recall()).unsent ?? []).toEqual([]), {
+        interval: 2,
+        timeout: 20_000,
+      });
       expect(saved).toEqual(wanted);
     }),
     { seed: 3, numRuns: 100 },

@@ -77,8 +77,15 @@ function SharedGallery({ gallery }: Props): ReactElement | null {
       {!isMine && gallery.browse && <GlobalGallery gallery={gallery} />}
       {!isMine && !gallery.browse && (
         <>
-          <Notice icon={gallery.findMe ? ScanFace : LockKeyhole} text={isLooking ? guestText.looking : doorstepText(gallery)}>
-            {isLooking && <button className="button" onClick={forget}>Forget me</button>}
+          <Notice
+            icon={gallery.findMe ? ScanFace : LockKeyhole}
+            text={isLooking ? guestText.looking : doorstepText(gallery)}
+          >
+            {isLooking && (
+              <button className="button" onClick={forget}>
+                Forget me
+              </button>
+            )}
           </Notice>
           <Banner gallery={gallery} />
         </>

@@ -54,7 +54,12 @@ export async function publishParty(account: Account, password?: string) {
     ...gallery.params,
     clusterId: clusters.find((each) => each.photoIds.includes(photoId!))!.id,
   });
-  return { ...gallery, annIds: gallery.ids.slice(0, 2), ann: subjectIn(gallery.ids[0]), bea: subjectIn(gallery.ids[2]) };
+  return {
+    ...gallery,
+    annIds: gallery.ids.slice(0, 2),
+    ann: subjectIn(gallery.ids[0]),
+    bea: subjectIn(gallery.ids[2]),
+  };
 }
 
 export const slugOf = ({ url }: { url: string | null }) => url!.split('/').at(-1)!;

@@ -104,7 +104,13 @@ function SharedGallery({ gallery, banner }: Parts): ReactElement | null {
     if (matchId && (tab === 'mine' || !browse)) {
       return <PersonalGallery gallery={gallery} banner={banner} header={tabs} match={{ id: matchId, forget }} />;
     }
-    if (!browse) return <EmptyState icon={gallery.findMe ? ScanFace : LockKeyhole} title={isLooking ? guestText.noMatchTitle : doorstepText(gallery)} />;
+    if (!browse)
+      return (
+        <EmptyState
+          icon={gallery.findMe ? ScanFace : LockKeyhole}
+          title={isLooking ? guestText.noMatchTitle : doorstepText(gallery)}
+        />
+      );
     const header = (
       <>
         {tabs || (cover && <CoverPicture {...cover} uri={url(cover.previewUrl)} />)}

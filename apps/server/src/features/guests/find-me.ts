@@ -62,7 +62,11 @@ export async function findMe(
   if (reading.outcome !== 'face') throw refusal(reading.outcome);
   const gallery = await reopenGallery(context, asked);
   requireFindMe(gallery);
-  const found = await remember(context, gallery, await matchEmbedding(context, eventId, reading.embedding, { earlier: reading.earlier }));
+  const found = await remember(
+    context,
+    gallery,
+    await matchEmbedding(context, eventId, reading.embedding, { earlier: reading.earlier }),
+  );
   if (found) return found;
 
   await insertMatch(context.db, eventId, null);

@@ -42,7 +42,10 @@ export function createSelfieUploads(): WithSelfie {
         if (!hasRoom(eventId)) raw.destroy();
       });
       // The form's reader never notices a connection that was cut from this side.
-      const { fields, file } = await Promise.race([reading, once(left, 'abort').then(() => Promise.reject(left.reason))]);
+      const { fields, file } = await Promise.race([
+        reading,
+        once(left, 'abort').then(() => Promise.reject(left.reason)),
+      ]);
       clearTimeout(silence);
       if (String(fields.get('consent')).trim().toLowerCase() !== 'true') {
         throw new Refusal('invalid', 'consent_required', 'Find Me needs your consent.');
