@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { createApi } from '@gallery/contract/client';
 import { describeSidecars, LIGHTROOM_STEPS, writeSidecars, type Folder } from '@gallery/contract/sidecars';
 import type { Command } from 'commander';
+import { eventOption, serverOption } from '../tether/options';
 
 function folderAt(path: string): Folder {
   return {
@@ -45,7 +46,7 @@ export function addSidecarsCommand(program: Command): void {
     .summary('add an event’s verdicts, as stars and labels, to the XMP sidecars in a folder')
     .description(`Adds stars and labels to XMP sidecars, and changes nothing else in them. ${LIGHTROOM_STEPS}`)
     .argument('<folder>', 'holds the RAW files, in folders below it too')
-    .requiredOption('--server <url>', 'the gallery server')
-    .requiredOption('--event <id>', 'the event’s id')
+    .addOption(serverOption())
+    .addOption(eventOption())
     .action(sidecars);
 }

@@ -4,7 +4,8 @@ import { SENSITIVITY_OPTIONS } from '@/constants/sensitivity';
 const ALLOWANCES: Record<NonNullable<JudgedFace['allowance']>, string> = {
   laugh: 'Laughing',
   kiss: 'A kiss',
-  glance: 'Looking down',
+  glance: 'Looking away',
+  pose: 'A pose',
   group: 'In a group',
 };
 

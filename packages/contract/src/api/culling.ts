@@ -15,8 +15,10 @@ export const judgedFace = z.object({
   eyeBand: region.optional(),
   focus: z.enum(['sharp', 'soft']).optional().describe("Of the eyes at 100%, once the camera's own file is there"),
   eyes: z.enum(['open', 'closed', 'unclear']),
+  closure: z.number().nullable().optional().describe('From 0 for open eyes to 1; null where they cannot be seen'),
+  blink: z.number().optional().describe('What that counts for, from this frame alone'),
   allowance: z
-    .enum(['laugh', 'kiss', 'glance', 'group'])
+    .enum(['laugh', 'kiss', 'glance', 'pose', 'group'])
     .nullable()
     .describe('Why these closed eyes reject the photo on High alone'),
 });

@@ -7,6 +7,7 @@ import { toLuma } from '../culling/luma';
 import { findCast } from '../culling/main-faces';
 import { makeSignature } from '../culling/signature';
 import type { Face } from '../faces/find-faces';
+import type { Box } from '../faces/geometry';
 import type { RgbImage } from '../image/rgb-image';
 import { SMALL_EDGE, smallCopy } from '../image/small-copy';
 
@@ -22,6 +23,10 @@ async function edgesAtTwiceTheSize(image: RgbImage): Promise<EdgeMap | null> {
   return Math.max(image.width, image.height) < edge ? null : mapEdges(toLuma(await smallCopy(image, edge)));
 }
 
+function asShares({ x, y, width, height }: Box, image: RgbImage): Box {
+  return { x: x / image.width, y: y / image.height, width: width / image.width, height: height / image.height };
+}
+
 /** All that culling needs to know of a photo, so that no verdict has to open it again. */
 export async function assess(image: RgbImage, faces: Face[], small?: RgbImage): Promise<Assessment> {
   const frame = small ?? (await smallCopy(image));
@@ -32,27 +37,22 @@ export async function assess(image: RgbImage, faces: Face[], small?: RgbImage): 
   const exposure = judgeExposure(frame, cast.main);
   return {
     scores: {
-      blink: Math.max(0, ...readings.map(({ score }) => score)),
+      blink: Math.max(0, ...readings.map(({ blink }) => blink)),
       blur,
       exposure: exposure.score,
     },
     evidence: {
       exposure: exposure.direction,
-      faces: readings.map(({ eyes, allowance }, index) => {
-        const { x, y, width, height } = cast.main[index]!.face.box;
-        const box = {
-          x: x / image.width,
-          y: y / image.height,
-          width: width / image.width,
-          height: height / image.height,
-        };
-        return { box, eyes, allowance };
-      }),
+      faces: cast.main.map(({ face, eyeBand }, index) => ({
+        ...readings[index]!,
+        box: asShares(face.box, image),
+        eyeBand: asShares(eyeBand, image),
+      })),
     },
     signature: await makeSignature(
       image,
       frame,
-      cast.main.map(({ face }) => face),
+      cast.main.filter(({ isTurned }) => !isTurned).map(({ face }) => face),
     ),
   };
 }

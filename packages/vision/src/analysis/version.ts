@@ -1,2 +1,2 @@
 /** Raise it when scores or signatures change meaning. */
-export const ANALYSIS_VERSION = 1;
+export const ANALYSIS_VERSION = 2;

@@ -6,6 +6,8 @@ import { badness, ONLY_HIGH, type Scale, squeezed } from './scale';
 const EYES: Scale = { high: 2.3, medium: 2.65, low: 3.2 };
 /** Eyes that score under this prove the focus, however small they are. */
 const CRISP_EYES = 0.15;
+/** As a share of the long edge. */
+const LARGE_FACE = 0.15;
 /** The best of many regions is always narrower than one given region, so it must meet a stricter scale. */
 const SHARPEST_REGION: Scale = { high: 1.62, medium: 1.73, low: 2.15 };
 
@@ -52,11 +54,14 @@ async function sceneBlur(map: EdgeMap, atTwiceTheSize: CloserMap): Promise<numbe
 /** One sharp pair of eyes is enough: with shallow focus, the others are meant to be soft. */
 export async function blurScore(
   map: EdgeMap,
-  mainFaces: { isDistant: boolean; blur: number }[],
+  mainFaces: { size: number; isDistant: boolean; isTurned: boolean; blur: number }[],
   atTwiceTheSize: CloserMap,
 ): Promise<number> {
   if (mainFaces.length === 0) return sceneBlur(map, atTwiceTheSize);
   const eyes = Math.min(...mainFaces.map(({ blur }) => blur));
+  // Little of a turned head is detail, so only a large and very soft one proves that the focus missed.
+  const provesLittle = mainFaces.every(({ isTurned, size }) => isTurned && (size < LARGE_FACE || eyes <= CULL_THRESHOLDS.low));
+  if (provesLittle) return Math.min(eyes, await sceneBlur(map, atTwiceTheSize));
   if (mainFaces.every(({ isDistant }) => isDistant)) {
     // A few pixels of eyes prove little, so they reject the photo only together with the rest of it.
     return eyes < CRISP_EYES ? eyes : Math.max(await sceneBlur(map, atTwiceTheSize), Math.min(eyes, ONLY_HIGH));

@@ -1,5 +1,4 @@
-import { CULL_THRESHOLDS } from '@gallery/contract/rules';
-import { badness, ONLY_HIGH, type Scale, squeezed } from './scale';
+import { badness, leftToHigh, type Scale } from './scale';
 
 /** The width of the eyes' edges, in the camera's own pixels. */
 const AT_FULL_SIZE: Scale = { high: 3, medium: 4, low: 6 };
@@ -10,7 +9,7 @@ export const hasMissedFocus = (softness: number): boolean => softness > AT_FULL_
 
 /** A miss that shows only at 100% is for High to reject. */
 export function focusScore(softness: number): number {
-  return hasMissedFocus(softness) ? squeezed(badness(softness, AT_FULL_SIZE), CULL_THRESHOLDS.high, ONLY_HIGH) : 0;
+  return hasMissedFocus(softness) ? leftToHigh(badness(softness, AT_FULL_SIZE)) : 0;
 }
 
 export const isPlainlySofter = (softness: number, than: number): boolean => softness > PLAINLY_SOFTER * than;

@@ -11,6 +11,10 @@ export interface MainFace {
   /** As a share of the photo's long edge. */
   size: number;
   isDistant: boolean;
+  /** Seen from the side or half hidden. Only its box can be trusted, so it shows the focus and nothing else. */
+  isTurned: boolean;
+  /** Around the eyes, in the pixels of the image. */
+  eyeBand: Box;
   /** Brows to chin, without hair or background, in the pixels of the edge map. */
   skin: Box;
   eyeWidth: number;
@@ -28,6 +32,7 @@ export interface Cast {
 /** A false face would be judged as the subject. Most are small, so the score needed falls with a face's size. */
 const MIN_PRESENCE = 0.9;
 const MIN_SCORE_AT_NO_SIZE = 0.66;
+const MIN_TURNED_SCORE = 0.55;
 /** A face under this share of the long edge may stand behind the real subject, such as the rings or the cake. */
 const DISTANT_SIZE = 0.08;
 /** Smaller faces are figures in a scene. */
@@ -43,6 +48,8 @@ const BROWS_AND_CHEEKS = [70, 105, 334, 300, 116, 345];
 const SKIN_OUTLINE = [105, 334, 111, 340, 200];
 /** Keeps enough pixels to measure around the eyes of a small face. */
 const MIN_EYE_BAND = 14;
+/** The share of a turned head's box, from its top, that holds the eye and brow. */
+const TURNED_EYE_BAND = 0.6;
 
 function boxAround(mesh: Point[], indices: number[], scale: number, minSide = 1): Box {
   const region = boundingRegion(
@@ -53,21 +60,36 @@ function boxAround(mesh: Point[], indices: number[], scale: number, minSide = 1)
   return { x: region.centre.x * scale - width / 2, y: region.centre.y * scale - height / 2, width, height };
 }
 
+const scaled = ({ x, y, width, height }: Box, scale: number): Box => ({
+  x: x * scale,
+  y: y * scale,
+  width: width * scale,
+  height: height * scale,
+});
+
+const isTurned = ({ turned, presence }: Face): boolean => turned || presence < MIN_PRESENCE;
+
+function eyeBandOf(face: Face, minSide: number): Box {
+  if (!isTurned(face)) return boxAround(face.mesh, BROWS_AND_CHEEKS, 1, minSide);
+  return { ...face.box, height: Math.max(TURNED_EYE_BAND * face.box.height, minSide) };
+}
+
 export function findCast(image: RgbImage, faces: Face[], map: EdgeMap): Cast {
   const scale = map.width / image.width;
   const sizeOf = ({ box }: Face): number => Math.max(box.width, box.height) / Math.max(image.width, image.height);
   const sure = faces.filter(
-    (face) => face.presence >= MIN_PRESENCE && face.score >= MIN_SCORE_AT_NO_SIZE - sizeOf(face),
+    (face) => face.score >= Math.max(MIN_SCORE_AT_NO_SIZE - sizeOf(face), face.presence < MIN_PRESENCE ? MIN_TURNED_SCORE : 0),
   );
   const minSize = Math.max(MIN_SIZE, MIN_SHARE_OF_LARGEST * Math.max(...sure.map(sizeOf)));
 
   const group = sure
     .filter((face) => sizeOf(face) >= minSize)
     .map((face): MainFace => {
-      const eyeWidth = edgeWidth(sumEdges(map, boxAround(face.mesh, BROWS_AND_CHEEKS, scale, MIN_EYE_BAND)), map);
+      const eyeBand = eyeBandOf(face, MIN_EYE_BAND / scale);
+      const eyeWidth = edgeWidth(sumEdges(map, scaled(eyeBand, scale)), map);
       const skin = boxAround(face.mesh, SKIN_OUTLINE, scale);
       const size = sizeOf(face);
-      return { face, size, isDistant: size < DISTANT_SIZE, skin, eyeWidth, blur: eyeBlur(eyeWidth) };
+      return { face, size, isDistant: size < DISTANT_SIZE, isTurned: isTurned(face), eyeBand, skin, eyeWidth, blur: eyeBlur(eyeWidth) };
     });
 
   const widest = OUT_OF_FOCUS_RATIO * Math.min(...group.map(({ eyeWidth }) => eyeWidth));

@@ -22,3 +22,5 @@ export function badness(value: number, scale: Scale): number {
 export function squeezed(score: number, from: number, to: number): number {
   return score <= from ? score : from + ((score - from) * (to - from)) / (1 - from);
 }
+
+export const leftToHigh = (score: number): number => squeezed(score, CULL_THRESHOLDS.high, ONLY_HIGH);

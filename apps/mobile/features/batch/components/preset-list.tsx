@@ -2,12 +2,11 @@ import { premiumSettingsIn, type Preset } from '@gallery/contract';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
-import { ActionMenu, Card, confirm, toast } from '@/components/ui';
+import { ActionMenu, Card, ChoiceRow, confirm, toast } from '@/components/ui';
 import { describeEdit } from '@/features/editor/describe-edit';
 import { PremiumBadge } from '@/features/premium/components/premium-badge';
 import { usePremium } from '@/features/premium/hooks/use-premium';
 import { useDeletePreset } from '@/features/editor/hooks/use-presets';
-import { ChoiceRow } from './choice-row';
 import { PresetNameSheet } from '@/features/editor/components/preset-name-sheet';
 
 interface PresetListProps {

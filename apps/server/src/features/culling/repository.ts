@@ -1,4 +1,5 @@
 import type { CullRequest, JobProgress, Scores, Sensitivity } from '@gallery/contract';
+import type { Lids } from '@gallery/vision';
 import { sql, type Selectable, type Updateable } from 'kysely';
 import { anyOf } from '../../db/any-of';
 import type { Db, Tx } from '../../db/tables';
@@ -15,7 +16,9 @@ export type VerdictRow = Pick<PhotoRow, 'id' | 'cullState' | 'cullReason' | 'cul
 
 export interface MemberRow extends VerdictRow {
   leadId: string;
+  cameraTime: Date;
   measured: Scores;
+  lids: Lids[] | null;
   softness: number | null;
   spared: boolean | null;
   userOverride: boolean;
@@ -31,7 +34,7 @@ export function findMembers(db: Db, leadIds: string[]): Promise<MemberRow[]> {
     .innerJoin('photos', 'photos.id', 'cullFrames.photoId')
     .leftJoin('cullSettings', 'cullSettings.photoId', 'cullFrames.photoId')
     .select(['id', 'cullState', 'cullReason', 'cullScore', 'burstId', 'scores', 'userOverride', 'deleted'])
-    .select(['leadId', 'softness', 'sensitivity', 'picked', 'spared'])
+    .select(['leadId', 'cullFrames.cameraTime', 'lids', 'softness', 'sensitivity', 'picked', 'spared'])
     .select(sql<Scores>`coalesce(measured, scores)`.as('measured'))
     .where('leadId', '=', anyOf(leadIds))
     .orderBy('cullFrames.cameraTime')

@@ -1,4 +1,5 @@
 import { basename } from 'node:path/posix';
+import { lidsOf } from '@gallery/vision';
 import type { Db, Tx } from '../../db/tables';
 import { Refusal } from '../../errors';
 import { inEvent } from '../events/repository';
@@ -50,6 +51,7 @@ export async function storeAssessment(tx: Tx, event: EventRow, photoId: string, 
     pipelineVersion: found.version,
     signature: found.signature,
     evidence: JSON.stringify(found.evidence),
+    lids: JSON.stringify(lidsOf(found.evidence.faces)),
     measured: JSON.stringify(found.scores),
   });
   await decideAgain(tx, event, [photoId], [...left, ...(await regroupFrom(tx, place))]);

@@ -11,12 +11,10 @@ import { countVerdicts, findMembers, runUnderWay, settingsOf, type MemberRow, ty
 
 /** The very rule of a run, with nothing stored. */
 function preview(bursts: MemberRow[][], level: Sensitivity): CullSummary['levels'][Sensitivity] {
-  const verdicts = bursts.flatMap((burst) =>
-    settleBurst(
-      burst.map((member) => ({ ...member, spared: false })),
-      level,
-    ),
-  );
+  const verdicts = bursts.flatMap((burst) => {
+    const unspared = burst.map((member) => ({ ...member, spared: false }));
+    return settleBurst(unspared, level).filter((_, at) => !burst[at]!.deleted);
+  });
   const kept = verdicts.filter(({ cullState }) => cullState === 'kept').length;
   return { kept, rejected: verdicts.length - kept };
 }
@@ -26,7 +24,7 @@ export async function summarise(db: Db, eventId: string): Promise<CullSummary> {
   const run = await runUnderWay(db, eventId);
   const counts = await countVerdicts(db, eventId);
   const members = await readInSteps(await leadsOfEvent(db, eventId), (leadIds) => findMembers(db, leadIds));
-  const bursts = intoBursts(members.filter(({ deleted }) => !deleted));
+  const bursts = intoBursts(members);
 
   const total = (matches: (row: VerdictCount) => boolean): number =>
     counts.filter(matches).reduce((sum, { count }) => sum + count, 0);

@@ -1,4 +1,5 @@
 import type { CullEvidence, Scores, Sensitivity } from '@gallery/contract';
+import type { Lids } from '@gallery/vision';
 import type { Generated } from 'kysely';
 import type { Json, OptionalJson } from '../../db/tables';
 
@@ -29,6 +30,8 @@ export interface CullFramesTable extends Place {
   evidence: Json<CullEvidence>;
   /** The photo's own scores may add what its burst and its focus show. Null where they are the same. */
   measured: OptionalJson<Scores | null>;
+  /** These two repeat what deciding needs of the evidence, so that a run need not read it. */
+  lids: OptionalJson<Lids[] | null>;
   softness: number | null;
   /** What a newer version of the analysis found, which waits for a re-run. The signature is in base64. */
   shelved: OptionalJson<(Omit<Reading, 'signature'> & { signature: string }) | null>;

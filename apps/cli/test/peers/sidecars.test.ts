@@ -4,9 +4,9 @@ import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { mergeSidecar } from '@gallery/contract/sidecars';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { sceneSignature } from '../../../packages/vision/test/support/scenes';
-import { spawnCli, startTestServer, type TestServer } from '../../server/test/support';
-import { storeShots } from '../../server/test/support/culling';
+import { sceneSignature } from '../../../../packages/vision/test/support/scenes';
+import { spawnCli, startTestServer, type TestServer } from '../../../server/test/support';
+import { storeShots } from '../../../server/test/support/culling';
 
 let server: TestServer;
 let folder: string;
@@ -20,7 +20,7 @@ afterAll(async () => {
 });
 
 /** In the shape that Lightroom writes: properties as attributes, with curves and masks as elements. */
-const developed = (marks = '') => `\ufeff<?xpacket begin="\ufeff" id="W5M0MpCehiHzreSzNTczkc9d"?>
+const developed = (marks = '') => `<?xpacket begin="\ufeff" id="W5M0MpCehiHzreSzNTczkc9d"?>
 <x:xmpmeta xmlns:x="adobe:ns:meta/">
  <rdf:RDF xmlns:rdf="http://www.w3.org/1999/02/22-rdf-syntax-ns#">
   <rdf:Description rdf:about="" xmlns:xap="http://ns.adobe.com/xap/1.0/" ${marks}
