@@ -10,13 +10,16 @@ export const PERSON_MASK_SIZE = PERSON_MASK.input.size;
 export async function personMask(
   image: RgbImage,
   region: Box = { x: 0, y: 0, width: image.width, height: image.height },
+  mirrored = false,
 ): Promise<Float32Array> {
   const size = PERSON_MASK_SIZE;
-  const toImage = [region.width / size, 0, region.x, 0, region.height / size, region.y] as const;
+  const [step, left] = mirrored ? [-region.width / size, region.x + region.width] : [region.width / size, region.x];
+  const toImage = [step, 0, left, 0, region.height / size, region.y] as const;
   const model = await personMaskModel();
   const [mask] = await model({
     data: warpToPlanes(image, toImage, size, PERSON_MASK.input),
     shape: [1, 3, size, size],
   });
+  if (mirrored) for (let row = 0; row < size; row++) mask!.subarray(row * size, (row + 1) * size).reverse();
   return mask!;
 }

@@ -1,9 +1,11 @@
 import { clamp } from '../clamp';
-import { centroid } from '../faces/geometry';
+import { centroid, type Point } from '../faces/geometry';
 import type { RgbImage } from '../image/rgb-image';
 import { blur, blurWithin } from './blur';
-import { boundsIn } from './crop';
-import type { FaceRegions } from './face-regions';
+import { reachable } from './components';
+import { regionsOf, type FaceRegions } from './face-regions';
+import { findGlasses } from './glasses';
+import { outlineDoubt } from './outline-doubt';
 import type { Overlay } from './overlay';
 import { findPeople } from './people';
 import { brighter, channelsOf, lumaOf, multiply, ramp, rampPlane, type Channels, type Plane } from './plane';
@@ -19,15 +21,21 @@ const OUTLINE_DOUBT = 0.005;
 const CONTRAST_LIMITS = [20, 60] as const;
 /** The model's belief, leaning towards keeping: a sharp patch of wall is a smaller fault than a blurred arm. */
 const BELIEF_LIMITS = [0.2, 0.6] as const;
+const PERSON_FROM = 0.35;
+const ATTACHED_FROM = 0.2;
+const MAX_DOUBT = 0.8;
+/** Beside the largest face, those under this share belong to the background. */
+const MIN_SHARE_OF_LARGEST = 0.4;
+/** With this many face widths below a face, feet may be in the picture, and the model loses them. */
+const FULL_LENGTH = 8.5;
 /** On the model's outline once it is blurred by that doubt. */
 const SPREAD = { surelyPerson: [0.6, 0.9], likelyPerson: [0.15, 0.6], surelyBackground: [0.2, 0.03] } as const;
 /** The person's share of a pixel's colour. */
 const MIX_LIMITS = [0.05, 0.6] as const;
 const PURE_LIMITS = [0.7, 1] as const;
-const OUTLINE_FEATHER = { radiusPx: 0.7, limits: [0.9, 0] } as const;
+const OUTLINE_FEATHER = { least: 0.15, radiusPx: 0.7, limits: [0.9, 0] } as const;
+const GLASSES_FEATHER = { radius: 0.04, limits: [0.6, 0] } as const;
 const FACE_MARGIN = { radiusPx: 1.5, limits: [0.15, 0] } as const;
-/** Where a standing person's legs are, in face widths from the middle of the face. */
-const LEGS = { top: 4, bottom: 11.5, halfWidth: 1.4, feather: 0.6 };
 
 /**
  * The model's outline is coarse. Near it, a pixel belongs to the person as far as its colour lies towards the person's
@@ -57,49 +65,44 @@ function refineOutline(channels: Channels, people: Plane, doubt: number): Plane 
   return person;
 }
 
-/** The model often misses legs. Sparing the place where they would be looks like sharp ground under the person. */
-function spareLegs(background: Plane, { oval, size }: FaceRegions): void {
-  const face = centroid(oval);
-  const reach = (LEGS.halfWidth + LEGS.feather) * size;
-  const box = boundsIn(background, [
-    { x: face.x - reach, y: face.y + (LEGS.top - LEGS.feather) * size },
-    { x: face.x + reach, y: face.y + (LEGS.bottom + LEGS.feather) * size },
-  ]);
-  for (let y = box.y; y < box.y + box.height; y++) {
-    const down = (y - face.y) / size;
-    for (let x = box.x; x < box.x + box.width; x++) {
-      const outside = Math.max(Math.abs(x - face.x) / size - LEGS.halfWidth, LEGS.top - down, down - LEGS.bottom);
-      background.data[y * background.width + x]! *= ramp(outside, -LEGS.feather, LEGS.feather);
-    }
-  }
-}
+type Sitter = FaceRegions & { glasses: Point[] | null };
 
-/** 1 on the background, and exactly 0 on every face, whatever the model thinks of it. */
-function backgroundMask(channels: Channels, people: Plane, faces: readonly FaceRegions[]): Plane {
-  const ovals = polygonMask(
-    people,
-    faces.map(({ oval }) => oval),
-  );
-  const person = refineOutline(
-    channels,
-    brighter(people, ovals),
-    OUTLINE_DOUBT * Math.max(people.width, people.height),
-  );
+/** 1 on the background, and exactly 0 on every face, whatever the model thinks of it. Null where it cannot be trusted. */
+async function backgroundMask(image: RgbImage, channels: Channels, faces: readonly Sitter[]): Promise<Plane | null> {
+  if (faces.some(({ oval, size }) => image.height - centroid(oval).y > FULL_LENGTH * size)) return null;
+  const opinions = await findPeople(image, faces);
+  const ovals = polygonMask(image, faces.map(({ oval }) => oval));
+  const belief = brighter(opinions.mean, ovals);
+  // Only what is joined to a face stays sharp, so that nothing floats in the blur.
+  const joined = reachable(belief, PERSON_FROM, ovals);
+  const doubt = outlineDoubt(channels, opinions, joined, reachable(opinions.highest, ATTACHED_FROM, joined));
+  if (doubt > MAX_DOUBT) return null;
+
+  const refined = refineOutline(channels, multiply(belief, joined), OUTLINE_DOUBT * Math.max(image.width, image.height));
+  const person = multiply(refined, reachable(refined, OUTLINE_FEATHER.least, ovals));
   const background = multiply(
     rampPlane(blur(person, OUTLINE_FEATHER.radiusPx), OUTLINE_FEATHER.limits),
     rampPlane(blur(ovals, FACE_MARGIN.radiusPx), FACE_MARGIN.limits),
   );
-  for (const face of faces) spareLegs(background, face);
-  return background;
+  // Glasses stand out from a turned head, too thin for the model to see.
+  return faces.reduce(
+    (mask, { glasses, size }) =>
+      glasses ? multiply(mask, rampPlane(blur(polygonMask(image, [glasses]), GLASSES_FEATHER.radius * size), GLASSES_FEATHER.limits)) : mask,
+    background,
+  );
 }
 
-/** `faces` are in the pixels of `image`, a reduced copy of the whole photo. */
-export async function studyBackground(image: RgbImage, faces: readonly FaceRegions[]): Promise<Omit<Overlay, 'box'>> {
+/** `meshes` are in the pixels of `image`, a reduced copy of the whole photo. Null where cleanup could do damage. */
+export async function studyBackground(image: RgbImage, meshes: readonly Point[][]): Promise<Omit<Overlay, 'box'> | null> {
   const channels = channelsOf(image);
-  const remove = backgroundMask(channels, await findPeople(image, faces), faces);
+  const luma = lumaOf(channels);
+  const all = meshes.map((mesh) => ({ ...regionsOf(mesh), glasses: findGlasses(luma, mesh) }));
+  const largest = Math.max(...all.map(({ size }) => size));
+  const faces = all.filter(({ size }) => size >= MIN_SHARE_OF_LARGEST * largest);
+  const remove = await backgroundMask(image, channels, faces);
+  if (!remove) return null;
   const longEdge = Math.max(image.width, image.height);
-  const wanted = SOFTNESS.ofFace * Math.max(...faces.map(({ size }) => size));
-  const radius = clamp(wanted, SOFTNESS.least * longEdge, SOFTNESS.most * longEdge);
+  const radius = clamp(SOFTNESS.ofFace * largest, SOFTNESS.least * longEdge, SOFTNESS.most * longEdge);
 
   // Pixels on the outline are partly the person's colour.
   const pure = rampPlane(remove, PURE_LIMITS);

@@ -8,14 +8,11 @@ import { valueAt } from './resample';
 
 /**
  * The model was trained on selfies, and fades people who are small in the frame. So it also looks at a square around
- * each face: `side` is in face widths, and the face sits `faceAt` of the way down. The views shifted sideways find
- * a neighbour whose face is hidden or turned away.
+ * each face: `side` is in face widths, and the face sits `faceAt` of the way down.
  */
 const VIEWS = [
-  { side: 4, faceAt: 0.35, shift: 0 },
-  { side: 9, faceAt: 0.2, shift: 0 },
-  { side: 14, faceAt: 0.2, shift: -0.5 },
-  { side: 14, faceAt: 0.2, shift: 0.5 },
+  { side: 4.5, faceAt: 0.3 },
+  { side: 7.5, faceAt: 0.2 },
 ] as const;
 /** The share of a view, from each edge, over which its opinion fades out. */
 const VIEW_FADE = 0.08;
@@ -40,8 +37,8 @@ function viewsOf(image: RgbImage, faces: readonly FaceRegions[]): Box[] {
   const views = [wholeBox(image)];
   for (const { oval, size } of faces) {
     const { x, y } = centroid(oval);
-    for (const { side, faceAt, shift } of VIEWS) {
-      const view = viewAround({ x: x + shift * side * size, y }, side * size, faceAt, image);
+    for (const { side, faceAt } of VIEWS) {
+      const view = viewAround({ x, y }, side * size, faceAt, image);
       if (!views.some((earlier) => isSameView(earlier, view))) views.push(view);
     }
   }
@@ -54,22 +51,37 @@ function fadeAt(position: number, start: number, length: number, limit: number):
   return (start > 0 ? ramp(part, 0, VIEW_FADE) : 1) * (start + length < limit ? ramp(part, 1, 1 - VIEW_FADE) : 1);
 }
 
-function addView(people: Plane, mask: Plane, view: Box): void {
+export interface Opinions {
+  /** How likely each pixel is to show a person. */
+  mean: Plane;
+  /** The highest that any view gives it. */
+  highest: Plane;
+}
+
+function addView({ mean, highest }: Opinions, weights: Plane, mask: Plane, view: Box): void {
   for (let y = view.y; y < view.y + view.height; y++) {
     const row = ((y + 0.5 - view.y) / view.height) * mask.height;
-    const rowFade = fadeAt(y, view.y, view.height, people.height);
-    for (let x = view.x, at = y * people.width + x; x < view.x + view.width; x++, at++) {
-      const belief = valueAt(mask, ((x + 0.5 - view.x) / view.width) * mask.width, row);
-      people.data[at] = Math.max(people.data[at]!, belief * rowFade * fadeAt(x, view.x, view.width, people.width));
+    const rowFade = fadeAt(y, view.y, view.height, mean.height);
+    for (let x = view.x, at = y * mean.width + x; x < view.x + view.width; x++, at++) {
+      const weight = rowFade * fadeAt(x, view.x, view.width, mean.width);
+      const belief = weight * valueAt(mask, ((x + 0.5 - view.x) / view.width) * mask.width, row);
+      mean.data[at]! += belief;
+      weights.data[at]! += weight;
+      if (belief > highest.data[at]!) highest.data[at] = belief;
     }
   }
 }
 
-/** How likely each pixel is to show a person: the highest that any view gives it. */
-export async function findPeople(image: RgbImage, faces: readonly FaceRegions[]): Promise<Plane> {
-  const people = emptyPlane(image);
+/** The model errs differently on each view and on its mirror image, which shows where it only guesses. */
+export async function findPeople(image: RgbImage, faces: readonly FaceRegions[]): Promise<Opinions> {
+  const opinions = { mean: emptyPlane(image), highest: emptyPlane(image) };
+  const weights = emptyPlane(image);
   for (const view of viewsOf(image, faces)) {
-    addView(people, { data: await personMask(image, view), width: PERSON_MASK_SIZE, height: PERSON_MASK_SIZE }, view);
+    for (const mirrored of [false, true]) {
+      const data = await personMask(image, view, mirrored);
+      addView(opinions, weights, { data, width: PERSON_MASK_SIZE, height: PERSON_MASK_SIZE }, view);
+    }
   }
-  return people;
+  for (let at = 0; at < weights.data.length; at++) opinions.mean.data[at]! /= weights.data[at]!;
+  return opinions;
 }

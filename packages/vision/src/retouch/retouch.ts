@@ -1,4 +1,4 @@
-import { premiumSettingsIn, type EditParams, type PremiumEditSetting } from '@gallery/contract';
+import { premiumSettingsIn, type EditParams, type IdleStep } from '@gallery/contract';
 import type { RgbImage } from '../image/rgb-image';
 import { gradeColour } from './colour';
 import { reduceImage, wholeBox } from './crop';
@@ -6,19 +6,20 @@ import { applyOverlay } from './overlay';
 import { skinOverlay } from './skin';
 import { needsStudy, STUDY_EDGE, studyFaces, studyScene, type Study } from './study';
 
-async function retouchPeople(image: RgbImage, params: EditParams, study: Study): Promise<PremiumEditSetting[]> {
+async function retouchPeople(image: RgbImage, params: EditParams, study: Study): Promise<IdleStep[]> {
   const { background } = await studyScene(study, params);
   const skin = params.smooth > 0 || params.wrinkle > 0 ? (study.skin ??= await studyFaces(image, study)) : [];
   for (const layer of skin) applyOverlay(image, skinOverlay(layer, params));
   if (params.bgClean && background) applyOverlay(image, { box: wholeBox(image), ...background });
-  return premiumSettingsIn(params).filter((step) => (step === 'bgClean' ? !background : skin.length === 0));
+  const idle = premiumSettingsIn(params).filter((step) => (step === 'bgClean' ? !background : skin.length === 0));
+  return idle.map((step) => (step === 'bgClean' && background === null ? 'unsureOutline' : step));
 }
 
 /**
- * Changes the image in place, and returns the steps that were asked for but found no face to work on. To try many
+ * Changes the image in place, and returns the steps that were asked for but did nothing. To try many
  * settings on one photo, pass a fresh copy of its pixels and the same `study` each time.
  */
-export async function retouch(image: RgbImage, params: EditParams, study?: Study): Promise<PremiumEditSetting[]> {
+export async function retouch(image: RgbImage, params: EditParams, study?: Study): Promise<IdleStep[]> {
   const idle = needsStudy(params)
     ? await retouchPeople(image, params, study ?? { reduced: await reduceImage(image, STUDY_EDGE) })
     : [];

@@ -5,6 +5,7 @@ import type { RgbImage } from '../image/rgb-image';
 import { blur, blurWithin } from './blur';
 import { boundsIn, cropImage } from './crop';
 import { regionsOf } from './face-regions';
+import { findGlasses } from './glasses';
 import type { Overlay } from './overlay';
 import { channelsOf, emptyPlane, lumaOf, mapChannels, multiply, subtract, type Channels, type Plane } from './plane';
 import { skinMask } from './skin-mask';
@@ -70,9 +71,13 @@ export async function studySkin(image: RgbImage, mesh: readonly Point[]): Promis
   const working = clamp(printed, WORKING_FACE_PX.least, WORKING_FACE_PX.most);
   const crop = await cropImage(image, box, working / whole.size);
   const [scaleX, scaleY] = [crop.width / box.width, crop.height / box.height];
-  const regions = regionsOf(mesh.map(({ x, y }) => ({ x: (x - box.x) * scaleX, y: (y - box.y) * scaleY })));
+  const placed = mesh.map(({ x, y }) => ({ x: (x - box.x) * scaleX, y: (y - box.y) * scaleY }));
+  const regions = regionsOf(placed);
   const channels = channelsOf(crop);
   const luma = lumaOf(channels);
+  // A thin rim passes for a wrinkle.
+  const glasses = findGlasses(luma, placed);
+  if (glasses) regions.features.push(glasses);
   const skin = skinMask(channels, luma, regions);
   const { wrinkles, hairless } = sortLines(luma, skin, regions);
   const mask = multiply(skin, hairless);

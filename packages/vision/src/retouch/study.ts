@@ -26,7 +26,8 @@ export interface Study {
   /** A small copy of the untouched photo. */
   reduced: RgbImage;
   faces?: Face[];
-  background?: Omit<Overlay, 'box'>;
+  /** Null where cleanup could do damage. */
+  background?: Omit<Overlay, 'box'> | null;
   skin?: SkinLayer[];
 }
 
@@ -42,10 +43,10 @@ function rescale({ x, y }: Point, from: RgbImage, to: RgbImage): Point {
 export async function studyScene(study: Study, params: EditParams): Promise<Study> {
   const { reduced } = study;
   study.faces ??= await findFaces(reduced);
-  if (params.bgClean && study.faces.length > 0 && !study.background) {
+  if (params.bgClean && study.faces.length > 0 && study.background === undefined) {
     const small = await reduceImage(reduced, BACKGROUND_EDGE);
-    const regions = study.faces.map(({ mesh }) => regionsOf(mesh.map((point) => rescale(point, reduced, small))));
-    study.background = await studyBackground(small, regions);
+    const meshes = study.faces.map(({ mesh }) => mesh.map((point) => rescale(point, reduced, small)));
+    study.background = await studyBackground(small, meshes);
   }
   return study;
 }
