@@ -3,7 +3,8 @@ import { groupBursts, MAX_BURST_FRAMES } from '@gallery/vision';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { sceneSignature } from '../../../packages/vision/test/support/scenes';
-import { storeAssessment } from '../src/features/culling/service';
+import { storeSoftness } from '../src/features/culling/focus';
+import { shelveAssessment, storeAssessment } from '../src/features/culling/service';
 import { inEvent } from '../src/features/events/repository';
 import { startTestServer, type Account, type TestServer } from './support';
 import { runCulling, storeShots, type AssessedShot } from './support/culling';
@@ -86,6 +87,32 @@ test('a frame that is analysed again leaves its old burst', async () => {
     'IMG_0001.JPG': ['kept', 'IMG_0001.JPG'],
     'IMG_0002.JPG': ['duplicate', 'IMG_0001.JPG'],
   });
+});
+
+test('a newer analysis changes no verdict until a re-run asks for it', async () => {
+  const { id, photoIds } = await stored([shot(0, 0)]);
+  const newer = { ...shot(0, 0, 0, 0.9), version: 99, evidence: { faces: [], exposure: 'dark' as const } };
+  await inEvent(server.context.db, id, (tx, event) => shelveAssessment(tx, event, photoIds[0], newer));
+  await storeShots(server.context.db, id, [shot(1, 1000, 0, 0.2)]);
+  expect((await outcome(id))['IMG_0000.JPG'][0]).toBe('kept');
+  await runCulling(account, id, 'medium');
+  expect((await outcome(id))['IMG_0000.JPG'][0]).toBe('blur');
+});
+
+test.each([
+  ['draft', ['duplicate', 'kept', 'blur']],
+  ['published', ['kept', 'kept', 'kept']],
+] as const)('missed focus in a %s gallery never takes a photo from guests', async (galleryState, expected) => {
+  const { id, photoIds } = await stored([shot(0, 0), shot(1, 1000, 0, 0.15), shot(2, 10_000)]);
+  await runCulling(account, id, 'high');
+  await account.api('PATCH /events/:id', { params: { id }, body: { galleryState } });
+  for (const [at, softness] of [2.4, 1.8, 8].entries()) {
+    await inEvent(server.context.db, id, (tx, event) => storeSoftness(tx, event, photoIds[at], softness));
+  }
+  const verdicts = async () => Object.entries(await outcome(id)).sort().map(([, [verdict]]) => verdict);
+  expect(await verdicts()).toEqual(expected);
+  await runCulling(account, id, 'high');
+  expect(await verdicts()).toEqual(['duplicate', 'kept', 'blur']);
 });
 
 test('more frames at one time than a burst can hold make a second burst', async () => {

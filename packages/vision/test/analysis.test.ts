@@ -5,6 +5,7 @@ import { describe, expect, test } from 'vitest';
 import { BUNDLED_EMBEDDER, decodeImage, judgeScores, toRgbImage, toSharp, type RgbImage } from '../src';
 import { analyse } from '../src/analysis/analyse';
 import { assess } from '../src/analysis/assess';
+import { measureFocus } from '../src/analysis/focus';
 import { isNearIdentical } from '../src/culling/signature';
 import { findFaces, type Face } from '../src/faces/find-faces';
 import { defocused, noisy, pushed, shaken, shifted, toJpeg } from './support/derive';
@@ -113,7 +114,7 @@ describe('blink', () => {
     const image = await withEyesShut(await head(6, 3, 300), [0, 1]);
     const [face] = await findFaces(image);
     const half = face.box.width * 0.6;
-    const partner = { ...face, presence: 0, mesh: face.mesh.map(({ x, y }) => ({ x: x + half, y })) };
+    const partner = { ...face, presence: 0, score: 0, mesh: face.mesh.map(({ x, y }) => ({ x: x + half, y })) };
     // The lower lip drops.
     const laughing = { ...face, mesh: face.mesh.with(14, { ...face.mesh[14], y: face.mesh[14].y + half / 2 }) };
     const turned = { ...face, pose: { ...face.pose, pitch: 0, yaw: 40 } };
@@ -129,6 +130,13 @@ describe('blink', () => {
         'blink',
       ]);
     }
+  });
+
+  test('a couple who both close their eyes are posing', async () => {
+    const shut = await withEyesShut(await head(6, 3, 300), [0, 1]);
+    const { scores, evidence } = await judge(await paste(backdrop(120), [[shut, 200, 200], [shut, 700, 200]]));
+    expect(evidence.faces.map(({ allowance }) => allowance)).toEqual(['pose', 'pose']);
+    expect(judgeScores(scores, 'medium').cullReason).toBeNull();
   });
 
   test('a glance down is rejected by High alone', async () => {
@@ -199,6 +207,27 @@ describe('blur', () => {
     expect(await reasonFor(await paste(sharpImage, await Promise.all(faces.map((face) => cut(soft, face)))))).toBe(
       'blur',
     );
+  });
+});
+
+describe('focus', () => {
+  test('a sharp head in profile before a soft face is the subject', async () => {
+    const soft = await defocused(await head(3, 1, 300), 0.02);
+    const image = await paste(backdrop(120), [[await head(6, 3, 340), 150, 200], [soft, 700, 200]]);
+    const [subject, behind] = (await findFaces(image)).sort((a, b) => a.box.x - b.box.x);
+    const reasonWith = async (faces: Face[]) => judgeScores((await assess(image, faces)).scores, 'medium').cullReason;
+    expect(await reasonWith([behind])).toBe('blur');
+    expect(await reasonWith([{ ...subject, turned: true, presence: 0.2 }, behind])).toBeNull();
+  });
+
+  test('is measured on each face in the upright original', async () => {
+    const crisp = await head(6, 3, 300);
+    const image = await paste(backdrop(120), [[crisp, 100, 0], [await defocused(crisp, 0.004), 800, 450]]);
+    const source = await toSharp(image).rotate(-90).withMetadata({ orientation: 6 }).jpeg({ quality: 95 }).toBuffer();
+    const { faces } = (await analyse({ source, embedder: null })).evidence;
+    const regions = faces.sort((a, b) => a.box.x - b.box.x).map(({ eyeBand }) => eyeBand!);
+    const [left, right] = await measureFocus({ source, regions });
+    expect(right / left).toBeGreaterThan(1.1);
   });
 });
 

@@ -1,7 +1,7 @@
 import { CULL_THRESHOLDS, SENSITIVITIES, type Sensitivity } from '@gallery/contract';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { decideBurst, groupBursts, judgeScores, type Contender } from '../src';
+import { decideBurst, groupBursts, judgeScores, scoresInBurst, type Contender } from '../src';
 import { badness } from '../src/culling/scale';
 import { sceneSignature } from './support/scenes';
 
@@ -13,6 +13,7 @@ const burst = fc
       scores: fc.record({ blink: score, blur: score, exposure: score }),
       override: fc.constantFrom(null, null, null, 'kept' as const, 'rejected' as const),
       picked: fc.boolean(),
+      softness: fc.constantFrom(null, 1.8, 2, 3.5, 7),
     }),
     { maxLength: 8 },
   )
@@ -66,6 +67,29 @@ test('open eyes win over a slightly sharper frame', () => {
     { blink: 0.02, blur: 0.1, exposure: 0.1 },
   ].map((scores, at) => ({ id: `${at}`, scores, override: null, picked: false }));
   expect(keptAt(frames, 'medium')).toEqual(['1']);
+});
+
+test('focus at 100% chooses among equals, and rejects on High alone', () => {
+  const frame = (id: string, blur: number, softness: number) => ({ id, scores: { blink: 0, blur, exposure: 0 }, softness, override: null, picked: false });
+  expect(keptAt([frame('soft', 0.1, 2.4), frame('crisp', 0.12, 1.9)], 'medium')).toEqual(['crisp']);
+  expect(keptAt([frame('best', 0.1, 1.92), frame('as crisp', 0.12, 1.9)], 'medium')).toEqual(['best']);
+  expect(SENSITIVITIES.map((level) => keptAt([frame('missed', 0.1, 20)], level).length)).toEqual([1, 1, 0]);
+});
+
+test('a blink lasts one frame: eyes that stay closed are a pose, and a glance between open eyes is a blink', () => {
+  const [open, shut] = [0.1, 0.9].map((closure) => ({ closure, blink: closure, allowance: null }));
+  const glance = { closure: 0.9, blink: 0.48, allowance: 'glance' };
+  const blinksIn = (gapMs: number, ...frames: any[][]) =>
+    scoresInBurst(
+      frames.map((lids, at) => ({ time: at * gapMs, lids, scores: { blink: Math.max(...lids.map(({ blink }) => blink)), blur: 0, exposure: 0 } })),
+    ).map(({ blink }) => blink > CULL_THRESHOLDS.medium);
+  expect(blinksIn(500, [shut])).toEqual([true]);
+  expect(blinksIn(500, [shut], [shut])).toEqual([false, false]);
+  expect(blinksIn(50, [shut], [shut])).toEqual([true, true]);
+  expect(blinksIn(500, [shut], [open], [shut])).toEqual([true, false, true]);
+  expect(blinksIn(500, [shut, open], [open, shut])).toEqual([true, true]);
+  expect(blinksIn(500, [glance])).toEqual([false]);
+  expect(blinksIn(500, [open], [glance], [open])).toEqual([false, true, false]);
 });
 
 test('a burst ends 3 s after its first frame, and another scene in between does not break it', async () => {
