@@ -109,7 +109,10 @@ test.each([
   for (const [at, softness] of [2.4, 1.8, 8].entries()) {
     await inEvent(server.context.db, id, (tx, event) => storeSoftness(tx, event, photoIds[at], softness));
   }
-  const verdicts = async () => Object.entries(await outcome(id)).sort().map(([, [verdict]]) => verdict);
+  const verdicts = async () =>
+    Object.entries(await outcome(id))
+      .sort()
+      .map(([, [verdict]]) => verdict);
   expect(await verdicts()).toEqual(expected);
   await runCulling(account, id, 'high');
   expect(await verdicts()).toEqual(['duplicate', 'kept', 'blur']);

@@ -161,12 +161,48 @@ describe('an edit', () => {
   });
 });
 
+describe('a preset on arrival', () => {
+  async function eventWithPreset(params: object) {
+    const { id } = await owner.createEvent();
+    const preset = await owner.api('POST /presets', { body: { name: id, params } });
+    await owner.api('PATCH /events/:id', { params: { id }, body: { arrivalPresetId: preset.id } });
+    const arrive = async () => {
+      const photoId = await owner.upload(id, await greyJpeg());
+      return until(async () =>
+        (await owner.photos(id)).find((photo) => photo.id === photoId && photo.stage === 'released'),
+      );
+    };
+    return { id, preset, arrive };
+  }
+
+  it('is no hand edit, and ends with its preset', async () => {
+    const { id, preset, arrive } = await eventWithPreset({ exposure: 1 });
+    expect(await thumbLevel((await arrive())!.id)).toBe(BRIGHTER);
+    expect((await owner.api('GET /events/:id/batch', { params: { id } })).ownWork.all.handEdited).toBe(0);
+    await owner.api('DELETE /presets/:id', { params: { id: preset.id } });
+    expect((await owner.api('GET /events/:id', { params: { id } })).arrivalPresetId).toBeNull();
+  });
+
+  it('that can do nothing leaves the photo unedited', async () => {
+    const { arrive } = await eventWithPreset({ smooth: 50 });
+    expect(await arrive()).toMatchObject({ currentEditId: null, editError: null });
+  });
+});
+
 describe('a preview', () => {
   it('shows the settings, saves nothing, and lets the newest of many requests through', async () => {
     const [id] = (await keptPhotos(owner, 1)).photoIds as [string];
     const { image } = await preview(id, { exposure: 1 });
     expect(await levelOf(Buffer.from(image.split(',')[1]!, 'base64'))).toBe(BRIGHTER);
     expect(await versionCounts([id])).toEqual([0]);
+    const large = await sharp(await greyJpeg())
+      .resize(2400)
+      .jpeg()
+      .toBuffer();
+    const params = { id: await owner.upload((await owner.createEvent()).id, large) };
+    const widthAt = async (fullSize: boolean) =>
+      (await owner.api('POST /photos/:id/edit-preview', { params, body: { params: {}, fullSize } })).width;
+    expect([await widthAt(false), await widthAt(true)]).toEqual([1440, 2400]);
 
     // Keeps the only interactive thread busy, so that the previews queue.
     const busy = Promise.all(
@@ -210,6 +246,20 @@ describe('a batch', () => {
     expect(await Promise.all(photoIds.map(thumbLevel))).toEqual([DARKER, BRIGHTER]);
     await finished(owner, (await batch(eventId, 'kept', { includeHandEdited: true })).jobId);
     expect(await thumbLevel(photoIds[0]!)).toBe(BRIGHTER);
+  });
+
+  it('leaves a finished photo alone unless asked', async () => {
+    const { id: eventId } = await owner.createEvent();
+    const id = await owner.upload(eventId, sample(3), { name: 'IMG_7.JPG' });
+    await owner.analysed(eventId);
+    const onCameraFile = await saveEdit(owner, id, { exposure: -1 });
+    await owner.upload(eventId, await sharp(sample(3)).greyscale().jpeg().toBuffer(), { name: 'IMG_7-Edit.jpg' });
+    await until(async () => (await owner.api('GET /photos/:id', { params: { id } })).shown === 'finished');
+    await expect(revert(id, onCameraFile.id)).rejects.toMatchObject({ status: 404 });
+
+    const { jobId, leftAlone } = await batch(eventId);
+    expect([leftAlone, (await finished(owner, jobId)).total]).toEqual([{ handEdited: 0, finished: 1 }, 0]);
+    expect((await finished(owner, (await batch(eventId, 'kept', { includeFinished: true })).jobId)).done).toBe(1);
   });
 
   it('skips a photo that it can do nothing to, and is refused without a usable setting', async () => {

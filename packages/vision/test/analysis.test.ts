@@ -134,7 +134,12 @@ describe('blink', () => {
 
   test('a couple who both close their eyes are posing', async () => {
     const shut = await withEyesShut(await head(6, 3, 300), [0, 1]);
-    const { scores, evidence } = await judge(await paste(backdrop(120), [[shut, 200, 200], [shut, 700, 200]]));
+    const { scores, evidence } = await judge(
+      await paste(backdrop(120, 600, 300), [
+        [shut, 0, 0],
+        [shut, 300, 0],
+      ]),
+    );
     expect(evidence.faces.map(({ allowance }) => allowance)).toEqual(['pose', 'pose']);
     expect(judgeScores(scores, 'medium').cullReason).toBeNull();
   });
@@ -213,7 +218,10 @@ describe('blur', () => {
 describe('focus', () => {
   test('a sharp head in profile before a soft face is the subject', async () => {
     const soft = await defocused(await head(3, 1, 300), 0.02);
-    const image = await paste(backdrop(120), [[await head(6, 3, 340), 150, 200], [soft, 700, 200]]);
+    const image = await paste(backdrop(120), [
+      [await head(6, 3, 340), 150, 200],
+      [soft, 700, 200],
+    ]);
     const [subject, behind] = (await findFaces(image)).sort((a, b) => a.box.x - b.box.x);
     const reasonWith = async (faces: Face[]) => judgeScores((await assess(image, faces)).scores, 'medium').cullReason;
     expect(await reasonWith([behind])).toBe('blur');
@@ -222,7 +230,10 @@ describe('focus', () => {
 
   test('is measured on each face in the upright original', async () => {
     const crisp = await head(6, 3, 300);
-    const image = await paste(backdrop(120), [[crisp, 100, 0], [await defocused(crisp, 0.004), 800, 450]]);
+    const image = await paste(backdrop(120), [
+      [crisp, 100, 0],
+      [await defocused(crisp, 0.004), 800, 450],
+    ]);
     const source = await toSharp(image).rotate(-90).withMetadata({ orientation: 6 }).jpeg({ quality: 95 }).toBuffer();
     const { faces } = (await analyse({ source, embedder: null })).evidence;
     const regions = faces.sort((a, b) => a.box.x - b.box.x).map(({ eyeBand }) => eyeBand!);

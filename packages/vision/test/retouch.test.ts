@@ -149,7 +149,9 @@ describe('a group photo', () => {
   it('has its background left alone where feet may be in the picture, and says so', async () => {
     const standing = await toRgbImage(toSharp(photo).extend({ bottom: 2 * photo.height, background: 'grey' }));
     const after = copyOf(standing);
-    expect(await retouch(after, { ...NEUTRAL_EDIT, bgClean: true }, { reduced: standing, faces })).toEqual(['unsureOutline']);
+    expect(await retouch(after, { ...NEUTRAL_EDIT, bgClean: true }, { reduced: standing, faces })).toEqual([
+      'unsureOutline',
+    ]);
     expect(Buffer.compare(after.data, standing.data)).toBe(0);
   });
 
@@ -246,8 +248,12 @@ describe('a portrait', () => {
     const span = distance(mesh[33]!, mesh[263]!);
     const lenses = [145, 374].map((at) => `<circle cx="${mesh[at]!.x}" cy="${mesh[at]!.y}" r="${0.22 * span}"/>`);
     const bridge = `<path d="M${mesh[193]!.x} ${mesh[193]!.y}L${mesh[417]!.x} ${mesh[417]!.y}"/>`;
-    const svg = `<svg width="${portrait.width}" height="${portrait.height}"><g fill="none" stroke="#876" stroke-width="${span / 40}">${lenses.join('')}${bridge}</g></svg>`;
-    const wearing = await toRgbImage(toSharp(portrait).composite([{ input: Buffer.from(svg) }]).removeAlpha());
+    const svg = `<svg width="${portrait.width}" height="${portrait.height}"><g fill="none" stroke="#dcb" stroke-width="${span / 40}">${lenses.join('')}${bridge}</g></svg>`;
+    const wearing = await toRgbImage(
+      toSharp(portrait)
+        .composite([{ input: Buffer.from(svg) }])
+        .removeAlpha(),
+    );
     const after = copyOf(wearing);
     expect(await retouch(after, { ...NEUTRAL_EDIT, smooth: 100, wrinkle: 100 })).toEqual([]);
     const rims = [...Array(portrait.width * portrait.height).keys()].filter((at) => differs(portrait, wearing, at));

@@ -54,7 +54,7 @@ test('a burst keeps one frame of its own accord, and is never left with none whi
       const free = frames.filter(({ override }) => !override);
       expect(kept.length).toBeLessThanOrEqual(1);
       expect(free.map(({ id }) => id)).toEqual(expect.arrayContaining(kept));
-      const mustKeep = free.some(({ scores }) => judgeScores(scores, level).cullState === 'kept');
+      const mustKeep = free.some((frame) => keptAt([frame], level).length > 0);
       expect(kept.length > 0 || frames.some(({ override }) => override === 'kept') || !mustKeep).toBe(true);
     }),
     SEEDED,
@@ -70,7 +70,13 @@ test('open eyes win over a slightly sharper frame', () => {
 });
 
 test('focus at 100% chooses among equals, and rejects on High alone', () => {
-  const frame = (id: string, blur: number, softness: number) => ({ id, scores: { blink: 0, blur, exposure: 0 }, softness, override: null, picked: false });
+  const frame = (id: string, blur: number, softness: number) => ({
+    id,
+    scores: { blink: 0, blur, exposure: 0 },
+    softness,
+    override: null,
+    picked: false,
+  });
   expect(keptAt([frame('soft', 0.1, 2.4), frame('crisp', 0.12, 1.9)], 'medium')).toEqual(['crisp']);
   expect(keptAt([frame('best', 0.1, 1.92), frame('as crisp', 0.12, 1.9)], 'medium')).toEqual(['best']);
   expect(SENSITIVITIES.map((level) => keptAt([frame('missed', 0.1, 20)], level).length)).toEqual([1, 1, 0]);
@@ -81,7 +87,11 @@ test('a blink lasts one frame: eyes that stay closed are a pose, and a glance be
   const glance = { closure: 0.9, blink: 0.48, allowance: 'glance' };
   const blinksIn = (gapMs: number, ...frames: any[][]) =>
     scoresInBurst(
-      frames.map((lids, at) => ({ time: at * gapMs, lids, scores: { blink: Math.max(...lids.map(({ blink }) => blink)), blur: 0, exposure: 0 } })),
+      frames.map((lids, at) => ({
+        time: at * gapMs,
+        lids,
+        scores: { blink: Math.max(...lids.map(({ blink }) => blink)), blur: 0, exposure: 0 },
+      })),
     ).map(({ blink }) => blink > CULL_THRESHOLDS.medium);
   expect(blinksIn(500, [shut])).toEqual([true]);
   expect(blinksIn(500, [shut], [shut])).toEqual([false, false]);

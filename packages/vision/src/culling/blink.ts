@@ -32,7 +32,7 @@ const AWAY = {
 /** In a scene, lids that leave more of a gap than this may be only lowered. */
 const SURELY_SHUT = 0.68;
 /** When most of the others look into the lens, the group is posing, which counts as half a close-up. */
-const POSING = { share: 2 / 3, degrees: 15, nearness: 0.5 };
+const POSING = { share: 2 / 3, degrees: 21, nearness: 0.5 };
 /** One in ten, or fewer. */
 const GROUP_SHARE = 0.1;
 
@@ -61,10 +61,16 @@ function nearness(member: MainFace, closures: Closures): number {
   const others = [...closures].filter(([other]) => other !== member);
   const looking = others.filter(
     ([{ face }, closure]) =>
-      closure !== null && closure <= CULL_THRESHOLDS.high && Math.max(Math.abs(face.pose.yaw), face.pose.pitch) < POSING.degrees,
+      closure !== null &&
+      closure <= CULL_THRESHOLDS.high &&
+      Math.max(Math.abs(face.pose.yaw), face.pose.pitch) < POSING.degrees,
   );
   const isPosing = others.length > 0 && looking.length >= POSING.share * others.length;
-  return clamp((member.size - FACE_SIZES.scene) / (FACE_SIZES.closeUp - FACE_SIZES.scene), isPosing ? POSING.nearness : 0, 1);
+  return clamp(
+    (member.size - FACE_SIZES.scene) / (FACE_SIZES.closeUp - FACE_SIZES.scene),
+    isPosing ? POSING.nearness : 0,
+    1,
+  );
 }
 
 function allowanceFor(member: MainFace, closures: Closures, everyone: Face[]): EyeReading['allowance'] {
@@ -74,15 +80,17 @@ function allowanceFor(member: MainFace, closures: Closures, everyone: Face[]): E
   const near = nearness(member, closures);
   const limit = (angle: keyof typeof AWAY.scene): number => (1 - near) * AWAY.scene[angle] + near * AWAY.closeUp[angle];
   const { pitch, yaw, roll } = face.pose;
+  const isAway =
+    Math.abs(yaw) > limit('turned') || pitch > limit('bowed') || Math.min(pitch, Math.abs(yaw)) > limit('aside');
+  if (isAway || (near === 0 && closures.get(member)! < SURELY_SHUT)) return 'glance';
   // A photo that lies on its side tilts nobody's head.
-  if (Math.abs(roll - 90 * Math.round(roll / 90)) > limit('tilted')) return 'pose';
-  const isAway = Math.abs(yaw) > limit('turned') || pitch > limit('bowed') || Math.min(pitch, Math.abs(yaw)) > limit('aside');
-  return isAway || (near === 0 && closures.get(member)! < SURELY_SHUT) ? 'glance' : null;
+  return Math.abs(roll - 90 * Math.round(roll / 90)) > limit('tilted') ? 'pose' : null;
 }
 
 async function measureClosure(image: RgbImage, { face, isTurned }: MainFace, cast: Cast): Promise<number | null> {
   if (isTurned || eyeSpan(face.mesh) < MIN_EYE_SPAN || wearsSunglasses(image, face)) return null;
-  const margin = CROWD_MARGIN * Math.log2(cast.main.length) + SMILE_MARGIN * Math.min(mouthOf(face.mesh).gap, SHOUT_GAP);
+  const margin =
+    CROWD_MARGIN * Math.log2(cast.main.length) + SMILE_MARGIN * Math.min(mouthOf(face.mesh).gap, SHOUT_GAP);
   return badness(await measureOpenness(image, face, margin), OPENNESS);
 }
 
@@ -116,6 +124,8 @@ export async function readEyes(image: RgbImage, cast: Cast, photoBlur: number): 
   const readings = cast.main.map((member) => readFace(member, closures, cast, photoBlur));
   const allowance = sharedAllowance(readings, cast);
   return readings.map((reading) =>
-    allowance && reading.blink > CULL_THRESHOLDS.medium ? { ...reading, blink: leftToHigh(reading.blink), allowance } : reading,
+    allowance && reading.blink > CULL_THRESHOLDS.medium
+      ? { ...reading, blink: leftToHigh(reading.blink), allowance }
+      : reading,
   );
 }

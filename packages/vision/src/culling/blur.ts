@@ -60,7 +60,9 @@ export async function blurScore(
   if (mainFaces.length === 0) return sceneBlur(map, atTwiceTheSize);
   const eyes = Math.min(...mainFaces.map(({ blur }) => blur));
   // Little of a turned head is detail, so only a large and very soft one proves that the focus missed.
-  const provesLittle = mainFaces.every(({ isTurned, size }) => isTurned && (size < LARGE_FACE || eyes <= CULL_THRESHOLDS.low));
+  const provesLittle = mainFaces.every(
+    ({ isTurned, size }) => isTurned && (size < LARGE_FACE || eyes <= CULL_THRESHOLDS.low),
+  );
   if (provesLittle) return Math.min(eyes, await sceneBlur(map, atTwiceTheSize));
   if (mainFaces.every(({ isDistant }) => isDistant)) {
     // A few pixels of eyes prove little, so they reject the photo only together with the rest of it.

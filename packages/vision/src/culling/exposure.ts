@@ -57,7 +57,10 @@ function sceneExposure(frame: Tones, hasPeople: boolean): Exposure {
 }
 
 /** With several faces the middle one decides, so one guest in shade or in a spotlight rejects nothing. */
-export function judgeExposure(image: RgbImage, mainFaces: { skin: Box; isDistant: boolean; isTurned: boolean }[]): Exposure {
+export function judgeExposure(
+  image: RgbImage,
+  mainFaces: { skin: Box; isDistant: boolean; isTurned: boolean }[],
+): Exposure {
   const frame = tonesOf(image, { x: 0, y: 0, width: image.width, height: image.height })!;
   const faces = mainFaces
     .filter(({ isTurned }) => !isTurned)

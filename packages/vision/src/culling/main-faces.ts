@@ -78,7 +78,8 @@ export function findCast(image: RgbImage, faces: Face[], map: EdgeMap): Cast {
   const scale = map.width / image.width;
   const sizeOf = ({ box }: Face): number => Math.max(box.width, box.height) / Math.max(image.width, image.height);
   const sure = faces.filter(
-    (face) => face.score >= Math.max(MIN_SCORE_AT_NO_SIZE - sizeOf(face), face.presence < MIN_PRESENCE ? MIN_TURNED_SCORE : 0),
+    (face) =>
+      face.score >= Math.max(MIN_SCORE_AT_NO_SIZE - sizeOf(face), face.presence < MIN_PRESENCE ? MIN_TURNED_SCORE : 0),
   );
   const minSize = Math.max(MIN_SIZE, MIN_SHARE_OF_LARGEST * Math.max(...sure.map(sizeOf)));
 
@@ -89,7 +90,16 @@ export function findCast(image: RgbImage, faces: Face[], map: EdgeMap): Cast {
       const eyeWidth = edgeWidth(sumEdges(map, scaled(eyeBand, scale)), map);
       const skin = boxAround(face.mesh, SKIN_OUTLINE, scale);
       const size = sizeOf(face);
-      return { face, size, isDistant: size < DISTANT_SIZE, isTurned: isTurned(face), eyeBand, skin, eyeWidth, blur: eyeBlur(eyeWidth) };
+      return {
+        face,
+        size,
+        isDistant: size < DISTANT_SIZE,
+        isTurned: isTurned(face),
+        eyeBand,
+        skin,
+        eyeWidth,
+        blur: eyeBlur(eyeWidth),
+      };
     });
 
   const widest = OUT_OF_FOCUS_RATIO * Math.min(...group.map(({ eyeWidth }) => eyeWidth));

@@ -17,7 +17,9 @@ export interface Witness {
 /** From left to right, which is how one person is followed through a burst. */
 export function lidsOf(faces: JudgedFace[]): Lids[] | null {
   if (faces.length === 0 || faces.some(({ blink }) => blink === undefined)) return null;
-  return [...faces].sort((a, b) => a.box.x - b.box.x).map(({ closure, blink, allowance }) => ({ closure, blink, allowance }));
+  return [...faces]
+    .sort((a, b) => a.box.x - b.box.x)
+    .map(({ closure, blink, allowance }) => ({ closure, blink, allowance }));
 }
 
 function blinkAmong({ closure, blink = 0, allowance }: Lids, others: { apart: number; closure: number }[]): number {

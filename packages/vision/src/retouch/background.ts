@@ -71,14 +71,21 @@ type Sitter = FaceRegions & { glasses: Point[] | null };
 async function backgroundMask(image: RgbImage, channels: Channels, faces: readonly Sitter[]): Promise<Plane | null> {
   if (faces.some(({ oval, size }) => image.height - centroid(oval).y > FULL_LENGTH * size)) return null;
   const opinions = await findPeople(image, faces);
-  const ovals = polygonMask(image, faces.map(({ oval }) => oval));
+  const ovals = polygonMask(
+    image,
+    faces.map(({ oval }) => oval),
+  );
   const belief = brighter(opinions.mean, ovals);
   // Only what is joined to a face stays sharp, so that nothing floats in the blur.
   const joined = reachable(belief, PERSON_FROM, ovals);
   const doubt = outlineDoubt(channels, opinions, joined, reachable(opinions.highest, ATTACHED_FROM, joined));
   if (doubt > MAX_DOUBT) return null;
 
-  const refined = refineOutline(channels, multiply(belief, joined), OUTLINE_DOUBT * Math.max(image.width, image.height));
+  const refined = refineOutline(
+    channels,
+    multiply(belief, joined),
+    OUTLINE_DOUBT * Math.max(image.width, image.height),
+  );
   const person = multiply(refined, reachable(refined, OUTLINE_FEATHER.least, ovals));
   const background = multiply(
     rampPlane(blur(person, OUTLINE_FEATHER.radiusPx), OUTLINE_FEATHER.limits),
@@ -87,13 +94,21 @@ async function backgroundMask(image: RgbImage, channels: Channels, faces: readon
   // Glasses stand out from a turned head, too thin for the model to see.
   return faces.reduce(
     (mask, { glasses, size }) =>
-      glasses ? multiply(mask, rampPlane(blur(polygonMask(image, [glasses]), GLASSES_FEATHER.radius * size), GLASSES_FEATHER.limits)) : mask,
+      glasses
+        ? multiply(
+            mask,
+            rampPlane(blur(polygonMask(image, [glasses]), GLASSES_FEATHER.radius * size), GLASSES_FEATHER.limits),
+          )
+        : mask,
     background,
   );
 }
 
 /** `meshes` are in the pixels of `image`, a reduced copy of the whole photo. Null where cleanup could do damage. */
-export async function studyBackground(image: RgbImage, meshes: readonly Point[][]): Promise<Omit<Overlay, 'box'> | null> {
+export async function studyBackground(
+  image: RgbImage,
+  meshes: readonly Point[][],
+): Promise<Omit<Overlay, 'box'> | null> {
   const channels = channelsOf(image);
   const luma = lumaOf(channels);
   const all = meshes.map((mesh) => ({ ...regionsOf(mesh), glasses: findGlasses(luma, mesh) }));

@@ -14,7 +14,10 @@ const MESH = { leftCorner: 33, rightCorner: 263, bridge: 168 };
 export function findGlasses(luma: Plane, mesh: readonly Point[]): Point[] | null {
   const [left, right, bridge] = [mesh[MESH.leftCorner]!, mesh[MESH.rightCorner]!, mesh[MESH.bridge]!];
   const [dx, dy] = [right.x - left.x, right.y - left.y];
-  const from = ({ x, y }: Point, across: number, down: number): Point => ({ x: x + across * dx - down * dy, y: y + across * dy + down * dx });
+  const from = ({ x, y }: Point, across: number, down: number): Point => ({
+    x: x + across * dx - down * dy,
+    y: y + across * dy + down * dx,
+  });
 
   const contrasts = BRIDGE.across.map((across) => {
     const levels = Array.from({ length: (BRIDGE.bottom - BRIDGE.top) / BRIDGE.step }, (_, step) => {

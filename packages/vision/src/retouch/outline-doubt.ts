@@ -27,7 +27,9 @@ export function outlineDoubt(channels: Channels, { mean, highest }: Opinions, pe
   const doubt = emptyPlane(mean);
   for (let at = 0; at < inside.length; at++) {
     const belief = mean.data[at]!;
-    const mayBePerson = attached.data[at] ? ramp((belief + highest.data[at]!) / 2, ...BELIEF.limb) : ramp(belief, ...BELIEF.stranger);
+    const mayBePerson = attached.data[at]
+      ? ramp((belief + highest.data[at]!) / 2, ...BELIEF.limb)
+      : ramp(belief, ...BELIEF.stranger);
     const leftOut = ramp(inside[at]!, ...SIDES.outside) * mayBePerson;
     const takenIn = ramp(inside[at]!, ...SIDES.inside) * ramp(belief, ...BELIEF.backdrop);
     doubt.data[at] = (leftOut + takenIn) * ramp(busy[at]!, ...VISIBLE_DETAIL);

@@ -23,8 +23,12 @@ function toContenders(member: MemberRow, scores: Scores, sensitivity: Sensitivit
 /** How a burst's frames should stand, each at its own sensitivity unless one is given for all. */
 export function settleBurst(burst: MemberRow[], sensitivity?: Sensitivity): VerdictRow[] {
   // Deleted frames bear witness too: clearing away a pose's duplicates must not turn it into a blink.
-  const inBurst = scoresInBurst(burst.map(({ cameraTime, measured, lids }) => ({ time: cameraTime.getTime(), scores: measured, lids })));
-  const verdicts = decideBurst(burst.flatMap((member, at) => toContenders(member, inBurst[at]!, sensitivity ?? member.sensitivity)));
+  const inBurst = scoresInBurst(
+    burst.map(({ cameraTime, measured, lids }) => ({ time: cameraTime.getTime(), scores: measured, lids })),
+  );
+  const verdicts = decideBurst(
+    burst.flatMap((member, at) => toContenders(member, inBurst[at]!, sensitivity ?? member.sensitivity)),
+  );
   const isBurst = burst.filter(({ deleted }) => !deleted).length > 1;
   return burst.map((member) => {
     const { id, cullState, cullReason, cullScore, scores, leadId, deleted } = member;

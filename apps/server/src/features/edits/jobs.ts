@@ -13,7 +13,7 @@ import { editsOfJob, isAnyShotWaiting } from './repository';
 const GIVE_WAY = { checks: 8, everyMs: 250 };
 
 async function giveWayToNewShots(db: Db, signal: AbortSignal): Promise<void> {
-  for (let check = 0; check < GIVE_WAY.checks && (await isAnyShotWaiting(db)); check++) {
+  for (let check = 0; check < GIVE_WAY.checks && !signal.aborted && (await isAnyShotWaiting(db)); check++) {
     await setTimeout(GIVE_WAY.everyMs, undefined, { signal });
   }
 }

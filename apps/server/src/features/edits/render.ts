@@ -67,6 +67,8 @@ export async function renderEdit(parts: RenderParts, editId: string, lane: Lane,
   const source = edit?.state === 'pending' && (await findPhoto(db, edit.photoId));
   if (!source) return;
   const outcome = await renderFiles(parts, edit, source.storageKey, lane, signal).catch((err: unknown): Outcome => {
+    // The queue gives up on a job that keeps killing the process by aborting it with the reason.
+    if (signal.reason instanceof VisionError) return { state: 'failed', error: signal.reason.message };
     if (signal.aborted || err instanceof OwnerDeleted || (err instanceof VisionError && err.code === 'closed'))
       throw err;
     if (err instanceof VisionError || err instanceof MissingFileError) return { state: 'failed', error: err.message };

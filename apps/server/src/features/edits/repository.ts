@@ -1,4 +1,3 @@
-import type { JobProgress } from '@gallery/contract';
 import { sql, type Insertable, type Updateable } from 'kysely';
 import { anyOf } from '../../db/any-of';
 import type { Db, Tx } from '../../db/tables';
@@ -36,11 +35,6 @@ export async function editsOfPhoto(
 export function editsOfJob(db: Db, jobId: string, state: EditRow['state'], limit: number): Promise<EditRow[]> {
   const query = db.selectFrom('edits').selectAll().where('jobId', '=', jobId).where('state', '=', state);
   return query.orderBy('position').limit(limit).execute();
-}
-
-export function failuresOfJob(db: Db, jobId: string): Promise<JobProgress['failures']> {
-  const failed = db.selectFrom('edits').where('jobId', '=', jobId).where('state', '=', 'failed').orderBy('position');
-  return failed.select(['photoId', 'error as message']).$narrowType<{ message: string }>().execute();
 }
 
 export async function updateEdit(tx: Tx, id: string, changes: Updateable<EditsTable>): Promise<void> {
