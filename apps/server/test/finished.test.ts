@@ -14,7 +14,12 @@ beforeAll(async () => {
   owner = await server.signUp();
 });
 afterAll(() => server.close());
-beforeEach(async () => void (id = (await owner.createEvent()).id));
+const change = (body: object) => owner.api('PATCH /events/:id', { params: { id }, body });
+async function newEvent() {
+  id = (await owner.createEvent()).id;
+  await change({ faceMatching: false });
+}
+beforeEach(newEvent);
 
 const software = 'Adobe Photoshop Lightroom Classic 14.0';
 const scene = (n = 3) => sharp(sample(n)).resize(1200, 800);
@@ -62,6 +67,7 @@ test.each<[string, string, () => sharp.Sharp, Tags]>([
 });
 
 test('a later export replaces it, Versions goes back, and a wrong match can be taken out', async () => {
+  await change({ faceMatching: true });
   const shot = await add('IMG_0001.JPG', scene());
   const params = { id: shot.id };
   const people = async () =>
@@ -144,6 +150,16 @@ test('colour and black and white exported together are both shown, and each take
   expect(mono.id).not.toBe(shot.id);
   expect(await add('IMG_0001-2.jpg', scene().greyscale().gamma(1, 1.5), { software })).toMatchObject({ id: mono.id });
   expect(await owner.photos(id)).toHaveLength(2);
+});
+
+test("a camera's file that comes after its export joins it, and the export stays shown", async () => {
+  const exported = await add('IMG_0001-Edit.jpg', graded(), { software });
+  expect(await add('IMG_0001.JPG', scene())).toMatchObject({
+    id: exported.id,
+    shown: 'finished',
+    thumbUrl: exported.thumbUrl,
+    files: [{ role: 'camera', name: 'IMG_0001.JPG' }, { role: 'finished' }],
+  });
 });
 
 test('an export of a RAW alone finishes it, and is not taken for its JPEG', async () => {

@@ -21,13 +21,17 @@ beforeAll(async () => {
   shot = await shotOf(3);
 });
 afterAll(() => server.close());
-beforeEach(async () => void (id = (await owner.createEvent()).id));
+const change = (body: object) => owner.api('PATCH /events/:id', { params: { id }, body });
+async function newEvent() {
+  id = (await owner.createEvent()).id;
+  await change({ faceMatching: false });
+}
+beforeEach(newEvent);
 
 async function settled() {
   await server.idle();
   return owner.photos(id);
 }
-const change = (body: object) => owner.api('PATCH /events/:id', { params: { id }, body });
 const patch = (photoId: string, body: object) => owner.api('PATCH /photos/:id', { params: { id: photoId }, body });
 const counts = async () => (await owner.api('GET /events/:id/photos/newest', { params: { id } })).counts;
 const subjects = async () =>
@@ -35,6 +39,7 @@ const subjects = async () =>
 
 describe('a preview', () => {
   test('makes a shot live but not safe, and its original joins it with nothing else changed', async () => {
+    await change({ faceMatching: true });
     const { photo } = await sendPreview(server, owner, id, shot);
     const [live] = await settled();
     expect(live).toMatchObject({ shown: 'preview', stage: 'released', uploadState: 'queued', analysis: 'done' });
@@ -69,6 +74,7 @@ describe('a preview', () => {
   });
 
   test('of another picture is caught, and what was decided about it does not carry over', async () => {
+    await change({ faceMatching: true });
     const { photo } = await sendPreview(server, owner, id, { ...shot, preview: (await shotOf(6)).preview });
     await server.idle();
     await patch(photo.id, { cullState: 'kept' });
@@ -115,7 +121,7 @@ describe('a preview', () => {
       ['preview', 'preview', 'file', 'wait'].map((what) => ({ name, what })),
     );
     for (const order of fc.sample(fc.shuffledSubarray(steps, { minLength: steps.length }), { seed: 7, numRuns: 5 })) {
-      id = (await owner.createEvent()).id;
+      await newEvent();
       for (const { name, what } of order) {
         const options = { name, capturedAt: '2027-06-19T14:00:00Z' };
         if (what === 'wait') await server.idle();

@@ -21,6 +21,8 @@ export interface Kinship {
   isSameTime: boolean;
 }
 
+export const isNamed = ({ name }: Pick<Kinship, 'name'>): boolean => name !== 'none' && name !== 'numbered';
+
 /** Time zones differ by multiples of this, and an editor may add or drop a file's offset. */
 export const ZONE_STEP_MS = 15 * 60_000;
 export const MAX_ZONE_SHIFT_MS = 14 * 3600_000;
@@ -69,10 +71,9 @@ export function kinshipOf(file: Traits, held: Traits): Kinship | null {
   if (file.cameraId && held.cameraId && !isSameCamera(file.cameraId, held.cameraId)) return null;
   const isEdited = looksEdited(file);
   const name = nameTie(file, held);
-  const isNamed = name !== 'none' && name !== 'numbered';
   const isSameTime =
     file.time !== null && held.time !== null && isSameMoment(file.time, held.time, isEdited || name === 'same');
   if (name === 'numbered' && (!isEdited || looksEdited(held))) return null;
   // A camera's own file has a time and no marks, and cameras reuse names.
-  return isSameTime || (isNamed && (isEdited || file.time === null)) ? { name, isSameTime } : null;
+  return isSameTime || (isNamed({ name }) && (isEdited || file.time === null)) ? { name, isSameTime } : null;
 }

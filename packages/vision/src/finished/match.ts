@@ -1,4 +1,4 @@
-import { looksEdited, NAME_TIES, type Kinship, type Traits } from './kinship';
+import { isNamed, looksEdited, NAME_TIES, type Kinship, type Traits } from './kinship';
 
 export interface Likeness {
   /** How well the detail of one picture fits the other's, at the best crop: up to 1. */
@@ -30,7 +30,6 @@ const STILL = 3;
 const MAX_CANDIDATES = 4;
 
 const rank = ({ name }: Lead): number => NAME_TIES.indexOf(name);
-const isNamed = ({ name }: Lead): boolean => name !== 'none' && name !== 'numbered';
 const outdoes = (a: Lead, b: Lead): boolean => 1 - b.score >= LEAD.times * (1 - a.score) + LEAD.plus;
 
 /** Without an editor's marks, a file of the same size that looks the same is a copy or the next frame. */

@@ -92,5 +92,7 @@ export async function editPhoto(context: Context, photoId: string, { signal }: J
   const photo = await findPhoto(context.db, photoId);
   if (photo?.stage !== 'analysed') return;
   if (!photo.mergedInto) await editOnArrival(context, photoId, signal);
-  await inEvent(context.db, photo.eventId, (tx, event) => moveStage(tx, [photoId], 'analysed', afterEditing(event)));
+  await inEvent(context.db, photo.eventId, (tx, event) =>
+    moveStage(tx, event.id, 'analysed', afterEditing(event), [photoId]),
+  );
 }

@@ -19,15 +19,15 @@ export async function changePhotos(db: Db, eventId: string, ids: string[], patch
   const { cullState, hidden, deleted, released } = patch;
   if (Object.keys(patch).length > 0) {
     await inSteps(db, eventId, ids, async (tx, some, event) => {
-      const photos = await findPhotos(tx, eventId, some);
-      const own = photos.map(({ id }) => id);
-      if (released !== undefined)
-        await moveStage(tx, own, released ? 'edited' : 'released', released ? 'released' : 'edited');
+      if (released === true) await moveStage(tx, eventId, 'edited', 'released', some);
+      if (released === false) await moveStage(tx, eventId, 'released', 'edited', some);
       if ([cullState, hidden, deleted].every((value) => value === undefined)) return;
       const changed = await updatePhotos(tx, eventId, some, { hidden, deleted, ...verdictColumns(cullState) });
       // A finished photo is never left to culling.
       if (cullState === 'pending') {
-        const finished = photos.filter(({ shown }) => shown === 'finished').map(({ id }) => id);
+        const finished = (await findPhotos(tx, eventId, some))
+          .filter(({ shown }) => shown === 'finished')
+          .map(({ id }) => id);
         await updatePhotos(tx, eventId, finished, verdictColumns('kept'));
       }
       // Deleting or overriding one frame can change which frame of its burst is kept.
@@ -39,7 +39,7 @@ export async function changePhotos(db: Db, eventId: string, ids: string[], patch
 
 export async function releaseHeld(db: Db, eventId: string): Promise<string[]> {
   const held = await heldPhotoIds(db, eventId);
-  await inSteps(db, eventId, held, (tx, some) => moveStage(tx, some, 'edited', 'released'));
+  await inSteps(db, eventId, held, (tx, some) => moveStage(tx, eventId, 'edited', 'released', some));
   return held;
 }
 

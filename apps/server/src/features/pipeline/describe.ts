@@ -53,7 +53,7 @@ async function judgeAgainstPreview(
   const shots = [await store.read(standIn.thumbKey!)];
   const key = facts.reading.isConverted ? convertedKey(file) : originalKey(file.eventId, file.sha256);
   const { likenesses } = await store.withLocalFile(key, (source) =>
-    vision.run('comparePictures', { source, shots }, 'bulk', run.signal),
+    vision.run('comparePictures', { source, shots }, 'analysis', run.signal),
   );
   const verdict = judgeOriginal(likenesses[0]!);
   if (verdict === 'other') return standIn.id === file.id ? verdict : 'unclear';
@@ -85,7 +85,7 @@ export async function describeFile(deps: Deps, fileId: string, run: JobRun): Pro
 
   const standIn = [file, ...(file.role === 'finished' ? [] : files)].find((each) => each.previewKey && each.thumbKey);
   async function look(): Promise<Look> {
-    const read = await readFile(deps, event!, file!, key!, 'thumbnail', run.signal);
+    const read = await readFile(deps, event!, file!, key!, file!.thumbKey ? 'analysis' : 'thumbnail', run.signal);
     if (!standIn || !isOriginal || !read.thumb) return read;
     return { ...read, likeness: await judgeAgainstPreview(deps, file!, read.facts, standIn, run) };
   }
@@ -127,7 +127,7 @@ export async function describeFile(deps: Deps, fileId: string, run: JobRun): Pro
       );
     }
     const [paired, half] = changed.role === 'finished' ? [changed] : await pairAgain(locked, changed);
-    const { photoId, candidates } = await placeFile(locked, paired, half, source);
-    await settle(locked, photoId, { candidates, ...(await versionToShow(tx, photoId, [fileId, half?.id])) });
+    const { photoId, candidates, versionId } = await placeFile(locked, paired, half, source);
+    await settle(locked, photoId, { candidates, ...(await versionToShow(tx, photoId, versionId)) });
   });
 }

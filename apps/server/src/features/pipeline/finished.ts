@@ -1,5 +1,5 @@
 // A file that was developed or edited from a shot that the event holds becomes a version of that photo.
-import { kinshipOf, looksEdited, placeAmong, stemsWithin, type Placing, type Traits } from '@gallery/vision';
+import { isNamed, kinshipOf, looksEdited, placeAmong, stemsWithin, type Placing, type Traits } from '@gallery/vision';
 import type { Context } from '../../context';
 import type { Tx } from '../../db/tables';
 import type { JobRun } from '../../jobs/definition';
@@ -10,7 +10,9 @@ import { retire, type Decided, type Locked } from './settle';
 import type { FileRow } from './tables';
 
 export interface Source extends Placing {
-  isMono: boolean;
+  isMono?: boolean;
+  /** This is a camera's file, whose export came first. */
+  exportId?: string;
 }
 
 /** Bounds the work where hundreds of files share one name or one second. */
@@ -33,7 +35,16 @@ export async function findSource(
 ): Promise<Source | null> {
   const traits = traitsOf(file);
   const isCameraLike = !looksEdited(traits) && traits.time !== null;
-  const relatives = (await possibleSources(db, file, stemsWithin(traits), !isCameraLike))
+  const rows = await possibleSources(db, file, stemsWithin(traits), !isCameraLike);
+  const isExport = (row: FileRow): boolean => isCameraLike && row.role !== 'raw' && looksEdited(traitsOf(row));
+  const own = rows.find((row) => {
+    const kinship = isExport(row) && row.role === 'camera' && kinshipOf(traitsOf(row), traits);
+    return kinship && kinship.isSameTime && isNamed(kinship);
+  });
+  if (own) return { photoIds: [own.photoId], isSure: true, exportId: own.id };
+
+  const relatives = rows
+    .filter((row) => !isExport(row))
     .flatMap((row) => {
       // A RAW of the same name is its other half. Another finished version counts only when this is its re-export.
       if (row.stem === file.stem ? row.role === 'raw' && isCameraLike : row.role === 'finished') return [];
@@ -76,14 +87,15 @@ export async function placeFile(
   file: FileRow,
   half: FileRow | undefined,
   source: Source | null,
-): Promise<{ photoId: string; candidates?: string[] }> {
+): Promise<{ photoId: string; candidates?: string[]; versionId?: string }> {
   const { tx } = locked;
   const { photoId } = file;
+  if (file.role === 'finished') return { photoId, versionId: file.id };
   if (half) {
     // What looked like a RAW's JPEG was developed from it.
     const picture = file.role === 'raw' ? half : file;
-    if (picture.reading?.origin?.isEdited) await markFinished(tx, picture, photoId, source?.isMono);
-    return { photoId };
+    if (!picture.reading?.origin?.isEdited) return { photoId };
+    return { photoId, versionId: (await markFinished(tx, picture, photoId, source?.isMono)).id };
   }
   const [shotId] = source?.photoIds ?? [];
   if (!source || !shotId || (await filesOfPhoto(tx, photoId)).length > 1) return { photoId };
@@ -92,21 +104,31 @@ export async function placeFile(
   if (shot.mergedInto || shot.id === photoId) return { photoId };
   if (!source.isSure) return { photoId, candidates: source.photoIds };
 
-  const versions = (await filesOfPhoto(tx, shot.id)).filter(({ role }) => role === 'finished');
+  const held = await filesOfPhoto(tx, shot.id);
+  if (source.exportId) {
+    const exported = held.find(({ id, role }) => id === source.exportId && role === 'camera');
+    if (!exported) return { photoId };
+    await markFinished(tx, exported, shot.id);
+    await updateFile(tx, file.id, { photoId: shot.id });
+    await retire(locked, photoId, shot.id);
+    return { photoId: shot.id, versionId: exported.id, candidates: [] };
+  }
+  const versions = held.filter(({ role }) => role === 'finished');
   const isTwin = ({ reading, createdAt }: FileRow): boolean =>
     reading?.isMono === !source.isMono && Math.abs(+file.createdAt - +createdAt) < TOGETHER_MS;
   if (versions.some(isTwin) && !versions.some(({ stem }) => stem === file.stem)) {
     await markFinished(tx, file, photoId, source.isMono);
     const { hidden, deleted, userOverride, cullState } = shot;
     await updatePhoto(tx, photoId, { hidden, deleted, ...(userOverride && { userOverride, cullState }) });
-    return { photoId };
+    return { photoId, versionId: file.id };
   }
   await moveIn(locked, [file], shot.id, source.isMono);
-  return { photoId: shot.id };
+  return { photoId: shot.id, versionId: file.id };
 }
 
 /** The newest finished version takes over, once, when it has just been read or placed. */
-export async function versionToShow(tx: Tx, photoId: string, fileIds: (string | undefined)[]): Promise<Decided> {
+export async function versionToShow(tx: Tx, photoId: string, versionId?: string): Promise<Decided> {
+  if (!versionId) return {};
   const newest = (await filesOfPhoto(tx, photoId)).findLast(({ role, readable }) => role === 'finished' && readable);
-  return newest && fileIds.includes(newest.id) ? { finishedSha256: newest.sha256 } : {};
+  return newest?.id === versionId ? { finishedSha256: newest.sha256 } : {};
 }

@@ -8,7 +8,7 @@ import { forgetAbandonedUploads } from './receive';
 import { redoNext } from './redo';
 
 export const pipelineJobs = (context: Context): JobHandler[] => [
-  ...[queues.describeJob, queues.describeLargeJob].map((job) =>
+  ...[queues.describeJob, queues.describeLargeJob, queues.describeLateJob].map((job) =>
     handle(job, ({ fileId }, run) => describeFile(context, fileId, run)),
   ),
   ...[queues.analyseJob, queues.analyseLargeJob].map((job) =>

@@ -17,6 +17,8 @@ const LARGE: JobOptions = { maxDeaths: 2 };
 
 export const describeJob = defineJob<{ fileId: string }>('describe-file', LIVE);
 export const describeLargeJob = defineJob<{ fileId: string }>('describe-large-file', LARGE);
+/** Nobody is waiting for an original whose preview is live, so these go one at a time. */
+export const describeLateJob = defineJob<{ fileId: string }>('describe-after-preview');
 export const analyseJob = defineJob<AnalysisOrder>('analyse-photo', LIVE);
 export const analyseLargeJob = defineJob<AnalysisOrder>('analyse-large-photo', LARGE);
 export const arrivalEditJob = defineJob<{ photoId: string }>('edit-on-arrival', LIVE);
@@ -32,9 +34,8 @@ async function fairPriority(tx: Tx, eventId: string): Promise<number> {
 }
 
 export async function queueDescribe(jobs: JobQueue, tx: Tx, file: FileRow): Promise<void> {
-  // Nobody is waiting for a file whose preview is live.
-  const priority = file.thumbKey ? -LOWEST_PRIORITY_BACKLOG : await fairPriority(tx, file.eventId);
-  await jobs.send(tx, file.isLarge ? describeLargeJob : describeJob, { fileId: file.id }, { priority });
+  const job = file.isLarge ? describeLargeJob : file.thumbKey ? describeLateJob : describeJob;
+  await jobs.send(tx, job, { fileId: file.id }, { priority: await fairPriority(tx, file.eventId) });
 }
 
 export async function queueAnalysis(jobs: JobQueue, tx: Tx, file: FileRow, reframed: boolean): Promise<void> {

@@ -1,3 +1,4 @@
+import type { Stage } from '@gallery/contract';
 import { MAX_ZONE_SHIFT_MS, ZONE_STEP_MS } from '@gallery/vision';
 import { sql, type Insertable, type Updateable } from 'kysely';
 import { anyOf } from '../../db/any-of';
@@ -101,23 +102,10 @@ export async function hashesSentWith(db: Db, keyId: string, photoIds: string[]):
   return new Set((await query.where('keyId', '=', keyId).execute()).map(({ sha256 }) => sha256));
 }
 
-export async function moveStage(
-  tx: Tx,
-  photoIds: string[],
-  from: PhotoRow['stage'],
-  to: PhotoRow['stage'],
-): Promise<void> {
-  await tx
-    .updateTable('photos')
-    .set({ stage: to })
-    .where('id', '=', anyOf(photoIds))
-    .where('stage', '=', from)
-    .execute();
-}
-
-export async function releaseWaiting(tx: Tx, eventId: string): Promise<void> {
-  const waiting = tx.updateTable('photos').where('eventId', '=', eventId).where('stage', '=', 'edited');
-  await waiting.set({ stage: 'released' }).execute();
+/** Moves those that are at `from`: the photos named, or all of the event's. */
+export async function moveStage(tx: Tx, eventId: string, from: Stage, to: Stage, photoIds?: string[]): Promise<void> {
+  const query = tx.updateTable('photos').set({ stage: to }).where('eventId', '=', eventId).where('stage', '=', from);
+  await (photoIds ? query.where('id', '=', anyOf(photoIds)) : query).execute();
 }
 
 /** The files whose capture times were read in the event's zone. */

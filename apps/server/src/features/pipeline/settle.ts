@@ -130,6 +130,7 @@ export async function settle(locked: Locked, photoId: string, decided: Decided =
   const isPlaced = before.candidates.length > 0 && candidates.length === 0;
   const isNewPicture = shown !== null && (shown.file.thumbKey !== before.thumbKey || isPlaced);
   const isFinished = shown?.role === 'finished';
+  const reframed = isFinished || before.shown === 'finished';
   const marks = marksOf(shown?.file, shot);
   const verdict = decided.isRedo
     ? null
@@ -156,10 +157,10 @@ export async function settle(locked: Locked, photoId: string, decided: Decided =
         }
       : { ...NO_PICTURE, ...failureOf(files), storageKey: originalKey(event.id, first.sha256) }),
     ...(isNewPicture && { analysis: 'pending', analysisError: null }),
+    ...(isNewPicture && reframed && { previewKey: null }),
   });
 
   if (verdict && photo.scores) await decideAgain(tx, event, [photoId]);
-  const reframed = isFinished || before.shown === 'finished';
   if (isNewPicture) await queueAnalysis(jobs, tx, shown.file, reframed);
   if (!shown || !before.shown || photo.storageKey === before.storageKey) return photo;
   await (reframed ? setAsideEdits(tx, photoId) : queueRemake(jobs, tx, photoId));
