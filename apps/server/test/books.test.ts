@@ -5,8 +5,9 @@ import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vit
 import { fakeNef, patches } from '../../../packages/vision/test/patches';
 import { MISSING_FILES_NOTE } from '../src/downloads/zip';
 import { readZip } from './read-zip';
-import { stageEvent, timeAt, type StagedEvent } from './staged-event';
+import { stagedPhoto, stageEvent, timeAt, type StagedEvent } from './staged-event';
 import { startTestServer, tinyJpeg, until, type Account, type TestServer } from './support';
+import { tagged } from './support/shots';
 
 let server: TestServer;
 let owner: Account;
@@ -193,6 +194,39 @@ describe('an export', () => {
 
     const { files } = await download(scope, 'originals', id);
     expect(Object.fromEntries(files)).toEqual({ '001_DSC_1.JPG': jpeg, '001_DSC_1.NEF': raw, '002_DSC_1.png': png });
+  });
+
+  test('uses a finished crop, which keeps its subject and its pick, and lists what waits for its original', async () => {
+    const { id } = await owner.createEvent();
+    const params = { id };
+    const shot = await stagedPhoto(['Ana', 'Bea'], 0, 1200);
+    const photoId = await owner.upload(id, await tagged(sharp(shot)), { name: 'IMG_1.JPG' });
+    await server.idle();
+    await owner.api('PATCH /photos/:id', { params: { id: photoId }, body: { cullState: 'kept' } });
+    const facesOf = async () => (await owner.api('GET /photos/:id/faces', { params: { id: photoId } })).faces;
+    const before = await facesOf();
+    const { id: bookId } = await owner.api('POST /events/:id/books', { params, body: {} });
+    await owner.api('PATCH /events/:id/books/:bookId', { params: { id, bookId }, body: { add: [photoId] } });
+
+    const crop = sharp(shot).extract({ left: 0, top: 0, width: 820, height: 600 }).greyscale();
+    await owner.upload(id, await tagged(crop, { software: 'Adobe Photoshop Lightroom' }), { name: 'IMG_1-Edit.jpg' });
+    await server.idle();
+    const after = await facesOf();
+    expect(after.map(({ subject }) => subject)).toEqual(before.map(({ subject }) => subject));
+    expect(after[1].box!.x).toBeCloseTo((before[1].box!.x * 1200) / 820, 1);
+    const { files } = await download({ of: 'book', bookId }, 'print', id);
+    expect(await sharp([...files.values()][0]).metadata()).toMatchObject({ width: 820, height: 600 });
+    expect((await download({ of: 'book', bookId }, 'originals', id)).names).toEqual([
+      '001_IMG_1 (finished).jpg',
+      '001_IMG_1.JPG',
+    ]);
+
+    await server.context.db.updateTable('photos').set({ shown: 'preview' }).where('id', '=', photoId).execute();
+    const plan = await owner.api('POST /events/:id/exports', { params, body: { scope: { of: 'book', bookId } } });
+    expect(plan).toMatchObject({
+      fileCount: 0,
+      leftOut: [{ reason: expect.stringMatching(/waits for its original/) }],
+    });
   });
 
   test.each(['print', 'originals'] as const)(

@@ -67,7 +67,9 @@ it('starts a hidden person’s odd photo hidden, until they are shown again or t
 it('works an erased person out again from their photos after a restart', async () => {
   const event = await newEvent();
   const portrait = async (who: Person, size: number) =>
-    account.upload(event.id, await collage(900, 700, [{ input: await closeUp(who, size), left: 150, top: 60 }]));
+    account.upload(event.id, await collage(900, 700, [{ input: await closeUp(who, size), left: 150, top: 60 }]), {
+      name: `${who} ${size}.jpg`,
+    });
   await portrait('a', 500);
   await account.analysed(event.id);
   await event.erase((await event.list())[0].id);

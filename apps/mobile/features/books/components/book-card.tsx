@@ -31,6 +31,7 @@ interface BookCardProps {
 /** The photo is shown whole, since its shape decides its place on a page. */
 export function BookCard({ photo, time, place, note, onSwap, onMove, ...card }: BookCardProps): ReactElement {
   const name = photo.cameraFileName;
+  const { stem } = splitFileName(name);
   const picked = place !== undefined;
   const isMarked = card.isMoving || (picked && card.isSwappedIn);
   return (
@@ -58,10 +59,13 @@ export function BookCard({ photo, time, place, note, onSwap, onMove, ...card }: 
           {isTooSmallForPrint(photo) && <Badge label="Small for print" tone="warning" icon={TriangleAlert} />}
         </View>
       </Pressable>
+      <Text variant="tiny" numberOfLines={1} ellipsizeMode="head" className="-mb-2 px-2.5 pt-1.5 md:hidden">
+        {stem}
+      </Text>
       <View className="flex-row items-center pl-2.5">
         <View className="flex-1">
-          <Text variant="tiny" numberOfLines={1} ellipsizeMode="head">
-            {splitFileName(name).stem}
+          <Text variant="tiny" numberOfLines={1} ellipsizeMode="head" className="hidden md:flex">
+            {stem}
           </Text>
           <Text variant="tiny" tone="muted" numberOfLines={1} className="tabular-nums">
             {time}

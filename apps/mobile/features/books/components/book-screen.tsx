@@ -20,13 +20,13 @@ function OpenBook({ eventId, book }: { eventId: string; book: BookDetails }): Re
   const { exportBook, exportSheet } = useExport(eventId);
   const isWide = useIsWide();
   const count = editor.pickIds.length;
-  const fromClient = book.lockedIds.length > 0 ? `, ${book.lockedIds.length} chosen by the client` : '';
+  const fromClient = editor.pickIds.filter((id) => book.lockedIds.includes(id)).length;
   return (
     <Screen
       wide
       scroll={false}
       title={book.name}
-      subtitle={`Book of ${plural(count, 'photo')}${fromClient}`}
+      subtitle={plural(count, 'photo') + (fromClient > 0 ? `, ${fromClient} from the client` : '')}
       actions={
         <>
           <HeaderButton

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Card, Checkbox, Chip, ChipRow, EmptyState, LoadingState, QueryState } from '@/components/ui';
+import { Card, Checkbox, Chip, ChipRow, EmptyState, LoadingState, QueryState, Text } from '@/components/ui';
 import { useEventClock } from '@/features/subjects/hooks/use-event-clock';
 import { usePhotosOf } from '@/features/subjects/hooks/use-photos-of';
 import { useSubjectsById } from '@/features/subjects/hooks/use-subjects';
@@ -89,11 +89,12 @@ export function Workbench({ eventId, book, editor }: WorkbenchProps): ReactEleme
     <Card className="gap-2">
       <PickCount picked={pickIds.length} available={shelves.kept.length} busy={isSuggesting} onCount={suggest} />
       {withheldCount > 0 && (
-        <Checkbox
-          label={`Also pick from ${withheldCount} left out as hidden, or showing a hidden or erased person`}
-          value={includeHidden}
-          onChange={setIncludeHidden}
-        />
+        <View>
+          <Text variant="caption">
+            Left out: {plural(withheldCount, 'photo')} hidden, or of a hidden or erased person.
+          </Text>
+          <Checkbox label="Pick from these too" value={includeHidden} onChange={setIncludeHidden} />
+        </View>
       )}
       <DayStrip photos={shelves.kept} pickedIds={pickedIds} span={clock.span(shelves.kept)} />
     </Card>

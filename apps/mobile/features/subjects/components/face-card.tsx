@@ -7,7 +7,7 @@ import { FaceImage } from './face-image';
 interface FaceCardProps {
   label: string;
   url: string | null;
-  pictureClassName?: string;
+  tall?: boolean;
   /** Undefined outside select mode. */
   checked?: boolean;
   onPress(): void;
@@ -18,15 +18,7 @@ interface FaceCardProps {
   children?: ReactNode;
 }
 
-export function FaceCard({
-  label,
-  url,
-  pictureClassName,
-  checked,
-  badge,
-  children,
-  ...press
-}: FaceCardProps): ReactElement {
+export function FaceCard({ label, url, tall, checked, badge, children, ...press }: FaceCardProps): ReactElement {
   const selecting = checked !== undefined;
   return (
     <Pressable
@@ -37,7 +29,7 @@ export function FaceCard({
       {...press}
     >
       <View>
-        <FaceImage url={url} className={pictureClassName} />
+        <FaceImage url={url} tall={tall} />
         {badge ? <View className="absolute bottom-2 left-2">{badge}</View> : null}
       </View>
       {children}

@@ -12,16 +12,18 @@ interface FaceImageProps {
   url: string | null;
   /** Makes it a circle of this width. Without it, a square as wide as its parent. */
   size?: number;
+  /** For a crop that takes in the chest. */
+  tall?: boolean;
   className?: string;
 }
 
-export function FaceImage({ url, size, className }: FaceImageProps): ReactElement {
+export function FaceImage({ url, size, tall, className }: FaceImageProps): ReactElement {
   return (
     <View
       style={size ? { width: size, height: size } : undefined}
       className={cn(
         'items-center justify-center overflow-hidden bg-control',
-        size ? 'rounded-full' : 'aspect-square w-full',
+        size ? 'rounded-full' : tall ? 'aspect-[3/4] w-full' : 'aspect-square w-full',
         className,
       )}
     >

@@ -69,7 +69,7 @@ function Page({ subject, faces, skipLabel, onAnswered, onSkip }: PageProps): Rea
             <FaceCard
               label={`Face ${index + 1}`}
               url={face.bodyUrl}
-              pictureClassName="aspect-[3/4]"
+              tall
               badge={HAS_KEYBOARD && <Badge label={KEYS[index]!.toUpperCase()} />}
               checked={ids?.has(face.id) ?? false}
               onPress={() => toggle(face)}

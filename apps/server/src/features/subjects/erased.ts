@@ -91,12 +91,8 @@ export async function recallErased(context: FaceContext, eventId: string): Promi
  * Whether a face is likelier an erased person's than anybody else's. `erasure` is given only when that is sure, so that
  * a doubtful face never shapes how the person is recalled.
  */
-export function asErased(
-  roster: Roster,
-  people: ErasedPeople,
-  embedding: Float32Array,
-): { erasure: number | null } | null {
-  const face = [lookOf(embedding)];
+export function asErased(roster: Roster, people: ErasedPeople, look: Look): { erasure: number | null } | null {
+  const face = [look];
   const [best] = [...people]
     .map(([erasure, looks]) => ({ erasure, looks, similarity: likeness(face, looks, roster.calibration) }))
     .sort((a, b) => b.similarity - a.similarity);

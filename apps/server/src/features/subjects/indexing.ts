@@ -43,7 +43,7 @@ function columnsOf({ box, quality, appeal, embedding, appearance, model }: FaceR
 
 /** Decided before anything is written, so that an erased person's embedding never reaches the database or its log. */
 function columnsOfUnplaced(draft: Draft, erased: ErasedPeople, record: FaceRecord): Updateable<FacesTable> {
-  const match = record.embedding && asErased(draft, erased, record.embedding);
+  const match = record.embedding && asErased(draft, erased, lookOf(record.embedding));
   return match ? { ...ERASED, ...match, box: JSON.stringify(record.box) } : columnsOf(record);
 }
 

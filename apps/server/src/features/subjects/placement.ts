@@ -1,5 +1,6 @@
 import {
   likeness,
+  type Look,
   lookOf,
   MAYBE_SAME_PERSON,
   placeFaces,
@@ -7,20 +8,20 @@ import {
   sameness,
   similarSubjects,
 } from '@gallery/vision';
-import { type Draft, embedded, type EmbeddedFace, learnFaces, startSubject } from './draft';
+import { type Draft, embedded, learnFaces, startSubject } from './draft';
 import { assignFaces, deleteFaces, findFaces, findRejections, idsOf, updateFaces } from './repository/faces';
 import { findMarkedSubjects, type MarkedSubject } from './repository/subjects';
 import { yieldingStrays } from './strays';
 
 /** The hidden person who this face probably is, though it falls short of joining them. */
-function hiddenLikeness(
+export function hiddenLikeness(
   draft: Draft,
   marked: MarkedSubject[],
-  { embedding }: EmbeddedFace,
+  look: Look,
   ruledOut: ReadonlySet<string>,
 ): string | null {
   if (!marked.some(({ hidden }) => hidden)) return null;
-  const near = similarSubjects(draft, [lookOf(embedding)], likeness, MAYBE_SAME_PERSON);
+  const near = similarSubjects(draft, [look], likeness, MAYBE_SAME_PERSON);
   for (const { subjectId } of near) {
     const subject = marked.find(({ id, hidden }) => id === subjectId && hidden && !ruledOut.has(id));
     if (subject) return subject.hiddenWith ?? subject.id;
@@ -56,7 +57,7 @@ export async function placePhoto(draft: Draft, photoId: string, takenFrom: strin
     if (placement.kind === 'wait') continue;
     const face = toPlace[index]!;
     const start = (): Promise<string> => {
-      const hiddenWith = hiddenLikeness(draft, marked, face, new Set([...face.excluded, ...present]));
+      const hiddenWith = hiddenLikeness(draft, marked, lookOf(face.embedding), new Set([...face.excluded, ...present]));
       const isStray = takenFrom !== null && face.excluded.has(takenFrom);
       return startSubject(draft, { hidden: hiddenWith !== null, hiddenWith, takenFrom: isStray ? takenFrom : null });
     };

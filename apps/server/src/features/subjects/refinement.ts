@@ -7,12 +7,11 @@ import type { Context } from '../../context';
 import type { JobRun } from '../../jobs/definition';
 import { finalReason } from '../../jobs/final-reason';
 import { inEvent } from '../events/repository';
-import { findPhoto } from '../photos/repository';
 import { recallErased } from './erased';
 import { storeFaces } from './indexing';
 import { queueRefinement } from './queueing';
 import { listFaces } from './repository/faces';
-import { awaitsAnalysis, findUnrefined, markRefined, type PhotoToRefine } from './repository/scans';
+import { awaitsAnalysis, findUnrefined, isStillShown, markRefined, type PhotoToRefine } from './repository/scans';
 import { settleNow } from './settling';
 
 /** One job does this many and queues the next, so that events take turns and a new shot soon has the machine. */
@@ -36,7 +35,7 @@ async function refinePhoto(context: Context, eventId: string, photo: PhotoToRefi
 
   await recallErased(context, eventId);
   await inEvent(db, eventId, async (tx, event) => {
-    if (!event.faceMatching || (await findPhoto(tx, photo.id))?.storageKey !== photo.storageKey) return;
+    if (!event.faceMatching || !(await isStillShown(tx, photo))) return;
     if (records) await storeFaces(context, tx, event, photo.id, records);
     await markRefined(tx, photo.id);
   });

@@ -5,11 +5,17 @@ import type { AdminTask } from '../../feature';
 import type { JobRun } from '../../jobs/definition';
 import { finalReason } from '../../jobs/final-reason';
 import { inEvent } from '../events/repository';
-import { findPhoto } from '../photos/repository';
 import { recallErased } from './erased';
 import { storeFaces } from './indexing';
 import { queueRefinement, queueReindex } from './queueing';
-import { countUnscanned, eventsToRefine, findUnscanned, type PhotoToScan, recordScan } from './repository/scans';
+import {
+  countUnscanned,
+  eventsToRefine,
+  findUnscanned,
+  isStillShown,
+  type PhotoToScan,
+  recordScan,
+} from './repository/scans';
 
 /** One job does this many and queues the next, so that events take turns. */
 const PHOTOS_PER_JOB = 20;
@@ -22,8 +28,7 @@ async function reindexPhoto(context: Context, eventId: string, photo: PhotoToSca
 
   await recallErased(context, eventId);
   await inEvent(db, eventId, async (tx, event) => {
-    // A newer file brings its own analysis.
-    if (!event.faceMatching || (await findPhoto(tx, photo.id))?.storageKey !== photo.storageKey) return;
+    if (!event.faceMatching || !(await isStillShown(tx, photo))) return;
     // An unreadable photo keeps the subjects that it has, and must not hold up the rest.
     await (records
       ? storeFaces(context, tx, event, photo.id, records)

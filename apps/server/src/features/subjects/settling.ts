@@ -1,12 +1,14 @@
 // Applies what the whole event shows, such as the same clothes in the next frame, which no single photo could.
-import { settleEvent } from '@gallery/vision';
+import { joined, lookOf, type Settlement, settleEvent } from '@gallery/vision';
 import { joinSubjects } from './consolidation';
 import { correct } from './corrections';
-import { type Draft, embedded, learnFaces } from './draft';
+import { type Draft, embedded, learnFaces, startSubject } from './draft';
+import { asErased, type ErasedPeople, recallErased } from './erased';
 import { readEventFaces } from './event-faces';
 import { type FaceContext, readIndex } from './face-index';
-import { findFaces, findRejections, listFaces, updateFaces } from './repository/faces';
-import { findCurrentSubject } from './repository/subjects';
+import { hiddenLikeness } from './placement';
+import { ERASED, findFaces, findRejections, idsOf, listFaces, updateFaces } from './repository/faces';
+import { findCurrentSubject, findMarkedSubjects } from './repository/subjects';
 
 /** So many changes to a transaction, so that a live shot does not wait long for the event's lock. */
 const CHANGES_A_STEP = 20;
@@ -30,14 +32,34 @@ async function merge(draft: Draft, pair: [string, string]): Promise<void> {
   if (a && b && a.id !== b.id) await joinSubjects(draft, [[a.id, b.id]], { inferred: true });
 }
 
+/** Somebody who was seen only turned away. Together their faces may show them to be a hidden or erased person. */
+async function start(draft: Draft, erased: ErasedPeople, faceIds: string[]): Promise<void> {
+  const { tx, eventId, revision } = draft;
+  const faces = embedded(draft, await findFaces(tx, 'id', faceIds));
+  if (faces.length === 0 || faces.some(({ subjectId }) => subjectId)) return;
+  const look = faces.map(({ embedding }) => lookOf(embedding)).reduce(joined);
+  if (asErased(draft, erased, look)) return updateFaces(tx, idsOf(faces), { ...ERASED, revision });
+
+  const ruledOut = new Set((await findRejections(tx, faceIds)).map(({ subjectId }) => subjectId));
+  const hiddenWith = hiddenLikeness(draft, await findMarkedSubjects(tx, eventId), look, ruledOut);
+  const subjectId = await startSubject(draft, { hidden: hiddenWith !== null, hiddenWith });
+  await updateFaces(tx, idsOf(faces), { subjectId, inferred: true, revision });
+  await learnFaces(draft, subjectId, faces);
+}
+
 /** It is worked out on a copy, outside the lock, so each change is checked again as it is made. */
 export async function settleNow(context: FaceContext, eventId: string): Promise<void> {
   const index = await readIndex(context, eventId);
-  if (index.subjects.size === 0) return;
-  const { merges, joins } = settleEvent(index, await readEventFaces(context, eventId));
+  const erased = await recallErased(context, eventId);
+  const {
+    merges,
+    joins,
+    starts = [],
+  }: Settlement & { starts?: string[][] } = settleEvent(index, await readEventFaces(context, eventId));
   const changes = [
     ...merges.map((pair) => (draft: Draft) => merge(draft, pair)),
     ...joins.map((each) => (draft: Draft) => join(draft, each)),
+    ...starts.map((faceIds) => (draft: Draft) => start(draft, erased, faceIds)),
   ];
   while (changes.length > 0) {
     const step = changes.splice(0, CHANGES_A_STEP);

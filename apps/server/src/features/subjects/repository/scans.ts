@@ -11,9 +11,19 @@ export interface PhotoToScan {
   storageKey: string;
 }
 
+const shownFile = (tx: Tx, photoId: string) => tx.selectFrom('photos').select('storageKey').where('id', '=', photoId);
+
+/** A newer file brings its own analysis, and may show the faces in other places. */
+export async function isStillShown(db: Db, { id, storageKey }: PhotoToScan): Promise<boolean> {
+  const photo = db
+    .selectFrom('photos')
+    .select('id')
+    .where((eb) => eb.and({ id, storageKey, analysis: 'done' }));
+  return (await photo.executeTakeFirst()) !== undefined;
+}
+
 export async function recordScan(tx: Tx, eventId: string, photoId: string, model: string): Promise<void> {
-  const sourceKey = tx.selectFrom('photos').select('storageKey').where('id', '=', photoId);
-  const scan = { model, sourceKey, version: FACE_READING_VERSION, refined: false };
+  const scan = { model, sourceKey: shownFile(tx, photoId), version: FACE_READING_VERSION, refined: false };
   await tx
     .insertInto('faceScans')
     .values({ eventId, photoId, ...scan })
@@ -112,7 +122,7 @@ export async function countOutdated(db: Db, eventId: string, model: string): Pro
 }
 
 export async function markRefined(tx: Tx, photoId: string): Promise<void> {
-  const scan = { refined: true, version: FACE_READING_VERSION };
+  const scan = { refined: true, version: FACE_READING_VERSION, sourceKey: shownFile(tx, photoId) };
   await tx.updateTable('faceScans').set(scan).where('photoId', '=', photoId).execute();
 }
 
