@@ -42,6 +42,16 @@ export async function storeSession(db: Db, session: TetherSessionsTable): Promis
     .execute();
 }
 
+export async function countShotsOfKey(db: Db, eventId: string, keyId: string): Promise<number> {
+  const { shots } = await db
+    .selectFrom('photoFiles')
+    .select(sql<number>`count(distinct photo_id)::integer`.as('shots'))
+    .where('eventId', '=', eventId)
+    .where('keyId', '=', keyId)
+    .executeTakeFirstOrThrow();
+  return shots;
+}
+
 /** A gap that is reported again stays dismissed. */
 export async function storeGaps(db: Db, eventId: string, gaps: readonly ShotGap[]): Promise<void> {
   if (gaps.length === 0) return;

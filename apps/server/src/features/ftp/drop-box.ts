@@ -1,0 +1,118 @@
+import { posix } from 'node:path';
+import type { Writable } from 'node:stream';
+import { kindOfName } from '@gallery/contract';
+import type { Context } from '../../context';
+import { Refusal } from '../../errors';
+import { requireLiveKey } from '../keys/service';
+import { takeFile } from '../pipeline/intake';
+import type { FtpCamera } from './camera';
+import type { Control } from './control';
+import { park, type Parked, unpark, unparkJob } from './parked';
+import { cutShort, uploadStream } from './upload';
+import { FileEnds } from './whole';
+
+const MAX_NAME_CHARS = 255;
+const TEMPORARY_PARTS = /^(?:\.in\.|\.pureftpd-upload\.|[.~])|(?:[._](?:tmp|temp|part|filepart|partial|uploading)|~)$/gi;
+
+interface Entry {
+  size: number;
+  isDirectory(): boolean;
+}
+
+const missing = (): Error => new Error('No such file.');
+const fileName = (path: string): string => posix.basename(path).slice(-MAX_NAME_CHARS);
+
+/** The photo's name within a temporary one, or null if it holds none. */
+function photoName(path: string): string | null {
+  const name = fileName(path).replace(TEMPORARY_PARTS, '');
+  return kindOfName(name) ? name : null;
+}
+
+/**
+ * The files that a camera sees: every folder exists and is empty, and nothing can be read. Only the file just sent is
+ * known, so that it can be checked and renamed.
+ */
+export class DropBox {
+  private folder = '/';
+  private latest: { path: string; size: number; parked: Parked | null } | null = null;
+
+  constructor(
+    private readonly context: Context,
+    private readonly control: Control,
+    private readonly camera: FtpCamera,
+  ) {}
+
+  private resolve(path: string | null): string {
+    return posix.resolve(this.folder, (path ?? '.').replaceAll('\\', '/')).slice(-4 * MAX_NAME_CHARS);
+  }
+
+  /** The library sends an error's message to the client. */
+  private explained = (error: unknown): never => {
+    if (error instanceof Refusal) throw error;
+    this.context.log.error({ err: error }, 'FTP upload failed');
+    throw new Error('The server could not keep the file. Send it again.');
+  };
+
+  currentDirectory(): string {
+    return this.folder;
+  }
+
+  chdir(path: string): string {
+    return (this.folder = this.resolve(path));
+  }
+
+  mkdir(path: string): string {
+    return this.resolve(path);
+  }
+
+  get(path: string): Entry {
+    const resolved = this.resolve(path);
+    if (resolved === this.latest?.path) return { size: this.latest.size, isDirectory: () => false };
+    throw missing();
+  }
+
+  /** A photo stays, whatever the camera says: only its owner deletes one. */
+  delete(path: string): void {
+    this.get(path);
+  }
+
+  async rename(from: string, to: string): Promise<void> {
+    this.get(from);
+    const latest = this.latest!;
+    if (latest.parked) await unpark(this.context, { ...latest.parked, name: photoName(to) ?? fileName(to) }).catch(this.explained);
+    this.latest = { ...latest, path: this.resolve(to), parked: null };
+    this.camera.sentFile();
+  }
+
+  write(path: string): Writable {
+    return uploadStream(this.control, (bytes) => this.keep(this.resolve(path), bytes).catch(this.explained));
+  }
+
+  /** No rename is coming for the last file. */
+  async close(): Promise<void> {
+    const { parked } = this.latest ?? {};
+    this.latest = null;
+    if (parked) await this.context.jobs.send(this.context.db, unparkJob, parked);
+  }
+
+  private async keep(path: string, pieces: AsyncIterable<Buffer>): Promise<void> {
+    const { context, camera } = this;
+    const { key } = camera;
+    const ends = new FileEnds();
+    async function* bytes(): AsyncGenerator<Buffer> {
+      for await (const piece of pieces) {
+        ends.add(piece);
+        yield piece;
+      }
+      if (ends.isCut && !camera.insists(`${path} ${ends.size}`)) throw cutShort();
+    }
+    await this.close();
+    await requireLiveKey(context.db, key.id);
+    const name = photoName(path);
+    const arrival = { eventId: key.eventId, name: name ?? fileName(path), sender: { id: key.id, name: key.name } };
+    const parked = name ? null : await park(context, arrival, bytes());
+    if (name) await takeFile(context, { ...arrival, bytes: bytes() });
+    this.latest = { path, size: ends.size, parked };
+    this.camera.sentFile();
+  }
+}

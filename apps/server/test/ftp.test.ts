@@ -1,0 +1,239 @@
+import { execFile, execFileSync, spawnSync } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { connect } from 'node:net';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { kindOfName } from '@gallery/contract';
+import fc from 'fast-check';
+import sharp from 'sharp';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { FileEnds } from '../src/features/ftp/whole';
+import { type Account, sample, sha256, startTestServer, type TestServer, tinyJpeg, until } from './support';
+import { ftpClient } from './support/ftp';
+import { freePorts } from './support/network';
+
+const run = promisify(execFile);
+const has = (tool: string) => !spawnSync(tool, ['--version']).error;
+const lacking = ['curl', 'lftp', 'openssl'].filter((tool) => !has(tool));
+if (lacking.length > 0) console.warn(`NOT RUN: some FTP tests, which need ${lacking.join(' and ')}.`);
+
+const folder = mkdtempSync(join(tmpdir(), 'gallery-ftp-'));
+const [cert, certKey] = [join(folder, 'cert.pem'), join(folder, 'key.pem')];
+/** Below the ports that the system hands out. */
+const PASSIVE = [24_100, 24_160] as const;
+let server: TestServer;
+let owner: Account;
+let port: number;
+
+beforeAll(async () => {
+  port = (await freePorts(1))[0]!;
+  const subject = '-subj /CN=127.0.0.1 -addext subjectAltName=IP:127.0.0.1';
+  const make = `req -x509 -newkey ec -pkeyopt ec_paramgen_curve:P-256 -nodes ${subject}`.split(' ');
+  if (has('openssl')) execFileSync('openssl', [...make, '-keyout', certKey, '-out', cert], { stdio: 'ignore' });
+  server = await startTestServer({
+    FTP_PORT: String(port),
+    FTP_PASSIVE_PORTS: PASSIVE.join('-'),
+    ...(has('openssl') && { FTP_TLS_CERT: cert, FTP_TLS_KEY: certKey }),
+  });
+  owner = await server.signUp();
+});
+afterAll(async () => {
+  await server.close();
+  rmSync(folder, { recursive: true });
+});
+
+async function shoot() {
+  const { id } = await owner.createEvent();
+  const issued = await owner.api('POST /events/:id/keys', { params: { id }, body: { name: 'Second' } });
+  async function camera(login = issued.ftp) {
+    const client = await ftpClient(port, login);
+    onTestFinished(() => void client.control.destroy());
+    return client;
+  }
+  const held = async () =>
+    (await owner.photos(id)).flatMap(({ cameraFileName, files }) => files.map((file) => `${cameraFileName} ${file.sha256} ${file.uploadState}`)).sort();
+  return { id, issued, camera, held };
+}
+
+const kept = (name: string, bytes: Uint8Array) => `${name} ${sha256(bytes)} uploaded`;
+
+describe.skipIf(lacking.length > 0)("other people's clients", () => {
+  const tls = ['--ssl-reqd', '--cacert', cert];
+  test.each([
+    ['EPSV', []],
+    ['PASV', ['--disable-epsv']],
+    ['EPRT', ['-P', '127.0.0.1']],
+    ['PORT', ['-P', '127.0.0.1', '--disable-eprt']],
+    ['FTPS', tls],
+    ['active FTPS', [...tls, '-P', '127.0.0.1']],
+  ])('curl sends by %s into new folders, and reads nothing back', async (_, options) => {
+    const { issued, held } = await shoot();
+    const path = join(folder, 'IMG_0001.JPG');
+    const bytes = sample(1);
+    writeFileSync(path, bytes);
+    const url = `ftp://127.0.0.1:${port}/A/DCIM/100CANON/`;
+    const curl = (...args: string[]) => run('curl', ['-sS', '--noproxy', '*', '-u', `${issued.ftp.user}:${issued.ftp.password}`, ...options, ...args]);
+    await curl('--ftp-create-dirs', '-T', path, url);
+    expect(await held()).toEqual([kept('IMG_0001.JPG', bytes)]);
+    expect((await curl(url)).stdout).toBe('');
+    await expect(curl(`${url}IMG_0001.JPG`)).rejects.toThrow();
+  });
+
+  test.each([
+    ['passive', 'set ftp:ssl-allow no'],
+    ['active', 'set ftp:ssl-allow no; set ftp:passive-mode no'],
+    ['FTPS', `set ftp:ssl-force yes; set ssl:ca-file ${cert}`],
+    ['temporary names', 'set ftp:ssl-allow no; set xfer:use-temp-file yes; set xfer:temp-file-name upload.tmp'],
+  ])('lftp mirrors a card twice, %s, and each photo is there once', async (mode, settings) => {
+    const { issued, held } = await shoot();
+    const card = join(folder, mode.replace(' ', '-'));
+    const expected = [];
+    for (const [index, name] of ['100MSDCF/DSC00001.JPG', '100MSDCF/Café 2.jpg', '101MSDCF/DSC00001.JPG'].entries()) {
+      const bytes = await tinyJpeg({ IFD2: { DateTimeOriginal: `2027:06:19 1${index}:00:00` } });
+      mkdirSync(join(card, name, '..'), { recursive: true });
+      writeFileSync(join(card, name), bytes);
+      expected.push(kept(name.split('/')[1]!, bytes));
+    }
+    const mirror = `mirror -R --no-perms ${card} DCIM`;
+    const open = `open -u ${issued.ftp.user},${issued.ftp.password} -p ${port} 127.0.0.1`;
+    await run('lftp', ['--norc', '-c', `set ftp:proxy ""; set cmd:fail-exit yes; set net:max-retries 1; ${settings}; ${open}; ${mirror}; ${mirror}`]);
+    expect(await held()).toEqual(expected.sort());
+  });
+});
+
+test('a camera shows as connected, and its shots carry its key’s name', async () => {
+  const { id, issued, camera } = await shoot();
+  const { put, passivePort } = await camera({ user: issued.ftp.user.toUpperCase(), password: issued.ftp.password.toUpperCase() });
+  expect(await put('DSC_0001.JPG', await tinyJpeg())).toMatch(/^226/);
+  expect(await owner.photos(id)).toMatchObject([{ shooter: 'Second', uploadState: 'uploaded' }]);
+  const sessions = async () => (await owner.api('GET /events/:id/tether', { params: { id } })).sessions;
+  await until(async () => (await sessions())[0]?.shotsReceived === 1);
+  expect(await sessions()).toMatchObject([{ link: 'ftp', state: 'connected', shooter: 'Second' }]);
+  const offered = await passivePort();
+  expect(offered >= PASSIVE[0] && offered <= PASSIVE[1]).toBe(true);
+  expect((await owner.api('GET /events/:id/keys', { params: { id } })).ftpServer).toMatchObject({ host: '127.0.0.1', port });
+});
+
+test('temporary names give way to real ones, and a file that is never renamed still arrives', async () => {
+  const { id, camera, held } = await shoot();
+  const { put, send } = await camera();
+  const files = await Promise.all([tinyJpeg(), tinyJpeg(), tinyJpeg()]);
+  for (const [index, temporary] of ['A_0.JPG.part', '\\DCIM\\FTP00001.TMP'].entries()) {
+    expect(await put(temporary, files[index]!)).toMatch(/^226/);
+    expect(await send(`SIZE ${temporary}`)).toBe(`213 ${files[index]!.length}`);
+    await send(`DELE A_${index}.JPG`);
+    await send(`RNFR ${temporary}`);
+    expect(await send(`RNTO A_${index}.JPG`)).toMatch(/^250/);
+  }
+  await send('DELE A_1.JPG');
+  expect(await put('A_2.TMP', files[2])).toMatch(/^226/);
+  await send('QUIT');
+  await until(async () => (await held()).filter((file) => file.endsWith('uploaded')).length === 3);
+  expect(await held()).toEqual([kept('A_0.JPG', files[0]), kept('A_1.JPG', files[1]), kept('A_2.TMP', files[2])]);
+  await until(async () => (await server.storedKeys(`events/${id}/ftp/`)).length === 0);
+});
+
+test('a cut transfer makes no photo, however it ends, and the repeat makes one', async () => {
+  const { camera, held } = await shoot();
+  const bytes = sample(2);
+  const part = (share: number) => bytes.subarray(0, bytes.length * share);
+
+  const closed = await camera();
+  expect(await closed.put('IMG_1.JPG', part(0.5))).toMatch(/^5.*cut short/);
+  expect(await closed.put('IMG_1.TMP', part(0.99))).toMatch(/^5.*cut short/);
+  const reset = await closed.begin('IMG_1.JPG');
+  reset.write(part(0.6), () => reset.resetAndDestroy());
+  expect(await closed.reply()).toMatch(/^5/);
+  (await closed.begin('IMG_1.JPG')).write(part(0.7));
+  expect([await closed.send('ABOR'), await closed.reply()]).toEqual([expect.stringMatching(/^5/), expect.stringMatching(/^22/)]);
+  const killed = await camera();
+  const data = await killed.begin('IMG_1.JPG');
+  data.write(part(0.8), () => killed.control.destroy());
+  await new Promise((resolve) => data.on('close', resolve));
+  expect(await held()).toEqual([]);
+
+  expect(await closed.put('IMG_1.JPG', bytes)).toMatch(/^226/);
+  expect(await held()).toEqual([kept('IMG_1.JPG', bytes)]);
+});
+
+test('what is no photo is refused, and a file that is damaged on the card does not block the camera for ever', async () => {
+  const { camera, held } = await shoot();
+  const { put } = await camera();
+  for (const name of ['C0001.MP4', 'NOTES.JPG']) expect(await put(name, Buffer.from('not a photo'))).toMatch(/^5.* photo\.$/);
+  expect(await put('EMPTY.JPG', Buffer.alloc(0))).toMatch(/^5.*empty/);
+  const damaged = sample(3).subarray(0, 50_000);
+  const replies = [];
+  for (let tries = 0; tries < 3; tries++) replies.push((await put('IMG_1.JPG', damaged)).slice(0, 3));
+  expect([replies, await held()]).toEqual([['550', '550', '226'], [kept('IMG_1.JPG', damaged)]]);
+});
+
+test('data connections are with the client’s own address only', async () => {
+  const { camera } = await shoot();
+  const { send, passivePort, begin, reply } = await camera();
+  for (const command of ['PORT 127,0,0,2,200,10', 'EPRT |1|127.0.0.2|51210|']) expect(await send(command)).toMatch(/^5/);
+  const dataPort = await passivePort();
+  // Only Linux has a second loopback address without setting one up.
+  if (process.platform === 'linux') await once(connect({ host: '127.0.0.1', port: dataPort, localAddress: '127.0.0.2' }).resume(), 'close');
+  (await begin('IMG_1.JPG', dataPort)).end(await tinyJpeg());
+  expect(await reply()).toMatch(/^226/);
+});
+
+test('odd commands get an answer, and a command may arrive in pieces', async () => {
+  const { camera } = await shoot();
+  const stranger = await ftpClient(port);
+  for (const command of ['PASV', 'LIST', 'STOR A.JPG', 'PORT 127,0,0,1,200,10']) expect(await stranger.send(command)).toMatch(/^5/);
+  expect(await stranger.send('A'.repeat(5000))).toBe('closed');
+  const { send, control } = await camera();
+  for (const command of ['OPTS', 'PORT', 'EPRT', 'STOR', 'SIZE', 'RNTO x', 'RETR x', 'REST 5', 'LIST', '']) {
+    expect(await send(command), command).toMatch(/^[45]/);
+  }
+  await new Promise((resolve) => control.write('CWD ../..', resolve));
+  await send('/DCIM');
+  expect(await send('PWD')).toBe('257 "/DCIM"');
+});
+
+test('a revoked key stops a camera that is logged in, and guessing locks only that login', async () => {
+  const [first, second] = [await shoot(), await shoot()];
+  const { put } = await first.camera();
+  await owner.api('DELETE /events/:id/keys/:keyId', { params: { id: first.id, keyId: first.issued.id } });
+  expect(await put('IMG_1.JPG', await tinyJpeg()).catch(String)).not.toMatch(/^226/);
+  expect([(await first.camera()).welcome, await first.held()]).toEqual([expect.stringMatching(/^530/), []]);
+
+  const guessed = await shoot();
+  for (let guess = 0; guess < 10; guess++) await guessed.camera({ ...guessed.issued.ftp, password: `guess${guess}` });
+  expect((await guessed.camera()).welcome).toMatch(/^530 Too many/);
+  expect((await second.camera()).welcome).toMatch(/^230/);
+});
+
+describe('telling a cut file from a whole one', () => {
+  function isCut(bytes: Buffer) {
+    const ends = new FileEnds();
+    for (let at = 0; at < bytes.length; at += 65_536) ends.add(bytes.subarray(at, at + 65_536));
+    return ends.isCut;
+  }
+  function expectTold(name: string, bytes: Buffer) {
+    const cuts = [0.002, 0.1, 0.5, 0.9].map((share) => isCut(bytes.subarray(0, Math.max(40, bytes.length * share))));
+    expect([isCut(bytes), cuts], name).toEqual([false, [true, true, true, true]]);
+  }
+
+  test.each(['jpeg', 'png', 'webp', 'avif', 'tiff'] as const)('works for %s', async (format) => {
+    expectTold(format, await sharp(sample(1)).resize(200).toFormat(format).toBuffer());
+  });
+
+  const corpus = process.env.PHOTO_CORPUS;
+  if (!corpus) console.warn('NOT RUN: real cameras’ files were not cut, because PHOTO_CORPUS names no folder.');
+  test.skipIf(!corpus)('works for real cameras’ files', () => {
+    const names = readdirSync(corpus!, { recursive: true, encoding: 'utf8' }).filter((name) => kindOfName(name) && !name.endsWith('.jpg'));
+    expect(names.length).toBeGreaterThan(5);
+    for (const name of names) expectTold(name, readFileSync(join(corpus!, name)));
+  });
+
+  test('never throws, whatever follows a known start', () => {
+    const starts = ['\xff\xd8\xff', 'II*\0\x08\0\0\0', 'MM\0*', 'FUJIFILMCCD-RAW', '\0\0\0\x10ftypheic', 'RIFF0000WEBP'];
+    const rest = fc.uint8Array({ maxLength: 300, max: 20, size: 'max' });
+    const check = (start: string, bytes: Uint8Array) => typeof isCut(Buffer.concat([Buffer.from(start, 'latin1'), bytes])) === 'boolean';
+    fc.assert(fc.property(fc.constantFrom(...starts), rest, check), { seed: 21, numRuns: 2000 });
+  });
+});

@@ -1,0 +1,37 @@
+import { once } from 'node:events';
+import { connect } from 'node:net';
+import { createInterface } from 'node:readline';
+
+/** A bare FTP client on loopback, for what curl and lftp cannot be made to do, such as stopping in mid-file. */
+export async function ftpClient(port: number, login?: { user: string; password: string }) {
+  const control = connect(port, '127.0.0.1').setNoDelay().on('error', () => {});
+  const lines = createInterface({ input: control }).on('error', () => {})[Symbol.asyncIterator]();
+  async function reply(): Promise<string> {
+    const { value, done } = await lines.next().catch(() => ({ value: '', done: true }));
+    return done ? 'closed' : /^\d{3} /.test(value) ? value : reply();
+  }
+  function send(command: string) {
+    control.write(`${command}\r\n`);
+    return reply();
+  }
+  async function passivePort() {
+    const [high, low] = /(\d+),(\d+)\)/.exec(await send('PASV'))!.slice(1).map(Number);
+    return high! * 256 + low!;
+  }
+  /** Resolves with the data connection, once the server is ready for the file. */
+  async function begin(name: string, dataPort?: number) {
+    const data = connect(dataPort ?? (await passivePort()), '127.0.0.1').setNoDelay();
+    await once(data, 'connect');
+    data.on('error', () => {}).resume();
+    const answer = await send(`STOR ${name}`);
+    if (!answer.startsWith('150')) throw new Error(answer);
+    return data;
+  }
+  async function put(name: string, bytes: Uint8Array) {
+    (await begin(name)).end(bytes);
+    return reply();
+  }
+  await reply();
+  const welcome = login && (await send(`USER ${login.user}`), await send(`PASS ${login.password}`));
+  return { control, welcome, reply, send, passivePort, begin, put };
+}
