@@ -177,7 +177,54 @@ it('does not wait for ever on an iPhone that has stopped reading the card', asyn
   });
 });
 
+it.each([
+  ['answer', false],
+  ['transfer', true],
+  ['session', true],
+] as const)('connects to a camera in which a killed app left its %s', async (leftOver, needsReset) => {
+  const { clock, connect, shoot } = cabled('nikon', { leftOver });
+  const { session, names, states } = await connect();
+  await clock.advance(2000);
+  await shoot('DSC_0001.JPG');
+  expect([states(), names()]).toEqual([['connecting', 'connected'], ['DSC_0001.JPG']]);
+  expect(String(session.log).includes('resetting')).toBe(needsReset);
+});
+
+it.each([
+  ['Canon EOS M50', 0x15],
+  ['Canon EOS M6 Mark II', 1],
+  ['Canon EOS R5', 1],
+])('puts a %s in its own remote mode', async (model, mode) => {
+  const { body, connect } = cabled('canon');
+  body.identity.model = model;
+  await connect();
+  expect(body.remoteModes).toEqual([mode]);
+});
+
+it('keeps a log that tells what happened, and holds no names, addresses or serial numbers', async () => {
+  const { clock, camera, body, connect, shoot } = cabled('canon');
+  const { session, disk } = await connect();
+  await shoot('CLIENT_0001.JPG');
+  disk.beforeCommit = () => Promise.reject(new Error("no room in '/home/ann/CLIENT_0002.JPG' at 10.0.0.7:15740, fe80::1 or cam.local"));
+  await shoot('CLIENT_0002.JPG');
+  camera.unplug();
+  await clock.advance(70_000);
+  const log = String(session.log);
+  expect(log).toMatch(/Canon EOS R6 Mark III, firmware 1\.0[^]*0x9114\(0x0001\) 0x2001[^]*saved jpeg of 3000 bytes[^]*no room[^]*closed/);
+  expect(log).not.toMatch(new RegExp(`CLIENT|home|10\\.0\\.0|fe80|cam\\.local|${body.serial}`));
+  expect(log.split('\n').length).toBeLessThan(120);
+});
+
 describe('Fujifilm', () => {
+  it('that lists its card beside its queue has nothing fetched from the card, and nothing erased', async () => {
+    const { clock, body, connect, shoot } = cabled('fujifilm');
+    body.showsCard = true;
+    body.preload(photo('EARLIER.JPG'), clock.now());
+    const { names } = await connect();
+    await shoot('DSCF0001.JPG');
+    expect([names(), onCard(body), body.queue.size]).toEqual([['DSCF0001.JPG'], ['EARLIER.JPG', 'DSCF0001.JPG'], 0]);
+  });
+
   it('drains RAW files from its queue, with shutter and dials left to the camera', async () => {
     const { body, connect, shoot } = cabled('fujifilm');
     const { names } = await connect();

@@ -21,6 +21,7 @@ import { Retries } from './retries';
 const FIRST_POLL_TRIES = 10;
 const FIRST_POLL_PAUSE_MS = 50;
 const REMOTE_MODE = { off: 0, on: 1, compact: 0x15 };
+const COMPACT_MODELS = /^Canon EOS M(?!6 Mark II)/;
 const SET_PROP_BYTES = 12;
 const BATTERY_STEPS: Record<number, number> = { 0: 5, 5: 25, 1: 50, 4: 75, 2: 100 };
 const EXTENSIONS: Record<number, string> = { [Format.Jpeg]: 'JPG', 0xb103: 'CR2', 0xb108: 'CR3', 0xb10b: 'HIF' };
@@ -45,7 +46,7 @@ export async function startCanon(context: DialectContext): Promise<Camera> {
       else if (event.kind === 'added') announcedEarly.push(event.handle);
       else if (event.kind === 'held') {
         const name = `IMG_${event.handle.toString(16)}.${EXTENSIONS[event.format] ?? 'BIN'}`;
-        held.set(event.handle, { name, format: event.format, size: event.size, captureDate: '' });
+        held.set(event.handle, { name, storage: 0, format: event.format, size: event.size, captureDate: '' });
       } else if (event.kind === 'value') values.set(event.property, event.value);
       else if (event.kind === 'allowed' && event.property === CanonProp.Destination) destinations = event.values;
       else if (event.kind === 'sleepy') await optional(client.call(CanonOp.KeepAwake));
@@ -93,10 +94,8 @@ export async function startCanon(context: DialectContext): Promise<Camera> {
   }
 
   client.transport.onEvent = () => alarm.ring();
-  // Most EOS M bodies need the second mode, which can lock their controls, so it is not the first choice.
-  if (!(await optional(client.call(CanonOp.SetRemoteMode, [REMOTE_MODE.on])))) {
-    await client.call(CanonOp.SetRemoteMode, [REMOTE_MODE.compact]);
-  }
+  const [mode, otherMode] = COMPACT_MODELS.test(device.model) ? [REMOTE_MODE.compact, REMOTE_MODE.on] : [REMOTE_MODE.on, REMOTE_MODE.compact];
+  if (!(await optional(client.call(CanonOp.SetRemoteMode, [mode])))) await client.call(CanonOp.SetRemoteMode, [otherMode]);
   await client.call(CanonOp.SetEventMode, [1]);
   for (let tries = 1; (await readEvents()) === 0 && tries < FIRST_POLL_TRIES; tries++) {
     await scope.sleep(FIRST_POLL_PAUSE_MS);

@@ -1,8 +1,8 @@
 import { wrongMode } from '../advice';
-import type { Camera, SaveFile } from '../camera-link';
-import { Writer } from '../ptp/bytes';
+import type { Camera, Notice, SaveFile } from '../camera-link';
+import { Reader, Writer } from '../ptp/bytes';
 import { isRefusal, optional } from '../ptp/client';
-import { ALL_STORAGES, Op } from '../ptp/codes';
+import { ALL_STORAGES, Op, Status, StoreType } from '../ptp/codes';
 import { Alarm, every } from '../waiting';
 import {
   cameraFile,
@@ -18,17 +18,35 @@ import {
 import { Retries } from './retries';
 
 export const FujiProp = {
-  UsbMode: 0xd16e,
   Priority: 0xd207,
   CardSaving: 0xd20c,
   KeepAlive: 0xd21c,
   Battery: 0xd36b,
 } as const;
-export const FUJI_TETHER_MODE = 5;
 /** The other priority disables the shutter button and the dials. */
 const FUJI_CAMERA_PRIORITY = 1;
 export const FUJI_SAVE_RAW_AND_JPEG = 1;
 const FUJI_LIVE_VIEW_HANDLE = 0x80000001;
+
+const CARD_UNKNOWN: Notice = {
+  kind: 'card-unknown',
+  message: 'This camera does not say whether tethered shots also reach its card. Take one, and look for it there.',
+};
+
+/** Whether each store is the transfer queue, which is built-in memory. A card can have the same id in another mode. */
+async function readStores({ client }: DialectContext): Promise<Map<number, boolean>> {
+  const stores = new Map<number, boolean>();
+  // A camera that is only busy must not be taken for a card reader.
+  const unlessAbsent = (error: unknown): null => {
+    if (isRefusal(error) && error.status !== Status.Busy) return null;
+    throw error;
+  };
+  for (const id of (await client.ids(Op.GetStorageIds).catch(unlessAbsent)) ?? []) {
+    const info = await client.call(Op.GetStorageInfo, [id]).catch(unlessAbsent);
+    stores.set(id, Boolean(info?.length && new Reader(info).u16() === StoreType.BuiltInRam));
+  }
+  return stores;
+}
 
 export async function startFujifilm(context: DialectContext): Promise<Camera> {
   const { client, device, scope, link, calledBack } = context;
@@ -38,7 +56,9 @@ export async function startFujifilm(context: DialectContext): Promise<Camera> {
   const statusIsDue = every(scope.clock, STATUS_EVERY_MS);
   /** Queue slots that we have dealt with but not freed. */
   const kept = new Set<number>();
-  let savesToCard = false;
+  let stores = new Map<number, boolean>();
+  /** Null on a body that lacks the setting. */
+  let savesToCard: boolean | null = null;
   let battery: number | null = null;
   let skipped: string | null = null;
 
@@ -46,30 +66,39 @@ export async function startFujifilm(context: DialectContext): Promise<Camera> {
   const write = (code: number, value: number): Promise<unknown> =>
     optional(client.call(Op.SetPropValue, [code], new Writer().u16(value).done()));
 
-  async function expectTetherMode(): Promise<void> {
-    if (!calledBack && (await read(FujiProp.UsbMode)) !== FUJI_TETHER_MODE) throw wrongMode('fujifilm');
-  }
+  /** Only its wireless tether mode calls back, so there a camera that lists no stores shows nothing but its queue. */
+  const isQueue = (store: number): boolean => stores.get(store) ?? (calledBack && stores.size === 0);
 
-  async function readCardSaving(): Promise<boolean> {
-    const isOn = (await read(FujiProp.CardSaving)) === FUJI_SAVE_RAW_AND_JPEG;
+  async function readCardSaving(): Promise<boolean | null> {
+    const setting = await read(FujiProp.CardSaving);
+    if (setting === undefined) return savesToCard;
+    const isOn = setting === FUJI_SAVE_RAW_AND_JPEG;
     // Slots are only ever freed straight after a save, so those left meanwhile are fetched once more.
     if (isOn && !savesToCard) kept.clear();
     return (savesToCard = isOn);
   }
 
-  /**
-   * The only place that sends DeleteObject. In tether mode it frees a slot of the transfer queue; in card-reader mode
-   * it would erase the original. So both settings are read again each time.
-   */
-  async function freeSlot(handle: number): Promise<void> {
-    await expectTetherMode();
-    if (await readCardSaving()) await client.call(Op.DeleteObject, [handle]);
+  /** The only place that sends DeleteObject. On a card it would erase the original, so the store is looked at afresh. */
+  async function freeSlot(handle: number, store: number): Promise<void> {
+    stores = await readStores(context);
+    if (isQueue(store) && (await readCardSaving()) !== false) await client.call(Op.DeleteObject, [handle]);
     else kept.add(handle);
   }
 
+  async function listQueue(): Promise<number[]> {
+    const ids = [...stores.keys()];
+    const handles: number[] = [];
+    for (const id of ids.every(isQueue) ? [ALL_STORAGES] : ids.filter(isQueue)) {
+      handles.push(...(await client.ids(Op.GetObjectHandles, [id, 0, 0])));
+    }
+    return handles;
+  }
+
   async function refreshStatus(): Promise<void> {
+    stores = await readStores(context);
+    if (!(stores.size > 0 ? [...stores.values()].includes(true) : calledBack)) throw wrongMode('fujifilm');
     if ((await read(FujiProp.Priority)) !== FUJI_CAMERA_PRIORITY) await write(FujiProp.Priority, FUJI_CAMERA_PRIORITY);
-    if (!(await readCardSaving())) {
+    if ((await readCardSaving()) === false) {
       await write(FujiProp.CardSaving, FUJI_SAVE_RAW_AND_JPEG);
       await readCardSaving();
     }
@@ -80,9 +109,10 @@ export async function startFujifilm(context: DialectContext): Promise<Camera> {
   async function fetch(handle: number, save: SaveFile): Promise<void> {
     try {
       const info = await client.objectInfo(handle);
-      if (isPhoto(info)) {
+      if (!isQueue(info.storage)) kept.add(handle);
+      else if (isPhoto(info)) {
         await save(cameraFile(info, (writePiece) => client.readWhole(handle, info.size, writePiece)));
-        await freeSlot(handle);
+        await freeSlot(handle, info.storage);
       } else {
         skipped = info.name;
         kept.add(handle);
@@ -95,7 +125,6 @@ export async function startFujifilm(context: DialectContext): Promise<Camera> {
   }
 
   client.transport.onEvent = () => alarm.ring();
-  await expectTetherMode();
   if (statusIsDue()) await refreshStatus();
 
   return {
@@ -105,14 +134,14 @@ export async function startFujifilm(context: DialectContext): Promise<Camera> {
     status: () => ({
       battery,
       notices: [
-        ...cardNotices('fujifilm', savesToCard),
+        ...(savesToCard === null ? [CARD_UNKNOWN] : cardNotices('fujifilm', savesToCard)),
         ...unreadableNotices('fujifilm', retries.stuck),
         ...skippedNotices(skipped),
       ],
     }),
     async poll(save) {
-      if (statusIsDue()) await refreshStatus();
-      const queue = await optional(client.ids(Op.GetObjectHandles, [ALL_STORAGES, 0, 0]));
+      if (statusIsDue()) await optional(refreshStatus());
+      const queue = await optional(listQueue());
       if (queue) {
         // The camera gives a freed slot's handle to a later shot.
         const listed = new Set(queue);

@@ -30,17 +30,23 @@ export function recognise({ manufacturer, operations }: DeviceInfo): Brand {
   throw brand === 'sony' ? wrongMode(brand) : new TetherError('unsupported', UNSUPPORTED_MESSAGE);
 }
 
-/** The camera decides the dialect; `expected` only chooses the advice if it will not say what it is. */
+/**
+ * The camera decides the dialect; `expected` only chooses the advice if it will not say what it is. `onStuck` gives the
+ * error to throw when it cannot even open a session.
+ */
 export async function startCamera(
   transport: Transport,
   expected: Brand,
   context: Omit<DialectContext, 'client' | 'device'>,
+  onStuck?: () => Error,
 ): Promise<Camera> {
   const client = new PtpClient(context.scope, transport, context.log);
   let brand = expected;
   try {
-    await client.openSession();
-    const described = await client.call(Op.GetDeviceInfo);
+    const described = await client
+      .openSession()
+      .then(() => client.call(Op.GetDeviceInfo))
+      .catch((error: unknown) => Promise.reject(onStuck ? onStuck() : error));
     if (described.length === 0) throw wrongMode(brand);
     const device = parseDeviceInfo(described);
     context.log(`${device.manufacturer} ${device.model}, firmware ${device.firmware}`);

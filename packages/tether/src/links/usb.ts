@@ -1,6 +1,7 @@
 import type { Brand } from '@gallery/contract/rules';
 import { wrongMode } from '../advice';
 import type { Attempt, Camera, CameraLink } from '../camera-link';
+import { Reconnect } from '../dialects/dialect';
 import { startCamera } from '../dialects/recognise';
 import { problemOf, TetherError } from '../errors';
 import type { Journal, UsbDevice, UsbHost } from '../platform';
@@ -36,7 +37,7 @@ export function usbLink({ brand, eventId, usb, journal }: UsbLinkOptions): Camer
     }
   }
 
-  async function open(attempt: Attempt): Promise<Camera> {
+  async function open(attempt: Attempt, recovery: { isDue: boolean }): Promise<Camera> {
     const { id } = await find(attempt);
     // Android asks again after each unplugging, and the owner may take a while to answer.
     attempt.report({ label: 'Opening the camera', fraction: null });
@@ -48,10 +49,27 @@ export function usbLink({ brand, eventId, usb, journal }: UsbLinkOptions): Camer
       // iOS tells only now that the camera presents itself as a disk.
       throw problemOf(error).code === 'wrong-mode' ? wrongMode(brand) : error;
     });
-    const transport =
-      device.kind === 'pipes' ? usbTransport(attempt.scope, device) : await passThroughTransport(attempt, device);
-    return startCamera(transport, brand, { ...attempt, link: 'usb', eventId, journal, calledBack: false });
+    const context = { ...attempt, link: 'usb' as const, eventId, journal, calledBack: false };
+    if (device.kind !== 'pipes') return startCamera(await passThroughTransport(attempt, device), brand, context);
+
+    // An app that was killed leaves the camera in the middle of its session, until it is reset.
+    if (recovery.isDue) {
+      attempt.log('resetting the camera');
+      await attempt.scope.guard(device.reset());
+    }
+    const tryReset = (): Error => {
+      recovery.isDue = true;
+      return new Reconnect();
+    };
+    return startCamera(usbTransport(attempt.scope, device), brand, context, recovery.isDue ? undefined : tryReset);
   }
 
-  return { brand, kind: 'usb', open: (attempt) => withRestarts(attempt, open) };
+  return {
+    brand,
+    kind: 'usb',
+    open(attempt) {
+      const recovery = { isDue: false };
+      return withRestarts(attempt, (next) => open(next, recovery));
+    },
+  };
 }

@@ -35,6 +35,8 @@ export const Prop = { BatteryLevel: 0x5001, DateTime: 0x5011 } as const;
 
 export const Format = { Undefined: 0x3000, Folder: 0x3001, Jpeg: 0x3801 } as const;
 
+export const StoreType = { BuiltInRam: 3, RemovableRam: 4 } as const;
+
 export const ALL_STORAGES = 0xffffffff;
 export const ROOT_FOLDER = 0xffffffff;
 

@@ -11,6 +11,7 @@ export interface DeviceInfo {
 }
 
 export interface ObjectInfo {
+  storage: number;
   format: number;
   size: number;
   name: string;
@@ -43,9 +44,10 @@ export function parseDeviceInfo(data: Uint8Array): DeviceInfo {
 }
 
 export function parseObjectInfo(data: Uint8Array): ObjectInfo {
-  const numbers = new Reader(data).skip(4);
+  const numbers = new Reader(data);
   const strings = new Reader(data).skip(OBJECT_INFO_STRINGS_AT);
   return {
+    storage: numbers.u32(),
     format: numbers.u16(),
     size: numbers.skip(2).u32(),
     name: optionalString(strings),

@@ -1,8 +1,9 @@
 // What the four simulated brands share: a card, properties, faults and the standard operations.
 import type { Brand } from '@gallery/contract/rules';
 import { NO_BYTES, Reader, Writer } from '../ptp/bytes';
-import { Format, Op, ROOT_FOLDER, Status } from '../ptp/codes';
+import { Format, Op, ROOT_FOLDER, Status, StoreType } from '../ptp/codes';
 import type { Message, Request } from '../transport/transport';
+import type { Description, Store } from './description';
 import {
   type Content,
   contentOf,
@@ -37,6 +38,8 @@ export interface Faults {
   pieceLength?(): number;
   /** Called before each piece is written; true breaks the link there. */
   drop?(pieceLength: number): boolean;
+  /** What an app that was killed left behind on the cable: an unread answer, half a file, or a session that will not end. */
+  leftOver?: 'answer' | 'transfer' | 'session';
   /** The camera's clock runs ahead by this much. */
   clockErrorMs?: number;
 }
@@ -51,7 +54,6 @@ const DCIM_HANDLE = 0x90000000;
 const FIRST_FILE_HANDLE = 0x91900001;
 const EMPTY_SLOT = 0x00020000;
 const CARD_BYTES = 128e9;
-const REMOVABLE_RAM = 4;
 const DCF_LAYOUT = 3;
 const PTP_VERSION = 100;
 
@@ -68,6 +70,8 @@ export abstract class Body {
   readonly requestCounts = new Map<number, number>();
   pushEvent: (event: Message) => void = () => {};
   protected inSession = false;
+  protected description: Description | null = null;
+  protected emptySlots = [EMPTY_SLOT];
   private nextHandle = FIRST_FILE_HANDLE;
   private watching = false;
   private readonly waitingForClient: (() => void)[] = [];
@@ -82,6 +86,27 @@ export abstract class Body {
   protected abstract vendorOperations(): Operations;
   /** Puts one new file wherever the body's settings send it. */
   protected abstract record(object: StoredObject): void;
+
+  /** Takes a real camera's name and settings, and from then on refuses what that camera does not list. */
+  takeOn(description: Description): void {
+    const { manufacturer, model, values } = (this.description = description);
+    Object.assign(this.identity, { manufacturer, model });
+    for (const [code, { length }] of this.properties) {
+      if (!this.describes(code)) this.properties.delete(code);
+      else if (values.has(code) && length > 0 && length <= 4) {
+        this.properties.set(code, new Writer().u32(values.get(code)!).done().slice(0, length));
+      }
+    }
+  }
+
+  protected describes(property: number): boolean {
+    const { properties, refused } = this.description ?? {};
+    return (properties?.includes(property) ?? true) && !refused?.includes(property);
+  }
+
+  protected stores(): Store[] {
+    return [{ id: STORAGE_ID, isRemovable: true }];
+  }
 
   get time(): number {
     return this.now() + (this.faults.clockErrorMs ?? 0);
@@ -102,7 +127,7 @@ export abstract class Body {
   insertEmptyCard(): void {
     const folder = { ...contentOf(NO_BYTES), name: 'DCIM', format: Format.Folder, capturedAt: 0 };
     this.card.clear();
-    this.card.set(DCIM_HANDLE, { ...folder, handle: DCIM_HANDLE, parent: 0 });
+    this.card.set(DCIM_HANDLE, { ...folder, handle: DCIM_HANDLE, storage: STORAGE_ID, parent: 0 });
   }
 
   /** As after a battery swap: the same files under other handles. */
@@ -115,7 +140,7 @@ export abstract class Body {
   }
 
   private describe(file: SimulatedFile, capturedAt: number): StoredObject {
-    return { ...file, handle: this.nextHandle++, parent: DCIM_HANDLE, format: formatOf(file.name), capturedAt };
+    return { ...file, handle: this.nextHandle++, storage: STORAGE_ID, parent: DCIM_HANDLE, format: formatOf(file.name), capturedAt };
   }
 
   /** Resolves once a client is set up and polling for shots. */
@@ -139,7 +164,9 @@ export abstract class Body {
     const { code, params, data = NO_BYTES } = request;
     this.requestCounts.set(code, (this.requestCounts.get(code) ?? 0) + 1);
     const operation = this.operations()[code];
-    if (!operation) return { status: Status.OperationNotSupported };
+    const isListed = this.description?.operations?.includes(code) ?? true;
+    if (!operation || !isListed) return { status: Status.OperationNotSupported };
+    if (this.faults.leftOver === 'session') return { status: Status.InvalidTransactionId };
     if (!this.inSession && code !== Op.OpenSession && code !== Op.GetDeviceInfo) {
       return { status: Status.SessionNotOpen };
     }
@@ -185,8 +212,9 @@ export abstract class Body {
   private deviceInfo(): Answer {
     const { manufacturer, model, extensionId } = this.identity;
     const info = new Writer().u16(PTP_VERSION).u32(extensionId).u16(PTP_VERSION).string('').u16(0);
-    const operations = Object.keys(this.operations()).map(Number);
-    for (const codes of [operations, [], [...this.properties.keys()], [Format.Jpeg], [Format.Jpeg]]) {
+    const operations = this.description?.operations ?? Object.keys(this.operations()).map(Number);
+    const properties = this.description?.properties ?? [...this.properties.keys()];
+    for (const codes of [operations, [], properties, [Format.Jpeg], [Format.Jpeg]]) {
       info.array(2, codes);
     }
     return bytesAnswer(info.string(manufacturer).string(model).string('1.0').string(this.serial));
@@ -204,9 +232,13 @@ export abstract class Body {
         this.inSession = this.watching = false;
         return {};
       },
-      [Op.GetStorageIds]: () => bytesAnswer(new Writer().array(4, [STORAGE_ID, EMPTY_SLOT])),
-      [Op.GetStorageInfo]: () =>
-        bytesAnswer(new Writer().u16(REMOVABLE_RAM, DCF_LAYOUT, 0).u64(CARD_BYTES).u64(CARD_BYTES).u32(0).u8(0, 0)),
+      [Op.GetStorageIds]: () => bytesAnswer(new Writer().array(4, [...this.stores().map(({ id }) => id), ...this.emptySlots])),
+      [Op.GetStorageInfo]: ([id]) => {
+        const store = this.stores().find((other) => other.id === id);
+        if (!store) return { status: Status.StoreUnavailable };
+        const type = store.isRemovable ? StoreType.RemovableRam : StoreType.BuiltInRam;
+        return bytesAnswer(new Writer().u16(type, DCF_LAYOUT, 0).u64(CARD_BYTES).u64(CARD_BYTES).u32(0).u8(0, 0));
+      },
       [Op.GetObjectHandles]: (params) => this.listCard(params),
       [Op.GetObjectInfo]: ([handle]) =>
         this.withObject(handle, (object) => ({ data: contentOf(encodeObjectInfo(object)) })),

@@ -22,6 +22,7 @@ export class CanonBody extends Body {
   /** Replaces the file's name in that record. */
   announcedName: string | null = null;
   destination: number;
+  remoteModes: number[] = [];
   private readonly memory = new Map<number, StoredObject>();
   private records: Writer | null = null;
   private polls = 0;
@@ -100,7 +101,10 @@ export class CanonBody extends Body {
       [EosOp.GetStorageIds]: () => this.handle({ code: Op.GetStorageIds, params: [] }),
       [EosOp.GetStorageInfo]: (params) => this.handle({ code: Op.GetStorageInfo, params }),
       [EosOp.RemoteReleaseOn]: () => ({ status: Status.AccessDenied }),
-      [CanonOp.SetRemoteMode]: () => ({}),
+      [CanonOp.SetRemoteMode]: ([mode = 0]) => {
+        this.remoteModes.push(mode);
+        return {};
+      },
       [CanonOp.SetEventMode]: ([mode]) => this.setEventMode(mode !== 0),
       [CanonOp.GetEvent]: () => this.getEvents(),
       [CanonOp.KeepAwake]: () => ({}),

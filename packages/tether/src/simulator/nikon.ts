@@ -3,6 +3,7 @@ import { NO_BYTES, Writer } from '../ptp/bytes';
 import { Op, Prop, PtpEventCode, Status } from '../ptp/codes';
 import type { Message } from '../transport/transport';
 import { type Answer, Body, bytesAnswer, type Faults, type Operations } from './body';
+import type { Description } from './description';
 import { formatDate, type StoredObject } from './objects';
 
 const DEVICE_READY = 0x90c8;
@@ -27,6 +28,11 @@ export class NikonBody extends Body {
     this.properties.set(NikonProp.ApplicationMode, Uint8Array.of(0));
   }
 
+  override takeOn(description: Description): void {
+    super.takeOn(description);
+    this.pollOperations = this.pollOperations.filter((code) => description.operations?.includes(code) ?? true);
+  }
+
   private announce(code: number, handle: number): void {
     if (!this.inSession) return;
     const event = { code, params: [handle] };
@@ -36,7 +42,7 @@ export class NikonBody extends Body {
   }
 
   protected record(object: StoredObject): void {
-    if (this.inSession && this.properties.get(NikonProp.RecordingMedia)![0] === NikonMedia.Memory) {
+    if (this.inSession && this.properties.get(NikonProp.RecordingMedia)?.[0] === NikonMedia.Memory) {
       this.memory.push(object);
       this.announce(NIKON_ADDED_IN_MEMORY, 0);
     } else {
@@ -54,7 +60,7 @@ export class NikonBody extends Body {
   }
 
   protected override getProperty(code: number): Uint8Array | undefined {
-    return code === Prop.DateTime ? new Writer().string(formatDate(this.time)).done() : super.getProperty(code);
+    return code === Prop.DateTime && this.describes(code) ? new Writer().string(formatDate(this.time)).done() : super.getProperty(code);
   }
 
   protected override setProperty(code: number, value: Uint8Array): Answer {

@@ -14,6 +14,7 @@ export interface SimulatedFile extends Content {
 
 export interface StoredObject extends SimulatedFile {
   handle: number;
+  storage: number;
   parent: number;
   format: number;
   capturedAt: number;
@@ -39,9 +40,9 @@ export function formatDate(time: number): string {
   return local.toISOString().replace(/[-:]|\..*/g, '');
 }
 
-export function encodeObjectInfo({ name, size, format, parent, capturedAt }: StoredObject): Uint8Array {
+export function encodeObjectInfo({ name, size, storage, format, parent, capturedAt }: StoredObject): Uint8Array {
   const date = formatDate(capturedAt);
-  const info = new Writer().u32(STORAGE_ID).u16(format, 0).u32(size).padTo(PARENT_AT).u32(parent);
+  const info = new Writer().u32(storage).u16(format, 0).u32(size).padTo(PARENT_AT).u32(parent);
   info.u16(format === Format.Folder ? 1 : 0).padTo(STRINGS_AT);
   return info.string(name).string(date).string(date).string('').done();
 }

@@ -13,6 +13,7 @@ import {
 import { StreamReader } from '../transport/stream-reader';
 import type { Faults } from './body';
 import { CanonBody } from './canon';
+import type { Description } from './description';
 import { FujifilmBody } from './fujifilm';
 import { NikonBody } from './nikon';
 import { SonyBody } from './sony';
@@ -27,6 +28,8 @@ export interface SimulatorOptions<B extends Brand> {
   brand: B;
   faults?: Faults;
   now?: () => number;
+  /** A real camera of that brand to take on. */
+  description?: Description;
 }
 
 /** A camera that serves one client at a time, over whatever streams it is handed. */
@@ -37,8 +40,9 @@ export class Simulator<B extends Brand = Brand> {
   private reachable = true;
   private client: Set<ByteStream> | null = null;
 
-  constructor({ brand, faults = {}, now }: SimulatorOptions<B>) {
+  constructor({ brand, faults = {}, now, description }: SimulatorOptions<B>) {
     this.body = new BODIES[brand](faults, now) as InstanceType<(typeof BODIES)[B]>;
+    if (description) this.body.takeOn(description);
   }
 
   get isReachable(): boolean {

@@ -9,6 +9,7 @@ import {
 import { Writer } from '../ptp/bytes';
 import { Op, Status } from '../ptp/codes';
 import { type Answer, Body, bytesAnswer, type Faults, type Operations } from './body';
+import type { Description } from './description';
 import type { StoredObject } from './objects';
 
 /** Other clients look for this before they treat a body as remotely controlled. */
@@ -37,6 +38,11 @@ export class SonyBody extends Body {
     this.destination = faults.hostOnly ? SonyDestination.Host : SonyDestination.Both;
   }
 
+  override takeOn(description: Description): void {
+    super.takeOn(description);
+    this.destination = description.values.get(SonyProp.Destination) ?? this.destination;
+  }
+
   protected record(object: StoredObject): void {
     if (!this.isRemote || this.destination !== SonyDestination.Host) this.card.set(object.handle, object);
     if (!this.isRemote || this.destination === SonyDestination.Card) return;
@@ -62,11 +68,15 @@ export class SonyBody extends Body {
   private allProperties(): Answer {
     const waiting = this.queue.length + (this.queue.length > 0 && !this.stillWriting ? SONY_READY : 0);
     const destinations = Object.values(SonyDestination);
-    const data = new Writer().u32(PROPERTIES.length, 0);
+    // Older bodies lack the last one.
+    const hasDestination = this.describes(SonyProp.Destination);
+    const data = new Writer().u32(PROPERTIES.length - Number(!hasDestination), 0);
     data.u16(SonyProp.FilesWaiting, Type.U16).u8(0, 2).u16(0, waiting).u8(Form.Range).u16(0, 0xffff, 1);
     data.u16(SonyProp.Battery, Type.I8).u8(0, 2, 0xff, BATTERY, Form.None);
-    data.u16(SonyProp.Destination, Type.U16).u8(1, 1).u16(0, this.destination).u8(Form.List);
-    data.u16(destinations.length, ...destinations);
+    if (hasDestination) {
+      data.u16(SonyProp.Destination, Type.U16).u8(1, 1).u16(0, this.destination).u8(Form.List);
+      data.u16(destinations.length, ...destinations);
+    }
     if (++this.polls > 2) this.clientIsWatching();
     return bytesAnswer(data);
   }

@@ -3,7 +3,7 @@ import { linkClosed } from '../errors';
 import { USB_VENDORS } from '../links/usb';
 import type { ByteStream, UsbHost, UsbPassThrough, UsbPipes } from '../platform';
 import { concat, NO_BYTES } from '../ptp/bytes';
-import { Op } from '../ptp/codes';
+import { Op, Status } from '../ptp/codes';
 import {
   Container,
   CONTAINER_HEADER_BYTES,
@@ -17,9 +17,12 @@ import type { Simulator } from './simulator';
 import { answerContainer } from './wire';
 
 const HIGH_SPEED_PACKET_BYTES = 512;
+const HALF_A_FILE = new Uint8Array(HIGH_SPEED_PACKET_BYTES).fill(0xd8);
 
 function plug(simulator: Simulator, packetSize: number): UsbPipes {
   const [toCamera, toHost, events] = [new Mailbox<Uint8Array>(), new Mailbox<Uint8Array>(), new Mailbox<Uint8Array>()];
+  const { faults } = simulator.body;
+  if (faults.leftOver === 'answer') toHost.put(messageContainer(Container.Response, { code: Status.Ok, params: [] }, 41));
   let isOpen = true;
   let unended: Uint8Array[] = [];
   const close = (): void => {
@@ -37,7 +40,7 @@ function plug(simulator: Simulator, packetSize: number): UsbPipes {
     close,
   };
   const bulk: ByteStream = {
-    read: () => toHost.take(),
+    read: async () => (faults.leftOver === 'transfer' && isOpen ? HALF_A_FILE : toHost.take()),
     /** As on a real endpoint, the camera sees nothing of a transfer until a short packet ends it. */
     async write(bytes) {
       if (!isOpen) throw linkClosed();
@@ -51,7 +54,7 @@ function plug(simulator: Simulator, packetSize: number): UsbPipes {
 
   void simulator.serve(cameraEnd, new StreamReader(cameraEnd.read), answerContainer);
   simulator.body.pushEvent = (event) => events.put(messageContainer(Container.Event, event, 0));
-  return { kind: 'pipes', bulk, interrupt: { read: () => events.take() }, packetSize, reset: async () => {} };
+  return { kind: 'pipes', bulk, interrupt: { read: () => events.take() }, packetSize, reset: async () => void (faults.leftOver = undefined) };
 }
 
 async function passThrough({ bulk, interrupt }: UsbPipes, cataloguePercent: () => number): Promise<UsbPassThrough> {

@@ -5,7 +5,7 @@ import { concat, NO_BYTES, Reader, Writer } from '../ptp/bytes';
 import { Op } from '../ptp/codes';
 import { type Scope, silenceGuard } from '../waiting';
 import { StreamReader } from './stream-reader';
-import type { Incoming, Message, Request, Transport } from './transport';
+import { type Incoming, MAX_STALE_ANSWERS, type Message, type Request, type Transport } from './transport';
 
 export const CONTAINER_HEADER_BYTES = 12;
 export const Container = { Request: 1, Data: 2, Response: 3, Event: 4 } as const;
@@ -79,13 +79,21 @@ export function containerTransport(scope: Scope, stream: ByteStream, packetSize?
     await send(messageContainer(Container.Request, request, id));
     if (data) await send(concat([containerHeader({ bodyLength: data.length, type: Container.Data, code, id }), data]));
 
-    let header = await readContainerHeader(reader, incoming.limit);
-    if (header.type === Container.Data && header.id === id) {
-      await reader.pipe(header.bodyLength, incoming.write);
-      header = await readContainerHeader(reader, 0);
+    let dataLimit = incoming.limit;
+    for (let stale = 0; stale <= MAX_STALE_ANSWERS; ) {
+      const header = await readContainerHeader(reader, dataLimit);
+      const isOurs = header.id === id;
+      if (header.type === Container.Response && isOurs) return readMessage(reader, header);
+      if (header.type === Container.Data && isOurs) {
+        await reader.pipe(header.bodyLength, incoming.write);
+        // A transaction has one data phase.
+        dataLimit = -1;
+      } else if (header.type === Container.Data || header.type === Container.Response) {
+        await reader.pipe(header.bodyLength, () => {});
+        stale++;
+      } else break;
     }
-    if (header.type !== Container.Response || header.id !== id) throw malformed('an answer to another request');
-    return readMessage(reader, header);
+    throw malformed('an answer to another request');
   }
 
   return { run, onEvent: () => {}, sharedWithSystem: false };

@@ -18,7 +18,7 @@ import {
   readPacketHeader,
 } from './ptpip-packets';
 import { StreamReader } from './stream-reader';
-import type { Incoming, Message, Request, Transport } from './transport';
+import { type Incoming, MAX_STALE_ANSWERS, type Message, type Request, type Transport } from './transport';
 
 const PAIRING_LIMIT_MS = 60_000;
 /** A camera that has not answered by now is asking its owner. */
@@ -49,6 +49,7 @@ export function ptpIpTransport(scope: Scope, command: ByteStream): Transport {
     await watch(command.write(requestPackets(request, id)));
 
     let allowance = incoming.limit;
+    let stale = 0;
     for (;;) {
       const header = await readPacketHeader(reader);
       if (header.type === Packet.Data || header.type === Packet.EndData) {
@@ -65,8 +66,8 @@ export function ptpIpTransport(scope: Scope, command: ByteStream): Transport {
         allowance = Math.min(allowance, body.u64());
       } else if (header.type === Packet.Response) {
         const code = body.u16();
-        expectOwnId(body);
-        return { code, params: body.params() };
+        if (body.u32() === id) return { code, params: body.params() };
+        if (++stale > MAX_STALE_ANSWERS) throw malformed('an answer to another request');
       } else throw malformed('a packet of an unknown kind');
     }
   }

@@ -19,6 +19,9 @@ export interface Incoming {
   write: PieceWriter;
 }
 
+/** Answers to earlier requests, perhaps an earlier app's, are skipped up to this many. */
+export const MAX_STALE_ANSWERS = 4;
+
 /** The seam under every dialect: run one transaction. Callers run one at a time. */
 export interface Transport {
   run(request: Request, incoming: Incoming): Promise<Message>;
