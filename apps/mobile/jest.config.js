@@ -16,6 +16,7 @@ const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
   testMatch: ['<rootDir>/test/**/*.test.ts?(x)'],
+  testPathIgnorePatterns: ['<rootDir>/test/peers/'],
   modulePathIgnorePatterns: ['<rootDir>/(.expo|dist|ios|android)/'],
   setupFilesAfterEnv: ['<rootDir>/test/support/native-modules.ts'],
   transformIgnorePatterns: [

@@ -1,7 +1,8 @@
 // Real cameras' descriptions of themselves, published by libgphoto2. They are not ours to ship.
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { describe, expect, it } from 'vitest';
+import { BRANDS } from '@gallery/contract/rules';
+import { expect, it } from 'vitest';
 import { type Description, parseDescription } from '../src/simulator';
 import { cabled, photo } from './support';
 
@@ -21,14 +22,37 @@ async function outcomeOf(description: Description) {
   return problem?.code ?? state;
 }
 
-describe.skipIf(!vectors)('real cameras’ descriptions', () => {
-  it('x', async () => {
-    const folder = join(vectors!, 'device-summaries');
-    const out = [];
-    for (const name of readdirSync(folder)) {
-      const d = parseDescription(readFileSync(join(folder, name), 'latin1'));
-      out.push(d ? `${name} | ${d.model} | ops ${d.operations?.length} props ${d.properties?.length} stores ${d.stores?.map((s) => +s.isRemovable)} | ${await outcomeOf(d).catch((e) => e.message)}` : `${name} NONE`);
-    }
-    (await import('node:fs')).writeFileSync('/work/data/cameras/outcomes.txt', out.join('\n'));
-  });
+/** Described in card-reader or MTP mode, where the right answer is to name the mode to choose. */
+const IN_ANOTHER_MODE = [
+  ...['X-A2', 'X-A5', 'X-E1', 'X-E2', 'X-E3', 'X-E4', 'X-M5', 'X-T1', 'X-T10', 'X-T20', 'X10', 'X20', 'XF1'],
+  ...['ILCE-3000', 'ILCE-7M3'],
+];
+/** From before the EOS operations. */
+const UNSUPPORTED = ['Canon EOS 350D DIGITAL'];
+
+/** A row of the manual's table. */
+function modelsOf(descriptions: Description[]) {
+  const names = descriptions.map(({ model }) => model.replace(/^Canon EOS[ -]| DIGITAL$/g, ''));
+  return [...new Set(names)].sort((a, b) => a.localeCompare(b, 'en', { numeric: true })).join(', ');
+}
+
+it.skipIf(!vectors)('every real camera’s description starts up and gives a shot, as the manual says', async () => {
+  const folder = join(vectors!, 'device-summaries');
+  const all = readdirSync(folder).flatMap((name) => parseDescription(readFileSync(join(folder, name), 'latin1')) ?? []);
+  expect(all.length).toBeGreaterThanOrEqual(161);
+  const passed: Description[] = [];
+  for (const description of all) {
+    const { model } = description;
+    const expected = IN_ANOTHER_MODE.includes(model) ? 'wrong-mode' : UNSUPPORTED.includes(model) ? 'unsupported' : 'connected';
+    expect(await outcomeOf(description), model).toBe(expected);
+    if (expected === 'connected') passed.push(description);
+  }
+
+  const manual = readFileSync(new URL('../../../docs/cameras.md', import.meta.url), 'utf8').replace(/\s+/g, ' ').replaceAll('\\', '');
+  for (const brand of BRANDS) {
+    const inFull = passed.filter((other) => other.brand === brand && other.operations);
+    const inPart = passed.filter((other) => other.brand === brand && !inFull.some(({ model }) => model === other.model));
+    const listed = `${modelsOf(inFull)}. In part: ${modelsOf(inPart)}.`;
+    expect.soft(manual.includes(listed), `The manual should list: ${listed}`).toBe(true);
+  }
 });

@@ -44,10 +44,7 @@ const hurriedClock: Clock = {
   after: (ms, callback) => systemClock.after(ms <= 5000 ? ms / 100 : ms, callback),
 };
 
-export function seeded(seed: number) {
-  let counter = 0;
-  return () => createHash('md5').update(`${seed}:${counter++}`).digest().readUInt32LE() / 2 ** 32;
-}
+export { seeded } from './seeded';
 
 export const sha256 = (bytes: Uint8Array) => createHash('sha256').update(bytes).digest('hex');
 

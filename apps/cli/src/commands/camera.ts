@@ -1,6 +1,8 @@
+import { readFile } from 'node:fs/promises';
 import { basename } from 'node:path';
 import type { Brand } from '@gallery/contract/rules';
 import { FUJIFILM_PORTS, listPhotos, PTPIP_PORT, startSimulator } from '@gallery/tether/node';
+import { type Description, parseDescription } from '@gallery/tether/simulator';
 import type { Command } from 'commander';
 import { brandOption, portOption, wholeNumber } from '../tether/options';
 import { untilStopped } from '../until-stopped';
@@ -13,18 +15,29 @@ interface CameraOptions {
   photos: string;
   port?: number;
   interval: number;
+  like?: string;
 }
 
-async function runCamera({ brand, photos, port, interval }: CameraOptions): Promise<void> {
+async function readDescription(path: string, brand: Brand): Promise<Description> {
+  const text = await readFile(path, 'latin1').catch(({ code }: NodeJS.ErrnoException) => {
+    throw new Error(`Cannot read ${path} (${code}).`);
+  });
+  const description = parseDescription(text);
+  if (description?.brand !== brand) throw new Error(`${path} is not what gphoto2 --summary prints for a ${brand} camera.`);
+  return description;
+}
+
+async function runCamera({ brand, photos, port, interval, like }: CameraOptions): Promise<void> {
   const paths = await listPhotos(photos).catch(({ code }: NodeJS.ErrnoException) => {
     throw new Error(`Cannot read the folder ${photos} (${code}).`);
   });
   if (paths.length === 0) throw new Error(`${photos} holds no JPEG, PNG, WebP, HEIF or RAW photos.`);
 
+  const description = like === undefined ? undefined : await readDescription(like, brand);
   const stopped = untilStopped();
   // On its usual port a Fujifilm waits to be announced to, as a real one does.
   const fujifilmPorts = brand === 'fujifilm' && port === undefined ? FUJIFILM_PORTS : undefined;
-  const camera = await startSimulator({ brand, port: port ?? PTPIP_PORT, fujifilmPorts }).catch(
+  const camera = await startSimulator({ brand, port: port ?? PTPIP_PORT, fujifilmPorts, description }).catch(
     (error: NodeJS.ErrnoException) => {
       throw error.code === 'EADDRINUSE' ? new Error('That port is in use. Choose another with --port.') : error;
     },
@@ -48,5 +61,6 @@ export function addCameraCommand(program: Command): void {
     .requiredOption('--photos <folder>', 'shot in name order; a RAW and a JPEG of one name are one shot')
     .addOption(portOption(`takes TCP and WebSocket clients; 0 picks a free one (default: ${PTPIP_PORT})`, 0))
     .option('--interval <ms>', 'time between shots', wholeNumber(0, MAX_INTERVAL_MS), DEFAULT_INTERVAL_MS)
+    .option('--like <file>', "takes on the real camera that this output of gphoto2 --summary describes")
     .action(runCamera);
 }

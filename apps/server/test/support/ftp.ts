@@ -1,6 +1,18 @@
 import { once } from 'node:events';
 import { connect } from 'node:net';
 import { createInterface } from 'node:readline';
+import { type Account, sha256 } from './account';
+
+/** An event with one key. `held` lists its files as `kept` words them. */
+export async function ftpEvent(owner: Account) {
+  const { id } = await owner.createEvent();
+  const issued = await owner.api('POST /events/:id/keys', { params: { id }, body: { name: 'Second' } });
+  const held = async () =>
+    (await owner.photos(id)).flatMap(({ cameraFileName, files }) => files.map((file) => `${cameraFileName} ${file.sha256} ${file.uploadState}`)).sort();
+  return { id, issued, held };
+}
+
+export const kept = (name: string, bytes: Uint8Array) => `${name} ${sha256(bytes)} uploaded`;
 
 /** A bare FTP client on loopback, for what curl and lftp cannot be made to do, such as stopping in mid-file. */
 export async function ftpClient(port: number, login?: { user: string; password: string }) {

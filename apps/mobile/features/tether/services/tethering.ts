@@ -10,9 +10,8 @@ import {
   wifiLink,
 } from '@gallery/tether';
 import { Platform } from 'react-native';
-import { beginShot } from '@/features/uploads';
+import { apiOfEvent, beginShot } from '@/features/uploads';
 import { cameraNetwork, hardware, keepRunning, nativeClock } from '@/modules/camera-link';
-import { api } from '@/services/api';
 import { haptics } from '@/services/haptics';
 import { newId } from '@/services/ids';
 import { notifier } from '@/services/notifier';
@@ -81,7 +80,7 @@ function createSession(request: TetherRequest, before?: Tethering): { session: T
   }
 
   const reporter = new SessionReporter({
-    api,
+    api: apiOfEvent(eventId),
     clock: nativeClock,
     eventId,
     sessionId,

@@ -2,12 +2,10 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { BRANDS } from '@gallery/contract/rules';
 import { expect, it, onTestFinished } from 'vitest';
-import { hasGphoto2, startGphoto2 } from './gphoto2';
-import { onWifi, photo, sha256, until } from './support';
+import { startGphoto2 } from '../gphoto2';
+import { onWifi, photo, sha256, until } from '../support';
 
-if (!hasGphoto2) console.warn('NOT RUN: the simulator was not checked by gphoto2, which is not installed.');
-
-it.skipIf(!hasGphoto2).each(BRANDS)('gphoto2 downloads shots from the simulated %s', async (brand) => {
+it.each(BRANDS)('gphoto2 downloads shots from the simulated %s', async (brand) => {
   const { camera } = await onWifi(brand);
   const gphoto2 = await startGphoto2(brand, camera.port);
   onTestFinished(gphoto2.stop);
