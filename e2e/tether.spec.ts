@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import { type SimulatorServer, startSimulator } from '@gallery/tether/node';
 import { contentOf } from '@gallery/tether/simulator';
 import type { Page } from '@playwright/test';
-import { expect, sample, sha256, test as base, tinyJpeg, unique } from './support/fixtures';
+import { ftpClient } from '../apps/server/test/support/ftp';
+import { freePorts } from '../apps/server/test/support/network';
+import { expect, sample, sha256, signInPage, startTestServer, test as base, tinyJpeg, unique } from './support/fixtures';
 import { button, expectAccessible } from './support/page';
 
 const test = base.extend<{ plugIn: typeof startSimulator }>({
@@ -80,12 +83,105 @@ test('a lost camera closes after a minute, reopens with one tap, and catches up,
   await button(app, 'Reconnect').first().click();
   await expect(app.getByLabel('Shots received: 1')).toBeVisible();
 
-  await app.goto(`/app/event/${event.id}/tether`);
+  camera.unplug();
+  await app.reload();
   await camera.shoot({ name: 'DSC_0002.JPG', bytes: await tinyJpeg() });
-  await expect(app.getByLabel('Simulator address')).toHaveValue(camera.address);
-  await button(app, 'Connect').click();
+  await expect(shown(app, 'Reconnecting…')).toBeVisible();
+  camera.plugIn();
+  await expect(app.getByLabel('Shots received: 2')).toBeVisible();
   await expect.poll(async () => (await account.photos(event.id)).length).toBe(2);
-  expect(camera.guids.size).toBe(1);
+  await expect(shown(app, 'Other cameras')).toBeHidden();
+  const { sessions } = await account.api('GET /events/:id/tether', { params: { id: event.id } });
+  expect([sessions.length, camera.guids.size]).toEqual([1, 1]);
+
+  const saving = app.waitForEvent('download');
+  await button(app, 'Share a log of this session').click();
+  const log = readFileSync(await (await saving).path(), 'utf8');
+  expect([log.includes('Z 9'), /DSC_|127\.0/.test(log)]).toEqual([true, false]);
+
+  await button(app, 'Disconnect').click();
+  await app.reload();
+  await expect(app.getByLabel('Simulator address')).toHaveValue(camera.address);
+});
+
+test('what a camera shot for another event waits behind a question', async ({ app, account, plugIn }) => {
+  const [wedding, party] = [await account.createEvent(), await account.createEvent({ name: 'Party' })];
+  const camera = await plugIn({ brand: 'nikon' });
+  for (const [index, { id }] of [wedding, party].entries()) {
+    await connect(app, id, camera);
+    await expect(shown(app, 'Connected')).toBeVisible();
+    await camera.shoot({ name: `DSC_000${index + 1}.JPG`, bytes: await tinyJpeg() });
+    await expect.poll(async () => (await account.photos(id))[0]?.uploadState).toBe('uploaded');
+    await button(app, 'Disconnect').click();
+  }
+  await connect(app, wedding.id, camera);
+  await expect(app.getByText(/^The card holds 1 file shot while the camera was away/)).toBeVisible();
+  await expectAccessible(app);
+  expect(await account.photos(wedding.id)).toHaveLength(1);
+  await button(app, 'Add them').click();
+  await expect.poll(async () => (await account.photos(wedding.id)).length).toBe(2);
+});
+
+test('shots that a Sony missed in a drop are not called safe, and tethering ends with its event', async ({ app, account, plugIn }) => {
+  const { id } = await account.createEvent();
+  const camera = await plugIn({ brand: 'sony' });
+  const shoot = async (number: number) => camera.shoot({ name: `DSC0000${number}.JPG`, bytes: await tinyJpeg() });
+  await connect(app, id, camera);
+  await camera.connected();
+  await shoot(1);
+  await expect.poll(async () => (await account.photos(id))[0]?.uploadState).toBe('uploaded');
+  camera.unplug();
+  await shoot(2);
+  await shoot(3);
+  await app.goto(`/app/event/${id}`);
+  camera.plugIn();
+  await camera.connected();
+  await shoot(4);
+  await expect(tile(app, 'DSC00004.JPG')).toBeVisible();
+  await expect(app.getByText(/^2 shots still on the card/)).toBeVisible();
+  await expect(app.getByTestId('safety-status')).not.toContainText('All');
+
+  for (const name of ['DSC00002.JPG', 'DSC00003.JPG']) await account.upload(id, await tinyJpeg(), { name });
+  await expect(app.getByTestId('safety-status')).toContainText('All 4 safe');
+
+  await account.api('DELETE /events/:id', { params: { id } });
+  await shoot(5);
+  await expect(app.getByText('The event has been deleted. New shots stay on the camera’s card.')).toBeVisible();
+});
+
+test('an FTP login made on Tether works on a camera, shows it as connected, and can be revoked', async ({ page }) => {
+  const port = (await freePorts(1))[0]!;
+  const server = await startTestServer({ FTP_PORT: String(port) });
+  try {
+    const account = await server.signUp();
+    const { id } = await account.createEvent();
+    await signInPage(page, server.url, account);
+    await page.goto(`${server.url}/app/event/${id}/tether`);
+    await page.getByRole('radio', { name: 'Nikon' }).click();
+    await page.getByRole('radio', { name: 'FTP' }).click();
+    await expect(page.getByLabel(`Port: ${port}`)).toBeVisible();
+    await button(page, 'Make an FTP login').click();
+    await page.getByLabel('Who is shooting').fill('Second');
+    await button(page, 'Make key').click();
+    const valueOf = async (label: string) => (await page.getByLabel(`${label}: `).getAttribute('aria-label'))!.split(' ')[1]!;
+    const login = { user: await valueOf('User'), password: await valueOf('Password') };
+    await expect(page.getByRole('dialog').getByText(/Connect to FTP server/)).toBeVisible();
+    await expectAccessible(page);
+    await page.getByRole('radio', { name: 'Their phone' }).click();
+    await expect(page.getByTestId('share-url')).toHaveText(/\/app\/shoot#shoot_/);
+    await button(page, 'Done').click();
+
+    const camera = await ftpClient(port, login);
+    await camera.put('DSC_0001.JPG', await tinyJpeg());
+    await expect(shown(page, 'Second’s camera')).toBeVisible();
+    await expect(page.getByLabel('Shots received: 1')).toBeVisible();
+    await button(page, 'Revoke Second').click();
+    await button(page, 'Revoke').click();
+    await expect(shown(page, 'Second’s camera')).toBeHidden();
+    expect((await ftpClient(port, login)).welcome).toMatch(/^530/);
+  } finally {
+    await server.close();
+  }
 });
 
 test('the Tether screen tells its problems apart', async ({ app, account, plugIn }) => {

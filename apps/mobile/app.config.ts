@@ -4,7 +4,7 @@ import { FIREBASE_FILES, hasFirebase } from './config/firebase';
 const APP_ID = process.env.APP_ID ?? 'app.tetheredgallery';
 const DARK = '#121212';
 const CAMERA_USE =
-  'Receives shots from a camera that you connect by cable, and takes the selfie that finds your photos in a gallery.';
+  "Receives shots from a camera that you connect by cable, scans a shooter's key, and takes the selfie that finds your photos in a gallery.";
 const PHOTOS_USE = 'Photos that you choose are added to an event.';
 const SAVE_USE = 'Photos and QR codes that you save are added to your library.';
 

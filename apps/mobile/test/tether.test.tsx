@@ -4,7 +4,10 @@ import type { UsbPassThrough, UsbPipes } from '@gallery/tether';
 import { contentOf, simulatedUsb, Simulator } from '@gallery/tether/simulator';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { watchUploadRoute } from '@/features/tether/services/upload-route';
+import { watchMobileRoute } from '@/modules/camera-link';
 import { api } from '@/services/api';
+import { useConnectivity } from '@/services/connectivity';
 import { openApp, press, shown, signIn, world } from './support/app';
 import { cameraLink } from './support/camera-link';
 
@@ -67,6 +70,20 @@ it('tethers by cable after a refused permission, and keeps the phone running mea
   await press('Disconnect');
   await shown('Disconnected');
   await waitFor(() => expect(keepRunning).toHaveBeenLastCalledWith(false));
+});
+
+it('puts uploads on mobile data while a Wi-Fi camera cuts the server off, on Android only', async () => {
+  const routeUploads = jest.spyOn(cameraLink, 'routeUploads').mockResolvedValueOnce(true).mockResolvedValueOnce(false);
+  const sleep = jest.spyOn(cameraLink, 'sleep').mockResolvedValue();
+  const onMobile: boolean[] = [];
+  const stop = watchMobileRoute((isOn) => onMobile.push(isOn));
+  useConnectivity.setState({ status: 'unreachable' });
+  let looks = 0;
+  await watchUploadRoute(() => looks++ === 0);
+  expect([routeUploads.mock.calls.length, onMobile]).toEqual(Platform.OS === 'ios' ? [0, [false]] : [2, [false, true, false]]);
+  stop();
+  sleep.mockRestore();
+  useConnectivity.setState({ status: 'online' });
 });
 
 it('offers the usual address and what a search finds, and says how to allow the local network', async () => {
