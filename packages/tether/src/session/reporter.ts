@@ -49,12 +49,7 @@ export class SessionReporter {
     return this.latest?.gaps.filter((gap) => !this.deliveredGaps.has(gapKey(gap))) ?? [];
   }
 
-  /** Resolves once what was due has been sent or given up. */
-  flushed(): Promise<void> {
-    return this.sending;
-  }
-
-  /** Ends the repeats of a last report that could not be delivered. */
+  /** Repeats nothing from now on. Resolves once what was due has been sent or given up. */
   stop(): Promise<void> {
     this.isStopped = true;
     this.cancelNext();
