@@ -72,13 +72,13 @@ test('a cut transfer makes no photo, however it ends, and the repeat makes one',
   const part = (share: number) => bytes.subarray(0, bytes.length * share);
 
   const closed = await camera();
-  expect(await closed.put('IMG_1.JPG', part(0.5))).toMatch(/^5.*cut short/);
-  expect(await closed.put('IMG_1.TMP', part(0.99))).toMatch(/^5.*cut short/);
+  expect(await closed.put('IMG_1.JPG', part(0.5))).toMatch(/^426.*cut short/);
+  expect(await closed.put('IMG_1.TMP', part(0.99))).toMatch(/^426.*cut short/);
   const reset = await closed.begin('IMG_1.JPG');
   reset.write(part(0.6), () => reset.resetAndDestroy());
-  expect(await closed.reply()).toMatch(/^5/);
+  expect(await closed.reply()).toMatch(/^426/);
   (await closed.begin('IMG_1.JPG')).write(part(0.7));
-  expect([await closed.send('ABOR'), await closed.reply()]).toEqual([expect.stringMatching(/^5/), expect.stringMatching(/^22/)]);
+  expect([await closed.send('ABOR'), await closed.reply()]).toEqual([expect.stringMatching(/^426/), expect.stringMatching(/^22/)]);
   const killed = await camera();
   const data = await killed.begin('IMG_1.JPG');
   data.write(part(0.8), () => killed.control.destroy());
@@ -97,7 +97,7 @@ test('what is no photo is refused, and a file that is damaged on the card does n
   const damaged = sample(3).subarray(0, 50_000);
   const replies = [];
   for (let tries = 0; tries < 3; tries++) replies.push((await put('IMG_1.JPG', damaged)).slice(0, 3));
-  expect([replies, await held()]).toEqual([['550', '550', '226'], [kept('IMG_1.JPG', damaged)]]);
+  expect([replies, await held()]).toEqual([['426', '426', '226'], [kept('IMG_1.JPG', damaged)]]);
 });
 
 test('data connections are with the client’s own address only', async () => {
@@ -158,7 +158,11 @@ describe('telling a cut file from a whole one', () => {
   test.skipIf(!corpus)('works for real cameras’ files', () => {
     const names = readdirSync(corpus!, { recursive: true, encoding: 'utf8' }).filter((name) => kindOfName(name) && !name.endsWith('.jpg'));
     expect(names.length).toBeGreaterThan(5);
-    for (const name of names) expectTold(name, readFileSync(join(corpus!, name)));
+    for (const name of names) {
+      const bytes = readFileSync(join(corpus!, name));
+      if (name.includes('truncated')) expect(isCut(bytes), name).toBe(true);
+      else expectTold(name, bytes);
+    }
   });
 
   test('never throws, whatever follows a known start', () => {

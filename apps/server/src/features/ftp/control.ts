@@ -1,10 +1,11 @@
-// What ftp-srv leaves out of a control connection: whole lines, one command at a time, and limits.
+// ftp-srv does the login, TLS, active mode and folders. It lacks whole lines, limits, and a way to tell a cut transfer.
 import { isIPv4, type Socket } from 'node:net';
 import { finished } from 'node:stream/promises';
 import { createSecureContext, type SecureContextOptions } from 'node:tls';
 import type { FtpConnection } from 'ftp-srv';
 import type { Context } from '../../context';
 import { PassivePort } from './passive';
+import { receiveFile } from './upload';
 
 const MAX_LINE_CHARS = 2048;
 const MAX_WAITING_COMMANDS = 50;
@@ -16,7 +17,8 @@ const TLS_FEATURES = ['AUTH TLS', 'PBSZ', 'PROT'];
 
 /** Members that ftp-srv has and does not declare. */
 export interface Control extends FtpConnection {
-  authenticated?: boolean;
+  /** Set at login. */
+  fs?: { keep(path: string, bytes: AsyncIterable<Buffer>): Promise<void> };
   commandSocket: Socket;
   commands: { handle(line: string): Promise<unknown> };
   connector: { waitForConnection(): Promise<Socket>; end(): void };
@@ -60,7 +62,10 @@ export function takeCommands({ config, log }: Pick<Context, 'config' | 'log'>, c
       const lines = [...FEATURES, ...(tls ? TLS_FEATURES : [])].map((name) => ({ raw: true, message: ` ${name}` }));
       return control.reply(211, 'Features', ...lines, 'End');
     }
-    if (!control.authenticated) return control.commands.handle(line);
+    const { fs } = control;
+    if (!fs) return control.commands.handle(line);
+    const path = line.slice(verb.length + 1);
+    if (verb === 'STOR' || verb === 'APPE') return path ? receiveFile(log, control, (bytes) => fs.keep(path, bytes)) : control.reply(501);
     if (/^EPSV ALL$/i.test(line)) return control.reply(200);
     if (verb === 'LIST' || verb === 'NLST') return listNothing();
     if (['PASV', 'EPSV', 'PORT', 'EPRT', 'ABOR'].includes(verb)) control.connector.end();
@@ -89,7 +94,7 @@ export function takeCommands({ config, log }: Pick<Context, 'config' | 'log'>, c
     }
   });
 
-  const loginLimit = setTimeout(() => control.authenticated || socket.destroy(), ANSWER_LIMIT_MS);
+  const loginLimit = setTimeout(() => control.fs || socket.destroy(), ANSWER_LIMIT_MS);
   socket.setNoDelay().setKeepAlive(true, KEEP_ALIVE_MS);
   socket.prependListener('end', () => control.emit('interrupted'));
   socket.prependListener('close', () => {

@@ -1,14 +1,11 @@
 import { posix } from 'node:path';
-import type { Writable } from 'node:stream';
 import { kindOfName } from '@gallery/contract';
 import type { Context } from '../../context';
-import { Refusal } from '../../errors';
 import { requireLiveKey } from '../keys/service';
 import { takeFile } from '../pipeline/intake';
 import type { FtpCamera } from './camera';
-import type { Control } from './control';
 import { park, type Parked, unpark, unparkJob } from './parked';
-import { cutShort, uploadStream } from './upload';
+import { cutShort } from './upload';
 import { FileEnds } from './whole';
 
 const MAX_NAME_CHARS = 255;
@@ -38,20 +35,12 @@ export class DropBox {
 
   constructor(
     private readonly context: Context,
-    private readonly control: Control,
     private readonly camera: FtpCamera,
   ) {}
 
   private resolve(path: string | null): string {
     return posix.resolve(this.folder, (path ?? '.').replaceAll('\\', '/')).slice(-4 * MAX_NAME_CHARS);
   }
-
-  /** The library sends an error's message to the client. */
-  private explained = (error: unknown): never => {
-    if (error instanceof Refusal) throw error;
-    this.context.log.error({ err: error }, 'FTP upload failed');
-    throw new Error('The server could not keep the file. Send it again.');
-  };
 
   currentDirectory(): string {
     return this.folder;
@@ -79,13 +68,15 @@ export class DropBox {
   async rename(from: string, to: string): Promise<void> {
     this.get(from);
     const latest = this.latest!;
-    if (latest.parked) await unpark(this.context, { ...latest.parked, name: photoName(to) ?? fileName(to) }).catch(this.explained);
+    if (latest.parked) {
+      await unpark(this.context, { ...latest.parked, name: photoName(to) ?? fileName(to) }).catch((error: unknown) => {
+        this.context.log.warn({ err: error }, 'FTP rename failed');
+        // The library sends this to the client.
+        throw new Error('The file could not be renamed. Try again.');
+      });
+    }
     this.latest = { ...latest, path: this.resolve(to), parked: null };
     this.camera.sentFile();
-  }
-
-  write(path: string): Writable {
-    return uploadStream(this.control, (bytes) => this.keep(this.resolve(path), bytes).catch(this.explained));
   }
 
   /** No rename is coming for the last file. */
@@ -95,7 +86,8 @@ export class DropBox {
     if (parked) await this.context.jobs.send(this.context.db, unparkJob, parked);
   }
 
-  private async keep(path: string, pieces: AsyncIterable<Buffer>): Promise<void> {
+  async keep(sentAs: string, pieces: AsyncIterable<Buffer>): Promise<void> {
+    const path = this.resolve(sentAs);
     const { context, camera } = this;
     const { key } = camera;
     const ends = new FileEnds();

@@ -10,8 +10,8 @@ import { FtpCamera } from './camera';
 import { type Control, plainAddress, takeCommands } from './control';
 import { DropBox } from './drop-box';
 
-/** No RETR, so nothing is read back, and no REST, so a cut file is sent again whole. */
-const COMMANDS = 'ABOR ALLO APPE AUTH CDUP CWD DELE EPRT MKD MODE NOOP OPTS PASS PBSZ PORT PROT PWD QUIT RNFR RNTO SIZE STOR STRU SYST TYPE USER XCUP XCWD XMKD XPWD';
+/** Those left to the library. No RETR, so nothing is read back, and no REST, so a cut file is sent again whole. */
+const COMMANDS = 'ABOR ALLO AUTH CDUP CWD DELE EPRT MKD MODE NOOP OPTS PASS PBSZ PORT PROT PWD QUIT RNFR RNTO SIZE STRU SYST TYPE USER XCUP XCWD XMKD XPWD';
 const MAX_CONNECTIONS = 1000;
 const MAX_PER_ADDRESS = 100;
 const SIGNALS = ['SIGTERM', 'SIGINT', 'SIGQUIT'] as const;
@@ -68,7 +68,7 @@ export async function startFtp(context: Context): Promise<() => Promise<void>> {
     const camera = cameras.get(key.id) ?? new FtpCamera(context, key, () => cameras.delete(key.id));
     cameras.set(key.id, camera);
     camera.add(control);
-    const box = new DropBox(context, control, camera);
+    const box = new DropBox(context, camera);
     // Should this fail, the job that was sent with the file takes it a minute later.
     control.once('gone', () => void box.close().catch(() => {}));
     return box;

@@ -24,9 +24,9 @@ function jpegScanAt(head: Buffer): number {
 
 function boxesEnd(head: Buffer): number {
   let at = 0;
-  while (at + 16 <= head.length && /^[a-z ]{4}$/i.test(head.toString('latin1', at + 4, at + 8))) {
+  while (at + 8 <= head.length && /^[a-z ]{4}$/i.test(head.toString('latin1', at + 4, at + 8))) {
     const short = head.readUInt32BE(at);
-    const length = short === 1 ? Number(head.readBigUInt64BE(at + 8)) : short;
+    const length = short === 1 && at + 16 <= head.length ? Number(head.readBigUInt64BE(at + 8)) : short;
     if (length < 8) break;
     at += length;
   }
