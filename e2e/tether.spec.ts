@@ -5,7 +5,16 @@ import { contentOf } from '@gallery/tether/simulator';
 import type { Page } from '@playwright/test';
 import { ftpClient } from '../apps/server/test/support/ftp';
 import { freePorts } from '../apps/server/test/support/network';
-import { expect, sample, sha256, signInPage, startTestServer, test as base, tinyJpeg, unique } from './support/fixtures';
+import {
+  expect,
+  sample,
+  sha256,
+  signInPage,
+  startTestServer,
+  test as base,
+  tinyJpeg,
+  unique,
+} from './support/fixtures';
 import { button, expectAccessible } from './support/page';
 
 const test = base.extend<{ plugIn: typeof startSimulator }>({
@@ -122,7 +131,11 @@ test('what a camera shot for another event waits behind a question', async ({ ap
   await expect.poll(async () => (await account.photos(wedding.id)).length).toBe(2);
 });
 
-test('shots that a Sony missed in a drop are not called safe, and tethering ends with its event', async ({ app, account, plugIn }) => {
+test('shots that a Sony missed in a drop are not called safe, and tethering ends with its event', async ({
+  app,
+  account,
+  plugIn,
+}) => {
   const { id } = await account.createEvent();
   const camera = await plugIn({ brand: 'sony' });
   const shoot = async (number: number) => camera.shoot({ name: `DSC0000${number}.JPG`, bytes: await tinyJpeg() });
@@ -163,7 +176,8 @@ test('an FTP login made on Tether works on a camera, shows it as connected, and 
     await button(page, 'Make an FTP login').click();
     await page.getByLabel('Who is shooting').fill('Second');
     await button(page, 'Make key').click();
-    const valueOf = async (label: string) => (await page.getByLabel(`${label}: `).getAttribute('aria-label'))!.split(' ')[1]!;
+    const valueOf = async (label: string) =>
+      (await page.getByLabel(`${label}: `).getAttribute('aria-label'))!.split(' ')[1]!;
     const login = { user: await valueOf('User'), password: await valueOf('Password') };
     await expect(page.getByRole('dialog').getByText(/Connect to FTP server/)).toBeVisible();
     await expectAccessible(page);

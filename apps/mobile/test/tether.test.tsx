@@ -7,7 +7,6 @@ import { Platform } from 'react-native';
 import { watchUploadRoute } from '@/features/tether/services/upload-route';
 import { watchMobileRoute } from '@/modules/camera-link';
 import { api } from '@/services/api';
-import { useConnectivity } from '@/services/connectivity';
 import { openApp, press, shown, signIn, world } from './support/app';
 import { cameraLink } from './support/camera-link';
 
@@ -77,13 +76,16 @@ it('puts uploads on mobile data while a Wi-Fi camera cuts the server off, on And
   const sleep = jest.spyOn(cameraLink, 'sleep').mockResolvedValue();
   const onMobile: boolean[] = [];
   const stop = watchMobileRoute((isOn) => onMobile.push(isOn));
-  useConnectivity.setState({ status: 'unreachable' });
   let looks = 0;
-  await watchUploadRoute(() => looks++ === 0);
-  expect([routeUploads.mock.calls.length, onMobile]).toEqual(Platform.OS === 'ios' ? [0, [false]] : [2, [false, true, false]]);
+  await watchUploadRoute(
+    { queue: { holds: () => ['offline'] } as any, serverUrl: () => 'http://127.0.0.1' },
+    () => looks++ === 0,
+  );
+  expect([routeUploads.mock.calls.length, onMobile]).toEqual(
+    Platform.OS === 'ios' ? [0, [false]] : [2, [false, true, false]],
+  );
   stop();
   sleep.mockRestore();
-  useConnectivity.setState({ status: 'online' });
 });
 
 it('offers the usual address and what a search finds, and says how to allow the local network', async () => {

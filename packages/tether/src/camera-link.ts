@@ -29,7 +29,8 @@ export interface CameraFile {
 /** Resolves only once the file is durable on this device. */
 export type SaveFile = (file: CameraFile) => Promise<void>;
 
-export type NoticeKind = 'card-off' | 'card-unknown' | 'reduced' | 'unreadable' | 'skipped' | 'older' | 'gap' | 'storage';
+export type NoticeKind =
+  'card-off' | 'card-unknown' | 'reduced' | 'unreadable' | 'skipped' | 'older' | 'gap' | 'storage';
 
 export interface Notice {
   kind: NoticeKind;

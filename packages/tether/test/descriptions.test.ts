@@ -7,7 +7,8 @@ import { type Description, parseDescription } from '../src/simulator';
 import { cabled, photo } from './support';
 
 const vectors = process.env.CAMERA_VECTORS;
-if (!vectors) console.warn('NOT RUN: real cameras’ descriptions were not tried, because CAMERA_VECTORS names no folder.');
+if (!vectors)
+  console.warn('NOT RUN: real cameras’ descriptions were not tried, because CAMERA_VECTORS names no folder.');
 
 async function outcomeOf(description: Description) {
   const { clock, body, connect, shoot } = cabled(description.brand);
@@ -43,15 +44,23 @@ it.skipIf(!vectors)('every real camera’s description starts up and gives a sho
   const passed: Description[] = [];
   for (const description of all) {
     const { model } = description;
-    const expected = IN_ANOTHER_MODE.includes(model) ? 'wrong-mode' : UNSUPPORTED.includes(model) ? 'unsupported' : 'connected';
+    const expected = IN_ANOTHER_MODE.includes(model)
+      ? 'wrong-mode'
+      : UNSUPPORTED.includes(model)
+        ? 'unsupported'
+        : 'connected';
     expect(await outcomeOf(description), model).toBe(expected);
     if (expected === 'connected') passed.push(description);
   }
 
-  const manual = readFileSync(new URL('../../../docs/cameras.md', import.meta.url), 'utf8').replace(/\s+/g, ' ').replaceAll('\\', '');
+  const manual = readFileSync(new URL('../../../docs/cameras.md', import.meta.url), 'utf8')
+    .replace(/\s+/g, ' ')
+    .replaceAll('\\', '');
   for (const brand of BRANDS) {
     const inFull = passed.filter((other) => other.brand === brand && other.operations);
-    const inPart = passed.filter((other) => other.brand === brand && !inFull.some(({ model }) => model === other.model));
+    const inPart = passed.filter(
+      (other) => other.brand === brand && !inFull.some(({ model }) => model === other.model),
+    );
     const listed = `${modelsOf(inFull)}. In part: ${modelsOf(inPart)}.`;
     expect.soft(manual.includes(listed), `The manual should list: ${listed}`).toBe(true);
   }

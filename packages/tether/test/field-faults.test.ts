@@ -205,12 +205,15 @@ it('keeps a log that tells what happened, and holds no names, addresses or seria
   const { clock, camera, body, connect, shoot } = cabled('canon');
   const { session, disk } = await connect();
   await shoot('CLIENT_0001.JPG');
-  disk.beforeCommit = () => Promise.reject(new Error("no room in '/home/ann/CLIENT_0002.JPG' at 10.0.0.7:15740, fe80::1 or cam.local"));
+  disk.beforeCommit = () =>
+    Promise.reject(new Error("no room in '/home/ann/CLIENT_0002.JPG' at 10.0.0.7:15740, fe80::1 or cam.local"));
   await shoot('CLIENT_0002.JPG');
   camera.unplug();
   await clock.advance(70_000);
   const log = String(session.log);
-  expect(log).toMatch(/Canon EOS R6 Mark III, firmware 1\.0[^]*0x9114\(0x0001\) 0x2001[^]*saved jpeg of 3000 bytes[^]*no room[^]*closed/);
+  expect(log).toMatch(
+    /Canon EOS R6 Mark III, firmware 1\.0[^]*0x9114\(0x0001\) 0x2001[^]*saved jpeg of 3000 bytes[^]*no room[^]*closed/,
+  );
   expect(log).not.toMatch(new RegExp(`CLIENT|home|10\\.0\\.0|fe80|cam\\.local|${body.serial}`));
   expect(log.split('\n').length).toBeLessThan(120);
 });

@@ -23,7 +23,8 @@ async function readDescription(path: string, brand: Brand): Promise<Description>
     throw new Error(`Cannot read ${path} (${code}).`);
   });
   const description = parseDescription(text);
-  if (description?.brand !== brand) throw new Error(`${path} is not what gphoto2 --summary prints for a ${brand} camera.`);
+  if (description?.brand !== brand)
+    throw new Error(`${path} is not what gphoto2 --summary prints for a ${brand} camera.`);
   return description;
 }
 
@@ -61,6 +62,6 @@ export function addCameraCommand(program: Command): void {
     .requiredOption('--photos <folder>', 'shot in name order; a RAW and a JPEG of one name are one shot')
     .addOption(portOption(`takes TCP and WebSocket clients; 0 picks a free one (default: ${PTPIP_PORT})`, 0))
     .option('--interval <ms>', 'time between shots', wholeNumber(0, MAX_INTERVAL_MS), DEFAULT_INTERVAL_MS)
-    .option('--like <file>', "takes on the real camera that this output of gphoto2 --summary describes")
+    .option('--like <file>', 'takes on the real camera that this output of gphoto2 --summary describes')
     .action(runCamera);
 }

@@ -25,7 +25,9 @@ function call(name: string, ...args: unknown[]): Promise<any> {
   const words = args.map((arg) => (arg instanceof Uint8Array ? Buffer.from(arg).toString('base64') : arg));
   bridge.stdin!.write(`${[id, name, ...words].join('\t')}\n`);
   return new Promise((resolve, reject) =>
-    waiting.set(id, ({ error, bytes, value }) => (error ? reject(new Error(error)) : resolve(bytes === undefined ? value : Buffer.from(bytes, 'base64')))),
+    waiting.set(id, ({ error, bytes, value }) =>
+      error ? reject(new Error(error)) : resolve(bytes === undefined ? value : Buffer.from(bytes, 'base64')),
+    ),
   );
 }
 
@@ -44,8 +46,14 @@ beforeAll(() => {
     .find(existsSync)!;
   const sources = [...readdirSync(SOURCES).map((name) => join(SOURCES, name)), join(__dirname, 'Bridge.kt')];
   const jar = join(folder, 'bridge.jar');
-  execFileSync(kotlinc, [...sources, '-Werror', '-cp', coroutines, '-include-runtime', '-d', jar], { env, stdio: 'inherit' });
-  bridge = spawn('java', ['-cp', [jar, coroutines].join(delimiter), 'BridgeKt'], { env, stdio: ['pipe', 'pipe', 'inherit'] });
+  execFileSync(kotlinc, [...sources, '-Werror', '-cp', coroutines, '-include-runtime', '-d', jar], {
+    env,
+    stdio: 'inherit',
+  });
+  bridge = spawn('java', ['-cp', [jar, coroutines].join(delimiter), 'BridgeKt'], {
+    env,
+    stdio: ['pipe', 'pipe', 'inherit'],
+  });
   createInterface({ input: bridge.stdout! }).on('line', (line) => {
     const [id, answer] = line.split(' ');
     waiting.get(id!)!(JSON.parse(answer!));
@@ -75,7 +83,10 @@ it('takes a Fujifilm’s call-back, and again after a drop', async () => {
   const camera = await startSimulator({ brand: 'fujifilm', fujifilmPorts: { announce: 0, callback } });
   onTestFinished(() => camera.close());
   const fujifilmPorts = { announce: camera.announcePort!, callback };
-  const { names } = (await onWifi('fujifilm')).connect({ address: { host: '127.0.0.1' }, fujifilmPorts, network }, clock);
+  const { names } = (await onWifi('fujifilm')).connect(
+    { address: { host: '127.0.0.1' }, fujifilmPorts, network },
+    clock,
+  );
   await camera.connected();
   camera.drop();
   await camera.connected();
@@ -94,7 +105,11 @@ it('polls with small USB reads, and rides out failed ones without a drop', async
   const file = photo('DSCF0001.JPG', 3_000_000);
   await camera.shoot(file);
   await until(() => saved.length > 0);
-  expect([saved[0]!.hash, states(), await sizes()]).toEqual([file.hash, ['connecting', 'connected'], new Set([16_384, 262_144])]);
+  expect([saved[0]!.hash, states(), await sizes()]).toEqual([
+    file.hash,
+    ['connecting', 'connected'],
+    new Set([16_384, 262_144]),
+  ]);
 });
 
 it('wakes a sleeper early', async () => {
@@ -109,16 +124,27 @@ it('copies, hashes and reads the start of a file', async () => {
   writeFileSync(from, bytes);
   await call('copyFile', from, to);
   expect([readFileSync(to).equals(bytes), await call('sha256File', to)]).toEqual([true, hash]);
-  expect([await call('readStart', to, 32), (await call('readStart', to, 2_000_000)).length]).toEqual([bytes.subarray(0, 32), bytes.length]);
+  expect([await call('readStart', to, 32), (await call('readStart', to, 2_000_000)).length]).toEqual([
+    bytes.subarray(0, 32),
+    bytes.length,
+  ]);
   await expect(call('copyFile', from, join(folder, 'no/such'))).rejects.toThrow('FileNotFound');
 });
 
 it('tells a subnet from its neighbour, and our server from a sign-in page', async () => {
-  expect([await call('shareSubnet', '127.0.1.2', 24, '127.0.1.9'), await call('shareSubnet', '127.0.1.2', 24, '127.0.2.9')]).toEqual([true, false]);
-  const server = createServer(({ url }, reply) => reply.setHeader('content-type', url === '/health' ? 'application/json' : 'text/html').end('{}'));
+  expect([
+    await call('shareSubnet', '127.0.1.2', 24, '127.0.1.9'),
+    await call('shareSubnet', '127.0.1.2', 24, '127.0.2.9'),
+  ]).toEqual([true, false]);
+  const server = createServer(({ url }, reply) =>
+    reply.setHeader('content-type', url === '/health' ? 'application/json' : 'text/html').end('{}'),
+  );
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const origin = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
-  expect([await call('serverAnswers', `${origin}/health`), await call('serverAnswers', `${origin}/portal`)]).toEqual([true, false]);
+  expect([await call('serverAnswers', `${origin}/health`), await call('serverAnswers', `${origin}/portal`)]).toEqual([
+    true,
+    false,
+  ]);
   server.close().closeAllConnections();
   expect(await call('serverAnswers', `${origin}/health`)).toBe(false);
 });

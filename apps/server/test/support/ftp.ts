@@ -8,7 +8,11 @@ export async function ftpEvent(owner: Account) {
   const { id } = await owner.createEvent();
   const issued = await owner.api('POST /events/:id/keys', { params: { id }, body: { name: 'Second' } });
   const held = async () =>
-    (await owner.photos(id)).flatMap(({ cameraFileName, files }) => files.map((file) => `${cameraFileName} ${file.sha256} ${file.uploadState}`)).sort();
+    (await owner.photos(id))
+      .flatMap(({ cameraFileName, files }) =>
+        files.map((file) => `${cameraFileName} ${file.sha256} ${file.uploadState}`),
+      )
+      .sort();
   return { id, issued, held };
 }
 
@@ -16,8 +20,12 @@ export const kept = (name: string, bytes: Uint8Array) => `${name} ${sha256(bytes
 
 /** A bare FTP client on loopback, for what curl and lftp cannot be made to do, such as stopping in mid-file. */
 export async function ftpClient(port: number, login?: { user: string; password: string }) {
-  const control = connect(port, '127.0.0.1').setNoDelay().on('error', () => {});
-  const lines = createInterface({ input: control }).on('error', () => {})[Symbol.asyncIterator]();
+  const control = connect(port, '127.0.0.1')
+    .setNoDelay()
+    .on('error', () => {});
+  const lines = createInterface({ input: control })
+    .on('error', () => {})
+    [Symbol.asyncIterator]();
   async function reply(): Promise<string> {
     const { value, done } = await lines.next().catch(() => ({ value: '', done: true }));
     return done ? 'closed' : /^\d{3} /.test(value) ? value : reply();
@@ -27,7 +35,10 @@ export async function ftpClient(port: number, login?: { user: string; password: 
     return reply();
   }
   async function passivePort() {
-    const [high, low] = /(\d+),(\d+)\)/.exec(await send('PASV'))!.slice(1).map(Number);
+    const [high, low] = /(\d+),(\d+)\)/
+      .exec(await send('PASV'))!
+      .slice(1)
+      .map(Number);
     return high! * 256 + low!;
   }
   /** Resolves with the data connection, once the server is ready for the file. */

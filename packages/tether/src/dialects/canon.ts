@@ -94,8 +94,11 @@ export async function startCanon(context: DialectContext): Promise<Camera> {
   }
 
   client.transport.onEvent = () => alarm.ring();
-  const [mode, otherMode] = COMPACT_MODELS.test(device.model) ? [REMOTE_MODE.compact, REMOTE_MODE.on] : [REMOTE_MODE.on, REMOTE_MODE.compact];
-  if (!(await optional(client.call(CanonOp.SetRemoteMode, [mode])))) await client.call(CanonOp.SetRemoteMode, [otherMode]);
+  const [mode, otherMode] = COMPACT_MODELS.test(device.model)
+    ? [REMOTE_MODE.compact, REMOTE_MODE.on]
+    : [REMOTE_MODE.on, REMOTE_MODE.compact];
+  if (!(await optional(client.call(CanonOp.SetRemoteMode, [mode]))))
+    await client.call(CanonOp.SetRemoteMode, [otherMode]);
   await client.call(CanonOp.SetEventMode, [1]);
   for (let tries = 1; (await readEvents()) === 0 && tries < FIRST_POLL_TRIES; tries++) {
     await scope.sleep(FIRST_POLL_PAUSE_MS);

@@ -140,7 +140,14 @@ export abstract class Body {
   }
 
   private describe(file: SimulatedFile, capturedAt: number): StoredObject {
-    return { ...file, handle: this.nextHandle++, storage: STORAGE_ID, parent: DCIM_HANDLE, format: formatOf(file.name), capturedAt };
+    return {
+      ...file,
+      handle: this.nextHandle++,
+      storage: STORAGE_ID,
+      parent: DCIM_HANDLE,
+      format: formatOf(file.name),
+      capturedAt,
+    };
   }
 
   /** Resolves once a client is set up and polling for shots. */
@@ -232,7 +239,8 @@ export abstract class Body {
         this.inSession = this.watching = false;
         return {};
       },
-      [Op.GetStorageIds]: () => bytesAnswer(new Writer().array(4, [...this.stores().map(({ id }) => id), ...this.emptySlots])),
+      [Op.GetStorageIds]: () =>
+        bytesAnswer(new Writer().array(4, [...this.stores().map(({ id }) => id), ...this.emptySlots])),
       [Op.GetStorageInfo]: ([id]) => {
         const store = this.stores().find((other) => other.id === id);
         if (!store) return { status: Status.StoreUnavailable };

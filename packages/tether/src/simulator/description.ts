@@ -43,7 +43,8 @@ function storesIn(text: string): Store[] | null {
 export function parseDescription(output: string): Description | null {
   const text = output.replaceAll('\r', '').replace(LOG_PREFIX, '');
   const field = (label: string, setting: string): string | undefined =>
-    (new RegExp(`^\\s*${label}: (.+)$`, 'im').exec(text) ?? new RegExp(`/status/${setting}\\s[^/]*?Current: (.+)`).exec(text))?.[1]?.trim();
+    (new RegExp(`^\\s*${label}: (.+)$`, 'im').exec(text) ??
+      new RegExp(`/status/${setting}\\s[^/]*?Current: (.+)`).exec(text))?.[1]?.trim();
   const [manufacturer, model] = [field('Manufacturer', 'manufacturer'), field('Model', 'cameramodel')];
   const brand = BRANDS.find((name) => manufacturer?.toLowerCase().includes(name));
   if (!brand || !manufacturer || !model) return null;
@@ -55,7 +56,10 @@ export function parseDescription(output: string): Description | null {
     const value = /value: (?:.*\()?(\d+)\)?\s*$/.exec(rest)?.[1];
     return value === undefined ? [] : [[code, Number(value)] as const];
   });
-  const properties = new Set([...(codesUnder(text, 'Device Properties Supported') ?? []), ...lines.map(({ code }) => code)]);
+  const properties = new Set([
+    ...(codesUnder(text, 'Device Properties Supported') ?? []),
+    ...lines.map(({ code }) => code),
+  ]);
   return {
     brand,
     manufacturer,

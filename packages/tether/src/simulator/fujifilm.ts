@@ -83,7 +83,9 @@ export class FujifilmBody extends Body {
         return bytesAnswer(new Writer().array(4, [...queued, ...onCard]));
       },
       [Op.DeleteObject]: ([handle = 0]) =>
-        this.queue.delete(handle) || (this.showsCard && this.card.delete(handle)) ? {} : { status: Status.InvalidHandle },
+        this.queue.delete(handle) || (this.showsCard && this.card.delete(handle))
+          ? {}
+          : { status: Status.InvalidHandle },
     };
   }
 }

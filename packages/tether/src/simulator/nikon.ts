@@ -60,7 +60,9 @@ export class NikonBody extends Body {
   }
 
   protected override getProperty(code: number): Uint8Array | undefined {
-    return code === Prop.DateTime && this.describes(code) ? new Writer().string(formatDate(this.time)).done() : super.getProperty(code);
+    return code === Prop.DateTime && this.describes(code)
+      ? new Writer().string(formatDate(this.time)).done()
+      : super.getProperty(code);
   }
 
   protected override setProperty(code: number, value: Uint8Array): Answer {

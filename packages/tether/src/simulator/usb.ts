@@ -22,7 +22,8 @@ const HALF_A_FILE = new Uint8Array(HIGH_SPEED_PACKET_BYTES).fill(0xd8);
 function plug(simulator: Simulator, packetSize: number): UsbPipes {
   const [toCamera, toHost, events] = [new Mailbox<Uint8Array>(), new Mailbox<Uint8Array>(), new Mailbox<Uint8Array>()];
   const { faults } = simulator.body;
-  if (faults.leftOver === 'answer') toHost.put(messageContainer(Container.Response, { code: Status.Ok, params: [] }, 41));
+  if (faults.leftOver === 'answer')
+    toHost.put(messageContainer(Container.Response, { code: Status.Ok, params: [] }, 41));
   let isOpen = true;
   let unended: Uint8Array[] = [];
   const close = (): void => {
@@ -54,7 +55,13 @@ function plug(simulator: Simulator, packetSize: number): UsbPipes {
 
   void simulator.serve(cameraEnd, new StreamReader(cameraEnd.read), answerContainer);
   simulator.body.pushEvent = (event) => events.put(messageContainer(Container.Event, event, 0));
-  return { kind: 'pipes', bulk, interrupt: { read: () => events.take() }, packetSize, reset: async () => void (faults.leftOver = undefined) };
+  return {
+    kind: 'pipes',
+    bulk,
+    interrupt: { read: () => events.take() },
+    packetSize,
+    reset: async () => void (faults.leftOver = undefined),
+  };
 }
 
 async function passThrough({ bulk, interrupt }: UsbPipes, cataloguePercent: () => number): Promise<UsbPassThrough> {

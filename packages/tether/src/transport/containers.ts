@@ -80,7 +80,7 @@ export function containerTransport(scope: Scope, stream: ByteStream, packetSize?
     if (data) await send(concat([containerHeader({ bodyLength: data.length, type: Container.Data, code, id }), data]));
 
     let dataLimit = incoming.limit;
-    for (let stale = 0; stale <= MAX_STALE_ANSWERS; ) {
+    for (let stale = 0; stale <= MAX_STALE_ANSWERS;) {
       const header = await readContainerHeader(reader, dataLimit);
       const isOurs = header.id === id;
       if (header.type === Container.Response && isOurs) return readMessage(reader, header);

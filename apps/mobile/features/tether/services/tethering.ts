@@ -11,6 +11,7 @@ import {
 } from '@gallery/tether';
 import { Platform } from 'react-native';
 import { apiOfEvent, beginShot } from '@/features/uploads';
+import { uploadsOfEvent } from '@/features/uploads/services/queue';
 import { cameraNetwork, hardware, keepRunning, nativeClock } from '@/modules/camera-link';
 import { haptics } from '@/services/haptics';
 import { newId } from '@/services/ids';
@@ -43,7 +44,7 @@ function announce({ eventId, brand, address }: TetherRequest, { state, problem, 
   if (state === 'connected') {
     haptics.success();
     if (!address) return;
-    void watchUploadRoute(isOnWifi);
+    void watchUploadRoute(uploadsOfEvent(eventId), isOnWifi);
     useCameraChoice.setState(({ addresses }) => ({ addresses: { ...addresses, [brand]: formatAddress(address) } }));
   } else if (state === 'lost') haptics.warning();
   else if (problem?.code === 'event-gone') toast.info(problem.message);

@@ -59,7 +59,8 @@ export class FtpCamera {
     this.reportedAt = Date.now();
     this.reporting = this.reporting
       .then(async () => {
-        if (!(await findLiveKey(db, 'id', id))) return this.connections.forEach(({ commandSocket }) => commandSocket.destroy());
+        if (!(await findLiveKey(db, 'id', id)))
+          return this.connections.forEach(({ commandSocket }) => commandSocket.destroy());
         const shotsReceived = await countShotsOfKey(db, eventId, id);
         const unknown = { brand: null, model: null, battery: null };
         await reportSession(db, { id, eventId, keyId: id, link: 'ftp', state, shotsReceived, ...unknown });

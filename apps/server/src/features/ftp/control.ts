@@ -1,7 +1,8 @@
 // ftp-srv does the login, TLS, active mode and folders. It lacks whole lines, limits, and a way to tell a cut transfer.
+import { once } from 'node:events';
 import { isIPv4, type Socket } from 'node:net';
 import { finished } from 'node:stream/promises';
-import { createSecureContext, type SecureContextOptions } from 'node:tls';
+import { createSecureContext, type SecureContextOptions, TLSSocket } from 'node:tls';
 import type { FtpConnection } from 'ftp-srv';
 import type { Context } from '../../context';
 import { PassivePort } from './passive';
@@ -38,7 +39,9 @@ export function takeCommands({ config, log }: Pick<Context, 'config' | 'log'>, c
     if (verb === 'PASV' && !isIPv4(host)) return control.reply(425, 'Use EPSV.');
     const passive = new PassivePort(socket, control.secure && tls ? createSecureContext(tls) : null);
     control.connector = passive;
-    const port = await passive.listen(config.FTP_PASSIVE_PORTS).catch((error: unknown) => log.warn({ err: error }, 'no FTP port'));
+    const port = await passive
+      .listen(config.FTP_PASSIVE_PORTS)
+      .catch((error: unknown) => log.warn({ err: error }, 'no FTP port'));
     if (!port) return control.reply(425, 'No passive port is free. Try again.');
     if (verb === 'EPSV') return control.reply(229, `Entering Extended Passive Mode (|||${port}|)`);
     return control.reply(227, `Entering Passive Mode (${[...host.split('.'), port >> 8, port & 255].join()})`);
@@ -49,8 +52,11 @@ export function takeCommands({ config, log }: Pick<Context, 'config' | 'log'>, c
     const data = await connector.waitForConnection().catch(() => null);
     if (!data) return control.reply(425);
     await control.reply(150);
-    // Closing sooner would cut a TLS handshake short.
-    await finished(data.setTimeout(ANSWER_LIMIT_MS, () => data.destroy()).resume().end()).catch(() => {});
+    const limit = { signal: AbortSignal.timeout(ANSWER_LIMIT_MS) };
+    data.resume();
+    // Closing sooner would cut the handshake short.
+    if (data instanceof TLSSocket && !data.getPeerFinished()) await once(data, 'secure', limit).catch(() => {});
+    await finished(data.end(), limit).catch(() => data.destroy());
     connector.end();
     return control.reply(226);
   }
@@ -62,10 +68,16 @@ export function takeCommands({ config, log }: Pick<Context, 'config' | 'log'>, c
       const lines = [...FEATURES, ...(tls ? TLS_FEATURES : [])].map((name) => ({ raw: true, message: ` ${name}` }));
       return control.reply(211, 'Features', ...lines, 'End');
     }
+    if (verb === 'AUTH' && !control.secure) {
+      // The client's handshake can arrive before the library has put TLS on the socket, and must wait there.
+      socket.pause();
+      return control.commands.handle(line).finally(() => control.secure || socket.resume());
+    }
     const { fs } = control;
     if (!fs) return control.commands.handle(line);
     const path = line.slice(verb.length + 1);
-    if (verb === 'STOR' || verb === 'APPE') return path ? receiveFile(log, control, (bytes) => fs.keep(path, bytes)) : control.reply(501);
+    if (verb === 'STOR' || verb === 'APPE')
+      return path ? receiveFile(log, control, (bytes) => fs.keep(path, bytes)) : control.reply(501);
     if (/^EPSV ALL$/i.test(line)) return control.reply(200);
     if (verb === 'LIST' || verb === 'NLST') return listNothing();
     if (['PASV', 'EPSV', 'PORT', 'EPRT', 'ABOR'].includes(verb)) control.connector.end();
@@ -85,7 +97,9 @@ export function takeCommands({ config, log }: Pick<Context, 'config' | 'log'>, c
     }
     for (const raw of lines) {
       // Telnet's interrupt signals may come before ABOR.
-      const line = Buffer.from(raw.replace(/^[^a-z]+/i, ''), 'latin1').toString().replace(/\p{Cc}/gu, '');
+      const line = Buffer.from(raw.replace(/^[^a-z]+/i, ''), 'latin1')
+        .toString()
+        .replace(/\p{Cc}/gu, '');
       if (/^ABOR$/i.test(line)) control.emit('interrupted');
       turn = turn
         .then(() => run(line))

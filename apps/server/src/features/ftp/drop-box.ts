@@ -9,7 +9,8 @@ import { cutShort } from './upload';
 import { FileEnds } from './whole';
 
 const MAX_NAME_CHARS = 255;
-const TEMPORARY_PARTS = /^(?:\.in\.|\.pureftpd-upload\.|[.~])|(?:[._](?:tmp|temp|part|filepart|partial|uploading)|~)$/gi;
+const TEMPORARY_PARTS = /^(?:\.in\.|[.~])|(?:[._](?:tmp|temp|part|filepart|partial|uploading)|~)$/gi;
+const TEMPORARY_PREFIX = /^(?:tmp|temp|upload)\d*[._-]/i;
 
 interface Entry {
   size: number;
@@ -22,7 +23,7 @@ const fileName = (path: string): string => posix.basename(path).slice(-MAX_NAME_
 /** The photo's name within a temporary one, or null if it holds none. */
 function photoName(path: string): string | null {
   const name = fileName(path).replace(TEMPORARY_PARTS, '');
-  return kindOfName(name) ? name : null;
+  return kindOfName(name) && !TEMPORARY_PREFIX.test(name) ? name : null;
 }
 
 /**

@@ -34,7 +34,10 @@ export class PassivePort {
     for (let tries = 0, start = randomInt(count); tries < count; tries++) {
       try {
         const port = first + ((start + tries) % count);
-        await once(this.server.listen({ host: this.control.localAddress, port, signal: this.ended.signal }), 'listening');
+        await once(
+          this.server.listen({ host: this.control.localAddress, port, signal: this.ended.signal }),
+          'listening',
+        );
         this.server.on('error', () => this.end());
         return (this.server.address() as AddressInfo).port;
       } catch (error) {

@@ -11,7 +11,8 @@ import { type Control, plainAddress, takeCommands } from './control';
 import { DropBox } from './drop-box';
 
 /** Those left to the library. No RETR, so nothing is read back, and no REST, so a cut file is sent again whole. */
-const COMMANDS = 'ABOR ALLO AUTH CDUP CWD DELE EPRT MKD MODE NOOP OPTS PASS PBSZ PORT PROT PWD QUIT RNFR RNTO SIZE STRU SYST TYPE USER XCUP XCWD XMKD XPWD';
+const COMMANDS =
+  'ABOR ALLO AUTH CDUP CWD DELE EPRT MKD MODE NOOP OPTS PASS PBSZ PORT PROT PWD QUIT RNFR RNTO SIZE STRU SYST TYPE USER XCUP XCWD XMKD XPWD';
 const MAX_CONNECTIONS = 1000;
 const MAX_PER_ADDRESS = 100;
 const SIGNALS = ['SIGTERM', 'SIGINT', 'SIGQUIT'] as const;
@@ -26,7 +27,9 @@ function readCertificate({ FTP_TLS_CERT: cert, FTP_TLS_KEY: key }: Config): Secu
     createSecureContext(options);
     return options;
   } catch (error) {
-    throw new SetupError(`FTP_TLS_CERT and FTP_TLS_KEY must name a certificate and its key in PEM files (${errorCode(error)}).`);
+    throw new SetupError(
+      `FTP_TLS_CERT and FTP_TLS_KEY must name a certificate and its key in PEM files (${errorCode(error)}).`,
+    );
   }
 }
 

@@ -12,7 +12,11 @@ const REFUSED = 553;
 export const cutShort = (): Refusal => new Refusal('ended', 'cut_short', 'The file was cut short. Send it again.');
 
 /** Answers "complete" only once `keep` has resolved. An interrupted transfer makes `bytes` throw. */
-export async function receiveFile(log: Logger, control: Control, keep: (bytes: AsyncIterable<Buffer>) => Promise<void>): Promise<void> {
+export async function receiveFile(
+  log: Logger,
+  control: Control,
+  keep: (bytes: AsyncIterable<Buffer>) => Promise<void>,
+): Promise<void> {
   const { connector } = control;
   const data = await connector.waitForConnection().catch(() => null);
   if (!data) return control.reply(425);

@@ -18,7 +18,8 @@ const RAF_PARTS_AT = [84, 92, 100];
 /** Where the picture's data starts, after the segments that may hold a whole thumbnail. */
 function jpegScanAt(head: Buffer): number {
   let at = 2;
-  while (at + 4 <= head.length && head[at + 1] !== JPEG.scan) at += head[at + 1] === 0xff ? 1 : 2 + head.readUInt16BE(at + 2);
+  while (at + 4 <= head.length && head[at + 1] !== JPEG.scan)
+    at += head[at + 1] === 0xff ? 1 : 2 + head.readUInt16BE(at + 2);
   return at;
 }
 
@@ -94,6 +95,8 @@ export class FileEnds {
     if (kind === 'webp') return this.size < 8 + head.readUInt32LE(4);
     if (head.toString('latin1', 4, 8) === 'ftyp') return this.size < boxesEnd(head);
     if (head.toString('latin1', 0, 4) !== 'FUJI') return this.size < tiffEnd(head);
-    return RAF_PARTS_AT.some((at) => at + 8 > head.length || this.size < head.readUInt32BE(at) + head.readUInt32BE(at + 4));
+    return RAF_PARTS_AT.some(
+      (at) => at + 8 > head.length || this.size < head.readUInt32BE(at) + head.readUInt32BE(at + 4),
+    );
   }
 }
