@@ -45,7 +45,7 @@ it('leaves an erased person out of later photos, and stores nothing of their fac
   expect([await event.list(), await event.find(leaving), await event.storedVectors()]).toEqual([[], null, 0]);
 });
 
-it('starts a hidden person’s odd photo hidden, until they are shown again or told apart', async () => {
+it('hides a hidden person’s odd photos, earlier or later, until they are shown again or told apart', async () => {
   const event = await newEvent();
   const shy = person();
   const odd = [near(shy, 0.54), near(shy, 0.54), near(shy, 0.54)];
@@ -54,14 +54,26 @@ it('starts a hidden person’s odd photo hidden, until they are shown again or t
   await event.patch(id, { hidden: true });
   for (const face of [odd[1], odd[2], person()]) await event.add(face);
   const hidden = async () => (await event.list()).map((subject) => subject.hidden);
-  expect(await hidden()).toEqual([true, false, true, true, false]);
+  expect(await hidden()).toEqual([true, true, true, true, false]);
   expect([await event.find(shy), await event.find(odd[0]), await event.find(odd[1])]).toEqual([null, null, null]);
 
   const clusterIds: [string, string] = [id, (await event.list())[2].id];
   await account.api('POST /events/:id/merge-suggestions/dismiss', { params: { id: event.id }, body: { clusterIds } });
-  expect(await hidden()).toEqual([true, false, false, true, false]);
+  expect(await hidden()).toEqual([true, true, false, true, false]);
   await event.patch(id, { hidden: false });
   expect(await hidden()).toEqual(Array(5).fill(false));
+});
+
+it('shows a look-alike again once a photo has them beside the hidden person', async () => {
+  const event = await newEvent();
+  const shy = person();
+  const sister = near(shy, 0.54);
+  await event.patch((await event.shoot(shy, 3)).id, { hidden: true });
+  await event.add(sister);
+  expect(await event.find(sister)).toBeNull();
+  await event.add(near(shy), near(sister, 0.95));
+  const [, second] = await event.list();
+  expect([second.hidden, await event.find(sister), await event.find(shy)]).toEqual([false, second.id, null]);
 });
 
 it('works an erased person out again from their photos after a restart', async () => {

@@ -10,6 +10,7 @@ import {
   withLooks,
 } from '@gallery/vision';
 import { type Draft, embedded, relearnSubject, saveLooks, startSubject } from './draft';
+import { showLookAlikes } from './hiding';
 import { placePhoto } from './placement';
 import { awaitsModel, findFaces, idsOf, listFaces, moveAllFaces, releaseFaces, updateFaces } from './repository/faces';
 import {
@@ -135,6 +136,7 @@ async function adoptLooseFaces(draft: Draft, looks: readonly Look[]): Promise<vo
  */
 export async function consolidate(draft: Draft): Promise<void> {
   const { touched, subjects } = draft;
+  const changedIds = new Set(touched);
   const regrouped = new Set<string>();
   const merged = new Set<string | null>();
   // A set's iterator also visits what is added meanwhile.
@@ -156,4 +158,5 @@ export async function consolidate(draft: Draft): Promise<void> {
     }
     await adoptLooseFaces(draft, looks);
   }
+  if (changedIds.size > 0) await showLookAlikes(draft, changedIds);
 }

@@ -7,6 +7,7 @@ import { consolidate } from './consolidation';
 import { type Draft, embedded, learnFaces, openDraft, relearnSubject, startSubject } from './draft';
 import { rememberErased } from './erased';
 import type { FaceContext } from './face-index';
+import { hiddenWith, hideStrays } from './hiding';
 import { subjectLabel } from './label';
 import { placePhoto } from './placement';
 import { afterLosingFaces, afterRegainingPhotos } from './removals';
@@ -24,7 +25,7 @@ import {
   updateFaces,
 } from './repository/faces';
 import { recordErasure } from './repository/index-state';
-import { deleteSubject, endAccess, findCurrentSubject, findMarkedSubjects, updateSubject } from './repository/subjects';
+import { deleteSubject, endAccess, findCurrentSubject, updateSubject } from './repository/subjects';
 import type { FaceRow, SubjectRow } from './tables';
 
 /** Runs one of the photographer's corrections under the event's lock. */
@@ -51,11 +52,6 @@ export async function unmergedSubjectIn(draft: Draft, subjectId: string): Promis
     throw new Refusal('conflict', 'merged_since', message);
   }
   return subject;
-}
-
-/** The subjects that the server has hidden as probably this person. */
-async function hiddenWith({ tx, eventId }: Draft, subjectId: string): Promise<string[]> {
-  return idsOf((await findMarkedSubjects(tx, eventId)).filter((other) => other.hiddenWith === subjectId));
 }
 
 export async function faceIn({ tx, eventId }: Draft, faceId: string): Promise<FaceRow> {
@@ -89,6 +85,7 @@ export async function changeSubject(draft: Draft, subject: SubjectRow, patch: Su
   if (patch.hidden !== undefined) await updateSubject(draft.tx, subject.id, { hiddenWith: null });
   if (hidden === subject.hidden) return;
   await endAccess(draft.tx, 'id', subject.id);
+  if (hidden) return hideStrays(draft, subject.id);
   for (const id of await hiddenWith(draft, subject.id)) await updateSubject(draft.tx, id, { hidden, hiddenWith: null });
 }
 
@@ -170,6 +167,7 @@ export async function startFromFace(draft: Draft, faceId: string, links?: LinkCh
 /** Also erases what is probably this person: faces without a subject, and the subjects that were hidden with them. */
 export async function eraseSubject(context: FaceContext, draft: Draft, subject: SubjectRow): Promise<void> {
   const { tx, eventId, revision, subjects, loose, calibration } = draft;
+  await hideStrays(draft, subject.id);
   const subjectIds = [subject.id, ...(await hiddenWith(draft, subject.id))];
   const looks = subjectIds.flatMap((id) => subjects.get(id) ?? []);
   const probable = [...loose].filter(([, face]) => likeness([face], looks, calibration) >= MAYBE_SAME_PERSON);

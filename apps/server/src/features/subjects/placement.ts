@@ -1,33 +1,9 @@
-import {
-  likeness,
-  type Look,
-  lookOf,
-  MAYBE_SAME_PERSON,
-  placeFaces,
-  SAME_PERSON,
-  sameness,
-  similarSubjects,
-} from '@gallery/vision';
+import { lookOf, placeFaces, SAME_PERSON, sameness, similarSubjects } from '@gallery/vision';
 import { type Draft, embedded, learnFaces, startSubject } from './draft';
+import { hiddenLikeness } from './hiding';
 import { assignFaces, deleteFaces, findFaces, findRejections, idsOf, updateFaces } from './repository/faces';
-import { findMarkedSubjects, type MarkedSubject } from './repository/subjects';
+import { findMarkedSubjects } from './repository/subjects';
 import { yieldingStrays } from './strays';
-
-/** The hidden person who this face probably is, though it falls short of joining them. */
-export function hiddenLikeness(
-  draft: Draft,
-  marked: MarkedSubject[],
-  look: Look,
-  ruledOut: ReadonlySet<string>,
-): string | null {
-  if (!marked.some(({ hidden }) => hidden)) return null;
-  const near = similarSubjects(draft, [look], likeness, MAYBE_SAME_PERSON);
-  for (const { subjectId } of near) {
-    const subject = marked.find(({ id, hidden }) => id === subjectId && hidden && !ruledOut.has(id));
-    if (subject) return subject.hiddenWith ?? subject.id;
-  }
-  return null;
-}
 
 /**
  * Gives a subject to those faces of a photo that have none and have earned one. `takenFrom` is the subject that the

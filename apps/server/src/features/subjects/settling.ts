@@ -6,7 +6,7 @@ import { type Draft, embedded, learnFaces, startSubject } from './draft';
 import { asErased, type ErasedPeople, recallErased } from './erased';
 import { readEventFaces } from './event-faces';
 import { type FaceContext, readIndex } from './face-index';
-import { hiddenLikeness } from './placement';
+import { hiddenLikeness } from './hiding';
 import { ERASED, findFaces, findRejections, idsOf, listFaces, updateFaces } from './repository/faces';
 import { findCurrentSubject, findMarkedSubjects } from './repository/subjects';
 

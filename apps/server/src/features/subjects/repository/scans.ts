@@ -40,6 +40,7 @@ const unscanned = (db: Db, model: string) =>
     .where('faceMatching', '=', true)
     .where('analysis', '=', 'done')
     .where('mergedInto', 'is', null)
+    .where(sql<boolean>`candidates = '[]'`)
     .where((where) => where.or([where('faceScans.photoId', 'is', null), where('faceScans.model', '<>', model)]));
 
 export function findUnscanned(db: Db, eventId: string, model: string, limit: number): Promise<PhotoToScan[]> {
