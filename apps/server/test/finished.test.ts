@@ -24,7 +24,7 @@ beforeEach(newEvent);
 const software = 'Adobe Photoshop Lightroom Classic 14.0';
 const scene = (n = 3) => sharp(sample(n)).resize(1200, 800);
 const CROP = { left: 380, top: 30, width: 620, height: 560 };
-const graded = (n = 3) => scene(n).gamma(1, 1.4).modulate({ saturation: 1.3 });
+const graded = (n = 3) => scene(n).linear([1.25, 1.2, 1.1], [5, 5, 5]);
 
 async function add(name: string, picture: sharp.Sharp, tags?: Tags) {
   const bytes = await tagged(picture, tags);
@@ -110,7 +110,7 @@ test('it is kept whatever culling said, but not against the photographer', async
 });
 
 test('frames of a burst stay apart, an export finds its own, and one that cannot be told waits for the photographer', async () => {
-  const patchOver = { input: await scene(6).extract(CROP).resize(260).toBuffer(), left: 500, top: 300 };
+  const patchOver = { input: await sharp(sample(6)).resize(260, 260).toBuffer(), left: 500, top: 300 };
   const moved = await scene().composite([patchOver]).toBuffer();
   const frames = [
     await add('IMG_0001.JPG', scene()),
@@ -125,7 +125,7 @@ test('frames of a burst stay apart, an export finds its own, and one that cannot
   expect(doubtful.candidates.slice(0, 2).sort()).toEqual([frames[0].id, frames[2].id].sort());
   expect(await place(doubtful.id, { shotId: frames[2].id })).toMatchObject({ id: frames[2].id, shown: 'finished' });
 
-  const another = await add('Smith-3.jpg', graded().modulate({ hue: 20 }), { software });
+  const another = await add('Smith-3.jpg', scene().linear(0.8, 10), { software });
   await place(another.id, { shotId: null });
   await server.idle();
   expect((await owner.photos(id)).find((photo) => photo.id === another.id)).toMatchObject({
@@ -169,7 +169,10 @@ test('an export of a RAW alone finishes it, and is not taken for its JPEG', asyn
     capturedAt,
   });
   await server.idle();
-  expect(await add('DSC_0001.jpg', graded(), { software })).toMatchObject({ id: rawId, shown: 'finished' });
+  expect(await add('DSC_0001.jpg', graded(), { software, serial: null })).toMatchObject({
+    id: rawId,
+    shown: 'finished',
+  });
 });
 
 test('sent preview first, it never shows as a second photo, and takes over once it is whole', async () => {

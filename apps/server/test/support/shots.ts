@@ -6,7 +6,8 @@ import type { TestServer } from './server';
 export interface Tags {
   /** Seconds past 14:00; null writes no metadata at all. */
   second?: number | null;
-  serial?: string;
+  /** Null names no camera. */
+  serial?: string | null;
   software?: string;
   xmp?: string;
 }
@@ -15,8 +16,8 @@ export function tagged(picture: Sharp, { second = 0, serial = '1', software, xmp
   if (second === null) return picture.jpeg().toBuffer();
   const time = new Date(Date.UTC(2027, 5, 19, 14, 0, second)).toISOString().slice(11, 19);
   picture.withExif({
-    IFD0: { Make: 'Maker', Model: 'Body', ...(software && { Software: software }) },
-    IFD2: { DateTimeOriginal: `2027:06:19 ${time}`, BodySerialNumber: serial },
+    IFD0: { ...(serial && { Make: 'Maker', Model: 'Body' }), ...(software && { Software: software }) },
+    IFD2: { DateTimeOriginal: `2027:06:19 ${time}`, ...(serial && { BodySerialNumber: serial }) },
   });
   if (xmp) {
     picture.withXmp(`<x:xmpmeta xmlns:x="adobe:ns:meta/"><rdf:RDF xmlns:rdf="http://www.w3.org/1999/02/22-rdf-syntax-ns#">

@@ -1,8 +1,10 @@
-import { detailIn, type Frame, type Grid, type Sums } from './patch';
+import { detailIn, liveliness, type Frame, type Grid, type Sums } from './patch';
 
 /** One picture's detail at one size. */
 interface Level extends Grid {
   detail: Float32Array;
+  /** Grading may crush shadows and burn out highlights, so the shot's detail there must not count against a fit. */
+  weights: Float32Array;
 }
 export type Pyramid = Level[];
 
@@ -26,20 +28,27 @@ export function pyramidOf(picture: Sums): Pyramid {
   return LEVEL_CELLS.map((cells) => {
     const columns = Math.max(MIN_CELLS, Math.round((cells * width) / Math.max(width, height)));
     const grid = { columns, rows: Math.max(MIN_CELLS, Math.floor((columns * height) / width)) };
-    return { ...grid, detail: detailIn(picture, { x: width / 2, y: height / 2, dx: width, dy: 0 }, grid) };
+    const detail = detailIn(picture, { x: width / 2, y: height / 2, dx: width, dy: 0 }, grid);
+    return { ...grid, detail, weights: liveliness(detail, grid) };
   });
 }
 
 /** With the part of `scene`, which has `stride` columns, that starts at `start`. A blank picture scores 0. */
-function correlation({ columns, rows, detail }: Level, scene: Float32Array, stride = columns, start = 0): number {
+function correlation(
+  { columns, rows, detail, weights }: Level,
+  scene: Float32Array,
+  stride = columns,
+  start = 0,
+): number {
   let product = 0;
   let own = 1;
   let other = 1;
   for (let row = 0, at = 0; row < rows; row++) {
     for (let column = 0, there = start + row * stride; column < columns; column++, at++, there++) {
-      product += detail[at]! * scene[there]!;
+      const seen = scene[there]! * weights[at]!;
+      product += detail[at]! * seen;
       own += detail[at]! ** 2;
-      other += scene[there]! ** 2;
+      other += seen ** 2;
     }
   }
   return product / Math.sqrt(own * other);

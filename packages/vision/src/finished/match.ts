@@ -19,9 +19,10 @@ export interface Placing {
   isSure: boolean;
 }
 
-/** Other scenes stay below the first. The second is asked of a match that has only a name or only a time beside it. */
+/** Other scenes stay below the first. A name alone needs the second, and a time alone, which frames share, the third. */
 const RELATED = 0.5;
 const CONVINCING = 0.8;
+const UNMISTAKABLE = 0.88;
 /** A rival must lack this many times what the best lacks of a perfect fit, and this much more. */
 const LEAD = { times: 1.3, plus: 0.01 };
 /** In grey levels: what saving a picture again changes, and what holding a camera still does. */
@@ -50,7 +51,7 @@ export function placeAmong(file: Traits, leads: Lead[]): Placing {
 
   const isSure =
     best.name !== 'numbered' &&
-    best.score >= (isNamed(best) && best.isSameTime ? RELATED : CONVINCING) &&
+    best.score >= (!isNamed(best) ? UNMISTAKABLE : best.isSameTime ? RELATED : CONVINCING) &&
     rivals.every((rival) => (rank(rival) > rank(best) ? !outdoes(rival, best) : outdoes(best, rival)));
   const chosen = isSure ? [best] : shots.filter(isWorthAsking).slice(0, MAX_CANDIDATES);
   return { photoIds: chosen.map(({ photoId }) => photoId), isSure };

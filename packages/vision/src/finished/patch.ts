@@ -25,6 +25,8 @@ const SAMPLE_RADIUS = 0.75;
 const CONTRAST_RADIUS = 3;
 /** Grey levels squared. Flatter areas hold only noise, which must not be amplified. */
 const FLAT_VARIANCE = 12;
+const LIVELY_RADIUS = 1.5;
+const LIVELY_ENERGY = 0.05;
 
 function sumUp(width: number, height: number, valueAt: (index: number) => number): Sums {
   const table = new Float64Array((width + 1) * (height + 1));
@@ -78,5 +80,14 @@ export function detailIn(sums: Sums, frame: Frame, { columns, rows }: Grid): Flo
     const mean = meanAround(values, x, y, CONTRAST_RADIUS);
     const variance = meanAround(squares, x, y, CONTRAST_RADIUS) - mean ** 2;
     return (value - mean) / Math.sqrt(variance + FLAT_VARIANCE);
+  });
+}
+
+/** For each cell, from 0 where the picture is flat to 1 where it has detail. */
+export function liveliness(detail: Float32Array, { columns, rows }: Grid): Float32Array {
+  const energy = sumUp(columns, rows, (at) => detail[at]! ** 2);
+  return detail.map((_, at) => {
+    const near = meanAround(energy, (at % columns) + 0.5, Math.floor(at / columns) + 0.5, LIVELY_RADIUS);
+    return Math.min(1, Math.max(near, 0) / LIVELY_ENERGY);
   });
 }
