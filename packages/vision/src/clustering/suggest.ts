@@ -1,10 +1,12 @@
-import { type Roster, similarSubjects } from './decisions';
+import type { Roster } from './decisions';
 import type { EventFace } from './event-face';
-import { countFaces, likeness, lookOf } from './looks';
-import { MAYBE_SAME_PERSON, SAME_PERSON } from './similarity';
+import { tieBetween, tiesOf } from './evidence';
+import { groupOf, groupsOf, mayBeOne } from './groups';
+import { dot } from './vectors';
 
 export interface FaceSuggestion {
   faceId: string;
+  /** From 0 to 1. */
   score: number;
 }
 
@@ -13,29 +15,56 @@ export interface PairSuggestion {
   score: number;
 }
 
-const STRAY_FACES = 3;
+/** A glance settles a face in a grid, so faint ones are worth showing. A pair is a question of its own. */
+export const MIN_ODDS = { face: -6, pair: -0.5 };
+/** A subject with no more faces than this, and fewer than the person asked about, may be a stray of theirs. */
+const STRAY_FACES = 4;
+const WEIGHED = 300;
+/** The photographer has refused a face that this one is likelier to be the same person as. */
+const REFUSED_PENALTY = 2;
+
+const chance = (odds: number): number => 1 / (1 + Math.exp(-odds));
 
 /** Unplaced faces, and those of stray subjects, that may be this person, likeliest first. */
 export function suggestFor(roster: Roster, faces: EventFace[], subjectId: string, limit: number): FaceSuggestion[] {
-  const looks = roster.subjects.get(subjectId) ?? [];
-  const photos = new Set(faces.filter((face) => face.subjectId === subjectId).map(({ photoId }) => photoId));
-  return faces
-    .filter((face) => !photos.has(face.photoId) && !face.excluded.has(subjectId))
-    .filter((face) => !face.subjectId || countFaces(roster.subjects.get(face.subjectId) ?? []) <= STRAY_FACES)
-    .map((face) => ({ faceId: face.id, score: likeness([lookOf(face.embedding)], looks, roster.calibration) }))
-    .filter(({ score }) => score >= MAYBE_SAME_PERSON)
-    .sort((a, b) => b.score - a.score)
+  const { calibration } = roster;
+  const groups = groupsOf(faces);
+  const person = groups.find((group) => group.subjectId === subjectId);
+  if (!person) return [];
+  const subjects = groups.filter((group) => group.subjectId);
+  const refused = groups
+    .flatMap(({ sightings }) => sightings.filter(({ face }) => face.excluded.has(subjectId)))
+    .map((sighting) => groupOf(null, [sighting]));
+
+  return groups
+    .filter((group) => group.sightings.length <= Math.min(STRAY_FACES, person.sightings.length))
+    .filter((group) => group !== person && mayBeOne(group, person))
+    .map((group) => ({ group, cosine: dot(group.centre, person.centre) }))
+    .sort((a, b) => b.cosine - a.cosine)
+    .slice(0, WEIGHED)
+    .map(({ group }) => ({ group, odds: tieBetween(group, person, calibration).odds }))
+    .filter(({ odds }) => odds >= MIN_ODDS.face)
+    .map(({ group, odds }) => {
+      const [rival] = tiesOf(group, subjects, 2, calibration).filter(({ to }) => to !== person);
+      const [refusal] = tiesOf(group, refused, 1, calibration);
+      const elsewhere = Math.log1p(Math.exp(rival?.odds ?? -Infinity));
+      return { group, odds: odds - elsewhere - (refusal && refusal.odds > Math.max(odds, 0) ? REFUSED_PENALTY : 0) };
+    })
+    .filter(({ odds }) => odds >= MIN_ODDS.face)
+    .sort((a, b) => b.odds - a.odds)
+    .flatMap(({ group, odds }) => group.sightings.map(({ face }) => ({ faceId: face.id, score: chance(odds) })))
     .slice(0, limit);
 }
 
 /** Subjects that may be one person, likeliest first. */
-export function suggestPairs(roster: Roster, _faces: EventFace[], limit: number): PairSuggestion[] {
-  return [...roster.subjects]
-    .flatMap(([id, looks]) =>
-      similarSubjects(roster, looks, likeness, SAME_PERSON)
-        .filter(({ subjectId }) => id < subjectId)
-        .map(({ subjectId, similarity }): PairSuggestion => ({ subjectIds: [id, subjectId], score: similarity })),
-    )
-    .sort((a, b) => b.score - a.score)
-    .slice(0, limit);
+export function suggestPairs({ calibration }: Roster, faces: EventFace[], limit: number): PairSuggestion[] {
+  const subjects = groupsOf(faces).filter(({ subjectId }) => subjectId);
+  const pairs = new Map<string, PairSuggestion>();
+  const ties = subjects.flatMap((group) => tiesOf(group, subjects, 2, calibration));
+  for (const { from, to, odds } of ties.sort((a, b) => b.odds - a.odds)) {
+    const subjectIds = [from.subjectId, to.subjectId].sort() as [string, string];
+    if (odds < MIN_ODDS.pair || pairs.has(String(subjectIds))) continue;
+    pairs.set(String(subjectIds), { subjectIds, score: chance(odds) });
+  }
+  return [...pairs.values()].slice(0, limit);
 }

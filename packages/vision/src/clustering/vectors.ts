@@ -18,7 +18,9 @@ export function dot(a: Float32Array, b: Float32Array): number {
 /** The same direction at length 1. */
 export function normalised(vector: Float32Array): Float32Array {
   const length = Math.sqrt(dot(vector, vector)) || 1;
-  return vector.map((value) => value / length);
+  const unit = new Float32Array(vector.length);
+  for (let at = 0; at < unit.length; at++) unit[at] = vector[at]! / length;
+  return unit;
 }
 
 export function added(a: Float32Array, b: Float32Array): Float32Array {

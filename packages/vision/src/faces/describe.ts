@@ -5,7 +5,8 @@ import { decodeImage } from '../image/open';
 import type { RgbImage } from '../image/rgb-image';
 import type { ImageSource } from '../image/source';
 import type { Embedder } from '../models/manifest';
-import { embedFace, embedFaceCarefully, qualityAsRead } from './embed';
+import { describeAppearance } from './appearance';
+import { embedFace, embedFaceCarefully } from './embed';
 import { type Face, findFaces } from './find-faces';
 import type { Box } from './geometry';
 import type { FaceRecord } from './record';
@@ -21,8 +22,9 @@ const FULL_COVER_PIXELS = 320;
 const FULL_OPENNESS = 0.25;
 const PROFILE_DEGREES = 90;
 
-function appealOf({ quality, box, eyes, pose }: Face): number {
-  const size = Math.sqrt(Math.min(box.width / FULL_COVER_PIXELS, 1));
+function appealOf({ quality, box, eyes, pose }: Face, image: RgbImage): number {
+  const toPreview = Math.min(PREVIEW_EDGE / Math.max(image.width, image.height), 1);
+  const size = Math.sqrt(Math.min((box.width * toPreview) / FULL_COVER_PIXELS, 1));
   const open = Math.min(eyes[0].openness, eyes[1].openness, FULL_OPENNESS) / FULL_OPENNESS;
   return quality * size * open * (1 - Math.abs(pose.yaw) / PROFILE_DEGREES);
 }
@@ -33,21 +35,27 @@ function relativeBox(box: Box, { width, height }: RgbImage): Box {
   return { x, y, width: right - x, height: bottom - y };
 }
 
+export const deservesCare = (rank: number, faces: number): boolean => rank < CAREFUL_FACES && faces < CROWD;
+
+export async function describeFace(image: RgbImage, face: Face, embedder: Embedder, care: boolean): Promise<FaceRecord> {
+  const embed = care && isGoodFace(face) ? embedFaceCarefully : embedFace;
+  const identity = face.box.width < MIN_EMBED_PIXELS ? null : await embed(image, face, embedder);
+  const quality = Math.min(face.quality, identity?.clarity ?? 0);
+  return {
+    box: relativeBox(face.box, image),
+    quality,
+    appeal: appealOf({ ...face, quality }, image),
+    embedding: identity && weighted(identity.embedding, quality),
+    appearance: identity && describeAppearance(image, face, Math.min(face.legibility, identity.clarity)),
+    model: embedder.version,
+  };
+}
+
 /** `faces` come largest first. */
 export async function describeFaces(image: RgbImage, faces: Face[], embedder: Embedder): Promise<FaceRecord[]> {
   const records: FaceRecord[] = [];
   for (const [rank, face] of faces.entries()) {
-    const deservesCare = rank < CAREFUL_FACES && faces.length < CROWD && isGoodFace(face);
-    const embed = deservesCare ? embedFaceCarefully : embedFace;
-    const embedding = face.box.width < MIN_EMBED_PIXELS ? null : await embed(image, face, embedder);
-    const quality = embedding ? await qualityAsRead(face, embedding, embedder) : face.quality;
-    records.push({
-      box: relativeBox(face.box, image),
-      quality,
-      appeal: appealOf({ ...face, quality }),
-      embedding: embedding && weighted(embedding, quality),
-      model: embedder.version,
-    });
+    records.push(await describeFace(image, face, embedder, deservesCare(rank, faces.length)));
   }
   return records;
 }

@@ -38,7 +38,7 @@ const SMALL_FACE = 1 / 40;
 /** Enlarging more than this finds only faces that are too small to use. */
 const MAX_ENLARGEMENT = 1.25;
 /** Bounds the time that a photo of a stadium can take. The surest are kept. */
-const MAX_CANDIDATES = 300;
+export const MAX_FACES = 300;
 
 const CANDIDATE_SCORE = 0.2;
 export const SURE_SCORE = 0.6;
@@ -48,9 +48,9 @@ const CONFIRMED_SCORE = 0.4;
 const SECOND_LOOK = { size: 64, facePixels: 28, reachInCells: 2 };
 
 const SIZE_MULTIPLE = 32;
-const CELL_PIXELS = 4;
+export const CELL_PIXELS = 4;
 /** For each cell: the box's centre and size, then six points, the eyes first. */
-const VALUES_PER_CELL = 16;
+export const VALUES_PER_CELL = 16;
 
 export const sigmoid = (logit: number): number => 1 / (1 + Math.exp(-logit));
 const longEdge = ({ width, height }: { width: number; height: number }): number => Math.max(width, height);
@@ -150,7 +150,7 @@ export async function confirmFaces(
   const faces = [...settled];
   const doubted: Box[] = [];
   for (const candidate of candidates.toSorted((a, b) => b.score - a.score)) {
-    if (faces.length + doubted.length >= MAX_CANDIDATES) break;
+    if (faces.length + doubted.length >= MAX_FACES) break;
     if (faces.some(({ box }) => isSameFace(box, candidate.box))) continue;
     if (doubted.some((box) => overlap(box, candidate.box) > SAME_FACE_OVERLAP)) continue;
     const { score: first } = candidate;

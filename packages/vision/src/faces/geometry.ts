@@ -94,3 +94,15 @@ export function fitSimilarity(from: Point[], to: Point[]): Affine {
   const [cos, sin] = [dot / spread, cross / spread];
   return [cos, -sin, target.x - cos * source.x + sin * source.y, sin, cos, target.y - sin * source.x - cos * source.y];
 }
+
+export function inverted([a, b, tx, c, d, ty]: Affine): Affine {
+  const scale = 1 / (a * d - b * c);
+  return [d * scale, -b * scale, (b * ty - d * tx) * scale, -c * scale, a * scale, (c * tx - a * ty) * scale];
+}
+
+export const scaledBox = ({ x, y, width, height }: Box, across: number, down = across): Box => ({
+  x: x * across,
+  y: y * down,
+  width: width * across,
+  height: height * down,
+});

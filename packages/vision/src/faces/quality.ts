@@ -1,9 +1,7 @@
 import { clamp } from '../clamp';
 import type { RgbImage } from '../image/rgb-image';
-import { alignFace } from './align';
-import type { Point } from './geometry';
-import type { Landmarks } from './landmarks';
-import type { Detection } from './detect';
+import { cropOf } from './align';
+import type { Face } from './find-faces';
 import { warpToPlanes } from './warp';
 
 const CROP_SIZE = 64;
@@ -27,8 +25,8 @@ export function ramp(value: number, [none, full]: readonly [number, number]): nu
  * Fine detail over coarse detail, in the direction that has less, so that contrast does not count. Sensor noise adds
  * the same energy at every step, so taking away the smallest step's energy cancels it.
  */
-export function faceSharpness(image: RgbImage, mesh: Point[]): number {
-  const planes = warpToPlanes(image, alignFace(mesh, CROP_SIZE), CROP_SIZE, { mean: 0, scale: 1 });
+export function faceSharpness(image: RgbImage, face: Pick<Face, 'mesh' | 'keyPoints'>): number {
+  const planes = warpToPlanes(image, cropOf(face, CROP_SIZE), CROP_SIZE, { mean: 0, scale: 1 });
   const green = planes.subarray(CROP_SIZE * CROP_SIZE);
   const energy = (step: number): number => {
     let sum = 0;
@@ -47,14 +45,16 @@ export function faceSharpness(image: RgbImage, mesh: Point[]): number {
   return Math.min(detail(1), detail(CROP_SIZE), 1);
 }
 
-/** How far a face can be trusted to show who it is, from 0 to 1. Its weakest side decides. */
-export function faceQuality({ box, score }: Detection, { pose, presence }: Landmarks, sharpness: number): number {
-  return Math.min(
-    ramp(Math.max(box.width, box.height), SIZE_PIXELS),
-    ramp(sharpness, SHARPNESS),
-    ramp(Math.abs(pose.yaw), YAW_DEGREES),
-    ramp(Math.abs(pose.pitch), PITCH_DEGREES),
-    ramp(score, DETECTOR_SCORE),
-    presence,
-  );
+type Measures = Pick<Face, 'box' | 'score' | 'sharpness'>;
+
+/** The weakest side decides, here and below. */
+export function faceLegibility({ box, score, sharpness }: Measures): number {
+  const size = Math.max(box.width, box.height);
+  return Math.min(ramp(size, SIZE_PIXELS), ramp(sharpness, SHARPNESS), ramp(score, DETECTOR_SCORE));
+}
+
+export function faceQuality(face: Measures & Pick<Face, 'pose' | 'presence'>): number {
+  const { pose, presence } = face;
+  const frontality = Math.min(ramp(Math.abs(pose.yaw), YAW_DEGREES), ramp(Math.abs(pose.pitch), PITCH_DEGREES));
+  return Math.min(faceLegibility(face), frontality, presence);
 }

@@ -3,7 +3,7 @@ import { openImage, toRgbImage, toSharp } from '../image/open';
 import type { RgbImage } from '../image/rgb-image';
 import type { Embedder } from '../models/manifest';
 import { confirmFaces, type Detection, detectFaces, scanAtSizes, SURE_SCORE } from './detect';
-import { embedFaceCarefully, qualityAsRead } from './embed';
+import { embedFaceCarefully } from './embed';
 import { inspectFace } from './find-faces';
 import type { Box } from './geometry';
 import { findLandmarks } from './landmarks';
@@ -103,7 +103,7 @@ export async function readSelfie({ bytes, embedder }: SelfieInput): Promise<Self
   const detection = dominantFace(view);
   if (!detection) return { outcome: 'several-faces' };
   const face = await inspectFace(view.image, detection);
-  const embedding = await embedFaceCarefully(view.image, face, embedder);
-  const isUsable = (await qualityAsRead(face, embedding, embedder)) >= MIN_QUALITY;
+  const { embedding, clarity } = await embedFaceCarefully(view.image, face, embedder);
+  const isUsable = Math.min(face.quality, clarity) >= MIN_QUALITY;
   return isUsable ? { outcome: 'face', embedding } : { outcome: 'no-face' };
 }
