@@ -39,10 +39,39 @@ export function similarSubjects(roster: Roster, looks: readonly Look[], measure:
   return rank(roster, floor, (other) => measure(looks, other, roster.calibration));
 }
 
+/**
+ * The model tells some kinds of face apart less well than others, and a face of such a kind resembles many subjects.
+ * Its likeness then loses `weight` of the amount by which the mean of the next `count` exceeds `usual`.
+ */
+const RUNNERS_UP = {
+  selfie: { count: 10, usual: 0.41, weight: 0.4 },
+  photo: { count: 5, usual: 0.3, weight: 0.6 },
+};
+
+/** In a large event anybody resembles a handful, so a share of its subjects is taken. */
+const RUNNERS_UP_SHARE = 0.1;
+const OWN_SUBJECTS = 2;
+
+function commonness(others: Ranked[], { count, usual, weight }: (typeof RUNNERS_UP)['photo']): number {
+  const total = others.slice(0, count).reduce((sum, { similarity }) => sum + similarity, 0);
+  return weight * Math.max(total / count - usual, 0);
+}
+
+/** The other subjects that these looks may join unasked, likest first. */
+export function samePeople(roster: Roster, looks: readonly Look[], floor = SAME_PERSON): Ranked[] {
+  const ranked = rank(roster, 0, (other) => (other === looks ? -1 : sameness(looks, other, roster.calibration)));
+  // The first few may all be this person, and say nothing of how common their kind of face is.
+  const count = Math.max(RUNNERS_UP.photo.count, Math.round(RUNNERS_UP_SHARE * roster.subjects.size));
+  const doubt = commonness(ranked.slice(OWN_SUBJECTS), { ...RUNNERS_UP.photo, count });
+  return ranked
+    .filter(({ similarity }) => similarity - doubt >= floor)
+    .map(({ subjectId, similarity }) => ({ subjectId, similarity: similarity - doubt }));
+}
+
 function optionsFor(roster: Roster, face: FaceToPlace): Ranked[] {
   const isGood = isGoodFace(face);
   const floor = isGood ? SAME_PERSON : POOR_FACE_JOINS - CLEAR_LEAD;
-  const ranked = similarSubjects(roster, [lookOf(face.embedding)], sameness, floor);
+  const ranked = samePeople(roster, [lookOf(face.embedding)], floor);
   const options = ranked.filter(({ subjectId }) => !face.excluded?.has(subjectId));
   if (isGood) return options;
   const [best, second] = options;
@@ -72,24 +101,13 @@ export interface SelfieMatch extends Ranked {
   rivals: string[];
 }
 
-/**
- * The model tells some kinds of face apart less well than others, and a selfie of such a kind resembles many subjects.
- * Its best likeness then loses `weight` of the amount by which the next ones' mean exceeds `usual`.
- */
-const RUNNERS_UP = { count: 10, usual: 0.41, weight: 0.4 };
-
-function commonness(others: Ranked[]): number {
-  const total = others.slice(0, RUNNERS_UP.count).reduce((sum, { similarity }) => sum + similarity, 0);
-  return RUNNERS_UP.weight * Math.max(total / RUNNERS_UP.count - RUNNERS_UP.usual, 0);
-}
-
 /** A selfie that is tried all evening meets every subject at every stage of its growth, so it needs this much more. */
 const REPEATED_CAUTION = 0.03;
 
 /** The likeliest subject, if it reaches `MATCH_SIMILARITY` and stands out from the rest. */
 export function bestForSelfie(roster: Roster, embedding: Float32Array, { repeated = false } = {}): SelfieMatch | null {
   const [best, ...others] = rank(roster, 0, (looks) => selfieSimilarity(embedding, looks, roster.calibration));
-  if (!best || best.similarity - commonness(others) < MATCH_SIMILARITY + (repeated ? REPEATED_CAUTION : 0)) return null;
+  if (!best || best.similarity - commonness(others, RUNNERS_UP.selfie) < MATCH_SIMILARITY + (repeated ? REPEATED_CAUTION : 0)) return null;
   const rivals = others.filter(({ similarity }) => best.similarity - similarity < CLEAR_LEAD);
   return { ...best, rivals: rivals.map(({ subjectId }) => subjectId) };
 }

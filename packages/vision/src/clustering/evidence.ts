@@ -1,9 +1,9 @@
-import type { Calibration } from '../models/manifest';
+import type { Roster } from './decisions';
 import { type Group, mayBeOne, type Sighting } from './groups';
 import { dot } from './vectors';
 
 /** What speaks for two groups being one person. Likenesses of faces are 1 at the model's operating point. */
-export interface Evidence {
+interface Evidence {
   /** Of the two centres. */
   centres: number;
   /** Of each face and the likest of the other group, which is how a person's several looks count. */
@@ -14,33 +14,35 @@ export interface Evidence {
   outfit: number;
   /** The same, within minutes. */
   moment: number;
-  /** Of the less legible group's best face. */
-  legibility: number;
   /** The logarithms of the groups' sizes. */
   smaller: number;
   larger: number;
+  /** The logarithm of the number of subjects, each of whom is one more that a stranger may resemble. */
+  people: number;
 }
 
 export interface Tie {
   from: Group;
   to: Group;
-  evidence: Evidence;
   /** The logarithm of the odds that they are one person. */
   odds: number;
+  /** The same from their faces alone. */
+  faceOdds: number;
 }
 
 /** Fitted by logistic regression, on the albums that are not kept back and on the posed sets. */
-export const WEIGHTS: Evidence = {
-  centres: 10,
-  nearest: 5,
-  others: -6,
-  outfit: 2.5,
-  moment: 1,
-  legibility: 0,
-  smaller: 0,
-  larger: 0,
+const WEIGHTS: Evidence = {
+  centres: 12.7,
+  nearest: 1.4,
+  others: -9.4,
+  outfit: 2.2,
+  moment: 6.5,
+  smaller: -1.7,
+  larger: -0.3,
+  people: -2.4,
 };
-export const BIAS = { value: -9 };
+const BIAS = 5.4;
+const TERMS = Object.keys(WEIGHTS) as (keyof Evidence)[];
 
 const MINUTE_MS = 60_000;
 /** People change their clothes overnight. */
@@ -48,10 +50,12 @@ const SAME_DAY_MS = 12 * 60 * MINUTE_MS;
 const MOMENT_MS = 3 * MINUTE_MS;
 /** So many faces of a group are compared one by one, so that a bride costs no more than a guest. */
 const COMPARED = { smaller: 6, larger: 48 };
-/** The first few may be the person themself, under more subjects than one. */
-const OTHERS = { skipped: 2, count: 6 };
+/** A group that is liker than `unlike` to the candidate may be the same person again, and is not another. */
+const OTHERS = { searched: 12, count: 5, unlike: 0.7 };
 /** Below this, faces have nothing in common, and no clothes make up for it. */
 const FAINTEST = 0.25;
+/** An event that has only begun has more people than subjects. */
+const FEWEST_PEOPLE = 40;
 
 function spread(sightings: Sighting[], count: number): Sighting[] {
   if (sightings.length <= count) return sightings;
@@ -59,11 +63,10 @@ function spread(sightings: Sighting[], count: number): Sighting[] {
 }
 
 /** The cosine of the operating point, once what all faces share is taken away. */
-const unitOf = ({ unrelated, match }: Calibration): number => (match - unrelated) / (1 - unrelated);
+const unitOf = ({ calibration: { unrelated, match } }: Roster): number => (match - unrelated) / (1 - unrelated);
 
-const legibilityOf = ({ sightings }: Group): number => sightings.reduce((a, b) => Math.max(a, b.legibility), 0);
-
-function weigh(from: Group, to: Group, others: number, unit: number): Tie {
+function weigh(from: Group, to: Group, others: number, roster: Roster): Tie {
+  const unit = unitOf(roster);
   const [smaller, larger] = from.sightings.length <= to.sightings.length ? [from, to] : [to, from];
   const ours = spread(smaller.sightings, COMPARED.smaller);
   // What the photographer has confirmed is what the model found hard, so those faces are always compared.
@@ -90,12 +93,12 @@ function weigh(from: Group, to: Group, others: number, unit: number): Tie {
     others,
     outfit,
     moment,
-    legibility: Math.min(legibilityOf(from), legibilityOf(to)),
     smaller: Math.log(Math.min(smaller.sightings.length, COMPARED.smaller)),
     larger: Math.log(Math.min(larger.sightings.length, COMPARED.larger)),
+    people: Math.log(Math.max(roster.subjects.size, FEWEST_PEOPLE)),
   };
-  const terms = Object.keys(WEIGHTS) as (keyof Evidence)[];
-  return { from, to, evidence, odds: terms.reduce((sum, term) => sum + WEIGHTS[term] * evidence[term], BIAS.value) };
+  const odds = TERMS.reduce((sum, term) => sum + WEIGHTS[term] * evidence[term], BIAS);
+  return { from, to, odds, faceOdds: odds - WEIGHTS.outfit * outfit - WEIGHTS.moment * moment };
 }
 
 /** The groups whose centres are likest to this one's, likest first. */
@@ -112,19 +115,24 @@ function likest(group: Group, among: Group[], count: number): { other: Group; co
 }
 
 /** A group's ties to the `count` likest of `among` that it could be, strongest first. */
-export function tiesOf(group: Group, among: Group[], count: number, calibration: Calibration): Tie[] {
-  const unit = unitOf(calibration);
-  const near = likest(group, among, OTHERS.skipped + OTHERS.count);
-  const others = near.slice(OTHERS.skipped).reduce((sum, { cosine }) => sum + Math.max(cosine, 0), 0);
-  // In a small event there are too few others to show how common a face is.
-  const commonness = Math.max(others / OTHERS.count / unit, FAINTEST);
+export function tiesOf(group: Group, among: Group[], count: number, roster: Roster): Tie[] {
+  const unit = unitOf(roster);
+  const near = likest(group, among, OTHERS.searched);
+  function commonness(candidate: Group): number {
+    const isOther = ({ other }: (typeof near)[number]): boolean =>
+      other !== candidate && !(dot(other.centre, candidate.centre) > OTHERS.unlike * unit && mayBeOne(other, candidate));
+    const others = near.filter(isOther).slice(0, OTHERS.count);
+    // In a small event there are too few others to show how common a face is.
+    const missing = (OTHERS.count - others.length) * FAINTEST;
+    return others.reduce((sum, { cosine }) => sum + Math.max(cosine / unit, FAINTEST), missing) / OTHERS.count;
+  }
   return near
     .filter(({ other, cosine }) => cosine >= FAINTEST * unit && mayBeOne(group, other))
     .slice(0, count)
-    .map(({ other }) => weigh(group, other, commonness, unit))
+    .map(({ other }) => weigh(group, other, commonness(other), roster))
     .sort((a, b) => b.odds - a.odds);
 }
 
 /** One tie, without a look at anybody else. */
-export const tieBetween = (from: Group, to: Group, calibration: Calibration): Tie =>
-  weigh(from, to, FAINTEST, unitOf(calibration));
+export const tieBetween = (from: Group, to: Group, roster: Roster): Tie =>
+  weigh(from, to, FAINTEST, roster);

@@ -1,11 +1,11 @@
 import { type EventFace, unpackAppearance } from './event-face';
-import { added, normalised } from './vectors';
+import { normalised } from './vectors';
 
 /** A face as it differs from the others of its event. */
 export interface Sighting {
   face: EventFace;
   identity: Float32Array;
-  /** Hair and clothes. Null for a face that was stored without them. */
+  /** Hair and clothes. Null where the clothes are outside the picture. */
   outfit: Float32Array | null;
   legibility: number;
 }
@@ -26,13 +26,14 @@ export interface Group {
 const HAIR_WEIGHT = 0.6;
 /** With few people, the mean is largely each one's own face, so only part of it is taken away. */
 const MEAN_PRIOR_PEOPLE = 12;
+const CLEAR_QUALITY = 0.9;
 const WEAKEST_WEIGHT = 0.4;
 
 /**
  * Takes away what the event's people have in common, each counting once. What is left of a family's faces, or of a
  * team's shirts, is what tells them apart.
  */
-function centring(vectors: (Float32Array | null)[], shares: number[]): (vector: Float32Array) => Float32Array {
+function centring(vectors: (Float32Array | null)[], shares: number[]): (vector: Float32Array, part?: number) => Float32Array {
   const sum = new Float32Array(vectors.find(Boolean)?.length ?? 0);
   let people = MEAN_PRIOR_PEOPLE;
   vectors.forEach((vector, index) => {
@@ -41,11 +42,15 @@ function centring(vectors: (Float32Array | null)[], shares: number[]): (vector: 
     for (let at = 0; at < sum.length; at++) sum[at]! += vector[at]! * share;
     people += share;
   });
-  const mean = sum.map((value) => -value / people);
-  return (vector) => normalised(added(vector, mean));
+  return (vector, part = 1) => {
+    const rest = new Float32Array(sum.length);
+    for (let at = 0; at < sum.length; at++) rest[at] = vector[at]! - (part * sum[at]!) / people;
+    return normalised(rest);
+  };
 }
 
-function outfitOf(hair: Float32Array, clothes: Float32Array): Float32Array {
+function outfitOf(hair: Float32Array, clothes: Float32Array): Float32Array | null {
+  if (!clothes.some(Boolean)) return null;
   const outfit = new Float32Array(hair.length + clothes.length);
   for (let at = 0; at < hair.length; at++) outfit[at] = hair[at]! * HAIR_WEIGHT;
   outfit.set(clothes, hair.length);
@@ -61,9 +66,13 @@ function sightingsOf(faces: EventFace[]): Sighting[] {
   const identities = faces.map(({ embedding }) => normalised(embedding));
   const outfits = appearances.map((each) => each && outfitOf(each.hair, each.clothes));
   const [centreIdentity, centreOutfit] = [centring(identities, shares), centring(outfits, shares)];
+  const centred = identities.map((identity) => centreIdentity(identity));
+  // Turned and weak faces have more in common still.
+  const weakness = faces.map(({ quality }) => Math.max(1 - quality / CLEAR_QUALITY, 0));
+  const centreWeak = centring(centred, weakness.map((weak, index) => weak * Math.sqrt(shares[index]!)));
   return faces.map((face, index) => ({
     face,
-    identity: centreIdentity(identities[index]!),
+    identity: centreWeak(centred[index]!, weakness[index]),
     outfit: outfits[index] ? centreOutfit(outfits[index]) : null,
     legibility: appearances[index]?.legibility ?? face.quality,
   }));

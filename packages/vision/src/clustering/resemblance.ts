@@ -4,7 +4,7 @@ import type { Look } from './looks';
 import { dot } from './vectors';
 
 /** With fewer subjects, the mean is mostly chance, and one person who was split would sway it. */
-const MIN_SUBJECTS = 20;
+const MIN_SUBJECTS = 8;
 /** A mixed crowd's mean cosine strays about this far above the model's `unrelated`. */
 const USUAL_EXCESS = 0.03;
 const MAX_EXCESS = 0.25;

@@ -1,6 +1,6 @@
 import type { Roster } from './decisions';
 import type { EventFace } from './event-face';
-import { type Tie, tiesOf } from './evidence';
+import { type Tie, tieBetween, tiesOf } from './evidence';
 import { type Group, groupOf, groupsOf, mayBeOne } from './groups';
 
 export interface Settlement {
@@ -11,7 +11,17 @@ export interface Settlement {
   starts: string[][];
 }
 
-export const T = { join: 2.5, merge: 3.5, lead: 2, face: 0.6, leg: 0.05, startLeg: 0.6, startOdds: -1, spy: (_tie: Tie): void => {} };
+/**
+ * The odds needed, and how much of them must come from the faces: clothes and time may support a likeness, and never
+ * stand in for one. A wrong merge would mix two galleries.
+ */
+export const NEEDED = { join: { odds: 2, faceOdds: -2.5 }, merge: { odds: 2.5, faceOdds: -0.5 } };
+/** Over every other person that the group could be. */
+const CLEAR_LEAD = 2;
+/** False and unreadable faces resemble each other, so they neither pair up nor become a person. */
+const LEGIBILITY = { toPair: 0.1, toStart: 0.6 };
+/** Above these odds of being somebody known, a face is left for the photographer to place. */
+const MAY_BE_KNOWN = -1;
 /** Each join shows a person from one more side, which may bring in the next. */
 const ROUNDS = 5;
 const CANDIDATES = 3;
@@ -19,33 +29,33 @@ const CANDIDATES = 3;
 const NEIGHBOURS = 100;
 
 /** Every group's ties, to all subjects and to its neighbours. */
-function allTies(groups: Group[], { calibration }: Roster): Tie[][] {
+function allTies(groups: Group[], roster: Roster): Tie[][] {
   const subjects = groups.filter(({ subjectId }) => subjectId);
   const loose = groups.filter(({ subjectId }) => !subjectId);
   const around = (index: number): Group[] => loose.slice(Math.max(index - NEIGHBOURS, 0), index + NEIGHBOURS);
   return [
-    ...subjects.map((group) => tiesOf(group, subjects, CANDIDATES, calibration)),
-    ...loose.map((group, index) => tiesOf(group, [...subjects, ...around(index)], CANDIDATES, calibration)),
+    ...subjects.map((group) => tiesOf(group, subjects, CANDIDATES, roster)),
+    ...loose.map((group, index) => tiesOf(group, [...subjects, ...around(index)], CANDIDATES, roster)),
   ];
 }
 
-/** The faces must be alike in themselves, and nobody else may be nearly as likely. */
-function isSure([best, ...rest]: Tie[]): boolean {
+const isLegible = ({ sightings }: Group, least: number): boolean => sightings.some(({ legibility }) => legibility >= least);
+
+function isSure([best, ...rest]: Tie[], roster: Roster): boolean {
   if (!best) return false;
-  const { from, to, odds, evidence } = best;
-  const rivals = rest.filter((tie) => !mayBeOne(tie.to, to) || (tie.to.subjectId && to.subjectId));
-  return (
-    odds >= (from.subjectId ? T.merge : T.join) &&
-    Math.max(evidence.centres, evidence.nearest) >= T.face &&
-    evidence.legibility >= T.leg &&
-    rivals.every((rival) => odds - rival.odds >= T.lead)
-  );
+  const { from, to, odds, faceOdds } = best;
+  const needed = from.subjectId ? NEEDED.merge : NEEDED.join;
+  if (odds < needed.odds || faceOdds < needed.faceOdds) return false;
+  if (!to.subjectId && !(isLegible(from, LEGIBILITY.toPair) && isLegible(to, LEGIBILITY.toPair))) return false;
+  const isSomebodyElse = (other: Group): boolean =>
+    !mayBeOne(other, to) || (other.subjectId !== null && tieBetween(other, to, roster).odds < 0);
+  return !rest.some((tie) => odds - tie.odds < CLEAR_LEAD && isSomebodyElse(tie.to));
 }
 
-function joinSurest(groups: Group[], ties: Tie[][]): Group[] {
+function joinSurest(groups: Group[], ties: Tie[][], roster: Roster): Group[] {
   const current = new Map(groups.map((group) => [group, group]));
   const grown = new Set<Group>();
-  const surest = ties.filter(isSure).map(([best]) => best!);
+  const surest = ties.filter((own) => isSure(own, roster)).map(([best]) => best!);
   for (const { from, to } of surest.sort((a, b) => b.odds - a.odds)) {
     const target = current.get(to);
     if (!target || grown.has(from) || !mayBeOne(from, target)) continue;
@@ -58,7 +68,7 @@ function joinSurest(groups: Group[], ties: Tie[][]): Group[] {
 
 /** A clear face that resembles nobody, though it is turned too far to have started a subject on arrival. */
 function isNewPerson(group: Group, best: Tie | undefined): boolean {
-  return group.sightings.some(({ legibility }) => legibility >= T.startLeg) && (best?.odds ?? -Infinity) < T.startOdds;
+  return isLegible(group, LEGIBILITY.toStart) && (best?.odds ?? -Infinity) < MAY_BE_KNOWN;
 }
 
 /** What the whole event shows that no single photo did. */
@@ -66,8 +76,7 @@ export function settleEvent(roster: Roster, faces: EventFace[]): Settlement {
   let groups = groupsOf(faces);
   let ties = allTies(groups, roster);
   for (let round = 0; round < ROUNDS; round++) {
-    ties.flat().forEach(T.spy);
-    const fewer = joinSurest(groups, ties);
+    const fewer = joinSurest(groups, ties, roster);
     if (fewer.length === groups.length) break;
     groups = fewer;
     ties = allTies(groups, roster);

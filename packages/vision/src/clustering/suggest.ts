@@ -16,7 +16,7 @@ export interface PairSuggestion {
 }
 
 /** A glance settles a face in a grid, so faint ones are worth showing. A pair is a question of its own. */
-export const MIN_ODDS = { face: -6, pair: -0.5 };
+const MIN_ODDS = { face: -6, pair: -0.5 };
 /** A subject with no more faces than this, and fewer than the person asked about, may be a stray of theirs. */
 const STRAY_FACES = 4;
 const WEIGHED = 300;
@@ -27,7 +27,6 @@ const chance = (odds: number): number => 1 / (1 + Math.exp(-odds));
 
 /** Unplaced faces, and those of stray subjects, that may be this person, likeliest first. */
 export function suggestFor(roster: Roster, faces: EventFace[], subjectId: string, limit: number): FaceSuggestion[] {
-  const { calibration } = roster;
   const groups = groupsOf(faces);
   const person = groups.find((group) => group.subjectId === subjectId);
   if (!person) return [];
@@ -42,11 +41,11 @@ export function suggestFor(roster: Roster, faces: EventFace[], subjectId: string
     .map((group) => ({ group, cosine: dot(group.centre, person.centre) }))
     .sort((a, b) => b.cosine - a.cosine)
     .slice(0, WEIGHED)
-    .map(({ group }) => ({ group, odds: tieBetween(group, person, calibration).odds }))
+    .map(({ group }) => ({ group, odds: tieBetween(group, person, roster).odds }))
     .filter(({ odds }) => odds >= MIN_ODDS.face)
     .map(({ group, odds }) => {
-      const [rival] = tiesOf(group, subjects, 2, calibration).filter(({ to }) => to !== person);
-      const [refusal] = tiesOf(group, refused, 1, calibration);
+      const [rival] = tiesOf(group, subjects, 2, roster).filter(({ to }) => to !== person);
+      const [refusal] = tiesOf(group, refused, 1, roster);
       const elsewhere = Math.log1p(Math.exp(rival?.odds ?? -Infinity));
       return { group, odds: odds - elsewhere - (refusal && refusal.odds > Math.max(odds, 0) ? REFUSED_PENALTY : 0) };
     })
@@ -57,10 +56,10 @@ export function suggestFor(roster: Roster, faces: EventFace[], subjectId: string
 }
 
 /** Subjects that may be one person, likeliest first. */
-export function suggestPairs({ calibration }: Roster, faces: EventFace[], limit: number): PairSuggestion[] {
+export function suggestPairs(roster: Roster, faces: EventFace[], limit: number): PairSuggestion[] {
   const subjects = groupsOf(faces).filter(({ subjectId }) => subjectId);
   const pairs = new Map<string, PairSuggestion>();
-  const ties = subjects.flatMap((group) => tiesOf(group, subjects, 2, calibration));
+  const ties = subjects.flatMap((group) => tiesOf(group, subjects, 2, roster));
   for (const { from, to, odds } of ties.sort((a, b) => b.odds - a.odds)) {
     const subjectIds = [from.subjectId, to.subjectId].sort() as [string, string];
     if (odds < MIN_ODDS.pair || pairs.has(String(subjectIds))) continue;
