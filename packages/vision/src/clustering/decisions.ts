@@ -107,7 +107,11 @@ const REPEATED_CAUTION = 0.03;
 /** The likeliest subject, if it reaches `MATCH_SIMILARITY` and stands out from the rest. */
 export function bestForSelfie(roster: Roster, embedding: Float32Array, { repeated = false } = {}): SelfieMatch | null {
   const [best, ...others] = rank(roster, 0, (looks) => selfieSimilarity(embedding, looks, roster.calibration));
-  if (!best || best.similarity - commonness(others, RUNNERS_UP.selfie) < MATCH_SIMILARITY + (repeated ? REPEATED_CAUTION : 0)) return null;
+  if (
+    !best ||
+    best.similarity - commonness(others, RUNNERS_UP.selfie) < MATCH_SIMILARITY + (repeated ? REPEATED_CAUTION : 0)
+  )
+    return null;
   const rivals = others.filter(({ similarity }) => best.similarity - similarity < CLEAR_LEAD);
   return { ...best, rivals: rivals.map(({ subjectId }) => subjectId) };
 }

@@ -120,7 +120,8 @@ export function tiesOf(group: Group, among: Group[], count: number, roster: Rost
   const near = likest(group, among, OTHERS.searched);
   function commonness(candidate: Group): number {
     const isOther = ({ other }: (typeof near)[number]): boolean =>
-      other !== candidate && !(dot(other.centre, candidate.centre) > OTHERS.unlike * unit && mayBeOne(other, candidate));
+      other !== candidate &&
+      !(dot(other.centre, candidate.centre) > OTHERS.unlike * unit && mayBeOne(other, candidate));
     const others = near.filter(isOther).slice(0, OTHERS.count);
     // In a small event there are too few others to show how common a face is.
     const missing = (OTHERS.count - others.length) * FAINTEST;
@@ -134,5 +135,4 @@ export function tiesOf(group: Group, among: Group[], count: number, roster: Rost
 }
 
 /** One tie, without a look at anybody else. */
-export const tieBetween = (from: Group, to: Group, roster: Roster): Tie =>
-  weigh(from, to, FAINTEST, roster);
+export const tieBetween = (from: Group, to: Group, roster: Roster): Tie => weigh(from, to, FAINTEST, roster);

@@ -33,7 +33,10 @@ const WEAKEST_WEIGHT = 0.4;
  * Takes away what the event's people have in common, each counting once. What is left of a family's faces, or of a
  * team's shirts, is what tells them apart.
  */
-function centring(vectors: (Float32Array | null)[], shares: number[]): (vector: Float32Array, part?: number) => Float32Array {
+function centring(
+  vectors: (Float32Array | null)[],
+  shares: number[],
+): (vector: Float32Array, part?: number) => Float32Array {
   const sum = new Float32Array(vectors.find(Boolean)?.length ?? 0);
   let people = MEAN_PRIOR_PEOPLE;
   vectors.forEach((vector, index) => {
@@ -69,7 +72,10 @@ function sightingsOf(faces: EventFace[]): Sighting[] {
   const centred = identities.map((identity) => centreIdentity(identity));
   // Turned and weak faces have more in common still.
   const weakness = faces.map(({ quality }) => Math.max(1 - quality / CLEAR_QUALITY, 0));
-  const centreWeak = centring(centred, weakness.map((weak, index) => weak * Math.sqrt(shares[index]!)));
+  const centreWeak = centring(
+    centred,
+    weakness.map((weak, index) => weak * Math.sqrt(shares[index]!)),
+  );
   return faces.map((face, index) => ({
     face,
     identity: centreWeak(centred[index]!, weakness[index]),

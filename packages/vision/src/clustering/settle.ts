@@ -15,7 +15,7 @@ export interface Settlement {
  * The odds needed, and how much of them must come from the faces: clothes and time may support a likeness, and never
  * stand in for one. A wrong merge would mix two galleries.
  */
-export const NEEDED = { join: { odds: 2, faceOdds: -2.5 }, merge: { odds: 2.5, faceOdds: -0.5 } };
+const NEEDED = { join: { odds: 2, faceOdds: -1.5 }, merge: { odds: 2, faceOdds: 0.5 } };
 /** Over every other person that the group could be. */
 const CLEAR_LEAD = 2;
 /** False and unreadable faces resemble each other, so they neither pair up nor become a person. */
@@ -28,18 +28,26 @@ const CANDIDATES = 3;
 /** Faces without a subject are compared with this many of their kind on either side in time. */
 const NEIGHBOURS = 100;
 
-/** Every group's ties, to all subjects and to its neighbours. */
-function allTies(groups: Group[], roster: Roster): Tie[][] {
+type Ties = Map<Group, Tie[]>;
+
+/** Every group's ties, to all subjects and to its neighbours. Earlier ones stand while neither end has changed. */
+function allTies(groups: Group[], roster: Roster, earlier?: Ties): Ties {
+  const present = new Set(groups);
   const subjects = groups.filter(({ subjectId }) => subjectId);
   const loose = groups.filter(({ subjectId }) => !subjectId);
   const around = (index: number): Group[] => loose.slice(Math.max(index - NEIGHBOURS, 0), index + NEIGHBOURS);
-  return [
-    ...subjects.map((group) => tiesOf(group, subjects, CANDIDATES, roster)),
-    ...loose.map((group, index) => tiesOf(group, [...subjects, ...around(index)], CANDIDATES, roster)),
-  ];
+  function entry(group: Group, among: () => Group[]): [Group, Tie[]] {
+    const known = earlier?.get(group);
+    return [group, known?.every(({ to }) => present.has(to)) ? known : tiesOf(group, among(), CANDIDATES, roster)];
+  }
+  return new Map([
+    ...subjects.map((group) => entry(group, () => subjects)),
+    ...loose.map((group, index) => entry(group, () => [...subjects, ...around(index)])),
+  ]);
 }
 
-const isLegible = ({ sightings }: Group, least: number): boolean => sightings.some(({ legibility }) => legibility >= least);
+const isLegible = ({ sightings }: Group, least: number): boolean =>
+  sightings.some(({ legibility }) => legibility >= least);
 
 function isSure([best, ...rest]: Tie[], roster: Roster): boolean {
   if (!best) return false;
@@ -52,10 +60,10 @@ function isSure([best, ...rest]: Tie[], roster: Roster): boolean {
   return !rest.some((tie) => odds - tie.odds < CLEAR_LEAD && isSomebodyElse(tie.to));
 }
 
-function joinSurest(groups: Group[], ties: Tie[][], roster: Roster): Group[] {
+function joinSurest(groups: Group[], ties: Ties, roster: Roster): Group[] {
   const current = new Map(groups.map((group) => [group, group]));
   const grown = new Set<Group>();
-  const surest = ties.filter((own) => isSure(own, roster)).map(([best]) => best!);
+  const surest = [...ties.values()].filter((own) => isSure(own, roster)).map(([best]) => best!);
   for (const { from, to } of surest.sort((a, b) => b.odds - a.odds)) {
     const target = current.get(to);
     if (!target || grown.has(from) || !mayBeOne(from, target)) continue;
@@ -67,8 +75,8 @@ function joinSurest(groups: Group[], ties: Tie[][], roster: Roster): Group[] {
 }
 
 /** A clear face that resembles nobody, though it is turned too far to have started a subject on arrival. */
-function isNewPerson(group: Group, best: Tie | undefined): boolean {
-  return isLegible(group, LEGIBILITY.toStart) && (best?.odds ?? -Infinity) < MAY_BE_KNOWN;
+function isNewPerson(group: Group, ties: Tie[]): boolean {
+  return isLegible(group, LEGIBILITY.toStart) && !ties.some(({ to, odds }) => to.subjectId && odds >= MAY_BE_KNOWN);
 }
 
 /** What the whole event shows that no single photo did. */
@@ -79,10 +87,9 @@ export function settleEvent(roster: Roster, faces: EventFace[]): Settlement {
     const fewer = joinSurest(groups, ties, roster);
     if (fewer.length === groups.length) break;
     groups = fewer;
-    ties = allTies(groups, roster);
+    ties = allTies(groups, roster, ties);
   }
 
-  const likeliest = new Map(ties.flatMap((own) => own.find(({ to }) => to.subjectId) ?? []).map((tie) => [tie.from, tie]));
   const settlement: Settlement = { joins: [], merges: [], starts: [] };
   for (const group of groups) {
     const { subjectId, subjectIds, sightings } = group;
@@ -90,7 +97,7 @@ export function settleEvent(roster: Roster, faces: EventFace[]): Settlement {
     if (subjectId) {
       for (const other of subjectIds) if (other !== subjectId) settlement.merges.push([subjectId, other]);
       for (const faceId of faceIds) settlement.joins.push({ faceId, subjectId });
-    } else if (isNewPerson(group, likeliest.get(group))) settlement.starts.push(faceIds);
+    } else if (isNewPerson(group, ties.get(group)!)) settlement.starts.push(faceIds);
   }
   return settlement;
 }

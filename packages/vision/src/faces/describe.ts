@@ -37,7 +37,12 @@ function relativeBox(box: Box, { width, height }: RgbImage): Box {
 
 export const deservesCare = (rank: number, faces: number): boolean => rank < CAREFUL_FACES && faces < CROWD;
 
-export async function describeFace(image: RgbImage, face: Face, embedder: Embedder, care: boolean): Promise<FaceRecord> {
+export async function describeFace(
+  image: RgbImage,
+  face: Face,
+  embedder: Embedder,
+  care: boolean,
+): Promise<FaceRecord> {
   const embed = care && isGoodFace(face) ? embedFaceCarefully : embedFace;
   const identity = face.box.width < MIN_EMBED_PIXELS ? null : await embed(image, face, embedder);
   const quality = Math.min(face.quality, identity?.clarity ?? 0);

@@ -1,3 +1,4 @@
+export { rankFaces, rankPairs, settleFaces } from '../clustering/tasks';
 export { loadModels } from '../models/load';
 export { cropFace } from './crop';
 export { readFaces } from './describe';
