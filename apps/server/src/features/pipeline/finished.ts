@@ -16,7 +16,7 @@ export interface Source extends Placing {
 }
 
 /** Bounds the work where hundreds of files share one name or one second. */
-const MAX_COMPARED = 40;
+const MAX_COMPARED = { ofItsTime: 40, byName: 8 };
 /** Versions that arrive this close, one in colour and one not, were exported to be seen side by side. */
 const TOGETHER_MS = 3600_000;
 
@@ -53,7 +53,7 @@ export async function findSource(
       return kinship ? [{ ...kinship, held, photoId: row.photoId, thumbKey: row.thumbKey! }] : [];
     })
     .sort((a, b) => Number(b.isSameTime) - Number(a.isSameTime))
-    .slice(0, MAX_COMPARED);
+    .filter(({ isSameTime }, index) => index < (isSameTime ? MAX_COMPARED.ofItsTime : MAX_COMPARED.byName));
   if (relatives.length === 0) return null;
   try {
     const shots = await Promise.all(relatives.map(({ thumbKey }) => store.read(thumbKey)));
