@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { readdirSync } from 'node:fs';
 import { screen, waitFor } from '@testing-library/react-native';
 import { queryClient } from '@/services/query-client';
@@ -14,7 +15,8 @@ const SIGNED_IN: Record<string, RegExp> = {
   '/event/[eventId]/tether': /Fujifilm/,
   '/event/[eventId]/culling': /Run on unculled/,
   '/event/[eventId]/batch': /Kept/,
-  '/event/[eventId]/book': /Only photos of/,
+  '/event/[eventId]/book': /New book/,
+  '/event/[eventId]/book/[bookId]': /This book is gone/,
   '/event/[eventId]/edit/[photoId]': /Temperature/,
   '/event/[eventId]/share': /Copy link/,
   '/event/[eventId]/branding': /Banner text/,
@@ -31,7 +33,7 @@ const SIGNED_OUT: Record<string, RegExp> = {
 
 async function expectScreen(route: string, text: RegExp) {
   const errors = jest.spyOn(console, 'error');
-  const url = route.replace(/\[(\w+)\]/g, (_, name) => world[name]!).replace('+', '');
+  const url = route.replace(/\[(\w+)\]/g, (_, name) => world[name] ?? randomUUID()).replace('+', '');
   openApp(url);
   await shown(text);
   await waitFor(() => expect(queryClient.isFetching()).toBe(0));
@@ -66,7 +68,7 @@ describe('signed out', () => {
   test.each(Object.entries(SIGNED_OUT))('%s renders', expectScreen);
 
   test.each(Object.keys(SIGNED_IN))('%s leads to Sign In', async (route) => {
-    openApp(route.replace(/\[(\w+)\]/g, (_, name) => world[name]!));
+    openApp(route.replace(/\[(\w+)\]/g, (_, name) => world[name] ?? randomUUID()));
     expect(await screen.findByText('Server address')).toBeOnTheScreen();
   });
 });
