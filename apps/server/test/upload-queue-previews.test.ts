@@ -39,16 +39,16 @@ const cameraJpeg = (width: number) =>
     .jpeg({ quality: 98 })
     .toBuffer();
 
-/** The tags in a TIFF header of its own, then a picture with no metadata, then the sensor's data. */
+/** A header that points to the picture, and then the sensor's data. */
 async function cameraRaw() {
-  const jpeg = await cameraJpeg(3000);
-  const tiff = (await sharp(jpeg).metadata()).exif!.subarray(6);
-  return Buffer.concat([tiff, await sharp(jpeg).jpeg().toBuffer(), Buffer.alloc(1e6, 7)]);
+  const header = Buffer.concat([Buffer.from('FUJIFILMCCD-RAW ')], 148);
+  header.writeUInt32BE(header.length, 84);
+  return Buffer.concat([header, await cameraJpeg(3000), Buffer.alloc(1e6, 7)]);
 }
 
 test.each([
   ['IMG_1.JPG', () => cameraJpeg(3000).then((jpeg) => Buffer.concat([jpeg, randomBytes(1e6)]))],
-  ['IMG_2.NEF', cameraRaw],
+  ['IMG_2.RAF', cameraRaw],
 ])('%s goes live upright, with its camera and time, and its original joins the same photo', async (name, make) => {
   const { id: eventId } = await account.createEvent();
   const folder = await mkdtemp(join(tmpdir(), 'gallery-previews-'));

@@ -33,7 +33,9 @@ export async function startUploading(folder: string, serverUrl: string, to: Dest
   if (leftOver > 0) say(`Files left from an earlier run: ${leftOver}. Uploading them.`);
 
   async function finish(): Promise<void> {
-    await Promise.race([queue.settled(), sleep(FINISH_UPLOADS_MS, null, { ref: false })]);
+    const over = new AbortController();
+    await Promise.race([queue.settled(), sleep(FINISH_UPLOADS_MS, null, { signal: over.signal })]);
+    over.abort();
     const { waiting, failed } = summarise(queue.items());
     await queue.stop();
     if (waiting + failed > 0) say(`Files not yet uploaded: ${waiting + failed}. Run this command again to send them.`);
