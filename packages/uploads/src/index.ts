@@ -1,4 +1,3 @@
-export { type Clock, systemClock } from '@gallery/contract/clock';
 export { type QueueOptions, UploadQueue } from './queue';
 export { encodeWithinBudget, fitPreview } from './preview/budget';
 export { makePreview, type Shrink } from './preview/make';

@@ -34,7 +34,9 @@ export class Scheduler {
   private readonly sending = new Lane();
   private readonly previews: Previews;
   private readonly tickets = new Map<string, Ticket>();
+  /** Bytes that were sent, so that a twin's ticket is not trusted. */
   private readonly sent = new Set<string>();
+  /** Items that may be shown as uploading. */
   private readonly shown = new Set<string>();
   private readonly timers = new Map<string, () => void>();
   private readonly steps = new Set<Promise<void>>();

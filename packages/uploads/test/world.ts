@@ -1,6 +1,7 @@
 // A device and a server in memory, on a virtual clock, for driving the queue through hours of faults in milliseconds.
 import { ApiError } from '@gallery/contract/client';
-import { type Clock, type QueueOptions, UploadQueue, type UploadRecord } from '../src';
+import type { Clock } from '@gallery/contract/clock';
+import { type QueueOptions, UploadQueue, type UploadRecord } from '../src';
 
 export const MB = 1024 ** 2;
 export const FAULTS = ['drop', 'lost-reply', 'stall', '500', '401', '429', '403', 'corrupt', 'portal'] as const;

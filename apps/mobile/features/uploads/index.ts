@@ -1,2 +1,2 @@
 export { runUploads, useUnsafeCount, useUploadQueue } from './hooks/use-upload-queue';
-export { apiOfEvent, beginShot, discardUploads } from './services/queue';
+export { apiOfEvent, beginShot } from './services/queue';

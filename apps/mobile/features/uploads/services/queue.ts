@@ -83,12 +83,6 @@ export async function beginShot(shot: Shot): Promise<ShotWriter> {
   return uploadsOfEvent(shot.eventId).queue.begin(shot);
 }
 
-/** Deletes this device's unsent files of an event that is gone. */
-export function discardUploads(eventId: string): void {
-  const queue = currentUploads()?.queue;
-  for (const item of queue?.items() ?? []) if (item.eventId === eventId) queue?.discard(item.id);
-}
-
 onSessionEnd(async (reason, ownerId) => {
   const { queue, started } = uploadsOf(ownerId);
   // At once, so that no request goes out under the next account's token.
