@@ -37,8 +37,6 @@ function followDeviceAndSettings(queue: UploadQueue): () => void {
       if (event.type === 'holds' && event.holds.includes('offline') === isOnline()) void checkConnection();
     }),
     watchDevice((change) => {
-      // The tab that did the sending until now may have been paused.
-      if (device.standingBy && change.standingBy === false) void useUploadSettings.persist.rehydrate();
       device = { ...device, ...change };
       apply();
     }),

@@ -1,3 +1,4 @@
+import { useUploadSettings } from '../stores/upload-store';
 import type { DeviceState } from './device';
 
 const thisTab = String(Math.random());
@@ -29,12 +30,18 @@ export function watchDevice(onChange: (change: Partial<DeviceState>) => void): (
     else onChange({ standingBy: true });
   }
 
+  function onOtherTab({ key }: StorageEvent): void {
+    if (key === SENDER_KEY) review();
+    // Pause and Resume must reach whichever tab does the sending.
+    if (key === useUploadSettings.persist.getOptions().name) void useUploadSettings.persist.rehydrate();
+  }
+
   const listening = new AbortController();
   const options = { signal: listening.signal };
   const onNetwork = (): void => onChange({ onMobileData: connection?.type === 'cellular' });
   connection?.addEventListener('change', onNetwork, options);
   window.addEventListener('focus', claim, options);
-  window.addEventListener('storage', ({ key }) => key === SENDER_KEY && review(), options);
+  window.addEventListener('storage', onOtherTab, options);
   window.addEventListener('pagehide', () => sender()[0] === thisTab && localStorage.removeItem(SENDER_KEY), options);
   const timer = setInterval(review, CLAIM_EVERY_MS);
 
