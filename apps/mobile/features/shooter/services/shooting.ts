@@ -54,7 +54,10 @@ export async function join(link: string): Promise<void> {
   });
   const before = useShooter.getState().shooter;
   const isSameEvent = before?.event.id === holder.event.id && before.server === server;
-  if (isSameEvent || (await leave())) useShooter.setState({ shooter: { ...holder, key, server }, hasEnded: false });
+  if (!isSameEvent && !(await leave())) return;
+  const shooter = { ...holder, key, server };
+  useShooter.setState({ shooter, hasEnded: false });
+  uploadsFor(shooter).queue.hold('key-ended', false);
 }
 
 /** Sends the key's files until the returned function is called. */
