@@ -4,9 +4,8 @@ import {
   type Look,
   POOR_FACE_JOINS,
   regroup,
-  SAME_PERSON,
   sameness,
-  similarSubjects,
+  samePeople,
   withLooks,
 } from '@gallery/vision';
 import { type Draft, embedded, relearnSubject, saveLooks, startSubject } from './draft';
@@ -86,7 +85,7 @@ export async function joinSubjects(
 
 /** Joins the subject with the likest other that is the same person. */
 function healSplit(draft: Draft, subjectId: string, looks: readonly Look[]): Promise<string | null> {
-  const others = similarSubjects(draft, looks, sameness, SAME_PERSON).filter((other) => other.subjectId !== subjectId);
+  const others = samePeople(draft, looks).filter((other) => other.subjectId !== subjectId);
   return joinSubjects(
     draft,
     others.map((other) => [subjectId, other.subjectId]),

@@ -1,9 +1,9 @@
-import type { EventFace } from '@gallery/vision';
+import type { EventFace, Roster } from '@gallery/vision';
 import { LRUCache } from 'lru-cache';
 import type { Db } from '../../db/tables';
 import { readInSteps } from '../photos/steps';
 import { decodeVector } from './codec';
-import { type FaceContext, KEPT } from './face-index';
+import { type FaceContext, KEPT, readIndex } from './face-index';
 import { findFaceReadings, findPlacedFaces } from './repository/event-faces';
 
 type Reading = Pick<EventFace, 'box' | 'quality' | 'embedding' | 'appearance'> & { revision: number };
@@ -11,7 +11,7 @@ type Reading = Pick<EventFace, 'box' | 'quality' | 'embedding' | 'appearance'> &
 const readingsByDatabase = new WeakMap<Db, LRUCache<string, Map<string, Reading>>>();
 
 /** Every face of the event that the current model can compare. Only the vectors that have changed are read again. */
-export async function readEventFaces({ db, embedder }: FaceContext, eventId: string): Promise<EventFace[]> {
+async function readEventFaces({ db, embedder }: FaceContext, eventId: string): Promise<EventFace[]> {
   const copies = readingsByDatabase.get(db) ?? new LRUCache<string, Map<string, Reading>>({ ...KEPT, max: 4 });
   readingsByDatabase.set(db, copies);
   const key = `${eventId} ${embedder.version}`;
@@ -33,4 +33,13 @@ export async function readEventFaces({ db, embedder }: FaceContext, eventId: str
   return faces.flatMap((face) =>
     readings.has(face.id) ? { ...face, ...readings.get(face.id)!, excluded: new Set(face.excluded) } : [],
   );
+}
+
+/** What a vision thread needs to weigh the whole event, which takes too long for the request thread. */
+export async function readEvidence(
+  context: FaceContext,
+  eventId: string,
+): Promise<{ roster: Roster; faces: EventFace[] }> {
+  const { subjects, calibration } = await readIndex(context, eventId);
+  return { roster: { subjects, calibration }, faces: await readEventFaces(context, eventId) };
 }

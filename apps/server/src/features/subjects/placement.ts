@@ -1,4 +1,4 @@
-import { lookOf, placeFaces, SAME_PERSON, sameness, similarSubjects } from '@gallery/vision';
+import { lookOf, placeFaces, samePeople } from '@gallery/vision';
 import { type Draft, embedded, learnFaces, startSubject } from './draft';
 import { hiddenLikeness } from './hiding';
 import { assignFaces, deleteFaces, findFaces, findRejections, idsOf, updateFaces } from './repository/faces';
@@ -20,7 +20,7 @@ export async function placePhoto(draft: Draft, photoId: string, takenFrom: strin
   const hasStrays = marked.some((subject) => subject.takenFrom);
   const toPlace = faces.map((face) => {
     const rejected = rejections.filter(({ faceId }) => faceId === face.id).map(({ subjectId }) => subjectId);
-    const joinable = hasStrays ? similarSubjects(draft, [lookOf(face.embedding)], sameness, SAME_PERSON) : [];
+    const joinable = hasStrays ? samePeople(draft, [lookOf(face.embedding)]) : [];
     const open = joinable.filter(({ subjectId }) => !rejected.includes(subjectId));
     return { ...face, excluded: new Set([...rejected, ...yieldingStrays(draft, marked, open)]) };
   });

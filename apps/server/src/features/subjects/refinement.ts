@@ -17,7 +17,7 @@ import { settleNow } from './settling';
 /** One job does this many and queues the next, so that events take turns and a new shot soon has the machine. */
 const PHOTOS_PER_JOB = 6;
 /** Settling reads the whole event, so a large one rests this many times as long as that took. */
-const REST_PER_WORK = 20;
+const REST_PER_WORK = 5;
 const LEAST_REST_MS = 5000;
 const restingUntil = new LRUCache<string, number>({ max: 1000 });
 
@@ -41,13 +41,13 @@ async function refinePhoto(context: Context, eventId: string, photo: PhotoToRefi
   });
 }
 
-async function settleWhenRested(context: Context, eventId: string): Promise<void> {
+async function settleWhenRested(context: Context, eventId: string, { signal }: JobRun): Promise<void> {
   const rest = (restingUntil.get(eventId) ?? 0) - Date.now();
   if (rest > LEAST_REST_MS) {
     return queueRefinement(context.jobs, context.db, eventId, { delaySeconds: Math.ceil(rest / 1000) });
   }
   const start = Date.now();
-  await settleNow(context, eventId);
+  await settleNow(context, eventId, signal);
   restingUntil.set(eventId, Date.now() + REST_PER_WORK * (Date.now() - start));
 }
 
@@ -62,6 +62,6 @@ export async function refineEvent(context: Context, eventId: string, run: JobRun
 
   const isCatchingUp = photos.some(({ version }) => version < FACE_READING_VERSION);
   if (isCatchingUp) await publish(db, eventId, { type: 'changed', topic: 'subjects' });
-  if (photos.length < PHOTOS_PER_JOB) await settleWhenRested(context, eventId);
+  if (photos.length < PHOTOS_PER_JOB) await settleWhenRested(context, eventId, run);
   else await queueRefinement(jobs, db, eventId, { priority: isCatchingUp ? -1 : 0 });
 }

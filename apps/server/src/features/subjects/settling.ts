@@ -1,11 +1,11 @@
 // Applies what the whole event shows, such as the same clothes in the next frame, which no single photo could.
-import { joined, lookOf, type Settlement, settleEvent } from '@gallery/vision';
+import { joined, lookOf } from '@gallery/vision';
 import { joinSubjects } from './consolidation';
 import { correct } from './corrections';
 import { type Draft, embedded, learnFaces, startSubject } from './draft';
 import { asErased, type ErasedPeople, recallErased } from './erased';
-import { readEventFaces } from './event-faces';
-import { type FaceContext, readIndex } from './face-index';
+import { readEvidence } from './event-faces';
+import type { FaceContext } from './face-index';
 import { hiddenLikeness } from './hiding';
 import { ERASED, findFaces, findRejections, idsOf, listFaces, updateFaces } from './repository/faces';
 import { findCurrentSubject, findMarkedSubjects } from './repository/subjects';
@@ -48,14 +48,11 @@ async function start(draft: Draft, erased: ErasedPeople, faceIds: string[]): Pro
 }
 
 /** It is worked out on a copy, outside the lock, so each change is checked again as it is made. */
-export async function settleNow(context: FaceContext, eventId: string): Promise<void> {
-  const index = await readIndex(context, eventId);
+export async function settleNow(context: FaceContext, eventId: string, signal?: AbortSignal): Promise<void> {
   const erased = await recallErased(context, eventId);
-  const {
-    merges,
-    joins,
-    starts = [],
-  }: Settlement & { starts?: string[][] } = settleEvent(index, await readEventFaces(context, eventId));
+  const evidence = await readEvidence(context, eventId);
+  if (evidence.faces.length === 0) return;
+  const { merges, joins, starts } = await context.vision.run('settleFaces', evidence, 'bulk', signal);
   const changes = [
     ...merges.map((pair) => (draft: Draft) => merge(draft, pair)),
     ...joins.map((each) => (draft: Draft) => join(draft, each)),

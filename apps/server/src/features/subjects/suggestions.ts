@@ -1,7 +1,7 @@
 import type { MergeSuggestion } from '@gallery/contract';
-import { likeness, MAYBE_SAME_PERSON, similarSubjects, suggestFor, suggestPairs } from '@gallery/vision';
+import { likeness, MAYBE_SAME_PERSON, similarSubjects } from '@gallery/vision';
 import { LRUCache } from 'lru-cache';
-import { readEventFaces } from './event-faces';
+import { readEvidence } from './event-faces';
 import { type FaceContext, type FaceIndex, KEPT, readIndex } from './face-index';
 import { listFaces, type ShownFace, showFaces } from './repository/faces';
 import { findMarkedSubjects, pairsNotKeptApart, type SubjectPair, subjectsWithPhotos } from './repository/subjects';
@@ -10,21 +10,28 @@ const MAX_SUGGESTIONS = 50;
 /** More are checked than shown, since some turn out to be ruled out. */
 const MAX_CHECKED = 1000;
 /** Comparing every pair of a large event is slow, so its answer stands for this many times as long as it took. */
-const REST_PER_WORK = 20;
-const SLOW_MS = 100;
+const REST_PER_WORK = 10;
+const SLOW_MS = 1000;
 
-const heldPairs = new LRUCache<string, { revision: number; until: number; pairs: SubjectPair[] }>(KEPT);
+const heldPairs = new LRUCache<string, { revision: number; until: number; pairs: Promise<SubjectPair[]> }>(KEPT);
 
-async function likelyPairs(context: FaceContext, eventId: string, index: FaceIndex): Promise<SubjectPair[]> {
+function likelyPairs(context: FaceContext, eventId: string, { revision, subjects }: FaceIndex): Promise<SubjectPair[]> {
+  if (subjects.size < 2) return Promise.resolve([]);
   const held = heldPairs.get(eventId);
-  if (held && (held.revision === index.revision || Date.now() < held.until)) return held.pairs;
-  const faces = await readEventFaces(context, eventId);
-  const start = Date.now();
-  const pairs = suggestPairs(index, faces, MAX_CHECKED).map(({ subjectIds }) => subjectIds);
-  const took = Date.now() - start;
-  const until = took > SLOW_MS ? Date.now() + REST_PER_WORK * took : 0;
-  heldPairs.set(eventId, { revision: index.revision, until, pairs });
-  return pairs;
+  if (held && (held.revision === revision || Date.now() < held.until)) return held.pairs;
+  async function rank(): Promise<SubjectPair[]> {
+    const start = Date.now();
+    const input = { ...(await readEvidence(context, eventId)), limit: MAX_CHECKED };
+    // Not beside the selfies, whose senders are waiting.
+    const ranked = await context.vision.run('rankPairs', input, 'bulk');
+    const took = Date.now() - start;
+    if (took > SLOW_MS && input.faces.length > MAX_CHECKED) entry.until = Date.now() + REST_PER_WORK * took;
+    return ranked.map(({ subjectIds }) => subjectIds);
+  }
+  const entry = { revision, until: 0, pairs: rank() };
+  heldPairs.set(eventId, entry);
+  entry.pairs.catch(() => heldPairs.delete(eventId));
+  return entry.pairs;
 }
 
 /** The likely pairs, and after them the fainter likenesses of the one subject asked about. */
@@ -58,8 +65,9 @@ export async function suggestMerges(
 /** Faces that may be this person, likeliest first: those without a subject, and those of nameless strays. */
 export async function suggestFaces(context: FaceContext, eventId: string, subjectId: string): Promise<ShownFace[]> {
   const { db } = context;
-  const [index, faces] = [await readIndex(context, eventId), await readEventFaces(context, eventId)];
-  const ranks = new Map(suggestFor(index, faces, subjectId, 4 * MAX_SUGGESTIONS).map(({ faceId }, at) => [faceId, at]));
+  const input = { ...(await readEvidence(context, eventId)), subjectId, limit: 4 * MAX_SUGGESTIONS };
+  const ranked = await context.vision.run('rankFaces', input, 'interactive');
+  const ranks = new Map(ranked.map(({ faceId }, at) => [faceId, at]));
   const shown = await showFaces(db, 'id', [...ranks.keys()]);
 
   const strayIds = new Set(shown.flatMap((face) => (face.name ? [] : (face.subjectId ?? []))));
