@@ -50,7 +50,7 @@ test('acceptance check 11: a watermark set bottom-right at 50% is on each photo 
     for (const url of urls) await expectMarked(await (await app.request.get(url!)).body());
     await app.keyboard.press('Escape');
     await expect(app.getByRole('dialog')).toHaveCount(0);
-    await app.waitForFunction(() => history.state === null);
+    await expect.poll(() => app.evaluate(() => history.state)).toBeNull();
   }
 });
 

@@ -32,9 +32,9 @@ export async function archiveEntries(
   }
 
   const photos = await listNames(context.db, await archiveScope(context, gallery, matchId));
-  return photos.map(({ id, cameraFileName, capturedAt }, index) => ({
+  return photos.map(([id, cameraFileName, capturedAt], index) => ({
     names: [`${numberedStem(index, photos.length, cameraFileName)}.jpg`],
-    modifiedAt: capturedAt,
+    modifiedAt: new Date(capturedAt),
     open: () => open(id),
   }));
 }

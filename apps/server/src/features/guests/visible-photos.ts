@@ -68,9 +68,12 @@ export function listInTimeOrder(db: Db, scope: Scope): Promise<VisiblePhoto[]> {
   return inOrder(visible(db, scope), 'asc').execute();
 }
 
-/** All that a ZIP of thousands needs before it starts. */
-export function listNames(db: Db, scope: Scope): Promise<Pick<VisiblePhoto, 'id' | 'cameraFileName' | 'capturedAt'>[]> {
-  return visible(db, scope).select(['id', 'cameraFileName', 'capturedAt']).orderBy(captureOrder()).execute();
+type Named = [id: string, fileName: string, capturedAt: string];
+
+/** All that a ZIP needs before it starts. As one row, since thousands of rows would delay its first photo. */
+export async function listNames(db: Db, scope: Scope): Promise<Named[]> {
+  const all = sql<Named[] | null>`json_agg(json_build_array(id, camera_file_name, captured_at) order by ${captureOrder()})`;
+  return (await visible(db, scope).select(all.as('names')).executeTakeFirstOrThrow()).names ?? [];
 }
 
 export function listVisible(
