@@ -44,7 +44,7 @@ test('a client picks on two phones, through a dropped connection, and the photog
 
   await two.getByRole('button', { name: 'Bea · 0' }).click();
   await expectShown(two, [ids[2]!]);
-  await two.getByRole('button', { name: 'Your picks' }).click();
+  await two.getByRole('button', { name: 'Your picks', exact: true }).click();
   await expectShown(two, annIds);
   await two.locator('[data-photo]').first().click();
   await two.getByRole('button', { name: 'Note' }).click();

@@ -72,7 +72,9 @@ type Named = [id: string, fileName: string, capturedAt: string];
 
 /** All that a ZIP needs before it starts. As one row, since thousands of rows would delay its first photo. */
 export async function listNames(db: Db, scope: Scope): Promise<Named[]> {
-  const all = sql<Named[] | null>`json_agg(json_build_array(id, camera_file_name, captured_at) order by ${captureOrder()})`;
+  const all = sql<
+    Named[] | null
+  >`json_agg(json_build_array(id, camera_file_name, captured_at) order by ${captureOrder()})`;
   return (await visible(db, scope).select(all.as('names')).executeTakeFirstOrThrow()).names ?? [];
 }
 
