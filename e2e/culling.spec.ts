@@ -1,7 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { decodeImage } from '@gallery/vision';
 import type { Page } from '@playwright/test';
-import { readZip } from '../apps/server/test/read-zip';
 import { defocused, shifted, toJpeg } from '../packages/vision/test/support/derive';
 import { expect, sample, test, type Account } from './support/fixtures';
 import { button, expectAccessible } from './support/page';
@@ -93,13 +92,32 @@ test('the Culling screen exports verdicts, switches culling off, and says when i
   account,
 }) => {
   const id = await eventWith(account, await sharpAndBlurred());
+  await app.addInitScript(() => ((window as any).showDirectoryPicker = () => navigator.storage.getDirectory()));
   await app.goto(`/app/event/${id}/culling`);
   const saved = async (name: RegExp) => {
     const [download] = await Promise.all([app.waitForEvent('download'), button(app, name).click()]);
     return readFile(await download.path());
   };
   expect(String(await saved(/^Save kept file names/))).toBe('sharp.jpg\n');
-  expect([...(await readZip(await saved(/^Save XMP sidecars/))).keys()]).toEqual(['sharp.xmp', 'blurred.xmp']);
+
+  // The browser's own private folder stands in for the one that its dialog would give.
+  await app.evaluate(async () => {
+    const folder = await navigator.storage.getDirectory();
+    const edits = `<x:xmpmeta xmlns:x="adobe:ns:meta/"><rdf:RDF xmlns:rdf="http://www.w3.org/1999/02/22-rdf-syntax-ns#">
+      <rdf:Description xmlns:crs="http://ns.adobe.com/camera-raw-settings/1.0/" crs:Exposure2012="+0.65"/></rdf:RDF></x:xmpmeta>`;
+    for (const [name, text] of Object.entries({ 'sharp.CR3': 'raw', 'blurred.CR3': 'raw', 'sharp.xmp': edits })) {
+      const stream = await (await folder.getFileHandle(name, { create: true })).createWritable();
+      await stream.write(text);
+      await stream.close();
+    }
+  });
+  await button(app, /^Add stars to your RAW files/).click();
+  await button(app, 'Choose folder').click();
+  await expect(app.getByText('2 sidecars written')).toBeVisible();
+  const merged = await app.evaluate(async () =>
+    (await (await (await navigator.storage.getDirectory()).getFileHandle('sharp.xmp')).getFile()).text(),
+  );
+  expect(merged).toMatch(/crs:Exposure2012="\+0.65".*xmp:Rating="3"/);
 
   await app.getByRole('switch', { name: 'Cull photos as they arrive' }).click();
   await expect.poll(async () => (await account.api('GET /events/:id', { params: { id } })).autoCull).toBe(false);

@@ -86,10 +86,43 @@ test('the Editor previews, compares, saves and reverts, and keeps its sliders wh
   await expect(button(app, 'Save')).toBeDisabled();
   expect((await versionsOf(account, photoId)).edits).toMatchObject([{ state: 'done', params: { exposure: 1 } }]);
 
+  await slider(app, 'Contrast').fill('20');
   await button(app, 'Versions').click();
   await button(app, 'Revert to Original').click();
+  await button(app, 'Discard').click();
   await expect(slider(app, 'Exposure')).toHaveValue('0');
   expect((await versionsOf(account, photoId)).currentEditId).toBeNull();
+});
+
+test('the Editor applies a preset, shows 100%, moves on, and keeps a save that failed', async ({ app, account, server }) => {
+  const { id: eventId } = await account.createEvent();
+  const ids: string[] = [];
+  for (const n of [3, 6]) ids.push(await account.upload(eventId, sample(n), { name: `IMG_${n}.JPG`, capturedAt: `2027-06-19T12:0${n}:00Z` }));
+  const { width } = (await account.analysed(eventId)).find(({ id }) => id === ids[0])!;
+  await app.goto(`/app/event/${eventId}/edit/${ids[0]}`);
+  await button(app, 'Bright and airy').click();
+  await expect(slider(app, 'Exposure')).toHaveValue('0.5');
+  await button(app, '100%').click();
+  await expect.poll(async () => (await picture(app).boundingBox())?.width).toBe(width);
+  await button(app, 'Fit').click();
+  await expect.poll(async () => (await picture(app).boundingBox())?.width).toBeLessThan(width);
+
+  const { store } = server.context;
+  const { put } = store;
+  store.put = (key, ...rest) => (key.includes(`${ids[0]}/edit-`) ? Promise.reject(new Error('refused')) : put(key, ...rest));
+  await button(app, 'Save').click();
+  await expect(app.getByText(/^Not saved/)).toBeVisible();
+  store.put = put;
+  await button(app, 'Next photo').click();
+  await expect(app.getByText('IMG_6.JPG')).toBeVisible();
+  await expect(slider(app, 'Exposure')).toHaveValue('0');
+
+  await button(app, 'Previous photo').click();
+  await expect(app.getByText(/^Not saved/)).toBeVisible();
+  await expect(slider(app, 'Exposure')).toHaveValue('0.5');
+  await button(app, 'Save again').click();
+  await expect(app.getByText('Saved as a new version')).toBeVisible();
+  await expect(app.getByText(/^Not saved/)).toBeHidden();
 });
 
 test('a preset is saved, renamed and deleted, and a finished batch is announced', async ({ app, account }) => {

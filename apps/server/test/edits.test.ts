@@ -312,6 +312,7 @@ describe('a batch', () => {
 
   it('stops at once, and leaves no file of the photo that it was working on', async () => {
     const { eventId, photoIds } = await keptPhotos(owner, 4);
+    await server.idle();
     const { store } = server.context;
     const { withLocalFile } = store;
     const reads = vi.spyOn(store, 'withLocalFile').mockClear();

@@ -20,7 +20,7 @@ const OUTLINE_DOUBT = 0.005;
 /** The distance in RGB between a person and what is behind: too close to tell apart, and plain. */
 const CONTRAST_LIMITS = [20, 60] as const;
 /** The model's belief, leaning towards keeping: a sharp patch of wall is a smaller fault than a blurred arm. */
-const BELIEF_LIMITS = [0.2, 0.6] as const;
+const BELIEF_LIMITS = [0.25, 0.7] as const;
 const PERSON_FROM = 0.35;
 const ATTACHED_FROM = 0.2;
 const MAX_DOUBT = 0.8;
@@ -29,7 +29,7 @@ const MIN_SHARE_OF_LARGEST = 0.4;
 /** With this many face widths below a face, feet may be in the picture, and the model loses them. */
 const FULL_LENGTH = 8.5;
 /** On the model's outline once it is blurred by that doubt. */
-const SPREAD = { surelyPerson: [0.6, 0.9], likelyPerson: [0.15, 0.6], surelyBackground: [0.2, 0.03] } as const;
+const SPREAD = { surelyPerson: [0.6, 0.9], likelyPerson: [0.25, 0.65], surelyBackground: [0.5, 0.1] } as const;
 /** The person's share of a pixel's colour. */
 const MIX_LIMITS = [0.05, 0.6] as const;
 const PURE_LIMITS = [0.7, 1] as const;
