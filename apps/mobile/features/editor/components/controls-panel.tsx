@@ -42,7 +42,7 @@ export function ControlsPanel({ children, footer }: { children: ReactNode; foote
           </View>
         </GestureDetector>
       )}
-      <ScrollView className="flex-1" contentContainerClassName="px-5">
+      <ScrollView className="flex-1" contentContainerClassName="gap-2 px-5">
         {children}
       </ScrollView>
       <View className="gap-1 px-5 pt-3" style={{ paddingBottom: Math.max(insets.bottom, MARGIN) }}>
