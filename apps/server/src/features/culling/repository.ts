@@ -18,6 +18,8 @@ export interface MemberRow extends VerdictRow {
   leadId: string;
   cameraTime: Date;
   measured: Scores;
+  /** What a re-run would measure it by instead. */
+  shelvedScores: Scores | null;
   lids: Lids[] | null;
   softness: number | null;
   spared: boolean | null;
@@ -36,6 +38,7 @@ export function findMembers(db: Db, leadIds: string[]): Promise<MemberRow[]> {
     .select(['id', 'cullState', 'cullReason', 'cullScore', 'burstId', 'scores', 'userOverride', 'deleted'])
     .select(['leadId', 'cullFrames.cameraTime', 'lids', 'softness', 'sensitivity', 'picked', 'spared'])
     .select(sql<Scores>`coalesce(measured, scores)`.as('measured'))
+    .select(sql<Scores | null>`shelved -> 'scores'`.as('shelvedScores'))
     .where('leadId', '=', anyOf(leadIds))
     .orderBy('cullFrames.cameraTime')
     .orderBy('tieBreak')

@@ -12,8 +12,12 @@ import { countVerdicts, findMembers, runUnderWay, settingsOf, type MemberRow, ty
 /** The very rule of a run, with nothing stored. */
 function preview(bursts: MemberRow[][], level: Sensitivity): CullSummary['levels'][Sensitivity] {
   const verdicts = bursts.flatMap((burst) => {
-    const unspared = burst.map((member) => ({ ...member, spared: false }));
-    return settleBurst(unspared, level).filter((_, at) => !burst[at]!.deleted);
+    const afresh = burst.map((member) => ({
+      ...member,
+      measured: member.shelvedScores ?? member.measured,
+      spared: false,
+    }));
+    return settleBurst(afresh, level).filter((_, at) => !burst[at]!.deleted);
   });
   const kept = verdicts.filter(({ cullState }) => cullState === 'kept').length;
   return { kept, rejected: verdicts.length - kept };
