@@ -100,8 +100,13 @@ export function announceFile({ db, jobs }: Deps, announced: NewPhoto, sender: Se
 }
 
 /** Takes back an announcement, so that these bytes are new to the event again. A stored file is never removed. */
-export function withdrawFile({ db, jobs }: Deps, { id, eventId }: PhotoRow, sha256: string, sender: Sender) {
-  return inEvent(db, eventId, async (tx, event): Promise<PhotoRow> => {
+export function withdrawFile(
+  { db, jobs }: Deps,
+  { id, eventId }: PhotoRow,
+  sha256: string,
+  sender: Sender,
+): Promise<PhotoRow> {
+  return inEvent(db, eventId, async (tx, event) => {
     const before = (await findPhoto(tx, id))!;
     const file = await findFileByHash(tx, eventId, sha256);
     if (sender && (file?.keyId !== sender.id || file.photoId !== id)) throw notFound('The photo');

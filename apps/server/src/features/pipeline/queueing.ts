@@ -13,7 +13,7 @@ export interface AnalysisOrder {
 
 const LIVE: JobOptions = { concurrency: 'threads' };
 /** Large files have queues of their own, so that they never hold the workers that live shots need. */
-const LARGE: JobOptions = { maxDeaths: 2 };
+const LARGE: JobOptions = { maxDeaths: 3 };
 
 export const describeJob = defineJob<{ fileId: string }>('describe-file', LIVE);
 export const describeLargeJob = defineJob<{ fileId: string }>('describe-large-file', LARGE);
@@ -22,7 +22,7 @@ export const describeLateJob = defineJob<{ fileId: string }>('describe-after-pre
 export const analyseJob = defineJob<AnalysisOrder>('analyse-photo', LIVE);
 export const analyseLargeJob = defineJob<AnalysisOrder>('analyse-large-photo', LARGE);
 export const arrivalEditJob = defineJob<{ photoId: string }>('edit-on-arrival', LIVE);
-export const redoJob = defineJob('redo-stages', { coalesce: true, maxDeaths: 2 });
+export const redoJob = defineJob('redo-stages', { coalesce: true, maxDeaths: 3 });
 export const discardJob = defineJob<{ eventId: string; sha256: string; keys: string[] }>('discard-file');
 export const abandonedUploadsJob = defineJob('forget-abandoned-uploads', { schedule: '17 * * * *' });
 

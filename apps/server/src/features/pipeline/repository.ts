@@ -137,7 +137,11 @@ const staleFiles = (db: Db, { described }: Versions) =>
   db.selectFrom('photoFiles').where('describedVersion', '<', described);
 const stalePhotos = (db: Db, { analysed }: Versions) => db.selectFrom('photos').where('analysedVersion', '<', analysed);
 
-export async function findStale(db: Db, versions: Versions, limit: number) {
+export async function findStale(
+  db: Db,
+  versions: Versions,
+  limit: number,
+): Promise<{ files: FileRow[]; photos: PhotoRow[] }> {
   return {
     files: await staleFiles(db, versions).selectAll().limit(limit).execute(),
     photos: await stalePhotos(db, versions).selectAll().limit(limit).execute(),
