@@ -14,5 +14,6 @@ export function useBackCloses(close: () => void): void {
       removeEventListener('popstate', onPop);
       if (openedAt() === mine) history.back();
     };
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- an effect event is never a dependency
   }, []);
 }

@@ -40,6 +40,7 @@ export function Viewer({ photos, startId, loadMore, onClose, Footer }: ViewerPro
   const open = useEffectEvent(() =>
     openSlides(photos, startId, { onShow: (id, frame) => setShown({ id, frame }), onClose }),
   );
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- an effect event is never a dependency
   useEffect(() => (slides.current = open()).destroy, []);
   useEffect(() => slides.current?.update(photos), [photos]);
   useEffect(() => void (index >= photos.length - LOAD_AHEAD && loadMore?.()), [index, photos.length, loadMore]);
