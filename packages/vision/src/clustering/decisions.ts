@@ -102,7 +102,7 @@ export interface SelfieMatch extends Ranked {
 }
 
 /** A selfie that is tried all evening meets every subject at every stage of its growth, so it needs this much more. */
-const REPEATED_CAUTION = 0.03;
+const REPEATED_CAUTION = 0.02;
 
 /** The likeliest subject, if it reaches `MATCH_SIMILARITY` and stands out from the rest. */
 export function bestForSelfie(roster: Roster, embedding: Float32Array, { repeated = false } = {}): SelfieMatch | null {
