@@ -55,8 +55,11 @@ function isSure([best, ...rest]: Tie[], roster: Roster): boolean {
   const needed = from.subjectId ? NEEDED.merge : NEEDED.join;
   if (odds < needed.odds || faceOdds < needed.faceOdds) return false;
   if (!to.subjectId && !(isLegible(from, LEGIBILITY.toPair) && isLegible(to, LEGIBILITY.toPair))) return false;
-  const isSomebodyElse = (other: Group): boolean =>
-    !mayBeOne(other, to) || (other.subjectId !== null && tieBetween(other, to, roster).odds < 0);
+  function isSomebodyElse(other: Group): boolean {
+    if (!mayBeOne(other, to)) return true;
+    const between = tieBetween(other, to, roster);
+    return other.subjectId !== null && (between.odds < 0 || between.faceOdds < NEEDED.join.faceOdds);
+  }
   return !rest.some((tie) => odds - tie.odds < CLEAR_LEAD && isSomebodyElse(tie.to));
 }
 
