@@ -44,5 +44,7 @@ it('finds the people of a panorama in its parts, and reads them from the origina
 });
 
 it('does not read a photo again when its faces are large already', async () => {
-  expect(await refineFaces({ source: SAMPLE, embedder, known: [{ x: 0.3, y: 0.3, width: 0.1, height: 0.15 }] })).toBeNull();
+  expect(
+    await refineFaces({ source: SAMPLE, embedder, known: [{ x: 0.3, y: 0.3, width: 0.1, height: 0.15 }] }),
+  ).toBeNull();
 });

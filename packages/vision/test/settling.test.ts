@@ -46,15 +46,15 @@ const DAY_MS = 86_400_000;
 
 it('lets the same clothes settle a doubtful face, on the same day only', () => {
   const { settle } = event();
-  expect(settle(face('a', like(0.32, 0), 0)).joins).toEqual([{ faceId: 'a', subjectId: '0' }]);
-  expect(settle(face('a', like(0.32, 0), OTHER_CLOTHES)).joins).toEqual([]);
-  expect(settle(face('a', like(0.32, 0), 0, { time: DAY_MS })).joins).toEqual([]);
+  expect(settle(face('a', like(0.47, 0), 0)).joins).toEqual([{ faceId: 'a', subjectId: '0' }]);
+  expect(settle(face('a', like(0.47, 0), OTHER_CLOTHES)).joins).toEqual([]);
+  expect(settle(face('a', like(0.47, 0), 0, { time: DAY_MS })).joins).toEqual([]);
 });
 
 it('never joins on clothes alone, nor between two people who are dressed alike', () => {
   expect(event().settle(face('a', like(0.18, 0), 0)).joins).toEqual([]);
   const bridesmaids = event((person) => (person < 2 ? 0 : person));
-  expect(bridesmaids.settle(face('a', like(0.4, 0, 1), 0)).joins).toEqual([]);
+  expect(bridesmaids.settle(face('a', like(0.5, 0, 1), 0)).joins).toEqual([]);
 });
 
 it('keeps to what the photographer has said, and puts nobody in a photo twice', () => {
@@ -75,16 +75,18 @@ it('starts a subject from a clear profile, and none from false faces, however al
 it('merges a person who was split in two, and only asks when in doubt', () => {
   const { roster, faces, settle } = event();
   const stray = (cosine: number) => face('a', like(cosine, 0), OTHER_CLOTHES, { subjectId: 'stray', quality: 1 });
-  expect(settle(stray(0.6)).merges.map((pair) => pair.sort())).toEqual([['0', 'stray']]);
-  expect(settle(stray(0.33))).toEqual(UNCHANGED);
-  expect(suggestPairs(roster, [...faces, stray(0.33)], 9).map(({ subjectIds }) => subjectIds)).toEqual([['0', 'stray']]);
+  expect(settle(stray(0.7)).merges.map((pair) => pair.sort())).toEqual([['0', 'stray']]);
+  expect(settle(stray(0.5))).toEqual(UNCHANGED);
+  expect(suggestPairs(roster, [...faces, stray(0.5)], 9).map(({ subjectIds }) => subjectIds)).toEqual([['0', 'stray']]);
 });
 
 it('suggests the faces that resemble one that the photographer has confirmed', () => {
   const { roster, faces } = event();
   const profile = like(0.1, 0);
   const suggested = (more: Partial<EventFace>) =>
-    suggestFor(roster, [...faces, face('a', profile, 101, more), face('b', profile, 102)], '0', 9).map(({ faceId }) => faceId);
+    suggestFor(roster, [...faces, face('a', profile, 101, more), face('b', profile, 102)], '0', 9).map(
+      ({ faceId }) => faceId,
+    );
   expect(suggested({ subjectId: '0', confirmed: true })[0]).toBe('b');
   expect(suggested({ excluded: new Set(['0']) })).not.toContain('a');
 });
@@ -94,7 +96,10 @@ it('asks more of a face that resembles many people', () => {
   const looks = [lookOf(like(0.62, 0))];
   expect(samePeople(roster, looks).map(({ subjectId }) => subjectId)).toEqual(['0']);
   for (let person = 1; person < 10; person++) {
-    const alike = added(axis(person), looks[0].sum.map((value) => value * 0.55));
+    const alike = added(
+      axis(person),
+      looks[0].sum.map((value) => value * 0.55),
+    );
     roster.subjects.set(`${person}`, [lookOf(normalised(alike))]);
   }
   expect(samePeople(roster, looks)).toEqual([]);
@@ -103,5 +108,8 @@ it('asks more of a face that resembles many people', () => {
 it('asks more of a selfie that keeps looking', () => {
   const { roster } = event();
   const selfie = like(0.62, 0);
-  expect([bestForSelfie(roster, selfie)?.subjectId, bestForSelfie(roster, selfie, { repeated: true })]).toEqual(['0', null]);
+  expect([bestForSelfie(roster, selfie)?.subjectId, bestForSelfie(roster, selfie, { repeated: true })]).toEqual([
+    '0',
+    null,
+  ]);
 });

@@ -51,11 +51,11 @@ const MOMENT_MS = 3 * MINUTE_MS;
 /** So many faces of a group are compared one by one, so that a bride costs no more than a guest. */
 const COMPARED = { smaller: 6, larger: 48 };
 /** A group that is liker than `unlike` to the candidate may be the same person again, and is not another. */
-const OTHERS = { searched: 12, count: 5, unlike: 0.7 };
+const OTHERS = { searched: 12, count: 5, unlike: 0.7, least: 0.45 };
 /** Below this, faces have nothing in common, and no clothes make up for it. */
 const FAINTEST = 0.25;
 /** An event that has only begun has more people than subjects. */
-const FEWEST_PEOPLE = 40;
+const FEWEST_PEOPLE = 80;
 
 function spread(sightings: Sighting[], count: number): Sighting[] {
   if (sightings.length <= count) return sightings;
@@ -124,8 +124,8 @@ export function tiesOf(group: Group, among: Group[], count: number, roster: Rost
       !(dot(other.centre, candidate.centre) > OTHERS.unlike * unit && mayBeOne(other, candidate));
     const others = near.filter(isOther).slice(0, OTHERS.count);
     // In a small event there are too few others to show how common a face is.
-    const missing = (OTHERS.count - others.length) * FAINTEST;
-    return others.reduce((sum, { cosine }) => sum + Math.max(cosine / unit, FAINTEST), missing) / OTHERS.count;
+    const missing = (OTHERS.count - others.length) * OTHERS.least;
+    return others.reduce((sum, { cosine }) => sum + Math.max(cosine / unit, OTHERS.least), missing) / OTHERS.count;
   }
   return near
     .filter(({ other, cosine }) => cosine >= FAINTEST * unit && mayBeOne(group, other))

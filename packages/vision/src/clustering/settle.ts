@@ -15,13 +15,13 @@ export interface Settlement {
  * The odds needed, and how much of them must come from the faces: clothes and time may support a likeness, and never
  * stand in for one. A wrong merge would mix two galleries.
  */
-const NEEDED = { join: { odds: 2, faceOdds: -1.5 }, merge: { odds: 2, faceOdds: 0.5 } };
+const NEEDED = { join: { odds: 2, faceOdds: -1.5 }, merge: { odds: 3, faceOdds: 0.5 } };
 /** Over every other person that the group could be. */
 const CLEAR_LEAD = 2;
 /** False and unreadable faces resemble each other, so they neither pair up nor become a person. */
 const LEGIBILITY = { toPair: 0.1, toStart: 0.6 };
 /** Above these odds of being somebody known, a face is left for the photographer to place. */
-const MAY_BE_KNOWN = -1;
+const MAY_BE_KNOWN = -2;
 /** Each join shows a person from one more side, which may bring in the next. */
 const ROUNDS = 5;
 const CANDIDATES = 3;

@@ -16,7 +16,7 @@ export interface PairSuggestion {
 }
 
 /** A glance settles a face in a grid, so faint ones are worth showing. A pair is a question of its own. */
-const MIN_ODDS = { face: -6, pair: -0.5 };
+const MIN_ODDS = { face: -6, pair: 0.5 };
 /** A subject with no more faces than this, and fewer than the person asked about, may be a stray of theirs. */
 const STRAY_FACES = 4;
 const WEIGHED = 300;
