@@ -19,6 +19,8 @@ afterAll(async () => {
   await rm(folder, { recursive: true });
 });
 
+const UPLOADED = { kind: 'raw', role: 'raw', sha256: '', uploadState: 'uploaded', hasPreview: false, error: null };
+
 /** In the shape that Lightroom writes: properties as attributes, with curves and masks as elements. */
 const developed = (marks = '') => `<?xpacket begin="\ufeff" id="W5M0MpCehiHzreSzNTczkc9d"?>
 <x:xmpmeta xmlns:x="adobe:ns:meta/">
@@ -81,7 +83,7 @@ test('the command adds stars and labels, and destroys nothing', async () => {
   for (const [at, { name, own, byteSize = 3 }] of shots.entries()) {
     await db
       .updateTable('photos')
-      .set({ ...own, files: JSON.stringify([{ name, byteSize }]) })
+      .set({ ...own, files: JSON.stringify([{ ...UPLOADED, name, byteSize }]) })
       .where('id', '=', ids[at])
       .execute();
   }
