@@ -105,7 +105,8 @@ function oneDirection([parent, names]) {
   const project = fileURLToPath(fromRoot(parent.includes('mobile') ? 'apps/mobile/tsconfig.json' : 'tsconfig.json'));
   return {
     files: [`${parent}/**`],
-    plugins: { import: imports },
+    // The very object that Expo's configuration registers: ESLint refuses a second one.
+    plugins: imports.flatConfigs.recommended.plugins,
     settings: { 'import/resolver': { typescript: { project } } },
     rules: { 'import/no-restricted-paths': ['error', { zones, basePath: fileURLToPath(fromRoot('.')) }] },
   };

@@ -14,8 +14,6 @@ export const BURST_WINDOW_MS = 3000;
 
 /** On the calibrated scale, not the model's raw cosine. */
 export const MATCH_SIMILARITY = 0.75;
-/** "Same person?" merges with one tap. Below this, most pairs are strangers. */
-export const SUGGESTION_SIMILARITY = 0.67;
 
 export const PARALLEL_UPLOADS = 3;
 export const UPLOAD_RETRY_DELAYS_MS = [2000, 4000, 8000, 16_000, 32_000] as const;

@@ -7,7 +7,8 @@ import { Text } from './text';
 /** A bottom sheet needs its own text input to move with the keyboard. */
 export const TextInputContext = createContext<ComponentType<TextInputProps>>(TextInput);
 
-export const INPUT_BOX = 'min-h-11 rounded-xl border border-transparent bg-control px-3.5 py-2.5 text-[16px] text-ink';
+export const INPUT_BOX =
+  'min-h-11 rounded-xl border border-transparent bg-control px-3.5 py-2.5 text-[16px] text-ink web:placeholder-shown:text-ink';
 
 export interface FieldProps {
   label: string;

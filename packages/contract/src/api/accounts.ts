@@ -1,4 +1,4 @@
-import isEmail from 'validator/lib/isEmail';
+import isEmail from 'validator/lib/isEmail.js';
 import { z } from 'zod';
 import { done, text, timestamp } from '../fields';
 import type { RouteTable } from '../route';
