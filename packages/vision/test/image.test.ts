@@ -71,6 +71,7 @@ describe("a camera's screen copy", () => {
     ['a gain map', () => other(), 0],
     ['of another shape', () => other(640, 480), undefined],
     ['too small', () => other(320, 160), undefined],
+    ['too large', () => other(4200, 2100), undefined],
     ['cut short', async () => (await other()).subarray(0, -900), undefined],
     ['damaged', async () => (await other()).fill(0xff, 30, 60).fill(0, 180, 200), undefined],
   ])('is passed over when it is %s', async (_name, second, type) => {
@@ -233,9 +234,13 @@ describe('refusals', () => {
     await expect(decodeImage(heic.subarray(0, -10))).rejects.toMatchObject({ code: 'undecodable' });
   });
 
-  test('a RAW with only an index thumbnail has no preview', async () => {
-    const raw = fakeNef(1, await patches(PATCHES, 160, 80).jpeg().toBuffer());
-    await expect(openImage(raw)).rejects.toMatchObject({ code: 'no-preview' });
+  test('a RAW with only an index thumbnail, or with a picture larger than any camera embeds, has no preview', async () => {
+    const small = await patches(PATCHES, 160, 80).jpeg().toBuffer();
+    const giant = Buffer.from(small);
+    giant.writeUInt32BE(14_000 * 0x10001, giant.indexOf(Buffer.from([0xff, 0xc0])) + 5);
+    for (const jpeg of [small, giant]) {
+      await expect(openImage(fakeNef(1, jpeg))).rejects.toMatchObject({ code: 'no-preview' });
+    }
   });
 
   test('damaged files decode or fail with a reason, and never otherwise', async () => {

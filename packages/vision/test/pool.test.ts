@@ -38,11 +38,11 @@ test('runs a real task, and a typed error keeps its class and hides the path', a
 test('no lane waits behind the backlog of another', async () => {
   const pool = open({ workerUrl });
   const { gate, release } = closedGate();
-  const backlog = (['analysis', 'analysis', 'bulk', 'bulk'] as const).map((lane) =>
+  const backlog = (['analysis', 'analysis', 'selfie', 'bulk'] as const).map((lane) =>
     pool.run('describe', input('slow', gate), lane),
   );
   expect(await pool.run('describe', input('thumb'), 'thumbnail')).toBe('thumb');
-  expect(await pool.run('describe', input('selfie'), 'interactive')).toBe('selfie');
+  expect(await pool.run('describe', input('preview'), 'interactive')).toBe('preview');
   release();
   expect(await Promise.all(backlog)).toEqual(Array(4).fill('slow'));
 });

@@ -73,7 +73,10 @@ export async function openS3Store(config: Config, Bucket: string, scratch: Scrat
     read: async (key) => buffer((await open(key)).stream),
     withLocalFile: (key, use) =>
       scratch.withPath(async (path) => {
-        await pipeline((await open(key)).stream, createWriteStream(path));
+        const { stream, size } = await open(key);
+        await scratch
+          .withSpareRoom(size, () => pipeline(stream, createWriteStream(path)))
+          .finally(() => stream.destroy());
         return use(path);
       }),
     async exists(Key) {

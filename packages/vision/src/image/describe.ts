@@ -9,6 +9,8 @@ export interface DescribeInput {
   path: string;
   /** The event's, for cameras that write no offset. */
   timeZone: string;
+  /** Makes the thumbnail from the photo's own pixels, and not from its screen copy. */
+  ownPixels?: boolean;
 }
 
 interface Capture extends Pick<PhotoMetadata, 'cameraId' | 'details' | 'marks' | 'origin'> {
@@ -25,14 +27,14 @@ export type FileDescription = Capture &
   );
 
 /** A damaged copy must not cost a sound photo its thumbnail. */
-function thumbnailOf({ screenCopy, pipeline }: OpenedImage): Promise<Buffer> {
-  const copy = screenCopy();
+function thumbnailOf({ screenCopy, pipeline }: OpenedImage, ownPixels: boolean): Promise<Buffer> {
+  const copy = !ownPixels && screenCopy();
   const fromPhoto = (): Promise<Buffer> => encodeThumbnail(pipeline());
   return copy ? encodeThumbnail(copy).catch(fromPhoto) : fromPhoto();
 }
 
 /** The quick first look at an upload. A file that cannot be decoded still gives its metadata, with the reason. */
-export async function describeFile({ path, timeZone }: DescribeInput): Promise<FileDescription> {
+export async function describeFile({ path, timeZone, ownPixels = false }: DescribeInput): Promise<FileDescription> {
   const captureOf = ({ credits: { cameraTime }, cameraId, details, marks, origin }: PhotoMetadata): Capture => ({
     capturedAt: captureInstant(cameraTime, timeZone),
     hasOffset: hasOffset(cameraTime),
@@ -45,7 +47,14 @@ export async function describeFile({ path, timeZone }: DescribeInput): Promise<F
   try {
     const opened = await openImage(file);
     const { metadata, converted, width, height } = opened;
-    return { ...captureOf(metadata), converted, width, height, thumb: await thumbnailOf(opened), error: null };
+    return {
+      ...captureOf(metadata),
+      converted,
+      width,
+      height,
+      thumb: await thumbnailOf(opened, ownPixels),
+      error: null,
+    };
   } catch (error) {
     if (!isFileFault(error)) throw error;
     return {

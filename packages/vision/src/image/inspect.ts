@@ -27,6 +27,8 @@ const KINDS: Record<string, FileKind> = {
 const TIFF_HEAD_BYTES = 64 * 1024;
 /** Above a 12 MP HEIC and a 100 MP camera JPEG. */
 const LARGE_BYTES = 320_000_000;
+/** Above a 50 MP HEIC. */
+export const HUGE_BYTES = 1_050_000_000;
 
 export interface FileType {
   kind: FileKind | null;
@@ -41,6 +43,8 @@ export interface FileInspection extends FileType {
   memoryBytes: number;
   /** Too costly to open beside live shots. */
   isLarge: boolean;
+  /** Past the memory that is set aside for large files, so it must be opened alone. */
+  isHuge: boolean;
 }
 
 export async function recogniseFile(source: ImageSource): Promise<FileType> {
@@ -64,6 +68,9 @@ function bytesPerPixel({ format, isProgressive, chromaSubsampling, channels, dep
   return chromaSubsampling === '4:2:0' ? 4 : 2 * samples;
 }
 
+const memoryOf = (header: Metadata): number => header.width * header.height * bytesPerPixel(header);
+export const isLargePicture = (header: Metadata): boolean => memoryOf(header) > LARGE_BYTES;
+
 /** What a file is, from its headers alone: cheap enough for a request handler. */
 export async function inspectFile(source: ImageSource): Promise<FileInspection> {
   const type = await recogniseFile(source);
@@ -76,6 +83,7 @@ export async function inspectFile(source: ImageSource): Promise<FileInspection> 
           .metadata()
           .catch(() => null);
   const pixels = header && header.width * header.height;
-  const memoryBytes = header ? header.width * header.height * bytesPerPixel(header) : 0;
-  return { ...type, pixels, memoryBytes, isLarge: memoryBytes > LARGE_BYTES };
+  // HEIFs have another decoder, which may open one of any size that libvips cannot read.
+  const memoryBytes = header ? memoryOf(header) : type.kind === 'heif' ? HUGE_BYTES : 0;
+  return { ...type, pixels, memoryBytes, isLarge: memoryBytes > LARGE_BYTES, isHuge: memoryBytes > HUGE_BYTES };
 }

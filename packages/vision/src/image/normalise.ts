@@ -4,6 +4,7 @@ import sharp, { type Metadata } from 'sharp';
 import { VisionError } from '../errors';
 import { adobeRgbProfile } from './colour-profiles';
 import { avifToJpeg, heifToJpeg } from './heif';
+import { isLargePicture } from './inspect';
 import { lacksEndMarker, withEndMarker, withOrientation, withProfile } from './jpeg-segments';
 import type { PhotoMetadata } from './metadata';
 import { isPlainSrgb } from './plain-srgb';
@@ -11,6 +12,7 @@ import { readScreenCopy } from './tags';
 
 /** Cameras round a copy's sides to whole blocks, which changes its shape by up to this share. */
 const SAME_SHAPE = 0.015;
+const MAX_COPY_EDGE = 4096;
 
 /** A file from which sharp alone gets the right orientation and colour. */
 export interface Readable {
@@ -51,6 +53,8 @@ export async function normalise(file: Buffer, kind: FileKind, metadata: PhotoMet
   if (kind === 'heif') bytes = await heifToJpeg(file, metadata);
   if (kind === 'avif') bytes = await avifToJpeg(file, metadata);
   const header = await readHeader(bytes);
+  // A RAW's own header does not show this cost, so no memory was set aside for it.
+  if (kind === 'raw' && isLargePicture(header)) throw new VisionError('no-preview');
   if (kind === 'jpeg' && lacksEndMarker(file)) bytes = await completed(file);
   if (header.icc) {
     const isPlain = header.space === 'srgb' && (await isPlainSrgb(header.icc));
@@ -65,7 +69,8 @@ export async function normalise(file: Buffer, kind: FileKind, metadata: PhotoMet
 export async function screenCopyOf(jpeg: Buffer, { header, profile }: Normalised): Promise<Readable | null> {
   const bytes = await readScreenCopy(jpeg);
   const copy = bytes && largestEmbeddedJpeg(bytes);
-  if (!copy || Math.max(copy.width, copy.height) < MIN_EMBEDDED_EDGE) return null;
+  const edge = copy ? Math.max(copy.width, copy.height) : 0;
+  if (!copy || edge < MIN_EMBEDDED_EDGE || edge > MAX_COPY_EDGE) return null;
   if (Math.abs((copy.width * header.height) / (copy.height * header.width) - 1) > SAME_SHAPE) return null;
   const upright = withOrientation(copy.bytes, header.orientation ?? 1);
   return { bytes: profile ? withProfile(upright, profile) : upright, profile };

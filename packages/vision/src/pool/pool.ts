@@ -3,7 +3,7 @@ import { setFlagsFromString } from 'node:v8';
 import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 import { VisionError } from '../errors';
-import { inspectFile } from '../image/inspect';
+import { HUGE_BYTES, inspectFile } from '../image/inspect';
 import type * as tasks from '../tasks';
 import { createBudget } from './budget';
 import type { TaskReply, TaskRequest } from './messages';
@@ -15,9 +15,9 @@ export type TaskResult<Name extends TaskName> = Awaited<ReturnType<(typeof tasks
 
 /**
  * Each lane has its own threads and queue, so none waits behind another's backlog. `interactive` is for work that a
- * person is waiting on, such as a selfie or an editor preview; `bulk` is for batches and exports.
+ * person is waiting on, such as a preview; `selfie` takes a crowd's searches; `bulk` is for batches and exports.
  */
-export type Lane = 'thumbnail' | 'interactive' | 'analysis' | 'bulk';
+export type Lane = 'thumbnail' | 'interactive' | 'analysis' | 'selfie' | 'bulk';
 
 export interface VisionPoolOptions {
   /** Threads for analysis; the other lanes get half as many. They start on first use. */
@@ -46,11 +46,12 @@ const TASK_TIMEOUT_MS = 180_000;
 /** With less, image buffers set off two full collections a photo, a fifth of its analysis. */
 const INITIAL_HEAP_MB = 128;
 /** Background lanes fill every core, and must yield to the thread that answers requests. */
-const NICENESS: Record<Lane, number> = { thumbnail: 0, interactive: 0, analysis: 5, bulk: 12 };
-/** For all the large files in work at once, each with what a process needs before it opens one. */
-const LARGE_BUDGET_BYTES = 1_200_000_000;
+const NICENESS: Record<Lane, number> = { thumbnail: 0, interactive: 0, analysis: 5, selfie: 5, bulk: 12 };
+/** What a process needs before it opens a file. */
 const PROCESS_BYTES = 150_000_000;
-const LARGE_PRIORITY: Record<Lane, number> = { interactive: 2, thumbnail: 1, analysis: 1, bulk: 0 };
+/** For all the large files in work at once. */
+const LARGE_BUDGET_BYTES = HUGE_BYTES + PROCESS_BYTES;
+const LARGE_PRIORITY: Record<Lane, number> = { interactive: 2, selfie: 2, thumbnail: 1, analysis: 1, bulk: 0 };
 const WORKER_FILE = import.meta.url.endsWith('.ts') ? './source-worker.mjs' : './vision-worker.mjs';
 
 /** What the task's picture needs if it is a large one, and otherwise 0. The task itself reports a file that is unreadable. */
@@ -74,7 +75,7 @@ export function createVisionPool(options: VisionPoolOptions = {}): VisionPool {
     workerUrl = new URL(WORKER_FILE, import.meta.url).href,
   } = options;
   const half = Math.ceil(analysis / 2);
-  const threads = { thumbnail: half, interactive: half, analysis, bulk: half };
+  const threads = { thumbnail: half, interactive: half, analysis, selfie: half, bulk: half };
   const running = new Set<Promise<unknown>>();
   const inBudget = createBudget(LARGE_BUDGET_BYTES);
   let closed = false;
@@ -101,6 +102,7 @@ export function createVisionPool(options: VisionPoolOptions = {}): VisionPool {
     thumbnail: openLane('thumbnail'),
     interactive: openLane('interactive'),
     analysis: openLane('analysis'),
+    selfie: openLane('selfie'),
     bulk: openLane('bulk'),
   };
 

@@ -16,7 +16,7 @@ import type { Context } from '../../context';
 import type { Tx } from '../../db/tables';
 import { notFound, OwnerDeleted, Refusal } from '../../errors';
 import { purgeFolderJob } from '../../store/purge';
-import { requireStorage } from '../accounts/storage';
+import { requireStorage, withStorage } from '../accounts/storage';
 import { findEvent, inEvent } from '../events/repository';
 import { originalKey } from '../photos/keys';
 import { findPhoto } from '../photos/repository';
@@ -26,7 +26,7 @@ import { piecesFolder, standInFolder } from './keys';
 import { discardJob, queueDescribe } from './queueing';
 import { findFile, updateFile, type FileChanges } from './repository';
 import { settle } from './settle';
-import { spool, type Bytes } from './spool';
+import { spool, type Bytes, type Spooled } from './spool';
 import type { FileRow } from './tables';
 
 export type IntakeDeps = Pick<Context, 'config' | 'db' | 'jobs' | 'store' | 'scratch'>;
@@ -64,7 +64,7 @@ export function changeUnfinished(
 }
 
 /** The row says `uploaded` only after the store holds the verified bytes, and the first job commits with it. */
-export async function keepOriginal(deps: IntakeDeps, file: FileRow, path: string, found: Examined): Promise<FileRow> {
+async function storeOriginal(deps: IntakeDeps, file: FileRow, path: string, found: Examined): Promise<FileRow> {
   const { db, jobs, store } = deps;
   const { eventId, sha256 } = file;
   await store.putFile(originalKey(eventId, sha256), path);
@@ -83,25 +83,53 @@ export async function keepOriginal(deps: IntakeDeps, file: FileRow, path: string
   throw notFound('The upload');
 }
 
-/** A file of which nothing is known beforehand. Resolves once it is durable; a stream that fails leaves no photo. */
-export async function takeFile(
+export function keepOriginal(deps: IntakeDeps, file: FileRow, path: string, found: Examined): Promise<FileRow> {
+  return withStorage(deps, file.eventId, file.byteSize, () => storeOriginal(deps, file, path, found));
+}
+
+interface Unannounced {
+  eventId: string;
+  name: string;
+  bytes: Bytes;
+}
+
+async function* whileRoom({ scratch }: IntakeDeps, bytes: Bytes): Bytes {
+  let size = 0;
+  for await (const chunk of bytes) {
+    size += chunk.length;
+    if (size > USUAL_FILE_BYTES) await scratch.requireRoom(chunk.length);
+    yield chunk;
+  }
+}
+
+/** Lends a stream of unknown size as a file, once that has proved to be a photo for which there is room. */
+export async function withArrival<T>(
   deps: IntakeDeps,
-  { eventId, name, sender, bytes }: { eventId: string; name: string; sender: Sender; bytes: Bytes },
-): Promise<PhotoRow> {
+  { eventId, name, bytes }: Unannounced,
+  use: (path: string, spooled: Spooled, found: Examined) => Promise<T>,
+): Promise<T> {
   const { db, scratch } = deps;
   const event = await findEvent(db, eventId);
   if (!event) throw new OwnerDeleted('The event');
   return scratch.withPath(async (path) => {
-    const { size, sha256 } = await scratch.withRoom(USUAL_FILE_BYTES, () =>
-      spool(bytes, path, MAX_FILE_BYTES, tooLarge),
+    const spooled = await scratch.withRoom(USUAL_FILE_BYTES, () =>
+      spool(whileRoom(deps, bytes), path, MAX_FILE_BYTES, tooLarge),
     );
-    if (size === 0) throw new Refusal('unusable', 'empty_file', 'The file is empty.');
+    if (spooled.size === 0) throw new Refusal('unusable', 'empty_file', 'The file is empty.');
     const found = await examine(path, name);
-    await requireStorage(deps, event.ownerId, size);
+    await requireStorage(deps, event.ownerId, spooled.size);
+    return use(path, spooled, found);
+  });
+}
+
+/** A file of which nothing is known beforehand. Resolves once it is durable; a stream that fails leaves no photo. */
+export function takeFile(deps: IntakeDeps, arrival: Unannounced & { sender: Sender }): Promise<PhotoRow> {
+  const { eventId, name, sender } = arrival;
+  return withArrival(deps, arrival, async (path, { size, sha256 }, found) => {
     const announced = { id: randomUUID(), eventId, cameraFileName: name, byteSize: size, sha256 };
     const { file, photo } = await announceFile(deps, announced, sender);
     if (file.uploadState === 'uploaded') return photo;
-    return (await findPhoto(db, (await keepOriginal(deps, file, path, found)).photoId))!;
+    return (await findPhoto(deps.db, (await keepOriginal(deps, file, path, found)).photoId))!;
   });
 }
 
@@ -119,8 +147,9 @@ export async function takePreview(
     await scratch.withRoom(MAX_PREVIEW_BYTES, () => spool(bytes, path, MAX_PREVIEW_BYTES, refusal));
     const { kind, pixels } = await inspectFile(path);
     if (kind !== 'jpeg' || !pixels || pixels > MAX_PREVIEW_PIXELS) throw refusal();
-    await store.putFile(previewKey, path);
+    if (isWanted(file)) await store.putFile(previewKey, path);
   });
+  if (!isWanted(file)) return;
   const isKept = await inEvent(db, file.eventId, async (tx) => {
     const current = await findFile(tx, file.id);
     if (!current || !isWanted(current)) return false;
