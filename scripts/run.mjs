@@ -70,5 +70,5 @@ const scripts = {
 // npm prepares the package before it packs it. pnpm would do so at every install, which this script itself starts.
 if (script === 'prepare' && process.env.npm_config_user_agent?.startsWith('pnpm')) process.exit(0);
 
-await install();
+await install({ needsTools: !['start', 'demo', 'cli'].includes(script) });
 await scripts[script]?.();

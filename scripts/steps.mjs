@@ -8,6 +8,7 @@ import { fileURLToPath } from 'node:url';
 export const ROOT = join(dirname(fileURLToPath(import.meta.url)), '..');
 
 const PNPM = 'pnpm@10.34.11';
+const STAMPS = join(ROOT, 'node_modules/.cache/steps');
 const TICK_MS = 3000;
 const NOT_SOURCE = new Set(['node_modules', 'dist', 'test', 'ios', 'android', 'expo-env.d.ts']);
 
@@ -61,20 +62,29 @@ async function ifStale({ label, stamp, folders = [], output = '.' }, work) {
   const hash = createHash('sha256').update(readFileSync(join(ROOT, 'pnpm-lock.yaml')));
   for (const folder of folders) addFolder(hash, folder);
   const fingerprint = hash.digest('hex');
-  const file = join(ROOT, 'node_modules/.cache/steps', stamp);
+  const file = join(STAMPS, stamp);
   if (existsSync(join(ROOT, output)) && existsSync(file) && readFileSync(file, 'utf8') === fingerprint) return;
   const startedAt = Date.now();
   process.stderr.write(`▸ ${label} `);
   const ticks = setInterval(() => process.stderr.write('.'), TICK_MS);
   await work().finally(() => clearInterval(ticks));
   console.error(` ${Math.round((Date.now() - startedAt) / 1000)} s`);
-  mkdirSync(dirname(file), { recursive: true });
+  mkdirSync(STAMPS, { recursive: true });
   writeFileSync(file, fingerprint);
 }
 
-export async function install() {
-  const args = ['--yes', PNPM, 'install', '--frozen-lockfile', '--prod=false', '--config.confirmModulesPurge=false'];
-  await ifStale({ label: 'Installing packages', stamp: 'install' }, () => run('npx', args));
+/** @param {{ needsTools: boolean }} script The tools are the devDependencies. A checkout that has them keeps them. */
+export async function install({ needsTools }) {
+  const isLean = !needsTools && !existsSync(join(STAMPS, 'install'));
+  const args = [
+    '--yes',
+    PNPM,
+    'install',
+    '--frozen-lockfile',
+    `--prod=${isLean}`,
+    '--config.confirmModulesPurge=false',
+  ];
+  await ifStale({ label: 'Installing packages', stamp: isLean ? 'lean-install' : 'install' }, () => run('npx', args));
   const models = 'packages/vision/src/models';
   await ifStale(
     {
