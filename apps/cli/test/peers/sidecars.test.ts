@@ -36,7 +36,7 @@ const developed = (marks = '') => `<?xpacket begin="\ufeff" id="W5M0MpCehiHzreSz
 <?xpacket end="w"?>`;
 
 function tagsOf(name: string) {
-  const [{ SourceFile: _, ...tags }] = JSON.parse(
+  const [tags] = JSON.parse(
     String(
       execFileSync('exiftool', [
         '-json',
@@ -49,6 +49,7 @@ function tagsOf(name: string) {
       ]),
     ),
   );
+  delete tags.SourceFile;
   return tags;
 }
 

@@ -14,6 +14,7 @@ export const keys = [
   `alter table tether_sessions
     alter column brand drop not null,
     add column key_id uuid references shooter_keys on delete cascade`,
+  `create index on tether_sessions (key_id)`,
   `create table shot_gaps (
     event_id uuid not null references events on delete cascade,
     next_name text not null,
