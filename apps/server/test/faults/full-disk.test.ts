@@ -9,7 +9,7 @@ import { readConfig } from '../../src/config';
 import { openDatabase } from '../../src/db/database';
 import { createLogger } from '../../src/log';
 import { openScratch } from '../../src/store/scratch';
-import { newDataFolder, sample, sha256, signUp, spawnServer, unique } from '../support';
+import { newDataFolder, sample, sha256, signUp, spawnServer, unique, until } from '../support';
 
 /** A real, small file system. Mounting it needs root, on Linux. */
 async function smallDisk() {
@@ -25,7 +25,12 @@ async function smallDisk() {
     mount,
     fill(leaveBytes: number) {
       const { bavail, bsize } = statfsSync(mount);
-      writeFileSync(filler, Buffer.alloc(bavail * bsize - leaveBytes), { flag: 'a' });
+      try {
+        writeFileSync(filler, Buffer.alloc(bavail * bsize - leaveBytes), { flag: 'a' });
+      } catch (error) {
+        // A running server took the last bytes itself.
+        expect({ leaveBytes, error }).toMatchObject({ leaveBytes: 0, error: { code: 'ENOSPC' } });
+      }
     },
     free: () => rmSync(filler),
   };
@@ -48,6 +53,14 @@ test(
     disk.fill(10e6);
     await expect(owner.upload(id, files[1])).rejects.toMatchObject({ status: 507, code: 'disk_full' });
     expect((await owner.analysed(id)).map(({ uploadState }) => uploadState).sort()).toEqual(['queued', 'uploaded']);
+
+    // Nor can a batch use that room up.
+    const body = { params: { exposure: 0.5 }, scope: 'all' } as const;
+    const { jobId } = await owner.api('POST /events/:id/batch', { params: { id }, body });
+    const batch = () => owner.api('GET /jobs/:id', { params: { id: jobId } });
+    await until(async () => (await batch()).state === 'done');
+    expect(await batch()).toMatchObject({ done: 0, failures: [{ photoId: ids[0] }] });
+    await owner.api('PATCH /photos/:id', { params: { id: ids[0] }, body: { hidden: true } });
 
     // Filled to the last byte by another program: the database itself now fails to grow.
     rmSync(join(disk.mount, 'ballast'), { force: true });

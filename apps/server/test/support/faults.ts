@@ -20,6 +20,8 @@ export async function persist<T>(call: () => Promise<T>, timeoutMs = 240_000): P
 export async function auditFiles({ db, store }: Context) {
   const { rows } = await sql<{ key: string }>`
     select unnest(array[thumb_key, preview_key]) as key from photos
+    union select unnest(array[thumb_key, preview_key]) from photo_files
+    union select 'events/' || event_id || '/converted/' || sha256 from photo_files where reading @> '{"isConverted": true}'
     union select 'events/' || event_id || '/originals/' || sha256 from photo_files where upload_state = 'uploaded'`.execute(
     db,
   );
