@@ -1,8 +1,8 @@
 import { outcomeOf } from '@gallery/contract';
 import sharp from 'sharp';
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { fakeNef } from '../../../packages/vision/test/patches';
-import { sample, sha256, startTestServer, type Account, type TestServer } from './support';
+import { sample, sha256, startTestServer, until, type Account, type TestServer } from './support';
 import { sendPreview, tagged, type Tags } from './support/shots';
 
 let server: TestServer;
@@ -106,7 +106,11 @@ test('it is kept whatever culling said, but not against the photographer', async
   const unwanted = await add('IMG_0002.JPG', scene(6), { second: 30 });
   const decided = { cullState: 'rejected', hidden: true, deleted: true };
   await patch(unwanted.id, decided);
-  expect(await add('IMG_0002.jpg', graded(6), { second: 30, software })).toMatchObject({ id: unwanted.id, ...decided });
+  const version = await add('IMG_0002.jpg', graded(6), { second: 30, software });
+  expect(version).toMatchObject({ id: unwanted.id, ...decided });
+  const apart = await place(unwanted.id, { shotId: null, sha256: version.hash });
+  expect(apart.hidden).toBe(true);
+  expect(await place(apart.id, { shotId: dark.id })).toMatchObject({ id: dark.id, hidden: true });
 });
 
 test('frames of a burst stay apart, an export finds its own, and one that cannot be told waits for the photographer', async () => {
@@ -160,6 +164,57 @@ test("a camera's file that comes after its export joins it, and the export stays
     thumbUrl: exported.thumbUrl,
     files: [{ role: 'camera', name: 'IMG_0001.JPG' }, { role: 'finished' }],
   });
+});
+
+test('colour and black and white are both shown in an event that holds exports alone', async () => {
+  await add('IMG_0001.jpg', graded(), { software });
+  await add('IMG_0001-2.jpg', scene().greyscale(), { software });
+  expect(await owner.photos(id)).toMatchObject(Array(2).fill({ cullState: 'kept', stage: 'released' }));
+});
+
+test('the export of a frame that the event lacks does not replace the frame before it', async () => {
+  await add('IMG_0001.JPG', scene());
+  expect(await add('IMG_0002-Edit.jpg', graded(), { software })).toMatchObject({ outcome: 'to-check' });
+});
+
+test.each([
+  [600, 1200],
+  [1200, 600],
+])("a camera's JPEG at %i px and then at %i px is one photo, shown large and still culled", async (...widths) => {
+  for (const width of widths) await add('IMG_0001.JPG', sharp(await scene().linear(0.12, 0).toBuffer()).resize(width));
+  expect(await owner.photos(id)).toMatchObject([{ shown: 'camera', width: 1200, cullState: 'rejected' }]);
+});
+
+test('a shot and its re-export that are read at once, the later one first, end as one photo of the later', async () => {
+  const files = [await tagged(scene()), await tagged(graded())];
+  const { run } = server.context.vision;
+  const spy = vi.spyOn(server.context.vision, 'run').mockImplementation(async (task: any, ...rest: [any, any]) => {
+    const isEarlier = task === 'describe' && spy.mock.calls.filter(([name]) => name === task).length === 1;
+    if (isEarlier) await until(async () => (await owner.photos(id)).some(({ shown }) => shown));
+    return run(task, ...rest);
+  });
+  onTestFinished(() => spy.mockRestore());
+  await owner.upload(id, files[0]);
+  await until(() => spy.mock.calls.length > 0);
+  await owner.upload(id, files[1]);
+  await server.idle();
+  expect(await owner.photos(id)).toMatchObject([
+    { shown: 'finished', storageKey: expect.stringContaining(sha256(files[1])) },
+  ]);
+});
+
+test('a pair that comes after its export, preview first, never shows as a second photo', async () => {
+  const exported = await add('IMG_0001-Edit.jpg', graded(), { software });
+  const [bytes, capturedAt] = [await tagged(scene(), { serial: null }), '2027-06-19T14:00:00Z'];
+  const raw = fakeNef(1, await scene().jpeg().toBuffer());
+  await owner.announce(id, raw, { name: 'IMG_0001.NEF', capturedAt });
+  await sendPreview(server, owner, id, { bytes, preview: bytes }, { capturedAt });
+  await server.idle();
+  expect(await owner.photos(id)).toMatchObject([{ id: exported.id, shown: 'finished', uploadState: 'queued' }]);
+  await Promise.all([owner.upload(id, bytes), owner.upload(id, raw, { name: 'IMG_0001.NEF' })]);
+  await server.idle();
+  const files = ['camera', 'raw', 'finished'].map((role) => ({ role, uploadState: 'uploaded' }));
+  expect(await owner.photos(id)).toMatchObject([{ id: exported.id, thumbUrl: exported.thumbUrl, files }]);
 });
 
 test('an export of a RAW alone finishes it, and is not taken for its JPEG', async () => {

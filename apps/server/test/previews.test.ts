@@ -85,6 +85,24 @@ describe('a preview', () => {
     expect((await subjects()).flat(2)).not.toContain(photo.id);
   });
 
+  test('of another picture that was deleted does not bring its original before guests', async () => {
+    const { photo } = await sendPreview(server, owner, id, { ...shot, preview: await tinyJpeg() });
+    await server.idle();
+    await patch(photo.id, { deleted: true });
+    await owner.upload(id, shot.bytes);
+    expect(await settled()).toMatchObject([{ shown: 'camera', hidden: true, deleted: false }]);
+  });
+
+  test("that was released does not release another picture that comes as its pair's other half", async () => {
+    await change({ holdForReview: true });
+    const [raw, capturedAt] = [{ bytes: fakeNef(1), preview: await tinyJpeg() }, '2027-06-19T14:00:00Z'];
+    const { photo } = await sendPreview(server, owner, id, raw, { name: 'IMG_0001.NEF', capturedAt });
+    await server.idle();
+    await patch(photo.id, { released: true });
+    await owner.upload(id, shot.bytes, { capturedAt });
+    expect(await settled()).toMatchObject([{ id: photo.id, shown: 'camera', stage: 'edited' }]);
+  });
+
   test('that is unusable costs the shot nothing, and one that is too small gives way', async () => {
     expect((await sendPreview(server, owner, id, { ...shot, preview: Buffer.from('no picture') })).status).toBe(422);
     await sendPreview(server, owner, id, { ...shot, preview: shot.preview.subarray(0, 2000) });

@@ -5,7 +5,7 @@ import { request } from 'node:http';
 import { connect } from 'node:net';
 import { MAX_FILE_BYTES } from '@gallery/contract';
 import sharp from 'sharp';
-import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
+import { afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { abandonedUploadsJob } from '../src/features/pipeline/queueing';
 import { sample, sha256, startTestServer, tinyJpeg, unique, until, type Account, type TestServer } from './support';
 
@@ -218,6 +218,21 @@ describe('pieces', () => {
     expect((await owner.announce(eventId, bytes)).received).toBe(0);
     expect(await leftovers()).toEqual([]);
   });
+});
+
+test("files that were all announced within an account's limit cannot pass it together", async () => {
+  const account = await server.signUp();
+  const event = await account.createEvent();
+  const files = await Promise.all([1, 2, 3, 4].map(() => tinyJpeg()));
+  const limit = 2.5 * files[0].length;
+  server.context.config.STORAGE_LIMIT_GB = limit / 1e9;
+  onTestFinished(() => void delete server.context.config.STORAGE_LIMIT_GB);
+  const links = await Promise.all(files.map((bytes) => account.announce(event.id, bytes)));
+  const replies = await Promise.all(
+    links.map(({ uploadUrl }, n) => fetch(server.url + uploadUrl, { method: 'PUT', body: files[n] as BodyInit })),
+  );
+  expect(new Set(replies.map(({ status }) => status))).toEqual(new Set([200, 507]));
+  expect((await account.api('GET /me')).storageBytes).toBeLessThan(limit);
 });
 
 describe('withdrawing', () => {

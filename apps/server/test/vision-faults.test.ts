@@ -30,7 +30,7 @@ test('a photo outlasts a crashed and a hung worker, and one that always crashes 
   expect((await owner.analysed(id)).find((photo) => photo.id === poison)).toMatchObject({
     uploadState: 'uploaded',
     analysis: 'failed',
-    analysisError: 'The image worker stopped unexpectedly.',
+    analysisError: 'The image worker stopped unexpectedly, perhaps for lack of memory.',
   });
   await server.idle();
   expect(await auditFiles(server.context)).toEqual({ stray: [], missing: [] });

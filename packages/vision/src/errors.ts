@@ -5,7 +5,7 @@ const MESSAGES = {
   'no-preview': 'This RAW file holds no usable preview. Add the JPEG of the same shot to show it.',
   unreadable: 'The stored file could not be read.',
   timeout: 'Working on this photo took too long.',
-  crashed: 'The image worker stopped unexpectedly.',
+  crashed: 'The image worker stopped unexpectedly, perhaps for lack of memory.',
   closed: 'The server is shutting down.',
 } as const;
 

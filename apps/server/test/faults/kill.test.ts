@@ -52,7 +52,9 @@ test(
         phase = 'uploads';
         const { id } = await persist(() => owner.createEvent());
         const files = Array.from({ length: PHOTOS_AN_EVENT }, (_, n) => unique(pictures[n % pictures.length]));
-        const ids = await Promise.all(files.map((bytes, n) => send(id, bytes, pictures[n % pictures.length], ORDERS[Math.floor(n / 2)])));
+        const ids = await Promise.all(
+          files.map((bytes, n) => send(id, bytes, pictures[n % pictures.length], ORDERS[Math.floor(n / 2)])),
+        );
         phase = 'analysis';
         await persist(() => owner.analysed(id));
 

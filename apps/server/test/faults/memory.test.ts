@@ -37,7 +37,11 @@ async function uploadGiant() {
 
 async function expectKeptAndMarked(eventId: string) {
   const [photo] = await owner.analysed(eventId, SLOW.timeout);
-  expect(photo).toMatchObject({ uploadState: 'uploaded', analysis: 'failed', analysisError: expect.stringContaining('memory') });
+  expect(photo).toMatchObject({
+    uploadState: 'uploaded',
+    analysis: 'failed',
+    analysisError: expect.stringContaining('memory'),
+  });
   const original = await owner.api('GET /photos/:id/original', { params: { id: photo.id } });
   expect(sha256(Buffer.from(await original.arrayBuffer()))).toBe(sha256(giant));
   const next = await owner.upload(eventId, sample(2));

@@ -10,12 +10,15 @@ function unlessGone<T>(read: () => T, otherwise: T) {
   }
 }
 
-export const procFile = (pid: number, name: string) => unlessGone(() => readFileSync(`/proc/${pid}/${name}`, 'utf8'), '');
+export const procFile = (pid: number, name: string) =>
+  unlessGone(() => readFileSync(`/proc/${pid}/${name}`, 'utf8'), '');
 
 /** A process, and then all that it started. */
 export function family(pid: number): number[] {
   const parentOf = (other: number) => Number(/\) \S (\d+)/.exec(procFile(other, 'stat'))?.[1]);
-  const children = readdirSync('/proc').map(Number).filter((other) => other > 0 && parentOf(other) === pid);
+  const children = readdirSync('/proc')
+    .map(Number)
+    .filter((other) => other > 0 && parentOf(other) === pid);
   return [pid, ...children];
 }
 

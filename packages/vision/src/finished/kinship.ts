@@ -47,12 +47,23 @@ export function stemsWithin({ name, originalName }: Pick<Traits, 'name' | 'origi
 
 export const looksEdited = ({ isEdited, name }: Traits): boolean => isEdited || EDIT_WORD.test(stemOf(name));
 
+/** A name less editors' suffixes, if what is left holds a frame number. */
+function frameOf(stem: string): string {
+  const shorter = stem.replace(SUFFIX, '');
+  return shorter !== stem && /\d{3}/.test(shorter) ? frameOf(shorter) : stem;
+}
+
+const framesOf = ({ name, originalName }: Traits): string[] => [name, originalName ?? name].map(stemOf).map(frameOf);
+const patternOf = (stem: string): string => stem.replace(/\d+/g, '#');
+
 function nameTie(file: Traits, held: Traits): Kinship['name'] {
   const [own, other] = [stemOf(file.name), stemOf(held.name)];
   if (own === other) return 'same';
   if (file.originalName && stemOf(file.originalName) === other) return 'recorded';
   if (stemsWithin(file).includes(other)) return 'derived';
-  return own.replace(/\d+/g, '#') === other.replace(/\d+/g, '#') ? 'numbered' : 'none';
+  const [frames, others] = [framesOf(file), framesOf(held)];
+  if (frames.some((frame) => others.includes(frame))) return 'none';
+  return frames.some((frame) => others.map(patternOf).includes(patternOf(frame))) ? 'numbered' : 'none';
 }
 
 /** Some editors drop the sub-seconds. */

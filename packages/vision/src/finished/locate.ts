@@ -23,12 +23,14 @@ const TIGHTEST_CROP = 0.3;
 const ZOOM_STEP = 0.93;
 const MIN_CELLS = 4;
 
+const wholeOf = ({ width, height }: Sums): Frame => ({ x: width / 2, y: height / 2, dx: width, dy: 0 });
+
 export function pyramidOf(picture: Sums): Pyramid {
   const { width, height } = picture;
   return LEVEL_CELLS.map((cells) => {
     const columns = Math.max(MIN_CELLS, Math.round((cells * width) / Math.max(width, height)));
     const grid = { columns, rows: Math.max(MIN_CELLS, Math.floor((columns * height) / width)) };
-    const detail = detailIn(picture, { x: width / 2, y: height / 2, dx: width, dy: 0 }, grid);
+    const detail = detailIn(picture, wholeOf(picture), grid);
     return { ...grid, detail, weights: liveliness(detail, grid) };
   });
 }
@@ -129,4 +131,10 @@ export function bestFit(pyramid: Pyramid, shot: Sums): number {
     fits = kept.map(({ frame }) => refine(level, shot, frame));
   }
   return fits[0]!.score;
+}
+
+/** The same for a picture that was neither cropped nor moved. */
+export function fitInPlace(pyramid: Pyramid, shot: Sums): number {
+  const finest = pyramid.at(-1)!;
+  return correlation(finest, detailIn(shot, wholeOf(shot), finest));
 }

@@ -1,8 +1,10 @@
 import { isFileFault } from '../errors';
 import { captureInstant, hasOffset } from './capture-time';
 import { encodeThumbnail } from './encode';
+import { glanceAt, isMono } from './glance';
 import { readMetadata, type PhotoMetadata } from './metadata';
 import { type OpenedImage, openImage } from './open';
+import { fullSizeJpeg } from './print';
 import { readSource } from './source';
 
 export interface DescribeInput {
@@ -19,11 +21,12 @@ interface Capture extends Pick<PhotoMetadata, 'cameraId' | 'details' | 'marks' |
   hasOffset: boolean;
 }
 
-export type FileDescription = Capture &
-  Pick<OpenedImage, 'converted'> &
-  (
-    | { width: number; height: number; thumb: Uint8Array; error: null }
-    | { width: 0; height: 0; thumb: null; error: string }
+export type FileDescription = Capture & {
+  /** For a HEIF or an AVIF, an ordinary JPEG that every later step reads in a fraction of the time. */
+  converted: Uint8Array | null;
+} & (
+    | { width: number; height: number; thumb: Uint8Array; isMono: boolean; error: null }
+    | { width: 0; height: 0; thumb: null; isMono?: undefined; error: string }
   );
 
 /** A damaged copy must not cost a sound photo its thumbnail. */
@@ -46,15 +49,11 @@ export async function describeFile({ path, timeZone, ownPixels = false }: Descri
   const file = await readSource(path);
   try {
     const opened = await openImage(file);
-    const { metadata, converted, width, height } = opened;
-    return {
-      ...captureOf(metadata),
-      converted,
-      width,
-      height,
-      thumb: await thumbnailOf(opened, ownPixels),
-      error: null,
-    };
+    const { metadata, width, height } = opened;
+    const converted = opened.kind === 'heif' || opened.kind === 'avif' ? await fullSizeJpeg(opened) : null;
+    const thumb = await thumbnailOf(converted ? await openImage(converted) : opened, ownPixels);
+    const picture = { width, height, thumb, isMono: isMono(await glanceAt(thumb)) };
+    return { ...captureOf(metadata), converted, ...picture, error: null };
   } catch (error) {
     if (!isFileFault(error)) throw error;
     return {

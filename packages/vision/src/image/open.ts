@@ -7,6 +7,8 @@ import { normalise, screenCopyOf, type Normalised, type Readable } from './norma
 import type { RgbImage } from './rgb-image';
 import { readSource, type ImageSource } from './source';
 
+const OUT_OF_MEMORY = /insufficient memory|out of memory|allocation failed/i;
+
 export interface DecodeOptions {
   /** The longer side is reduced to this, while decoding where the format allows. Never enlarges. */
   maxEdge?: number;
@@ -18,8 +20,6 @@ export interface OpenedImage {
   width: number;
   height: number;
   metadata: PhotoMetadata;
-  /** For a HEIF or an AVIF, a JPEG that gives the very same pixels in a fraction of the time. */
-  converted: Uint8Array | null;
   /** A fresh pipeline that yields upright 8-bit sRGB without alpha. Finish it inside `decoding`. */
   pipeline(options?: DecodeOptions): Sharp;
   decode(options?: DecodeOptions): Promise<RgbImage>;
@@ -32,7 +32,8 @@ export async function decoding<T>(work: Promise<T>): Promise<T> {
   try {
     return await work;
   } catch (cause) {
-    throw cause instanceof VisionError ? cause : new VisionError('undecodable', { cause });
+    if (cause instanceof VisionError) throw cause;
+    throw new VisionError(OUT_OF_MEMORY.test(String(cause)) ? 'crashed' : 'undecodable', { cause });
   }
 }
 
@@ -76,7 +77,6 @@ export async function openImage(source: ImageSource): Promise<OpenedImage> {
     kind,
     ...normalised.header.autoOrient,
     metadata,
-    converted: kind === 'heif' || kind === 'avif' ? normalised.bytes : null,
     pipeline: (options) => pipelineOf(normalised, options),
     decode: (options) => decoding(decodeNormalised(normalised, options)),
     screenCopy: () => copy && pipelineOf(copy),

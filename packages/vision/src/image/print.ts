@@ -1,10 +1,13 @@
 import { encodeDelivery } from './encode';
-import { openImage } from './open';
+import { openImage, type OpenedImage } from './open';
 
 const PRINT_QUALITY = 95;
 
+export function fullSizeJpeg({ pipeline, metadata: { credits, marks } }: OpenedImage): Promise<Uint8Array> {
+  return encodeDelivery(pipeline(), { credits, marks, quality: PRINT_QUALITY });
+}
+
 /** An unedited original as a full-size JPEG that any book printer accepts. */
 export async function renderForPrint({ path }: { path: string }): Promise<Uint8Array> {
-  const { pipeline, metadata } = await openImage(path);
-  return encodeDelivery(pipeline(), { credits: metadata.credits, marks: metadata.marks, quality: PRINT_QUALITY });
+  return fullSizeJpeg(await openImage(path));
 }

@@ -2,8 +2,8 @@ import { isPair } from '@gallery/contract';
 import type { Db } from '../../db/tables';
 import { decideAgain } from '../culling/service';
 import { findPhoto, updatePhoto } from '../photos/repository';
-import { filesOfPhoto, findFile, possiblePartners, updateFile } from './repository';
-import { retire, settle, startPhoto, type Locked } from './settle';
+import { filesOfPhoto, possiblePartners, updateFile } from './repository';
+import { retire, settle, startPhoto, type Decided, type Locked } from './settle';
 import type { FileRow } from './tables';
 
 type Half = Pick<FileRow, 'eventId' | 'name' | 'stem' | 'kind' | 'keyId' | 'reportedAt' | 'exifTime' | 'cameraId'>;
@@ -25,19 +25,27 @@ export async function findPartner(db: Db, file: Half): Promise<FileRow | undefin
 }
 
 /** Gives a file a photo of its own. The caller settles the new one. */
-export async function moveOut(locked: Locked, file: FileRow): Promise<FileRow> {
+async function moveOut(locked: Locked, file: FileRow, left?: Decided): Promise<FileRow> {
   const { id: photoId } = await startPhoto(locked.tx, file);
   const moved = await updateFile(locked.tx, file.id, { photoId });
-  await settle(locked, file.photoId);
+  await settle(locked, file.photoId, left);
   return moved;
 }
 
-/** The photo that was there first lives on. What the photographer decided about either half holds for the whole. */
-async function merge(locked: Locked, joining: FileRow, partner: FileRow): Promise<FileRow> {
+/** The same, and what the photographer was keeping from guests stays hidden. */
+export async function setApart(locked: Locked, file: FileRow, left?: Decided): Promise<FileRow> {
+  const { hidden, deleted, userOverride, cullState } = (await findPhoto(locked.tx, file.photoId))!;
+  const moved = await moveOut(locked, file, left);
+  const isWithheld = hidden || deleted || (userOverride && cullState === 'rejected');
+  await updatePhoto(locked.tx, moved.photoId, { hidden: isWithheld });
+  return moved;
+}
+
+/** What the photographer decided about either photo holds for the whole. The caller settles it. */
+export async function absorb(locked: Locked, fromId: string, intoId: string): Promise<void> {
   const { tx, event } = locked;
-  const [from, into] = [(await findPhoto(tx, joining.photoId))!, (await findPhoto(tx, partner.photoId))!];
-  if (from.currentEditId || from.files.length > 1) return joining;
-  const moved = await updateFile(tx, joining.id, { photoId: into.id });
+  const [from, into] = [(await findPhoto(tx, fromId))!, (await findPhoto(tx, intoId))!];
+  for (const { id } of await filesOfPhoto(tx, from.id)) await updateFile(tx, id, { photoId: into.id });
   await retire(locked, from.id, into.id);
   await updatePhoto(tx, into.id, {
     deleted: from.deleted || into.deleted,
@@ -45,10 +53,9 @@ async function merge(locked: Locked, joining: FileRow, partner: FileRow): Promis
     ...(from.userOverride && !into.userOverride && { userOverride: true, cullState: from.cullState, cullReason: null }),
   });
   await decideAgain(tx, event, [into.id]);
-  return moved;
 }
 
-export async function otherHalf({ tx }: Locked, { id, photoId }: FileRow): Promise<FileRow | undefined> {
+async function otherHalf({ tx }: Locked, { id, photoId }: FileRow): Promise<FileRow | undefined> {
   return (await filesOfPhoto(tx, photoId)).find((other) => other.id !== id && other.role !== 'finished');
 }
 
@@ -66,6 +73,8 @@ export async function pairAgain(locked: Locked, read: FileRow): Promise<[FileRow
 
   const partner = await findPartner(locked.tx, file);
   if (!partner || (partner.uploadState !== 'uploaded' && !partner.thumbKey)) return [file];
-  const merged = await merge(locked, file, partner);
-  return merged === file ? [file] : [merged, await findFile(locked.tx, partner.id)];
+  const { currentEditId, files } = (await findPhoto(locked.tx, file.photoId))!;
+  if (currentEditId || files.length > 1) return [file];
+  await absorb(locked, file.photoId, partner.photoId);
+  return [{ ...file, photoId: partner.photoId }, partner];
 }

@@ -12,8 +12,9 @@ import { findEvent, inEvent } from '../events/repository';
 import { originalKey } from '../photos/keys';
 import { findPhoto, updatePhoto } from '../photos/repository';
 import type { PhotoRow } from '../photos/tables';
-import { DESCRIBE_VERSION, readFile } from './describe';
+import { DESCRIBE_VERSION } from './describe';
 import { redoJob } from './queueing';
+import { readFile } from './read';
 import { countStale, findStale, updateFile } from './repository';
 import { settle } from './settle';
 import type { FileRow } from './tables';
@@ -41,10 +42,12 @@ async function describeAgain(context: Context, file: FileRow, run: JobRun): Prom
   const before = await findEvent(db, file.eventId);
   if (!before) return;
   const key = originalKey(file.eventId, file.sha256);
-  const read = await readFile(context, before, file, key, 'bulk', run.signal).catch(keepOld(context, run));
+  const read = await readFile(context, file, { key, lane: 'bulk', timeZone: before.timeZone }, run.signal).catch(
+    keepOld(context, run),
+  );
   await inEvent(db, file.eventId, async (tx, event) => {
     if (event.timeZone !== before.timeZone) return;
-    const facts = read?.thumb && { ...read.facts, reading: JSON.stringify({ ...file.reading, ...read.facts.reading }) };
+    const facts = read?.thumb && { ...read.facts, reading: JSON.stringify(read.facts.reading) };
     const { photoId } = await updateFile(tx, file.id, { ...facts, describedVersion: DESCRIBE_VERSION });
     if (facts) await settle({ jobs, tx, event }, photoId, { isRedo: true });
   });

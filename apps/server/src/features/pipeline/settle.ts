@@ -29,7 +29,7 @@ export interface Locked {
 type Changes = Updateable<PhotosTable>;
 type Listed = Omit<PhotoFile, 'hasPreview'> & Pick<FileRow, 'previewKey' | 'thumbKey'>;
 
-const NO_PICTURE = { shown: null, thumbKey: null, previewKey: null, width: 0, height: 0 };
+const NO_PICTURE = { stage: 'announced', shown: null, thumbKey: null, previewKey: null, width: 0, height: 0 } as const;
 
 function viewOf({ role, kind, name, byteSize, sha256, uploadState, error, previewKey, thumbKey }: Listed): PhotoFile {
   return { role, kind, name, byteSize, sha256, uploadState, error, hasPreview: Boolean(previewKey && thumbKey) };
@@ -115,6 +115,8 @@ function failureOf(files: FileRow[]): Changes {
 export interface Decided extends Partial<Pick<PhotoRow, 'finishedSha256' | 'candidates'>> {
   /** Reading an old file again must not change a verdict. */
   isRedo?: boolean;
+  /** Its preview showed something else, so a new picture must pass every stage before guests see it. */
+  wasMistaken?: boolean;
 }
 
 export async function settle(locked: Locked, photoId: string, decided: Decided = {}): Promise<PhotoRow> {
@@ -129,6 +131,7 @@ export async function settle(locked: Locked, photoId: string, decided: Decided =
 
   const isPlaced = before.candidates.length > 0 && candidates.length === 0;
   const isNewPicture = shown !== null && (shown.file.thumbKey !== before.thumbKey || isPlaced);
+  const startsOver = before.stage === 'announced' || candidates.length > 0 || (isNewPicture && decided.wasMistaken);
   const isFinished = shown?.role === 'finished';
   const reframed = isFinished || before.shown === 'finished';
   const marks = marksOf(shown?.file, shot);
@@ -153,7 +156,7 @@ export async function settle(locked: Locked, photoId: string, decided: Decided =
           thumbKey: shown.file.thumbKey,
           width: shown.file.reading?.width,
           height: shown.file.reading?.height,
-          stage: before.stage === 'announced' || candidates.length > 0 ? 'described' : before.stage,
+          stage: startsOver ? 'described' : before.stage,
         }
       : { ...NO_PICTURE, ...failureOf(files), storageKey: originalKey(event.id, first.sha256) }),
     ...(isNewPicture && { analysis: 'pending', analysisError: null }),
@@ -162,7 +165,7 @@ export async function settle(locked: Locked, photoId: string, decided: Decided =
 
   if (verdict && photo.scores) await decideAgain(tx, event, [photoId]);
   if (isNewPicture) await queueAnalysis(jobs, tx, shown.file, reframed);
-  if (!shown || !before.shown || photo.storageKey === before.storageKey) return photo;
+  if (!shown || (before.shown ? photo.storageKey === before.storageKey : !photo.currentEditId)) return photo;
   await (reframed ? setAsideEdits(tx, photoId) : queueRemake(jobs, tx, photoId));
   if (before.shown === 'preview' && photo.analysis === 'done') {
     await queueFocus(jobs, tx, photoId);

@@ -18,7 +18,6 @@ export interface Reading {
   /** Without an offset, the capture time was read in the event's zone. */
   hasOffset?: boolean;
   isConverted?: boolean;
-  /** Known only for a finished version. */
   isMono?: boolean;
 }
 

@@ -4,10 +4,10 @@ import type { Context } from '../../context';
 import { notFound, Refusal } from '../../errors';
 import { ownerImageUrl } from '../../store/media-urls';
 import { inEvent } from '../events/repository';
-import { findPhoto, findPhotos } from '../photos/repository';
+import { findPhoto, findPhotos, updatePhoto } from '../photos/repository';
 import type { PhotoRow } from '../photos/tables';
 import { moveIn } from './finished';
-import { moveOut } from './pairing';
+import { setApart } from './pairing';
 import { filesOfPhoto } from './repository';
 import { settle, weigh, type Locked } from './settle';
 import type { FileRow } from './tables';
@@ -54,7 +54,7 @@ async function takeOut(locked: Locked, photo: PhotoRow, files: FileRow[], sha256
   const rest = files.filter((file) => file !== version);
   if (rest.length === 0) return version;
   if (photo.finishedSha256 === sha256) await settle(locked, photo.id, { finishedSha256: newestFinished(rest) });
-  return moveOut(locked, version);
+  return setApart(locked, version);
 }
 
 export function placePhoto(
@@ -77,6 +77,7 @@ export function placePhoto(
       throw new Refusal('conflict', 'not_finished', 'A photo with a RAW file cannot be a version of another.');
     }
     await moveIn(locked, files, shot.id);
+    if (photo.hidden) await updatePhoto(tx, shot.id, { hidden: true });
     return settle(locked, shot.id, { finishedSha256: files.findLast(({ readable }) => readable)?.sha256 });
   });
 }
