@@ -1,14 +1,14 @@
 import { readFile } from 'node:fs/promises';
 import { basename } from 'node:path';
 import type { Brand } from '@gallery/contract/rules';
-import { FUJIFILM_PORTS, listPhotos, PTPIP_PORT, startSimulator } from '@gallery/tether/node';
+import { FUJIFILM_PORTS, PTPIP_PORT, startSimulator } from '@gallery/tether/node';
 import { type Description, parseDescription } from '@gallery/tether/simulator';
 import type { Command } from 'commander';
-import { brandOption, portOption, wholeNumber } from '../tether/options';
+import { intervalOption, photosIn } from '../simulated-shoot';
+import { brandOption, portOption } from '../tether/options';
 import { untilStopped } from '../until-stopped';
 
 const DEFAULT_INTERVAL_MS = 2000;
-const MAX_INTERVAL_MS = 24 * 60 * 60 * 1000;
 
 interface CameraOptions {
   brand: Brand;
@@ -29,11 +29,7 @@ async function readDescription(path: string, brand: Brand): Promise<Description>
 }
 
 async function runCamera({ brand, photos, port, interval, like }: CameraOptions): Promise<void> {
-  const paths = await listPhotos(photos).catch(({ code }: NodeJS.ErrnoException) => {
-    throw new Error(`Cannot read the folder ${photos} (${code}).`);
-  });
-  if (paths.length === 0) throw new Error(`${photos} holds no JPEG, PNG, WebP, HEIF or RAW photos.`);
-
+  const paths = await photosIn(photos);
   const description = like === undefined ? undefined : await readDescription(like, brand);
   const stopped = untilStopped();
   // On its usual port a Fujifilm waits to be announced to, as a real one does.
@@ -61,7 +57,7 @@ export function addCameraCommand(program: Command): void {
     .addOption(brandOption())
     .requiredOption('--photos <folder>', 'shot in name order; a RAW and a JPEG of one name are one shot')
     .addOption(portOption(`takes TCP and WebSocket clients; 0 picks a free one (default: ${PTPIP_PORT})`, 0))
-    .option('--interval <ms>', 'time between shots', wholeNumber(0, MAX_INTERVAL_MS), DEFAULT_INTERVAL_MS)
+    .addOption(intervalOption(DEFAULT_INTERVAL_MS))
     .option('--like <file>', 'takes on the real camera that this output of gphoto2 --summary describes')
     .action(runCamera);
 }
