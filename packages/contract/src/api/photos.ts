@@ -89,7 +89,6 @@ export const photoCounts = z.object({
   deleted: z.int(),
   uploaded: z.int(),
 });
-export type PhotoCounts = z.infer<typeof photoCounts>;
 
 const eventCounts = photoCounts.extend({ live: z.int(), held: z.int(), finished: z.int(), toCheck: z.int() });
 export type EventCounts = z.infer<typeof eventCounts>;

@@ -27,7 +27,6 @@ export const tetherReport = z.object({
     .default([])
     .describe('Shots that the camera numbered and never sent: the `count` before the file that came `next`'),
 });
-export type TetherReport = z.infer<typeof tetherReport>;
 
 export const tetherSession = z.object({
   ...sessionState,

@@ -1,4 +1,5 @@
 import type { MarkedPhoto } from '../api/culling';
+import { groupBy } from '../lists';
 import { plural } from '../plural';
 import { kindOfName, splitFileName } from '../rules';
 import { mergeSidecar } from './xmp';
@@ -36,15 +37,9 @@ export const LIGHTROOM_STEPS =
 const keyOf = (name: string): string => splitFileName(name).stem.toLowerCase();
 const extensionOf = (name: string): string => splitFileName(name).extension;
 
-function grouped<Item>(items: Item[], key: (item: Item) => string): Map<string, Item[]> {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) if (!groups.get(key(item))?.push(item)) groups.set(key(item), [item]);
-  return groups;
-}
-
 async function shotsIn(folder: Folder): Promise<Shot[]> {
   const { files, folders } = await folder.list();
-  const shots = [...grouped(files, keyOf)].flatMap(([key, all]) => {
+  const shots = [...groupBy(files, keyOf)].flatMap(([key, all]) => {
     const names = all.filter((name) => kindOfName(name));
     return names.length > 0 ? [{ folder, key, names, sidecar: all.find((name) => extensionOf(name) === 'xmp') }] : [];
   });
@@ -76,9 +71,9 @@ export async function writeSidecars(
   photos: MarkedPhoto[],
   onProgress?: (done: number, total: number) => void,
 ): Promise<SidecarReport> {
-  const byKey = grouped(photos, ({ name }) => keyOf(name));
+  const byKey = groupBy(photos, ({ name }) => keyOf(name));
   const shots = (await shotsIn(root)).filter(({ key }) => byKey.has(key));
-  const shotsByKey = grouped(shots, ({ key }) => key);
+  const shotsByKey = groupBy(shots, ({ key }) => key);
   const absent = photos.filter(({ name, marks }) => marks && !shotsByKey.has(keyOf(name))).length;
   const report: SidecarReport = { written: 0, upToDate: 0, withOwnMarks: 0, absent, leftAlone: [] };
 

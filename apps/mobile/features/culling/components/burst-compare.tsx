@@ -1,4 +1,4 @@
-import type { PhotoVerdict } from '@gallery/contract';
+import { type PhotoVerdict, splitFileName } from '@gallery/contract';
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
@@ -24,7 +24,6 @@ const CARD_CHROME = 41;
 const MAX_CLOSE_UP = 140;
 const MAX_CLOSE_UPS = 3;
 /** Left off, so that the digits which tell frames apart fit beside the badge. */
-const EXTENSION = /\.\w+$/;
 
 function FrameBadge({ frame }: { frame: Frame }): ReactElement {
   if (frame.cullState === 'pending') return <Badge label="Not culled" />;
@@ -67,7 +66,7 @@ function FrameCard({ frame, closeUp, isSaving, onPick }: FrameCardProps): ReactE
       />
       <View className="min-h-6 flex-row flex-wrap items-center justify-between gap-1">
         <Text variant="tiny" tone="muted" numberOfLines={1} ellipsizeMode="head" className="shrink">
-          {frame.cameraFileName.replace(EXTENSION, '')}
+          {splitFileName(frame.cameraFileName).stem}
         </Text>
         {isSaving ? <Spinner /> : <FrameBadge frame={frame} />}
       </View>

@@ -1,4 +1,5 @@
-import type { Photo, UploadState } from '@gallery/contract';
+import type { Photo, PhotoFile, UploadState } from '@gallery/contract';
+import { addTo } from '@gallery/contract/lists';
 import { isLive, isPair, kindOfName, PAIR_WINDOW_MS, type ShotHalf, stemOf, worstState } from '@gallery/contract/rules';
 import type { UploadItem } from '@gallery/uploads';
 import { mergeSorted, type Placed } from './order';
@@ -31,17 +32,13 @@ interface Half extends ShotHalf {
   announced: boolean;
 }
 
-function append<T>(lists: Map<string, T[]>, key: string, value: T): void {
-  if (!lists.get(key)?.push(value)) lists.set(key, [value]);
-}
-
 /** The files of each photo. Until the server has said, the halves of a pair find each other by the server's rule. */
 function groupByPhoto(uploads: readonly UploadItem[], { photos, byId }: PhotoView): Map<string, UploadItem[]> {
   const halves = new Map<string, Half[]>();
   const unannounced = uploads.filter((item) => !item.photoId);
   if (unannounced.length > 0) {
     for (const { id, name, capturedAt, photoId } of uploads) {
-      append(halves, stemOf(name), { name, at: capturedAt, photoId: photoId ?? id, announced: photoId !== null });
+      addTo(halves, stemOf(name), { name, at: capturedAt, photoId: photoId ?? id, announced: photoId !== null });
     }
     // Newest first, and a partner is no older than this.
     const earliest = unannounced.reduce((least, item) => Math.min(least, item.capturedAt), Infinity);
@@ -60,7 +57,7 @@ function groupByPhoto(uploads: readonly UploadItem[], { photos, byId }: PhotoVie
   const groups = new Map<string, UploadItem[]>();
   for (const item of uploads) {
     const id = item.photoId ?? (byId.has(item.id) ? item.id : photoIdOf(item));
-    append(groups, byId.get(id)?.mergedInto ?? id, item);
+    addTo(groups, byId.get(id)?.mergedInto ?? id, item);
   }
   return groups;
 }
@@ -83,10 +80,14 @@ export function buildTiles(view: PhotoView, uploads: readonly UploadItem[]): Til
 }
 
 /** This device knows its own files better than the server does. */
-export function uploadStateOf({ photo, uploads }: Tile): UploadState {
-  if (uploads.length === 0) return photo?.uploadState ?? 'queued';
+export function filesOf({ photo, uploads }: Tile): (UploadItem | (PhotoFile & { state: UploadState }))[] {
   const elsewhere = photo?.files.filter((file) => !uploads.some((item) => item.sha256 === file.sha256)) ?? [];
-  return worstState([...uploads.map((item) => item.state), ...elsewhere.map((file) => file.uploadState)]);
+  return [...elsewhere.map((file) => ({ ...file, state: file.uploadState })), ...uploads];
+}
+
+export function uploadStateOf(tile: Tile): UploadState {
+  if (tile.uploads.length === 0) return tile.photo?.uploadState ?? 'queued';
+  return worstState(filesOf(tile).map(({ state }) => state));
 }
 
 /** `live`: the server shows a picture of it, and a file of the camera's is still to come. */

@@ -1,4 +1,5 @@
 import type { Photo } from '@gallery/contract';
+import { groupBy } from '@gallery/contract/lists';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileX from 'lucide-react-native/icons/file-x';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
@@ -17,13 +18,11 @@ import type { SkippedFile } from '../types';
 const SHOW_PROGRESS_FROM = 5;
 
 function SkippedList({ skipped }: { skipped: readonly SkippedFile[] }): ReactElement[] {
-  const byReason = new Map<string, string[]>();
-  for (const { name, reason } of skipped) if (!byReason.get(reason)?.push(name)) byReason.set(reason, [name]);
-  return [...byReason].map(([reason, names]) => (
+  return [...groupBy(skipped, ({ reason }) => reason)].map(([reason, files]) => (
     <View key={reason} className="gap-1 rounded-xl bg-card p-4">
       <Text variant="label">{reason}</Text>
       <Text variant="caption" selectable>
-        {names.join('\n')}
+        {files.map(({ name }) => name).join('\n')}
       </Text>
     </View>
   ));

@@ -1,26 +1,13 @@
 // A browser decodes an <img> at full size and holds up the page meanwhile: 96 MB for each 24 MP tile.
+import { type Decoded, decodeReduced, decodeWhole } from './web-decode';
 
 const EDGE = 480;
 /** A camera's frame at an eighth of its size, which the JPEG decoder yields at a third of the cost. */
-const DECODE_SIZE = { desiredWidth: 640, desiredHeight: 640 };
+const DECODE_EDGE = 640;
 const QUALITY = 0.8;
 const KEPT = 200;
 
-type Picture = { source: ImageBitmap | VideoFrame; width: number; height: number };
-
-async function decodeReduced(data: ArrayBuffer | ReadableStream<Uint8Array>): Promise<Picture> {
-  const decoder = new ImageDecoder({ data, type: 'image/jpeg', ...DECODE_SIZE });
-  const { image } = await decoder.decode().finally(() => decoder.close());
-  return { source: image, width: image.displayWidth, height: image.displayHeight };
-}
-
-/** For other formats, and for plain HTTP, where browsers withhold `ImageDecoder`. */
-async function decodeWhole(file: Blob): Promise<Picture> {
-  const source = await createImageBitmap(file, { resizeWidth: EDGE, resizeQuality: 'medium' });
-  return { source, width: source.width, height: source.height };
-}
-
-function draw({ source, width, height }: Picture): string {
+function draw({ source, width, height }: Decoded): string {
   const scale = Math.min(1, EDGE / Math.min(width, height));
   const canvas = Object.assign(document.createElement('canvas'), { width: width * scale, height: height * scale });
   canvas.getContext('2d', { willReadFrequently: true })!.drawImage(source, 0, 0, canvas.width, canvas.height);
@@ -31,7 +18,8 @@ function draw({ source, width, height }: Picture): string {
 const made = new Map<string, Promise<string | null>>();
 let line: Promise<string | null> = Promise.resolve(null);
 
-function keep(id: string, picture: Promise<Picture>): Promise<string | null> {
+function keep(id: string, file: Blob, reduced: Promise<Decoded>): Promise<string | null> {
+  const picture = reduced.catch(() => decodeWhole(file, { resizeWidth: EDGE, resizeQuality: 'medium' }));
   const uri = picture.then(draw).catch(() => null);
   made.set(id, uri);
   if (made.size > KEPT) made.delete(made.keys().next().value!);
@@ -47,16 +35,8 @@ export function thumbnailOf(
   async function make(): Promise<string | null> {
     const file = signal.aborted ? undefined : await read().catch(() => undefined);
     if (!file) return null;
-    return (
-      made.get(id) ??
-      keep(
-        id,
-        file
-          .arrayBuffer()
-          .then(decodeReduced)
-          .catch(() => decodeWhole(file)),
-      )
-    );
+    const reduce = async (): Promise<Decoded> => decodeReduced(await file.arrayBuffer(), DECODE_EDGE);
+    return made.get(id) ?? keep(id, file, reduce());
   }
   return made.get(id) ?? (line = line.then(make));
 }
@@ -73,17 +53,13 @@ export function beginThumbnail(id: string): ArrivingThumbnail {
   const writer = writable.getWriter();
   // The decoder stops reading a file that is no JPEG.
   const ignore = (): void => {};
-  const reduced = decodeReduced(readable);
+  const reduced = decodeReduced(readable, DECODE_EDGE);
   reduced.catch(ignore);
   return {
     write: (bytes) => void writer.write(bytes).catch(ignore),
     end(file) {
       writer.close().catch(ignore);
-      if (file)
-        void keep(
-          id,
-          reduced.catch(() => decodeWhole(file)),
-        );
+      if (file) void keep(id, file, reduced);
       else reduced.then(({ source }) => source.close(), ignore);
     },
   };

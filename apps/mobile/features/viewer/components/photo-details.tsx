@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Card, Notice, Section, Text } from '@/components/ui';
 import { VerdictDetails } from '@/features/culling/components/verdict-details';
 import { useEventTimeZone } from '@/features/events/hooks/use-event-time-zone';
-import type { Tile } from '@/features/photos/feed/tiles';
+import { filesOf, type Tile } from '@/features/photos/feed/tiles';
 import { PeopleInPhoto } from '@/features/subjects/components/people-in-photo';
 import { formatBytes } from '@/utils/format';
 import { describeExposure, describeTime } from '../capture';
@@ -17,18 +17,6 @@ const STATES = {
   uploaded: { label: 'Uploaded', tone: 'success' },
   failed: { label: 'Failed', tone: 'danger' },
 } as const;
-
-interface FileLine {
-  name: string;
-  byteSize: number;
-  state: UploadState;
-  error: string | null;
-}
-
-function filesOf({ photo, uploads }: Tile): FileLine[] {
-  const elsewhere = photo?.files.filter((file) => !uploads.some((item) => item.sha256 === file.sha256)) ?? [];
-  return [...elsewhere.map((file) => ({ ...file, state: file.uploadState })), ...uploads];
-}
 
 const hasVersions = ({ files }: Photo): boolean => files.length > 1 && files.some(({ role }) => role === 'finished');
 
