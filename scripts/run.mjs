@@ -1,7 +1,7 @@
 // What the root's npm scripts do. Each installs and builds whatever it needs first.
 import { existsSync } from 'node:fs';
 import { findBrowser } from './browser.mjs';
-import { build, install, run } from './steps.mjs';
+import { build, fetchMatte, install, run } from './steps.mjs';
 
 const [script = '', ...args] = process.argv.slice(2);
 const shown = /** @type {const} */ ({ stdio: 'inherit' });
@@ -64,7 +64,10 @@ const scripts = {
     await ensureBrowser();
     await run('tsx', ['bench/run.ts', 'bench', ...args], shown);
   },
-  eval: () => run('tsx', ['bench/run.ts', 'eval', ...args], shown),
+  async eval() {
+    await fetchMatte();
+    await run('tsx', ['bench/run.ts', 'eval', ...args], shown);
+  },
 };
 
 // npm prepares the package before it packs it. pnpm would do so at every install, which this script itself starts.

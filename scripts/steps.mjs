@@ -97,7 +97,16 @@ export async function install({ needsTools }) {
   );
 }
 
+/** Where the model cannot be had, it says so and the product runs without it. */
+export function fetchMatte() {
+  const label = 'Fetching the model for background cleanup (176 MB)';
+  return ifStale({ label, stamp: 'matte', output: 'packages/vision/dist/models/matte.onnx' }, () =>
+    run('tsx', ['packages/vision/src/models/fetch-matte.ts'], { stdio: 'inherit' }),
+  );
+}
+
 export async function build() {
+  await fetchMatte();
   const shared = readdirSync(join(ROOT, 'packages'))
     .filter((name) => name !== 'vision')
     .map((name) => `packages/${name}`);
