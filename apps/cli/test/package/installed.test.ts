@@ -4,9 +4,12 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
+import sharp from 'sharp';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { sample, signUp, until, watch } from '../../../server/test/support';
+import { ftpClient, ftpEvent } from '../../../server/test/support/ftp';
 import { portrait, visit } from '../../../server/test/support/guests';
+import { freePorts } from '../../../server/test/support/network';
 
 const ROOT = fileURLToPath(new URL('../../../../', import.meta.url));
 const scratch = mkdtempSync(join(tmpdir(), 'gallery-package-'));
@@ -52,7 +55,8 @@ test.each(Object.entries(sources))(
     }
     expect((await command(['--help']).exited).output).toMatch(/serve[^]*tether[^]*backup|serve[^]*backup[^]*tether/);
 
-    const server = command(['serve'], { PORT: '0' });
+    const [ftpPort] = await freePorts(1);
+    const server = command(['serve'], { PORT: '0', FTP_PORT: String(ftpPort) });
     const url = (await server.printed(/ready at (\S+)\n/))[1];
     const owner = await signUp(url);
     const { id, shareSlug } = await owner.createEvent();
@@ -77,6 +81,17 @@ test.each(Object.entries(sources))(
       const script = /<script[^>]* src="([^"]+)"/.exec(await (await fetch(url + page)).text())![1];
       expect((await fetch(url + script)).headers.get('content-type')).toMatch(/javascript/);
     }
+
+    // The bundle's other ways in: FTP, and the process of its own that a picture this large gets.
+    const second = await ftpEvent(owner);
+    const ftp = await ftpClient(ftpPort, second.issued.ftp);
+    const large = await sharp({ create: { width: 7500, height: 7500, channels: 3, background: 'grey' } })
+      .jpeg({ progressive: true, chromaSubsampling: '4:4:4' })
+      .toBuffer();
+    expect(await ftp.put('LARGE.JPG', large)).toMatch(/^226/);
+    ftp.control.destroy();
+    expect(await owner.analysed(second.id)).toMatchObject([{ analysis: 'done', width: 7500 }]);
+
     expect((await command(['admin', 'plan', owner.email, 'premium']).exited).code).toBe(0);
     expect(await owner.api('GET /me')).toMatchObject({ plan: 'premium' });
     expect((await server.stop()).code).toBe(0);
