@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { readdirSync, readFileSync } from 'node:fs';
 import { connect } from 'node:net';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import { kindOfName } from '@gallery/contract';
 import fc from 'fast-check';
 import sharp from 'sharp';
@@ -10,6 +10,7 @@ import { FileEnds } from '../src/features/ftp/whole';
 import { type Account, sample, startTestServer, type TestServer, tinyJpeg, until } from './support';
 import { ftpClient, ftpEvent, kept } from './support/ftp';
 import { freePorts } from './support/network';
+import { rawAround } from './support/raw-files';
 
 /** Below the ports that the system hands out. */
 const PASSIVE = [24_100, 24_160] as const;
@@ -51,6 +52,52 @@ test('a camera shows as connected, and its shots carry its key’s name', async 
     host: '127.0.0.1',
     port,
   });
+});
+
+// Modelled on the choices in each brand's FTP menu, not recorded from a camera.
+const HABITS = {
+  'Canon: active mode, its own folders, and a login for each file': {
+    names: ['0L4A0001.CR3', '0L4A0001.WAV', '0L4A0001.JPG'],
+    before: ['PWD', 'MKD A', 'CWD A', 'MKD DCIM', 'CWD DCIM', 'MKD 100EOSR5', 'CWD 100EOSR5', 'TYPE I'],
+    isActive: true,
+    repeatAs: '0L4A0001_1.JPG',
+  },
+  'Sony: whole paths, and a look for the name first': {
+    names: ['/A/DCIM/100MSDCF/DSC00001.JPG', '/A/DCIM/100MSDCF/DSC00001.ARW'],
+    before: ['OPTS UTF8 ON', 'PWD', 'MKD /A/DCIM/100MSDCF', 'TYPE I'],
+    isActive: false,
+    repeatAs: '/A/DCIM/100MSDCF/DSC00001_01.JPG',
+  },
+  'Nikon: a voice memo with the shot, and overwriting': {
+    names: ['_DSC0001.NEF', '_DSC0001.JPG', '_DSC0001.WAV'],
+    before: ['SYST', 'FEAT', 'CWD /', 'TYPE I', 'MODE S', 'STRU F', 'NOOP'],
+    isActive: false,
+    repeatAs: '_DSC0001.JPG',
+  },
+  'Fujifilm: a chosen folder': {
+    names: ['DSCF0001.JPG', 'DSCF0001.RAF'],
+    before: ['CWD \\wedding', 'PWD', 'TYPE I', 'ALLO 70000'],
+    isActive: true,
+    repeatAs: 'DSCF0001.JPG',
+  },
+};
+
+test.each(Object.entries(HABITS))('%s gives one photo of a RAW+JPEG shot that is sent again', async (_, habit) => {
+  const { id, camera, held } = await shoot();
+  const jpeg = await tinyJpeg({ IFD2: { DateTimeOriginal: '2027:06:19 15:00:00' } });
+  const rawName = habit.names.find((name) => kindOfName(name) === 'raw')!;
+  const raw = rawAround(await sharp(jpeg).resize(900).keepExif().toBuffer(), rawName);
+  for (const name of [...habit.names, habit.repeatAs]) {
+    const bytes = name === rawName ? raw : name.endsWith('.WAV') ? Buffer.from('RIFF\x04\0\0\0WAVE') : jpeg;
+    const { send, put, putActively } = await camera();
+    for (const command of habit.before) expect(await send(command), command).toMatch(/^2/);
+    expect(await send(`SIZE ${name}`)).toMatch(/^550/);
+    expect(await (habit.isActive ? putActively : put)(name, bytes), name).toMatch(/^226/);
+    expect([await send(`SIZE ${name}`), (await send('QUIT')).slice(0, 3)]).toEqual([`213 ${bytes.length}`, '221']);
+  }
+  await owner.analysed(id);
+  const shown = basename(habit.names.find((name) => name.endsWith('.JPG'))!);
+  await expect.poll(held).toEqual([kept(shown, jpeg), kept(shown, raw)].sort());
 });
 
 test('temporary names give way to real ones, and a file that is never renamed still arrives', async () => {
@@ -113,7 +160,7 @@ test('what is no photo is refused, and a file that is damaged on the card does n
 test('data connections are with the client’s own address only', async () => {
   const { camera } = await shoot();
   const { send, passivePort, begin, reply } = await camera();
-  for (const command of ['PORT 127,0,0,2,200,10', 'EPRT |1|127.0.0.2|51210|'])
+  for (const command of ['PORT 127,0,0,2,200,10', 'EPRT |1|127.0.0.2|51210|', 'EPRT |1|localhost|51210|', 'PORT 127,0,0,1,0,0'])
     expect(await send(command)).toMatch(/^5/);
   const dataPort = await passivePort();
   // Only Linux has a second loopback address without setting one up.
@@ -164,6 +211,13 @@ describe('telling a cut file from a whole one', () => {
 
   test.each(['jpeg', 'png', 'webp', 'avif', 'tiff'] as const)('works for %s', async (format) => {
     expectTold(format, await sharp(sample(1)).resize(200).toFormat(format).toBuffer());
+  });
+
+  test.each(['A.CR3', 'A.NEF', 'A.RAF'])('works for %s, wherever it is cut', async (name) => {
+    const bytes = rawAround(await tinyJpeg(), name);
+    const lengths = Array.from({ length: bytes.length - 16 }, (_, index) => 16 + index);
+    const tried = lengths.filter((length) => length < 10_000 || length > bytes.length - 20);
+    expect([isCut(bytes), tried.filter((length) => !isCut(bytes.subarray(0, length)))]).toEqual([false, []]);
   });
 
   const corpus = process.env.PHOTO_CORPUS;

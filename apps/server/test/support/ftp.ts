@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { connect } from 'node:net';
+import { type AddressInfo, connect, createServer } from 'node:net';
 import { createInterface } from 'node:readline';
 import { type Account, sha256 } from './account';
 
@@ -23,9 +23,8 @@ export async function ftpClient(port: number, login?: { user: string; password: 
   const control = connect(port, '127.0.0.1')
     .setNoDelay()
     .on('error', () => {});
-  const lines = createInterface({ input: control })
-    .on('error', () => {})
-    [Symbol.asyncIterator]();
+  const reader = createInterface({ input: control }).on('error', () => {});
+  const lines = reader[Symbol.asyncIterator]();
   async function reply(): Promise<string> {
     const { value, done } = await lines.next().catch(() => ({ value: '', done: true }));
     return done ? 'closed' : /^\d{3} /.test(value) ? value : reply();
@@ -54,7 +53,15 @@ export async function ftpClient(port: number, login?: { user: string; password: 
     (await begin(name)).end(bytes);
     return reply();
   }
+  async function putActively(name: string, bytes: Uint8Array) {
+    const listener = createServer((data) => data.on('error', () => {}).resume().end(bytes));
+    await once(listener.listen(0, '127.0.0.1'), 'listening');
+    const { port } = listener.address() as AddressInfo;
+    await send(`PORT 127,0,0,1,${port >> 8},${port & 255}`);
+    await send(`STOR ${name}`);
+    return reply().finally(() => listener.close());
+  }
   await reply();
   const welcome = login && (await send(`USER ${login.user}`), await send(`PASS ${login.password}`));
-  return { control, welcome, reply, send, passivePort, begin, put };
+  return { control, welcome, reply, send, passivePort, begin, put, putActively };
 }

@@ -1,10 +1,11 @@
-// ftp-srv does the login, TLS, active mode and folders. It lacks whole lines, limits, and a way to tell a cut transfer.
+// ftp-srv does the login, TLS and folders. It lacks whole lines, limits, and a way to tell a cut transfer.
 import { once } from 'node:events';
 import { isIPv4, type Socket } from 'node:net';
 import { finished } from 'node:stream/promises';
-import { createSecureContext, type SecureContextOptions, TLSSocket } from 'node:tls';
+import { createSecureContext, type SecureContext, type SecureContextOptions, TLSSocket } from 'node:tls';
 import type { FtpConnection } from 'ftp-srv';
 import type { Context } from '../../context';
+import { ActiveCall, ownPort } from './active';
 import { PassivePort } from './passive';
 import { receiveFile } from './upload';
 
@@ -33,11 +34,20 @@ export const plainAddress = (address = ''): string => address.replace(/^::ffff:/
 export function takeCommands({ config, log }: Pick<Context, 'config' | 'log'>, control: Control): void {
   const socket = control.commandSocket;
   const { tls } = control.server.options;
+  const dataSecurity = (): SecureContext | null => (control.secure && tls ? createSecureContext(tls) : null);
+
+  function openActive(line: string): Promise<void> {
+    const host = plainAddress(socket.remoteAddress);
+    const port = ownPort(line, host);
+    if (!port) return control.reply(504, 'Name your own address and a port from 1024, or use passive mode.');
+    control.connector = new ActiveCall({ host, port, localAddress: plainAddress(socket.localAddress) }, dataSecurity());
+    return control.reply(200);
+  }
 
   async function openPassive(verb: string): Promise<void> {
     const host = config.FTP_PUBLIC_ADDRESS ?? plainAddress(socket.localAddress);
     if (verb === 'PASV' && !isIPv4(host)) return control.reply(425, 'Use EPSV.');
-    const passive = new PassivePort(socket, control.secure && tls ? createSecureContext(tls) : null);
+    const passive = new PassivePort(socket, dataSecurity());
     control.connector = passive;
     const port = await passive
       .listen(config.FTP_PASSIVE_PORTS)
@@ -69,9 +79,9 @@ export function takeCommands({ config, log }: Pick<Context, 'config' | 'log'>, c
       return control.reply(211, 'Features', ...lines, 'End');
     }
     if (verb === 'AUTH' && !control.secure) {
-      // The client's handshake can arrive before the library has put TLS on the socket, and must wait there.
-      socket.pause();
-      return control.commands.handle(line).finally(() => control.secure || socket.resume());
+      // The client's handshake can arrive before the library has put TLS on the socket. It must wait there, unheard.
+      socket.pause().off('data', hear);
+      return control.commands.handle(line).finally(() => control.commandSocket.on('data', hear).resume());
     }
     const { fs } = control;
     if (!fs) return control.commands.handle(line);
@@ -81,14 +91,14 @@ export function takeCommands({ config, log }: Pick<Context, 'config' | 'log'>, c
     if (/^EPSV ALL$/i.test(line)) return control.reply(200);
     if (verb === 'LIST' || verb === 'NLST') return listNothing();
     if (['PASV', 'EPSV', 'PORT', 'EPRT', 'ABOR'].includes(verb)) control.connector.end();
+    if (verb === 'PORT' || verb === 'EPRT') return openActive(line);
     return verb === 'PASV' || verb === 'EPSV' ? openPassive(verb) : control.commands.handle(line);
   }
 
   let unfinished = '';
   let waiting = 0;
   let turn: Promise<unknown> = Promise.resolve();
-  // After AUTH TLS the library passes the decrypted bytes to this same socket's listeners.
-  socket.removeAllListeners('data').on('data', (bytes: Buffer) => {
+  function hear(bytes: Buffer): void {
     const lines = (unfinished + bytes.toString('latin1')).split(/\r?\n/);
     unfinished = lines.pop()!;
     waiting += lines.length;
@@ -106,7 +116,8 @@ export function takeCommands({ config, log }: Pick<Context, 'config' | 'log'>, c
         .catch(() => control.reply(501))
         .finally(() => waiting--);
     }
-  });
+  }
+  socket.removeAllListeners('data').on('data', hear);
 
   const loginLimit = setTimeout(() => control.fs || socket.destroy(), ANSWER_LIMIT_MS);
   socket.setNoDelay().setKeepAlive(true, KEEP_ALIVE_MS);

@@ -1,7 +1,8 @@
 import { posix } from 'node:path';
-import { kindOfName } from '@gallery/contract';
+import { kindOfName, MAX_FILE_BYTES } from '@gallery/contract';
 import type { Context } from '../../context';
 import { requireLiveKey } from '../keys/service';
+import { tooLarge } from '../pipeline/announce';
 import { takeFile } from '../pipeline/intake';
 import type { FtpCamera } from './camera';
 import { park, type Parked, unpark, unparkJob } from './parked';
@@ -10,6 +11,8 @@ import { FileEnds } from './whole';
 
 const MAX_NAME_CHARS = 255;
 const TEMPORARY_PARTS = /^(?:\.in\.|[.~])|(?:[._](?:tmp|temp|part|filepart|partial|uploading)|~)$/gi;
+/** A camera sends one with its photo unasked, and a refusal would hold up every shot behind it. */
+const VOICE_MEMO = /\.wav$/i;
 const TEMPORARY_PREFIX = /^(?:tmp|temp|upload)\d*[._-]/i;
 
 interface Entry {
@@ -24,6 +27,11 @@ const fileName = (path: string): string => posix.basename(path).slice(-MAX_NAME_
 function photoName(path: string): string | null {
   const name = fileName(path).replace(TEMPORARY_PARTS, '');
   return kindOfName(name) && !TEMPORARY_PREFIX.test(name) ? name : null;
+}
+
+async function discard(pieces: AsyncIterable<Buffer>): Promise<void> {
+  let size = 0;
+  for await (const { length } of pieces) if ((size += length) > MAX_FILE_BYTES) throw tooLarge();
 }
 
 /**
@@ -103,8 +111,10 @@ export class DropBox {
     await requireLiveKey(context.db, key.id);
     const name = photoName(path);
     const arrival = { eventId: key.eventId, name: name ?? fileName(path), sender: { id: key.id, name: key.name } };
-    const parked = name ? null : await park(context, arrival, bytes());
+    let parked: Parked | null = null;
     if (name) await takeFile(context, { ...arrival, bytes: bytes() });
+    else if (VOICE_MEMO.test(path)) await discard(bytes());
+    else parked = await park(context, arrival, bytes());
     this.latest = { path, size: ends.size, parked };
     this.camera.sentFile();
   }

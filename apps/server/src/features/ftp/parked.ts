@@ -1,14 +1,9 @@
 // A file sent under a temporary name waits in the store for its real one, which pairs a RAW with its JPEG.
 import { randomUUID } from 'node:crypto';
-import { MAX_FILE_BYTES } from '@gallery/contract';
 import type { Context } from '../../context';
 import { defineJob } from '../../jobs/definition';
 import { eventFolder, MissingFileError } from '../../store/media-store';
-import { requireStorage } from '../accounts/storage';
-import { findEvent } from '../events/repository';
-import { tooLarge } from '../pipeline/announce';
-import { examine, takeFile } from '../pipeline/intake';
-import { spool } from '../pipeline/spool';
+import { takeFile, withArrival } from '../pipeline/intake';
 
 const RENAME_LIMIT_SECONDS = 60;
 
@@ -24,16 +19,9 @@ export type Parked = Arrival & { storageKey: string };
 export const unparkJob = defineJob<Parked>('take-parked-ftp-file');
 
 export async function park(context: Context, arrival: Arrival, bytes: AsyncIterable<Buffer>): Promise<Parked> {
-  const { db, jobs, scratch, store } = context;
+  const { db, jobs, store } = context;
   const parked = { ...arrival, storageKey: `${eventFolder(arrival.eventId)}ftp/${randomUUID()}` };
-  await scratch.withPath(async (path) => {
-    await scratch.requireRoom(0);
-    const { size } = await spool(bytes, path, MAX_FILE_BYTES, tooLarge);
-    await examine(path, arrival.name);
-    const event = await findEvent(db, arrival.eventId);
-    if (event) await requireStorage(context, event.ownerId, size);
-    await store.putFile(parked.storageKey, path);
-  });
+  await withArrival(context, { ...arrival, bytes }, (path) => store.putFile(parked.storageKey, path));
   await jobs.send(db, unparkJob, parked, { delaySeconds: RENAME_LIMIT_SECONDS });
   return parked;
 }

@@ -4,7 +4,7 @@ import { type AddressInfo, createServer, type Server, type Socket } from 'node:n
 import { type SecureContext, TLSSocket } from 'node:tls';
 import { errorCode } from '../../errors';
 
-const CONNECT_LIMIT_MS = 30_000;
+export const CONNECT_LIMIT_MS = 30_000;
 
 /**
  * Takes the place of ftp-srv's passive connector, which throws out of the event loop when a caller resets at once,

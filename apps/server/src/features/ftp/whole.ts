@@ -3,6 +3,7 @@ import { kindOfFile } from '@gallery/contract';
 
 const KEPT_BYTES = 1024 * 1024;
 const JPEG = { start: Buffer.of(0xff, 0xd8, 0xff), end: Buffer.of(0xff, 0xd9), scan: 0xda };
+const PNG_END = Buffer.from('IEND\xaeB`\x82', 'latin1');
 const TIFF_SUB_DIRECTORIES = 0x14a;
 /** Each tag of offsets with its tag of lengths: strips, tiles and an embedded JPEG. */
 const TIFF_PARTS = [
@@ -13,6 +14,8 @@ const TIFF_PARTS = [
 const MAX_TIFF_DIRECTORIES = 32;
 const MAX_TIFF_ENTRIES = 512;
 const MAX_TIFF_VALUES = 4096;
+const LAST_TIFF_TYPE = 13;
+const BOX_HEADER_BYTES = 16;
 const RAF_PARTS_AT = [84, 92, 100];
 
 /** Where the picture's data starts, after the segments that may hold a whole thumbnail. */
@@ -25,13 +28,15 @@ function jpegScanAt(head: Buffer): number {
 
 function boxesEnd(head: Buffer): number {
   let at = 0;
-  while (at + 8 <= head.length && /^[a-z ]{4}$/i.test(head.toString('latin1', at + 4, at + 8))) {
-    const short = head.readUInt32BE(at);
-    const length = short === 1 && at + 16 <= head.length ? Number(head.readBigUInt64BE(at + 8)) : short;
-    if (length < 8) break;
+  let hasPictures = false;
+  while (at + BOX_HEADER_BYTES <= head.length) {
+    const [short, type] = [head.readUInt32BE(at), head.toString('latin1', at + 4, at + 8)];
+    const length = short === 1 ? Number(head.readBigUInt64BE(at + 8)) : short;
+    if (length < 8 || !/^[a-z ]{4}$/i.test(type)) return at;
+    hasPictures ||= type === 'mdat';
     at += length;
   }
-  return at;
+  return hasPictures ? at : at + BOX_HEADER_BYTES;
 }
 
 function tiffEnd(head: Buffer): number {
@@ -39,10 +44,14 @@ function tiffEnd(head: Buffer): number {
   const isLittle = head[0] === 0x49;
   const [u16, u32] = [(at: number) => view.getUint16(at, isLittle), (at: number) => view.getUint32(at, isLittle)];
   if (u16(2) !== 42) return 0;
+  // Some writers fill this in last.
+  if (u32(4) === 0) return Infinity;
   const directories = [u32(4)];
   let end = 0;
   for (let index = 0; index < Math.min(directories.length, MAX_TIFF_DIRECTORIES); index++) {
     const at = directories[index]!;
+    // What is no directory says nothing about the file's length.
+    if (at + 6 <= head.length && (u16(at + 4) === 0 || u16(at + 4) > LAST_TIFF_TYPE)) continue;
     const nextAt = at + 2 + 12 * (at + 2 <= head.length ? Math.min(u16(at), MAX_TIFF_ENTRIES) : 0);
     end = Math.max(end, nextAt + 4);
     if (nextAt + 4 > head.length) continue;
@@ -85,7 +94,7 @@ export class FileEnds {
     const [head, tail] = [Buffer.concat(this.first), Buffer.concat(this.last)];
     const kind = kindOfFile('', head);
     if (!kind) return false;
-    if (kind === 'png') return !tail.includes('IEND');
+    if (kind === 'png') return !tail.includes(PNG_END);
     if (kind === 'jpeg') {
       // Cameras append a preview, which is another JPEG, and then padding.
       const endAt = tail.lastIndexOf(JPEG.end);
