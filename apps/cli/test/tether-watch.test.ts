@@ -1,6 +1,7 @@
-import { mkdir, mkdtemp, open, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { appendFile, mkdir, mkdtemp, open, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { folderJournal } from '@gallery/tether/node';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import {
   type Account,
@@ -11,6 +12,8 @@ import {
   type TestServer,
   tinyJpeg,
 } from '../../server/test/support';
+import { rawAround } from '../../server/test/support/raw-files';
+import { History } from '../src/tether/watch/history';
 
 let server: TestServer;
 let account: Account;
@@ -33,6 +36,7 @@ function watch(folder: string, env: Record<string, string>, ...args: string[]) {
   return process;
 }
 
+const signIn = () => ({ GALLERY_EMAIL: account.email, GALLERY_PASSWORD: account.password });
 const hashesIn = async (eventId: string) =>
   (await account.photos(eventId)).flatMap((photo) => photo.files.map((file) => file.sha256)).sort();
 
@@ -49,7 +53,7 @@ test('watch sends each photo once it is whole, carries on after a kill, and chan
   await writer.write(slow.subarray(0, slow.length >> 1));
 
   const start = () =>
-    watch(folder, { GALLERY_EMAIL: account.email, GALLERY_PASSWORD: account.password }, '--event', id);
+    watch(folder, signIn(), '--event', id);
   const first = start();
   await first.printed(/Uploaded THERE\.JPG/);
   // By now the half-written JPEG has been still for longer than any other kind of file needs.
@@ -93,4 +97,51 @@ test("a shooter's key names its own event, and a new key sends what a revoked on
   await rm(join(folder, 'B.JPG'));
   await watch(folder, { GALLERY_KEY: (await newKey()).key }).printed(/Uploaded B\.JPG/);
   expect(await hashesIn(params.id)).toEqual([before, after].map(sha256).sort());
+});
+
+test('a RAW is not sent while its writer pauses, however long', async () => {
+  const { id } = await account.createEvent();
+  const folder = await mkdtemp(join(scratch, 'slow '));
+  const raws = ['A.CR3', 'B.NEF', 'C.RAF'].map((name) => [join(folder, name), rawAround(sample(1), name)] as const);
+  for (const [path, bytes] of raws) await writeFile(path, bytes.subarray(0, -1000));
+  const running = watch(folder, signIn(), '--event', id);
+  await running.printed(/(Waiting for the rest of [^]*){3}/);
+  expect(await hashesIn(id)).toEqual([]);
+
+  for (const [path, bytes] of raws.slice(0, 2)) await appendFile(path, bytes.subarray(-1000));
+  await running.printed(/2 done/);
+  expect((await running.stop()).output).toContain('Cut short, and not sent: C.RAF');
+  expect(await hashesIn(id)).toEqual(raws.slice(0, 2).map(([, bytes]) => sha256(bytes)).sort());
+});
+
+test("the last job's files in the same folder stay out of the next event, unless they are asked for", async () => {
+  const [wedding, party] = [await account.createEvent(), await account.createEvent()];
+  const folder = await mkdtemp(join(scratch, 'capture '));
+  const [first, second] = [await tinyJpeg(), await tinyJpeg()];
+  await mkdir(join(folder, 'Saturday'));
+  await writeFile(join(folder, 'Saturday/A.JPG'), first);
+  async function run(path: string, ...args: string[]) {
+    const running = watch(path, signIn(), '--event', ...args);
+    await running.printed(/1 done/);
+    return (await running.stop()).output;
+  }
+  await run(join(folder, 'Saturday'), wedding.id);
+
+  await writeFile(join(folder, 'Z.JPG'), second);
+  expect(await run(folder, party.id)).toMatch(/Left out Saturday.A\.JPG \(\d+ \w+.*--include-older/);
+  expect(await hashesIn(party.id)).toEqual([sha256(second)]);
+  await run(folder, party.id, '--include-older');
+  expect(await hashesIn(party.id)).toEqual([first, second].map(sha256).sort());
+});
+
+test('files from long after the last watch stay in doubt, and those of an ordinary restart do not', async () => {
+  const journal = folderJournal(join(scratch, 'history'));
+  const minutes = (count: number) => Date.UTC(2027, 5, 19, 0, count);
+  const files = [10, 35, 5000].map((minute) => ({ mark: `at ${minute}`, modifiedAt: minutes(minute) }));
+  async function doubtedAt(minute: number) {
+    const present = files.filter(({ modifiedAt }) => modifiedAt <= minutes(minute));
+    return [...(await History.open(journal, { name: 'folder', eventId: 'event' }, present, minutes(minute))).doubted];
+  }
+  expect([await doubtedAt(0), await doubtedAt(20)]).toEqual([[], []]);
+  expect([await doubtedAt(9000), await doubtedAt(9001)]).toEqual([['at 5000'], ['at 5000']]);
 });

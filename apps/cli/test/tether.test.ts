@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { type AddressInfo, connect, createServer } from 'node:net';
+import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream';
@@ -69,13 +69,19 @@ async function simulator(options: Parameters<typeof startSimulator>[0]) {
 
 /** A way to the server that the test can cut. */
 async function switchableLine() {
+  const sockets: Socket[] = [];
   const relay = createServer((socket) => {
+    sockets.push(socket);
     if (!line.isUp) return socket.once('data', () => socket.destroy());
     pipeline(socket, connect(Number(new URL(server.url).port), '127.0.0.1'), socket, () => {});
   }).listen(0, '127.0.0.1');
   await once(relay, 'listening');
   onTestFinished(() => void relay.close());
-  const line = { isUp: true, url: `http://127.0.0.1:${(relay.address() as AddressInfo).port}` };
+  function cut() {
+    line.isUp = false;
+    for (const socket of sockets) socket.destroy();
+  }
+  const line = { isUp: true, cut, url: `http://127.0.0.1:${(relay.address() as AddressInfo).port}` };
   return line;
 }
 
@@ -136,6 +142,38 @@ describe('the camera and tether commands', () => {
     await start().printed(/left from an earlier run[^]*Connected/);
     expect(await uploadedHashes(event.id, 3)).toEqual([online!, offline!, whileDead!].map(sha256).sort());
     expect(camera.guids.size).toBe(1);
+  });
+
+  it('leaves out what was shot for another event, and a deleted event’s queue, unless a flag asks', async () => {
+    const [wedding, party] = [await account.createEvent(), await account.createEvent()];
+    const camera = await simulator({ brand: 'nikon' });
+    const [atParty, afterwards] = [await tinyJpeg(), await tinyJpeg()];
+    const line = await switchableLine();
+    const from = ['--brand', 'nikon', '--host', camera.address, '--state-dir', join(scratch, wedding.id)];
+    const start = (...args: string[]) => cli(['tether', ...from, '--server', line.url, '--event', ...args]);
+    async function run(until: RegExp, ...args: string[]) {
+      const client = start(...args);
+      await client.printed(until);
+      await client.stop();
+    }
+    await run(/Connected to/, wedding.id);
+
+    const second = start(party.id);
+    await second.printed(/Connected to/);
+    line.cut();
+    await camera.shoot({ name: 'DSC_0001.JPG', bytes: atParty });
+    await second.printed(/Received DSC_0001/);
+    await second.stop('SIGKILL');
+    await camera.shoot({ name: 'DSC_0002.JPG', bytes: afterwards });
+    await account.api('DELETE /events/:id', { params: { id: party.id } });
+    line.isUp = true;
+
+    await run(/^(?=[^]*holds 2 files .*--include-older)(?=[^]*--include-stranded)/, wedding.id);
+    expect(await account.photos(wedding.id)).toEqual([]);
+    await run(/Uploaded DSC_0001/, wedding.id, '--include-stranded');
+    expect(await uploadedHashes(wedding.id, 1)).toEqual([sha256(atParty)]);
+    await run(/Uploaded DSC_0002/, wedding.id, '--include-older');
+    expect(await uploadedHashes(wedding.id, 2)).toEqual([atParty, afterwards].map(sha256).sort());
   });
 
   it('makes one photo of a Fujifilm file that a drop had it fetch twice', async () => {

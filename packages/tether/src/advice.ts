@@ -102,7 +102,8 @@ export function describeMissed(brand: Brand, names: readonly string[]): string {
   return names.length === 0 ? advice : `${advice} Missing: ${listShots(names)}.`;
 }
 
-export function describeHeldBack({ files, from, to }: HeldBack): string {
+/** In brackets, to follow other words. Empty when neither is known. */
+export function describeDates(from: number | null, to: number | null): string {
   const format = new Intl.DateTimeFormat('en-GB', {
     day: 'numeric',
     month: 'short',
@@ -110,7 +111,11 @@ export function describeHeldBack({ files, from, to }: HeldBack): string {
     minute: '2-digit',
   });
   const dates = [...new Set([from, to].flatMap((time) => (time === null ? [] : format.format(time))))];
-  const when = dates.length > 0 ? ` (${dates.join(' to ')})` : '';
+  return dates.length > 0 ? ` (${dates.join(' to ')})` : '';
+}
+
+export function describeHeldBack({ files, from, to }: HeldBack): string {
+  const when = describeDates(from, to);
   return `The card holds ${plural(files, 'file')} shot while the camera was away from this event${when}.`;
 }
 

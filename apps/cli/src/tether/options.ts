@@ -1,5 +1,7 @@
 import { type Brand, BRANDS } from '@gallery/contract/rules';
-import { InvalidArgumentError, Option } from 'commander';
+import { type Command, InvalidArgumentError, Option } from 'commander';
+import { usualStateDir } from './destination';
+import type { UploadJob } from './uploading';
 
 const MAX_PORT = 65535;
 const UUID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/;
@@ -51,6 +53,20 @@ export function eventOption(): Option {
   return new Option('--event <id>', description).argParser(parseEvent).makeOptionMandatory();
 }
 
-export function stateDirOption(): Option {
-  return new Option('--state-dir <folder>', 'holds the queue (default: DATA_DIR/tether, or ~/.tethered-gallery)');
+export interface UploadOptions extends Omit<UploadJob, 'eventId' | 'stateDir'> {
+  event?: string;
+  stateDir?: string;
+}
+
+export function addUploadOptions(command: Command): Command {
+  return command
+    .addOption(serverOption())
+    .addOption(eventOption().makeOptionMandatory(false))
+    .option('--include-older', 'also send the files that are from a long gap, or from another event')
+    .option('--include-stranded', 'also send the queued files whose own event was deleted')
+    .option('--state-dir <folder>', 'holds the queue (default: DATA_DIR/tether, or ~/.tethered-gallery)');
+}
+
+export function uploadJob({ event, stateDir = usualStateDir(), ...options }: UploadOptions): UploadJob {
+  return { ...options, eventId: event, stateDir };
 }

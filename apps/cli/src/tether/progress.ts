@@ -59,7 +59,7 @@ export function printUploads(queue: UploadQueue): void {
     if (event.type === 'live') say(`Live ${event.item.name}`);
     else if (event.type === 'uploaded') {
       say(`Uploaded ${event.item.name} (${++uploaded} done, ${summarise(queue.items()).waiting} waiting)`);
-    } else if (event.type === 'failed') {
+    } else if (event.type === 'failed' && !event.item.eventGone) {
       say(`Failed to upload ${event.item.name}: ${event.item.error} It is kept for the next start.`);
     } else if (event.type === 'holds') {
       const words = event.holds.map((hold) => HOLD_WORDS[hold]).find(Boolean);

@@ -17,32 +17,22 @@ import { folderJournal, nodeNetwork } from '@gallery/tether/node';
 import { untilStopped } from '../until-stopped';
 import { openDestination } from './destination';
 import { say, sessionPrinter } from './progress';
-import { startUploading } from './uploading';
+import { startUploading, type UploadJob } from './uploading';
 
 /** Shorter than between retries of a lost camera: the owner is standing by, waiting for it to connect. */
 const FIRST_RETRY_MS = 1000;
 
-export interface TetherJob {
+export interface TetherJob extends UploadJob {
   brand: Brand;
   address: CameraAddress;
-  server: string;
-  /** A shooter's key names its own. */
-  eventId?: string;
-  stateDir: string;
-  includeOlder?: boolean;
-  includeStranded?: boolean;
 }
 
 /** Runs until Ctrl-C, unless the camera never appears or the event is deleted. */
-export async function runTether({ brand, address, server, stateDir, ...job }: TetherJob): Promise<void> {
-  const journal = folderJournal(join(stateDir, 'cameras'));
-  const destination = await openDestination(server, job.eventId, journal);
+export async function runTether({ brand, address, ...job }: TetherJob): Promise<void> {
+  const journal = folderJournal(join(job.stateDir, 'cameras'));
+  const destination = await openDestination(job.server, job.eventId, journal);
   const { api, key, eventId, eventName } = destination;
-  const { queue, ended, finish } = await startUploading(join(stateDir, `uploads-${key}`), server, destination);
-  const stranded = queue.items().filter((item) => item.eventGone);
-  if (job.includeStranded) for (const { id } of stranded) queue.move(id, eventId);
-  else if (stranded.length > 0)
-    say(`Files of a deleted event: ${stranded.length}. --include-stranded sends them here.`);
+  const { queue, ended, finish } = await startUploading(`uploads-${key}`, job, destination);
   say(`Connecting to ${formatAddress(address)} for ${eventName ?? 'the event'}. Ctrl-C stops.`);
 
   let fail: (error: Error) => void;

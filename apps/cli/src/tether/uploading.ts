@@ -1,11 +1,21 @@
+import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { summarise, type UploadQueue } from '@gallery/uploads';
+import { summarise, type UploadItem, type UploadQueue } from '@gallery/uploads';
 import { openFolderQueue } from '@gallery/uploads/node';
 import type { Destination } from './destination';
 import { printUploads, say } from './progress';
 
 /** At Ctrl-C, uploads that are nearly done get this long. */
 const FINISH_UPLOADS_MS = 3000;
+
+export interface UploadJob {
+  server: string;
+  /** A shooter's key names its own. */
+  eventId?: string;
+  stateDir: string;
+  includeOlder?: boolean;
+  includeStranded?: boolean;
+}
 
 export interface Uploading {
   queue: UploadQueue;
@@ -15,18 +25,32 @@ export interface Uploading {
   finish(): Promise<void>;
 }
 
+/** That another event was deleted may show only now, when its files are tried. */
+function settleStranded(queue: UploadQueue, eventId: string, belong = false): void {
+  let isSaid = false;
+  function settle(item: UploadItem): void {
+    if (!item.eventGone || item.eventId === eventId) return;
+    if (belong) queue.move(item.id, eventId);
+    else if (!isSaid) say('Files of a deleted event wait in the queue. --include-stranded sends them to this one.');
+    isSaid = true;
+  }
+  queue.items().forEach(settle);
+  queue.subscribe((event) => event.type === 'failed' && settle(event.item));
+}
+
 /** A queue that prints its progress, and that has taken up what an earlier run left in its folder. */
-export async function startUploading(folder: string, serverUrl: string, to: Destination): Promise<Uploading> {
-  const queue = await openFolderQueue({ folder, serverUrl, api: to.api });
+export async function startUploading(folder: string, job: UploadJob, to: Destination): Promise<Uploading> {
+  const queue = await openFolderQueue({ folder: join(job.stateDir, folder), serverUrl: job.server, api: to.api });
   const ended = new Promise<never>((_, reject) =>
     queue.subscribe((event) => {
       const isGone = event.type === 'failed' && event.item.eventGone && event.item.eventId === to.eventId;
-      if (isGone) reject(new Error('The event has been deleted.'));
+      if (isGone) reject(new Error('The event has been deleted. --include-stranded sends its files to another.'));
       if (event.type === 'holds' && event.holds.includes('key-ended')) reject(new Error('The key has ended.'));
     }),
   );
   ended.catch(() => {});
   printUploads(queue);
+  settleStranded(queue, to.eventId, job.includeStranded);
   queue.retryAll();
   const leftOver = summarise(queue.items()).waiting;
   if (to.eventName === null) say('The server cannot be reached. Shots are kept on this computer until it can.');

@@ -6,7 +6,7 @@ import type { HeldBack, Notice, SaveFile } from '../camera-link';
 import { isRefusal, optional, Refusal } from '../ptp/client';
 import { Format, Op, Prop, Status } from '../ptp/codes';
 import { type ObjectInfo, parseDate } from '../ptp/datasets';
-import { Ledger } from '../session/ledger';
+import { Ledger, NOTE_SEEN_EVERY_MS } from '../session/ledger';
 import { every } from '../waiting';
 import { cameraFile, type DialectContext, isPhoto, skippedNotices, unreadableNotices } from './dialect';
 import { Retries } from './retries';
@@ -19,7 +19,6 @@ const SHARED_COMPARE_EVERY_MS = 2000;
 const SCAN_BATCH = 25;
 /** A file or two that appear this soon after the last look were shot, not brought in on another card. */
 const TOO_SOON_FOR_A_SWAP_MS = 3000;
-const NOTE_SEEN_EVERY_MS = 60_000;
 const FILES_PER_SHOT = 2;
 const MODE_PROBES = 5;
 const SLOT_IN_USE = 0xffff;

@@ -8,7 +8,8 @@ const CLOCK_SLACK_MS = 10 * MINUTE_MS;
 /** Until the camera has shown its clock, it may be set to any time zone. */
 const UNKNOWN_CLOCK_SLACK_MS = 14 * 60 * MINUTE_MS;
 /** Longer than a battery swap or a walk out of range. After it, the camera may be at another job. */
-const ORDINARY_DROP_MS = 30 * MINUTE_MS;
+export const ORDINARY_DROP_MS = 30 * MINUTE_MS;
+export const NOTE_SEEN_EVERY_MS = MINUTE_MS;
 
 /** Handles change between connections, so a file is known by what it is. */
 function fingerprint({ name, size, captureDate }: ObjectInfo): string {
