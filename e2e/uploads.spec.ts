@@ -288,7 +288,7 @@ test('a reload in mid-import says what was left, and importing again doubles not
   await expect(app.getByText('Importing 3 of 6')).toBeVisible();
   app.once('dialog', (dialog) => void dialog.accept());
   await app.reload();
-  await expect(app.getByText('An import was cut short, with 4 of 6 files left.')).toBeVisible();
+  await expect(app.getByText('Import cut short: 4 of 6 files left.')).toBeVisible();
   await expect(safety(app)).toContainText('All 2 safe');
 
   await importFiles(app, files);

@@ -4,6 +4,7 @@ import { palette } from '@gallery/contract/palette';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import * as ImagePicker from 'expo-image-picker';
@@ -26,11 +27,6 @@ import { endSession, useSession } from '@/services/session';
 import { currentPath, fill, openApp, press, shown, signIn, world } from './support/app';
 import { pathOf } from './support/file-system';
 
-jest.mock('expo-image-picker', () => ({
-  ...jest.requireActual('expo-image-picker'),
-  launchImageLibraryAsync: jest.fn(),
-}));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-notifications/build/NotificationScheduler', () => ({
   __esModule: true,
   default: { scheduleNotificationAsync: jest.fn(async () => 'id') },
@@ -85,6 +81,9 @@ test('a new user gives the server address, signs up, creates an event and upload
   jest
     .mocked(ImagePicker.launchImageLibraryAsync)
     .mockResolvedValue({ assets: [{ uri: picked.uri, fileName: 'IMG_7.JPG' }] } as any);
+  // Android's photo picker gives no true name, so its document picker stands in there.
+  const asset = { uri: `content://media${world.photoPath}`, name: 'IMG_7.JPG' };
+  jest.mocked(getDocumentAsync).mockResolvedValue({ assets: Platform.OS === 'android' ? [asset] : [] } as any);
   await press(/Harbour Regatta/, 'link');
   await press('Import');
   await press('Photo library');

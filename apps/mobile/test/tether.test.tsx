@@ -3,6 +3,8 @@ import { readFileSync } from 'node:fs';
 import type { UsbPassThrough, UsbPipes } from '@gallery/tether';
 import { contentOf, simulatedUsb, Simulator } from '@gallery/tether/simulator';
 import { screen, waitFor } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { watchUploadRoute } from '@/features/tether/services/upload-route';
 import { watchMobileRoute } from '@/modules/camera-link';
@@ -69,6 +71,12 @@ it('tethers by cable after a refused permission, and keeps the phone running mea
   await press('Disconnect');
   await shown('Disconnected');
   await waitFor(() => expect(keepRunning).toHaveBeenLastCalledWith(false));
+
+  await press('Share a log of this session');
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  const log = await new File(jest.mocked(shareAsync).mock.lastCall![0]).text();
+  expect(log).toMatch(/problem permission[^]*connected[^]*saved jpeg/);
+  for (const secret of ['DSC00001', '127.0.0.1', camera.body.serial, id]) expect(log).not.toContain(secret);
 });
 
 it('puts uploads on mobile data while a Wi-Fi camera cuts the server off, on Android only', async () => {

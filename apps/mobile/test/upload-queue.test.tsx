@@ -1,6 +1,7 @@
 // The phone's half of the queue, on stand-ins for the native modules, against the real server.
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
-import { readdirSync, readFileSync } from 'node:fs';
+import { copyFileSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { render, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
@@ -11,14 +12,15 @@ import { beginShot, useUploadQueue } from '@/features/uploads';
 import { importFiles } from '@/features/uploads/services/importer';
 import { pickFiles } from '@/features/uploads/services/pickers';
 import { currentUploads } from '@/features/uploads/services/queue';
+import { useImports } from '@/features/uploads/stores/import-store';
 import { useUploadSettings } from '@/features/uploads/stores/upload-store';
 import { api } from '@/services/api';
 import { notifier } from '@/services/notifier';
 import { endSession, useSession } from '@/services/session';
 import { signIn, world } from './support/app';
-import { pathOf } from './support/file-system';
+import { cameraLink } from './support/camera-link';
+import { nativeModule, pathOf } from './support/file-system';
 
-jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 // The library's native half, with sharp for the system's decoder.
 jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
@@ -55,12 +57,13 @@ function Runner() {
   return null;
 }
 
-async function start() {
+async function start(beforeLaunch = async (_eventId: string, _folder: string) => {}) {
   await signIn(`${randomUUID()}@example.com`);
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
-  render(<Runner />);
   const { id } = await api('POST /events', { body: { name: 'Regatta', date: '2027-06-19' } });
   const folder = `${pathOf(Paths.document.uri)}uploads/${useSession.getState().userId}`;
+  await beforeLaunch(id, folder);
+  render(<Runner />);
 
   async function shoot(name: string, bytes: Buffer) {
     const shot = await beginShot({ eventId: id, name });
@@ -123,6 +126,76 @@ test("Android imports from content addresses, under the files' own names", async
   expect(getDocumentAsync).toHaveBeenCalledWith({ type: 'image/*', multiple: true, copyToCacheDirectory: false });
   await queue.settled();
   expect(await photos()).toMatchObject([{ cameraFileName: 'IMG_4.JPG', uploadState: 'uploaded' }]);
+  await endSession('signed-out');
+});
+
+test("iOS moves the Files picker's copies into the queue, skips what is no photo, and takes Cancel", async () => {
+  const { eventId, queue, photos } = await start();
+  const ios = jest.replaceProperty(Platform, 'OS', 'ios');
+  const assets = ['IMG_5.JPG', 'Shot list.jpg'].map((name, index) => ({ name, uri: `${Paths.cache.uri}copy-${index}` }));
+  copyFileSync(world.photoPath!, pathOf(assets[0]!.uri));
+  writeFileSync(pathOf(assets[1]!.uri), 'Rings, cake');
+  jest
+    .mocked(getDocumentAsync)
+    .mockResolvedValueOnce({ canceled: true, assets: null })
+    .mockResolvedValueOnce({ assets } as any);
+  expect(await pickFiles('files')).toEqual([]);
+  await importFiles(eventId, await pickFiles('files'));
+  ios.restore();
+  await queue.settled();
+  expect(await photos()).toMatchObject([{ cameraFileName: 'IMG_5.JPG', uploadState: 'uploaded' }]);
+  expect(useImports.getState()[eventId]!.skipped).toMatchObject([{ name: 'Shot list.jpg' }]);
+  expect(readdirSync(pathOf(Paths.cache.uri))).not.toContain('copy-0');
+  await endSession('signed-out');
+});
+
+test('on a nearly full phone an import copies no further file until uploads have made room', async () => {
+  const { eventId, queue, photos, onDisk } = await start();
+  useUploadSettings.setState({ paused: true });
+  const full = jest.replaceProperty(nativeModule, 'availableDiskSpace', 1e6);
+  const files = [1, 2].map((n) => {
+    const path = `${pathOf(Paths.document.uri)}card-${n}`;
+    writeFileSync(path, Buffer.concat([readFileSync(world.photoPath!), randomBytes(n)]));
+    return { name: `IMG_${n}.JPG`, byteSize: statSync(path).size, source: `content://card${path}` };
+  });
+  const importing = importFiles(eventId, files);
+  await waitFor(() => expect(useImports.getState()[eventId]!.waitingForRoom).toBe(1));
+  expect(onDisk()).toHaveLength(1);
+
+  full.restore();
+  useUploadSettings.setState({ paused: false });
+  await importing;
+  await queue.settled();
+  expect(await photos()).toHaveLength(2);
+  await endSession('signed-out');
+});
+
+test('a cold start without a network takes up the first release’s queue, saves new shots, and sends all later', async () => {
+  const keepOutOfBackups = jest.spyOn(cameraLink, 'keepOutOfBackups');
+  const [id, bytes] = [randomUUID(), readFileSync(world.photoPath!)];
+  let network!: jest.SpyInstance;
+  const { queue, shoot, photos, onDisk } = await start(async (eventId, folder) => {
+    mkdirSync(folder, { recursive: true });
+    writeFileSync(`${folder}/${id}`, bytes);
+    writeFileSync(`${folder}/${randomUUID()}.part`, bytes.subarray(0, 1000));
+    const shot = { id, eventId, name: 'OLD.JPG', capturedAt: 1e12, queuedAt: 1e12, byteSize: bytes.length };
+    const record = { ...shot, sha256: null, photoId: null, state: 'queued', attempts: 0, error: null };
+    await AsyncStorage.setItem(`upload:${useSession.getState().userId}:${id}`, JSON.stringify(record));
+    network = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('Network request failed'));
+  });
+  await waitFor(() => expect(queue.holds()).toEqual(['offline']));
+  const added = await shoot('NEW.JPG', Buffer.concat([bytes, randomBytes(8)]));
+  expect(onDisk().sort()).toEqual([id, added.id].sort());
+  const ownFolder = expect.stringContaining(useSession.getState().userId!);
+  expect(keepOutOfBackups.mock.calls).toEqual(Platform.OS === 'ios' ? [[ownFolder]] : []);
+
+  network.mockRestore();
+  await queue.settled();
+  expect(queue.items().map(({ attempts }) => attempts)).toEqual([0, 0]);
+  expect((await photos()).map(({ cameraFileName, uploadState }) => `${cameraFileName} ${uploadState}`).sort()).toEqual([
+    'NEW.JPG uploaded',
+    'OLD.JPG uploaded',
+  ]);
   await endSession('signed-out');
 });
 

@@ -32,6 +32,12 @@ jest.mock('expo-notifications/build/NotificationsEmitter', () => ({
   ...jest.requireActual('expo-notifications/build/NotificationsEmitter'),
   getLastNotificationResponse: jest.fn(() => null),
 }));
+jest.mock('expo-image-picker', () => ({
+  ...jest.requireActual('expo-image-picker'),
+  launchImageLibraryAsync: jest.fn(),
+}));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-media-library', () => ({ saveToLibraryAsync: jest.fn() }));
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),

@@ -30,7 +30,7 @@ function Issued({ issued, eventId, onClose, ...first }: KeySheetProps & { issued
       <SegmentedControl label="Use the key with" options={USES} value={use} onChange={setUse} />
       {use === 'app' ? (
         <>
-          <LinkCard url={issued.url} name={issued.name} />
+          <LinkCard url={issued.url} name={issued.name} instruction="Scan with your phone to send your shots" />
           <Text variant="caption">They scan this in the app, from Sign In, and need no account.</Text>
         </>
       ) : (

@@ -98,7 +98,7 @@ export function QueueFiles({ eventId, events }: FilesProps): ReactElement {
       )}
       {own.length > 1 && (
         <Button
-          variant="danger"
+          variant="ghost"
           label={`Remove ${plural(own.length, 'file')} from the queue`}
           onPress={() => void removeUploads(own)}
         />

@@ -76,7 +76,7 @@ export function UploadNotices({ eventId, photos }: UploadNoticesProps): ReactEle
         <Notice
           className="mx-5 mb-2"
           tone="warning"
-          message={`An import was cut short, with ${abandoned.left.toLocaleString('en')} of ${plural(abandoned.total, 'file')} left. Import them all again: those already here are skipped.`}
+          message={`Import cut short: ${abandoned.left.toLocaleString('en')} of ${plural(abandoned.total, 'file')} left. Import them all again.`}
           action={{ label: 'Dismiss', onPress: () => stopImport(eventId) }}
         />
       )}
