@@ -52,8 +52,7 @@ test('watch sends each photo once it is whole, carries on after a kill, and chan
   const writer = await open(join(folder, 'SLOW.JPG'), 'w');
   await writer.write(slow.subarray(0, slow.length >> 1));
 
-  const start = () =>
-    watch(folder, signIn(), '--event', id);
+  const start = () => watch(folder, signIn(), '--event', id);
   const first = start();
   await first.printed(/Uploaded THERE\.JPG/);
   // By now the half-written JPEG has been still for longer than any other kind of file needs.
@@ -111,7 +110,12 @@ test('a RAW is not sent while its writer pauses, however long', async () => {
   for (const [path, bytes] of raws.slice(0, 2)) await appendFile(path, bytes.subarray(-1000));
   await running.printed(/2 done/);
   expect((await running.stop()).output).toContain('Cut short, and not sent: C.RAF');
-  expect(await hashesIn(id)).toEqual(raws.slice(0, 2).map(([, bytes]) => sha256(bytes)).sort());
+  expect(await hashesIn(id)).toEqual(
+    raws
+      .slice(0, 2)
+      .map(([, bytes]) => sha256(bytes))
+      .sort(),
+  );
 });
 
 test("the last job's files in the same folder stay out of the next event, unless they are asked for", async () => {

@@ -132,7 +132,10 @@ test("Android imports from content addresses, under the files' own names", async
 test("iOS moves the Files picker's copies into the queue, skips what is no photo, and takes Cancel", async () => {
   const { eventId, queue, photos } = await start();
   const ios = jest.replaceProperty(Platform, 'OS', 'ios');
-  const assets = ['IMG_5.JPG', 'Shot list.jpg'].map((name, index) => ({ name, uri: `${Paths.cache.uri}copy-${index}` }));
+  const assets = ['IMG_5.JPG', 'Shot list.jpg'].map((name, index) => ({
+    name,
+    uri: `${Paths.cache.uri}copy-${index}`,
+  }));
   copyFileSync(world.photoPath!, pathOf(assets[0]!.uri));
   writeFileSync(pathOf(assets[1]!.uri), 'Rings, cake');
   jest

@@ -160,7 +160,12 @@ test('what is no photo is refused, and a file that is damaged on the card does n
 test('data connections are with the client’s own address only', async () => {
   const { camera } = await shoot();
   const { send, passivePort, begin, reply } = await camera();
-  for (const command of ['PORT 127,0,0,2,200,10', 'EPRT |1|127.0.0.2|51210|', 'EPRT |1|localhost|51210|', 'PORT 127,0,0,1,0,0'])
+  for (const command of [
+    'PORT 127,0,0,2,200,10',
+    'EPRT |1|127.0.0.2|51210|',
+    'EPRT |1|localhost|51210|',
+    'PORT 127,0,0,1,0,0',
+  ])
     expect(await send(command)).toMatch(/^5/);
   const dataPort = await passivePort();
   // Only Linux has a second loopback address without setting one up.

@@ -1,5 +1,13 @@
 export { type CameraAddress, formatAddress, parseAddress } from './address';
-export { BRAND_NAMES, describeDates, describeHeldBack, describeProblem, FTP_STEPS, listShots, SETUP_STEPS } from './advice';
+export {
+  BRAND_NAMES,
+  describeDates,
+  describeHeldBack,
+  describeProblem,
+  FTP_STEPS,
+  listShots,
+  SETUP_STEPS,
+} from './advice';
 export type * from './camera-link';
 export { discoverCameras, type FoundCamera, LOCAL_NETWORK, USUAL_HOSTS } from './discovery';
 export { linkClosed, messageOf, type Problem, type ProblemCode, problemOf, TetherError } from './errors';

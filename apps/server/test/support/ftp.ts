@@ -54,7 +54,12 @@ export async function ftpClient(port: number, login?: { user: string; password: 
     return reply();
   }
   async function putActively(name: string, bytes: Uint8Array) {
-    const listener = createServer((data) => data.on('error', () => {}).resume().end(bytes));
+    const listener = createServer((data) =>
+      data
+        .on('error', () => {})
+        .resume()
+        .end(bytes),
+    );
     await once(listener.listen(0, '127.0.0.1'), 'listening');
     const { port } = listener.address() as AddressInfo;
     await send(`PORT 127,0,0,1,${port >> 8},${port & 255}`);

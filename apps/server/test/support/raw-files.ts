@@ -15,7 +15,9 @@ export function rawAround(jpeg: Buffer, name: string) {
   const sensor = Buffer.from(randomBytes(SENSOR_BYTES).map((byte) => byte & 0x7f));
   if (name.endsWith('.CR3')) {
     const preview = Buffer.concat([Buffer.alloc(16), jpeg]);
-    return Buffer.concat([box('ftyp', Buffer.from('crx \0\0\0\x01crx isom')), box('uuid', preview), box('mdat', sensor)].flat());
+    return Buffer.concat(
+      [box('ftyp', Buffer.from('crx \0\0\0\x01crx isom')), box('uuid', preview), box('mdat', sensor)].flat(),
+    );
   }
   if (name.endsWith('.RAF')) {
     const parts = words('BE', 108, jpeg.length, 108, 0, 108 + jpeg.length, sensor.length);

@@ -71,7 +71,11 @@ function stateOf(path: string, bytes: Buffer): keyof typeof STILL_MS {
 }
 
 /** Yields each photo once it has stopped changing, unless its mark is in `settled`. It only ever reads. */
-export async function* arrivals(root: string, settled: ReadonlySet<string>, stop: AbortSignal): AsyncGenerator<Arrival> {
+export async function* arrivals(
+  root: string,
+  settled: ReadonlySet<string>,
+  stop: AbortSignal,
+): AsyncGenerator<Arrival> {
   const watched = new Map<string, { mark: string; since: number; dueAt: number }>();
   while (!stop.aborted) {
     const began = Date.now();
