@@ -208,6 +208,16 @@ test('deleting a selection also takes its queued shots out of the queue', async 
   await expect(button(app, 'Deleted 2')).toBeInViewport({ ratio: 1 });
 });
 
+test("the app follows the system's theme, also while it is busy drawing", async ({ app, account }) => {
+  await app.goto(`/app/event/${await eventWith(account, 1)}`);
+  await button(app, 'Find').evaluate((find: HTMLElement) => void setInterval(() => find.click()));
+  for (let turn = 0; turn < 20; turn++) {
+    const colorScheme = turn % 2 ? 'light' : 'dark';
+    await app.emulateMedia({ colorScheme });
+    await expect(app.locator('html')).toHaveCSS('color-scheme', colorScheme);
+  }
+});
+
 test('an event is created once, takes another time zone, and leaves no toolbar when deleted elsewhere', async ({
   app,
   account,

@@ -1,8 +1,8 @@
 import { palette, type ColorName, type Scheme } from '@gallery/contract/palette';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { useColorScheme } from 'react-native';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { useSystemScheme } from './use-system-scheme';
 
 export type ThemeChoice = Scheme | 'system';
 
@@ -14,7 +14,7 @@ export const useThemeChoice = create<{ choice: ThemeChoice }>()(
 );
 
 export function useScheme(): Scheme {
-  const system = useColorScheme();
+  const system = useSystemScheme();
   const choice = useThemeChoice((state) => state.choice);
   if (choice !== 'system') return choice;
   return system === 'dark' ? 'dark' : 'light';
