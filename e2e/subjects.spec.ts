@@ -14,7 +14,6 @@ test('a photographer names subjects and puts their galleries right', async ({ ap
   await app.goto(`/app/event/${event.id}/subjects`);
 
   await test.step('name everyone in turn, and search', async () => {
-    await button(app, 'Unnamed 3').click();
     await button(app, 'Add names').click();
     for (const [subject, name] of [
       [subjects.ana, 'Ana'],
@@ -26,7 +25,7 @@ test('a photographer names subjects and puts their galleries right', async ({ ap
     }
     await expect(app.getByRole('heading', { name: `Name ${subjects.cy.label}` })).toBeVisible();
     await button(app, 'Skip').click();
-    await button(app, 'All 3').click();
+    await expect(button(app, 'Unnamed 1')).toBeVisible();
     await expectAccessible(app);
     await app.getByLabel('Search subjects').fill(' BEA');
     await expect(card(app, 'Béa')).toBeVisible();
@@ -144,7 +143,8 @@ test('"Is this Ana?" takes answers by keyboard', async ({ app, account, server }
   await button(app, 'Add missed photos').click();
   await expect(checkbox(app, 'Face 2')).toBeVisible();
   await app.keyboard.press('1');
-  await expect(button(app, 'Yes to 1, no to 1')).toBeVisible();
+  await expect(button(app, 'Yes to 1, no to 1')).toBeEnabled();
+  await expect(button(app, 'No to all')).toBeDisabled();
   await expectAccessible(app);
   await app.keyboard.press('y');
   await expect(app.getByText('1 photo added', { exact: true })).toBeVisible();

@@ -12,7 +12,8 @@ export function useShortcuts(shortcuts: Shortcuts, dialog?: string): void {
     const action = shortcuts[`${event.ctrlKey || event.metaKey ? 'mod+' : ''}${event.key.toLowerCase()}`];
     if (!action) return;
     event.preventDefault();
-    action();
+    // A key that is held down must not judge one photo after another.
+    if (!event.repeat || event.key.startsWith('Arrow')) action();
   });
   useEffect(() => {
     window.addEventListener('keydown', onKey);

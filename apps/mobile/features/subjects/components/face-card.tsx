@@ -31,10 +31,10 @@ export function FaceCard({ label, url, tall, checked, badge, children, ...press 
       <View>
         <FaceImage url={url} tall={tall} />
         {badge ? <View className="absolute bottom-2 left-2">{badge}</View> : null}
+        {selecting && <CheckMark checked={checked} className="absolute bottom-1.5 right-1.5" />}
       </View>
       {children}
       <View className={cn('absolute inset-0 rounded-xl border-2', checked ? 'border-primary' : 'border-transparent')} />
-      {selecting && <CheckMark checked={checked} className="absolute right-2 top-2" />}
     </Pressable>
   );
 }

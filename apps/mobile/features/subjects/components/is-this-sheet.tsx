@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Badge, Button, EmptyState, QueryState, Sheet, Text } from '@/components/ui';
 import { useSelection } from '@/features/photos/hooks/use-selection';
+import { useHasLooked } from '@/hooks/use-has-looked';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { HAS_KEYBOARD, useShortcuts } from '@/hooks/use-shortcuts';
 import { plural } from '@/utils/format';
@@ -27,7 +28,7 @@ function KnownFaces({ subject }: { subject: Subject }): ReactElement {
   return (
     <View className="flex-row gap-2">
       {[subject.coverUrl, ...spread].slice(0, KNOWN_FACES).map((url) => (
-        <FaceImage key={url} url={url} size={64} />
+        <FaceImage key={url} url={url} size={56} />
       ))}
     </View>
   );
@@ -44,6 +45,8 @@ interface PageProps {
 function Page({ subject, faces, skipLabel, onAnswered, onSkip }: PageProps): ReactElement {
   const { items, ids, toggle, set } = useSelection(faces);
   const { answer, busy } = useSubjectActions(subject.eventId);
+  const hasLooked = useHasLooked(subject.id);
+  const mayRefuseAll = hasLooked && items.length === 0;
   async function say(yes: readonly CandidateFace[]): Promise<void> {
     const no = faces.filter((face) => !yes.includes(face));
     if (!busy && (await answer(subject, yes, no))) onAnswered(yes.length);
@@ -54,7 +57,7 @@ function Page({ subject, faces, skipLabel, onAnswered, onSkip }: PageProps): Rea
       ...Object.fromEntries(faces.map((face, index) => [KEYS[index], () => toggle(face)])),
       x: tickAll,
       y: () => void (items.length > 0 && say(items)),
-      n: () => void (items.length === 0 && say([])),
+      n: () => void (mayRefuseAll && say([])),
       arrowright: onSkip,
     },
     titleFor(subject),
@@ -78,11 +81,18 @@ function Page({ subject, faces, skipLabel, onAnswered, onSkip }: PageProps): Rea
         ))}
       </View>
       <View className="flex-row gap-3">
-        <Button className="flex-1" variant="secondary" label="No to all" disabled={busy} onPress={() => say([])} />
+        <Button
+          className="flex-1"
+          variant="secondary"
+          label="No to all"
+          disabled={busy || !mayRefuseAll}
+          onPress={() => say([])}
+        />
         <Button
           className="flex-1"
           variant={items.length > 0 ? 'primary' : 'secondary'}
           label={isPart ? `Yes to ${items.length}, no to ${faces.length - items.length}` : 'Yes to all'}
+          disabled={!hasLooked}
           loading={busy}
           onPress={() => say(isPart ? items : faces)}
         />
@@ -108,6 +118,7 @@ export function IsThisSheet({ subjects, onClose }: IsThisSheetProps): ReactEleme
   const [[subject, ...rest], setQueue] = useState(subjects);
   const [round, setRound] = useState(0);
   const [added, setAdded] = useState(0);
+  const [height, setHeight] = useState(0);
   const pageSize = useIsWide() ? KEYS.length : PHONE_PAGE;
   const candidates = useCandidates(subject, round);
   const next = (): void => setQueue(rest);
@@ -126,23 +137,30 @@ export function IsThisSheet({ subjects, onClose }: IsThisSheetProps): ReactEleme
   return (
     <Sheet open title={subject ? titleFor(subject) : 'Missed photos'} onClose={onClose}>
       {subject ? (
-        <QueryState query={candidates}>
-          {(faces) =>
-            faces.length > 0 && (
-              <>
-                <KnownFaces subject={subject} />
-                <Page
-                  key={`${subject.id} ${round}`}
-                  subject={subject}
-                  faces={faces.slice(0, pageSize)}
-                  skipLabel={rest.length > 0 ? 'Next person' : 'Not sure'}
-                  onAnswered={answered}
-                  onSkip={next}
-                />
-              </>
-            )
-          }
-        </QueryState>
+        // It keeps its height while the next page loads, so that a late tap does not land outside and close it.
+        <View
+          className="gap-4"
+          style={!candidates.data?.length && { minHeight: height }}
+          onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+        >
+          <QueryState query={candidates}>
+            {(faces) =>
+              faces.length > 0 && (
+                <>
+                  <KnownFaces subject={subject} />
+                  <Page
+                    key={`${subject.id} ${round}`}
+                    subject={subject}
+                    faces={faces.slice(0, pageSize)}
+                    skipLabel={rest.length > 0 ? 'Next person' : 'Not sure'}
+                    onAnswered={answered}
+                    onSkip={next}
+                  />
+                </>
+              )
+            }
+          </QueryState>
+        </View>
       ) : (
         <EmptyState
           icon={CircleCheck}

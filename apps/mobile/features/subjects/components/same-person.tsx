@@ -1,9 +1,10 @@
 import type { Subject } from '@gallery/contract';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import GitMerge from 'lucide-react-native/icons/git-merge';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button, EmptyState, Notice, Sheet, Text } from '@/components/ui';
+import { useHasLooked } from '@/hooks/use-has-looked';
 import { plural } from '@/utils/format';
 import { useSubjectActions } from '../hooks/use-subject-actions';
 import { useMergeSuggestions, useSubject, useSubjectsById } from '../hooks/use-subjects';
@@ -11,8 +12,6 @@ import { describeCounts } from '../subject-list';
 import { FaceImage } from './face-image';
 
 const MORE_FACES = 3;
-/** A double tap must not answer the next pair unseen. */
-const LOOK_MS = 500;
 
 type Pair = [Subject, Subject];
 const keyOf = (pair: Pair): string =>
@@ -48,11 +47,7 @@ function Review({ eventId, pairs, onClose }: { eventId: string; pairs: Pair[]; o
   const { merge, markDifferent, busy } = useSubjectActions(eventId);
   const [skipped, setSkipped] = useState<string[]>([]);
   const [shownKey, setShownKey] = useState<string>();
-  const [seenKey, setSeenKey] = useState<string>();
-  useEffect(() => {
-    const timer = setTimeout(() => setSeenKey(shownKey), LOOK_MS);
-    return () => clearTimeout(timer);
-  }, [shownKey]);
+  const hasLooked = useHasLooked(shownKey);
   const left = pairs.filter((pair) => !skipped.includes(keyOf(pair)));
   // A likelier pair that arrives live must not take this one's place under the user's finger.
   const pair = left.find((each) => keyOf(each) === shownKey) ?? left[0];
@@ -62,7 +57,7 @@ function Review({ eventId, pairs, onClose }: { eventId: string; pairs: Pair[]; o
   if (keyOf(pair) !== shownKey) setShownKey(keyOf(pair));
 
   const [first, second] = pair;
-  const isWaiting = busy || seenKey !== keyOf(pair);
+  const isWaiting = busy || !hasLooked;
   return (
     <>
       <View className="flex-row gap-3">
@@ -112,7 +107,7 @@ export function SamePerson({ eventId, subjectId }: { eventId: string; subjectId?
     .filter((pair): pair is Pair => pair.every(Boolean));
   const close = (): void => setOpen(false);
   const message = subjectId
-    ? `${plural(pairs.length, 'other subject')} may be this person.`
+    ? `Same person? ${plural(pairs.length, 'other looks', 'others look')} alike.`
     : `Same person? ${plural(pairs.length, 'pair looks', 'pairs look')} alike.`;
   return (
     <>

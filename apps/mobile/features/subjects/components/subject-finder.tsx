@@ -47,15 +47,13 @@ export function SubjectFinder({ subjects, view, onChange }: SubjectFinderProps):
         />
       </View>
       <ChipRow>
-        {(Object.keys(SUBJECT_FILTERS) as SubjectFilter[]).map((filter) => (
-          <Chip
-            key={filter}
-            label={SUBJECT_FILTERS[filter].label}
-            count={subjects.filter(SUBJECT_FILTERS[filter].shows).length}
-            selected={filter === view.filter}
-            onPress={() => onChange({ ...view, filter })}
-          />
-        ))}
+        {(Object.keys(SUBJECT_FILTERS) as SubjectFilter[]).map((filter) => {
+          const { label, shows } = SUBJECT_FILTERS[filter];
+          const count = subjects.filter(shows).length;
+          const selected = filter === view.filter;
+          if (count === 0 && !selected && filter !== 'all') return null;
+          return <Chip key={filter} {...{ label, count, selected }} onPress={() => onChange({ ...view, filter })} />;
+        })}
       </ChipRow>
     </View>
   );

@@ -2,11 +2,11 @@ import type { Subject, SubjectDetails } from '@gallery/contract';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import GitMerge from 'lucide-react-native/icons/git-merge';
-import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
 import Users from 'lucide-react-native/icons/users';
 import { useMemo, useState, type ReactElement } from 'react';
 import { goBack } from '@/components/layout';
@@ -43,7 +43,12 @@ export function SubjectMenu({ subject, onRename }: { subject: SubjectDetails; on
         actions={[
           { label: 'Rename', icon: Pencil, onPress: onRename },
           { label: 'Photos together with…', icon: Users, onPress: () => setSheet('together') },
-          { label: 'Add missed photos', hint: `Is this ${label}?`, icon: ImagePlus, onPress: () => setSheet('missed') },
+          {
+            label: 'Add missed photos',
+            hint: `Is this ${label}?`,
+            icon: UserRoundSearch,
+            onPress: () => setSheet('missed'),
+          },
           {
             label: 'Merge with…',
             hint: 'When the same person is listed twice',

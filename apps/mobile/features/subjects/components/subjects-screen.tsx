@@ -4,16 +4,16 @@ import Download from 'lucide-react-native/icons/download';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import GitMerge from 'lucide-react-native/icons/git-merge';
-import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import SearchX from 'lucide-react-native/icons/search-x';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
 import Users from 'lucide-react-native/icons/users';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { HeaderButton, Screen } from '@/components/layout';
-import { ActionMenu, EmptyState, Notice, QueryState, Sheet } from '@/components/ui';
+import { ActionMenu, Button, EmptyState, Notice, QueryState, Sheet } from '@/components/ui';
 import { useExport } from '@/features/exports/hooks/use-export';
 import { useEvent, useEventId } from '@/features/events/hooks/use-events';
 import { plural } from '@/utils/format';
@@ -34,6 +34,7 @@ import { SubjectCard } from './subject-card';
 import { SubjectFinder, type SubjectView } from './subject-finder';
 
 const CARD_WIDTH = 160;
+const NEXT_STEP = { variant: 'secondary', className: 'grow px-3 md:grow-0 md:px-4' } as const;
 const NO_SUBJECTS: Subject[] = [];
 const NOBODY_IN: Record<SubjectFilter, string> = {
   all: 'Everyone is hidden or in the background',
@@ -102,7 +103,6 @@ export function SubjectsScreen(): ReactElement {
   const isOff = event?.faceMatching === false;
   const toIndex = list.data?.photosToIndex ?? 0;
   const turnOn = { label: 'Turn on', onPress: () => setSheet('matching') };
-  const nameEach = { label: 'Add names', onPress: () => setSheet('naming') };
 
   const notices = (
     <View className="mb-1.5 gap-2">
@@ -115,8 +115,20 @@ export function SubjectsScreen(): ReactElement {
       )}
       {toIndex > 0 && <Notice icon={ScanFace} message={`Finding faces: ${plural(toIndex, 'photo')} to go.`} />}
       {view.filter === 'all' && <SamePerson eventId={eventId} />}
-      {view.filter === 'unnamed' && unnamed.length > 0 && (
-        <Notice icon={Pencil} message="Go through them one by one, the most photographed first." action={nameEach} />
+      {['all', 'unnamed'].includes(view.filter) && shown.length > 0 && (
+        <View className="flex-row flex-wrap gap-2">
+          {unnamed.length > 0 && (
+            <Button {...NEXT_STEP} label="Add names" icon={Pencil} onPress={() => setSheet('naming')} />
+          )}
+          {!isOff && (
+            <Button
+              {...NEXT_STEP}
+              label="Add missed photos"
+              icon={UserRoundSearch}
+              onPress={() => setSheet('missed')}
+            />
+          )}
+        </View>
       )}
       {view.filter === 'background' && shown.length > 0 && (
         <Notice message="Each was seen once, small or turned away. Give one a name to list them with the rest." />
@@ -132,12 +144,6 @@ export function SubjectsScreen(): ReactElement {
   const actions = (
     <>
       <HeaderButton
-        label="Add missed photos"
-        icon={ImagePlus}
-        disabled={isOff || listed.length === 0}
-        onPress={() => setSheet('missed')}
-      />
-      <HeaderButton
         label="Select"
         icon={CircleCheck}
         disabled={subjects.length === 0}
@@ -147,7 +153,6 @@ export function SubjectsScreen(): ReactElement {
         label="More for subjects"
         title="Subjects"
         actions={[
-          { ...nameEach, hint: 'One person after another', icon: Pencil, disabled: unnamed.length === 0 },
           {
             label: 'Make a book',
             hint: 'The best photos of the day, with everyone in',
