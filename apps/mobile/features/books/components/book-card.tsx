@@ -1,4 +1,5 @@
 import { isTooSmallForPrint, type Photo, splitFileName } from '@gallery/contract';
+import type { LucideIcon } from 'lucide-react-native';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Lock from 'lucide-react-native/icons/lock';
 import Move from 'lucide-react-native/icons/move';
@@ -6,7 +7,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { Badge, cn, IconButton, Text } from '@/components/ui';
+import { cn, Icon, IconButton, type StateTone, Text } from '@/components/ui';
 import { ServerPicture } from '@/features/photos/components/server-picture';
 import { CheckMark } from '@/features/subjects/components/card-grid';
 
@@ -28,11 +29,23 @@ interface BookCardProps {
   onMove?(): void;
 }
 
-/** The photo is shown whole, since its shape decides its place on a page. */
+function Remark({ label, icon, tone = 'muted' }: { label: string; icon: LucideIcon; tone?: StateTone }): ReactElement {
+  return (
+    <View className="flex-row items-center gap-1 pt-0.5">
+      <Icon as={icon} color={tone} size={12} strokeWidth={2.2} />
+      <Text variant="tiny" tone={tone} className="shrink">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+/** The photo is shown whole and uncovered, since its shape decides its place on a page. */
 export function BookCard({ photo, time, place, note, onSwap, onMove, ...card }: BookCardProps): ReactElement {
   const name = photo.cameraFileName;
   const { stem } = splitFileName(name);
   const picked = place !== undefined;
+  const unprintable = photo.shown === 'preview' ? 'Original to come' : isTooSmallForPrint(photo) && 'Small for print';
   const isMarked = card.isMoving || (picked && card.isSwappedIn);
   return (
     <View
@@ -51,26 +64,30 @@ export function BookCard({ photo, time, place, note, onSwap, onMove, ...card }: 
           pointerEvents="none"
           style={{ flex: 1 }}
         />
-        <View className="absolute left-2 right-2 top-2 flex-row flex-wrap gap-1">
-          {picked && <Badge label={String(place)} />}
-          {card.isLocked && <Badge label="Client’s pick" icon={Lock} />}
-          {picked && card.isSwappedIn && <Badge label="Swapped in" icon={RefreshCw} />}
-          {card.isWithheld && <Badge label={photo.hidden ? 'Hidden' : 'Hidden person'} tone="warning" icon={EyeOff} />}
-          {isTooSmallForPrint(photo) && <Badge label="Small for print" tone="warning" icon={TriangleAlert} />}
-        </View>
       </Pressable>
-      <Text variant="tiny" numberOfLines={1} ellipsizeMode="head" className="-mb-2 px-2.5 pt-1.5 md:hidden">
-        {stem}
-      </Text>
-      <View className="flex-row items-center pl-2.5">
-        <View className="flex-1">
-          <Text variant="tiny" numberOfLines={1} ellipsizeMode="head" className="hidden md:flex">
+      <View className="px-2.5 pt-2">
+        <View className="flex-row justify-between gap-2">
+          <Text variant="tiny" numberOfLines={1} ellipsizeMode="head" className="shrink">
             {stem}
           </Text>
-          <Text variant="tiny" tone="muted" numberOfLines={1} className="tabular-nums">
+          <Text variant="tiny" tone="muted" className="tabular-nums">
             {time}
           </Text>
         </View>
+        {card.isLocked && <Remark label="Client’s pick" icon={Lock} />}
+        {picked && card.isSwappedIn && <Remark label="Swapped in" icon={RefreshCw} />}
+        {card.isWithheld && <Remark label={photo.hidden ? 'Hidden' : 'Hidden person'} tone="warning" icon={EyeOff} />}
+        {unprintable && <Remark label={unprintable} tone="warning" icon={TriangleAlert} />}
+        {note ? (
+          <Text variant="caption" tone="ink" className="pt-1">
+            “{note}”
+          </Text>
+        ) : null}
+      </View>
+      <View className="mt-auto flex-row items-center pl-2.5">
+        <Text variant="label" numberOfLines={1} className="flex-1 font-semibold tabular-nums">
+          {place}
+        </Text>
         {onMove && <IconButton label={`Move ${name}`} icon={Move} color="muted" className="-mx-1" onPress={onMove} />}
         {onSwap && !card.isLocked && (
           <IconButton
@@ -91,11 +108,6 @@ export function BookCard({ photo, time, place, note, onSwap, onMove, ...card }: 
           <CheckMark checked={picked} className={cn(!picked && 'border-faint bg-transparent')} />
         </Pressable>
       </View>
-      {note ? (
-        <Text variant="caption" tone="ink" className="px-2.5 pb-2.5">
-          “{note}”
-        </Text>
-      ) : null}
     </View>
   );
 }

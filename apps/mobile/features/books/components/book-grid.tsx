@@ -11,7 +11,7 @@ import type { PickActions } from '../hooks/use-pick-actions';
 import { BookCard } from './book-card';
 import { Movable } from './movable';
 
-const CARD_WIDTHS = { phone: 160, wide: 210 };
+const CARD_WIDTHS = { phone: 160, wide: 190 };
 
 interface BookGridProps {
   eventId: string;

@@ -14,13 +14,18 @@ interface CoverageListProps {
   onChoose(subject: Subject): void;
 }
 
+/** Nobody misses a passer-by. */
+const isMissing = ({ subject, picks }: Covered): boolean => picks === 0 && !subject.inBackground;
+
 /** Everyone with their number of picks. It fills its parent. */
 export function CoverageList({ coverage, chosenId, onChoose }: CoverageListProps): ReactElement {
-  const missing = coverage.filter(({ picks }) => picks === 0).length;
+  const missing = coverage.filter(isMissing).length;
 
-  function renderPerson({ item: { subject, picks } }: { item: Covered }): ReactElement {
+  function renderPerson({ item }: { item: Covered }): ReactElement {
+    const { subject, picks } = item;
     const count = picks > 0 ? plural(picks, 'pick') : 'No picks';
-    const counts = subject.keptCount === 0 ? 'No kept photo' : describeCounts(subject);
+    const counts =
+      subject.keptCount === 0 ? 'No kept photo' : subject.inBackground ? 'In the background' : describeCounts(subject);
     return (
       <Pressable
         role="button"
@@ -41,7 +46,7 @@ export function CoverageList({ coverage, chosenId, onChoose }: CoverageListProps
             {counts}
           </Text>
         </View>
-        <Text variant="caption" tone={picks === 0 ? 'warning' : 'muted'} className="tabular-nums">
+        <Text variant="caption" tone={isMissing(item) ? 'warning' : 'muted'} className="tabular-nums">
           {count}
         </Text>
       </Pressable>

@@ -3,8 +3,8 @@ import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { cn, Text } from '@/components/ui';
 import { plural } from '@/utils/format';
+import { momentsOf } from '../moments';
 
-const BARS = 36;
 const HEIGHT = 28;
 const MIN_BAR = 3;
 
@@ -17,18 +17,10 @@ interface DayStripProps {
 
 /** When the photos were shot, and which of those moments the picks cover. */
 export function DayStrip({ photos, pickedIds, span }: DayStripProps): ReactElement {
-  const times = useMemo(() => photos.map(({ capturedAt }) => Date.parse(capturedAt)), [photos]);
-  const bars = useMemo(() => {
-    const [start = 0, end = 0] = [times[0], times.at(-1)];
-    const counted = Array.from({ length: BARS }, () => ({ count: 0, picked: false }));
-    photos.forEach(({ id }, index) => {
-      const bar = counted[Math.round(((BARS - 1) * (times[index]! - start)) / (end - start || 1))];
-      if (!bar) return;
-      bar.count++;
-      bar.picked ||= pickedIds.has(id);
-    });
-    return counted;
-  }, [photos, times, pickedIds]);
+  const bars = useMemo(
+    () => momentsOf(photos).map((shot) => ({ count: shot.length, picked: shot.some(({ id }) => pickedIds.has(id)) })),
+    [photos, pickedIds],
+  );
   const tallest = Math.max(1, ...bars.map(({ count }) => count));
   const moments = bars.filter(({ count }) => count > 0).length;
   const covered = bars.filter(({ picked }) => picked).length;

@@ -1,46 +1,39 @@
 import { MAX_BOOK_PICKS } from '@gallery/contract';
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button, Field, IconButton, Input } from '@/components/ui';
+import { Button, Field, Input } from '@/components/ui';
 
 const USUAL_COUNT = 30;
 
 interface PickCountProps {
   picked: number;
+  /** The book holds no picks but the client's, so a size is proposed. */
+  isUnfilled: boolean;
   available: number;
   busy: boolean;
   onCount(count: number): void;
 }
 
 /** How many photos the book should have. */
-export function PickCount({ picked, available, busy, onCount }: PickCountProps): ReactElement {
+export function PickCount({ picked, isUnfilled, available, busy, onCount }: PickCountProps): ReactElement {
   const [typed, setTyped] = useState<string | null>(null);
-  const most = Math.min(available, MAX_BOOK_PICKS);
-  const text = typed ?? String(picked || Math.min(USUAL_COUNT, Math.ceil(available / 2)));
+  const proposed = isUnfilled ? Math.min(USUAL_COUNT, Math.ceil(available / 2)) : 0;
+  const text = typed ?? String(Math.max(picked, proposed));
   const wanted = /^\s*\d+\s*$/.test(text) ? Number(text) : 0;
-  const error = wanted < 1 && typed ? 'Enter a whole number from 1.' : undefined;
+  const isChange = wanted > 0 && wanted !== picked;
 
-  function ask(count: number): void {
+  function submit(): void {
+    if (!isChange) return;
     setTyped(null);
-    onCount(Math.min(count, most));
+    onCount(Math.min(wanted, available, MAX_BOOK_PICKS));
   }
-  const submit = (): void => void (wanted > 0 && wanted !== picked && ask(wanted));
-  const step = (by: number): void => (picked > 0 && typed === null ? ask(picked + by) : setTyped(String(wanted + by)));
 
   return (
-    <Field label="Photos in the book" error={error}>
-      <View className="flex-row flex-wrap items-center gap-2">
-        <IconButton
-          label="One fewer"
-          variant="secondary"
-          icon={Minus}
-          disabled={busy || wanted <= 1}
-          onPress={() => step(-1)}
-        />
+    <Field label="Photos in the book" error={wanted < 1 && typed ? 'Enter a whole number from 1.' : undefined}>
+      <View className="flex-row items-center gap-2">
         <Input
-          className="w-16 grow"
+          className="w-20"
           label="Photos in the book"
           hideLabel
           inputMode="numeric"
@@ -52,18 +45,13 @@ export function PickCount({ picked, available, busy, onCount }: PickCountProps):
           onChangeText={setTyped}
           onSubmitEditing={submit}
         />
-        <IconButton
-          label="One more"
-          variant="secondary"
-          icon={Plus}
-          disabled={busy || wanted >= most}
-          onPress={() => step(1)}
-        />
         <Button
-          className="grow-[4] px-2"
+          className="flex-1"
+          variant={picked === 0 || typed !== null ? 'primary' : 'secondary'}
+          icon={Sparkles}
           label="Pick best"
           loading={busy}
-          disabled={wanted < 1 || wanted === picked}
+          disabled={!isChange}
           onPress={submit}
         />
       </View>

@@ -72,7 +72,11 @@ export function Workbench({ eventId, book, editor }: WorkbenchProps): ReactEleme
       const none = nothing(`No photo of ${person.label} is kept`, 'Keep one of theirs to put it in the book.', action);
       return <QueryState query={best}>{() => none}</QueryState>;
     }
-    if (shelves.total === 0) return nothing(book.choiceIds ? 'No photo shows all of these people' : 'No photos yet');
+    if (shelves.total === 0) {
+      if (book.choiceIds) return nothing('No photo shows all of these people', 'Leave one of them out above.');
+      const action = { label: 'Add photos', onPress: () => router.dismissTo(`/event/${eventId}`) };
+      return nothing('No photos yet', 'A book is made of the event’s kept photos.', action);
+    }
     if (shelves.kept.length === 0) {
       const action = { label: 'Open Culling', onPress: () => router.push(`/event/${eventId}/culling`) };
       return nothing(`${plural(shelves.total, 'photo')}, and none kept`, 'A book is made of kept photos.', action);
@@ -85,9 +89,15 @@ export function Workbench({ eventId, book, editor }: WorkbenchProps): ReactEleme
   const chip = (name: Shelf, label: string, count: number): ReactElement => (
     <Chip label={label} count={count} selected={shelf === name} onPress={() => setShelf(name)} />
   );
-  const controls = (
+  const controls = shelves.kept.length > 0 && (
     <Card className="gap-2">
-      <PickCount picked={pickIds.length} available={shelves.kept.length} busy={isSuggesting} onCount={suggest} />
+      <PickCount
+        picked={pickIds.length}
+        isUnfilled={pickIds.every((id) => book.lockedIds.includes(id))}
+        available={shelves.kept.length}
+        busy={isSuggesting}
+        onCount={suggest}
+      />
       {withheldCount > 0 && (
         <View>
           <Text variant="caption">

@@ -31,13 +31,17 @@ const FORMAT_HINTS: Record<ExportFormat, string> = {
   print: 'Full-size sRGB JPEGs with your edits and no watermark, numbered in order.',
   originals: 'The files as they were uploaded, RAW included. They keep any location and serial number.',
 };
-const MAX_LISTED = 3;
+/** Of each reason. The ZIP lists them all. */
+const MAX_LISTED = 12;
 
 function LeftOut({ files, verb }: { files: ExportPlan['leftOut']; verb: string }): ReactElement | null {
   if (files.length === 0) return null;
-  const lines = files.slice(0, MAX_LISTED).map(({ name, reason }) => `${name}: ${reason}`);
-  const more = files.length > MAX_LISTED ? [`and ${files.length - MAX_LISTED} more`] : [];
-  return <Notice tone="danger" message={[`${plural(files.length, 'file')} ${verb}:`, ...lines, ...more].join('\n')} />;
+  const lines = [...new Set(files.map(({ reason }) => reason))].map((reason) => {
+    const names = files.filter((file) => file.reason === reason).map(({ name }) => name);
+    const more = names.length > MAX_LISTED ? ` and ${names.length - MAX_LISTED} more` : '';
+    return `${names.slice(0, MAX_LISTED).join(', ')}${more}: ${reason}`;
+  });
+  return <Notice tone="danger" message={[`${plural(files.length, 'file')} ${verb}:`, ...lines].join('\n')} />;
 }
 
 function Summary({ plan }: { plan: ExportPlan }): ReactElement {
@@ -113,7 +117,7 @@ function ExportForm({ eventId, scope, onClose }: ExportSheetProps): ReactElement
       <QueryState query={planned}>
         {(plan) => (
           <>
-            <Summary plan={plan} />
+            {plan.fileCount > 0 && <Summary plan={plan} />}
             {plan.hiddenCount > 0 && (
               <Checkbox
                 label={`Include ${plural(plan.hiddenCount, 'photo that is', 'photos that are')} hidden from guests`}
