@@ -96,7 +96,7 @@ test('a shot is live from its preview, and its original joins the same tile with
   expect(await app.evaluate(() => [...(window as any).pictured])).toEqual(['true']);
 });
 
-test('held photos are released one by one or all at once', async ({ app, account }) => {
+test('held photos are reviewed one after another, or released all at once', async ({ app, account }) => {
   const id = await eventWith(account, 0);
   const params = { id };
   await app.goto(`/app/event/${id}`);
@@ -110,21 +110,44 @@ test('held photos are released one by one or all at once', async ({ app, account
   await button(app, 'Close').click();
 
   const photoIds: string[] = [];
-  for (const n of [1, 2, 3])
+  for (const n of [1, 2, 3, 4])
     photoIds.push(await account.upload(id, await tinyJpeg(), { name: `${n}.JPG`, capturedAt: at(n * 10) }));
   await account.api('PATCH /events/:id/photos', { params, body: { photoIds, cullState: 'kept' } });
   const released = expect.poll(
     async () => (await account.photos(id)).filter(({ stage }) => stage === 'released').length,
   );
-  await button(app, 'Waiting 3').click();
+  await expect(app.getByText('4 photos wait for you')).toBeVisible();
+  await button(app, 'Review').dblclick();
   await tiles(app, /^2.JPG.*waiting for review, edited/).click();
+  const viewer = app.getByRole('dialog', { name: 'Photo viewer' });
+  const picture = viewer.getByRole('img', { name: /JPG$/ });
   await button(app, 'Release').click();
+  await expect(picture).toHaveAccessibleName('1.JPG');
+  await app.keyboard.down('x');
+  await expect(picture).toHaveAccessibleName('4.JPG');
+  // A second one repeats the key, as holding it does.
+  await app.keyboard.down('x');
+  await app.keyboard.up('x');
   await released.toBe(1);
   await button(app, 'Close').click();
-  await expect(app.getByText('2 photos wait for your review')).toBeVisible();
+
   await button(app, 'Release all').click();
   await expect(app.getByText('Nothing waits for review')).toBeVisible();
   await released.toBe(3);
+
+  await app.keyboard.press('Control+z');
+  await tiles(app, /^4.JPG/).click();
+  await app.keyboard.press('r');
+  await expect(picture).toHaveAccessibleName('3.JPG');
+  await app.keyboard.press('r');
+  await expect(viewer).toBeHidden();
+
+  await button(app, 'Show all').click();
+  await button(app, 'Publish…').click();
+  await expect(app).toHaveURL(/share$/);
+  await button(app, 'Back').click();
+  await expect(button(app, 'All 4')).toBeVisible();
+  await expect(app.getByText('Guests see nothing yet')).toBeHidden();
 });
 
 test('a doubtful finished file is placed by hand, and Versions goes back', async ({ app, account, server }) => {

@@ -1,6 +1,7 @@
 import type { Photo, PhotoFile } from '@gallery/contract';
 import type { UploadItem } from '@gallery/uploads';
 import fc from 'fast-check';
+import { momentsOf } from '@/features/books/moments';
 import { formatOffset, parseOffset } from '@/features/stream/clock-offset';
 import { inverseOf } from '@/features/photos/feed/patches';
 import { PhotoSet } from '@/features/photos/feed/photo-set';
@@ -78,8 +79,9 @@ test('the header tells live from safe, and says why two files are one shot', () 
   const previewed = photoAt(2, { shown: 'preview', uploadState: 'queued' });
   expect(say([photoAt(1), previewed], [uploadAt(2, 'B.JPG', { photoId: 'p2' }), uploadAt(3, 'C.JPG')])).toMatchObject({
     title: '2 live, 1 safe',
-    detail: 'Sending originals · about 40 min · 1 not live yet',
+    detail: 'Uploading · about 40 min · 1 not live yet',
   });
+  expect(say([previewed], [uploadAt(2, 'B.JPG', { photoId: 'p2' })]).detail).toBe('Sending originals · about 40 min');
   const files = [{ name: 'A.JPG' }, { name: 'A.CR3' }] as PhotoFile[];
   expect(say([photoAt(1, { files })], [], 0).detail).toBe('1 RAW+JPEG pair, counted once');
 });
@@ -114,6 +116,13 @@ test('a clock offset reads back as it was written', () => {
     fc.property(fc.integer({ min: -3e12, max: 3e12 }), (ms) => parseOffset(formatOffset(ms)) === ms),
     { seed: 1 },
   );
+});
+
+test('one photo from another year leaves a book the moments of its day', () => {
+  const day = Array.from({ length: 60 }, (_, n) => ({ capturedAt: new Date(n * 600_000).toISOString() }));
+  const moments = momentsOf([...day, { capturedAt: '2027-01-01T00:00:00.000Z' }]);
+  expect(moments.flat()).toHaveLength(61);
+  expect(moments.filter(({ length }) => length > 0).length).toBeGreaterThan(30);
 });
 
 test('exposure reads as a camera shows it', () => {

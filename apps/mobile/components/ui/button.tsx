@@ -59,8 +59,7 @@ export function Button({
       className={cn(
         'min-h-11 flex-row items-center justify-center gap-2 rounded-xl px-4 py-2',
         fill,
-        PRESSED,
-        disabled && 'opacity-40',
+        disabled ? 'opacity-40' : PRESSED,
         className,
       )}
       {...props}
@@ -100,8 +99,7 @@ export function IconButton({
       className={cn(
         'h-11 w-11 items-center justify-center rounded-xl',
         fill,
-        PRESSED,
-        disabled && 'opacity-40',
+        disabled ? 'opacity-40' : PRESSED,
         className,
       )}
       {...props}

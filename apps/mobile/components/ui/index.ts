@@ -24,4 +24,4 @@ export { Spinner } from './spinner';
 export { EmptyState, ErrorState, LoadingState, OfflineState, QueryState } from './states';
 export { Switch } from './switch';
 export { Text } from './text';
-export { toast } from './toast';
+export { toast, useToastsBelow } from './toast';

@@ -13,7 +13,7 @@ interface NoticeProps {
   message: string;
   tone?: StateTone;
   icon?: LucideIcon;
-  action?: { label: string; onPress: () => void; loading?: boolean };
+  action?: { label: string; onPress: () => void; loading?: boolean; disabled?: boolean };
   className?: string;
 }
 

@@ -1,10 +1,11 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { create } from 'zustand';
 import { errorMessage } from '@/utils/error-message';
 import { Button } from './button';
 import { Icon } from './icon';
@@ -72,11 +73,22 @@ function renderToast({
 
 const CONFIG: ToastConfig = { success: renderToast, error: renderToast, info: renderToast };
 
+const useClearance = create(() => 0);
+
+/** Keeps toasts this far from the top while the caller is mounted. */
+export function useToastsBelow(clearance: number): void {
+  useEffect(() => {
+    useClearance.setState(clearance);
+    return () => useClearance.setState(0);
+  }, [clearance]);
+}
+
 export function ToastHost(): ReactElement {
+  const clearance = useClearance();
   const { top } = useSafeAreaInsets();
   return (
     <ToastPortal>
-      <Toast config={CONFIG} topOffset={top + 8} />
+      <Toast config={CONFIG} topOffset={top + 8 + clearance} />
     </ToastPortal>
   );
 }

@@ -8,6 +8,8 @@ interface FilterRule {
   label: string;
   /** The others show only while they hold something. */
   always?: boolean;
+  /** Is there to be emptied, one verdict after another. */
+  isQueue?: boolean;
   shortcut?: string;
   test(photo: Photo, sensitivity: Sensitivity): boolean;
   nothing: [title: string, message: string];
@@ -24,6 +26,7 @@ const RULES = {
   },
   held: {
     label: 'Waiting',
+    isQueue: true,
     shortcut: '7',
     test: IS.held,
     nothing: ['Nothing waits for review', 'Kept photos wait here until you release them to guests.'],
@@ -44,6 +47,7 @@ const RULES = {
   },
   close: {
     label: 'Close calls',
+    isQueue: true,
     shortcut: '6',
     test: isCloseCall,
     nothing: ['No close calls', 'Verdicts that could have gone either way show here, until you settle them.'],

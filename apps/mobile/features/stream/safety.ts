@@ -89,7 +89,7 @@ function describeOutstanding(facts: Facts, queue: QueueFacts): Safety {
   if (unsafe === 0) return say(importing > 0 ? 'moving' : 'held', null);
   if (elsewhere >= unsafe) return say('moving', `${number(unsafe)} on another device`);
   if (queue.held) return say('held', queue.held);
-  return say('moving', list(isAhead ? 'Sending originals' : 'Uploading', queue.timeLeft));
+  return say('moving', list(isAhead && live === received ? 'Sending originals' : 'Uploading', queue.timeLeft));
 }
 
 export function describeSafety(facts: Facts, queue: QueueFacts): Safety {

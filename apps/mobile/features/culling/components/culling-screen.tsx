@@ -1,9 +1,14 @@
 import type { GalleryEvent, Sensitivity } from '@gallery/contract';
+import { router } from 'expo-router';
+import Scale from 'lucide-react-native/icons/scale';
 import { useState, type ReactElement } from 'react';
 import { Screen } from '@/components/layout';
 import { Card, Notice, QueryState, Switch, toast } from '@/components/ui';
 import { useEvent, useEventId, useUpdateEvent } from '@/features/events/hooks/use-events';
+import { useEventPhotos } from '@/features/photos';
 import { useOnline } from '@/services/connectivity';
+import { plural } from '@/utils/format';
+import { isCloseCall } from '../close-calls';
 import { useCullSummary } from '../hooks/use-culling';
 import { LevelPicker } from './level-picker';
 import { RunControls } from './run-controls';
@@ -26,6 +31,15 @@ function ArrivalSwitch({ event, disabled }: { event: GalleryEvent; disabled: boo
   );
 }
 
+function CloseCalls({ event: { id: eventId, sensitivity } }: { event: GalleryEvent }): ReactElement | null {
+  const count = useEventPhotos(eventId).photos.filter(
+    (photo) => !photo.deleted && isCloseCall(photo, sensitivity),
+  ).length;
+  if (count === 0) return null;
+  const review = (): void => router.dismissTo({ pathname: '/event/[eventId]', params: { eventId, filter: 'close' } });
+  return <Notice icon={Scale} message={plural(count, 'close call')} action={{ label: 'Review', onPress: review }} />;
+}
+
 function EventCulling({ event }: { event: GalleryEvent }): ReactElement {
   const query = useCullSummary(event.id);
   const isOnline = useOnline();
@@ -43,6 +57,7 @@ function EventCulling({ event }: { event: GalleryEvent }): ReactElement {
               <Notice message="Nothing to cull yet. Tether a camera or import photos, and their verdicts appear here." />
             ) : (
               <>
+                <CloseCalls event={event} />
                 <VerdictSummary eventId={event.id} summary={summary} />
                 <VerdictExport event={event} disabled={!isOnline || summary.kept === 0} />
               </>

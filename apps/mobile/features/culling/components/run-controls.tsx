@@ -42,7 +42,7 @@ export function RunControls({ event, summary, level }: RunControlsProps): ReactE
         />
         <Button
           label={rerunLabel}
-          variant={unculled > 0 && !isChange ? 'secondary' : 'primary'}
+          variant={isChange ? 'primary' : 'secondary'}
           className="flex-1"
           disabled={!isOnline || (isFirstRun && !isChange)}
           {...start('all')}

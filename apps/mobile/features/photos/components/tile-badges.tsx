@@ -2,13 +2,13 @@ import { palette } from '@gallery/contract/palette';
 import { isHeld } from '@gallery/contract/rules';
 import type { LucideIcon } from 'lucide-react-native';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Check from 'lucide-react-native/icons/check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import Paintbrush from 'lucide-react-native/icons/paintbrush';
 import Radio from 'lucide-react-native/icons/radio';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -82,7 +82,9 @@ function CullMark({ tile, narrow, framed }: BadgeProps): ReactElement {
   if (photo?.userOverride && photo.cullState !== 'kept') return mark(UserX, danger, 'Rejected');
   if (photo?.analysis === 'failed' && !photo.userOverride) return mark(TriangleAlert, warning, 'Unreadable');
   if (photo && isHeld(photo)) return mark(Hourglass, warning, 'Waiting');
-  if (photo?.cullState === 'kept') return <QuietMark icon={photo.userOverride ? UserCheck : Check} framed={framed} />;
+  if (photo?.cullState === 'kept') {
+    return <QuietMark icon={photo.userOverride && !IS.finished(photo) ? UserCheck : Check} framed={framed} />;
+  }
   if (photo?.cullState !== 'rejected') return mark(CircleDashed, ink);
   return mark(X, danger, photo.cullReason ? REASONS[photo.cullReason].label : 'Rejected');
 }
@@ -128,7 +130,7 @@ export function TileBadges(props: BadgeProps): ReactElement {
         {photo?.editError ? <Mark urgent label="Edit failed" /> : null}
         {hasRaw(tile) && <Mark label="RAW" />}
         {photo && isSmallRaw(photo) && <Mark label="Small" />}
-        {photo && IS.finished(photo) && <Mark icon={BadgeCheck} />}
+        {photo && IS.finished(photo) && <Mark icon={Paintbrush} />}
         {photo?.currentEditId ? <Mark icon={WandSparkles} /> : null}
         {photo?.hidden && <Mark icon={EyeOff} />}
         {photo?.shooter ? <Mark label={photo.shooter} /> : null}

@@ -18,7 +18,7 @@ function EventGone({ eventId }: { eventId: string }): ReactElement {
       <EmptyState
         icon={CalendarX}
         title="This event no longer exists"
-        action={{ label: 'Back to events', onPress: leave }}
+        action={{ label: 'Back to events', variant: 'secondary', onPress: leave }}
       >
         <MoveShots eventId={eventId} />
       </EmptyState>

@@ -7,6 +7,7 @@ import { useEventPhotos } from '@/features/photos';
 import { ServerPicture } from '@/features/photos/components/server-picture';
 import { describeTime } from '@/features/viewer/capture';
 import { usePlacePhoto } from '@/features/viewer/hooks/use-photo-versions';
+import { useHasLooked } from '@/hooks/use-has-looked';
 import { useOnce } from '@/hooks/use-once';
 
 const EXPORT_PICTURE = { width: '100%', height: 220 } as const;
@@ -17,6 +18,7 @@ function Question({ photo }: { photo: Photo }): ReactElement {
   const timeZone = useEventTimeZone(photo.eventId);
   const place = usePlacePhoto(photo);
   const once = useOnce();
+  const hasLooked = useHasLooked(photo.id);
   const answer = (shotId: string | null): void => void once(async () => place.mutate({ shotId }));
   const shots = photo.candidates.flatMap((id) => byId.get(id) ?? []).filter((shot) => !shot.mergedInto);
   return (
@@ -36,6 +38,7 @@ function Question({ photo }: { photo: Photo }): ReactElement {
             <Pressable
               role="button"
               aria-label={`Made from ${shot.cameraFileName}`}
+              disabled={!hasLooked}
               onPress={() => answer(shot.id)}
               className="grow overflow-hidden rounded-xl bg-card active:opacity-60 web:hover:bg-control"
             >
@@ -62,6 +65,7 @@ function Question({ photo }: { photo: Photo }): ReactElement {
       <Button
         variant="secondary"
         label="Keep as a photo of its own"
+        disabled={!hasLooked}
         loading={place.isPending}
         onPress={() => answer(null)}
       />

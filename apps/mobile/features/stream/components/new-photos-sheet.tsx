@@ -76,6 +76,8 @@ function Settings({ event, onLeave }: { event: GalleryEvent; onLeave: () => void
 /** What happens to a photo between culling and the guests. */
 export function NewPhotosSheet({ eventId, open, onClose }: NewPhotosSheetProps): ReactElement {
   const event = useEvent(eventId);
+  // Asked for ahead, or the sheet would grow and move its switch from under the finger.
+  usePresets();
   return (
     <Sheet open={open} onClose={onClose} title="New photos">
       <QueryState query={event}>{(data) => <Settings event={data} onLeave={onClose} />}</QueryState>

@@ -50,7 +50,8 @@ export function SafetyStatus({ eventId, tally, known }: SafetyStatusProps): Reac
         aria-label={`${title}. ${detail}. Upload queue`}
         onPress={() => setOpen(true)}
         className={cn(
-          'min-h-14 flex-1 flex-row items-center gap-2.5 rounded-xl px-3 py-1.5 active:opacity-60',
+          // As high with a second line of detail as without, or the grid would jump as shots come and go.
+          'min-h-14 flex-1 flex-row items-center gap-2.5 rounded-xl px-3 py-1 active:opacity-60',
           GLANCE_FILLS[tone],
         )}
       >
@@ -73,14 +74,11 @@ export function SafetyStatus({ eventId, tally, known }: SafetyStatusProps): Reac
         <View className="flex-1">
           <Text
             tone={tone}
-            className={cn(
-              'font-bold tabular-nums leading-5',
-              title.length <= LARGE_TITLE_LENGTH && 'text-lg leading-6',
-            )}
+            className={cn(title.length <= LARGE_TITLE_LENGTH && 'text-lg', 'font-bold tabular-nums leading-5')}
           >
             {title}
           </Text>
-          <Text variant="tiny" tone="ink" numberOfLines={2} className="tabular-nums">
+          <Text variant="tiny" tone="ink" numberOfLines={2} className="tabular-nums leading-[14px]">
             {detail}
           </Text>
         </View>

@@ -33,7 +33,7 @@ export function StreamControls({ eventId, view, stream, status }: StreamControls
     view.set({ order: undefined });
   }
 
-  const find = !isWide && hasTiles && (
+  const find = !isWide && (
     <IconButton
       label={isFinding ? 'Stop finding' : 'Find'}
       icon={isFinding ? X : Search}
@@ -44,7 +44,7 @@ export function StreamControls({ eventId, view, stream, status }: StreamControls
   return (
     <View className="-mb-2 gap-1">
       {status}
-      <FilterChips view={view} stream={stream} isHolding={isHolding} leading={find} />
+      {hasTiles && <FilterChips view={view} stream={stream} isHolding={isHolding} leading={find} />}
       {view.filter === 'rejected' && stream.byFilter.rejected.length > 0 && <ReasonChips view={view} stream={stream} />}
       {hasTiles && (isWide || isFinding) && (
         <View className={isWide ? 'pb-1' : undefined}>

@@ -1,21 +1,25 @@
 import type { Photo } from '@gallery/contract';
 import { useQuery } from '@tanstack/react-query';
-import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import { router } from 'expo-router';
+import Paintbrush from 'lucide-react-native/icons/paintbrush';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import CardSim from 'lucide-react-native/icons/card-sim';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Button, Notice, Sheet, Text } from '@/components/ui';
-import { eventKeys } from '@/features/events/hooks/use-events';
+import { eventKeys, useEvent } from '@/features/events/hooks/use-events';
 import { IS } from '@/features/photos/feed/counts';
 import { usePhotoActions } from '@/features/photos/hooks/use-photo-actions';
 import { TetherNotices, useShotsOnCard } from '@/features/tether';
 import { UploadNotices } from '@/features/uploads/components/upload-notices';
+import { useHasLooked } from '@/hooks/use-has-looked';
 import { api } from '@/services/api';
 import { plural } from '@/utils/format';
 import type { StreamFilter } from '../hooks/use-stream-filter';
 import type { StreamTiles } from '../hooks/use-stream-tiles';
+import { useDraftHints } from '../stores/draft-hints';
 import { FinishedReview } from './finished-review';
 
 const PLACE = 'mx-5 mb-2';
@@ -66,18 +70,39 @@ function OnCard({ eventId, onImport }: NoticesProps): ReactElement | null {
 function Waiting({ eventId, view, stream }: NoticesProps): ReactElement | null {
   const { changeTiles } = usePhotoActions(eventId);
   const { held } = stream.byFilter;
-  if (held.length === 0 || !['all', 'held', 'kept'].includes(view.filter)) return null;
-  const count = stream.counts.held ?? held.length;
+  const hasLooked = useHasLooked(view.filter);
+  if (!['all', 'held', 'kept'].includes(view.filter)) return null;
+  const release = {
+    label: view.isNarrowed ? 'Release these' : 'Release all',
+    loading: stream.isPartial,
+    disabled: !hasLooked,
+    onPress: () => void changeTiles(held, { released: true }),
+  };
   return (
     <Notice
       className={PLACE}
       icon={Hourglass}
-      message={`${plural(count, 'photo')} ${count === 1 ? 'waits' : 'wait'} for your review`}
-      action={{
-        label: view.isNarrowed ? 'Release these' : 'Release all',
-        loading: stream.isPartial,
-        onPress: () => void changeTiles(held, { released: true }),
-      }}
+      message={`${plural(stream.counts.held ?? held.length, 'photo waits', 'photos wait')} for you`}
+      action={view.filter === 'held' ? release : { label: 'Review', onPress: () => view.show('held') }}
+    />
+  );
+}
+
+function Unpublished({ eventId, view, stream }: NoticesProps): ReactElement | null {
+  const isDraft = useEvent(eventId).data?.galleryState === 'draft';
+  const wasFollowed = useDraftHints((followed) => followed[eventId]);
+  if (!isDraft || wasFollowed || view.filter !== 'all' || stream.feed.counts.kept === 0) return null;
+
+  function follow(): void {
+    useDraftHints.setState({ [eventId]: true });
+    router.push(`/event/${eventId}/share`);
+  }
+  return (
+    <Notice
+      className={PLACE}
+      icon={QrCode}
+      message="Guests see nothing yet"
+      action={{ label: 'Publish…', onPress: follow }}
     />
   );
 }
@@ -104,7 +129,7 @@ function ToCheck({ photos }: { photos: readonly Photo[] }): ReactElement {
     <>
       <Notice
         className={PLACE}
-        icon={BadgeCheck}
+        icon={Paintbrush}
         message={`${plural(photos.length, 'finished photo')} to check`}
         action={{ label: 'Check', onPress: () => setOpen(true) }}
       />
@@ -135,7 +160,7 @@ export function StreamNotices(props: NoticesProps): ReactElement {
       <UploadNotices eventId={props.eventId} photos={byId} />
       <FailedEdits {...props} />
       {toCheck.length > 0 && <ToCheck photos={toCheck} />}
-      <Waiting {...props} />
+      {props.stream.byFilter.held.length > 0 ? <Waiting {...props} /> : <Unpublished {...props} />}
       <Redoing {...props} />
     </>
   );

@@ -16,6 +16,7 @@ import { DropZone } from '@/features/uploads/components/drop-zone';
 import { ImportSheet } from '@/features/uploads/components/import-sheet';
 import { TileViewer } from '@/features/viewer/components/tile-viewer';
 import { useIsDesk, useIsWide } from '@/hooks/use-is-wide';
+import { FILTERS } from '../filters';
 import { useHeldView } from '../hooks/use-held-view';
 import { useStreamFilter } from '../hooks/use-stream-filter';
 import { useStreamTiles } from '../hooks/use-stream-tiles';
@@ -122,7 +123,15 @@ export function StreamScreen(): ReactElement {
         !isWide && <EventActions eventId={eventId} />
       )}
 
-      {viewedId && <TileViewer eventId={eventId} tiles={tiles} firstId={viewedId} onClose={() => setViewedId(null)} />}
+      {viewedId && (
+        <TileViewer
+          eventId={eventId}
+          tiles={tiles}
+          firstId={viewedId}
+          isQueue={FILTERS[view.filter].isQueue}
+          onClose={() => setViewedId(null)}
+        />
+      )}
       <ImportSheet eventId={eventId} open={sheet === 'import'} onClose={closeSheet} />
       <NewPhotosSheet eventId={eventId} open={sheet === 'new-photos'} onClose={closeSheet} />
       <ClocksSheet eventId={eventId} open={sheet === 'clocks'} onClose={closeSheet} />

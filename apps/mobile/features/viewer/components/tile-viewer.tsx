@@ -14,7 +14,7 @@ import { vars } from 'nativewind';
 import { type ReactElement, useEffect, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ActionMenu, Button, IconButton, Layer, type MenuAction, Sheet, Text } from '@/components/ui';
+import { ActionMenu, Button, IconButton, Layer, type MenuAction, Sheet, Text, useToastsBelow } from '@/components/ui';
 import { prefetchVerdict } from '@/features/culling/hooks/use-verdict';
 import { useEventTimeZone } from '@/features/events/hooks/use-event-time-zone';
 import { useEvent } from '@/features/events/hooks/use-events';
@@ -27,6 +27,7 @@ import { useIsWide } from '@/hooks/use-is-wide';
 import { useShortcuts } from '@/hooks/use-shortcuts';
 import { describeTime } from '../capture';
 import { prefetchRecord } from '../hooks/use-photo-record';
+import { useReviewQueue } from '../hooks/use-review-queue';
 import { useViewedTiles } from '../hooks/use-viewed-tiles';
 import { PhotoDetails } from './photo-details';
 import { PhotoPager } from './photo-pager';
@@ -36,15 +37,24 @@ import { ViewerPicture } from './viewer-picture';
 const LABEL = 'Photo viewer';
 const DARK = vars(colorVariables('dark'));
 const BOTTOM_MARGIN = 16;
+const HEADER_HEIGHT = 56;
 
 interface TileViewerProps {
   eventId: string;
   tiles: readonly Tile[];
   firstId: string;
+  /** A verdict that takes a photo out of the list goes on to the next, and the last one closes the viewer. */
+  isQueue?: boolean;
   onClose: () => void;
 }
 
-export function TileViewer({ eventId, tiles: listed, firstId, onClose }: TileViewerProps): ReactElement | null {
+export function TileViewer({
+  eventId,
+  tiles: listed,
+  firstId,
+  isQueue,
+  onClose,
+}: TileViewerProps): ReactElement | null {
   const { byId } = useEventPhotos(eventId);
   const tiles = useViewedTiles(listed, byId);
   const actions = usePhotoActions(eventId);
@@ -53,6 +63,8 @@ export function TileViewer({ eventId, tiles: listed, firstId, onClose }: TileVie
   const isHolding = useEvent(eventId).data?.holdForReview;
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
+  // Each verdict brings a toast, which on a phone would hide the name and the count throughout a review.
+  useToastsBelow(isWide ? 0 : HEADER_HEIGHT);
   const [id, setId] = useState(firstId);
   const [showDetails, setShowDetails] = useState(isWide);
 
@@ -74,7 +86,13 @@ export function TileViewer({ eventId, tiles: listed, firstId, onClose }: TileVie
     }
   }, [showDetails, previous, next]);
 
-  const change = (patch: PhotoPatch): void => void (tile && actions.changeTiles([tile], patch));
+  const review = useReviewQueue({ listed, ahead: tiles.slice(index), onNext: setId, onDone: onClose });
+
+  function change(patch: PhotoPatch): void {
+    if (!tile) return;
+    if (isQueue) review.judge(tile.id);
+    void actions.changeTiles([tile], patch);
+  }
   const toggleDetails = (): void => setShowDetails(!showDetails);
   function edit(): void {
     if (!photo?.previewUrl || photo.deleted) return;
@@ -165,7 +183,7 @@ export function TileViewer({ eventId, tiles: listed, firstId, onClose }: TileVie
           <Text variant="caption" aria-live="polite" className="px-5 text-center">
             {describeStanding(tile)}
           </Text>
-          <ViewerBar photo={photo} onChange={change} onEdit={edit} />
+          <ViewerBar photo={photo} disabled={!review.hasLooked} onChange={change} onEdit={edit} />
         </View>
         {isWide && showDetails && (
           <View className="w-[340px] bg-sheet" style={{ paddingTop: insets.top }}>

@@ -32,7 +32,7 @@ function BarButton({ label, icon: Glyph, chosen, main = chosen, disabled, onPres
       disabled={disabled}
       onPress={onPress}
       className={cn(
-        'min-h-12 flex-1 flex-row items-center justify-center gap-2 rounded-xl px-2 active:opacity-60',
+        'min-h-12 flex-1 flex-row items-center justify-center gap-1.5 rounded-xl px-1 active:opacity-60',
         main ? 'bg-primary' : 'bg-control',
         disabled && 'opacity-40',
       )}
@@ -47,17 +47,19 @@ function BarButton({ label, icon: Glyph, chosen, main = chosen, disabled, onPres
 
 interface ViewerBarProps {
   photo: Photo | null;
+  /** No verdict is taken. */
+  disabled: boolean;
   onChange: (patch: PhotoPatch) => void;
   onEdit: () => void;
 }
 
-export function ViewerBar({ photo, onChange, onEdit }: ViewerBarProps): ReactElement {
+export function ViewerBar({ photo, disabled, onChange, onEdit }: ViewerBarProps): ReactElement {
   const verdict = (label: string, icon: LucideIcon, cullState: 'kept' | 'rejected'): ReactElement => (
     <BarButton
       label={label}
       icon={icon}
       chosen={photo?.cullState === cullState}
-      disabled={!photo}
+      disabled={disabled || !photo}
       onPress={() => onChange({ cullState })}
     />
   );
@@ -69,7 +71,13 @@ export function ViewerBar({ photo, onChange, onEdit }: ViewerBarProps): ReactEle
         <>
           {verdict('Reject', X, 'rejected')}
           {photo && isHeld(photo) ? (
-            <BarButton main label="Release" icon={Send} onPress={() => onChange({ released: true })} />
+            <BarButton
+              main
+              label="Release"
+              icon={Send}
+              disabled={disabled}
+              onPress={() => onChange({ released: true })}
+            />
           ) : (
             verdict('Keep', Check, 'kept')
           )}
