@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
+import { request } from 'node:http';
+import { json } from 'node:stream/consumers';
 import { hash } from '@node-rs/argon2';
 import { createApi } from '@gallery/contract';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
@@ -207,14 +210,16 @@ describe('passwords', () => {
 });
 
 describe('sign-up', () => {
-  test('a request that came through a proxy needs an invitation', async () => {
-    await server.signUp();
-    const reply = await fetch(`${server.url}/auth/email`, {
+  test.each([
+    ['a proxy', { 'x-forwarded-for': '127.0.0.1' }],
+    ['a plain tunnel', { host: 'tunnel.example.com:8080' }],
+  ])('a request that came through %s needs an invitation', async (_, headers) => {
+    const asking = request(`${server.url}/auth/email`, {
       method: 'POST',
-      headers: { 'content-type': 'application/json', 'x-forwarded-for': '127.0.0.1' },
-      body: JSON.stringify({ email: `${randomUUID()}@example.com`, password: PASSWORD, create: true }),
-    });
-    expect(await reply.json()).toMatchObject({ code: 'invitation_needed' });
+      headers: { 'content-type': 'application/json', ...headers },
+    }).end(JSON.stringify({ email: `${randomUUID()}@example.com`, password: PASSWORD, create: true }));
+    const [reply] = await once(asking, 'response');
+    expect(await json(reply)).toMatchObject({ code: 'invitation_needed' });
   });
 
   test('on a server that others reach, the first account and each invitation need their own one-time link', async () => {

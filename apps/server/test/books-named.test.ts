@@ -32,7 +32,7 @@ async function newEvent() {
     books: async () => (await account.api('GET /events/:id/books', { params })).books,
     start: async (body: { name?: string; subjectIds?: string[] } = {}) =>
       open((await account.api('POST /events/:id/books', { params, body })).id),
-    send: async (clientLinkId: string, picks: { photoId: string; note: string | null }[]) =>
+    send: async (clientLinkId: string, picks: { photoId: string; picked: boolean; note: string }[]) =>
       open(
         await inEvent(server.context.db, event.id, (tx) =>
           saveClientPicks(tx, event.id, { clientLinkId, name: 'Ana', picks }),
@@ -75,8 +75,8 @@ it('takes a client’s picks locked and with their notes, and fills the rest aro
   const { photoIds } = await event.shoot(person(), 8);
   const link = randomUUID();
   const book = await event.send(link, [
-    { photoId: photoIds[1], note: 'For the cover' },
-    { photoId: photoIds[2], note: null },
+    { photoId: photoIds[1], picked: true, note: 'For the cover' },
+    { photoId: photoIds[2], picked: true, note: '' },
   ]);
   const chosen = photoIds.slice(1, 3);
   expect(await book.read()).toMatchObject({ name: 'Ana', lockedIds: chosen, notes: [{ note: 'For the cover' }] });
@@ -88,7 +88,7 @@ it('takes a client’s picks locked and with their notes, and fills the rest aro
     await expect(book.change(change)).rejects.toMatchObject({ code: 'locked' });
 
   await book.change({ add: [photoIds[7]], remove: [chosen[0]], unlock: true });
-  await event.send(link, [{ photoId: photoIds[0], note: null }]);
+  await event.send(link, [{ photoId: photoIds[0], picked: true, note: '' }]);
   expect(await event.books()).toMatchObject([{ id: book.id, photoIds: [photoIds[0], photoIds[7]] }]);
 });
 

@@ -158,7 +158,7 @@ it('keeps only the latest marked copies, and none on a disk that is filling up',
   disk.mockRestore();
 });
 
-it('opens on the chosen cover while guests may see it, and otherwise on the earliest photo', async () => {
+it('opens on the chosen cover while guests may see it, and otherwise on another', async () => {
   const { owner, guest, ids, patch } = await premiumGallery([await flatJpeg(30, 20), await flatJpeg(20, 30)]);
   const cover = async () => (await guest.api('GET /g/:slug/gallery', { params: guest.params })).cover;
   expect(await cover()).toMatchObject({ id: ids[0] });

@@ -1,6 +1,8 @@
 import sharp from 'sharp';
 import { afterAll, beforeAll, expect, it } from 'vitest';
+import { seededFaces } from './derived-faces';
 import { readZip } from './read-zip';
+import { subjectEvent } from './subject-event';
 import { startTestServer, until, type Account, type TestServer } from './support';
 import {
   cornerLevels,
@@ -14,6 +16,7 @@ import {
 } from './support/guests';
 import { startMailServer } from './support/mail';
 
+const { person, near } = seededFaces(21);
 let server: TestServer;
 let mail: Awaited<ReturnType<typeof startMailServer>>;
 let owner: Account;
@@ -44,8 +47,17 @@ async function client(settings: object = {}, event = party.params) {
     unpick: (photoId) => api('DELETE /g/:slug/picks/:photoId', { params: { ...params, photoId } }),
     note: (photoId, note) => api('PUT /g/:slug/notes/:photoId', { params: { ...params, photoId }, body: { note } }),
     send: () => api('POST /g/:slug/picks/send', { params }),
+    change: (body: object) =>
+      owner.api('PATCH /events/:id/client-links/:linkId', { params: { ...event, linkId: link.id }, body }),
+    reopen: () => owner.api('POST /events/:id/client-links/:linkId/reopen', { params: { ...event, linkId: link.id } }),
+    async book() {
+      const { bookId } = await this.change({});
+      return owner.api('GET /events/:id/books/:bookId', { params: { ...event, bookId: bookId! } });
+    },
   };
 }
+
+const patchPhoto = (id: string, body: object) => owner.api('PATCH /photos/:id', { params: { id }, body });
 
 it('opens a locked draft, outlives a new password and a new link, and ends when it is revoked', async () => {
   const jo = await client();
@@ -154,4 +166,71 @@ it('gives clean full-size files and Download all only where the photographer all
   await expect(guest.api('PUT /g/:slug/picks/:photoId', { params: { slug, photoId: ids[0]! } })).rejects.toMatchObject({
     status: 403,
   });
+});
+
+it("names nobody but its own subjects on a link for one child, and keeps the hearts when that child's subject is split", async () => {
+  const event = await subjectEvent(server, owner, near);
+  const [mine, classmate] = [person(), person()];
+  const [child, other] = [await event.shoot(mine, 3), await event.shoot(classmate, 2)];
+  await event.add(near(mine), near(classmate));
+  await event.patch(child.id, { label: 'Ada' });
+  await event.patch(other.id, { label: 'Ben' });
+  const parent = await client({ clusterIds: [child.id] }, { id: event.id });
+  expect((await parent.pick(child.photoIds[0])).people).toEqual([{ id: child.id, name: 'Ada', pickCount: 1 }]);
+  await expect(
+    parent.api('GET /g/:slug/photos', { params: parent.params, query: { person: other.id } }),
+  ).rejects.toMatchObject({ status: 404 });
+
+  await event.split(child.id, child.photoIds[2]);
+  expect(await parent.change({ name: 'Ada’s parents' })).toMatchObject({ clusterIds: [], endedSubjects: 1 });
+  expect((await parent.list()).count).toBe(0);
+  expect(await parent.change({ clusterIds: [child.id] })).toMatchObject({ endedSubjects: 0, pickCount: 1 });
+});
+
+it('brings every heart and note to the book, also while a photo is rejected, and sends none past the limit', async () => {
+  const event = await subjectEvent(server, owner, near);
+  const [a, b, c, d] = (await event.shoot(person(), 4)).photoIds;
+  const jo = await client({}, { id: event.id });
+  for (const id of [a, b, c]) await jo.pick(id);
+  await jo.note(d, 'Please leave this one out');
+  await jo.change({ pickLimit: 2 });
+  await expect(jo.send()).rejects.toMatchObject({ status: 409, message: 'You can pick 2. Take 1 heart off first.' });
+
+  for (const id of [b, c]) await patchPhoto(id, { cullState: 'rejected' });
+  await jo.unpick(c);
+  await jo.send();
+  await jo.reopen();
+  await jo.send();
+  expect(await jo.book()).toMatchObject({ photoIds: [a], setAside: [{ photoId: b }], notes: [{ photoId: d }] });
+  for (const id of [b, c]) await patchPhoto(id, { cullState: 'kept' });
+  const book = await jo.book();
+  expect([book.photoIds, (await jo.choice()).photoIds]).toEqual([
+    [a, b],
+    [a, b],
+  ]);
+
+  await owner.api('DELETE /events/:id/books/:bookId', { params: { id: event.id, bookId: book.id } });
+  expect((await jo.reopen()).bookId).toBeNull();
+  await jo.send();
+  expect((await jo.book()).photoIds).toEqual([a, b]);
+});
+
+it('keeps the heart, note, place and cover of a photo that becomes a version of another', async () => {
+  const { params, ids } = await publishPhotos(owner, [await flatJpeg(60, 40), await flatJpeg(60, 40, 'teal')]);
+  const [shotId, exported] = ids as [string, string];
+  await owner.api('PATCH /events/:id/branding', { params, body: { coverPhotoId: exported } });
+  const jo = await client({}, params);
+  await jo.pick(exported);
+  await jo.note(exported, 'Large, please');
+  await jo.send();
+
+  await owner.api('POST /photos/:id/place', { params: { id: exported }, body: { shotId } });
+  expect(await jo.choice()).toMatchObject({ photoIds: [shotId], notes: { [shotId]: 'Large, please' } });
+  expect(await jo.book()).toMatchObject({
+    photoIds: [shotId],
+    lockedIds: [shotId],
+    setAside: [],
+    notes: [{ photoId: shotId }],
+  });
+  expect((await owner.api('GET /events/:id/branding', { params })).coverPhotoId).toBe(shotId);
 });

@@ -4,8 +4,11 @@ import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { archiveEntries } from '../src/features/guests/archive';
 import { openGallery } from '../src/features/guests/gallery';
+import { seededFaces } from './derived-faces';
+import { saveEdit } from './edit-helpers';
 import { readZip } from './read-zip';
-import { startTestServer, type Account, type TestServer } from './support';
+import { subjectEvent } from './subject-event';
+import { startTestServer, until, type Account, type TestServer } from './support';
 import { addKeptPhoto, flatJpeg, portrait, publishParty, publishPhotos, slugOf, visit } from './support/guests';
 
 let server: TestServer;
@@ -142,6 +145,21 @@ it('prints a card for each subject who is not hidden, with text kept as text', a
   expect(page.match(/\/g\/\w+/g)).toEqual([`/g/${visitors['Ann by her link']!.slug}`]);
 });
 
+it('suggests the main person for the cover, and never somebody who is hidden or erased', async () => {
+  const { person, near } = seededFaces(22);
+  const event = await subjectEvent(server, owner, near);
+  const people = [await event.shoot(person(), 1), await event.shoot(person(), 2), await event.shoot(person(), 3)];
+  const guest = await visit(server.url, (await set({ galleryState: 'published' }, { id: event.id })).shareSlug);
+  const cover = async () => (await guest.api('GET /g/:slug/gallery', { params: guest.params })).cover?.id;
+  expect(await cover()).toBe(people[2].photoIds[0]);
+  await event.patch(people[2].id, { hidden: true });
+  expect(await cover()).toBe(people[1].photoIds[0]);
+  await event.erase(people[1].id);
+  expect(await cover()).toBe(people[0].photoIds[0]);
+  await event.erase(people[0].id);
+  expect(await cover()).toBeUndefined();
+});
+
 describe('downloads', () => {
   const changeRow = (id: string, change: object) =>
     server.context.db.updateTable('photos').set(change).where('id', '=', id).execute();
@@ -157,6 +175,34 @@ describe('downloads', () => {
     await set({ downloads: 'off' }, params);
     expect((await guest.get(downloadUrl)).status).toBe(403);
     expect((await guest.list()).photos[0]!.downloadUrl).toBeNull();
+  });
+
+  it("hold no place and none of the photographer's labels, as a phone's preview, an original or an edit", async () => {
+    const xmp = `<x:xmpmeta xmlns:x="adobe:ns:meta/"><rdf:RDF xmlns:rdf="http://www.w3.org/1999/02/22-rdf-syntax-ns#">
+      <rdf:Description xmlns:xmp="http://ns.adobe.com/xap/1.0/" xmp:Rating="2" xmp:Label="SECRETLABEL"/></rdf:RDF></x:xmpmeta>`;
+    const tagged = async (width: number) =>
+      sharp(await flatJpeg(width, width, 'grey'))
+        .withExif({ IFD3: { GPSMapDatum: 'SECRETPLACE' } })
+        .withXmp(xmp)
+        .toBuffer();
+    const { slug, params } = await publishPhotos(owner, []);
+    const guest = await visit(server.url, slug);
+    async function expectClean(downloads: string) {
+      await set({ downloads }, params);
+      await server.idle();
+      const { thumbUrl, previewUrl, downloadUrl } = await until(async () => (await guest.list()).photos[0]!);
+      for (const link of [thumbUrl, previewUrl, downloadUrl])
+        expect((await guest.bytes(link)).includes('SECRET'), link!).toBe(false);
+    }
+
+    const original = await tagged(900);
+    const { photo, previewUploadUrl } = await owner.announce(params.id, original);
+    await fetch(server.url + previewUploadUrl, { method: 'PUT', body: (await tagged(450)) as BodyInit });
+    await expectClean('web');
+    await owner.upload(params.id, original);
+    await expectClean('full');
+    await saveEdit(owner, photo.id, { exposure: 1 });
+    await expectClean('full');
   });
 
   it('never pass a preview off as full size, alone or in a ZIP', async () => {

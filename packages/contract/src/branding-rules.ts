@@ -7,6 +7,9 @@ export const BRAND_IMAGES = ['watermark', 'banner'] as const;
 export type BrandImage = (typeof BRAND_IMAGES)[number];
 export const MAX_BRAND_IMAGE_BYTES = 25 * 1024 * 1024;
 
+/** Heads are usually in the upper part. */
+export const DEFAULT_FOCAL_POINT = { coverX: 0.5, coverY: 0.35 };
+
 export const DEFAULT_BOOK_TEXT = 'Order a photo book';
 
 export function standardBannerText(photographer: string): string {

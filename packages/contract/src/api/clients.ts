@@ -15,7 +15,6 @@ export const clientLinkSettings = z.strictObject({
   pickLimit: pickLimit.nullable(),
   fullSize: z.boolean().describe('Gives full-size files without the watermark, and Download all'),
 });
-export type ClientLinkSettings = z.infer<typeof clientLinkSettings>;
 
 export const newClientLink = clientLinkSettings.partial({ pickLimit: true, fullSize: true }).extend({
   clusterIds: z.array(id).min(1).max(MAX_CLIENT_SUBJECTS).nullish().describe('Only their photos, not the whole event'),
@@ -30,6 +29,7 @@ export const clientLink = z.object({
   pickLimit: z.int().nullable(),
   fullSize: z.boolean(),
   clusterIds: z.array(id).nullable().describe('Null for the whole event'),
+  endedSubjects: z.int().describe('How many of its subjects were since split, hidden or erased, and are off the link'),
   pickCount: z.int(),
   notes: z.array(z.object({ photoId: id, fileName: z.string(), picked: z.boolean(), note: z.string() })),
   sentAt: timestamp.nullable().describe('Null while the client can choose'),
@@ -68,7 +68,7 @@ export const clientRoutes = {
   'PATCH /events/:id/client-links/:linkId': {
     summary: 'Change a client link',
     access: 'event',
-    body: clientLinkSettings.partial(),
+    body: newClientLink.partial(),
     reply: clientLink,
   },
   'POST /events/:id/client-links/:linkId/reopen': {

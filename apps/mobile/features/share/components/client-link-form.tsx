@@ -86,6 +86,27 @@ function SubjectChoice({ eventId, chosen, onChange }: SubjectChoiceProps): React
   );
 }
 
+interface CoversFieldProps {
+  eventId: string;
+  /** Null for the whole event. */
+  value: string[] | null;
+  onChange(ids: string[] | null): void;
+}
+
+function CoversField({ eventId, value, onChange }: CoversFieldProps): ReactElement {
+  return (
+    <Field label="Photos" hint={value?.length === 0 ? 'Choose at least one subject.' : undefined}>
+      <SegmentedControl
+        label="Photos"
+        options={COVERS}
+        value={value ? 'people' : 'event'}
+        onChange={(covers) => onChange(covers === 'event' ? null : (value ?? []))}
+      />
+      {value && <SubjectChoice eventId={eventId} chosen={value} onChange={onChange} />}
+    </Field>
+  );
+}
+
 interface NewClientLinkProps {
   eventId: string;
   onCreated(id: string): void;
@@ -99,21 +120,12 @@ export function NewClientLinkSheet({ eventId, onCreated, onClose }: NewClientLin
   const submit = form.handleSubmit((settings) =>
     create.mutate({ ...settings, clusterIds }, { onSuccess: ({ id }) => onCreated(id) }),
   );
-  const lacksSubjects = clusterIds?.length === 0;
   return (
     <Sheet open onClose={onClose} title="New client link" dirty={form.formState.isDirty}>
       <SettingsFields control={form.control} />
-      <Field label="Photos" hint={lacksSubjects ? 'Choose at least one subject.' : undefined}>
-        <SegmentedControl
-          label="Photos"
-          options={COVERS}
-          value={clusterIds ? 'people' : 'event'}
-          onChange={(covers) => setClusterIds(covers === 'event' ? null : (clusterIds ?? []))}
-        />
-        {clusterIds && <SubjectChoice eventId={eventId} chosen={clusterIds} onChange={setClusterIds} />}
-      </Field>
+      <CoversField eventId={eventId} value={clusterIds} onChange={setClusterIds} />
       <FormError message={create.error?.message} />
-      <Button label="Create link" disabled={lacksSubjects} loading={create.isPending} onPress={submit} />
+      <Button label="Create link" disabled={clusterIds?.length === 0} loading={create.isPending} onPress={submit} />
     </Sheet>
   );
 }
@@ -125,12 +137,14 @@ export function EditClientLinkSheet({ link, onClose }: { link: ClientLink; onClo
     fullSize: link.fullSize,
   });
   const change = useChangeClientLink(link);
-  const submit = form.handleSubmit((settings) => change.mutate(settings, { onSuccess: onClose }));
+  const [clusterIds, setClusterIds] = useState(link.clusterIds);
+  const submit = form.handleSubmit((settings) => change.mutate({ ...settings, clusterIds }, { onSuccess: onClose }));
   return (
     <Sheet open onClose={onClose} title="Change client link" dirty={form.formState.isDirty}>
       <SettingsFields control={form.control} />
+      <CoversField eventId={link.eventId} value={clusterIds} onChange={setClusterIds} />
       <FormError message={change.error?.message} />
-      <Button label="Save" loading={change.isPending} onPress={submit} />
+      <Button label="Save" disabled={clusterIds?.length === 0} loading={change.isPending} onPress={submit} />
     </Sheet>
   );
 }

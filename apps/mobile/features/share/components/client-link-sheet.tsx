@@ -3,15 +3,16 @@ import { plural } from '@gallery/contract/plural';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button, Card, confirm, FormError, Section, Sheet, Text } from '@/components/ui';
+import { Button, Card, confirm, FormError, Notice, Section, Sheet, Text } from '@/components/ui';
 import { LinkCard } from '@/components/ui/link-card';
 import { useChangeClientLink } from '../hooks/use-client-links';
 import { openPicks } from '../hooks/use-sent-picks';
 import { EditClientLinkSheet } from './client-link-form';
 
-export function describeProgress({ sentAt, pickCount, pickLimit, notes }: ClientLink): string {
+export function describeProgress({ sentAt, pickCount, pickLimit, notes, endedSubjects }: ClientLink): string {
   const picks = pickLimit === null ? plural(pickCount, 'pick') : `${pickCount} of ${pickLimit}`;
-  return [sentAt ? 'Sent' : 'Choosing', picks, notes.length > 0 && plural(notes.length, 'note')]
+  const state = endedSubjects > 0 ? 'Needs its subjects again' : sentAt ? 'Sent' : 'Choosing';
+  return [state, picks, notes.length > 0 && plural(notes.length, 'note')]
     .filter(Boolean)
     .join(' · ');
 }
@@ -39,9 +40,16 @@ export function ClientLinkSheet({ link, onClose }: { link: ClientLink; onClose()
   return (
     <Sheet open onClose={onClose} title={link.name}>
       <Text>{describeProgress(link)}</Text>
-      {link.bookId && (
+      {link.endedSubjects > 0 && (
+        <Notice
+          tone="warning"
+          message="Somebody on this link was split, hidden or erased, so their photos are off it. The hearts are kept."
+          action={{ label: 'Choose again', onPress: () => setEditing(true) }}
+        />
+      )}
+      {(link.bookId || link.sentAt) && (
         <View className="flex-row gap-2">
-          <Button className="flex-1" icon={BookOpen} label="Open book" onPress={openBook} />
+          {link.bookId && <Button className="flex-1" icon={BookOpen} label="Open book" onPress={openBook} />}
           {link.sentAt && (
             <Button
               className="flex-1"

@@ -4,6 +4,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { Screen } from '@/components/layout';
 import { Card, confirm, ListRow, QueryState, Section, SegmentedControl, Text, toast } from '@/components/ui';
 import { useEvent, useEventId, useUpdateEvent } from '@/features/events/hooks/use-events';
@@ -14,14 +15,11 @@ import { ClientLinks } from './client-links';
 import { GuestRights } from './guest-rights';
 import { PasswordSheet } from './password-sheet';
 
+const COLUMN = 'min-w-0 shrink grow basis-96 gap-5';
 const STATES = [
   { value: 'draft', label: 'Draft' },
   { value: 'published', label: 'Published' },
 ] as const;
-const STATE_HINTS = {
-  draft: 'Only you can see it. You can print the QR code now: it starts to work when you publish.',
-  published: 'Guests can open it, and new photos reach them as they arrive.',
-};
 const PRIVACY = [
   { value: 'link', label: 'Private link' },
   { value: 'password', label: 'Password' },
@@ -48,6 +46,12 @@ const QUESTIONS = {
 const ask = (question: keyof typeof QUESTIONS): Promise<boolean> =>
   confirm({ ...QUESTIONS[question], destructive: true });
 
+function describeState({ galleryState, holdForReview, finishedOnly }: GalleryEvent): string {
+  if (galleryState === 'draft') return 'Guests cannot open it. You can print the QR code now: it works once you publish.';
+  const steps = [finishedOnly && 'finished', holdForReview && 'released'].filter(Boolean).join(' and ');
+  return `Guests can open it, and new photos reach them ${steps ? `once they are ${steps}` : 'as they arrive'}.`;
+}
+
 function ShareSettings({ event }: { event: GalleryEvent }): ReactElement {
   const update = useUpdateEvent(event.id);
   const newLink = useNewLink(event.id);
@@ -70,7 +74,8 @@ function ShareSettings({ event }: { event: GalleryEvent }): ReactElement {
   }
 
   return (
-    <>
+    <View className="max-w-6xl flex-row flex-wrap gap-x-8 gap-y-5">
+      <View className={COLUMN}>
       <Section title="Gallery">
         <SegmentedControl
           label="Gallery"
@@ -79,7 +84,7 @@ function ShareSettings({ event }: { event: GalleryEvent }): ReactElement {
           onChange={changeState}
           disabled={update.isPending}
         />
-        <Text variant="caption">{STATE_HINTS[event.galleryState]}</Text>
+        <Text variant="caption">{describeState(event)}</Text>
       </Section>
       <Section title="Link">
         <LinkCard url={event.shareUrl} name={event.name} />
@@ -116,18 +121,21 @@ function ShareSettings({ event }: { event: GalleryEvent }): ReactElement {
             : 'Anyone with the link gets in. It cannot be guessed.'}
         </Text>
       </Section>
+      </View>
+<View className={COLUMN}>
       <GuestRights event={event} save={save} disabled={update.isPending} />
       <ClientLinks eventId={event.id} />
       <SubjectsPreview eventId={event.id} />
+</View>
       {settingPassword && <PasswordSheet event={event} onClose={() => setSettingPassword(false)} />}
-    </>
+    </View>
   );
 }
 
 export function ShareScreen(): ReactElement {
   const event = useEvent(useEventId());
   return (
-    <Screen title="Share" subtitle={event.data?.name}>
+    <Screen wide title="Share" subtitle={event.data?.name}>
       <QueryState query={event}>{(data) => <ShareSettings event={data} />}</QueryState>
     </Screen>
   );

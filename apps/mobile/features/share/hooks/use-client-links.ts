@@ -1,4 +1,4 @@
-import type { ClientLink, ClientLinkSettings, NewClientLink } from '@gallery/contract';
+import type { ClientLink, NewClientLink } from '@gallery/contract';
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { eventKeys } from '@/features/events/hooks/use-events';
 import { useEventStream } from '@/features/photos/hooks/use-event-photos';
@@ -36,7 +36,7 @@ export function useCreateClientLink(id: string): UseMutationResult<ClientLink, E
 export function useChangeClientLink({
   eventId: id,
   id: linkId,
-}: ClientLink): UseMutationResult<unknown, Error, ClientLinkSettings | 'reopen' | 'revoke'> {
+}: ClientLink): UseMutationResult<unknown, Error, NewClientLink | 'reopen' | 'revoke'> {
   const params = { id, linkId };
   return useMutation({
     mutationFn(change): Promise<unknown> {

@@ -1,6 +1,6 @@
 import type { SentPicks } from '@gallery/contract';
 import { useQuery } from '@tanstack/react-query';
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { toast } from '@/components/ui';
 import { api } from '@/services/api';
@@ -23,15 +23,30 @@ export function useSentPicks(): SentPicks[] | undefined {
   }).data;
 }
 
-export function openPicks({ id: linkId, eventId: id, bookId }: Pick<SentPicks, 'id' | 'eventId' | 'bookId'>): void {
-  router.push(`/event/${id}/book/${bookId}`);
-  // If this does not get through, the notice stays.
-  api('POST /events/:id/client-links/:linkId/seen', { params: { id, linkId } }).then(refreshSentPicks, () => {});
+type Picks = Pick<SentPicks, 'eventId' | 'bookId'>;
+
+/** Share, where the choice can be reopened, if its book has been deleted. */
+const pathTo = ({ eventId, bookId }: Picks): `/event/${string}/book/${string}` | `/event/${string}/share` =>
+  bookId ? `/event/${eventId}/book/${bookId}` : `/event/${eventId}/share`;
+
+export function openPicks(picks: Picks): void {
+  router.push(pathTo(picks));
+}
+
+/** By whichever way the photographer came to the book. If this does not get through, the notice stays. */
+function useSeenOnOpening(sent: SentPicks[] | undefined): void {
+  const path = usePathname();
+  const { id: linkId, eventId: id } = sent?.find((picks) => pathTo(picks) === path) ?? {};
+  useEffect(() => {
+    if (!id || !linkId) return;
+    api('POST /events/:id/client-links/:linkId/seen', { params: { id, linkId } }).then(refreshSentPicks, () => {});
+  }, [id, linkId]);
 }
 
 /** Tells of picks that arrive while the app is open. Earlier ones wait above the list of events. */
 export function useSentPicksNotices(): void {
   const sent = useSentPicks();
+  useSeenOnOpening(sent);
   const known = useRef<SentPicks[]>(undefined);
   useEffect(() => {
     for (const picks of sent ?? []) {

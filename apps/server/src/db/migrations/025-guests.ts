@@ -10,7 +10,7 @@ export const clients = [
     version integer not null default 0,
     sent_at timestamptz,
     unseen boolean not null default false,
-    book_id uuid,
+    book_id uuid references books on delete set null,
     created_at timestamptz not null default now()
   )`,
   `create index on client_links (event_id)`,
@@ -22,6 +22,28 @@ export const clients = [
     primary key (link_id, photo_id)
   )`,
   `create index on client_picks (photo_id)`,
+
+  // A photo that turns out to be half or a version of another hands on its hearts, notes, places in books and the cover.
+  `create function follow_merged_photo() returns trigger language plpgsql as $$
+  declare
+    gone text := new.id;
+    heir text := new.merged_into;
+  begin
+    with moved as (delete from client_picks where photo_id = new.id returning *)
+    insert into client_picks as held (link_id, photo_id, picked, note)
+      select link_id, new.merged_into, picked, note from moved
+      on conflict (link_id, photo_id)
+      do update set picked = held.picked or excluded.picked, note = trim(held.note || ' ' || excluded.note);
+    update books set
+      picks = replace(jsonb_set(picks, '{dropped}', (picks -> 'dropped') - heir)::text, gone, heir)::jsonb,
+      notes = replace(notes::text, gone, heir)::jsonb
+      where event_id = new.event_id and picks -> 'picked' ? gone;
+    update brandings set settings = jsonb_set(settings, '{coverPhotoId}', to_jsonb(heir))
+      where event_id = new.event_id and settings ->> 'coverPhotoId' = gone;
+    return null;
+  end $$`,
+  `create trigger follow_merged_photo after update of merged_into on photos
+    for each row when (new.merged_into <> new.id) execute function follow_merged_photo()`,
 
   `create table guest_copies (
     key text primary key,

@@ -1,4 +1,5 @@
 import type { Session } from '@gallery/contract';
+import { isLoopback } from '@gallery/contract/loopback';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { Refusal } from '../../errors';
 import type { Feature } from '../../feature';
@@ -31,9 +32,10 @@ const SEE_OTHER = 303;
 
 const forgetSessionsJob = defineJob('forget-sessions', { schedule: '23 3 * * *' });
 
-const callerOf = ({ ip, headers }: FastifyRequest): Caller => ({
+const callerOf = ({ ip, headers, hostname }: FastifyRequest): Caller => ({
   ip,
-  isForwarded: PROXY_HEADERS.some((name) => name in headers),
+  // A plain tunnel, such as `ssh -R`, adds no header, but its visitors name the far end as their host.
+  isForwarded: !isLoopback(hostname) || PROXY_HEADERS.some((name) => name in headers),
 });
 
 function withCookie(reply: FastifyReply, session: Session): Session {

@@ -5,7 +5,7 @@ import { NO_PICKS, without } from './picks';
 export interface ClientPicks {
   clientLinkId: string;
   name: string;
-  picks: { photoId: string; note: string | null }[];
+  picks: { photoId: string; picked: boolean; note: string }[];
 }
 
 /** Needs the event's lock. Sending again replaces the client's part of their book, and keeps what was added to it. */
@@ -15,7 +15,7 @@ export async function saveClientPicks(tx: Tx, eventId: string, sent: ClientPicks
     (await findBooks(tx, eventId)).find((each) => each.clientLinkId === clientLinkId) ??
     (await insertBook(tx, { eventId, name, clientLinkId, picks: JSON.stringify(NO_PICKS) }));
   const { picked, pinned, dropped, order } = book.picks;
-  const locked = sent.picks.map(({ photoId }) => photoId);
+  const locked = sent.picks.filter((pick) => pick.picked).map(({ photoId }) => photoId);
   const withdrawn = without(book.picks.locked, [...locked, ...pinned]);
   const picks = { picked: without([...locked, ...picked], withdrawn), pinned, dropped: without(dropped, locked) };
   const notes = sent.picks.flatMap(({ photoId, note }) => (note ? [[photoId, note]] : []));

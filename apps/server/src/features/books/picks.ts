@@ -82,7 +82,7 @@ export function arranged({ picked, order }: Picks, inTimeOrder: string[]): strin
   const timed = inTimeOrder.filter((id) => chosen.has(id));
   if (!order) return timed;
   const known = new Set(timed);
-  const all = order.filter((id) => known.has(id));
+  const all = [...new Set(order)].filter((id) => known.has(id));
   const placed = new Set(all);
   timed.forEach((id, index) => {
     if (!placed.has(id)) all.splice(index === 0 ? 0 : all.indexOf(timed[index - 1]!) + 1, 0, id);

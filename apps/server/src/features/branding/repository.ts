@@ -1,12 +1,11 @@
+import { DEFAULT_FOCAL_POINT } from '@gallery/contract';
 import type { Db, Tx } from '../../db/tables';
 import type { EventRow } from '../events/tables';
 import type { BrandSettings } from './tables';
 
 export const DEFAULT_BRANDING: BrandSettings = {
   coverPhotoId: null,
-  coverX: 0.5,
-  // Heads are usually in the upper part.
-  coverY: 0.35,
+  ...DEFAULT_FOCAL_POINT,
   photoOrder: 'newest',
   watermark: null,
   watermarkPos: 'br',

@@ -1,5 +1,6 @@
 // The client's side: one list of picks and notes for every device that holds the link.
 import type { Choice, GuestPhoto } from '@gallery/contract';
+import { plural } from '@gallery/contract/plural';
 import type { Context } from '../../context';
 import type { Db, Tx } from '../../db/tables';
 import { notFound, Refusal } from '../../errors';
@@ -12,7 +13,7 @@ import type { ClientLinkRow } from '../guests/tables';
 import { findVisible } from '../guests/visible-photos';
 import { announce } from './links';
 import { picksSentJob } from './notice';
-import { listNamedPeople, listPicks, savePick, updateLink } from './repository';
+import { listAllPicks, listNamedPeople, listPicks, savePick, updateLink } from './repository';
 
 function linkOf({ client }: Gallery): ClientLinkRow {
   if (!client) throw new Refusal('forbidden', 'not_a_client', "Photos can be picked only on a client's link.");
@@ -60,7 +61,12 @@ export function changePick(
     if (link.sentAt) {
       throw new Refusal('conflict', 'picks_sent', 'Your picks have been sent. Ask the photographer to reopen them.');
     }
-    if ((await findVisible(tx, gallery, [photoId])).length === 0) throw notFound('The photo');
+    if ((await findVisible(tx, gallery, [photoId])).length === 0) {
+      // A heart that was taken off offline must not come back with its photo.
+      const isTakenBack = 'picked' in change && !change.picked;
+      const isKnown = isTakenBack && (await listAllPicks(tx, link.id)).some((pick) => pick.photoId === photoId);
+      if (!isKnown) throw new Refusal('missing', 'not_found', 'That photo is no longer in the gallery.');
+    }
     if ('picked' in change && change.picked && link.pickLimit !== null) {
       const picked = await pickedIds(tx, gallery);
       if (picked.length >= link.pickLimit && !picked.includes(photoId)) {
@@ -76,12 +82,18 @@ export function sendChoice({ db, jobs }: Context, gallery: Gallery): Promise<Cho
   const { eventId } = linkOf(gallery);
   return inEvent(db, eventId, async (tx) => {
     const link = await lockLink(tx, gallery);
-    const { photoIds, notes } = await readChoice(tx, gallery, link);
     if (link.sentAt) return readChoice(tx, gallery, link);
-    if (photoIds.length === 0) throw new Refusal('conflict', 'no_picks', 'Heart at least one photo first.');
-    const picks = photoIds.map((photoId) => ({ photoId, note: notes[photoId] ?? null }));
+    const count = (await pickedIds(tx, gallery)).length;
+    if (count === 0) throw new Refusal('conflict', 'no_picks', 'Heart at least one photo first.');
+    // The limit may have been lowered, or a hearted photo may have come back into sight.
+    if (link.pickLimit !== null && count > link.pickLimit) {
+      const extra = plural(count - link.pickLimit, 'heart');
+      throw new Refusal('conflict', 'pick_limit', `You can pick ${link.pickLimit}. Take ${extra} off first.`);
+    }
+    // A pick that is rejected or hidden just now goes along: the book sets it aside or marks it.
+    const picks = await listAllPicks(tx, link.id);
     const bookId = await saveClientPicks(tx, eventId, { clientLinkId: link.id, name: link.name, picks });
-    await jobs.send(tx, picksSentJob, { eventId, name: link.name, count: picks.length });
+    await jobs.send(tx, picksSentJob, { eventId, name: link.name, count });
     return readChoice(tx, gallery, await updateLink(tx, link, { sentAt: new Date(), unseen: true, bookId }));
   });
 }

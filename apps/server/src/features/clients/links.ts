@@ -9,7 +9,7 @@ import { inEvent } from '../events/repository';
 import { newSlug } from '../events/slug';
 import { clientsGallery } from '../guests/gallery';
 import type { ClientLinkRow, ClientLinksTable } from '../guests/tables';
-import { grantFor, type SubjectGrant } from '../subjects/access';
+import { grantFor, resolveAccess, type SubjectGrant } from '../subjects/access';
 import { findCurrentSubject } from '../subjects/repository/subjects';
 import { deleteLink, insertLink, listLinks, listPicks, listUnseen, updateLink } from './repository';
 
@@ -23,11 +23,13 @@ async function linkView({ db, site }: Context, link: ClientLinkRow): Promise<Cli
   const gallery = await clientsGallery(db, link);
   if (!gallery) throw notFound('The event');
   const picks = await listPicks(db, gallery, link.id);
+  const reached = await Promise.all((link.grants ?? []).map((grant) => resolveAccess(db, link.eventId, grant)));
   return {
     ...link,
     // Never on a custom domain, which serves only the gallery's own link.
     url: `${site.url}/g/${link.slug}`,
     clusterIds: gallery.subjectIds,
+    endedSubjects: reached.filter((id) => id === null).length,
     pickCount: picks.filter(({ picked }) => picked).length,
     notes: picks.filter(({ note }) => note),
     sentAt: link.sentAt?.toISOString() ?? null,
@@ -48,6 +50,10 @@ async function grantOf(db: Db, eventId: string, subjectId: string): Promise<Subj
   return grant;
 }
 
+async function grantsOf(db: Db, eventId: string, ids: NewClientLink['clusterIds']): Promise<string | null | undefined> {
+  return ids && JSON.stringify(await Promise.all(ids.map((id) => grantOf(db, eventId, id))));
+}
+
 export async function createLink(
   context: Context,
   eventId: string,
@@ -57,9 +63,8 @@ export async function createLink(
     if ((await listLinks(tx, eventId)).length >= MAX_LINKS) {
       throw new Refusal('conflict', 'too_many', `An event can have ${MAX_LINKS} client links. Revoke one first.`);
     }
-    const grants = clusterIds && (await Promise.all(clusterIds.map((id) => grantOf(tx, eventId, id))));
     await announce(tx, eventId);
-    return insertLink(tx, { ...settings, eventId, slug: newSlug(), grants: grants && JSON.stringify(grants) });
+    return insertLink(tx, { ...settings, eventId, slug: newSlug(), grants: await grantsOf(tx, eventId, clusterIds) });
   });
   return linkView(context, link);
 }
@@ -68,11 +73,13 @@ export async function changeLink(
   context: Context,
   eventId: string,
   id: string,
-  change: Updateable<ClientLinksTable>,
+  { clusterIds, ...change }: Updateable<ClientLinksTable> & Partial<NewClientLink>,
 ): Promise<ClientLink> {
-  const link = await updateLink(context.db, { id, eventId }, change);
+  const link = await inEvent(context.db, eventId, async (tx) => {
+    await announce(tx, eventId);
+    return updateLink(tx, { id, eventId }, { ...change, grants: await grantsOf(tx, eventId, clusterIds) });
+  });
   if (!link) throw notFound('The link');
-  await announce(context.db, eventId);
   return linkView(context, link);
 }
 

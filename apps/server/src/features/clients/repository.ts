@@ -1,6 +1,7 @@
 import type { Choice, ClientLink } from '@gallery/contract';
-import { sql, type Insertable, type Updateable } from 'kysely';
-import type { Db } from '../../db/tables';
+import { sql, type Insertable, type Selectable, type Updateable } from 'kysely';
+import { anyOf } from '../../db/any-of';
+import type { Db, Tables } from '../../db/tables';
 import type { ClientLinkRow, ClientLinksTable } from '../guests/tables';
 import { visible, type Scope } from '../guests/visible-photos';
 import { captureOrder } from '../photos/order';
@@ -55,6 +56,11 @@ export function listPicks(db: Db, scope: Scope, linkId: string): Promise<ClientL
     .execute();
 }
 
+/** Also those whose photos are out of sight. */
+export function listAllPicks(db: Db, linkId: string): Promise<Selectable<Tables['clientPicks']>[]> {
+  return db.selectFrom('clientPicks').selectAll().where('linkId', '=', linkId).execute();
+}
+
 export async function savePick(
   db: Db,
   linkId: string,
@@ -68,7 +74,7 @@ export async function savePick(
     .execute();
 }
 
-/** Those who are in at least one photo that the client can see. */
+/** Those who are in a photo that the client can see. A link for chosen subjects names nobody who stands beside them. */
 export async function listNamedPeople(db: Db, scope: Scope, linkId: string): Promise<Choice['people']> {
   const photos = visible(db, scope).select('id');
   const { rows } = await sql<Choice['people'][number]>`
@@ -77,6 +83,7 @@ export async function listNamedPeople(db: Db, scope: Scope, linkId: string): Pro
       where c.link_id = ${linkId} and c.picked and f.subject_id = s.id and c.photo_id in ${photos}) as pick_count
     from subjects s
     where s.event_id = ${scope.event.id} and s.name is not null and not s.hidden
+      and ${scope.subjectIds ? sql`s.id = ${anyOf(scope.subjectIds)}` : sql`true`}
       and exists (select from faces f where f.subject_id = s.id and f.photo_id in ${photos})
     order by lower(s.name), s.id`.execute(db);
   return rows;

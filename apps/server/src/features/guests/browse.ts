@@ -11,11 +11,13 @@ import { isWholeEvent, listVisible, tallyVisible, type Scope } from './visible-p
 
 export type Listing = Gallery & Scope;
 
-/** Only a client may narrow a list to a person, and only to one whom the photographer has named. */
+/** Only a client may narrow a list to a person, and only to one of their link's whom the photographer has named. */
 export async function narrowTo({ db }: Context, gallery: Gallery, person: string | undefined): Promise<Listing> {
   if (!person) return gallery;
   const subject = gallery.client && (await findCurrentSubject(db, gallery.event.id, person));
-  if (!subject?.name || subject.hidden) throw notFound('That person');
+  if (!subject?.name || subject.hidden || gallery.subjectIds?.includes(subject.id) === false) {
+    throw notFound('That person');
+  }
   return { ...gallery, person: subject.id };
 }
 

@@ -3,26 +3,25 @@ import type { Context } from '../../context';
 import { digest } from '../branding/mark';
 import { DEFAULT_BRANDING } from '../branding/repository';
 import type { StoredPicture } from '../branding/tables';
+import { suggestCover } from './cover-repository';
 import type { Gallery } from './gallery';
 import { fileLink, toGuestPhotos } from './links';
 import { offersFindMe } from './personal';
-import { findFacesCentre } from './repository';
-import { findVisible, listVisible } from './visible-photos';
+import { findVisible } from './visible-photos';
 
 export function bannerPicture({ owner, branding }: Gallery): StoredPicture | null {
   return brandingInForce(owner, 'customBanner') ? branding.banner : null;
 }
 
-/** The chosen cover if this visitor may see it. Otherwise the earliest photo, which stays put during an event. */
+/** The chosen cover if this visitor may see it. */
 async function findCover(context: Context, gallery: Gallery): Promise<GuestGallery['cover']> {
   const { db } = context;
   const { coverPhotoId, coverX, coverY } = gallery.branding;
   const [chosen] = toGuestPhotos(context, gallery, coverPhotoId ? await findVisible(db, gallery, [coverPhotoId]) : []);
   if (chosen) return { ...chosen, x: coverX, y: coverY };
-  const [first] = toGuestPhotos(context, gallery, await listVisible(db, { ...gallery, oldestFirst: true }, 1));
-  if (!first) return null;
-  const { x, y } = await findFacesCentre(db, first.id);
-  return { ...first, x: x ?? DEFAULT_BRANDING.coverX, y: y ?? DEFAULT_BRANDING.coverY };
+  const best = await suggestCover(db, gallery);
+  const [photo] = toGuestPhotos(context, gallery, best ? await findVisible(db, gallery, [best.id]) : []);
+  return photo ? { ...photo, x: best?.x ?? DEFAULT_BRANDING.coverX, y: best?.y ?? DEFAULT_BRANDING.coverY } : null;
 }
 
 export async function describeGallery(context: Context, gallery: Gallery): Promise<GuestGallery> {

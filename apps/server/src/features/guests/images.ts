@@ -42,9 +42,9 @@ export function planImage(gallery: Gallery, photo: VisiblePhoto, asked: GuestIma
   }
   const size = asked === 'download' && downloads === 'web' ? 'web' : asked;
   const look = currentLook(photo);
-  const rendition = { thumb: look.thumbKey, preview: look.previewKey, web: null, download: photo.editOutputKey }[size];
+  const rendition = { thumb: look.thumbKey, preview: look.previewKey, web: null, download: null }[size];
   if (rendition && !mark) return { key: rendition };
-  // The original holds GPS and serial numbers: it is only ever a source.
+  // An original holds GPS and serial numbers, and an edit the photographer's stars and labels: both are only sources.
   const sourceKey = rendition ?? look.fullKey;
   const key = `${guestCopiesFolder(event.id, mark)}${photo.id}-${digest(sourceKey)}-${size}.jpg`;
   return { key, recipe: { eventId: event.id, sourceKey, size, mark } };

@@ -1,5 +1,4 @@
 import type { PlanHolder } from '@gallery/contract';
-import { sql, type RawBuilder } from 'kysely';
 import type { Db, Tables } from '../../db/tables';
 import { withDefaults } from '../branding/repository';
 import type { BrandSettings } from '../branding/tables';
@@ -48,17 +47,6 @@ export async function findBrandedEvent(
 
 export function findClientLink(db: Db, slug: string): Promise<ClientLinkRow | undefined> {
   return db.selectFrom('clientLinks').selectAll().where('slug', '=', slug).executeTakeFirst();
-}
-
-/** Where the faces of a photo are, on average. */
-export async function findFacesCentre(db: Db, photoId: string): Promise<{ x: number | null; y: number | null }> {
-  const centre = (start: string, length: string): RawBuilder<number | null> =>
-    sql`avg((box ->> ${start})::float + (box ->> ${length})::float / 2)`;
-  return db
-    .selectFrom('faces')
-    .select([centre('x', 'width').as('x'), centre('y', 'height').as('y')])
-    .where('photoId', '=', photoId)
-    .executeTakeFirstOrThrow();
 }
 
 export async function insertMatch(db: Db, eventId: string, grant: SubjectGrant | null): Promise<string> {
