@@ -63,6 +63,8 @@ test("acceptance check 9: Find Me shows only the matching subject's photos", asy
 
   // A plain-HTTP host name, where browsers withhold the most.
   await page.goto(`${server.url.replace('127.0.0.1', 'venue.test')}/g/${slug}`);
+  await page.setViewportSize({ width: 390, height: 600 });
+  await page.locator('[data-photo]').last().scrollIntoViewIfNeeded();
   await page.getByRole('button', { name: 'Find Me' }).click();
   await page.getByRole('button', { name: 'Upload a photo' }).click();
   await expect(page.getByRole('alert')).toContainText('agree');
@@ -76,6 +78,7 @@ test("acceptance check 9: Find Me shows only the matching subject's photos", asy
   await uploadSelfie(page, await selfie.jpeg({ quality: 100 }).toBuffer());
   await expectShown(page, anns);
   await expectAccessible(page);
+  expect(await page.evaluate(() => scrollY)).toBe(0);
 
   await test.step('it is remembered, grows, downloads and can be forgotten', async () => {
     anns.push(await addKeptPhoto(account, params.id, await portrait('ann', 3)));
@@ -259,6 +262,14 @@ test('the viewer shares, drops a hidden photo, and never saves a refusal', async
     await expect(page.getByRole('dialog')).toBeVisible();
     await page.goBack();
     await expect(page.getByRole('dialog')).toHaveCount(0);
+  });
+
+  await test.step('a tap while offline keeps the page', async () => {
+    await page.route(/viewer|preview/, (route) => route.abort());
+    await page.locator('[data-photo]').first().click();
+    await expect(page.getByText("You're offline")).toBeVisible();
+    await page.unrouteAll();
+    await page.reload();
   });
 
   await page.locator(`[data-photo="${ids[1]}"]`).click();

@@ -14,7 +14,7 @@ function Inside(): ReactElement {
 export function App(): ReactElement {
   const { data: door, error, refetch } = useDoor();
   return (
-    <main className="mx-auto flex min-h-dvh max-w-[1400px] flex-col">
+    <main className="flex min-h-dvh flex-col">
       {!door && <Waiting error={error} retry={refetch} />}
       {door?.state === 'closed' && <Notice icon={Link2Off} heading={guestText.closedTitle} text={guestText.closed} />}
       {door?.state === 'locked' && <Entry entry={door.entry} />}

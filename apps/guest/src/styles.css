@@ -31,26 +31,27 @@
     @apply size-[18px] shrink-0;
   }
 
+  .bottom-bar {
+    @apply fixed inset-x-0 bottom-0 border-t border-line bg-canvas px-5 pb-[max(10px,env(safe-area-inset-bottom))] pt-2.5;
+  }
+
   /* Rows of equal height that fill the width. Nothing is cropped, so a corner watermark always shows. */
   .photo-rows {
     @apply flex flex-wrap gap-1;
-    --row: clamp(112px, 15vw, 220px);
+    --row: clamp(112px, 15vw, 260px);
   }
 
   .photo-rows-large {
     --row: clamp(250px, 30vw, 420px);
   }
 
-  /* A file name and a heart fit under each. */
+  /* Large enough to choose by, with a heart on each. */
   .photo-rows-roomy {
-    --row: clamp(120px, 17vw, 240px);
-  }
-
-  .photo-rows-roomy > li {
-    min-width: 120px;
+    --row: clamp(160px, 19vw, 280px);
   }
 
   .photo-rows > li {
+    position: relative;
     flex: calc(var(--ratio) * 100) 1 calc(var(--ratio) * var(--row));
     max-width: calc(var(--ratio) * var(--row) * 2.4);
   }

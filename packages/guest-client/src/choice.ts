@@ -1,7 +1,8 @@
 import type { Choice } from '@gallery/contract';
 import { STREAM_POLL_MS } from '@gallery/contract/rules';
-import { keepPreviousData, useMutation, useQuery, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { useMemo, useState, useSyncExternalStore } from 'react';
+import { orderOf, type Feed } from './feed';
 import type { PhotoList } from './hooks';
 import { patiently, waitSeconds } from './long-poll';
 import { createOutbox, withChanges, type Outbox, type OutboxState } from './outbox';
@@ -44,14 +45,26 @@ export function useChoice(onRefused: (error: Error) => void): Choosing {
   return { ...waiting, add: outbox.add, choice, send };
 }
 
-/** Fetched anew for each revision of the choice. */
-export function usePickedPhotos(revision: string | undefined): PhotoList {
+/** The picks, and the photos of `alsoIds`. Those that the page has listed already show at once, also offline. */
+export function usePickedPhotos(choice: Choice | undefined, alsoIds: string[]): PhotoList {
   const { api, params } = useGuestSession();
+  const queries = useQueryClient();
+  const [known] = useState(() => {
+    const feeds = queries.getQueriesData<Feed>({ queryKey: guestKeys.feeds });
+    return new Map(feeds.flatMap(([, feed]) => feed?.photos ?? []).map((photo) => [photo.id, photo]));
+  });
   const { data, error, refetch } = useQuery({
-    queryKey: [...guestKeys.inside, 'picked', revision],
-    queryFn: async () => (await api('GET /g/:slug/picks/photos', { params })).photos ?? [],
-    placeholderData: keepPreviousData,
+    queryKey: [...guestKeys.inside, 'picked', choice?.revision],
+    async queryFn() {
+      for (const photo of (await api('GET /g/:slug/picks/photos', { params })).photos ?? []) known.set(photo.id, photo);
+      return new Map(known);
+    },
     gcTime: 0,
   });
-  return { photos: data, count: data?.length, error, retry: () => void refetch() };
+  const photos = useMemo(() => {
+    const ids = [...new Set([...(choice?.photoIds ?? []), ...alsoIds])];
+    const found = ids.flatMap((id) => (data ?? known).get(id) ?? []).sort(orderOf({ oldestFirst: true }));
+    return data || found.length > 0 ? found : undefined;
+  }, [choice?.photoIds, alsoIds, data, known]);
+  return { photos, count: photos?.length, error, retry: () => void refetch() };
 }

@@ -10,6 +10,7 @@ export const guestKeys = {
   door: ['door'],
   inside: ['inside'],
   gallery: ['inside', 'gallery'],
+  feeds: ['inside', 'feed'],
   feed: (person?: string) => ['inside', 'feed', person ?? 'all'],
   match: ['inside', 'match'],
   line: ['inside', 'line'],

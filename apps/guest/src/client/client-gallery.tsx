@@ -1,6 +1,7 @@
-import type { GuestGallery } from '@gallery/contract';
+import type { Choice, GuestGallery } from '@gallery/contract';
 import { guestText, pendingText, useAllPhotos, useChoice, usePickedPhotos } from '@gallery/guest-client';
-import { useMemo, useState, type ReactElement } from 'react';
+import { Heart } from 'lucide-react';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { Banner } from '../components/banner';
 import { DownloadLink } from '../components/download-link';
 import { Heading } from '../components/heading';
@@ -17,25 +18,29 @@ function Photos({ person, archiveUrl }: { person?: string; archiveUrl?: string |
   const list = useAllPhotos(person);
   return (
     <PhotoSection list={list} empty={guestText.empty} note={archiveUrl && pendingText(list.photos)} {...MARKS}>
-      {archiveUrl && Boolean(list.count) && <DownloadLink href={archiveUrl}>Download all</DownloadLink>}
+      {archiveUrl && <DownloadLink href={archiveUrl}>Download all</DownloadLink>}
     </PhotoSection>
   );
 }
 
-function Picks({ revision }: { revision?: string }): ReactElement {
-  return <PhotoSection list={usePickedPhotos(revision)} empty="Tap the heart under a photo to pick it." {...MARKS} />;
+function Picks({ choice, unhearted }: { choice?: Choice; unhearted: string[] }): ReactElement {
+  return <PhotoSection list={usePickedPhotos(choice, unhearted)} empty="Tap the heart on a photo to pick it." {...MARKS} />;
 }
 
 export function ClientGallery({ gallery }: { gallery: GuestGallery }): ReactElement {
   const state = useChoice(showRefusal);
   const { choice, add } = state;
   const [wanted, setWanted] = useState('all');
+  // These stay among the picks until the client looks elsewhere, so that a slip of the thumb is one tap to undo.
+  const [unhearted, setUnhearted] = useState<string[]>([]);
+  const start = useRef<HTMLDivElement>(null);
   const [listsAll, setListsAll] = useState(false);
 
   const choosing = useMemo((): Choosing => {
     const picked = new Set(choice?.photoIds);
     function toggle(photoId: string): void {
       const limit = choice?.pickLimit ?? Infinity;
+      if (picked.has(photoId)) setUnhearted((ids) => [...ids, photoId]);
       if (choice?.sent) toast('Your picks have been sent. Ask the photographer to reopen them.');
       else if (picked.has(photoId) || picked.size < limit) add(photoId, { picked: !picked.has(photoId) });
       else toast(`You can pick ${limit}. Take a heart off another first.`);
@@ -44,47 +49,61 @@ export function ClientGallery({ gallery }: { gallery: GuestGallery }): ReactElem
     return { picked, notes: choice?.notes ?? {}, isOpen: !choice?.sent, toggle, setNote };
   }, [choice, add]);
 
+  function show(id: string): void {
+    setWanted(id);
+    setUnhearted([]);
+    scrollTo(0, Math.min(scrollY, start.current!.offsetTop));
+  }
+
   const filters = [
-    { id: 'all', label: 'All photos' },
-    { id: 'picks', label: 'Your picks' },
-    ...(choice?.people ?? []).map(({ id, name, pickCount }) => ({ id, label: `${name} · ${pickCount}` })),
+    { id: 'all', name: 'All photos', pickCount: 0 },
+    { id: 'picks', name: 'Your picks', pickCount: 0 },
+    ...(choice?.people ?? []),
   ];
   const filter = filters.some(({ id }) => id === wanted) ? wanted : 'all';
   const missing = choice && choice.photoIds.length > 0 && missingText(choice);
   return (
     <ChoosingContext value={choosing}>
       <Heading {...gallery} lead={`For ${gallery.client?.name}`} />
-      <div role="group" aria-label="Show" className="sticky top-0 z-[1] flex gap-2 overflow-x-auto bg-canvas px-5 py-3">
-        {filters.map(({ id, label }) => (
+      <div ref={start} className="flex min-h-screen flex-col">
+        <div role="group" aria-label="Show" className="sticky top-0 z-[1] flex gap-2 overflow-x-auto bg-canvas px-5 py-2.5">
+          {filters.map(({ id, name, pickCount }) => (
+            <button
+              key={id}
+              aria-pressed={filter === id}
+              onClick={() => show(id)}
+              className={`button shrink-0 ${filter === id ? 'button-primary' : ''}`}
+            >
+              {name}
+              {pickCount > 0 && (
+                <span className="flex items-center gap-0.5 text-sm font-normal">
+                  <Heart className="size-3" fill="currentColor" role="img" aria-label="picks" />
+                  {pickCount}
+                </span>
+              )}
+            </button>
+          ))}
+        </div>
+        {choice?.people.length ? (
+          // One line high until it is tapped, so that a heart never shifts the photos under the client's thumb.
           <button
-            key={id}
-            aria-pressed={filter === id}
-            onClick={() => setWanted(id)}
-            className={`button shrink-0 ${filter === id ? 'button-primary' : ''}`}
+            aria-expanded={listsAll}
+            onClick={() => setListsAll(!listsAll)}
+            className={`-mb-2 px-5 py-1 text-left text-sm ${listsAll ? '' : 'truncate'}`}
           >
-            {label}
+            {missing || (choice.photoIds.length > 0 ? 'Everyone is in your picks.' : 'Heart the photos that you want, then send them.')}
           </button>
-        ))}
+        ) : null}
+        {filter === 'picks' ? (
+          <Picks choice={choice} unhearted={unhearted} />
+        ) : (
+          <Photos
+            key={filter}
+            {...(filter === 'all' ? { archiveUrl: gallery.client?.archiveUrl } : { person: filter })}
+          />
+        )}
+        <Banner gallery={gallery} />
       </div>
-      {choice?.people.length ? (
-        // One line high until it is tapped, so that a heart never shifts the photos under the client's thumb.
-        <button
-          aria-expanded={listsAll}
-          onClick={() => setListsAll(!listsAll)}
-          className={`px-5 py-1 text-left text-sm text-muted ${listsAll ? '' : 'truncate'}`}
-        >
-          {missing || (choice.photoIds.length > 0 ? 'Everyone is in your picks.' : 'Tap a name to see their photos.')}
-        </button>
-      ) : null}
-      {filter === 'picks' ? (
-        <Picks revision={choice?.revision} />
-      ) : (
-        <Photos
-          key={filter}
-          {...(filter === 'all' ? { archiveUrl: gallery.client?.archiveUrl } : { person: filter })}
-        />
-      )}
-      <Banner gallery={gallery} />
       {choice && <SendBar {...state} choice={choice} />}
     </ChoosingContext>
   );

@@ -10,11 +10,12 @@ import { missingText, tally } from './choosing';
 export function SendBar({ choice, unsent, isStuck, send }: Choosing & { choice: Choice }): ReactElement {
   const [asking, setAsking] = useState(false);
   const count = choice.photoIds.length;
+  const left = (choice.pickLimit ?? 0) - count;
   const missing = missingText(choice);
   const close = (): void => setAsking(false);
   const Icon = choice.sent ? Check : Heart;
   return (
-    <div className="fixed inset-x-0 bottom-0 border-t border-line bg-canvas px-5 pb-[max(12px,env(safe-area-inset-bottom))] pt-3">
+    <div className="bottom-bar">
       <div className="mx-auto flex min-h-11 max-w-xl items-center gap-3">
         <Icon className="size-5 shrink-0" aria-hidden />
         <div role="status" className="grow">
@@ -37,6 +38,7 @@ export function SendBar({ choice, unsent, isStuck, send }: Choosing & { choice: 
           <p className="text-muted">
             The photographer gets them with your notes. After that, only they can reopen your choice.
           </p>
+          {left > 0 && <p>You can still pick {left} more.</p>}
           {missing && <p>{missing}</p>}
           {send.error && <FieldError>{describeFailure(send.error)}</FieldError>}
           <button

@@ -9,6 +9,10 @@ interface HeadingProps extends Pick<GuestGallery, 'name' | 'date'> {
   lead?: string;
 }
 
+/** As near the middle as the picture's edges allow. Here 100% is the frame's length less the picture's. */
+const centredOn = (point: number, frame: string): string =>
+  `clamp(100%, ${0.5 - point} * ${frame} + ${point * 100}%, 0px)`;
+
 export function Heading({ name, date, cover, lead }: HeadingProps): ReactElement {
   const line = [lead, formatEventDate(date)].filter(Boolean).join(' · ');
   if (!cover) {
@@ -20,17 +24,17 @@ export function Heading({ name, date, cover, lead }: HeadingProps): ReactElement
     );
   }
   return (
-    <header className="relative flex min-h-[min(46vh,80vw)] flex-col justify-end bg-black text-white sm:mx-5 sm:mt-5 sm:min-h-[56vh] sm:overflow-hidden sm:rounded-xl">
+    <header className="relative flex min-h-[var(--height)] flex-col justify-end bg-black text-white [--height:min(68vh,105vw)]">
       <Sharpening
         key={cover.thumbUrl}
         photo={cover}
         data-cover={cover.id}
-        style={{ objectPosition: `${cover.x * 100}% ${cover.y * 100}%` }}
+        style={{ objectPosition: `${centredOn(cover.x, '100vw')} ${centredOn(cover.y, 'var(--height)')}` }}
         className="absolute inset-0 size-full object-cover"
       />
-      <div className="relative bg-gradient-to-t from-black/80 via-black/55 to-transparent p-5 pt-14 sm:p-8 sm:pt-20">
-        <h1 className="text-3xl font-bold sm:text-5xl">{name}</h1>
-        <p className="sm:mt-1">{line}</p>
+      <div className="relative bg-gradient-to-t from-black/75 via-black/50 to-transparent px-5 pb-6 pt-16 text-center sm:pb-10 sm:pt-24">
+        <h1 className="mx-auto max-w-4xl text-balance text-3xl font-bold tracking-tight sm:text-6xl">{name}</h1>
+        <p className="mt-2 text-xs font-medium uppercase tracking-[0.15em] sm:mt-4 sm:text-sm">{line}</p>
       </div>
     </header>
   );

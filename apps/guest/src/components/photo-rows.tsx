@@ -1,4 +1,5 @@
 import type { GuestPhoto } from '@gallery/contract';
+import { downloadProblem } from '@gallery/guest-client';
 import {
   memo,
   useCallback,
@@ -13,10 +14,15 @@ import {
 import type { ViewerProps } from '../viewer/viewer';
 import { Spinner } from './notice';
 import { Sharpening } from './sharpening';
+import { toast } from './toast';
 
 const LOAD_MARGIN = '1500px';
 const IMAGE_RETRY_MS = 5000;
 const IMAGE_RETRIES = 20;
+
+const loadViewer = (): Promise<{ Viewer: ComponentType<ViewerProps> }> => import('../viewer/viewer');
+// Whoever browses will open a photo, perhaps after the network has gone.
+addEventListener('scroll', () => loadViewer().catch(() => {}), { once: true });
 
 export interface RowsLook {
   large?: boolean;
@@ -69,10 +75,10 @@ export function PhotoRows({ photos, loadMore, large, Caption, Footer }: PhotoRow
     const link = (event.target as Element).closest<HTMLAnchorElement>('[data-photo]');
     if (!link || event.metaKey || event.ctrlKey) return;
     event.preventDefault();
-    import('../viewer/viewer').then(
+    loadViewer().then(
       ({ Viewer }) => setViewing({ Viewer, startId: link.dataset.photo! }),
-      // The viewer's script is gone after a server update; the photo itself still opens.
-      () => location.assign(link.href),
+      // The viewer's script is gone after a server update; the photo itself still opens. Offline, the page must stay.
+      () => downloadProblem(link.href).then((problem) => (problem ? toast(problem) : location.assign(link.href))),
     );
   }
 

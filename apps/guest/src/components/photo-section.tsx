@@ -19,15 +19,17 @@ export function PhotoSection({ list, empty, children, note, ...look }: PhotoSect
   if (!photos) return <Waiting error={error} retry={retry} />;
   return (
     <>
-      <div className="flex flex-wrap items-center gap-2 px-5 py-3 text-sm text-muted">
-        <p className="mr-auto font-medium">{plural(count, 'photo')}</p>
-        {children}
-        {note && <p className="w-full">{note}</p>}
-      </div>
       {count === 0 ? (
         <Notice icon={Images} text={empty} />
       ) : (
-        <PhotoRows photos={photos} loadMore={loadMore} {...look} />
+        <>
+          <div className="flex flex-wrap items-center gap-2 px-5 py-3 text-sm text-muted">
+            <p className="mr-auto font-medium">{plural(count, 'photo')}</p>
+            {children}
+            {note && <p className="w-full">{note}</p>}
+          </div>
+          <PhotoRows photos={photos} loadMore={loadMore} {...look} />
+        </>
       )}
       {error && (
         <TopBar>

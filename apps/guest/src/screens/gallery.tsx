@@ -91,13 +91,12 @@ function SharedGallery({ gallery }: Props): ReactElement | null {
         </>
       )}
       {gallery.findMe && !matchId && (
-        <button
-          onClick={find}
-          className="button button-primary fixed inset-x-5 bottom-[max(20px,env(safe-area-inset-bottom))] mx-auto h-12 max-w-sm ring-2 ring-canvas"
-        >
-          <ScanFace aria-hidden />
-          Find Me
-        </button>
+        <div className="bottom-bar flex justify-center">
+          <button onClick={find} className="button button-primary w-full max-w-sm">
+            <ScanFace aria-hidden />
+            Find Me
+          </button>
+        </div>
       )}
       {finding && <FindMe onDone={showMine} onClose={() => setFinding(false)} />}
     </>

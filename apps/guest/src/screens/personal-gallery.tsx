@@ -29,14 +29,14 @@ export function PersonalGallery({ gallery, match }: PersonalGalleryProps): React
   return (
     <>
       <PhotoSection large list={list} empty={guestText.personalEmpty} note={pendingText(list.photos)}>
-        {match && (
-          <button className="button bg-transparent px-2 text-muted" onClick={() => setAsking(true)}>
-            Forget me
-          </button>
-        )}
-        {list.archiveUrl && Boolean(list.count) && <DownloadLink href={list.archiveUrl}>Download all</DownloadLink>}
+        {list.archiveUrl && <DownloadLink href={list.archiveUrl}>Download all</DownloadLink>}
       </PhotoSection>
       {list.photos && <Banner gallery={gallery} />}
+      {match && (
+        <button className="button mt-4 self-center bg-transparent text-muted" onClick={() => setAsking(true)}>
+          Forget me
+        </button>
+      )}
       {asking && (
         <Sheet title={guestText.forgetTitle} onClose={() => setAsking(false)}>
           <p className="text-muted">{guestText.forget}</p>

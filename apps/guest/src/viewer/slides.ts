@@ -14,6 +14,10 @@ function toSlide(photo: GuestPhoto, index: number): SlideData {
   };
 }
 
+/** Room for a row of buttons, which never covers the photo unless the screen is low. */
+const BAR = 64;
+const LOW_SCREEN = 500;
+
 interface SlidesListeners {
   /** `frame` is where controls can be put. */
   onShow(photoId: string, frame: HTMLElement): void;
@@ -36,6 +40,7 @@ export function openSlides(first: GuestPhoto[], startId: string, { onShow, onClo
       counter: false,
       zoom: false,
       bgOpacity: 1,
+      paddingFn: ({ y }) => ({ top: y > LOW_SCREEN ? BAR : 0, bottom: y > LOW_SCREEN ? BAR : 0, left: 0, right: 0 }),
       // It ignores keys and Back until an opening animation has ended.
       showHideAnimationType: 'none',
       errorMsg: 'This photo cannot be loaded. You may be offline, or it has been removed.',

@@ -1,9 +1,9 @@
-import type { BrandingForm, Photo } from '@gallery/contract';
+import { DEFAULT_FOCAL_POINT, type BrandingForm, type Photo } from '@gallery/contract';
 import ImageIcon from 'lucide-react-native/icons/image';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { Button, Field, Section, SegmentedControl, Text } from '@/components/ui';
+import { Button, Field, Section, SegmentedControl, Slider, Text } from '@/components/ui';
 import { CoverPicture } from '@/features/guest/components/cover-picture';
 import { ServerPicture } from '@/features/photos/components/server-picture';
 import { useEventPhotos } from '@/features/photos/hooks/use-event-photos';
@@ -50,6 +50,22 @@ function FocalPoint({ photo, x, y, onChange }: FocalPointProps): ReactElement {
   );
 }
 
+/** The same point, for a keyboard or a screen reader. */
+function FocalSlider({ label, share, onChange }: { label: string; share: number; onChange(share: number): void }): ReactElement {
+  return (
+    <View className="flex-1">
+      <Slider
+        label={label}
+        min={0}
+        max={100}
+        value={Math.round(share * 100)}
+        onChange={(percent) => onChange(percent / 100)}
+        format={(percent) => `${percent}%`}
+      />
+    </View>
+  );
+}
+
 export function CoverSection({ eventId, form }: { eventId: string; form: UseFormReturn<BrandingForm> }): ReactElement {
   const { control, setValue } = form;
   const [coverId, x, y, order] = useWatch({ control, name: ['coverPhotoId', 'coverX', 'coverY', 'photoOrder'] });
@@ -68,6 +84,7 @@ export function CoverSection({ eventId, form }: { eventId: string; form: UseForm
 
   function choose({ id }: Photo): void {
     setValue('coverPhotoId', id, DIRTY);
+    if (id !== coverId) focus(DEFAULT_FOCAL_POINT.coverX, DEFAULT_FOCAL_POINT.coverY);
     setChoosing(false);
   }
 
@@ -78,11 +95,15 @@ export function CoverSection({ eventId, form }: { eventId: string; form: UseForm
           <FocalPoint photo={cover} x={x} y={y} onChange={focus} />
           <View className="grow basis-64 gap-2">
             <Text variant="caption">Tap the point that must stay in view. The gallery opens like this:</Text>
-            <CoverPicture uri={mediaUrl(cover.previewUrl ?? cover.thumbUrl!)} x={x} y={y} />
+            <CoverPicture {...cover} uri={mediaUrl(cover.previewUrl ?? cover.thumbUrl!)} x={x} y={y} />
+          </View>
+          <View className="w-full flex-row gap-5">
+            <FocalSlider label="From the left" share={x} onChange={(across) => focus(across, y)} />
+            <FocalSlider label="From the top" share={y} onChange={(down) => focus(x, down)} />
           </View>
         </View>
       ) : (
-        <Text variant="caption">Until you choose one, the gallery opens on its earliest photo.</Text>
+        <Text variant="caption">Until you choose one, the gallery opens on an early photo of its main people.</Text>
       )}
       <Button
         variant="secondary"
