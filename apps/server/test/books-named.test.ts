@@ -87,6 +87,9 @@ it('takes a client’s picks locked and with their notes, and fills the rest aro
   for (const change of [{ remove: [chosen[0]] }, { swap: { out: chosen[0] } }])
     await expect(book.change(change)).rejects.toMatchObject({ code: 'locked' });
 
+  expect((await book.change({ remove: [chosen[0]], unlock: true })).lockedIds).toEqual([chosen[1]]);
+  expect((await book.change({ add: [chosen[0]] })).lockedIds).toEqual(chosen);
+
   await book.change({ add: [photoIds[7]], remove: [chosen[0]], unlock: true });
   await event.send(link, [{ photoId: photoIds[0], picked: true, note: '' }]);
   expect(await event.books()).toMatchObject([{ id: book.id, photoIds: [photoIds[0], photoIds[7]] }]);

@@ -1,9 +1,11 @@
 // Guests who come before their photos do, and guests who come all at once.
 import { request } from 'node:http';
+import { crc32 } from 'node:zlib';
+import sharp from 'sharp';
 import { afterAll, afterEach, beforeAll, expect, it, vi } from 'vitest';
 import { startTestServer, until, type Account, type TestServer } from './support';
 import { allRows } from './support/furnish';
-import { addKeptPhoto, claimingPixels, portrait, publishPhotos, visit } from './support/guests';
+import { addKeptPhoto, claimingPixels, flatJpeg, portrait, publishPhotos, visit } from './support/guests';
 
 let server: TestServer;
 let owner: Account;
@@ -53,6 +55,16 @@ it('refuses a selfie with too many pixels from its header', async () => {
   const guest = await visit(server.url, (await publishPhotos(owner, [])).slug);
   const vision = vi.spyOn(server.context.vision, 'run');
   await expect(guest.findMe(await claimingPixels(16_320, 12_240))).rejects.toMatchObject({ status: 413 });
+
+  // Fewer, but deep and interlaced, so that it would take 1.6 GB to open.
+  const png = await sharp(await flatJpeg(8, 8))
+    .ensureAlpha()
+    .toColourspace('rgb16')
+    .png({ progressive: true })
+    .toBuffer();
+  for (const at of [16, 20]) png.writeUInt32BE(10_000, at);
+  png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
+  await expect(guest.findMe(png)).rejects.toMatchObject({ status: 413 });
   expect(vision).not.toHaveBeenCalled();
 });
 

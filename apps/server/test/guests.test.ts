@@ -199,8 +199,11 @@ describe('photos', () => {
   it('pages without gaps while photos arrive, and reports the new ones', async () => {
     const { slug, ids, params } = await publishPhotos(owner, await tiny(4));
     const guest = await visit(server.url, slug);
+    // A photo's row changes once more after its analysis, when its focus is measured, and that is reported too.
+    await server.idle();
     const first = await guest.api('GET /g/:slug/photos', { params: { slug }, query: { limit: 2 } });
     const added = await addKeptPhoto(owner, params.id, await tinyJpeg());
+    await server.idle();
     const second = await guest.api('GET /g/:slug/photos', {
       params: { slug },
       query: { limit: 2, cursor: first.next! },

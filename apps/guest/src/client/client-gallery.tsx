@@ -24,7 +24,9 @@ function Photos({ person, archiveUrl }: { person?: string; archiveUrl?: string |
 }
 
 function Picks({ choice, unhearted }: { choice?: Choice; unhearted: string[] }): ReactElement {
-  return <PhotoSection list={usePickedPhotos(choice, unhearted)} empty="Tap the heart on a photo to pick it." {...MARKS} />;
+  return (
+    <PhotoSection list={usePickedPhotos(choice, unhearted)} empty="Tap the heart on a photo to pick it." {...MARKS} />
+  );
 }
 
 export function ClientGallery({ gallery }: { gallery: GuestGallery }): ReactElement {
@@ -66,7 +68,11 @@ export function ClientGallery({ gallery }: { gallery: GuestGallery }): ReactElem
     <ChoosingContext value={choosing}>
       <Heading {...gallery} lead={`For ${gallery.client?.name}`} />
       <div ref={start} className="flex min-h-screen flex-col">
-        <div role="group" aria-label="Show" className="sticky top-0 z-[1] flex gap-2 overflow-x-auto bg-canvas px-5 py-2.5">
+        <div
+          role="group"
+          aria-label="Show"
+          className="sticky top-0 z-[1] flex gap-2 overflow-x-auto bg-canvas px-5 py-2.5"
+        >
           {filters.map(({ id, name, pickCount }) => (
             <button
               key={id}
@@ -91,7 +97,10 @@ export function ClientGallery({ gallery }: { gallery: GuestGallery }): ReactElem
             onClick={() => setListsAll(!listsAll)}
             className={`-mb-2 px-5 py-1 text-left text-sm ${listsAll ? '' : 'truncate'}`}
           >
-            {missing || (choice.photoIds.length > 0 ? 'Everyone is in your picks.' : 'Heart the photos that you want, then send them.')}
+            {missing ||
+              (choice.photoIds.length > 0
+                ? 'Everyone is in your picks.'
+                : 'Heart the photos that you want, then send them.')}
           </button>
         ) : null}
         {filter === 'picks' ? (

@@ -110,7 +110,12 @@ function BrandingEditor({ branding, eventName }: { branding: Branding; eventName
         <View className="gap-3">
           <BannerPreview branding={branding} control={control} />
           <PictureField branding={branding} kind="banner" />
-          <FormField control={control} name="bannerText" label="Banner text" hint="Left empty, it gives your name from Me." />
+          <FormField
+            control={control}
+            name="bannerText"
+            label="Banner text"
+            hint="Left empty, it gives your name from Me."
+          />
           <FormField
             control={control}
             name="bannerLink"

@@ -51,7 +51,15 @@ function FocalPoint({ photo, x, y, onChange }: FocalPointProps): ReactElement {
 }
 
 /** The same point, for a keyboard or a screen reader. */
-function FocalSlider({ label, share, onChange }: { label: string; share: number; onChange(share: number): void }): ReactElement {
+function FocalSlider({
+  label,
+  share,
+  onChange,
+}: {
+  label: string;
+  share: number;
+  onChange(share: number): void;
+}): ReactElement {
   return (
     <View className="flex-1">
       <Slider

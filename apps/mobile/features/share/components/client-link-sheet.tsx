@@ -12,9 +12,7 @@ import { EditClientLinkSheet } from './client-link-form';
 export function describeProgress({ sentAt, pickCount, pickLimit, notes, endedSubjects }: ClientLink): string {
   const picks = pickLimit === null ? plural(pickCount, 'pick') : `${pickCount} of ${pickLimit}`;
   const state = endedSubjects > 0 ? 'Needs its subjects again' : sentAt ? 'Sent' : 'Choosing';
-  return [state, picks, notes.length > 0 && plural(notes.length, 'note')]
-    .filter(Boolean)
-    .join(' · ');
+  return [state, picks, notes.length > 0 && plural(notes.length, 'note')].filter(Boolean).join(' · ');
 }
 
 export function ClientLinkSheet({ link, onClose }: { link: ClientLink; onClose(): void }): ReactElement {

@@ -47,7 +47,8 @@ const ask = (question: keyof typeof QUESTIONS): Promise<boolean> =>
   confirm({ ...QUESTIONS[question], destructive: true });
 
 function describeState({ galleryState, holdForReview, finishedOnly }: GalleryEvent): string {
-  if (galleryState === 'draft') return 'Guests cannot open it. You can print the QR code now: it works once you publish.';
+  if (galleryState === 'draft')
+    return 'Guests cannot open it. You can print the QR code now: it works once you publish.';
   const steps = [finishedOnly && 'finished', holdForReview && 'released'].filter(Boolean).join(' and ');
   return `Guests can open it, and new photos reach them ${steps ? `once they are ${steps}` : 'as they arrive'}.`;
 }
@@ -76,57 +77,57 @@ function ShareSettings({ event }: { event: GalleryEvent }): ReactElement {
   return (
     <View className="max-w-6xl flex-row flex-wrap gap-x-8 gap-y-5">
       <View className={COLUMN}>
-      <Section title="Gallery">
-        <SegmentedControl
-          label="Gallery"
-          options={STATES}
-          value={event.galleryState}
-          onChange={changeState}
-          disabled={update.isPending}
-        />
-        <Text variant="caption">{describeState(event)}</Text>
-      </Section>
-      <Section title="Link">
-        <LinkCard url={event.shareUrl} name={event.name} />
-        <Card className="gap-0 p-0">
-          <ListRow
-            icon={Eye}
-            label="View as a guest"
-            disabled={event.galleryState === 'draft'}
-            onPress={() => router.push(`/g/${event.shareSlug}`)}
+        <Section title="Gallery">
+          <SegmentedControl
+            label="Gallery"
+            options={STATES}
+            value={event.galleryState}
+            onChange={changeState}
+            disabled={update.isPending}
           />
-          {event.hasPassword && (
-            <ListRow icon={KeyRound} label="Change password" onPress={() => setSettingPassword(true)} />
-          )}
-          <ListRow
-            icon={RefreshCw}
-            label="New link"
-            hint="Ends the current one"
-            disabled={newLink.isPending}
-            onPress={replaceLink}
+          <Text variant="caption">{describeState(event)}</Text>
+        </Section>
+        <Section title="Link">
+          <LinkCard url={event.shareUrl} name={event.name} />
+          <Card className="gap-0 p-0">
+            <ListRow
+              icon={Eye}
+              label="View as a guest"
+              disabled={event.galleryState === 'draft'}
+              onPress={() => router.push(`/g/${event.shareSlug}`)}
+            />
+            {event.hasPassword && (
+              <ListRow icon={KeyRound} label="Change password" onPress={() => setSettingPassword(true)} />
+            )}
+            <ListRow
+              icon={RefreshCw}
+              label="New link"
+              hint="Ends the current one"
+              disabled={newLink.isPending}
+              onPress={replaceLink}
+            />
+          </Card>
+        </Section>
+        <Section title="Privacy">
+          <SegmentedControl
+            label="Privacy"
+            options={PRIVACY}
+            value={event.hasPassword ? 'password' : 'link'}
+            onChange={changePrivacy}
+            disabled={update.isPending}
           />
-        </Card>
-      </Section>
-      <Section title="Privacy">
-        <SegmentedControl
-          label="Privacy"
-          options={PRIVACY}
-          value={event.hasPassword ? 'password' : 'link'}
-          onChange={changePrivacy}
-          disabled={update.isPending}
-        />
-        <Text variant="caption">
-          {event.hasPassword
-            ? 'Guests need the link and the password.'
-            : 'Anyone with the link gets in. It cannot be guessed.'}
-        </Text>
-      </Section>
+          <Text variant="caption">
+            {event.hasPassword
+              ? 'Guests need the link and the password.'
+              : 'Anyone with the link gets in. It cannot be guessed.'}
+          </Text>
+        </Section>
       </View>
-<View className={COLUMN}>
-      <GuestRights event={event} save={save} disabled={update.isPending} />
-      <ClientLinks eventId={event.id} />
-      <SubjectsPreview eventId={event.id} />
-</View>
+      <View className={COLUMN}>
+        <GuestRights event={event} save={save} disabled={update.isPending} />
+        <ClientLinks eventId={event.id} />
+        <SubjectsPreview eventId={event.id} />
+      </View>
       {settingPassword && <PasswordSheet event={event} onClose={() => setSettingPassword(false)} />}
     </View>
   );

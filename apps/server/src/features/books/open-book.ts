@@ -4,7 +4,7 @@ import type { Db } from '../../db/tables';
 import { notFound } from '../../errors';
 import { subjectLabel } from '../subjects/label';
 import { findBook, findBooks, findPeople, type Person } from './book-repository';
-import { arranged, type Picks } from './picks';
+import { arranged, lockedIn, type Picks } from './picks';
 import {
   type BookFace,
   facesByPhoto,
@@ -116,7 +116,7 @@ export async function readBook(db: Db, eventId: string, bookId: string): Promise
     choiceIds: shelf && choiceOf(shelf),
     aloneIds: shelf ? await aloneIn(db, shelf) : [],
     withheldIds: await withheldPhotoIds(db, eventId, shelf?.subjectIds ?? []),
-    lockedIds: picks.locked,
+    lockedIds: lockedIn(picks),
     notes: Object.entries(notes).map(([photoId, note]) => ({ photoId, note })),
     isArranged: picks.order !== null,
   };

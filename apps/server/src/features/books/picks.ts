@@ -9,7 +9,7 @@ export interface Picks {
   pinned: string[];
   /** Removed by hand. */
   dropped: string[];
-  /** The client's choice. */
+  /** The client's choice. One that was taken out stays listed, so that it is locked again when it comes back. */
   locked: string[];
   /** As arranged by hand. Null for time order. */
   order: string[] | null;
@@ -27,8 +27,10 @@ export function without(ids: string[], others: Iterable<string>): string[] {
   return [...new Set(ids)].filter((id) => !left.has(id));
 }
 
-function requireUnlocked({ locked }: Picks, ids: string[]): void {
-  if (locked.some((id) => ids.includes(id))) {
+export const lockedIn = ({ locked, dropped }: Picks): string[] => without(locked, dropped);
+
+function requireUnlocked(picks: Picks, ids: string[]): void {
+  if (lockedIn(picks).some((id) => ids.includes(id))) {
     throw new Refusal('conflict', 'locked', 'The client chose this photo. Unlock it to take it out.');
   }
 }
@@ -45,7 +47,7 @@ export async function adjustPicks(
   const wasPicked = new Set(before.picked);
   const dropped = without([...before.dropped, ...remove.filter((id) => usable.has(id) || wasPicked.has(id))], add);
   const pinned = without([...before.pinned, ...add], dropped);
-  const locked = without(before.locked, dropped);
+  const { locked } = before;
   let picked = without([...before.picked, ...add], dropped);
 
   const shown = picked.filter((id) => usable.has(id));

@@ -11,8 +11,7 @@ import { createSelfieUploads } from './selfie-upload';
 
 export function addFindMeRoutes(route: AddRoute, context: Context): void {
   const withSelfie = createSelfieUploads();
-  // One thread is left for previews, where there is more than one.
-  const line = createSelfieLine(Math.max(1, context.vision.threads.interactive - 1));
+  const line = createSelfieLine(context.vision.threads.selfie);
 
   route('POST /g/:slug/findme', async ({ gallery, visitor, request, reply }) => {
     requireFindMe(gallery);
