@@ -118,6 +118,19 @@ test.each([
   expect(await verdicts()).toEqual(['duplicate', 'kept', 'blur']);
 });
 
+test.each(['medium', 'high'] as const)(
+  'on %s, guests get one frame of a burst that is soft throughout',
+  async (level) => {
+    const { id, photoIds } = await stored([0, 1, 2, 3].map((at) => shot(at, at * 200, 0, 0.1 + at / 100)));
+    await runCulling(account, id, level);
+    await account.api('PATCH /events/:id', { params: { id }, body: { galleryState: 'published' } });
+    for (const [at, photoId] of photoIds.entries()) {
+      await inEvent(server.context.db, id, (tx, event) => storeSoftness(tx, event, photoId, 4 - at / 100));
+    }
+    expect(await account.api('GET /events/:id/culling', { params: { id } })).toMatchObject({ kept: 1 });
+  },
+);
+
 test('more frames at one time than a burst can hold make a second burst', async () => {
   const { id } = await stored(Array.from({ length: MAX_BURST_FRAMES + 2 }, (_, at) => shot(at, 0)));
   expect(await account.api('GET /events/:id/culling', { params: { id } })).toMatchObject({ kept: 2 });

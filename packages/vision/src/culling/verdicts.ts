@@ -33,8 +33,13 @@ export function judgeScores(scores: Scores, sensitivity: Sensitivity): Verdict {
     : { cullState: 'kept', cullReason: null, cullScore };
 }
 
-const passes = (scores: Scores, level: Sensitivity): boolean => judgeScores(scores, level).cullState === 'kept';
-const levelsFailed = ({ scores }: Contender): number => SENSITIVITIES.filter((level) => !passes(scores, level)).length;
+function withFocus({ scores, softness }: Contender): Scores {
+  return softness ? { ...scores, blur: Math.max(scores.blur, focusScore(softness)) } : scores;
+}
+
+const passes = (frame: Contender, level: Sensitivity): boolean =>
+  judgeScores(withFocus(frame), level).cullState === 'kept';
+const levelsFailed = (frame: Contender): number => SENSITIVITIES.filter((level) => !passes(frame, level)).length;
 
 /** Any gain in sharpness is real, while low blink and exposure scores differ only by the noise of their measures. */
 function flaws({ scores: { blink, blur, exposure } }: Contender): number {
@@ -46,37 +51,37 @@ function flaws({ scores: { blink, blur, exposure } }: Contender): number {
  * so raising the sensitivity never brings back a frame that a lower one rejected.
  */
 function bestOf(frames: Contender[]): Contender | undefined {
-  const fewest = Math.min(...frames.map(levelsFailed));
-  const leading = frames.filter((frame) => levelsFailed(frame) === fewest);
+  const passing = frames.filter((frame) => frame.override !== 'rejected' && passes(frame, frame.sensitivity));
+  const fewest = Math.min(...passing.map(levelsFailed));
+  const leading = passing.filter((frame) => levelsFailed(frame) === fewest);
   const sharpest = Math.min(...leading.map(({ softness }) => softness ?? Infinity));
   const inFocus = leading.filter(({ softness }) => !softness || !isPlainlySofter(softness, sharpest));
   return inFocus.sort((a, b) => flaws(a) - flaws(b))[0];
 }
 
+/**
+ * Focus is measured one frame at a time, and decides only between frames that have it. Otherwise each frame of a soft
+ * burst would win until its own turn came, and guests would be given them all.
+ */
 function winnerOf(frames: Contender[]): Contender | undefined {
-  return (
-    frames.find(({ picked, override }) => picked && override === 'kept') ??
-    bestOf(frames.filter(({ scores, sensitivity, override }) => override !== 'rejected' && passes(scores, sensitivity)))
-  );
-}
-
-function withFocus(frame: Contender): Contender {
-  const { scores, softness } = frame;
-  return softness ? { ...frame, scores: { ...scores, blur: Math.max(scores.blur, focusScore(softness)) } } : frame;
+  const pick = frames.find(({ picked, override }) => picked && override === 'kept');
+  const favourite = bestOf(frames.map((frame) => ({ ...frame, softness: null })));
+  const measured = frames.filter(({ softness }) => softness);
+  return pick ?? (measured.some(({ id }) => id === favourite?.id) ? bestOf(measured) : favourite);
 }
 
 /**
  * The verdicts of one burst's frames in capture order, or of a lone photo, leaving out those with an override.
  * Each comes with the scores that it rests on. Keeping an extra frame by override does not cost the best frame its place.
  */
-export function decideBurst(measured: Contender[]): Map<string, Verdict & { scores: Scores }> {
-  const frames = measured.map(withFocus);
+export function decideBurst(frames: Contender[]): Map<string, Verdict & { scores: Scores }> {
   const winner = winnerOf(frames);
   const verdicts = new Map<string, Verdict & { scores: Scores }>();
   for (const frame of frames) {
     if (frame.override) continue;
-    const alone = { ...judgeScores(frame.scores, frame.sensitivity), scores: frame.scores };
-    const isDuplicate = alone.cullState === 'kept' && frame !== winner;
+    const scores = withFocus(frame);
+    const alone = { ...judgeScores(scores, frame.sensitivity), scores };
+    const isDuplicate = alone.cullState === 'kept' && frame.id !== winner?.id;
     verdicts.set(frame.id, isDuplicate ? { ...alone, cullState: 'rejected', cullReason: 'duplicate' } : alone);
   }
   return verdicts;

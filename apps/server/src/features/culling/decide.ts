@@ -1,14 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Scores, Sensitivity } from '@gallery/contract';
+import { groupBy } from '@gallery/contract/lists';
 import { decideBurst, scoresInBurst, type Contender } from '@gallery/vision';
 import type { MemberRow, VerdictRow } from './repository';
 
 export function intoBursts(members: MemberRow[]): MemberRow[][] {
-  const bursts = new Map<string, MemberRow[]>();
-  for (const member of members) {
-    if (!bursts.get(member.leadId)?.push(member)) bursts.set(member.leadId, [member]);
-  }
-  return [...bursts.values()];
+  return [...groupBy(members, ({ leadId }) => leadId).values()];
 }
 
 export const isKeptByHand = ({ userOverride, cullState }: MemberRow): boolean => userOverride && cullState === 'kept';
