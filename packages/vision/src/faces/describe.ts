@@ -1,12 +1,11 @@
 import { PREVIEW_EDGE } from '@gallery/contract/rules';
-import { isGoodFace } from '../clustering/decisions';
 import { weighted } from '../clustering/looks';
 import { decodeImage } from '../image/open';
 import type { RgbImage } from '../image/rgb-image';
 import type { ImageSource } from '../image/source';
 import type { Embedder } from '../models/manifest';
 import { describeAppearance } from './appearance';
-import { embedFace, embedFaceCarefully } from './embed';
+import { embedFace, embedFaceCarefully, embedHardFace } from './embed';
 import { type Face, findFaces } from './find-faces';
 import type { Box } from './geometry';
 import type { FaceRecord } from './record';
@@ -16,6 +15,7 @@ export type { FaceRecord };
 /** Extra care goes to the largest faces of a photo of a few people. In a crowd, nobody stands out to deserve it. */
 const CAREFUL_FACES = 2;
 const CROWD = 8;
+const EASY_QUALITY = 0.75;
 /** A narrower face says nothing about who it is. */
 const MIN_EMBED_PIXELS = 16;
 const FULL_COVER_PIXELS = 320;
@@ -37,13 +37,15 @@ function relativeBox(box: Box, { width, height }: RgbImage): Box {
 
 export const deservesCare = (rank: number, faces: number): boolean => rank < CAREFUL_FACES && faces < CROWD;
 
+export const isHard = ({ quality }: Face): boolean => quality < EASY_QUALITY;
+
 export async function describeFace(
   image: RgbImage,
   face: Face,
   embedder: Embedder,
   care: boolean,
 ): Promise<FaceRecord> {
-  const embed = care && isGoodFace(face) ? embedFaceCarefully : embedFace;
+  const embed = !care ? embedFace : isHard(face) ? embedHardFace : embedFaceCarefully;
   const identity = face.box.width < MIN_EMBED_PIXELS ? null : await embed(image, face, embedder);
   const quality = Math.min(face.quality, identity?.clarity ?? 0);
   return {

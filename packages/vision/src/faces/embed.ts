@@ -5,8 +5,8 @@ import { embedderModel } from '../models/load';
 import type { Embedder } from '../models/manifest';
 import { alignFace, cropOf } from './align';
 import type { Face } from './find-faces';
-import { mirrored } from './geometry';
-import { refitLandmarks } from './landmarks';
+import { type Affine, mirrored } from './geometry';
+import { findTurnedLandmarks, refitLandmarks } from './landmarks';
 import { ramp } from './quality';
 import { warpToPlanes } from './warp';
 
@@ -46,18 +46,27 @@ async function identityFrom(raw: Float32Array, embedder: Embedder): Promise<Iden
   };
 }
 
-export async function embedFace(image: RgbImage, face: Face, embedder: Embedder): Promise<Identity> {
+async function embedCrops(image: RgbImage, crops: Affine[], embedder: Embedder): Promise<Identity> {
   const { input } = embedder;
-  const planes = warpToPlanes(image, cropOf(face, input.size), input.size, input);
-  return identityFrom(await embedPlanes(planes, embedder), embedder);
+  const readings: Float32Array[] = [];
+  for (const crop of crops) readings.push(await embedPlanes(warpToPlanes(image, crop, input.size, input), embedder));
+  return identityFrom(readings.reduce(added), embedder);
+}
+
+export function embedFace(image: RgbImage, face: Face, embedder: Embedder): Promise<Identity> {
+  return embedCrops(image, [cropOf(face, embedder.input.size)], embedder);
 }
 
 /** Fits the mesh again and averages the face with its mirror image: a third fewer misses, in thrice the time. */
 export async function embedFaceCarefully(image: RgbImage, face: Face, embedder: Embedder): Promise<Identity> {
-  const { input } = embedder;
-  const { size } = input;
+  const { size } = embedder.input;
   const crop = face.turned ? cropOf(face, size) : alignFace((await refitLandmarks(image, face)).mesh, size);
-  const plain = await embedPlanes(warpToPlanes(image, crop, size, input), embedder);
-  const mirror = await embedPlanes(warpToPlanes(image, mirrored(crop, size), size, input), embedder);
-  return identityFrom(added(plain, mirror), embedder);
+  return embedCrops(image, [crop, mirrored(crop, size)], embedder);
+}
+
+/** Either alignment of a turned or covered face may be off, so the mirror image is aligned afresh. */
+export async function embedHardFace(image: RgbImage, face: Face, embedder: Embedder): Promise<Identity> {
+  const { size } = embedder.input;
+  const { mesh } = await findTurnedLandmarks(image, face.box);
+  return embedCrops(image, [cropOf(face, size), mirrored(alignFace(mesh, size), size)], embedder);
 }

@@ -2,7 +2,7 @@ import type { RgbImage } from '../image/rgb-image';
 import { FACE_MESH } from '../models/manifest';
 import { type CropMesh, fitMesh } from './attention-mesh';
 import { type Detection, sigmoid } from './detect';
-import { angleBetween, boundingRegion, boxCentre, cropToRegion, distance, type Point, transform } from './geometry';
+import { angleBetween, boundingRegion, type Box, boxCentre, cropToRegion, distance, type Point, type Region, transform } from './geometry';
 import { warpToPlanes } from './warp';
 
 export interface Eye {
@@ -56,16 +56,10 @@ function lean({ points, depths }: CropMesh, near: number, far: number): number {
   return degrees(Math.atan2(depths[far]! - depths[near]!, distance(points[near]!, points[far]!)));
 }
 
-export async function findLandmarks(
-  image: RgbImage,
-  { box, eyes }: Pick<Detection, 'box' | 'eyes'> & Partial<Detection>,
-): Promise<Landmarks> {
-  const side = CROP_SCALE * Math.max(box.width, box.height);
+async function landmarksIn(image: RgbImage, region: Region): Promise<Landmarks> {
+  const side = CROP_SCALE * Math.max(region.width, region.height);
   const { size } = FACE_MESH.input;
-  const toImage = cropToRegion(
-    { centre: boxCentre(box), width: side, height: side, angle: angleBetween(...eyes) },
-    size,
-  );
+  const toImage = cropToRegion({ ...region, width: side, height: side }, size);
   const fitted = await fitMesh(warpToPlanes(image, toImage, size, FACE_MESH.input));
   const mesh = fitted.points.map(({ x, y }) => transform(toImage, x, y));
   return {
@@ -80,10 +74,17 @@ export async function findLandmarks(
   };
 }
 
+export function findLandmarks(image: RgbImage, { box, eyes }: Pick<Detection, 'box' | 'eyes'> & Partial<Detection>): Promise<Landmarks> {
+  return landmarksIn(image, { ...box, centre: boxCentre(box), angle: angleBetween(...eyes) });
+}
+
 /** Fits the mesh again, to a crop that the first fit has centred and levelled. */
 export function refitLandmarks(image: RgbImage, { mesh }: Landmarks): Promise<Landmarks> {
-  const eyes: [Point, Point] = [mesh[MESH.leftEyeCorner]!, mesh[MESH.rightEyeCorner]!];
-  const { centre, width, height } = boundingRegion(mesh, angleBetween(...eyes));
-  const box = { x: centre.x - width / 2, y: centre.y - height / 2, width, height };
-  return findLandmarks(image, { box, eyes });
+  return landmarksIn(image, boundingRegion(mesh, angleBetween(mesh[MESH.leftEyeCorner]!, mesh[MESH.rightEyeCorner]!)));
+}
+
+/** In profile one eye is behind the other, and their line points anywhere. The line from forehead to chin holds. */
+export async function findTurnedLandmarks(image: RgbImage, box: Box): Promise<Landmarks> {
+  const { mesh } = await landmarksIn(image, { ...box, centre: boxCentre(box), angle: 0 });
+  return landmarksIn(image, boundingRegion(mesh, angleBetween(mesh[MESH.forehead]!, mesh[MESH.chin]!) - Math.PI / 2));
 }

@@ -1,7 +1,7 @@
 import type { Box } from './geometry';
 
 /** Raise it when faces are found or read better, so that stored photos are read again. */
-export const FACE_READING_VERSION = 2;
+export const FACE_READING_VERSION = 3;
 
 /** Somebody who is in one photo only, with less appeal than this, was in its background. */
 export const PASSER_BY_APPEAL = 0.3;

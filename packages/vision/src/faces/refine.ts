@@ -1,11 +1,12 @@
 import { PREVIEW_EDGE } from '@gallery/contract/rules';
+import { isGoodFace } from '../clustering/decisions';
 import { openImage, toRgbImage, toSharp } from '../image/open';
 import type { RgbImage } from '../image/rgb-image';
 import { smallCopy } from '../image/small-copy';
 import type { ImageSource } from '../image/source';
 import type { Embedder } from '../models/manifest';
 import { lookClosely } from './close-look';
-import { describeFace, deservesCare } from './describe';
+import { describeFace, deservesCare, isHard } from './describe';
 import { detectFaces, MAX_FACES } from './detect';
 import { inspectFace } from './find-faces';
 import { type Box, boxArea, isSameFace, scaledBox } from './geometry';
@@ -15,8 +16,8 @@ export interface RefineInput {
   /** The original. */
   source: ImageSource;
   embedder: Embedder;
-  /** The faces that the quick reading found, from 0 to 1 across the photo. */
-  known: Box[];
+  /** The faces that the quick reading found. */
+  known: Pick<FaceRecord, 'box' | 'quality'>[];
 }
 
 /** A face is small below the first width, and the embedder can use no more than the second. */
@@ -50,8 +51,8 @@ async function searchInParts(image: RgbImage): Promise<Box[]> {
 }
 
 /**
- * All of a photo's faces, with the small ones read from the original's pixels, and a wide picture searched again in
- * parts. Null when there is nothing to gain, which the file's header shows.
+ * All of a photo's faces, with the small ones read from the original's pixels, the hard ones read with care, and a wide
+ * picture searched again in parts. Null when there is nothing to gain, which the file's header shows.
  */
 export async function refineFaces({ source, embedder, known }: RefineInput): Promise<FaceRecord[] | null> {
   const { width, height, decode } = await openImage(source);
@@ -60,13 +61,15 @@ export async function refineFaces({ source, embedder, known }: RefineInput): Pro
   const isWide = aspect > WIDE_ASPECT;
   const widthAt = (edge: number, box: Box): number => (box.width * width * edge) / long;
   const isSmall = (box: Box): boolean => widthAt(PREVIEW_EDGE, box) < FACE_PIXELS.small;
-  const gains = known.filter((box) => isSmall(box) && widthAt(long, box) >= FACE_PIXELS.small);
-  if (!isWide && (gains.length === 0 || long < MIN_GAIN * PREVIEW_EDGE)) return null;
+  const ranked = known.toSorted((a, b) => boxArea(b.box) - boxArea(a.box));
+  const boxes = ranked.map(({ box }) => box);
+  const gains = boxes.filter((box) => isSmall(box) && widthAt(long, box) >= FACE_PIXELS.small);
+  const wasHurried = ranked.some((face, rank) => !isGoodFace(face) && !isSmall(face.box) && !deservesCare(rank, known.length));
+  if (!isWide && !wasHurried && (gains.length === 0 || long < MIN_GAIN * PREVIEW_EDGE)) return null;
 
-  const wanted = isWide ? long : Math.max(...gains.map((box) => FACE_PIXELS.ample / widthAt(1, box)));
+  const wanted = isWide ? long : Math.max(PREVIEW_EDGE, ...gains.map((box) => FACE_PIXELS.ample / widthAt(1, box)));
   const full = await decode({ maxEdge: Math.floor(Math.min(wanted, Math.sqrt(MAX_DECODED_PIXELS * aspect))) });
   const working = await smallCopy(full, PREVIEW_EDGE);
-  const boxes = [...known];
   for (const box of isWide ? await searchInParts(full) : []) {
     if (boxes.length < MAX_FACES && !boxes.some((other) => isSameFace(other, box))) boxes.push(box);
   }
@@ -75,7 +78,7 @@ export async function refineFaces({ source, embedder, known }: RefineInput): Pro
   for (const [rank, box] of boxes.sort((a, b) => boxArea(b) - boxArea(a)).entries()) {
     const image = widthAt(PREVIEW_EDGE, box) < FACE_PIXELS.ample ? full : working;
     const face = await inspectFace(image, await lookClosely(image, scaledBox(box, image.width, image.height)));
-    records.push(await describeFace(image, face, embedder, deservesCare(rank, boxes.length)));
+    records.push(await describeFace(image, face, embedder, isHard(face) || deservesCare(rank, boxes.length)));
   }
   return records;
 }

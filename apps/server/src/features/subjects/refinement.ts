@@ -10,7 +10,7 @@ import { inEvent } from '../events/repository';
 import { recallErased } from './erased';
 import { storeFaces } from './indexing';
 import { queueRefinement } from './queueing';
-import { listFaces } from './repository/faces';
+import { findFaces } from './repository/faces';
 import { awaitsAnalysis, findUnrefined, isStillShown, markRefined, type PhotoToRefine } from './repository/scans';
 import { settleNow } from './settling';
 
@@ -23,7 +23,7 @@ const restingUntil = new LRUCache<string, number>({ max: 1000 });
 
 async function refinePhoto(context: Context, eventId: string, photo: PhotoToRefine, run: JobRun): Promise<void> {
   const { db, store, vision, embedder, log } = context;
-  const known = (await listFaces(db, 'photoId', [photo.id])).flatMap(({ box }) => box ?? []);
+  const known = (await findFaces(db, 'photoId', [photo.id])).flatMap(({ box, quality, erasedFrom }) => (box && !erasedFrom ? { box, quality } : []));
   async function read(source: string): Promise<FaceRecord[] | null> {
     const refined = await vision.run('refineFaces', { source, embedder, known }, 'bulk', run.signal);
     if (refined || photo.version === FACE_READING_VERSION) return refined;
