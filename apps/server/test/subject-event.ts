@@ -3,6 +3,7 @@ import { inEvent } from '../src/features/events/repository';
 import { grantAccess, resolveAccess } from '../src/features/subjects/access';
 import { storeFaces } from '../src/features/subjects/indexing';
 import { matchEmbedding } from '../src/features/subjects/selfie';
+import { settleNow } from '../src/features/subjects/settling';
 import { addPhotoOf, type DerivedFace, faceRecords } from './derived-faces';
 import type { Account, TestServer } from './support';
 
@@ -25,6 +26,7 @@ export async function subjectEvent(server: TestServer, account: Account, near: (
       while (photoIds.length < count) photoIds.push(await add(near(who)));
       return { photoIds, id: (await facesOf(photoIds[0]))[0].subject!.id };
     },
+    settle: () => settleNow(server.context, id),
     galleries: async () => (await list()).map(({ photoIds }) => photoIds),
     reindex: (photoId: string, ...faces: DerivedFace[]) =>
       inEvent(server.context.db, id, (tx, event) =>

@@ -237,6 +237,14 @@ it('keeps each face’s subject and corrections in a crop, where the faces have 
   expect((await event.get(left.subject!.id)).photoIds).toEqual([]);
 });
 
+it('leaves a reframed photo with somebody who is still in it, though their face is not found again', async () => {
+  const event = await newEvent();
+  const faces = [person(), person(), person()];
+  const photoId = await event.add(...faces);
+  await event.reframe(photoId, near(faces[0], 0.9), poor(person()), near(faces[2], 0.9));
+  expect(await event.galleries()).toEqual([[photoId], [photoId], [photoId]]);
+});
+
 it('lists apart somebody who is seen once and small', async () => {
   const event = await newEvent();
   const photoId = await event.add(person(), person());

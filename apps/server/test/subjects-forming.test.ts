@@ -156,6 +156,36 @@ it('parts two strangers whose first photos looked alike, and ends the link that 
   expect(await link()).toBeNull();
 });
 
+/** One person in two subjects, too unlike to be joined on arrival, among many others. */
+async function splitPerson() {
+  const event = await newEvent();
+  const front = person();
+  const side = near(front, 0.615);
+  for (const face of [front, front, front]) await event.add(face);
+  await event.add(...Array.from({ length: 60 }, person));
+  const [{ id }] = await event.list();
+  const [odd] = await event.facesOf(await event.add({ embedding: side.map((value) => value * 0.75), quality: 0.45 }));
+  expect(odd.subject!.id).not.toBe(id);
+  return { event, side, id, strayId: odd.subject!.id };
+}
+
+it('keeps a link when a second look that settling brought in is photographed again', async () => {
+  const { event, side, id, strayId } = await splitPerson();
+  const link = await event.handOut(strayId);
+  await event.settle();
+  await event.add({ embedding: side.map((value) => value * 0.75), quality: 0.45 });
+  expect([await link(), (await event.get(id)).photoIds.length]).toEqual([id, 5]);
+});
+
+it('only suggests two subjects that each have a name or a link', async () => {
+  const { event, id, strayId } = await splitPerson();
+  await event.patch(id, { label: 'Ana' });
+  const link = await event.handOut(strayId);
+  await event.settle();
+  expect(await link()).toBe(strayId);
+  expect((await event.suggestions())[0].clusterIds.toSorted()).toEqual([id, strayId].sort());
+});
+
 it('makes no doubles when two processes, each with its own copy of the index, work at once', async () => {
   const event = await newEvent();
   const elsewhere = {

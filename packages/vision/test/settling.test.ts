@@ -26,8 +26,7 @@ function like(cosine: number, ...people: number[]) {
 
 function face(id: string, embedding: Float32Array, clothes: number, more: Partial<EventFace> = {}, legibility = 1) {
   const appearance = packAppearance({ legibility, hair: new Float32Array(4), clothes: axis(clothes) });
-  const box = { x: 0, y: 0, width: 0.1, height: 0.1 };
-  const place = { id, photoId: id, subjectId: null, box, time: 0, cameraId: null };
+  const place = { id, photoId: id, subjectId: null, time: 0 };
   return { ...place, confirmed: false, quality: 0.2, embedding, appearance, excluded: new Set<string>(), ...more };
 }
 

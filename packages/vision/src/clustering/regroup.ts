@@ -36,3 +36,16 @@ export function regroup<Face extends { embedding: Float32Array }>(faces: Face[],
     .map((group) => group.faces)
     .sort((a, b) => b.length - a.length);
 }
+
+/**
+ * The groups of a subject's faces that are somebody else. Faces that came on the evidence of the whole event were never
+ * alike enough by themselves, so their group stays until later faces outnumber them and still stand apart.
+ */
+export function strangersAmong<Face extends { embedding: Float32Array; inferred: boolean }>(
+  faces: Face[],
+  calibration: Calibration,
+): Face[][] {
+  const direct = (group: Face[]): number => group.filter(({ inferred }) => !inferred).length;
+  const [, ...others] = regroup(faces, calibration).sort((a, b) => direct(b) - direct(a));
+  return others.filter((group) => direct(group) > group.length / 2);
+}

@@ -1,4 +1,5 @@
 import type { Db } from '../../db/tables';
+import { findGrants } from './repository/access';
 import { findCurrentSubject, findSubject } from './repository/subjects';
 import type { SubjectRow } from './tables';
 
@@ -25,4 +26,11 @@ export async function resolveAccess(db: Db, eventId: string, grant: SubjectGrant
   if (!subject || ![subject.accessEpoch, ...subject.earlierEpochs].includes(grant.accessEpoch)) return null;
   if (!subject.mergedInto) return subject.hidden ? null : subject.id;
   return resolveAccess(db, eventId, { subjectId: subject.mergedInto, accessEpoch: subject.mergedAtEpoch! });
+}
+
+/** Whether somebody has a link or a match that leads to one of these subjects. */
+export async function isAnyHeld(db: Db, eventId: string, subjectIds: string[]): Promise<boolean> {
+  for (const grant of await findGrants(db, eventId, subjectIds))
+    if (await resolveAccess(db, eventId, grant)) return true;
+  return false;
 }

@@ -3,9 +3,9 @@ import {
   isGoodFace,
   type Look,
   POOR_FACE_JOINS,
-  regroup,
   sameness,
   samePeople,
+  strangersAmong,
   withLooks,
 } from '@gallery/vision';
 import { type Draft, embedded, relearnSubject, saveLooks, startSubject } from './draft';
@@ -96,15 +96,15 @@ function healSplit(draft: Draft, subjectId: string, looks: readonly Look[]): Pro
 async function undoWrongJoin(draft: Draft, subjectId: string): Promise<boolean> {
   const { tx, eventId, revision, calibration } = draft;
   const faces = embedded(draft, await findFaces(tx, 'subjectId', [subjectId]));
-  const good = faces.filter((face) => isGoodFace(face) && !face.inferred);
-  const [, ...strangers] = regroup(good, calibration);
+  const good = faces.filter(isGoodFace);
+  const strangers = strangersAmong(good, calibration);
   if (strangers.length === 0) return false;
   const { name, curated, hidden, hiddenWith } = (await findSubject(tx, eventId, subjectId))!;
   if (name || curated || (await awaitsModel(tx, [subjectId], draft.model))) return false;
 
   for (const group of strangers) {
     const newId = await startSubject(draft, { hidden, hiddenWith });
-    await updateFaces(tx, idsOf(group), { subjectId: newId, revision });
+    await updateFaces(tx, idsOf(group), { subjectId: newId, inferred: false, revision });
     await relearnSubject(draft, newId);
   }
   await relearnSubject(draft, subjectId);
@@ -112,9 +112,11 @@ async function undoWrongJoin(draft: Draft, subjectId: string): Promise<boolean> 
 
   // Nobody knows which of the two a link was given to, or which of them a poor or inferred face shows.
   await endAccess(tx, 'id', subjectId);
-  const poor = faces.filter((face) => !good.includes(face));
-  await releaseFaces(tx, idsOf(poor), revision);
-  for (const { photoId } of poor) await placePhoto(draft, photoId);
+  const parted = strangers.flat();
+  const doubtful = faces.filter((face) => !parted.includes(face) && (face.inferred || !isGoodFace(face)));
+  await releaseFaces(tx, idsOf(doubtful), revision);
+  await relearnSubject(draft, subjectId);
+  for (const { photoId } of doubtful) await placePhoto(draft, photoId);
   return true;
 }
 

@@ -6,7 +6,7 @@ import { decodeVector } from './codec';
 import { type FaceContext, KEPT, readIndex } from './face-index';
 import { findFaceReadings, findPlacedFaces } from './repository/event-faces';
 
-type Reading = Pick<EventFace, 'box' | 'quality' | 'embedding' | 'appearance'> & { revision: number };
+type Reading = Pick<EventFace, 'quality' | 'embedding' | 'appearance'> & { revision: number };
 
 const readingsByDatabase = new WeakMap<Db, LRUCache<string, Map<string, Reading>>>();
 

@@ -1,11 +1,8 @@
 import {
   type FaceRecord,
   isGoodFace,
-  likeness,
   lookOf,
-  MAYBE_SAME_PERSON,
   SAME_PERSON,
-  sameFaceOverlap,
   sameness,
 } from '@gallery/vision';
 import type { Updateable } from 'kysely';
@@ -17,6 +14,7 @@ import { consolidate } from './consolidation';
 import { type Draft, embedded, type EmbeddedFace, learnFaces, openDraft, relearnSubject } from './draft';
 import { asErased, type ErasedPeople, erasedPeople } from './erased';
 import type { FaceContext } from './face-index';
+import { isCutOff, pairUp } from './pairing';
 import { placePhoto } from './placement';
 import { queueRefinement, queueReindex } from './queueing';
 import { deleteFaces, ERASED, findFaces, insertFaces, leaveFraming, updateFaces } from './repository/faces';
@@ -33,6 +31,9 @@ export interface IndexOptions {
   reframed?: boolean;
 }
 
+/** What has become of a known face's place in the picture. */
+type Framing = 'same' | 'moved' | 'cut-off';
+
 function columnsOf({ box, quality, appeal, embedding, appearance, model }: FaceRecord): Updateable<FacesTable> {
   const vectors = {
     embedding: embedding && encodeVector(embedding),
@@ -47,28 +48,6 @@ function columnsOfUnplaced(draft: Draft, erased: ErasedPeople, record: FaceRecor
   return match ? { ...ERASED, ...match, box: JSON.stringify(record.box) } : columnsOf(record);
 }
 
-/** For each known face, the record that shows it: the one in its place, or in a new framing the one most like it. */
-function pairUp(draft: Draft, known: FaceRow[], records: FaceRecord[], reframed: boolean): Map<FaceRow, FaceRecord> {
-  function scoresOf(face: FaceRow): number[] {
-    if (!reframed) return records.map(({ box }) => (face.box ? sameFaceOverlap(face.box, box) : 0));
-    const looks = embedded(draft, [face]).map(({ embedding }) => lookOf(embedding));
-    return records.map(({ embedding }) =>
-      embedding ? likeness([lookOf(embedding)], looks, draft.calibration) - MAYBE_SAME_PERSON : 0,
-    );
-  }
-  const pairs = new Map<FaceRow, FaceRecord>();
-  const taken = new Set<FaceRecord>();
-  const options = known
-    .flatMap((face) => scoresOf(face).map((score, at) => ({ face, record: records[at]!, score })))
-    .filter(({ score }) => score > 0);
-  for (const { face, record } of options.sort((a, b) => b.score - a.score)) {
-    if (pairs.has(face) || taken.has(record)) continue;
-    pairs.set(face, record);
-    taken.add(record);
-  }
-  return pairs;
-}
-
 /** Learning a subject afresh reads all of its faces, so each repeated photo of a bride would cost more than the last. */
 function swaysSubject({ subjects, calibration }: Draft, subjectId: string, face: EmbeddedFace): boolean {
   const settled = subjects.get(subjectId)?.filter(({ count }) => count > SETTLED_FACES) ?? [];
@@ -76,9 +55,9 @@ function swaysSubject({ subjects, calibration }: Draft, subjectId: string, face:
 }
 
 /** A face that is not found again takes its photo from the subject, unless it cannot be known to be gone. */
-async function outlastsItsFace(draft: Draft, face: FaceRow, reframed: boolean): Promise<boolean> {
+async function outlastsItsFace(draft: Draft, face: FaceRow, framing: Framing): Promise<boolean> {
   if (!face.subjectId || face.confirmed || !face.box) return face.subjectId !== null;
-  if (reframed) return embedded(draft, [face]).length === 0;
+  if (framing !== 'same') return framing === 'moved';
   const { name, curated, hidden } = (await findSubject(draft.tx, draft.eventId, face.subjectId))!;
   return name !== null || curated || hidden;
 }
@@ -88,12 +67,12 @@ async function refreshFace(
   draft: Draft,
   face: FaceRow,
   changes: Updateable<FacesTable> | undefined,
-  reframed: boolean,
+  framing: Framing,
 ): Promise<void> {
   const { tx, revision } = draft;
   if (changes) await updateFaces(tx, [face.id], { ...changes, revision });
-  else if (!(await outlastsItsFace(draft, face, reframed))) await deleteFaces(tx, [face.id]);
-  else if (reframed || face.model !== draft.model) await updateFaces(tx, [face.id], { ...FACELESS, revision });
+  else if (!(await outlastsItsFace(draft, face, framing))) await deleteFaces(tx, [face.id]);
+  else if (framing !== 'same' || face.model !== draft.model) await updateFaces(tx, [face.id], { ...FACELESS, revision });
   if (!face.subjectId) return;
   const [learnt] = embedded(draft, [face]).filter(isGoodFace);
   if (!learnt) await learnFaces(draft, face.subjectId, embedded(draft, await findFaces(tx, 'id', [face.id])));
@@ -120,7 +99,7 @@ export async function storeFaces(
   for (const face of known.filter((each) => !each.erased)) {
     const record = pairs.get(face);
     const changes = record && (face.subjectId ? columnsOf(record) : columnsOfUnplaced(draft, erased, record));
-    await refreshFace(draft, face, changes, reframed);
+    await refreshFace(draft, face, changes, !reframed ? 'same' : isCutOff(face, pairs) ? 'cut-off' : 'moved');
   }
   const paired = new Set(pairs.values());
   const place = { eventId: event.id, photoId, revision: draft.revision };

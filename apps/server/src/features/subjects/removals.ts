@@ -2,7 +2,7 @@
 import type { LinkChoice } from '@gallery/contract';
 import { likeness, SAME_PERSON } from '@gallery/vision';
 import { Refusal } from '../../errors';
-import { resolveAccess } from './access';
+import { isAnyHeld, resolveAccess } from './access';
 import { type Draft, relearnSubject } from './draft';
 import { subjectLabel } from './label';
 import { findGrants, findPartsWithoutFaces, findRemoval } from './repository/access';
@@ -24,12 +24,6 @@ async function inDoubt(draft: Draft, subjectId: string, leftCount: number, lostA
   return findPartsWithoutFaces(tx, subjectId);
 }
 
-async function isAnyHeld({ tx, eventId }: Draft, subjectIds: string[]): Promise<boolean> {
-  for (const grant of await findGrants(tx, eventId, subjectIds))
-    if (await resolveAccess(tx, eventId, grant)) return true;
-  return false;
-}
-
 /** Refuses, and so undoes the whole correction, when a link that is in doubt was handed out and nobody has been asked. */
 export async function afterLosingFaces(
   draft: Draft,
@@ -44,7 +38,7 @@ export async function afterLosingFaces(
   const lostALook = before.some((look) => likeness([look], subjects.get(subjectId) ?? [], calibration) < SAME_PERSON);
   const doubtful = await inDoubt(draft, subjectId, left.length, lostALook);
   if (doubtful.length === 0) return;
-  if (!links && (await isAnyHeld(draft, doubtful))) {
+  if (!links && (await isAnyHeld(tx, eventId, doubtful))) {
     const label = subjectLabel((await findSubject(tx, eventId, subjectId))!);
     const message = `A private link or a Find Me match to ${label} may belong to the person you are taking out, who would then see only someone else’s photos.`;
     throw new Refusal('conflict', 'link_in_doubt', message);

@@ -146,7 +146,7 @@ export async function readSelfie(
 ): Promise<SelfieReading> {
   const { db, vision } = context;
   if (!(await findEvent(db, eventId))?.faceMatching) return { outcome: 'matching-off' };
-  const read = (embedder: Embedder) => vision.run('readSelfie', { bytes, embedder }, 'interactive', signal);
+  const read = (embedder: Embedder) => vision.run('readSelfie', { bytes, embedder }, 'selfie', signal);
   const reading = await read(context.embedder).catch((error: unknown) => {
     if (isFileFault(error)) return { outcome: 'unreadable' } as const;
     throw error;

@@ -1,10 +1,9 @@
-import type { FaceBox } from '@gallery/contract';
 import type { EventFace } from '@gallery/vision';
 import { sql } from 'kysely';
 import { anyOf } from '../../../db/any-of';
 import type { Db } from '../../../db/tables';
 
-export type PlacedFace = Pick<EventFace, 'id' | 'photoId' | 'subjectId' | 'confirmed' | 'time' | 'cameraId'> & {
+export type PlacedFace = Pick<EventFace, 'id' | 'photoId' | 'subjectId' | 'confirmed' | 'time'> & {
   revision: number;
   excluded: string[] | null;
 };
@@ -12,7 +11,6 @@ export type PlacedFace = Pick<EventFace, 'id' | 'photoId' | 'subjectId' | 'confi
 export interface FaceReading {
   id: string;
   revision: number;
-  box: FaceBox;
   quality: number;
   embedding: Uint8Array;
   appearance: Uint8Array | null;
@@ -22,7 +20,7 @@ export interface FaceReading {
 export async function findPlacedFaces(db: Db, eventId: string, model: string): Promise<PlacedFace[]> {
   const { rows } = await sql<{ faces: string | null }>`
     select json_agg(face)::text as faces from (
-      select f.id, photo_id as "photoId", subject_id as "subjectId", confirmed, revision, camera_id as "cameraId",
+      select f.id, photo_id as "photoId", subject_id as "subjectId", confirmed, revision,
         extract(epoch from captured_at) * 1000 as time,
         (select json_agg(subject_id) from face_rejections where face_id = f.id) as excluded
       from faces f join photos on photos.id = photo_id
@@ -34,7 +32,7 @@ export async function findPlacedFaces(db: Db, eventId: string, model: string): P
 export function findFaceReadings(db: Db, ids: string[], model: string): Promise<FaceReading[]> {
   return db
     .selectFrom('faces')
-    .select(['id', 'revision', 'box', 'quality', 'embedding', 'appearance'])
+    .select(['id', 'revision', 'quality', 'embedding', 'appearance'])
     .where('id', '=', anyOf(ids))
     .where('model', '=', model)
     .where('embedding', 'is not', null)
