@@ -79,6 +79,18 @@ it('merges a person who was split in two, and only asks when in doubt', () => {
   expect(suggestPairs(roster, [...faces, stray(0.5)], 9).map(({ subjectIds }) => subjectIds)).toEqual([['0', 'stray']]);
 });
 
+it('merges on the same clothes only where a face is hard to read', () => {
+  const { settle } = event();
+  const stray = (quality: number) => face('a', like(0.52, 0), 0, { subjectId: 'stray', quality });
+  expect([settle(stray(0.6)).merges.length, settle(stray(1)).merges.length]).toEqual([1, 0]);
+});
+
+it('places a readable face, though an unreadable one resembles it more', () => {
+  const turned = like(0.6, 0);
+  const { joins } = event().settle(face('a', turned, 0), face('b', turned, 0, {}, 0));
+  expect(joins).toContainEqual({ faceId: 'a', subjectId: '0' });
+});
+
 it('suggests the faces that resemble one that the photographer has confirmed', () => {
   const { roster, faces } = event();
   const profile = like(0.1, 0);

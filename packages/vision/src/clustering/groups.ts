@@ -26,7 +26,7 @@ export interface Group {
 const HAIR_WEIGHT = 0.6;
 /** With few people, the mean is largely each one's own face, so only part of it is taken away. */
 const MEAN_PRIOR_PEOPLE = 12;
-const CLEAR_QUALITY = 0.9;
+export const CLEAR_QUALITY = 0.9;
 const WEAKEST_WEIGHT = 0.4;
 
 /**

@@ -1,7 +1,8 @@
 import type { Roster } from './decisions';
 import type { EventFace } from './event-face';
 import { type Tie, tieBetween, tiesOf } from './evidence';
-import { type Group, groupOf, groupsOf, mayBeOne } from './groups';
+import { CLEAR_QUALITY, type Group, groupOf, groupsOf, mayBeOne } from './groups';
+import { GOOD_QUALITY } from './similarity';
 
 export interface Settlement {
   /** For faces that had no subject. */
@@ -13,9 +14,10 @@ export interface Settlement {
 
 /**
  * The odds needed, and how much of them must come from the faces: clothes and time may support a likeness, and never
- * stand in for one. A wrong merge would mix two galleries.
+ * stand in for one. Clear faces have no excuse for falling short, so two that do are often look-alikes.
  */
-const NEEDED = { join: { odds: 2, faceOdds: -1.5 }, merge: { odds: 3, faceOdds: 0.5 } };
+const NEEDED_ODDS = 3;
+const FROM_FACES = { poor: -1.5, good: 0.5, clear: 3.5 };
 /** Over every other person that the group could be. */
 const CLEAR_LEAD = 2;
 /** False and unreadable faces resemble each other, so they neither pair up nor become a person. */
@@ -49,16 +51,25 @@ function allTies(groups: Group[], roster: Roster, earlier?: Ties): Ties {
 const isLegible = ({ sightings }: Group, least: number): boolean =>
   sightings.some(({ legibility }) => legibility >= least);
 
+const bestQuality = ({ sightings }: Group): number =>
+  sightings.reduce((best, { face }) => Math.max(best, face.quality), 0);
+
+/** An unreadable face must not keep a readable one from its subject, by resembling it more. */
+const withoutUnreadable = (ties: Tie[]): Tie[] =>
+  ties.filter(({ from, to }) => isLegible(to, LEGIBILITY.toPair) || !isLegible(from, LEGIBILITY.toPair));
+
 function isSure([best, ...rest]: Tie[], roster: Roster): boolean {
   if (!best) return false;
   const { from, to, odds, faceOdds } = best;
-  const needed = from.subjectId ? NEEDED.merge : NEEDED.join;
-  if (odds < needed.odds || faceOdds < needed.faceOdds) return false;
-  if (!to.subjectId && !(isLegible(from, LEGIBILITY.toPair) && isLegible(to, LEGIBILITY.toPair))) return false;
+  const quality = Math.min(bestQuality(from), bestQuality(to));
+  const kind = quality < GOOD_QUALITY ? 'poor' : quality < CLEAR_QUALITY ? 'good' : 'clear';
+  if (odds < NEEDED_ODDS || faceOdds < FROM_FACES[kind]) return false;
+  if (bestQuality(to) < GOOD_QUALITY && !(isLegible(from, LEGIBILITY.toPair) && isLegible(to, LEGIBILITY.toPair)))
+    return false;
   function isSomebodyElse(other: Group): boolean {
     if (!mayBeOne(other, to)) return true;
     const between = tieBetween(other, to, roster);
-    return other.subjectId !== null && (between.odds < 0 || between.faceOdds < NEEDED.join.faceOdds);
+    return other.subjectId !== null && (between.odds < 0 || between.faceOdds < FROM_FACES.poor);
   }
   return !rest.some((tie) => odds - tie.odds < CLEAR_LEAD && isSomebodyElse(tie.to));
 }
@@ -66,7 +77,10 @@ function isSure([best, ...rest]: Tie[], roster: Roster): boolean {
 function joinSurest(groups: Group[], ties: Ties, roster: Roster): Group[] {
   const current = new Map(groups.map((group) => [group, group]));
   const grown = new Set<Group>();
-  const surest = [...ties.values()].filter((own) => isSure(own, roster)).map(([best]) => best!);
+  const surest = [...ties.values()]
+    .map(withoutUnreadable)
+    .filter((own) => isSure(own, roster))
+    .map(([best]) => best!);
   for (const { from, to } of surest.sort((a, b) => b.odds - a.odds)) {
     const target = current.get(to);
     if (!target || grown.has(from) || !mayBeOne(from, target)) continue;

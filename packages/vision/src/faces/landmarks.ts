@@ -2,7 +2,17 @@ import type { RgbImage } from '../image/rgb-image';
 import { FACE_MESH } from '../models/manifest';
 import { type CropMesh, fitMesh } from './attention-mesh';
 import { type Detection, sigmoid } from './detect';
-import { angleBetween, boundingRegion, type Box, boxCentre, cropToRegion, distance, type Point, type Region, transform } from './geometry';
+import {
+  angleBetween,
+  boundingRegion,
+  type Box,
+  boxCentre,
+  cropToRegion,
+  distance,
+  type Point,
+  type Region,
+  transform,
+} from './geometry';
 import { warpToPlanes } from './warp';
 
 export interface Eye {
@@ -74,7 +84,10 @@ async function landmarksIn(image: RgbImage, region: Region): Promise<Landmarks> 
   };
 }
 
-export function findLandmarks(image: RgbImage, { box, eyes }: Pick<Detection, 'box' | 'eyes'> & Partial<Detection>): Promise<Landmarks> {
+export function findLandmarks(
+  image: RgbImage,
+  { box, eyes }: Pick<Detection, 'box' | 'eyes'> & Partial<Detection>,
+): Promise<Landmarks> {
   return landmarksIn(image, { ...box, centre: boxCentre(box), angle: angleBetween(...eyes) });
 }
 

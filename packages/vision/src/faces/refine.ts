@@ -64,7 +64,9 @@ export async function refineFaces({ source, embedder, known }: RefineInput): Pro
   const ranked = known.toSorted((a, b) => boxArea(b.box) - boxArea(a.box));
   const boxes = ranked.map(({ box }) => box);
   const gains = boxes.filter((box) => isSmall(box) && widthAt(long, box) >= FACE_PIXELS.small);
-  const wasHurried = ranked.some((face, rank) => !isGoodFace(face) && !isSmall(face.box) && !deservesCare(rank, known.length));
+  const wasHurried = ranked.some(
+    (face, rank) => !isGoodFace(face) && !isSmall(face.box) && !deservesCare(rank, known.length),
+  );
   if (!isWide && !wasHurried && (gains.length === 0 || long < MIN_GAIN * PREVIEW_EDGE)) return null;
 
   const wanted = isWide ? long : Math.max(PREVIEW_EDGE, ...gains.map((box) => FACE_PIXELS.ample / widthAt(1, box)));

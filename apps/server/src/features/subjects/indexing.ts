@@ -1,10 +1,4 @@
-import {
-  type FaceRecord,
-  isGoodFace,
-  lookOf,
-  SAME_PERSON,
-  sameness,
-} from '@gallery/vision';
+import { type FaceRecord, isGoodFace, lookOf, SAME_PERSON, sameness } from '@gallery/vision';
 import type { Updateable } from 'kysely';
 import type { Context } from '../../context';
 import type { Tx } from '../../db/tables';
@@ -72,7 +66,8 @@ async function refreshFace(
   const { tx, revision } = draft;
   if (changes) await updateFaces(tx, [face.id], { ...changes, revision });
   else if (!(await outlastsItsFace(draft, face, framing))) await deleteFaces(tx, [face.id]);
-  else if (framing !== 'same' || face.model !== draft.model) await updateFaces(tx, [face.id], { ...FACELESS, revision });
+  else if (framing !== 'same' || face.model !== draft.model)
+    await updateFaces(tx, [face.id], { ...FACELESS, revision });
   if (!face.subjectId) return;
   const [learnt] = embedded(draft, [face]).filter(isGoodFace);
   if (!learnt) await learnFaces(draft, face.subjectId, embedded(draft, await findFaces(tx, 'id', [face.id])));

@@ -4,7 +4,12 @@ import { type Draft, embedded } from './draft';
 import type { FaceRow } from './tables';
 
 /** For each known face, the record that shows it: the one in its place, or in a new framing the one most like it. */
-export function pairUp(draft: Draft, known: FaceRow[], records: FaceRecord[], reframed: boolean): Map<FaceRow, FaceRecord> {
+export function pairUp(
+  draft: Draft,
+  known: FaceRow[],
+  records: FaceRecord[],
+  reframed: boolean,
+): Map<FaceRow, FaceRecord> {
   function scoresOf(face: FaceRow): number[] {
     if (!reframed) return records.map(({ box }) => (face.box ? sameFaceOverlap(face.box, box) : 0));
     const looks = embedded(draft, [face]).map(({ embedding }) => lookOf(embedding));
