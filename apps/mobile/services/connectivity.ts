@@ -1,7 +1,7 @@
+import { within } from '@gallery/contract/client';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
-import { within } from '@/utils/within';
 import { hasNetwork, onNetworkChange } from './radio';
 import { serverUrl } from './server-address';
 

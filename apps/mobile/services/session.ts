@@ -1,7 +1,6 @@
-import { ApiError, createApi, type Api, type Session } from '@gallery/contract';
+import { ApiError, createApi, type Api, type Session, within } from '@gallery/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { within } from '@/utils/within';
 import { clearImageCache } from './image-cache';
 import { clearQueries, ME_KEY, queryClient } from './query-client';
 import { AUTH_COOKIES, readRefreshToken, SESSION_MAY_BE_HIDDEN, writeRefreshToken } from './refresh-token';
@@ -38,9 +37,7 @@ const send = createApi({ baseUrl: serverUrl, credentials: AUTH_COOKIES }) as (
 
 /** For signing in and out. It gives up in time, since Android waits for ever on an address that does not answer. */
 export const publicApi = ((name: string, input?: object) =>
-  within(AUTH_TIMEOUT_MS, (signal) => send(name, { ...input, signal })).catch((error: unknown) => {
-    throw error instanceof ApiError ? error : new ApiError(0, 'unreachable', 'The server cannot be reached.');
-  })) as Api;
+  within(AUTH_TIMEOUT_MS, (signal) => send(name, { ...input, signal }))) as Api;
 
 const endListeners = new Set<EndListener>();
 let renewal: Promise<boolean> | null = null;

@@ -72,6 +72,28 @@ export function errorFromReply(status: number, body: string): ApiError {
   return new ApiError(status, 'http_error', `The server answered with status ${status}.`);
 }
 
+const unreachable = (): ApiError => new ApiError(0, 'unreachable', 'The server cannot be reached.');
+
+/** Gives a request up after `ms`, since a link that died silently never answers. Phones have no `AbortSignal.timeout`. */
+export async function within<Reply>(
+  ms: number,
+  ask: (signal: AbortSignal) => Promise<Reply>,
+  cancelled?: AbortSignal,
+): Promise<Reply> {
+  const request = new AbortController();
+  const abort = (): void => request.abort();
+  const timer = setTimeout(abort, ms);
+  cancelled?.addEventListener('abort', abort);
+  try {
+    return await ask(request.signal);
+  } catch (error) {
+    // A reply that breaks off halfway is no `ApiError` either.
+    throw error instanceof ApiError ? error : unreachable();
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
 export function createApi({ baseUrl, token, renew, credentials }: ApiOptions): Api {
   let renewal: Promise<boolean> | null = null;
 
@@ -91,7 +113,7 @@ export function createApi({ baseUrl, token, renew, credentials }: ApiOptions): A
       });
     } catch (error) {
       if (signal?.aborted) throw error;
-      throw new ApiError(0, 'unreachable', 'The server cannot be reached.');
+      throw unreachable();
     }
   }
 

@@ -1,7 +1,8 @@
 import { Overlay, OverlayProvider } from '@gluestack-ui/core/overlay/creator';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
+import { useStableCallback } from '@/hooks/use-stable-callback';
 
 const useOpenLayers = create(() => ({ count: 0 }));
 const countLayer = (change: number): void => useOpenLayers.setState(({ count }) => ({ count: count + change }));
@@ -19,22 +20,19 @@ export interface LayerProps {
  * cannot do: it drops one that opens while another is showing or closing.
  */
 export function Layer({ label, onClose, children }: LayerProps): ReactElement {
-  const close = useRef(onClose);
-  useEffect(() => {
-    close.current = onClose;
-  });
+  const close = useStableCallback(onClose);
   // Subscribed once, because the latest subscriber hears the back button first and that must be the top layer.
   useEffect(() => {
     countLayer(1);
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      close.current();
+      close();
       return true;
     });
     return () => {
       countLayer(-1);
       subscription.remove();
     };
-  }, []);
+  }, [close]);
 
   return (
     <Overlay isOpen isKeyboardDismissable={false}>

@@ -1,6 +1,7 @@
 import type { Photo, StreamMessage, StreamNotice } from '@gallery/contract';
 import { STREAM_HEARTBEAT_MS } from '@gallery/contract';
 import { STREAM_POLL_MS } from '@gallery/contract/rules';
+import { Timers } from './timers';
 
 /** Two heartbeats may be late before the socket is taken for dead. */
 const SILENCE_MS = 2.5 * STREAM_HEARTBEAT_MS;
@@ -39,8 +40,7 @@ export interface LinkListener {
 /** Follows an event's changes from a cursor: by socket, and while that is down, by asking every five seconds. */
 export class LiveLink {
   private socket: WebSocket | null = null;
-  private pollTimer: ReturnType<typeof setTimeout> | undefined;
-  private silenceTimer: ReturnType<typeof setTimeout> | undefined;
+  private readonly timers = new Timers<'poll' | 'silence'>();
   private polling = false;
   private live = false;
   private wasDown = false;
@@ -56,7 +56,7 @@ export class LiveLink {
   async poll(): Promise<void> {
     if (this.polling || this.closed) return;
     this.polling = true;
-    clearTimeout(this.pollTimer);
+    this.timers.cancel('poll');
     try {
       for (let more = true; more && !this.closed;) {
         const { mark } = this;
@@ -78,6 +78,7 @@ export class LiveLink {
 
   close(): void {
     this.closed = true;
+    this.timers.close();
     this.disconnect();
   }
 
@@ -87,15 +88,15 @@ export class LiveLink {
   }
 
   private pollLater(): void {
-    clearTimeout(this.pollTimer);
-    if (!this.closed) this.pollTimer = setTimeout(() => void this.poll(), STREAM_POLL_MS);
+    this.timers.cancel('poll');
+    this.timers.after('poll', STREAM_POLL_MS, () => void this.poll());
   }
 
   private connect(): void {
     const socket = (this.socket = this.ports.openSocket(this.mark.cursor));
     this.expectTraffic();
     socket.onopen = () => {
-      clearTimeout(this.pollTimer);
+      this.timers.cancel('poll');
       this.live = true;
       if (this.wasDown) this.listener.onReconnect();
     };
@@ -109,12 +110,12 @@ export class LiveLink {
   }
 
   private expectTraffic(): void {
-    clearTimeout(this.silenceTimer);
-    this.silenceTimer = setTimeout(() => this.disconnect(), SILENCE_MS);
+    this.timers.cancel('silence');
+    this.timers.after('silence', SILENCE_MS, () => this.disconnect());
   }
 
   private disconnect(): void {
-    clearTimeout(this.silenceTimer);
+    this.timers.cancel('silence');
     if (this.socket) {
       this.socket.onopen = this.socket.onclose = this.socket.onmessage = null;
       this.socket.close();

@@ -1,4 +1,5 @@
 import type { PhotoPatch } from '@gallery/contract';
+import { within } from '@gallery/contract/client';
 import { isHeld } from '@gallery/contract/rules';
 import { useMemo } from 'react';
 import { toast } from '@/components/ui';
@@ -7,7 +8,6 @@ import { api } from '@/services/api';
 import { isOnline } from '@/services/connectivity';
 import { haptics } from '@/services/haptics';
 import { plural } from '@/utils/format';
-import { within } from '@/utils/within';
 import type { EventFeed } from '../feed/event-feed';
 import { applyPatch, type Change, describePatch, inverseOf } from '../feed/patches';
 import type { Tile } from '../feed/tiles';

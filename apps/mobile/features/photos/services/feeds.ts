@@ -1,4 +1,4 @@
-import { pathOf } from '@gallery/contract/client';
+import { pathOf, within } from '@gallery/contract/client';
 import { AppState } from 'react-native';
 import { eventKeys } from '@/features/events/hooks/use-events';
 import { onQueueEvent } from '@/features/uploads/services/queue';
@@ -6,7 +6,6 @@ import { api, mediaUrl } from '@/services/api';
 import { isOnline, useConnectivity } from '@/services/connectivity';
 import { queryClient } from '@/services/query-client';
 import { onSessionEnd, useSession } from '@/services/session';
-import { within } from '@/utils/within';
 import { EventFeed } from '../feed/event-feed';
 import { FIRST_SCREEN_PHOTOS } from '../feed/ports';
 import { cacheOf, clearCachedPhotos } from './photo-cache';

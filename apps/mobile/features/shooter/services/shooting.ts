@@ -1,4 +1,4 @@
-import { ApiError, createApi, findKey } from '@gallery/contract';
+import { createApi, findKey, within } from '@gallery/contract';
 import { serverField } from '@/features/auth/server-field';
 import { stopTethering } from '@/features/tether';
 import { runUploads } from '@/features/uploads';
@@ -6,7 +6,6 @@ import { stopImport } from '@/features/uploads/services/importer';
 import { routeEvent, type Uploads, uploadsOf } from '@/features/uploads/services/queue';
 import { removeUploads } from '@/features/uploads/services/removal';
 import { CAN_CHOOSE_SERVER, serverUrl } from '@/services/server-address';
-import { within } from '@/utils/within';
 import { NO_SHOOTER, type Shooter, useShooter } from '../stores/shooter-store';
 
 const JOIN_TIMEOUT_MS = 20_000;
@@ -49,9 +48,7 @@ export async function join(link: string): Promise<void> {
   if (useShooter.getState().shooter?.key === key) return;
   const server = serverIn(link);
   const ask = createApi({ baseUrl: () => server, token: () => key, credentials: 'omit' });
-  const holder = await within(JOIN_TIMEOUT_MS, (signal) => ask('GET /key', { signal })).catch((error: unknown) => {
-    throw error instanceof ApiError ? error : new Error('The server cannot be reached.');
-  });
+  const holder = await within(JOIN_TIMEOUT_MS, (signal) => ask('GET /key', { signal }));
   const before = useShooter.getState().shooter;
   const isSameEvent = before?.event.id === holder.event.id && before.server === server;
   if (!isSameEvent && !(await leave())) return;
