@@ -44,7 +44,8 @@ export async function bundle() {
     format: 'esm',
     platform: 'node',
     target: 'node20',
-    external: [...Object.keys(dependencies), ...Object.keys(COPIED)],
+    // The FTP library's logger looks for DTrace, and carries on without it.
+    external: [...Object.keys(dependencies), ...Object.keys(COPIED), 'dtrace-provider'],
     banner: { js: REQUIRE },
     logLevel: 'warning',
   });
