@@ -1,4 +1,5 @@
 import { isTooSmallForPrint, type Scores } from '@gallery/contract';
+import { addTo } from '@gallery/contract/lists';
 
 export interface Candidate {
   id: string;
@@ -98,9 +99,7 @@ export async function pickBest(request: BestRequest): Promise<string[]> {
   const unseen = new Map<string, Placed[]>();
   for (const placed of all) {
     weigh(placed);
-    for (const subjectId of placed.photo.subjectIds) {
-      if (!unseen.get(subjectId)?.push(placed)) unseen.set(subjectId, [placed]);
-    }
+    for (const subjectId of placed.photo.subjectIds) addTo(unseen, subjectId, placed);
   }
 
   /** Beyond the first photo that has a nearer pick, all have. */

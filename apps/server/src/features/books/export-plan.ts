@@ -5,6 +5,7 @@ import {
   type ExportFormat,
   type PhotoFile,
 } from '@gallery/contract';
+import { addTo } from '@gallery/contract/lists';
 import { numberPrefix, safeName, safeStem, uniqueNames } from '../../downloads/file-names';
 import type { MissingFile } from '../../downloads/zip';
 import { hashInKey, originalKey } from '../photos/keys';
@@ -112,7 +113,7 @@ export function planFiles(folders: Folder[], format: ExportFormat): FilePlan {
     const folder = label === null ? '' : `${uniqueFolder(safeName(label, 'Subject'))}/`;
     photos.forEach((photo, index) => {
       const place = folder + numberPrefix(index, photos.length);
-      if (!places.get(photo)?.push(place)) places.set(photo, [place]);
+      addTo(places, photo, place);
     });
   }
 

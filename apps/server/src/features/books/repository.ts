@@ -1,3 +1,4 @@
+import { addTo } from '@gallery/contract/lists';
 import { sql } from 'kysely';
 import { anyOf } from '../../db/any-of';
 import type { Db } from '../../db/tables';
@@ -84,7 +85,7 @@ export async function peopleByPhoto(db: Db, eventId: string): Promise<Map<string
     .execute();
   const byPhoto = new Map<string, string[]>();
   for (const { id, photoIds } of people) {
-    for (const photoId of photoIds ?? []) if (!byPhoto.get(photoId)?.push(id)) byPhoto.set(photoId, [id]);
+    for (const photoId of photoIds ?? []) addTo(byPhoto, photoId, id);
   }
   return byPhoto;
 }
