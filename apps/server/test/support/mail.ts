@@ -8,13 +8,14 @@ import { until } from './account';
 export async function startMailServer() {
   const messages: { to: string; text: string }[] = [];
   /** What happens to the next messages instead. */
-  const troubles: ('refuse' | 'hang')[] = [];
+  const troubles: ('refuse' | 'refuse for good' | 'hang')[] = [];
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     async onData(stream: any, { envelope }: any, done: (error?: Error) => void) {
       const trouble = troubles.shift();
-      if (trouble) return void stream.resume().once('end', () => trouble === 'refuse' && done(new Error('Try later')));
+      const refusal = Object.assign(new Error('Refused'), { responseCode: trouble === 'refuse' ? 450 : 550 });
+      if (trouble) return void stream.resume().once('end', () => trouble !== 'hang' && done(refusal));
       messages.push({ to: envelope.rcptTo[0].address, text: (await PostalMime.parse(await buffer(stream))).text! });
       done();
     },

@@ -76,7 +76,7 @@ export async function requestReset(
 }
 
 export async function sendResetEmail(
-  { db, config, signer, site }: Pick<Context, 'db' | 'config' | 'signer' | 'site'>,
+  { db, config, log, signer, site }: Pick<Context, 'db' | 'config' | 'log' | 'signer' | 'site'>,
   { userId, askedAt }: { userId: string; askedAt: number },
 ): Promise<void> {
   const user = await findUser(db, userId);
@@ -84,7 +84,7 @@ export async function sendResetEmail(
   if (!user || Date.now() - askedAt > LINK_SECONDS * 1000) return;
   const token = await signer.issueToken('reset', { userId, stamp: stampOf(user) } satisfies ResetClaims, LINK_SECONDS);
   await sendMail(
-    { config, site },
+    { config, log, site },
     {
       to: user.email,
       subject: 'Reset your Tethered Gallery password',
