@@ -1,6 +1,6 @@
 import { resolveUrl } from '@gallery/contract';
 import sharp from 'sharp';
-import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { fakeNef } from '../../../packages/vision/test/patches';
 import { findProgress } from '../src/features/progress/repository';
 import { finished, greyJpeg, keptPhotos, loseOriginal, saveEdit, versionsOf } from './edit-helpers';
@@ -206,12 +206,12 @@ describe('a preview', () => {
 
     // Keeps the only interactive thread busy, so that the previews queue.
     const busy = Promise.all(
-      [1, 2].map(() =>
+      [1, 2, 3].map(() =>
         server.context.vision.run(
           'renderEdit',
           {
             source: sample(1),
-            params: { smooth: 50, wrinkle: 0, temp: 0, tint: 0, exposure: 0, contrast: 0, bgClean: true },
+            params: { smooth: 50, wrinkle: 0, temp: 0, tint: 0, exposure: 0, contrast: 0, bgClean: false },
           },
           'interactive',
         ),
@@ -270,6 +270,15 @@ describe('a batch', () => {
     expect((await owner.api('GET /events/:id/batch', { params: { id: eventId } })).batch!.untouched).toBe(1);
     expect([await thumbLevel(photoIds[0]!), await versionCounts(photoIds)]).toEqual([BRIGHTER, [1]]);
     await expect(batch(eventId, 'kept', { params: {} })).rejects.toMatchObject({ status: 400, code: 'no_settings' });
+  });
+
+  it('is refused, as a save is, once the storage limit is passed', async () => {
+    const { eventId, photoIds } = await keptPhotos(owner, 1);
+    server.context.config.STORAGE_LIMIT_GB = 1e-9;
+    onTestFinished(() => void delete server.context.config.STORAGE_LIMIT_GB);
+    const full = { status: 507, code: 'storage_limit' };
+    await expect(batch(eventId)).rejects.toMatchObject(full);
+    await expect(saveEdit(owner, photoIds[0]!, { exposure: 1 })).rejects.toMatchObject(full);
   });
 
   it('carries on past a failure and a restart, and a retry does no photo twice', async () => {

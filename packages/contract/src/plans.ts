@@ -5,8 +5,16 @@ import { hasPremium, type Plan } from './rules';
 export const PREMIUM_EDIT_SETTINGS = ['smooth', 'wrinkle', 'bgClean'] as const;
 export type PremiumEditSetting = (typeof PREMIUM_EDIT_SETTINGS)[number];
 
-/** A step that found no face, or a cleanup that could not tell the people from the background. */
-export type IdleStep = PremiumEditSetting | 'unsureOutline';
+const CLEANUP_REFUSALS = {
+  unsureOutline: 'it could have damaged someone in this photo',
+  noMatteModel: 'this server was set up without its model',
+};
+export type CleanupRefusal = keyof typeof CLEANUP_REFUSALS;
+
+/** A step that found no face, or the reason why cleanup left a photo alone. */
+export type IdleStep = PremiumEditSetting | CleanupRefusal;
+
+export const isCleanupRefusal = (step: IdleStep): step is CleanupRefusal => step in CLEANUP_REFUSALS;
 
 export type PremiumFeature = PremiumEditSetting | 'watermark' | 'customBanner' | 'customDomain';
 
@@ -94,9 +102,9 @@ export function skippedMessage(skipped: readonly PremiumEditSetting[]): string {
 }
 
 export function idleMessages(idle: readonly IdleStep[]): string[] {
-  const faceless = idle.filter((step) => step !== 'unsureOutline');
-  const messages =
-    faceless.length > 0 ? [`${listFeatures(faceless)} did nothing, because no clear face was found.`] : [];
-  if (!idle.includes('unsureOutline')) return messages;
-  return [...messages, 'Background cleanup did nothing, because it could have damaged someone in this photo.'];
+  const faceless = PREMIUM_EDIT_SETTINGS.filter((step) => idle.includes(step));
+  return [
+    ...(faceless.length > 0 ? [`${listFeatures(faceless)} did nothing, because no clear face was found.`] : []),
+    ...idle.filter(isCleanupRefusal).map((why) => `Background cleanup did nothing, because ${CLEANUP_REFUSALS[why]}.`),
+  ];
 }

@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { warpToPlanes } from '../faces/warp';
+import { toRgbImage, toSharp } from '../image/open';
 import type { RgbImage } from '../image/rgb-image';
 import { MODELS_FOLDER } from './manifest';
 import { openModel } from './session';
@@ -22,7 +23,8 @@ export const hasMatteModel = (): boolean => existsSync(MATTE.path);
  */
 export async function findMatte(image: RgbImage): Promise<Float32Array> {
   const { size } = MATTE.input;
-  const data = warpToPlanes(image, [image.width / size, 0, 0, 0, image.height / size, 0], size, MATTE.input);
+  const square = await toRgbImage(toSharp(image).resize(size, size, { fit: 'fill' }));
+  const data = warpToPlanes(square, [1, 0, 0, 0, 1, 0], size, MATTE.input);
   const model = await openModel(MATTE.path, { enableCpuMemArena: false, enableMemPattern: false });
   const [matte] = await model({ data, shape: [1, 3, size, size] }).finally(model.close);
   return matte!;

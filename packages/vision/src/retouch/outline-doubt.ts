@@ -1,38 +1,47 @@
 import { blur } from './blur';
-import type { Opinions } from './people';
-import { emptyPlane, lumaOf, ramp, subtract, type Channels, type Plane } from './plane';
+import { reachable } from './components';
+import { findPeople } from './people';
+import { brighter, channelsOf, lumaOf, medianIn, ramp, rampPlane, subtract, type Plane } from './plane';
+import { polygonMask } from './polygon';
+import type { Scene } from './scene';
 
 // Radii are shares of the photo's long edge.
-/** This near to the outline, the model is unsure even when it is right. */
+/** This near to the outline, the two models differ even when both are right. */
 const OUTLINE_BAND = 0.007;
 /** A mistake of this size is plain to see. */
-const BLEMISH = 0.015;
-const DETAIL_RADIUS = 0.01;
+const BLEMISH = 0.025;
+const DETAIL_RADIUS = 0.006;
 /** Where the photo is plainer than this, in levels, blurring the wrong side would not show. */
-const VISIBLE_DETAIL = [1.5, 6] as const;
-/** The model's belief at which something may be part of a sitter, another person, or mere backdrop. */
-const BELIEF = { limb: [0.08, 0.4], stranger: [0.6, 0.9], backdrop: [0.8, 0.45] } as const;
+const VISIBLE_DETAIL = [1, 4] as const;
+const PERSON = [0.4, 0.8] as const;
+const LIKELY = 0.5;
 /** On the outline once it is blurred by that band. */
-const SIDES = { outside: [0.15, 0.03], inside: [0.5, 0.8] } as const;
+const OUTSIDE = [0.5, 0.15] as const;
+/** Between these, the matte has not made up its mind. */
+const UNDECIDED = { from: [0.05, 0.2], to: [0.85, 0.6] } as const;
+/** The most of any one blemish that may be undecided. What is left out of the matte counts for more. */
+const MAX_DOUBT = 0.95;
+const LEFT_OUT_WEIGHT = 1.2;
+const MIN_ON_FACE = 0.9;
 
-/** How much the worst place depends on a guess, from 0 to 1: something that may be a person is left out, or the reverse. */
-export function outlineDoubt(channels: Channels, { mean, highest }: Opinions, person: Plane, attached: Plane): number {
-  const longEdge = Math.max(mean.width, mean.height);
-  const luma = lumaOf(channels);
+function visibleDetail({ image, longEdge }: Scene): Plane {
+  const luma = lumaOf(channelsOf(image));
   const detail = subtract(luma, blur(luma, DETAIL_RADIUS * longEdge));
-  for (let at = 0; at < detail.data.length; at++) detail.data[at] = Math.abs(detail.data[at]!);
-  const busy = blur(detail, OUTLINE_BAND * longEdge).data;
-  const inside = blur(person, OUTLINE_BAND * longEdge).data;
+  return rampPlane(blur({ ...detail, data: detail.data.map(Math.abs) }, OUTLINE_BAND * longEdge), VISIBLE_DETAIL);
+}
 
-  const doubt = emptyPlane(mean);
-  for (let at = 0; at < inside.length; at++) {
-    const belief = mean.data[at]!;
-    const mayBePerson = attached.data[at]
-      ? ramp((belief + highest.data[at]!) / 2, ...BELIEF.limb)
-      : ramp(belief, ...BELIEF.stranger);
-    const leftOut = ramp(inside[at]!, ...SIDES.outside) * mayBePerson;
-    const takenIn = ramp(inside[at]!, ...SIDES.inside) * ramp(belief, ...BELIEF.backdrop);
-    doubt.data[at] = (leftOut + takenIn) * ramp(busy[at]!, ...VISIBLE_DETAIL);
-  }
-  return blur(doubt, BLEMISH * longEdge).data.reduce((most, value) => Math.max(most, value), 0);
+/** False where the matte misses a sitter, wavers over something, or leaves out what a second model takes for a body. */
+export async function isOutlineSure(scene: Scene): Promise<boolean> {
+  const { image, longEdge, sitters, subject } = scene;
+  if (sitters.some(({ oval }) => medianIn(subject, polygonMask(image, [oval])) < MIN_ON_FACE)) return false;
+
+  const people = await findPeople(image, sitters);
+  const attached = reachable(brighter(people, subject), LIKELY, rampPlane(subject, [LIKELY, 1])).data;
+  const outside = rampPlane(blur(subject, OUTLINE_BAND * longEdge), OUTSIDE).data;
+  const visible = visibleDetail(scene).data;
+  const doubt = subject.data.map((matte, at) => {
+    const leftOut = attached[at]! * outside[at]! * ramp(people.data[at]!, ...PERSON);
+    return visible[at]! * (LEFT_OUT_WEIGHT * leftOut + ramp(matte, ...UNDECIDED.from) * ramp(matte, ...UNDECIDED.to));
+  });
+  return blur({ ...subject, data: doubt }, BLEMISH * longEdge).data.every((value) => value <= MAX_DOUBT);
 }

@@ -51,37 +51,27 @@ function fadeAt(position: number, start: number, length: number, limit: number):
   return (start > 0 ? ramp(part, 0, VIEW_FADE) : 1) * (start + length < limit ? ramp(part, 1, 1 - VIEW_FADE) : 1);
 }
 
-export interface Opinions {
-  /** How likely each pixel is to show a person. */
-  mean: Plane;
-  /** The highest that any view gives it. */
-  highest: Plane;
-}
-
-function addView({ mean, highest }: Opinions, weights: Plane, mask: Plane, view: Box): void {
+function addView(mean: Plane, weights: Plane, mask: Plane, view: Box): void {
   for (let y = view.y; y < view.y + view.height; y++) {
     const row = ((y + 0.5 - view.y) / view.height) * mask.height;
     const rowFade = fadeAt(y, view.y, view.height, mean.height);
     for (let x = view.x, at = y * mean.width + x; x < view.x + view.width; x++, at++) {
       const weight = rowFade * fadeAt(x, view.x, view.width, mean.width);
-      const belief = weight * valueAt(mask, ((x + 0.5 - view.x) / view.width) * mask.width, row);
-      mean.data[at]! += belief;
+      mean.data[at]! += weight * valueAt(mask, ((x + 0.5 - view.x) / view.width) * mask.width, row);
       weights.data[at]! += weight;
-      if (belief > highest.data[at]!) highest.data[at] = belief;
     }
   }
 }
 
-/** The model errs differently on each view and on its mirror image, which shows where it only guesses. */
-export async function findPeople(image: RgbImage, faces: readonly FaceRegions[]): Promise<Opinions> {
-  const opinions = { mean: emptyPlane(image), highest: emptyPlane(image) };
-  const weights = emptyPlane(image);
+/** How likely each pixel is to show a person. The model errs differently on each view and on its mirror image. */
+export async function findPeople(image: RgbImage, faces: readonly FaceRegions[]): Promise<Plane> {
+  const [mean, weights] = [emptyPlane(image), emptyPlane(image)];
   for (const view of viewsOf(image, faces)) {
     for (const mirrored of [false, true]) {
       const data = await personMask(image, view, mirrored);
-      addView(opinions, weights, { data, width: PERSON_MASK_SIZE, height: PERSON_MASK_SIZE }, view);
+      addView(mean, weights, { data, width: PERSON_MASK_SIZE, height: PERSON_MASK_SIZE }, view);
     }
   }
-  for (let at = 0; at < weights.data.length; at++) opinions.mean.data[at]! /= weights.data[at]!;
-  return opinions;
+  for (let at = 0; at < weights.data.length; at++) mean.data[at]! /= weights.data[at]!;
+  return mean;
 }

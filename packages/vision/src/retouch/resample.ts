@@ -73,3 +73,12 @@ export function valueAt({ data, width, height }: Plane, x: number, y: number): n
   const below = data[lower + left]! + (data[lower + right]! - data[lower + left]!) * (column - left);
   return above + (below - above) * (row - Math.floor(row));
 }
+
+export function stretch(plane: Plane, size: Size): Plane {
+  const result = emptyPlane(size);
+  const [across, down] = [plane.width / size.width, plane.height / size.height];
+  for (let y = 0, at = 0; y < size.height; y++) {
+    for (let x = 0; x < size.width; x++) result.data[at++] = valueAt(plane, (x + 0.5) * across, (y + 0.5) * down);
+  }
+  return result;
+}

@@ -10,9 +10,11 @@ async function retouchPeople(image: RgbImage, params: EditParams, study: Study):
   const { background } = await studyScene(study, params);
   const skin = params.smooth > 0 || params.wrinkle > 0 ? (study.skin ??= await studyFaces(image, study)) : [];
   for (const layer of skin) applyOverlay(image, skinOverlay(layer, params));
-  if (params.bgClean && background) applyOverlay(image, { box: wholeBox(image), ...background });
-  const idle = premiumSettingsIn(params).filter((step) => (step === 'bgClean' ? !background : skin.length === 0));
-  return idle.map((step) => (step === 'bgClean' && background === null ? 'unsureOutline' : step));
+  if (params.bgClean && typeof background === 'object') applyOverlay(image, { box: wholeBox(image), ...background });
+  return premiumSettingsIn(params).flatMap((step): IdleStep[] => {
+    if (step === 'bgClean') return typeof background === 'object' ? [] : [background ?? step];
+    return skin.length > 0 ? [] : [step];
+  });
 }
 
 /**

@@ -3,15 +3,13 @@ import { findFaces, type Face } from '../faces/find-faces';
 import { centroid, type Point } from '../faces/geometry';
 import { findLandmarks } from '../faces/landmarks';
 import type { RgbImage } from '../image/rgb-image';
-import { studyBackground } from './background';
-import { reduceImage } from './crop';
+import { studyBackground, type Background } from './background';
 import { regionsOf } from './face-regions';
-import type { Overlay } from './overlay';
+import { rescale } from './scene';
 import { studySkin, type SkinLayer } from './skin';
 
 /** The Editor's preview and the saved result look for people in the same copy, so they find the same ones. */
 export const STUDY_EDGE = 1440;
-const BACKGROUND_EDGE = 720;
 /** A face narrower than this share of the photo's long edge has no skin detail to work on. */
 const MIN_SKIN_FACE = 0.02;
 /** A mesh that its own model doubts may have the eyes in the wrong place. */
@@ -26,8 +24,7 @@ export interface Study {
   /** A small copy of the untouched photo. */
   reduced: RgbImage;
   faces?: Face[];
-  /** Null where cleanup could do damage. */
-  background?: Omit<Overlay, 'box'> | null;
+  background?: Background;
   skin?: SkinLayer[];
 }
 
@@ -35,19 +32,11 @@ export function needsStudy(params: EditParams): boolean {
   return premiumSettingsIn(params).length > 0;
 }
 
-function rescale({ x, y }: Point, from: RgbImage, to: RgbImage): Point {
-  return { x: (x * to.width) / from.width, y: (y * to.height) / from.height };
-}
-
 /** The part that needs only the small copy. */
 export async function studyScene(study: Study, params: EditParams): Promise<Study> {
   const { reduced } = study;
   study.faces ??= await findFaces(reduced);
-  if (params.bgClean && study.faces.length > 0 && study.background === undefined) {
-    const small = await reduceImage(reduced, BACKGROUND_EDGE);
-    const meshes = study.faces.map(({ mesh }) => mesh.map((point) => rescale(point, reduced, small)));
-    study.background = await studyBackground(small, meshes);
-  }
+  if (params.bgClean && study.faces.length > 0) study.background ??= await studyBackground(reduced, study.faces);
   return study;
 }
 

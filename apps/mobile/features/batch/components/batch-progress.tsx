@@ -23,8 +23,7 @@ function remarksOn({ skipped, leftAlone, untouched, withoutFace, withoutCleanup 
     leftAlone.handEdited > 0 && `${photos(leftAlone.handEdited)} left as you edited by hand.`,
     leftAlone.finished > 0 && `${plural(leftAlone.finished, 'finished photo')} left alone.`,
     withoutFace > 0 && `No clear face was found in ${photos(withoutFace)}, so portrait steps were left out there.`,
-    withoutCleanup > 0 &&
-      `The background was left in ${photos(withoutCleanup)}, where cleanup could have damaged someone.`,
+    withoutCleanup > 0 && `The background was left in ${photos(withoutCleanup)}, where it could not be cleaned safely.`,
   ].filter((remark) => remark !== false);
 }
 

@@ -1,4 +1,4 @@
-import type { Batch, BatchScope, NewBatch, OwnWork } from '@gallery/contract';
+import { PREMIUM_EDIT_SETTINGS, type Batch, type BatchScope, type NewBatch, type OwnWork } from '@gallery/contract';
 import { sql, type Insertable, type RawBuilder, type Updateable } from 'kysely';
 import { anyOf } from '../../db/any-of';
 import type { Db, Tx } from '../../db/tables';
@@ -55,8 +55,8 @@ export function latestBatch(db: Db, eventId: string): Promise<(BatchRow & Remark
   return db
     .selectFrom('batches')
     .selectAll()
-    .select(count(sql`idle - 'unsureOutline' <> '[]'`).as('withoutFace'))
-    .select(count(sql`idle @> '["unsureOutline"]'`).as('withoutCleanup'))
+    .select(count(sql`idle ?| ${[...PREMIUM_EDIT_SETTINGS]}::text[]`).as('withoutFace'))
+    .select(count(sql`idle - ${[...PREMIUM_EDIT_SETTINGS]}::text[] <> '[]'`).as('withoutCleanup'))
     .where('eventId', '=', eventId)
     .orderBy('createdAt', 'desc')
     .limit(1)

@@ -1,4 +1,4 @@
-import { NEUTRAL_EDIT, sameEdit, type EditParams, type IdleStep } from '@gallery/contract';
+import { isCleanupRefusal, NEUTRAL_EDIT, sameEdit, type EditParams, type IdleStep } from '@gallery/contract';
 import { VisionError, type Lane } from '@gallery/vision';
 import type { Updateable } from 'kysely';
 import type { Context } from '../../context';
@@ -18,7 +18,7 @@ export type RenderParts = Pick<Context, 'db' | 'jobs' | 'store' | 'vision' | 'lo
 type Outcome = Updateable<EditsTable>;
 
 function changesNothing(params: EditParams, idle: IdleStep[]): boolean {
-  const undone = idle.map((step) => (step === 'unsureOutline' ? 'bgClean' : step));
+  const undone = idle.map((step) => (isCleanupRefusal(step) ? 'bgClean' : step));
   return sameEdit({ ...params, ...Object.fromEntries(undone.map((step) => [step, NEUTRAL_EDIT[step]])) }, NEUTRAL_EDIT);
 }
 

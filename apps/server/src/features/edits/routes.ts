@@ -1,6 +1,7 @@
 import type { Feature } from '../../feature';
 import { ownedPhoto } from '../../http/guards';
 import { ownerImageUrl } from '../../store/media-urls';
+import { requireStorage } from '../accounts/storage';
 import { findPhoto } from '../photos/repository';
 import { photoView } from '../photos/view';
 import { ownedJob } from '../progress/service';
@@ -21,6 +22,7 @@ export const edits: Feature = {
 
     route('POST /edits', async ({ user, body }) => {
       const { photo } = await ownedPhoto(context, user, body.photoId);
+      await requireStorage(context, user.id, 0);
       const edit = await saveEdit(context, user, photo, body.params);
       return { edit: editView(signer, edit), jobId: edit.jobId };
     });
@@ -44,7 +46,10 @@ export const edits: Feature = {
       photoView(signer, await revert(context, photo, body.editId)),
     );
 
-    route('POST /events/:id/batch', ({ user, event, body }) => startBatch(context, user, event.id, body));
+    route('POST /events/:id/batch', async ({ user, event, body }) => {
+      await requireStorage(context, user.id, 0);
+      return startBatch(context, user, event.id, body);
+    });
 
     route('GET /events/:id/batch', async ({ event }) => {
       const batch = await latestBatch(db, event.id);
