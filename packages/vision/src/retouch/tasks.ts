@@ -70,6 +70,7 @@ export async function previewEdit({
   study ??= { reduced: await decodeImage(source!, { maxEdge: STUDY_EDGE }) };
   openPhotos.set(key, study);
   const image = fullSize ? await decodeImage(source!) : { ...study.reduced, data: new Uint8Array(study.reduced.data) };
+  if (needsStudy(params)) await studyScene(study, params);
   // Skin is studied for one output size.
   const idle = await retouch(image, params, fullSize ? { ...study, skin: undefined } : study);
   const preview = await (fullSize ? toSharp(image).jpeg(FULL_SIZE_PREVIEW).toBuffer() : encodePreview(image));
