@@ -1,3 +1,4 @@
+import { namesInGap } from '@gallery/contract/gaps';
 import { describe, expect, it } from 'vitest';
 import { describeHeldBack } from '../src';
 import { cabled, photo } from './support';
@@ -215,6 +216,22 @@ describe.each(['sony', 'fujifilm'] as const)('a drop with a %s', (brand) => {
     await shoot('DSC00011.JPG');
     expect(names()).toEqual(['DSC00008.JPG', 'DSC00011.JPG']);
     expect(session.snapshot.notices[0]!.message).toMatch(/Import them from the card\. Missing: DSC00009, DSC00010\./);
+  });
+
+  it('counts a shot whose download broke off at once, and once only', async () => {
+    const { clock, body, camera, connect, shoot } = cabled(brand);
+    const { session, names } = await connect();
+    body.faults.drop = (length) => length > 2000;
+    await shoot('DSC09999.JPG');
+    camera.unplug();
+    expect([names(), session.snapshot.gaps.flatMap(namesInGap)]).toEqual([[], ['DSC09999']]);
+
+    body.faults.drop = undefined;
+    await shoot('DSC00001.JPG');
+    camera.plugIn();
+    await clock.advance(6000);
+    await shoot('DSC00002.JPG');
+    expect(session.snapshot.gaps.flatMap(namesInGap)).toEqual(['DSC09999', 'DSC00001']);
   });
 
   it('knows them after a restart too, and where the numbers start again', async () => {

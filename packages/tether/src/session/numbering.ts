@@ -16,26 +16,34 @@ class Numbering {
   apply([kind, value]: Entry): void {
     if (kind === 'opened') this.hasDropped = this.last !== null;
     const [, byteSize, name] = (kind === 'shot' && /^(\d+) (.+)$/.exec(value)) || [];
-    if (name) this.follow({ name, byteSize: Number(byteSize) });
+    if (name) this.follow(name, Number(byteSize));
+    if (kind === 'cut') this.follow(value, null);
   }
 
-  private follow(next: ShotGap['next']): void {
-    const { stem } = splitFileName(next.name);
+  /** `byteSize` is null for a download that broke off, which may have been the day's last. */
+  private follow(name: string, byteSize: number | null): void {
+    const { stem } = splitFileName(name);
     const [, prefix, digits] = /^(.*)(\d{4})$/.exec(stem) ?? [];
-    if (this.missed.includes(stem)) this.missed = this.missed.filter((name) => name !== stem);
-    this.received.add(stem);
+    if (byteSize !== null) {
+      if (this.missed.includes(stem)) this.missed = this.missed.filter((other) => other !== stem);
+      this.received.add(stem);
+    } else if (this.received.has(stem) || this.missed.includes(stem)) return;
     if (prefix === undefined) return;
     const number = Number(digits);
     // Numbers start again at 0001 after 9999.
-    const ahead = this.last?.prefix === prefix ? (number - this.last.number + LAST_NUMBER) % LAST_NUMBER : null;
-    if (ahead !== null && ahead >= LAST_NUMBER - MAX_GAP_SHOTS) return;
+    const ahead = this.last?.prefix === prefix ? (number - this.last.number + LAST_NUMBER) % LAST_NUMBER : 0;
+    if (ahead >= LAST_NUMBER - MAX_GAP_SHOTS) return;
     // A longer jump is a new card or a reset of the numbering.
-    if (ahead !== null && this.hasDropped && ahead > 1 && ahead <= MAX_GAP_SHOTS) {
-      const gap = { count: ahead - 1, next };
-      this.gaps = [...this.gaps, gap].slice(-MAX_GAPS);
-      this.missed = [...this.missed, ...namesInGap(gap).filter((name) => !this.received.has(name))];
-    }
+    const skipped = this.hasDropped && ahead > 1 && ahead <= MAX_GAP_SHOTS ? ahead - 1 : 0;
+    const following = prefix + String((number % LAST_NUMBER) + 1).padStart(4, '0');
+    if (byteSize === null) this.miss({ count: skipped + 1, next: { name: following, byteSize: 0 } });
+    else if (skipped > 0) this.miss({ count: skipped, next: { name, byteSize } });
     this.last = { prefix, number };
+  }
+
+  private miss(gap: ShotGap): void {
+    this.gaps = [...this.gaps, gap].slice(-MAX_GAPS);
+    this.missed = [...this.missed, ...namesInGap(gap).filter((name) => !this.received.has(name))];
   }
 }
 
@@ -47,6 +55,12 @@ export async function withNumbering(camera: Camera, { journal, eventId, device }
   const opened: Entry = ['opened', ''];
   let unwritten = [opened];
   numbering.apply(opened);
+
+  async function note(entry: Entry): Promise<void> {
+    numbering.apply(entry);
+    await appendEntries(journal, name, [...unwritten, entry]);
+    unwritten = [];
+  }
 
   return {
     ...camera,
@@ -60,11 +74,11 @@ export async function withNumbering(camera: Camera, { journal, eventId, device }
             byteSize += piece.length;
             return write(piece);
           });
-        await save({ ...file, read });
-        const shot: Entry = ['shot', `${byteSize} ${file.name}`];
-        numbering.apply(shot);
-        await appendEntries(journal, name, [...unwritten, shot]);
-        unwritten = [];
+        await save({ ...file, read }).catch(async (error: unknown) => {
+          await note(['cut', file.name]);
+          throw error;
+        });
+        await note(['shot', `${byteSize} ${file.name}`]);
       }),
   };
 }

@@ -1,5 +1,6 @@
 import { TETHER_REPORT_MS, type TetherSessionRecord } from '@gallery/contract';
 import { MAX_GAPS, namesInGap, type ShotGap } from '@gallery/contract/gaps';
+import { addTo } from '@gallery/contract/lists';
 import { publish } from '../../bus';
 import type { Db } from '../../db/tables';
 import { inEvent } from '../events/repository';
@@ -41,7 +42,7 @@ export async function shotsOnCard(db: Db, eventId: string): Promise<{ count: num
   const files =
     missed.length > 0 ? await filesWithStems(db, eventId, [...new Set(missed.map(({ stem }) => stem))]) : [];
   const camerasOf = new Map<string, (string | null)[]>();
-  for (const { stem, cameraId } of files) camerasOf.set(stem, [...(camerasOf.get(stem) ?? []), cameraId]);
+  for (const { stem, cameraId } of files) addTo(camerasOf, stem, cameraId);
   const left = missed.filter(
     ({ stem, from }) => !camerasOf.get(stem)?.some((camera) => !camera || !from || camera === from),
   );
