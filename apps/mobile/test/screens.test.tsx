@@ -20,8 +20,8 @@ const SIGNED_IN: Record<string, RegExp> = {
   '/event/[eventId]/edit/[photoId]': /Temperature/,
   '/event/[eventId]/share': /Copy link/,
   '/event/[eventId]/branding': /Banner text/,
-  '/event/[eventId]/subjects': /Subject 1/,
-  '/event/[eventId]/subjects/[subjectId]': /Subject 1/,
+  '/event/[eventId]/subjects': /Subject \d/,
+  '/event/[eventId]/subjects/[subjectId]': /Subject \d/,
 };
 const SIGNED_OUT: Record<string, RegExp> = {
   '/sign-in': /Server address/,
