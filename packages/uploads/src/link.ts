@@ -11,6 +11,8 @@ const MAX_GROWTH = 8;
  * so this is how long a preview waits for them.
  */
 const AHEAD_MS = { shooting: 500, resting: 2000 };
+/** The link rests for a round trip after each piece of a lone file, and on average half of that piece has gone. */
+const LONE_PIECE_WINDOWS = 1.8;
 const SHOOTING_LASTS_MS = 5 * 60_000;
 /** Of time spent sending, so that the rate outlasts a drop or a pause as it was. */
 const RATE_WINDOW_MS = 20_000;
@@ -33,7 +35,6 @@ export class Link {
   /** The last confirmation, or the end of a rest. */
   private busySince = 0;
   private previewedAt = -Infinity;
-  private roundTripMs = Infinity;
   private largestPiece = FIRST_PIECE;
   private ceiling = MAX_PIECE;
 
@@ -67,10 +68,6 @@ export class Link {
     }
   }
 
-  answeredIn(ms: number): void {
-    this.roundTripMs = Math.min(this.roundTripMs, Math.max(0, ms));
-  }
-
   expectPreviews(): void {
     this.previewedAt = this.clock.now();
   }
@@ -79,7 +76,6 @@ export class Link {
   measureAfresh(): void {
     this.samples = [];
     this.total = { ms: 0, bytes: 0 };
-    this.roundTripMs = Infinity;
     this.largestPiece = FIRST_PIECE;
   }
 
@@ -101,7 +97,8 @@ export class Link {
 
   /** For one of so many files that share the link. */
   pieceBytes(files: number): number {
-    const share = this.total.bytes ? this.window() / Math.min(files, PARALLEL_UPLOADS) : FIRST_PIECE;
+    const windows = files === 1 ? LONE_PIECE_WINDOWS : 1 / Math.min(files, PARALLEL_UPLOADS);
+    const share = this.total.bytes ? this.window() * windows : FIRST_PIECE;
     return Math.round(Math.max(MIN_PIECE, Math.min(share, this.largestPiece, this.ceiling)));
   }
 
@@ -125,8 +122,7 @@ export class Link {
 
   private window(): number {
     const isShooting = this.clock.now() - this.previewedAt < SHOOTING_LASTS_MS;
-    const latency = Number.isFinite(this.roundTripMs) ? 2 * this.roundTripMs : 0;
-    return (this.bytesPerSecond() * (AHEAD_MS[isShooting ? 'shooting' : 'resting'] + latency)) / 1000;
+    return (this.bytesPerSecond() * AHEAD_MS[isShooting ? 'shooting' : 'resting']) / 1000;
   }
 
   private punctual(): Request[] {

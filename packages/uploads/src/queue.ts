@@ -84,6 +84,7 @@ export class UploadQueue {
   /** Opens a new local file, to be written in pieces and then queued. */
   async begin(shot: Shot): Promise<ShotWriter> {
     const id = this.options.newId();
+    this.scheduler.setArriving(true);
     const file = await this.options.files.create(id);
     return {
       write: (bytes) => file.write(bytes),
@@ -205,6 +206,7 @@ export class UploadQueue {
     }
     this.ledger.adopt(record);
     const item = this.ledger.save(id, {})!;
+    this.scheduler.setArriving(false);
     this.scheduler.schedule(item);
     return item;
   }

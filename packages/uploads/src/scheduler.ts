@@ -14,7 +14,9 @@ const PARALLEL_ANNOUNCEMENTS = 2;
 const TICKET_FRESH_MS = 2000;
 /** Where a preview takes longer than this, it gets the link to itself, from the moment that it is begun. */
 const SLOW_PREVIEW_MS = 400;
-const REVIEW_MS = 250;
+/** Originals wait no longer than this for a shot that is coming from the camera. */
+const ARRIVAL_MS = 1000;
+const REVIEW_MS = 125;
 /** The server keeps each piece apart until the last. */
 const MAX_PIECES = 1000;
 
@@ -41,6 +43,7 @@ export class Scheduler {
   private readonly timers = new Map<string, () => void>();
   private readonly steps = new Set<Promise<void>>();
   private cancelReview: (() => void) | null = null;
+  private arrivalBeganAt = -Infinity;
   private stopped = false;
 
   constructor(
@@ -53,6 +56,11 @@ export class Scheduler {
 
   isRunning(id: string): boolean {
     return [this.announcing, this.previewing, this.sending].some((lane) => lane.running.has(id));
+  }
+
+  /** The link empties while a shot is being saved, so that its preview finds it free. */
+  setArriving(isArriving: boolean): void {
+    this.arrivalBeganAt = isArriving ? this.parts.clock.now() : -Infinity;
   }
 
   /** Gives an item the next step that its state calls for. */
@@ -82,11 +90,12 @@ export class Scheduler {
 
   pump(): void {
     if (!this.gate.isOpen) return;
+    const wasArriving = this.isArriving;
     if (!this.wholeFiles) this.previews.review(this.gate.originalsWait);
     this.makeWay();
     while (this.gate.isOpen && (this.startPreview() || this.startPiece() || this.startAnnouncement()));
-    // A request that becomes overdue raises no event.
-    const isHeldUp = this.steps.size > 0 && this.sending.size > this.sending.running.size;
+    // A request or an arrival that becomes overdue raises no event.
+    const isHeldUp = (this.steps.size > 0 || wasArriving) && this.sending.size > this.sending.running.size;
     if (this.cancelReview || !(isHeldUp || this.previews.mayComeDue)) return;
     this.cancelReview = this.parts.clock.after(REVIEW_MS, () => {
       this.cancelReview = null;
@@ -119,6 +128,10 @@ export class Scheduler {
 
   private get isLinkSlow(): boolean {
     return this.parts.link.msFor(PREVIEW_BYTES) > SLOW_PREVIEW_MS;
+  }
+
+  private get isArriving(): boolean {
+    return Math.abs(this.parts.clock.now() - this.arrivalBeganAt) < ARRIVAL_MS;
   }
 
   private makeWay(): void {
@@ -180,7 +193,7 @@ export class Scheduler {
     const { link } = this.parts;
     if (this.wholeFiles) return true;
     const unsent = [...this.previews.ready.keys()].some((id) => !this.previewing.running.has(id));
-    if (this.isLinkSlow && (this.previews.isMaking || unsent || link.carriesPreview())) return false;
+    if (this.isLinkSlow && (this.isArriving || this.previews.isMaking || unsent || link.carriesPreview())) return false;
     return link.hasRoomFor(piece);
   }
 

@@ -44,6 +44,24 @@ test.each([20, 100])(
   },
 );
 
+test('five shots over a distant link are safe within 1.12 times what the link needs', async () => {
+  const { queue, clock, run } = started({ roundTripMs: 120 });
+  await run(5, 10_000);
+  await clock.advance((1.12 * 5 * 9 * MB) / TWO_MBIT - 50_000);
+  expect(summarise(queue.items()).waiting).toBe(0);
+});
+
+test('originals make way while a shot arrives, and go on if the camera takes long', async () => {
+  const { world, queue, clock, run } = started();
+  await run(2, 5000);
+  const before = world.sends.length;
+  void queue.begin({ eventId: 'event', name: 'SLOW.JPG' });
+  await clock.advance(950);
+  expect(world.sends).toHaveLength(before);
+  await clock.advance(300);
+  expect(world.sends.length).toBeGreaterThan(before);
+});
+
 test('a burst goes live one shot after another, before any original is safe', async () => {
   const { world, clock, run, delays } = started();
   await run(10, 100);

@@ -1,4 +1,5 @@
-import type { DraftFile, FileStore, Journal, Send, UploadRecord } from '@gallery/uploads';
+import type { DraftFile, FileStore, Journal, Send, Shrink, UploadRecord } from '@gallery/uploads';
+import { createSHA256 } from 'hash-wasm';
 import { createStore, del, get, promisifyRequest, type UseStore, values } from 'idb-keyval';
 import { sha256File } from '@/modules/camera-link';
 import type { UploadStorage } from '../types';
@@ -41,6 +42,9 @@ function openJournal(name: string): Journal {
 export function openUploadStorage(ownerId: string, resolveUrl: (url: string) => string): UploadStorage {
   const store = createStore(`upload-files:${ownerId}`, 'files');
   const uris = new Map<string, string>();
+  /** Reading a shot back from the database is slow, so these are taken from its bytes as they pass. */
+  const inPassing = new Map<string, { sha256: string; preview?: Promise<Uint8Array | null> }>();
+  let lastShotNeededPreview = false;
   const read = (id: string): Promise<Blob | undefined> => get<Blob>(id, store);
 
   async function required(id: string): Promise<Blob> {
@@ -67,15 +71,21 @@ export function openUploadStorage(ownerId: string, resolveUrl: (url: string) => 
     async create(id) {
       const parts: Blob[] = [];
       const draft = draftOf(id, parts);
+      const hash = await createSHA256();
       const thumbnail = beginThumbnail(id);
       return {
         ...draft,
         async write(bytes) {
           parts.push(new Blob([bytes as BlobPart]));
           thumbnail.write(bytes);
+          hash.update(bytes);
         },
         commit() {
-          thumbnail.end(new Blob(parts));
+          const file = new Blob(parts);
+          thumbnail.end(file);
+          const preview = lastShotNeededPreview ? shrinkPicture(file).catch(() => null) : undefined;
+          lastShotNeededPreview = false;
+          inPassing.set(id, { sha256: hash.digest(), preview });
           return draft.commit();
         },
         discard() {
@@ -87,6 +97,8 @@ export function openUploadStorage(ownerId: string, resolveUrl: (url: string) => 
     size: async (id) => (await read(id))?.size ?? null,
     readStart: async (id, length) => startOf(await required(id), length),
     async sha256(id) {
+      const known = inPassing.get(id)?.sha256;
+      if (known) return known;
       const uri = await uriOf(id);
       if (!uri) throw new Error('The file cannot be read.');
       return sha256File(uri);
@@ -95,6 +107,7 @@ export function openUploadStorage(ownerId: string, resolveUrl: (url: string) => 
       await del(id, store);
       URL.revokeObjectURL(uris.get(id) ?? '');
       uris.delete(id);
+      inPassing.delete(id);
     },
     async freeBytes() {
       const { quota, usage = 0 } = (await navigator.storage?.estimate()) ?? {};
@@ -118,12 +131,20 @@ export function openUploadStorage(ownerId: string, resolveUrl: (url: string) => 
     });
   };
 
+  const shrink: Shrink = async (source) => {
+    lastShotNeededPreview = true;
+    if (typeof source !== 'string') return shrinkPicture(new Blob([source as BlobPart]));
+    const passed = inPassing.get(source);
+    const preview = await passed?.preview;
+    delete passed?.preview;
+    return preview ?? shrinkPicture(await required(source));
+  };
+
   return {
     files,
     journal: openJournal(`upload-records:${ownerId}`),
     send,
-    shrink: async (source) =>
-      shrinkPicture(typeof source === 'string' ? await required(source) : new Blob([source as BlobPart])),
+    shrink,
     uriOf,
     thumbnailOf: (id, signal) => thumbnailOf(id, () => read(id), signal),
     readStart: ({ source }, length) => startOf(source as Blob, length),
