@@ -35,6 +35,7 @@ export class Link {
   /** The last confirmation, or the end of a rest. */
   private busySince = 0;
   private previewedAt = -Infinity;
+  private roundTripMs = Infinity;
   private largestPiece = FIRST_PIECE;
   private ceiling = MAX_PIECE;
 
@@ -68,6 +69,10 @@ export class Link {
     }
   }
 
+  answeredIn(ms: number): void {
+    this.roundTripMs = Math.min(this.roundTripMs, Math.max(0, ms));
+  }
+
   expectPreviews(): void {
     this.previewedAt = this.clock.now();
   }
@@ -76,6 +81,7 @@ export class Link {
   measureAfresh(): void {
     this.samples = [];
     this.total = { ms: 0, bytes: 0 };
+    this.roundTripMs = Infinity;
     this.largestPiece = FIRST_PIECE;
   }
 
@@ -105,7 +111,9 @@ export class Link {
   /** One stalled request must not stop the others, so an overdue one takes no room. */
   hasRoomFor(bytes: number): boolean {
     const taken = this.punctual().reduce((sum, request) => sum + request.bytes, 0);
-    return taken === 0 || taken + bytes / 2 <= this.window();
+    // One piece at a time leaves the link idle in between, and the rate measured so would never allow a second.
+    const isSecond = taken + bytes <= 2 * MIN_PIECE && this.bytesPerSecond() >= MIN_PIECE;
+    return taken === 0 || isSecond || taken + bytes / 2 <= this.window();
   }
 
   carriesPreview(): boolean {
@@ -122,7 +130,9 @@ export class Link {
 
   private window(): number {
     const isShooting = this.clock.now() - this.previewedAt < SHOOTING_LASTS_MS;
-    return (this.bytesPerSecond() * AHEAD_MS[isShooting ? 'shooting' : 'resting']) / 1000;
+    // Only a floor: a round trip that was timed behind originals would otherwise lengthen its own wait.
+    const latency = Number.isFinite(this.roundTripMs) ? 2 * this.roundTripMs : 0;
+    return (this.bytesPerSecond() * Math.max(AHEAD_MS[isShooting ? 'shooting' : 'resting'], latency)) / 1000;
   }
 
   private punctual(): Request[] {

@@ -44,7 +44,7 @@ async function requireFile(files: FileStore, { id, name, byteSize }: UploadItem)
 
 /** Tells the server about a file, and learns where its bytes go. Safe to repeat. */
 export async function announce(parts: TransferParts, id: string, signal: AbortSignal): Promise<Ticket> {
-  const { api, files, clock, ledger } = parts;
+  const { api, files, clock, ledger, link } = parts;
   const item = ledger.get(id)!;
   let { sha256 } = item;
   if (!sha256) {
@@ -55,6 +55,7 @@ export async function announce(parts: TransferParts, id: string, signal: AbortSi
   const { eventId, name, byteSize } = item;
   const capturedAt = new Date(item.capturedAt).toISOString();
   const body = { id, eventId, cameraFileName: name, byteSize, sha256, capturedAt };
+  const began = clock.now();
   const reply = await watched({ clock, silenceMs: STALL_MS, signal }, (signal) =>
     api('POST /photos', { body, signal }),
   ).catch((error: unknown) => {
@@ -66,6 +67,7 @@ export async function announce(parts: TransferParts, id: string, signal: AbortSi
   const held = reply.photo.files.some((file) => file.sha256 === sha256 && file.uploadState === 'uploaded');
   if (!reply.uploadUrl && !held) throw new Error(UNCONFIRMED);
 
+  link.answeredIn(clock.now() - began);
   ledger.emit({ type: 'announced', photo: reply.photo });
   const live = !reply.previewUploadUrl;
   if (item.photoId !== reply.photo.id || Boolean(item.live) !== live) {

@@ -44,12 +44,23 @@ test.each([20, 100])(
   },
 );
 
-test('five shots over a distant link are safe within 1.12 times what the link needs', async () => {
-  const { queue, clock, run } = started({ roundTripMs: 120 });
-  await run(5, 10_000);
-  await clock.advance((1.12 * 5 * 9 * MB) / TWO_MBIT - 50_000);
-  expect(summarise(queue.items()).waiting).toBe(0);
-});
+test.each([
+  [20, 1.08],
+  [120, 1.12],
+  [300, 1.25],
+  [600, 1.25],
+])(
+  'with a round trip of %i ms, five shots are safe within %f times what the link needs',
+  async (roundTripMs, times) => {
+    const { queue, clock, run } = started({ roundTripMs });
+    const began = clock.now();
+    let safeAt = Infinity;
+    await run(5, 10_000);
+    void queue.settled().then(() => (safeAt = clock.now()));
+    await clock.advance(600_000);
+    expect((safeAt - began) / ((5 * 9 * MB) / TWO_MBIT)).toBeLessThan(times);
+  },
+);
 
 test('originals make way while a shot arrives, and go on if the camera takes long', async () => {
   const { world, queue, clock, run } = started();
