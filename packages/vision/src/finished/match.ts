@@ -41,7 +41,9 @@ const outdoes = (a: Lead, b: Lead): boolean => 1 - b.score >= LEAD.times * (1 - 
 /** Without an editor's marks, a file of the same size that looks the same, or has moved, is a copy or the next frame. */
 function showsAnEdit(file: Traits, { held, name, difference, inPlace }: Lead): boolean {
   if (looksEdited(file) || file.width !== held.width || file.height !== held.height) return true;
-  return name === 'same' ? difference > RESAVED : difference > STILL && inPlace >= CONVINCING;
+  if (name === 'same') return difference > RESAVED;
+  const wasStripped = file.time === null && held.time !== null;
+  return difference > STILL && (wasStripped || inPlace >= CONVINCING);
 }
 
 /** Whether the two are one camera picture at two sizes. */
