@@ -49,6 +49,10 @@ test(
     const files = [1, 2, 3].map((n) => unique(sample(n)));
     const ids = [await owner.upload(id, files[0])];
 
+    // On so small a disk the ballast is larger than the reserve, and would make room for uploads.
+    disk.fill(60e6);
+    rmSync(join(disk.mount, 'ballast'));
+
     // Nearly full: uploads stop early, which leaves the database room to serve guests and to delete things.
     disk.fill(10e6);
     await expect(owner.upload(id, files[1])).rejects.toMatchObject({ status: 507, code: 'disk_full' });
@@ -63,7 +67,6 @@ test(
     await owner.api('PATCH /photos/:id', { params: { id: ids[0] }, body: { hidden: true } });
 
     // Filled to the last byte by another program: the database itself now fails to grow.
-    rmSync(join(disk.mount, 'ballast'), { force: true });
     disk.fill(0);
     const created: string[] = [];
     await expect(async () => {
