@@ -1,4 +1,6 @@
 import { getPriority, setPriority } from 'node:os';
+import { setFlagsFromString } from 'node:v8';
+import { runInNewContext } from 'node:vm';
 import sharp from 'sharp';
 import { VisionError } from '../errors';
 import * as tasks from '../tasks';
@@ -11,15 +13,24 @@ sharp.cache(false);
 /** A large file yields to live shots. */
 const PROCESS_NICENESS = 10;
 
+/** A thread with no work collects no garbage, and would hold its last photos' pixels for ever. */
+const COLLECT_AFTER_MS = 2000;
+setFlagsFromString('--expose-gc');
+const collectGarbage = runInNewContext('gc') as () => void;
+let collection: NodeJS.Timeout | undefined;
+
 const table = tasks as Record<string, (input: never) => unknown>;
 
 export default async function runTask({ task, input }: TaskRequest): Promise<TaskReply> {
+  clearTimeout(collection);
   try {
     const run = table[task];
     if (!run) throw new Error(`No vision task is named ${task}.`);
     return { result: await run(input as never) };
   } catch (error) {
     return error instanceof VisionError ? { code: error.code } : { error };
+  } finally {
+    collection = setTimeout(collectGarbage, COLLECT_AFTER_MS).unref();
   }
 }
 
