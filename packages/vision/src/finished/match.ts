@@ -64,9 +64,10 @@ export function placeAmong<Shot extends Lead>(file: Traits, leads: Shot[]): Plac
 
   // Exports are numbered afresh each time, so a name says little against a shot of the right time.
   const isLesser = (rival: Lead): boolean => rank(rival) > rank(best) && (best.isSameTime || rival.name !== 'none');
+  const isVouchedFor = best.isSameTime && (looksEdited(file) || best.name === 'same');
   const isSure =
     best.name !== 'numbered' &&
-    best.score >= (!isNamed(best) ? UNMISTAKABLE : best.isSameTime ? RELATED : CONVINCING) &&
+    best.score >= (!isNamed(best) ? UNMISTAKABLE : isVouchedFor ? RELATED : CONVINCING) &&
     rivals.every((rival) => (isLesser(rival) ? !outdoes(rival, best) : outdoes(best, rival)));
   return { shots: isSure ? [best] : shots.filter(isWorthAsking).slice(0, MAX_CANDIDATES), isSure };
 }
