@@ -58,7 +58,8 @@ test('the main job runs through the screens alone, on a plain-HTTP host name', a
 });
 
 test('the demo opens signed in at its one link, shows each culling reason, and finds its selfie', async ({ page }) => {
-  const demo = spawnCli(['demo', '--interval', '50'], { PORT: '0' });
+  // Playwright forces colour, of which Node warns in two more lines where NO_COLOR is set.
+  const demo = spawnCli(['demo', '--interval', '50'], { PORT: '0', FORCE_COLOR: undefined as never });
   try {
     const [, link, selfie, email, password] = await demo.printed(
       /ready at (\S+)\n[^]*send (\S+)\n[^]*as (\S+), password (\S+)\./,
