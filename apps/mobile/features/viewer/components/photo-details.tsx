@@ -1,4 +1,4 @@
-import { isTooSmallForPrint, type Photo, type UploadState } from '@gallery/contract';
+import { isTooSmallForPrint, type Photo } from '@gallery/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card, Notice, Section, Text } from '@/components/ui';
