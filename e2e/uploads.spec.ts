@@ -345,7 +345,7 @@ test("a second shooter opens a key's link, tethers and imports with no account, 
     await button(page, 'Connect').click();
     await camera.connected();
     await camera.shoot({ name: 'IMG_1.JPG', bytes: await tinyJpeg() });
-    await expect(page.getByText('1 file safe')).toBeVisible();
+    await expect(page.getByText('1 file safe', { exact: true })).toBeVisible();
     await button(page, 'Disconnect').click();
   } finally {
     await camera.close();
