@@ -109,6 +109,10 @@ test('acceptance check 10: a selfie that matches nobody gets "No photos found ye
   await page.getByRole('button', { name: 'Try again' }).click();
   await uploadSelfie(page, await flatJpeg(300, 300));
   await expect(page.getByRole('alert')).toContainText('No face was found');
+
+  await page.route(/findme$/, (route) => route.fulfill({ status: 502, body: '<h1>Bad Gateway</h1>' }));
+  await uploadSelfie(page, await flatJpeg(300, 300));
+  await expect(page.getByRole('alert')).toContainText('server has a problem');
 });
 
 test('the guest page is light, private and accessible, and keeps text as text', async ({ page, account, server }) => {

@@ -20,6 +20,8 @@ export const guestText = {
   keepLookingConsent:
     'I agree that this device keeps a sealed description of my face for up to two days, and has it compared with new photos of this gallery. The server does not store it.',
   looking: 'Looking for you. Your photos will appear here, even if you close this and come back.',
+  unreachable: "You're offline, or the gallery cannot be reached. Try again.",
+  serverProblem: "The gallery's server has a problem. Try again.",
   forgetTitle: 'Forget this match?',
   forget: 'This device will stop showing your photos. You can find them again with a new selfie.',
 } as const;
@@ -54,7 +56,9 @@ export function describeInterruption(error: Error): string {
 }
 
 export function describeFailure(error: Error): string {
-  return hasStatus(error, 0) ? "You're offline, or the gallery cannot be reached. Try again." : error.message;
+  if (hasStatus(error, 0)) return guestText.unreachable;
+  // These come from a proxy, and have no words that a guest could use.
+  return hasStatus(error, 502, 504) ? guestText.serverProblem : error.message;
 }
 
 /** An event's date is a day, not an instant: it must not slip in the guest's time zone. */

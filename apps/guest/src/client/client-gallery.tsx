@@ -67,7 +67,8 @@ export function ClientGallery({ gallery }: { gallery: GuestGallery }): ReactElem
   return (
     <ChoosingContext value={choosing}>
       <Heading {...gallery} lead={`For ${gallery.client?.name}`} />
-      <div ref={start} className="flex min-h-screen flex-col">
+      {/* The offline notice goes beneath the pinned row. */}
+      <div ref={start} className="flex min-h-screen flex-col [--pinned:4rem]">
         <div
           role="group"
           aria-label="Show"

@@ -28,7 +28,11 @@ export function SendBar({ choice, unsent, isStuck, send }: Choosing & { choice: 
           )}
         </div>
         {!choice.sent && (
-          <button className="button button-primary px-8" disabled={count === 0} onClick={() => setAsking(true)}>
+          <button
+            className="button button-primary shrink-0 px-8"
+            disabled={count === 0}
+            onClick={() => setAsking(true)}
+          >
             Send
           </button>
         )}

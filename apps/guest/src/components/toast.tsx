@@ -6,7 +6,7 @@ export function TopBar({ children }: { children: ReactNode }): ReactElement {
   return (
     <p
       role="status"
-      className="pointer-events-none fixed inset-x-0 top-0 z-[100001] flex justify-center gap-2 bg-control px-5 py-2.5 text-sm text-ink"
+      className="pointer-events-none fixed inset-x-0 top-[var(--pinned,0px)] z-[100001] flex justify-center gap-2 bg-control px-5 py-2.5 text-sm text-ink"
     >
       {children}
     </p>

@@ -6,7 +6,7 @@ import { visible, type Scope } from './visible-photos';
 /** Only the earliest photos are weighed, so the cover soon stays put, and a large event costs no more. */
 const CANDIDATES = 100;
 
-interface Suggested {
+export interface Suggested {
   id: string;
   /** The centre of its faces, if it has any. */
   x: number | null;

@@ -3,15 +3,18 @@ import type { Context } from '../../context';
 import { digest } from '../branding/mark';
 import { DEFAULT_BRANDING } from '../branding/repository';
 import type { StoredPicture } from '../branding/tables';
-import { suggestCover } from './cover-repository';
+import { suggestCover, type Suggested } from './cover-repository';
 import type { Gallery } from './gallery';
-import { fileLink, toGuestPhotos } from './links';
+import { fileLink, linksEdition, toGuestPhotos } from './links';
 import { offersFindMe } from './personal';
+import { createTogether } from './together';
 import { findVisible } from './visible-photos';
 
 export function bannerPicture({ owner, branding }: Gallery): StoredPicture | null {
   return brandingInForce(owner, 'customBanner') ? branding.banner : null;
 }
+
+const together = createTogether<Suggested | undefined>();
 
 /** The chosen cover if this visitor may see it. */
 async function findCover(context: Context, gallery: Gallery): Promise<GuestGallery['cover']> {
@@ -19,7 +22,7 @@ async function findCover(context: Context, gallery: Gallery): Promise<GuestGalle
   const { coverPhotoId, coverX, coverY } = gallery.branding;
   const [chosen] = toGuestPhotos(context, gallery, coverPhotoId ? await findVisible(db, gallery, [coverPhotoId]) : []);
   if (chosen) return { ...chosen, x: coverX, y: coverY };
-  const best = await suggestCover(db, gallery);
+  const best = await together(`${gallery.slug} ${linksEdition(gallery)}`, null, () => suggestCover(db, gallery));
   const [photo] = toGuestPhotos(context, gallery, best ? await findVisible(db, gallery, [best.id]) : []);
   return photo ? { ...photo, x: best?.x ?? DEFAULT_BRANDING.coverX, y: best?.y ?? DEFAULT_BRANDING.coverY } : null;
 }

@@ -83,8 +83,8 @@ export async function openImage(
 
 const THUMBNAIL_CACHE_BYTES = 16 * 1024 * 1024;
 
-// Every guest starts with the same photos, and this saves two fifths of a crowd's CPU. A key's bytes never change, and
-// the caller has checked the right to them.
+// Every guest starts with the same photos, and reading one from a bucket takes four times the CPU of serving it. A key's
+// bytes never change, and the caller has checked the right to them.
 const thumbnails = new LRUCache<string, Uint8Array>({
   maxSize: THUMBNAIL_CACHE_BYTES,
   sizeCalculation: (bytes) => bytes.length,

@@ -8,7 +8,7 @@ type Together<Item, Result> = (key: string, item: Item, work: (items: Item[]) =>
  * Lets calls that arrive together with one key share one run of the work, so that a crowd costs the database little
  * more than one guest. This is no cache: a group is closed before its work starts, so no call is answered from
  * anything that was read before it arrived. It stays open while the one before it runs, so groups grow with the load.
- * With 200 guests, each place that uses it would take two to six times the CPU without it.
+ * With 200 guests, each place that uses it would take three to ten times the CPU without it.
  */
 export function createTogether<Result, Item = null>(): Together<Item, Result> {
   const gathering = new Map<string, { items: Item[]; result: Promise<Result> }>();
