@@ -14,6 +14,7 @@ export const clients = [
     created_at timestamptz not null default now()
   )`,
   `create index on client_links (event_id)`,
+  `create index on client_links (book_id)`,
   `create table client_picks (
     link_id uuid not null references client_links on delete cascade,
     photo_id uuid not null references photos on delete cascade,
