@@ -68,11 +68,17 @@ test('the viewer swipes, zooms an edit to 100%, and the keyboard culls', async (
   await app.mouse.move(200, 400, { steps: 8 });
   await app.mouse.up();
   await expect(picture).toHaveAccessibleName(next);
-  const { id: photoId, width } = (await account.photos(eventId)).find((photo) => photo.cameraFileName === next)!;
+  const {
+    id: photoId,
+    width,
+    height,
+  } = (await account.photos(eventId)).find((photo) => photo.cameraFileName === next)!;
   await account.api('POST /edits', { body: { photoId, params: { contrast: 20 } } });
   await expect(viewer).toContainText('Edited');
   await app.keyboard.press('z');
-  await expect.poll(async () => Math.round((await picture.boundingBox())!.width)).toBe(width);
+  // The picture is fitted into its frame by whichever side is tighter.
+  const scale = () => picture.boundingBox().then((frame) => Math.min(frame!.width / width, frame!.height / height));
+  await expect.poll(scale).toBeCloseTo(1, 3);
   await expect(picture.locator('img')).toHaveCount(3);
   await expect(picture.locator('img').last()).toHaveJSProperty('naturalWidth', width);
   await app.keyboard.press('ArrowLeft');
