@@ -31,6 +31,8 @@ const LEAD = { times: 1.3, plus: 0.01 };
 const RESAVED = 0.5;
 const RESIZED = 1.5;
 const STILL = 3;
+/** Frames from a tripod either differ less than this, or fit less well where people have moved. */
+const REGRADED = { difference: 5, inPlace: 0.93 };
 const MAX_CANDIDATES = 4;
 
 /** A name that the capture time bears out comes before any other. */
@@ -43,7 +45,7 @@ function showsAnEdit(file: Traits, { held, name, difference, inPlace }: Lead): b
   if (looksEdited(file) || file.width !== held.width || file.height !== held.height) return true;
   if (name === 'same') return difference > RESAVED;
   const wasStripped = file.time === null && held.time !== null;
-  return difference > STILL && (wasStripped || inPlace >= CONVINCING);
+  return wasStripped ? difference > STILL : difference > REGRADED.difference && inPlace >= REGRADED.inPlace;
 }
 
 /** Whether the two are one camera picture at two sizes. */
