@@ -49,18 +49,21 @@ const INITIAL_HEAP_MB = 128;
 const NICENESS: Record<Lane, number> = { thumbnail: 0, interactive: 0, analysis: 5, selfie: 5, bulk: 12 };
 /** What a process needs before it opens a file. */
 const PROCESS_BYTES = 150_000_000;
+/** What the model that outlines people takes while it cleans up a background. */
+const CLEANUP_BYTES = 700_000_000;
 /** For all the large files in work at once. */
 const LARGE_BUDGET_BYTES = HUGE_BYTES + PROCESS_BYTES;
 const LARGE_PRIORITY: Record<Lane, number> = { interactive: 2, selfie: 2, thumbnail: 1, analysis: 1, bulk: 0 };
 const WORKER_FILE = import.meta.url.endsWith('.ts') ? './source-worker.mjs' : './vision-worker.mjs';
 
-/** What the task's picture needs if it is a large one, and otherwise 0. The task itself reports a file that is unreadable. */
-async function largeBytes(input: unknown): Promise<number> {
-  const { source, path, bytes }: Record<string, unknown> = Object(input);
+/** What the task needs if its picture or its model is a large one, and otherwise 0. The task itself reports a file that is unreadable. */
+async function largeBytes(task: TaskName, input: unknown): Promise<number> {
+  const { source, path, bytes, params }: Record<string, unknown> = Object(input);
   const picture = source ?? path ?? bytes;
   if (typeof picture !== 'string' && !(picture instanceof Uint8Array)) return 0;
   const found = await inspectFile(picture).catch(() => null);
-  return found?.isLarge ? found.memoryBytes + PROCESS_BYTES : 0;
+  const modelBytes = task === 'renderEdit' && Object(params).bgClean ? CLEANUP_BYTES : 0;
+  return found && (found.isLarge || modelBytes) ? found.memoryBytes + modelBytes + PROCESS_BYTES : 0;
 }
 
 export function createVisionPool(options: VisionPoolOptions = {}): VisionPool {
@@ -137,7 +140,7 @@ export function createVisionPool(options: VisionPoolOptions = {}): VisionPool {
         return dispatch(where, { task, input });
       };
       // The header is read in the task's turn, so that tasks keep their order.
-      const outcome = await lanes[lane].turn(async () => (await largeBytes(input)) || start(lane));
+      const outcome = await lanes[lane].turn(async () => (await largeBytes(task, input)) || start(lane));
       const reply =
         typeof outcome === 'number' ? await inBudget(outcome, LARGE_PRIORITY[lane], () => start('large')) : outcome;
       if ('code' in reply) throw new VisionError(reply.code);
