@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { fromKysely, PgBoss } from 'pg-boss';
 import type { Logger } from 'pino';
+import { anyOf } from '../db/any-of';
 import type { Engine } from '../db/engine';
 import type { Db } from '../db/tables';
 import { OwnerDeleted } from '../errors';
@@ -24,6 +25,7 @@ const QUEUE_DEFAULTS = {
 };
 /** A worker that has been silent this long is taken for dead, and its job runs elsewhere. */
 const HEARTBEAT_SECONDS = 20;
+const STRANDED_SECONDS = 10;
 
 export interface SendOptions {
   /** Higher runs first. */
@@ -49,7 +51,8 @@ export async function openJobQueue(db: Db, engine: Engine, log: Logger): Promise
     monitorIntervalSeconds: superviseSeconds,
     maintenanceIntervalSeconds: 60,
   });
-  boss.on('error', (err) => log.warn({ err }, 'job queue error'));
+  const onError = (err: unknown): void => log.warn({ err }, 'job queue error');
+  boss.on('error', onError);
   await boss.start();
   for (const { name, coalesce } of definedJobs()) {
     const heartbeat = engine.exclusive ? {} : { heartbeatSeconds: HEARTBEAT_SECONDS };
@@ -57,8 +60,20 @@ export async function openJobQueue(db: Db, engine: Engine, log: Logger): Promise
   }
 
   const workerIds = new Map<string, string[]>();
-  const busy = new Set<string>();
+  /** The job that each busy worker has. */
+  const busy = new Map<string, string>();
   const stopping = new AbortController();
+  let sweeping: NodeJS.Timeout | undefined;
+
+  /**
+   * With no other process, a job that is marked as running and is not running here was cut off by a crash, or ended
+   * while a full disk kept that from being recorded.
+   */
+  async function retryStranded(): Promise<void> {
+    const isOld = sql`started_on < now() - make_interval(secs => ${STRANDED_SECONDS})`;
+    await sql`update pgboss.job set state = 'retry'
+      where state = 'active' and not id = ${anyOf([...busy.values()])} and (${!sweeping} or ${isOld})`.execute(db);
+  }
 
   /** One idle worker, each in its turn: every worker that is woken costs a query. Busy ones look when they finish. */
   function wake(name: string): void {
@@ -76,7 +91,7 @@ export async function openJobQueue(db: Db, engine: Engine, log: Logger): Promise
       async ([fetched]) => {
         // pg-boss would sleep out its polling interval before it took the next job.
         boss.notifyWorker(workerId);
-        busy.add(workerId);
+        busy.set(workerId, fetched!.id);
         const signal = AbortSignal.any([fetched!.signal, stopping.signal]);
         try {
           await run(fetched!.id, fetched!.data, { attempt: fetched!.retryCount + 1, signal });
@@ -115,8 +130,10 @@ export async function openJobQueue(db: Db, engine: Engine, log: Logger): Promise
     async work(handlers, threads) {
       const unhandled = definedJobs().find((job) => !handlers.some((handler) => handler.job === job));
       if (unhandled) throw new Error(`The job ${unhandled.name} has no handler.`);
-      // With no other process, a job that is marked as running was cut off by a crash.
-      if (engine.exclusive) await sql`update pgboss.job set state = 'retry' where state = 'active'`.execute(db);
+      if (engine.exclusive) {
+        await retryStranded();
+        sweeping = setInterval(() => retryStranded().catch(onError), STRANDED_SECONDS * 1000);
+      }
 
       await engine.listen(WAKE_CHANNEL, wake, () => [...workerIds.keys()].forEach(wake));
       for (const handler of handlers) {
@@ -130,6 +147,7 @@ export async function openJobQueue(db: Db, engine: Engine, log: Logger): Promise
     },
 
     async stop() {
+      clearInterval(sweeping);
       stopping.abort();
       await boss.stop({ timeout: STOP_GRACE_MS });
     },

@@ -8,8 +8,9 @@ import { expect, onTestFinished, test } from 'vitest';
 import { readConfig } from '../../src/config';
 import { openDatabase } from '../../src/db/database';
 import { createLogger } from '../../src/log';
+import { purgeFolderJob } from '../../src/store/purge';
 import { openScratch } from '../../src/store/scratch';
-import { newDataFolder, sample, sha256, signUp, spawnServer, unique, until } from '../support';
+import { newDataFolder, sample, sha256, signUp, spawnServer, startTestServer, unique, until } from '../support';
 
 /** A real, small file system. Mounting it needs root, on Linux. */
 async function smallDisk() {
@@ -26,7 +27,7 @@ async function smallDisk() {
     fill(leaveBytes: number) {
       const { bavail, bsize } = statfsSync(mount);
       try {
-        writeFileSync(filler, Buffer.alloc(bavail * bsize - leaveBytes), { flag: 'a' });
+        writeFileSync(filler, Buffer.alloc(Math.max(0, bavail * bsize - leaveBytes)), { flag: 'a' });
       } catch (error) {
         // A running server took the last bytes itself.
         expect({ leaveBytes, error }).toMatchObject({ leaveBytes: 0, error: { code: 'ENOSPC' } });
@@ -54,11 +55,12 @@ test(
     rmSync(join(disk.mount, 'ballast'));
 
     // Nearly full: uploads stop early, which leaves the database room to serve guests and to delete things.
-    disk.fill(10e6);
+    disk.fill(28e6);
     await expect(owner.upload(id, files[1])).rejects.toMatchObject({ status: 507, code: 'disk_full' });
     expect((await owner.analysed(id)).map(({ uploadState }) => uploadState).sort()).toEqual(['queued', 'uploaded']);
 
     // Nor can a batch use that room up.
+    disk.fill(10e6);
     const body = { params: { exposure: 0.5 }, scope: 'all' } as const;
     const { jobId } = await owner.api('POST /events/:id/batch', { params: { id }, body });
     const batch = () => owner.api('GET /jobs/:id', { params: { id: jobId } });
@@ -84,6 +86,22 @@ test(
     expect(events.map((event) => event.id)).toEqual(expect.arrayContaining([id, ...created]));
   },
 );
+
+test('a job whose end could not be recorded runs again without a restart', async () => {
+  const server = await startTestServer();
+  onTestFinished(() => server.close());
+  const { db, jobs, store } = server.context;
+  const folder = `events/${(await (await server.signUp()).createEvent()).id}/`;
+  await store.put(`${folder}file`, new Uint8Array(1));
+  await db.transaction().execute(async (tx) => {
+    await jobs.send(tx, purgeFolderJob, { folder });
+    await sql`update pgboss.job set state = 'active', started_on = now() where name = ${purgeFolderJob.name}`.execute(
+      tx,
+    );
+  });
+  await server.idle();
+  expect(await server.storedKeys(folder)).toEqual([]);
+});
 
 test('a database that could not write its log recovers in place once there is room', async () => {
   const disk = await smallDisk();
