@@ -1,6 +1,6 @@
 // For a gallery that opens only by private link: one card for each person, to cut out and hand over.
 import escapeHtml from 'escape-html';
-import { renderSVG } from 'uqr';
+import { toString as drawQrCode } from 'qrcode';
 import type { Context } from '../../context';
 import { notFound, Refusal } from '../../errors';
 import { findEvent } from '../events/repository';
@@ -50,12 +50,12 @@ export async function renderCards(context: Context, eventId: string): Promise<st
   const sections = cards
     .toSorted((a, b) => a.label.localeCompare(b.label, 'en', { numeric: true }))
     .map(
-      ({ label, faceUrl, url }) => `<section><h2>${escapeHtml(label)}</h2>
-${faceUrl ? `<img src="${escapeHtml(faceUrl)}" alt="">` : ''}${renderSVG(url, { ecc: 'M', border: 2 })}
+      async ({ label, faceUrl, url }) => `<section><h2>${escapeHtml(label)}</h2>
+${faceUrl ? `<img src="${escapeHtml(faceUrl)}" alt="">` : ''}${await drawQrCode(url, { type: 'svg', margin: 2 })}
 <p>Scan to see your photos from ${name}.<br><small>${escapeHtml(url)}</small></p></section>`,
     );
   return `<!doctype html><html lang="en"><meta charset="utf-8"><meta name="viewport" content="width=device-width">
 <title>${name}: cards</title><style>${STYLE}</style>
 <header>Print this page, cut along the lines, and give each person their own card.</header>
-<main>${sections.join('')}</main></html>`;
+<main>${(await Promise.all(sections)).join('')}</main></html>`;
 }
