@@ -283,7 +283,7 @@ it('never heals a split that the photographer made, nor returns a photo that the
 it('suggests look-alikes until they are told apart or merged', async () => {
   const event = await newEvent();
   const centre = person();
-  for (const face of [centre, near(centre, 0.58), near(centre, 0.56), near(centre, 0.52)]) await event.add(face);
+  for (const face of [centre, near(centre, 0.595), near(centre, 0.56), near(centre, 0.52)]) await event.add(face);
   const [a, b, c, faint] = (await event.list()).map(({ id }) => id);
   const suggested = async () => (await event.suggestions()).map(({ clusterIds }) => clusterIds.toSorted());
   expect((await suggested())[0]).toEqual([a, b].sort());

@@ -79,6 +79,13 @@ it('merges a person who was split in two, and only asks when in doubt', () => {
   expect(suggestPairs(roster, [...faces, stray(0.5)], 9).map(({ subjectIds }) => subjectIds)).toEqual([['0', 'stray']]);
 });
 
+it('still asks about a split person in a very large event', () => {
+  const { roster, faces } = event();
+  for (let more = 0; more < 1000; more++) roster.subjects.set(`guest ${more}`, []);
+  const stray = face('a', like(0.55, 0), OTHER_CLOTHES, { subjectId: 'stray', quality: 1 });
+  expect(suggestPairs(roster, [...faces, stray], 9)).toMatchObject([{ subjectIds: ['0', 'stray'] }]);
+});
+
 it('merges on the same clothes only where a face is hard to read', () => {
   const { settle } = event();
   const stray = (quality: number) => face('a', like(0.52, 0), 0, { subjectId: 'stray', quality });

@@ -1,5 +1,6 @@
 import type { Roster } from './decisions';
 import { type Group, mayBeOne, type Sighting } from './groups';
+import { CALIBRATED_SUBJECTS } from './resemblance';
 import { dot } from './vectors';
 
 /** What speaks for two groups being one person. Likenesses of faces are 1 at the model's operating point. */
@@ -56,6 +57,10 @@ const OTHERS = { searched: 12, count: 5, unlike: 0.7, least: 0.45 };
 const FAINTEST = 0.25;
 /** An event that has only begun has more people than subjects. */
 const FEWEST_PEOPLE = 80;
+
+/** What a large event takes from all odds, on top of its raised scale. A mere question needs no such caution. */
+export const crowdCaution = ({ subjects }: Roster): number =>
+  -WEIGHTS.people * Math.max(Math.log(subjects.size / CALIBRATED_SUBJECTS), 0);
 
 function spread(sightings: Sighting[], count: number): Sighting[] {
   if (sightings.length <= count) return sightings;

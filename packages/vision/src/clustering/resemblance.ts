@@ -9,7 +9,7 @@ const MIN_SUBJECTS = 8;
 const USUAL_EXCESS = 0.03;
 const MAX_EXCESS = 0.25;
 /** At the model's own `match`, about one stranger in a thousand matches one of this many subjects. */
-const CALIBRATED_SUBJECTS = 120;
+export const CALIBRATED_SUBJECTS = 120;
 /** Raising `match` by this share of its distance from 1 halves the chance that two strangers reach it. */
 const RISE_PER_DOUBLING = 0.033;
 

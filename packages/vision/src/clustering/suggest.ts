@@ -1,6 +1,6 @@
 import type { Roster } from './decisions';
 import type { EventFace } from './event-face';
-import { tieBetween, tiesOf } from './evidence';
+import { crowdCaution, tieBetween, tiesOf } from './evidence';
 import { groupOf, groupsOf, mayBeOne } from './groups';
 import { dot } from './vectors';
 
@@ -31,6 +31,7 @@ export function suggestFor(roster: Roster, faces: EventFace[], subjectId: string
   const person = groups.find((group) => group.subjectId === subjectId);
   if (!person) return [];
   const subjects = groups.filter((group) => group.subjectId);
+  const least = MIN_ODDS.face - crowdCaution(roster);
   const refused = groups
     .flatMap(({ sightings }) => sightings.filter(({ face }) => face.excluded.has(subjectId)))
     .map((sighting) => groupOf(null, [sighting]));
@@ -42,14 +43,14 @@ export function suggestFor(roster: Roster, faces: EventFace[], subjectId: string
     .sort((a, b) => b.cosine - a.cosine)
     .slice(0, WEIGHED)
     .map(({ group }) => ({ group, odds: tieBetween(group, person, roster).odds }))
-    .filter(({ odds }) => odds >= MIN_ODDS.face)
+    .filter(({ odds }) => odds >= least)
     .map(({ group, odds }) => {
       const [rival] = tiesOf(group, subjects, 2, roster).filter(({ to }) => to !== person);
       const [refusal] = tiesOf(group, refused, 1, roster);
       const elsewhere = Math.log1p(Math.exp(rival?.odds ?? -Infinity));
       return { group, odds: odds - elsewhere - (refusal && refusal.odds > Math.max(odds, 0) ? REFUSED_PENALTY : 0) };
     })
-    .filter(({ odds }) => odds >= MIN_ODDS.face)
+    .filter(({ odds }) => odds >= least)
     .sort((a, b) => b.odds - a.odds)
     .flatMap(({ group, odds }) => group.sightings.map(({ face }) => ({ faceId: face.id, score: chance(odds) })))
     .slice(0, limit);
@@ -62,7 +63,7 @@ export function suggestPairs(roster: Roster, faces: EventFace[], limit: number):
   const ties = subjects.flatMap((group) => tiesOf(group, subjects, 2, roster));
   for (const { from, to, odds } of ties.sort((a, b) => b.odds - a.odds)) {
     const subjectIds = [from.subjectId, to.subjectId].sort() as [string, string];
-    if (odds < MIN_ODDS.pair || pairs.has(String(subjectIds))) continue;
+    if (odds < MIN_ODDS.pair - crowdCaution(roster) || pairs.has(String(subjectIds))) continue;
     pairs.set(String(subjectIds), { subjectIds, score: chance(odds) });
   }
   return [...pairs.values()].slice(0, limit);
