@@ -1,5 +1,4 @@
 import { PREVIEW_EDGE } from '@gallery/contract/rules';
-import { isGoodFace } from '../clustering/decisions';
 import { openImage, toRgbImage, toSharp } from '../image/open';
 import type { RgbImage } from '../image/rgb-image';
 import { smallCopy } from '../image/small-copy';
@@ -16,8 +15,8 @@ export interface RefineInput {
   /** The original. */
   source: ImageSource;
   embedder: Embedder;
-  /** The faces that the quick reading found. */
-  known: Pick<FaceRecord, 'box' | 'quality'>[];
+  /** The faces that the quick reading found, from 0 to 1 across the photo. */
+  known: Box[];
 }
 
 /** A face is small below the first width, and the embedder can use no more than the second. */
@@ -61,17 +60,13 @@ export async function refineFaces({ source, embedder, known }: RefineInput): Pro
   const isWide = aspect > WIDE_ASPECT;
   const widthAt = (edge: number, box: Box): number => (box.width * width * edge) / long;
   const isSmall = (box: Box): boolean => widthAt(PREVIEW_EDGE, box) < FACE_PIXELS.small;
-  const ranked = known.toSorted((a, b) => boxArea(b.box) - boxArea(a.box));
-  const boxes = ranked.map(({ box }) => box);
-  const gains = boxes.filter((box) => isSmall(box) && widthAt(long, box) >= FACE_PIXELS.small);
-  const wasHurried = ranked.some(
-    (face, rank) => !isGoodFace(face) && !isSmall(face.box) && !deservesCare(rank, known.length),
-  );
-  if (!isWide && !wasHurried && (gains.length === 0 || long < MIN_GAIN * PREVIEW_EDGE)) return null;
+  const gains = known.filter((box) => isSmall(box) && widthAt(long, box) >= FACE_PIXELS.small);
+  if (!isWide && (gains.length === 0 || long < MIN_GAIN * PREVIEW_EDGE)) return null;
 
-  const wanted = isWide ? long : Math.max(PREVIEW_EDGE, ...gains.map((box) => FACE_PIXELS.ample / widthAt(1, box)));
+  const wanted = isWide ? long : Math.max(...gains.map((box) => FACE_PIXELS.ample / widthAt(1, box)));
   const full = await decode({ maxEdge: Math.floor(Math.min(wanted, Math.sqrt(MAX_DECODED_PIXELS * aspect))) });
   const working = await smallCopy(full, PREVIEW_EDGE);
+  const boxes = [...known];
   for (const box of isWide ? await searchInParts(full) : []) {
     if (boxes.length < MAX_FACES && !boxes.some((other) => isSameFace(other, box))) boxes.push(box);
   }

@@ -23,8 +23,8 @@ const restingUntil = new LRUCache<string, number>({ max: 1000 });
 
 async function refinePhoto(context: Context, eventId: string, photo: PhotoToRefine, run: JobRun): Promise<void> {
   const { db, store, vision, embedder, log } = context;
-  const known = (await findFaces(db, 'photoId', [photo.id])).flatMap(({ box, quality, erasedFrom }) =>
-    box && !erasedFrom ? { box, quality } : [],
+  const known = (await findFaces(db, 'photoId', [photo.id])).flatMap(({ box, erasedFrom }) =>
+    box && !erasedFrom ? box : [],
   );
   async function read(source: string): Promise<FaceRecord[] | null> {
     const refined = await vision.run('refineFaces', { source, embedder, known }, 'bulk', run.signal);
