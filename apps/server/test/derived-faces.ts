@@ -1,6 +1,6 @@
 // Made-up embeddings that behave like the real model's, for what needs more people than the sample photos show.
 import { randomUUID } from 'node:crypto';
-import type { FaceRecord } from '@gallery/vision';
+import { type FaceRecord, packAppearance } from '@gallery/vision';
 import type { Context } from '../src/context';
 import { inEvent } from '../src/features/events/repository';
 import { storeFaces } from '../src/features/subjects/indexing';
@@ -10,6 +10,11 @@ const DIMENSIONS = 192;
 const TYPICAL = 0.87;
 export const POOR = 0.2;
 export const poor = (embedding: Float32Array) => ({ embedding, quality: POOR });
+/** Poor only for its pose. */
+export const inProfile = (embedding: Float32Array) => ({
+  ...poor(embedding),
+  appearance: packAppearance({ legibility: 1, hair: new Float32Array(1), clothes: new Float32Array(1) }),
+});
 
 export function seededFaces(seed: number) {
   let state = seed + 1;
@@ -35,9 +40,9 @@ export type DerivedFace = Float32Array | { embedding: Float32Array; quality: num
 /** The faces stand in a row, in the order given. */
 export function faceRecords({ embedder }: Context, faces: DerivedFace[]): FaceRecord[] {
   return faces.map((face, index) => {
-    const { embedding, quality } = face instanceof Float32Array ? { embedding: face, quality: 1 } : face;
+    const { quality, ...vectors } = face instanceof Float32Array ? { embedding: face, quality: 1 } : face;
     const box = { x: index / faces.length, y: 0.2, width: 0.8 / faces.length, height: 0.2 };
-    return { box, quality, appeal: quality, embedding, model: embedder.version };
+    return { box, quality, appeal: quality, ...vectors, model: embedder.version };
   });
 }
 

@@ -1,7 +1,7 @@
 // People who are left out, and the ways in which face data is erased or made again.
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { expireFaceData } from '../src/features/subjects/retention';
-import { poor, seededFaces } from './derived-faces';
+import { inProfile, poor, seededFaces } from './derived-faces';
 import { closeUp, collage, openFindMe, type Person } from './selfies';
 import { subjectEvent } from './subject-event';
 import { type Account, startTestServer, type TestServer, tinyJpeg, until } from './support';
@@ -74,6 +74,20 @@ it('shows a look-alike again once a photo has them beside the hidden person', as
   await event.add(near(shy), near(sister, 0.95));
   const [, second] = await event.list();
   expect([second.hidden, await event.find(sister), await event.find(shy)]).toEqual([false, second.id, null]);
+});
+
+it('erases the subject that a person’s profile had started, and lets settling start no other', async () => {
+  const event = await newEvent();
+  const leaving = person();
+  await event.add(inProfile(near(leaving, 0.53)));
+  await event.settle();
+  const { id } = await event.shoot(leaving, 3);
+  expect(await event.list()).toHaveLength(2);
+
+  await event.erase(id);
+  await event.add(inProfile(near(leaving, 0.53)));
+  await event.settle();
+  expect([await event.list(), await event.storedVectors()]).toEqual([[], 0]);
 });
 
 it('works an erased person out again from their photos after a restart', async () => {

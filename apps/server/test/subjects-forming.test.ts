@@ -186,6 +186,16 @@ it('only suggests two subjects that each have a name or a link', async () => {
   expect((await event.suggestions())[0].clusterIds.toSorted()).toEqual([id, strayId].sort());
 });
 
+it('merges no two galleries through one stranger’s face that was put in the wrong one', async () => {
+  const event = await newEvent();
+  const other = person();
+  const [a, b] = [await event.shoot(person(), 3), await event.shoot(other, 3)];
+  const photoId = await event.add(poor(person()));
+  await event.put(a.id, photoId, (await event.facesOf(photoId))[0].id);
+  await event.reindex(photoId, near(other));
+  expect(await event.galleries()).toEqual([[...a.photoIds, photoId], b.photoIds]);
+});
+
 it('makes no doubles when two processes, each with its own copy of the index, work at once', async () => {
   const event = await newEvent();
   const elsewhere = {

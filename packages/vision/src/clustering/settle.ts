@@ -14,10 +14,11 @@ export interface Settlement {
 
 /**
  * The odds needed, and how much of them must come from the faces: clothes and time may support a likeness, and never
- * stand in for one. Clear faces have no excuse for falling short, so two that do are often look-alikes.
+ * stand in for one. A wrong merge would mix two galleries. Clear faces have no excuse for falling short, so two that do
+ * are often look-alikes.
  */
 const NEEDED_ODDS = 3;
-const FROM_FACES = { poor: -1.5, good: 0.5, clear: 3.5 };
+const FROM_FACES = { join: -1.5, merge: 0.5, clearMerge: 3.5 };
 /** Over every other person that the group could be. */
 const CLEAR_LEAD = 2;
 /** False and unreadable faces resemble each other, so they neither pair up nor become a person. */
@@ -61,15 +62,15 @@ const withoutUnreadable = (ties: Tie[]): Tie[] =>
 function isSure([best, ...rest]: Tie[], roster: Roster): boolean {
   if (!best) return false;
   const { from, to, odds, faceOdds } = best;
-  const quality = Math.min(bestQuality(from), bestQuality(to));
-  const kind = quality < GOOD_QUALITY ? 'poor' : quality < CLEAR_QUALITY ? 'good' : 'clear';
+  const areClear = Math.min(bestQuality(from), bestQuality(to)) >= CLEAR_QUALITY;
+  const kind = !from.subjectId ? 'join' : areClear ? 'clearMerge' : 'merge';
   if (odds < NEEDED_ODDS || faceOdds < FROM_FACES[kind]) return false;
   if (bestQuality(to) < GOOD_QUALITY && !(isLegible(from, LEGIBILITY.toPair) && isLegible(to, LEGIBILITY.toPair)))
     return false;
   function isSomebodyElse(other: Group): boolean {
     if (!mayBeOne(other, to)) return true;
     const between = tieBetween(other, to, roster);
-    return other.subjectId !== null && (between.odds < 0 || between.faceOdds < FROM_FACES.poor);
+    return other.subjectId !== null && (between.odds < 0 || between.faceOdds < FROM_FACES.join);
   }
   return !rest.some((tie) => odds - tie.odds < CLEAR_LEAD && isSomebodyElse(tie.to));
 }

@@ -3,6 +3,7 @@ import {
   isGoodFace,
   type Look,
   POOR_FACE_JOINS,
+  SAME_PERSON,
   sameness,
   samePeople,
   strangersAmong,
@@ -83,12 +84,19 @@ export async function joinSubjects(
   return null;
 }
 
+/** One odd face that a gallery has taken in must not bring another whole gallery after it. */
+function restsOnOddFace({ calibration }: Draft, a: readonly Look[], b: readonly Look[]): boolean {
+  const usual = (looks: readonly Look[]): readonly Look[] =>
+    countFaces(looks) > looks.length ? looks.filter(({ count }) => count > 1) : looks;
+  return Math.min(countFaces(a), countFaces(b)) > 1 && sameness(usual(a), usual(b), calibration) < SAME_PERSON;
+}
+
 /** Joins the subject with the likest other that is the same person. */
 function healSplit(draft: Draft, subjectId: string, looks: readonly Look[]): Promise<string | null> {
-  const others = samePeople(draft, looks).filter((other) => other.subjectId !== subjectId);
+  const others = samePeople(draft, looks).map((other) => other.subjectId).filter((id) => id !== subjectId && !restsOnOddFace(draft, looks, draft.subjects.get(id)!));
   return joinSubjects(
     draft,
-    others.map((other) => [subjectId, other.subjectId]),
+    others.map((id) => [subjectId, id]),
   );
 }
 

@@ -1,7 +1,8 @@
 // Subjects that the server hides because they are probably a hidden person.
-import { countFaces, likeness, type Look, MAYBE_SAME_PERSON, similarSubjects } from '@gallery/vision';
-import type { Draft } from './draft';
+import { countFaces, likeness, type Look, lookOf, MAYBE_SAME_PERSON, similarSubjects } from '@gallery/vision';
+import { type Draft, embedded } from './draft';
 import { findGrants } from './repository/access';
+import { findFacesWithoutLooks } from './repository/faces';
 import {
   findMarkedSubjects,
   findSubject,
@@ -28,11 +29,15 @@ export async function hiddenWith({ tx, eventId }: Draft, subjectId: string): Pro
   return (await findMarkedSubjects(tx, eventId)).filter((other) => other.hiddenWith === subjectId).map(({ id }) => id);
 }
 
-/** The lone faces that are probably this person, and that nobody has named or been given a link to. */
+/** The lone faces and profiles that are probably this person, and that nobody has named or been given a link to. */
 export async function hideStrays(draft: Draft, subjectId: string): Promise<void> {
   const { tx, eventId, subjects } = draft;
-  const pairs = similarSubjects(draft, subjects.get(subjectId) ?? [], likeness, MAYBE_SAME_PERSON)
-    .filter((other) => other.subjectId !== subjectId && countFaces(subjects.get(other.subjectId)!) === 1)
+  const all = new Map(subjects);
+  for (const face of embedded(draft, await findFacesWithoutLooks(tx, eventId))) {
+    all.set(face.subjectId!, [...(all.get(face.subjectId!) ?? []), lookOf(face.embedding)]);
+  }
+  const pairs = similarSubjects({ ...draft, subjects: all }, all.get(subjectId) ?? [], likeness, MAYBE_SAME_PERSON)
+    .filter((other) => other.subjectId !== subjectId && countFaces(subjects.get(other.subjectId) ?? []) <= 1)
     .map((other): SubjectPair => [subjectId, other.subjectId]);
   for (const [, id] of await pairsNotKeptApart(tx, pairs)) {
     const { name, curated, hidden } = (await findSubject(tx, eventId, id))!;

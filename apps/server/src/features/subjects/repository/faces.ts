@@ -30,6 +30,12 @@ export function findFaces(db: Db, column: FaceKey, values: string[]): Promise<Fa
   return db.selectFrom('faces').selectAll().where(column, '=', anyOf(values)).orderBy('revision').execute();
 }
 
+/** Those of the subjects that have only poor faces, and so no looks. */
+export function findFacesWithoutLooks(db: Db, eventId: string): Promise<FaceRow[]> {
+  const subjects = db.selectFrom('subjects').select('id').where('eventId', '=', eventId).where('looks', 'is', null);
+  return db.selectFrom('faces').selectAll().where('subjectId', 'in', subjects).execute();
+}
+
 /** Without their embeddings, which come to megabytes for a bride. */
 export function listFaces(db: Db, column: FaceKey, values: string[]): Promise<ListedFace[]> {
   return db
