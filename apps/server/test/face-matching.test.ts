@@ -166,7 +166,7 @@ describe('subjects from photos', () => {
     );
     await server.restart({ FACE_MODEL: join(server.dataDir, 'other.json') });
     expect((await event.list()).photosToIndex).toBe(5);
-    expect(await event.findMe(files[0])).toEqual(event.photoIds.slice(0, 2));
+    expect((await event.findMe(files[3])).sort()).toEqual([whileOff, event.photoIds[3]].sort());
     await server.admin('reindex');
     await server.idle();
 

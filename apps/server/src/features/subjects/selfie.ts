@@ -114,9 +114,10 @@ export async function matchEmbedding(
   embedding: Float32Array,
   options: MatchOptions = {},
 ): Promise<SubjectGrant | null> {
-  const found = [await identify(context, eventId, embedding, options)];
-  for (const { embedder, embedding: earlier } of options.earlier ?? []) {
-    found.push(await identify({ ...context, embedder }, eventId, earlier, options));
+  const found: (SubjectGrant | 'barred' | null)[] = [];
+  // The current model comes last, so that a subject who moves on to it meanwhile is not missed by both.
+  for (const reading of [...(options.earlier ?? []), { embedder: context.embedder, embedding }]) {
+    found.push(await identify({ ...context, embedder: reading.embedder }, eventId, reading.embedding, options));
   }
   const grants = found.filter((each) => each !== null && each !== 'barred');
   // Two models that name two people leave it in doubt.
