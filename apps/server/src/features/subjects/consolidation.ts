@@ -93,7 +93,9 @@ function restsOnOddFace({ calibration }: Draft, a: readonly Look[], b: readonly 
 
 /** Joins the subject with the likest other that is the same person. */
 function healSplit(draft: Draft, subjectId: string, looks: readonly Look[]): Promise<string | null> {
-  const others = samePeople(draft, looks).map((other) => other.subjectId).filter((id) => id !== subjectId && !restsOnOddFace(draft, looks, draft.subjects.get(id)!));
+  const others = samePeople(draft, looks)
+    .map((other) => other.subjectId)
+    .filter((id) => id !== subjectId && !restsOnOddFace(draft, looks, draft.subjects.get(id)!));
   return joinSubjects(
     draft,
     others.map((id) => [subjectId, id]),
