@@ -20,6 +20,8 @@ export interface DeliveryOptions extends DecodeOptions {
   /** For the photographer's own exports, and never for guests. */
   marks?: Marks;
   quality?: number;
+  /** The pipeline reads a JPEG of our own making, which holds no camera's thumbnail. */
+  isOwn?: boolean;
 }
 
 function sized(picture: Picture, maxEdge: number | undefined): Sharp {
@@ -54,7 +56,7 @@ export async function encodeDelivery(picture: Picture, options: DeliveryOptions)
   let pipeline = sized(picture, maxEdge);
   if (Object.values(credits).flat().some(Boolean) || marks?.rating || marks?.label || marks?.rejected) {
     // Writing EXIF from a file's pipeline would bring back the camera's unedited thumbnail; bare pixels have none.
-    if (!('data' in picture)) pipeline = toSharp(await decoding(toRgbImage(pipeline.removeAlpha())));
+    if (!('data' in picture || options.isOwn)) pipeline = toSharp(await decoding(toRgbImage(pipeline.removeAlpha())));
     pipeline = withTags(pipeline, credits, marks);
   }
   // Optimised coding holds the whole image's coefficients in memory, to save a few percent.

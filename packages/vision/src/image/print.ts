@@ -3,8 +3,8 @@ import { openImage, type OpenedImage } from './open';
 
 const PRINT_QUALITY = 95;
 
-export function fullSizeJpeg({ pipeline, metadata: { credits, marks } }: OpenedImage): Promise<Uint8Array> {
-  return encodeDelivery(pipeline(), { credits, marks, quality: PRINT_QUALITY });
+export function fullSizeJpeg({ kind, pipeline, metadata: { credits, marks } }: OpenedImage): Promise<Uint8Array> {
+  return encodeDelivery(pipeline(), { credits, marks, quality: PRINT_QUALITY, isOwn: kind === 'heif' });
 }
 
 /** An unedited original as a full-size JPEG that any book printer accepts. */
