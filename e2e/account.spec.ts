@@ -73,7 +73,7 @@ test('an event is renamed and deleted, and typed text is not lost without a ques
   await account.createEvent({ name: 'Gala' });
   await app.goto('/app/');
   await button(app, 'Actions for Gala').click();
-  await button(app, 'Edit name and date').click();
+  await button(app, 'Edit event').click();
   await field(app, 'Name').fill('Winter Gala');
   await app.keyboard.press('Escape');
   await button(app, 'Keep editing').click();
