@@ -13,12 +13,10 @@ export function nextRevision(tx: Tx, eventId: string, embedder: Embedder): Promi
     .insertInto('faceIndexes')
     .values({ eventId, embedders })
     .onConflict((conflict) =>
-      conflict
-        .column('eventId')
-        .doUpdateSet({
-          revision: sql`face_indexes.revision + 1`,
-          embedders: sql`face_indexes.embedders || excluded.embedders`,
-        }),
+      conflict.column('eventId').doUpdateSet({
+        revision: sql`face_indexes.revision + 1`,
+        embedders: sql`face_indexes.embedders || excluded.embedders`,
+      }),
     )
     .returningAll()
     .executeTakeFirstOrThrow();
