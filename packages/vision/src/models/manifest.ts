@@ -53,7 +53,7 @@ export const BUNDLED_EMBEDDER: Embedder = {
   version: 'mobilefacenet-1',
   file: 'embedder.onnx',
   input: { size: 112, mean: 127.5, scale: 1 / 128 },
-  // Measured on Labeled Faces in the Wild: see docs/faces.md.
+  // Measured on Labeled Faces in the Wild: see docs/accuracy.md.
   calibration: { unrelated: 0.01, match: 0.61 },
 };
 
