@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { warpToPlanes } from '../faces/warp';
 import { toRgbImage, toSharp } from '../image/open';
@@ -25,7 +26,9 @@ export async function findMatte(image: RgbImage): Promise<Float32Array> {
   const { size } = MATTE.input;
   const square = await toRgbImage(toSharp(image).resize(size, size, { fit: 'fill' }));
   const data = warpToPlanes(square, [1, 0, 0, 0, 1, 0], size, MATTE.input);
-  const model = await openModel(MATTE.path, { enableCpuMemArena: false, enableMemPattern: false });
+  // Its memory lets only one photo be cleaned at a time, so that one gets half of the cores.
+  const intraOpNumThreads = Math.ceil(availableParallelism() / 2);
+  const model = await openModel(MATTE.path, { intraOpNumThreads, enableCpuMemArena: false, enableMemPattern: false });
   const [matte] = await model({ data, shape: [1, 3, size, size] }).finally(model.close);
   return matte!;
 }

@@ -71,7 +71,7 @@ function evened(channels: Channels, pure: Plane, radius: number): Channels {
 
 /** Softens and evens what lies behind the scene's subject. */
 export function defocus(scene: Scene): Omit<Overlay, 'box'> {
-  const { image, longEdge, sitters, subject } = scene;
+  const { image, longEdge, sitters } = scene;
   const largest = Math.max(...sitters.map(({ size }) => size));
   const radius = clamp(SOFTNESS.ofFace * largest, SOFTNESS.least * longEdge, SOFTNESS.most * longEdge);
   const channels = channelsOf(image);
