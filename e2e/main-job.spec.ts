@@ -26,9 +26,8 @@ test('the main job runs through the screens alone, on a plain-HTTP host name', a
   const [server, camera] = await Promise.all([startTestServer(), startSimulator({ brand: 'canon' })]);
   try {
     server.context.site.url = server.url.replace('127.0.0.1', 'venue.test');
-    await page.goto(server.context.site.url);
+    await page.goto((await server.admin('invite', 'photographer@example.com')).split('\n').at(-1)!);
     expect(await page.evaluate(() => window.isSecureContext)).toBe(false);
-    await button(page, 'Create an account').click();
     await page.getByLabel('Email').fill('photographer@example.com');
     await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
     await button(page, 'Create account').click();

@@ -49,8 +49,14 @@ const scripts = {
     await ensureBrowser();
     await run('vitest', ['run'], shown);
     await run('npm', ['test', '--silent', '--prefix', 'apps/mobile'], shown);
-    await run('playwright', ['test'], shown);
+    await run('playwright', ['test', 'main-job'], shown);
   },
+  async 'test:browser'() {
+    await build();
+    await ensureBrowser();
+    await run('playwright', ['test', ...args], shown);
+  },
+  'test:slow': () => suite('slow'),
   'test:scale': () => suite('scale'),
   'test:faults': () => suite('faults'),
   'test:peers': () => suite('peers'),
