@@ -100,14 +100,18 @@ it('asks more of a selfie that resembles many of the guests', async () => {
   expect(await among.find(near(lookAlike))).toEqual(expect.any(String));
 });
 
-it('only suggests two lone faces at a likeness that lets a face join a gallery', async () => {
+it('only suggests a face beside one photo or one burst, at a likeness that lets it join a gallery', async () => {
   const one = person();
   const lookAlike = near(one, 0.58);
-  const [lone, gallery] = [await newEvent(), await newEvent()];
+  const [lone, burst, gallery] = [await newEvent(), await newEvent(), await newEvent()];
   for (const face of [one, lookAlike]) await lone.add(face);
-  for (const face of [one, one, lookAlike]) await gallery.add(face);
+  for (const face of [one, lookAlike, near(one, 0.99)]) await burst.add(face);
+  const views = Array.from({ length: 4 }, () => near(one, 0.9));
+  for (const face of [...views, near(one, 0.58 / 0.9)]) await gallery.add(face);
 
-  expect([(await lone.list()).length, (await lone.suggestions()).length]).toEqual([2, 1]);
+  for (const event of [lone, burst]) {
+    expect([(await event.list()).length, (await event.suggestions()).length]).toEqual([2, 1]);
+  }
   expect(await gallery.list()).toHaveLength(1);
 });
 

@@ -1,6 +1,16 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { calibrate, countFaces, isGoodFace, lookOf, placeFaces, regroup, withLooks } from '../src/clustering';
+import {
+  calibrate,
+  countFaces,
+  isGoodFace,
+  likeness,
+  lookOf,
+  placeFaces,
+  regroup,
+  sameness,
+  withLooks,
+} from '../src/clustering';
 import { normalised } from '../src/clustering/vectors';
 import { BUNDLED_EMBEDDER } from '../src/models/manifest';
 
@@ -44,7 +54,18 @@ it('asks more to join two groups than to add a face to one', () => {
     lookOf(Float32Array.of(count * cosine, count * Math.sqrt(1 - cosine ** 2)), count);
   const looksAfter = (cosine: number, count: number) =>
     withLooks([group(1, 4)], [group(cosine, count)], calibration).length;
-  expect([looksAfter(0.58, 1), looksAfter(0.62, 4), looksAfter(0.65, 4)]).toEqual([1, 2, 1]);
+  expect([looksAfter(0.62, 1), looksAfter(0.62, 4), looksAfter(0.65, 4)]).toEqual([1, 2, 1]);
+});
+
+it('asks more of a face the fewer views there are of a person, and takes a burst for one view', () => {
+  const stranger = [lookOf(Float32Array.of(0.6, 0.8))];
+  function caution(count: number, meanLength: number) {
+    const person = [lookOf(Float32Array.of(count * meanLength, 0), count)];
+    return likeness(stranger, person, calibration) - sameness(stranger, person, calibration);
+  }
+  expect(caution(1, 1)).toBeGreaterThan(caution(2, 0.9));
+  expect(caution(2, 0.9)).toBeGreaterThan(caution(8, 0.9));
+  expect(caution(8, 0.99)).toBeCloseTo(caution(1, 1), 5);
 });
 
 it('loses no face in grouping, and regroups alike in either order', () => {

@@ -51,9 +51,15 @@ it('lets the same clothes settle a doubtful face, on the same day only', () => {
 });
 
 it('never joins on clothes alone, nor between two people who are dressed alike', () => {
-  expect(event().settle(face('a', like(0.18, 0), 0)).joins).toEqual([]);
+  for (const cosine of [0.18, 0.41]) expect(event().settle(face('a', like(cosine, 0), 0)).joins).toEqual([]);
   const bridesmaids = event((person) => (person < 2 ? 0 : person));
   expect(bridesmaids.settle(face('a', like(0.5, 0, 1), 0)).joins).toEqual([]);
+});
+
+it('asks more of a face that is hard to read', () => {
+  const { settle } = event();
+  const joins = (legibility: number) => settle(face('a', like(0.56, 0), OTHER_CLOTHES, {}, legibility)).joins.length;
+  expect([joins(1), joins(0.2)]).toEqual([1, 0]);
 });
 
 it('keeps to what the photographer has said, and puts nobody in a photo twice', () => {

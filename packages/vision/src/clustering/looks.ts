@@ -56,14 +56,19 @@ function nearestPair(caution: (a: Look, b: Look) => number): Measure {
 
 export const likeness = nearestPair(() => 0);
 
+/** Faces whose mean is this long hardly differ: they are frames of one pose, and show no more than the first did. */
+const ONE_VIEW_LENGTH = 0.96;
+
+const viewsIn = ({ length, count }: Look): number => (length / count > ONE_VIEW_LENGTH ? 1 : count);
+
 /**
- * Likeness as a ground for joining unasked. Two lone faces can wait for a third to settle it. Two groups of one person
- * score far higher than a lone face does, and a mistake would mix two whole galleries.
+ * Likeness as a ground for joining unasked. A stranger may happen to resemble one or two views of a person, and a face
+ * can wait for more to settle it. Two groups of one person score far higher than a lone face does, and a mistake would
+ * mix two whole galleries.
  */
-export const sameness = nearestPair((a, b) => {
-  if (a.count > 1 && b.count > 1) return CAUTION.groups;
-  return a.count === 1 && b.count === 1 ? CAUTION.loneFaces : 0;
-});
+export const sameness = nearestPair((a, b) =>
+  a.count > 1 && b.count > 1 ? CAUTION.groups : CAUTION.oneView / Math.max(viewsIn(a), viewsIn(b)),
+);
 
 /** The calibrated cosine between a selfie and the centre of the nearest look. */
 export function selfieSimilarity(embedding: Float32Array, looks: readonly Look[], calibration: Calibration): number {

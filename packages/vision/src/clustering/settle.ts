@@ -14,13 +14,17 @@ export interface Settlement {
 
 /**
  * The odds needed, and how much of them must come from the faces: clothes and time may support a likeness, and never
- * stand in for one. A wrong merge would mix two galleries. Clear faces have no excuse for falling short, so two that do
- * are often look-alikes.
+ * stand in for one, so the faces alone must be likelier one person than two. Clear faces have no excuse for falling
+ * short, so two that do are often look-alikes.
  */
 const NEEDED_ODDS = 3;
-const FROM_FACES = { join: -1.5, merge: 0.5, clearMerge: 3.5 };
+const FROM_FACES = { usual: 0.5, clear: 3.5 };
+/** Small and blurred faces resemble strangers by chance, so up to this much is taken from their odds. */
+const UNREADABLE_DOUBT = 1;
 /** Over every other person that the group could be. */
 const CLEAR_LEAD = 2;
+/** Below these odds from their faces, two subjects are two people, however alike they are dressed. */
+const UNLIKE_FACES = -1.5;
 /** False and unreadable faces resemble each other, so they neither pair up nor become a person. */
 const LEGIBILITY = { toPair: 0.1, toStart: 0.6 };
 /** Above these odds of being somebody known, a face is left for the photographer to place. */
@@ -49,8 +53,10 @@ function allTies(groups: Group[], roster: Roster, earlier?: Ties): Ties {
   ]);
 }
 
-const isLegible = ({ sightings }: Group, least: number): boolean =>
-  sightings.some(({ legibility }) => legibility >= least);
+const bestLegibility = ({ sightings }: Group): number =>
+  sightings.reduce((best, { legibility }) => Math.max(best, legibility), 0);
+
+const isLegible = (group: Group, least: number): boolean => bestLegibility(group) >= least;
 
 const bestQuality = ({ sightings }: Group): number =>
   sightings.reduce((best, { face }) => Math.max(best, face.quality), 0);
@@ -63,14 +69,14 @@ function isSure([best, ...rest]: Tie[], roster: Roster): boolean {
   if (!best) return false;
   const { from, to, odds, faceOdds } = best;
   const areClear = Math.min(bestQuality(from), bestQuality(to)) >= CLEAR_QUALITY;
-  const kind = !from.subjectId ? 'join' : areClear ? 'clearMerge' : 'merge';
-  if (odds < NEEDED_ODDS || faceOdds < FROM_FACES[kind]) return false;
+  const doubt = UNREADABLE_DOUBT * (1 - Math.min(bestLegibility(from), bestLegibility(to)));
+  if (odds - doubt < NEEDED_ODDS || faceOdds - doubt < FROM_FACES[areClear ? 'clear' : 'usual']) return false;
   if (bestQuality(to) < GOOD_QUALITY && !(isLegible(from, LEGIBILITY.toPair) && isLegible(to, LEGIBILITY.toPair)))
     return false;
   function isSomebodyElse(other: Group): boolean {
     if (!mayBeOne(other, to)) return true;
     const between = tieBetween(other, to, roster);
-    return other.subjectId !== null && (between.odds < 0 || between.faceOdds < FROM_FACES.join);
+    return other.subjectId !== null && (between.odds < 0 || between.faceOdds < UNLIKE_FACES);
   }
   return !rest.some((tie) => odds - tie.odds < CLEAR_LEAD && isSomebodyElse(tie.to));
 }

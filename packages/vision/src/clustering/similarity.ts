@@ -15,8 +15,8 @@ export const GOOD_QUALITY = 0.4;
 
 /** Good faces are one person from this `sameness` up. */
 export const SAME_PERSON = 0.675;
-/** So much more is asked of two lone faces, and of two groups, than of a face that joins a group. */
-export const CAUTION = { loneFaces: 0.06, groups: 0.09 };
+/** So much more is asked of a face beside one view of a person, and of two groups, than of a face beside many views. */
+export const CAUTION = { oneView: 0.06, groups: 0.09 };
 /** A subject comes apart only below that, so that a borderline face does not go back and forth. */
 export const DIFFERENT_PEOPLE = 0.65;
 /** A poor face needs this much, and a clear lead over every other subject. */
