@@ -17,7 +17,7 @@ export const FINISH_DELETION_SECONDS = 120;
 export const deleteEventJob = defineJob<{ eventId: string }>('delete-event');
 
 /** Removes most of an event's rows, a step at a time. */
-export async function emptyEvent({ db }: Deps, eventId: string): Promise<void> {
+async function emptyEvent({ db }: Deps, eventId: string): Promise<void> {
   try {
     while (await inEvent(db, eventId, (tx) => deleteSomePhotos(tx, eventId, PHOTOS_A_STEP)));
   } catch (error) {
