@@ -113,3 +113,11 @@ export function streamZip(entries: ZipEntry[], { lookAhead = 1, leftOut = [], on
   writeAll().catch((error: Error) => output.destroy(error));
   return output;
 }
+
+/** For many small files that are at hand, where a stream for each would cost far more than its bytes. */
+export function zipFromMemory(files: { name: string; bytes: Buffer }[]): Readable {
+  const zip = new ZipFile();
+  for (const { name, bytes } of files) zip.addBuffer(bytes, name, { compress: false });
+  zip.end();
+  return zip.outputStream as Readable;
+}

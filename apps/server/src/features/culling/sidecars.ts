@@ -3,7 +3,7 @@ import { splitFileName, type MarkedPhoto, type SidecarMarks } from '@gallery/con
 import { mergeSidecar } from '@gallery/contract/sidecars';
 import sanitize from 'sanitize-filename';
 import { uniqueNames } from '../../downloads/file-names';
-import { streamZip } from '../../downloads/zip';
+import { zipFromMemory } from '../../downloads/zip';
 import type { ExportRow } from './repository';
 
 /** Both programs read stars. XMP's -1 for a reject, and five stars, are left for the photographer. */
@@ -51,18 +51,19 @@ export function markedPhotos(rows: ExportRow[]): MarkedPhoto[] {
 export function zipSidecars(rows: ExportRow[]): Readable {
   const repeated = repeatedKeys(rows);
   const unique = uniqueNames();
-  return streamZip(
+  // Most photos share one of a few texts.
+  const texts = new Map<string, Buffer>();
+  return zipFromMemory(
     rows.filter(isDecided).map((row) => {
       const stem = sanitize(stemOf(row), { replacement: '_' }) || 'photo';
       const time = row.capturedAt.toISOString().replaceAll(':', '-');
       const path = repeated.has(stemOf(row).toLowerCase())
         ? `${unique(`${SHARED_NAMES_FOLDER}/${time}`)}/${stem}`
         : unique(stem);
-      return {
-        names: [`${path}.xmp`],
-        modifiedAt: new Date(),
-        open: async () => Buffer.from(mergeSidecar(null, marksOf(row)).text),
-      };
+      const marks = marksOf(row);
+      const key = JSON.stringify(marks);
+      if (!texts.has(key)) texts.set(key, Buffer.from(mergeSidecar(null, marks).text));
+      return { name: `${path}.xmp`, bytes: texts.get(key)! };
     }),
   );
 }
