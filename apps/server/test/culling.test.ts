@@ -195,4 +195,11 @@ test("a change to very many photos reaches them all, and lets go of the event's 
   const times = (await account.photos(params.id)).map(({ capturedAt }) => Date.parse(capturedAt));
   expect(new Set(times)).toEqual(new Set([shotAt + 60_000]));
   expect(await transactions()).toBeGreaterThan(1);
+
+  const batch = { params: { contrast: 10 }, scope: 'all' } as const;
+  const job = { id: (await account.api('POST /events/:id/batch', { params, body: batch })).jobId };
+  expect(await account.api('GET /jobs/:id', { params: job })).toMatchObject({ state: 'running', total: 601 });
+  const steps = await sql`select distinct created_at from edits where job_id = ${job.id}`.execute(db);
+  expect(steps.rows).toHaveLength(2);
+  await account.api('POST /jobs/:id/stop', { params: job });
 });

@@ -27,14 +27,30 @@ export async function countOwnWork(db: Db, eventId: string, scope: BatchScope): 
   return rows[0]!;
 }
 
-/** One edit for each photo that the batch covers, oldest first. Returns how many. */
-export async function insertBatchEdits(tx: Tx, edit: Omit<NewEdit, 'origin'>, asked: NewBatch): Promise<number> {
+function coveredBy(eventId: string, asked: NewBatch): RawBuilder<unknown> {
   const { scope, includeFinished = false, includeHandEdited = false } = asked;
+  return sql`${photosInScope(eventId, scope)}
+    and case when ${IS_FINISHED} then ${includeFinished} else ${includeHandEdited} or not ${IS_HAND_EDITED} end`;
+}
+
+/** Oldest first. */
+export async function photosToCover(db: Db, eventId: string, asked: NewBatch): Promise<string[]> {
+  const query = sql<{ id: string }>`select id from ${coveredBy(eventId, asked)} order by ${captureOrder()}`;
+  return (await query.execute(db)).rows.map(({ id }) => id);
+}
+
+/** One edit for each of these photos that the batch still covers, unless it was stopped. Returns how many. */
+export async function insertBatchEdits(
+  tx: Tx,
+  edit: Omit<NewEdit, 'origin'>,
+  asked: NewBatch,
+  photoIds: string[],
+): Promise<number> {
   const { numAffectedRows } = await sql`
     insert into edits (event_id, photo_id, job_id, params, skipped, origin)
     select event_id, id, ${edit.jobId}::uuid, ${edit.params}::jsonb, ${edit.skipped}::jsonb, 'batch'
-    from ${photosInScope(edit.eventId, scope)}
-      and case when ${IS_FINISHED} then ${includeFinished} else ${includeHandEdited} or not ${IS_HAND_EDITED} end
+    from ${coveredBy(edit.eventId, asked)} and id = ${anyOf(photoIds)}
+      and (select ending is null from batches where job_id = ${edit.jobId})
     order by ${captureOrder()}`.execute(tx);
   return Number(numAffectedRows);
 }

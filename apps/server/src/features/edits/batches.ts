@@ -16,7 +16,7 @@ import { gateEdit, type AllowedEdit } from '../billing/gate';
 import { inEvent } from '../events/repository';
 import { inSteps } from '../photos/steps';
 import { usablePreset } from '../presets/service';
-import { startProgress, updateProgress } from '../progress/repository';
+import { extendProgress, startProgress, updateProgress } from '../progress/repository';
 import type { ProgressRow } from '../progress/tables';
 import {
   bypassBatch,
@@ -25,6 +25,7 @@ import {
   insertBatch,
   insertBatchEdits,
   photosOfJob,
+  photosToCover,
   replacedBy,
   updateBatch,
 } from './batch-repository';
@@ -61,26 +62,32 @@ export async function startBatch(
   const allowed = usableSettings(user, preset?.params ?? params!);
   const settings = settingColumns(allowed);
   await limits.take(BATCHES, user.id);
-  return inEvent(db, eventId, async (tx) => {
-    const job = await startProgress(tx, { eventId, kind: 'batch', total: 0 });
-    const { handEdited, finished } = await countOwnWork(tx, eventId, scope);
-    const leftAlone = {
-      handEdited: asked.includeHandEdited ? 0 : handEdited,
-      finished: asked.includeFinished ? 0 : finished,
-    };
-    const total = await insertBatchEdits(tx, { eventId, jobId: job.id, ...settings }, asked);
-    await updateProgress(tx, job.id, { total, state: total > 0 ? 'running' : 'done' });
+  const { handEdited, finished } = await countOwnWork(db, eventId, scope);
+  const leftAlone = {
+    handEdited: asked.includeHandEdited ? 0 : handEdited,
+    finished: asked.includeFinished ? 0 : finished,
+  };
+  const photoIds = await photosToCover(db, eventId, asked);
+  // It grows a step at a time, so one that is cut off is a whole batch of fewer photos.
+  const job = await inEvent(db, eventId, async (tx) => {
+    const empty = await startProgress(tx, { eventId, kind: 'batch', total: 0, state: 'done' });
     await insertBatch(tx, {
-      jobId: job.id,
+      jobId: empty.id,
       eventId,
       presetName: preset?.name,
       scope,
       skipped: settings.skipped,
       leftAlone: JSON.stringify(leftAlone),
     });
-    await queueRenders(jobs, tx, job);
-    return { jobId: job.id, skipped: allowed.skipped, leftAlone };
+    return empty;
   });
+  await inSteps(db, eventId, photoIds, async (tx, some) => {
+    const added = await insertBatchEdits(tx, { eventId, jobId: job.id, ...settings }, asked, some);
+    if (added === 0) return;
+    await extendProgress(tx, job.id, added);
+    await queueRenders(jobs, tx, job);
+  });
+  return { jobId: job.id, skipped: allowed.skipped, leftAlone };
 }
 
 /** Only failed edits are reopened, so asking twice repeats nothing. The plan is checked again. */

@@ -15,6 +15,10 @@ export function advanceProgress(db: Db, id: string, by: number, state: ProgressR
   return updateProgress(db, id, { state, done: sql`done + ${by}` });
 }
 
+export function extendProgress(db: Db, id: string, by: number): Promise<void> {
+  return updateProgress(db, id, { state: 'running', total: sql`total + ${by}` });
+}
+
 export function findProgress(db: Db, id: string): Promise<ProgressRow | undefined> {
   return db.selectFrom('jobProgress').selectAll().where('id', '=', id).executeTakeFirst();
 }
