@@ -49,4 +49,17 @@ export const pipeline = [
   `create index on photos (analysed_version)`,
   `create index on photo_files (described_version)`,
   `create index on photo_files (event_id, exif_time)`,
+
+  // The lock and the notice last as long as the transaction, so a change to many photos needs them only once.
+  `create or replace function stamp_photo() returns trigger language plpgsql as $$
+  begin
+    if current_setting('gallery.stamped_event', true) is distinct from new.event_id::text then
+      perform from events where id = new.event_id for no key update;
+      perform pg_notify('event_changes', new.event_id::text), set_config('gallery.stamped_event', new.event_id::text, true);
+    end if;
+    new.version := 1 + coalesce(
+      (select version from photos where event_id = new.event_id order by version desc limit 1), 0);
+    if tg_op = 'INSERT' then new.created_version := new.version; end if;
+    return new;
+  end $$`,
 ];

@@ -22,7 +22,9 @@ export async function changePhotos(db: Db, eventId: string, ids: string[], patch
       if (released === true) await moveStage(tx, eventId, 'edited', 'released', some);
       if (released === false) await moveStage(tx, eventId, 'released', 'edited', some);
       if ([cullState, hidden, deleted].every((value) => value === undefined)) return;
-      const changed = await updatePhotos(tx, eventId, some, { hidden, deleted, ...verdictColumns(cullState) });
+      // Culling would take a deleted photo out of its burst, at the cost of writing it a second time.
+      const burstId = deleted ? null : undefined;
+      const changed = await updatePhotos(tx, eventId, some, { hidden, deleted, burstId, ...verdictColumns(cullState) });
       // A finished photo is never left to culling.
       if (cullState === 'pending') {
         const finished = (await findPhotos(tx, eventId, some))
