@@ -1,4 +1,5 @@
-import { premiumSettingsIn, type EditParams, type IdleStep } from '@gallery/contract';
+import type { EditParams, IdleStep } from '@gallery/contract';
+import { premiumSettingsIn } from '@gallery/contract/plans';
 import type { RgbImage } from '../image/rgb-image';
 import { gradeColour } from './colour';
 import { reduceImage, wholeBox } from './crop';

@@ -1,4 +1,5 @@
-import { MIN_PRINT_EDGE, type EditParams } from '@gallery/contract';
+import type { EditParams } from '@gallery/contract';
+import { MIN_PRINT_EDGE } from '@gallery/contract/rules';
 import { clamp } from '../clamp';
 import type { Box, Point } from '../faces/geometry';
 import type { RgbImage } from '../image/rgb-image';

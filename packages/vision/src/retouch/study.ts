@@ -1,4 +1,5 @@
-import { premiumSettingsIn, type EditParams } from '@gallery/contract';
+import type { EditParams } from '@gallery/contract';
+import { premiumSettingsIn } from '@gallery/contract/plans';
 import { findFaces, type Face } from '../faces/find-faces';
 import { centroid, type Point } from '../faces/geometry';
 import { findLandmarks } from '../faces/landmarks';

@@ -1,4 +1,5 @@
-import { watermarkBox, type GuestImageSize, type WatermarkPosition } from '@gallery/contract';
+import type { GuestImageSize, WatermarkPosition } from '@gallery/contract';
+import { watermarkBox } from '@gallery/contract/branding-rules';
 import { PREVIEW_EDGE } from '@gallery/contract/rules';
 import sharp, { type OverlayOptions } from 'sharp';
 import {
