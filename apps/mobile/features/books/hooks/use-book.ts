@@ -2,10 +2,9 @@ import type { BookChange, BookDetails, ChangedBook } from '@gallery/contract';
 import { useMutation, useMutationState, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { toast } from '@/components/ui';
-import { subjectsKey } from '@/features/subjects/hooks/use-subjects';
 import { api } from '@/services/api';
 import { queryClient } from '@/services/query-client';
-import { booksKey } from './use-books';
+import { bookKey, booksKey } from './use-books';
 
 export interface BookEditor {
   /** In the book's order, with changes that are still on their way to the server. */
@@ -14,8 +13,6 @@ export interface BookEditor {
   /** Null when it failed; the user has then been told why. */
   change(change: BookChange): Promise<ChangedBook | null>;
 }
-
-const bookKey = (eventId: string, bookId: string): string[] => subjectsKey(eventId, 'book', bookId);
 
 export function useBook(id: string, bookId: string): UseQueryResult<BookDetails> {
   return useQuery({
@@ -36,7 +33,7 @@ export function useBookEditor(id: string, { id: bookId, photoIds }: BookDetails)
       // A refresh that began earlier would bring the old picks back.
       await queryClient.cancelQueries({ queryKey: key });
       queryClient.setQueryData<BookDetails>(key, book);
-      void queryClient.invalidateQueries({ queryKey: booksKey(id), refetchType: 'none' });
+      void queryClient.invalidateQueries({ queryKey: booksKey(id) });
     },
   });
 

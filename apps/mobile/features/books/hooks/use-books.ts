@@ -1,10 +1,11 @@
 import type { Book, BookDetails } from '@gallery/contract';
 import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { refreshSubjects, subjectsKey } from '@/features/subjects/hooks/use-subjects';
+import { subjectsKey } from '@/features/subjects/hooks/use-subjects';
 import { api } from '@/services/api';
 import { PERSISTED, queryClient } from '@/services/query-client';
 
 export const booksKey = (eventId: string): string[] => subjectsKey(eventId, 'books');
+export const bookKey = (eventId: string, bookId: string): string[] => subjectsKey(eventId, 'book', bookId);
 
 export function useBooks(id: string): UseQueryResult<Book[]> {
   return useQuery({
@@ -21,7 +22,10 @@ export function useNameBook(id: string, bookId?: string): UseMutationResult<Book
       bookId
         ? api('PATCH /events/:id/books/:bookId', { params: { id, bookId }, body })
         : api('POST /events/:id/books', { params: { id }, body }),
-    onSuccess: () => void refreshSubjects(id),
+    onSuccess(book) {
+      queryClient.setQueryData<BookDetails>(bookKey(id, book.id), book);
+      void queryClient.invalidateQueries({ queryKey: booksKey(id) });
+    },
   });
 }
 
