@@ -11,3 +11,14 @@ export function importOrder(files: readonly PickedFile[]): PickedFile[] {
   const extra = ({ name, byteSize }: PickedFile): number => name.length - shortest.get(byteSize)!;
   return [...files].sort((a, b) => extra(a) - extra(b) || (a.name < b.name ? -1 : 1));
 }
+
+/** Keeps a probable copy from overtaking its original. Size alone is no sign of one: uncompressed RAWs all share it. */
+export function copiesAfterOriginals(): <T>(file: PickedFile, work: () => Promise<T>) => Promise<T> {
+  const bySize = new Map<number, { nameLength: number; done: Promise<unknown> }>();
+  return ({ name, byteSize }, work) => {
+    const { nameLength = name.length, done = Promise.resolve() } = bySize.get(byteSize) ?? {};
+    const result = name.length > nameLength ? done.then(work) : work();
+    bySize.set(byteSize, { nameLength, done: Promise.allSettled([done, result]) });
+    return result;
+  };
+}

@@ -3,7 +3,7 @@ import { notifier } from '@/services/notifier';
 import { onSessionEnd } from '@/services/session';
 import { errorMessage } from '@/utils/error-message';
 import { sleep } from '@/utils/sleep';
-import { importOrder } from '../import-order';
+import { copiesAfterOriginals, importOrder } from '../import-order';
 import type { Arrival } from '../import-outcome';
 import { updateImport, useImports } from '../stores/import-store';
 import { useUploads } from '../stores/upload-store';
@@ -139,16 +139,13 @@ export async function importFiles(eventId: string, files: PickedFile[]): Promise
     if (isWanted()) recordImport(eventId, { left: total - done, total });
   }
   record();
-  // A copy must not overtake its original.
-  const ofSameSize = new Map<number, Promise<unknown>>();
+  const inTurn = copiesAfterOriginals();
   async function work(): Promise<void> {
     for (let file = line.pop(); file && isWanted(); file = line.pop()) {
       const picked = file;
-      const result = Promise.resolve(ofSameSize.get(picked.byteSize))
-        .then(() => importOne(eventId, picked, isWanted))
-        .catch((error: unknown) => `It could not be copied. ${errorMessage(error)}`);
-      ofSameSize.set(picked.byteSize, result);
-      const reason = await result;
+      const reason = await inTurn(picked, () => importOne(eventId, picked, isWanted)).catch(
+        (error: unknown) => `It could not be copied. ${errorMessage(error)}`,
+      );
       done += 1;
       record();
       if (reason) skip(eventId, file.name, reason);

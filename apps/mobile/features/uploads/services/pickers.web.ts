@@ -1,11 +1,20 @@
+import { sleep } from '@/utils/sleep';
 import type { PickedFile } from '../types';
 import type { DropHandlers, ImportSource } from './pickers';
 
 export const IMPORT_SOURCES: ImportSource[] = ['files', 'folder'];
 export const CAN_DROP_FILES: boolean = matchMedia('(pointer: fine)').matches;
+/** The page stands still while the browser asks the disk for a file's size. */
+const FILES_AT_A_TIME = 200;
 
 function picked(file: File): PickedFile {
   return { name: file.name, byteSize: file.size, modifiedAt: file.lastModified, source: file };
+}
+
+async function allPicked(files: File[]): Promise<PickedFile[]> {
+  const all: PickedFile[] = [];
+  for (const file of files) if (all.push(picked(file)) % FILES_AT_A_TIME === 0) await sleep(0);
+  return all;
 }
 
 export function pickFiles(source: ImportSource): Promise<PickedFile[]> {
@@ -13,7 +22,7 @@ export function pickFiles(source: ImportSource): Promise<PickedFile[]> {
   input.webkitdirectory = source === 'folder';
   document.body.append(input);
   return new Promise<PickedFile[]>((resolve) => {
-    input.onchange = input.oncancel = () => resolve(Array.from(input.files ?? [], picked));
+    input.onchange = input.oncancel = () => resolve(allPicked(Array.from(input.files ?? [])));
     input.click();
   }).finally(() => input.remove());
 }

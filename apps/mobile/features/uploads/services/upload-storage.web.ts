@@ -1,5 +1,4 @@
 import type { DraftFile, FileStore, Journal, Send, Shrink, UploadRecord } from '@gallery/uploads';
-import { createSHA256 } from 'hash-wasm';
 import { createStore, del, get, promisifyRequest, type UseStore, values } from 'idb-keyval';
 import { sha256File } from '@/modules/camera-link';
 import type { UploadStorage } from '../types';
@@ -9,10 +8,10 @@ import { beginThumbnail, thumbnailOf } from './web-thumbnails';
 // IndexedDB and BroadcastChannel, unlike OPFS and Web Locks, also exist on a page served over plain HTTP.
 
 /** Browsers acknowledge a write before it reaches the disk unless they are asked not to. */
-function putDurably(store: UseStore, key: string, value: unknown): Promise<void> {
+function putDurably(store: UseStore, entries: [key: string, value: unknown][]): Promise<void> {
   return store('readonly', ({ transaction, name }) => {
     const write = transaction.db.transaction(name, 'readwrite', { durability: 'strict' });
-    write.objectStore(name).put(value, key);
+    for (const [key, value] of entries) write.objectStore(name).put(value, key);
     return promisifyRequest(write);
   });
 }
@@ -20,12 +19,25 @@ function putDurably(store: UseStore, key: string, value: unknown): Promise<void>
 const startOf = async (file: Blob, length: number): Promise<Uint8Array> =>
   new Uint8Array(await file.slice(0, length).arrayBuffer());
 
+/** Unlike `sha256File` it does not hold up the page, but browsers withhold it on plain HTTP. */
+async function nativeSha256(file: Blob): Promise<string> {
+  const digest = await crypto.subtle.digest('SHA-256', await file.arrayBuffer());
+  return Array.from(new Uint8Array(digest), (byte) => byte.toString(16).padStart(2, '0')).join('');
+}
+
 function openJournal(name: string): Journal {
   const store = createStore(name, 'records');
   const otherTabs = new BroadcastChannel(name);
+  const waiting: [string, UploadRecord][] = [];
+  let lastWrite = Promise.resolve();
+  const writeWaiting = (): Promise<void> => putDurably(store, waiting.splice(0));
   return {
     load: () => values<UploadRecord>(store),
-    put: (record) => putDurably(store, record.id, record),
+    // Records that come while the disk confirms one write share the next.
+    put(record) {
+      if (waiting.push([record.id, record]) === 1) lastWrite = lastWrite.then(writeWaiting, writeWaiting);
+      return lastWrite;
+    },
     share: (record) => otherTabs.postMessage({ id: record.id, record }),
     async remove(id) {
       await del(id, store);
@@ -42,8 +54,8 @@ function openJournal(name: string): Journal {
 export function openUploadStorage(ownerId: string, resolveUrl: (url: string) => string): UploadStorage {
   const store = createStore(`upload-files:${ownerId}`, 'files');
   const uris = new Map<string, string>();
-  /** Reading a shot back from the database is slow, so these are taken from its bytes as they pass. */
-  const inPassing = new Map<string, { sha256: string; preview?: Promise<Uint8Array | null> }>();
+  /** Reading a shot back from the database is slow, so these are begun while it is being saved. */
+  const inPassing = new Map<string, { sha256: Promise<string | null>; preview?: Promise<Uint8Array | null> }>();
   let lastShotNeededPreview = false;
   const read = (id: string): Promise<Blob | undefined> => get<Blob>(id, store);
 
@@ -56,7 +68,7 @@ export function openUploadStorage(ownerId: string, resolveUrl: (url: string) => 
   function draftOf(id: string, parts: Blob[]): DraftFile {
     return {
       byteSize: () => parts.reduce((sum, part) => sum + part.size, 0),
-      commit: () => putDurably(store, id, new Blob(parts)),
+      commit: () => putDurably(store, [[id, new Blob(parts)]]),
       discard: async () => void parts.splice(0),
     };
   }
@@ -71,21 +83,19 @@ export function openUploadStorage(ownerId: string, resolveUrl: (url: string) => 
     async create(id) {
       const parts: Blob[] = [];
       const draft = draftOf(id, parts);
-      const hash = await createSHA256();
       const thumbnail = beginThumbnail(id);
       return {
         ...draft,
         async write(bytes) {
           parts.push(new Blob([bytes as BlobPart]));
           thumbnail.write(bytes);
-          hash.update(bytes);
         },
         commit() {
           const file = new Blob(parts);
           thumbnail.end(file);
           const preview = lastShotNeededPreview ? shrinkPicture(file).catch(() => null) : undefined;
           lastShotNeededPreview = false;
-          inPassing.set(id, { sha256: hash.digest(), preview });
+          inPassing.set(id, { sha256: nativeSha256(file).catch(() => null), preview });
           return draft.commit();
         },
         discard() {
@@ -97,7 +107,7 @@ export function openUploadStorage(ownerId: string, resolveUrl: (url: string) => 
     size: async (id) => (await read(id))?.size ?? null,
     readStart: async (id, length) => startOf(await required(id), length),
     async sha256(id) {
-      const known = inPassing.get(id)?.sha256;
+      const known = await inPassing.get(id)?.sha256;
       if (known) return known;
       const uri = await uriOf(id);
       if (!uri) throw new Error('The file cannot be read.');
