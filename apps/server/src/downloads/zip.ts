@@ -117,7 +117,18 @@ export function streamZip(entries: ZipEntry[], { lookAhead = 1, leftOut = [], on
 /** For many small files that are at hand, where a stream for each would cost far more than its bytes. */
 export function zipFromMemory(files: { name: string; bytes: Buffer }[]): Readable {
   const zip = new ZipFile();
-  for (const { name, bytes } of files) zip.addBuffer(bytes, name, { compress: false });
-  zip.end();
-  return zip.outputStream as Readable;
+  const output = zip.outputStream as Readable;
+
+  async function writeAll(): Promise<void> {
+    for (const { name, bytes } of files) {
+      // Other requests get a turn between files.
+      await setImmediate();
+      if (output.destroyed) return;
+      zip.addBuffer(bytes, name, { compress: false });
+    }
+    zip.end();
+  }
+
+  writeAll().catch((error: Error) => output.destroy(error));
+  return output;
 }
