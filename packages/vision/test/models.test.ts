@@ -23,6 +23,7 @@ import {
   PERSON_MASK,
   readEmbedder,
 } from '../src/models/manifest';
+import { readEmbedder } from '../src/models/read-embedder';
 import { runInLiteRt } from './support/litert';
 
 /** In each output's own unit: pixels, logits or probability. */
