@@ -15,14 +15,7 @@ import { warpToPlanes } from '../src/faces/warp';
 import { decodeImage, type RgbImage } from '../src/image';
 import { readSource, SOURCES } from '../src/models/convert/sources';
 import { detectorModel, embedderModel, meshModel, personMaskModel } from '../src/models/load';
-import {
-  BUNDLED_EMBEDDER,
-  DETECTOR,
-  FACE_MESH,
-  type ModelInput,
-  PERSON_MASK,
-  readEmbedder,
-} from '../src/models/manifest';
+import { BUNDLED_EMBEDDER, DETECTOR, FACE_MESH, type ModelInput, PERSON_MASK } from '../src/models/manifest';
 import { readEmbedder } from '../src/models/read-embedder';
 import { runInLiteRt } from './support/litert';
 
