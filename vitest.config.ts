@@ -2,7 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 /** These restart servers, start commands or move gigabytes. */
 const SLOW = [
-  'apps/server/test/{backup,bad-input,database,deletion,face-matching,mail,subjects-erasing,upload-queue,vision-faults,zip}.test.ts',
+  'apps/server/test/{accounts,backup,bad-input,database,deletion,edits,face-matching,mail,subjects-erasing,upload-queue,vision-faults,zip}.test.ts',
   'apps/cli/test/*.test.ts',
   'packages/tether/test/drops.test.ts',
 ];
